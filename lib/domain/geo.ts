@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+export const latLonSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type LatLon = z.infer<typeof latLonSchema>;
+
+const EARTH_RADIUS_M = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+/** Great-circle distance on bare numbers, for callers that keep coordinates in flat arrays. */
+export function haversineM(fromLat: number, fromLon: number, toLat: number, toLon: number): number {
+  const sinLat = Math.sin(((toLat - fromLat) * RADIANS_PER_DEGREE) / 2);
+  const sinLon = Math.sin(((toLon - fromLon) * RADIANS_PER_DEGREE) / 2);
+  const cosines = Math.cos(fromLat * RADIANS_PER_DEGREE) * Math.cos(toLat * RADIANS_PER_DEGREE);
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(sinLat * sinLat + cosines * sinLon * sinLon)));
+}
+
+export function distanceM(from: LatLon, to: LatLon): number {
+  return haversineM(from.lat, from.lon, to.lat, to.lon);
+}

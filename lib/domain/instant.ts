@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+/** A moment on the wire: ISO 8601 with an offset or `Z`. */
+export const instantSchema = z.iso.datetime({ offset: true });
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;

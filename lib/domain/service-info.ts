@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { instantSchema } from './instant';
+
+/** `GET /info`: what the app needs to know about the server that it talks to. */
+export const serviceInfoSchema = z.object({
+  now: instantSchema,
+  /** The zone of every time on every screen. */
+  timeZone: z.string(),
+  /** The timetables are invented, and the app must say so. */
+  sampleTimetables: z.boolean(),
+  /** Taxis, hire vehicles and checkouts include invented ones. */
+  standIns: z.boolean(),
+  mapStyleUrl: z.string().nullable(),
+  credits: z.array(z.string()),
+});
+export type ServiceInfo = z.infer<typeof serviceInfoSchema>;
