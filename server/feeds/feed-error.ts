@@ -1,0 +1,13 @@
+/** A fault in outside data, for whoever supplied it to mend. The message reads "file, line 12: cause". */
+export class FeedError extends Error {
+  override readonly name = 'FeedError';
+
+  constructor(
+    readonly file: string,
+    /** Counted from 1, as an editor does. Null when the fault is in the file as a whole. */
+    readonly line: number | null,
+    override readonly cause: string,
+  ) {
+    super(`${file}${line === null ? '' : `, line ${line}`}: ${cause}`);
+  }
+}
