@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTE_LENGTH = 140;
+
+/** A booking's contact is erased this long after travel. */
+export const CONTACT_KEPT_DAYS = 30;
+
+/** Address books wrap copied text in these. They are no part of it, and can turn the text around it backwards. */
+const DIRECTION_CONTROLS = /[\u202A-\u202E\u2066-\u2069]/g;
+const CONTROL_CHARACTER = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
+function characterCount(text: string): number {
+  return [...text].length;
+}
+
+/** Any script, kept as typed. */
+export const personNameSchema = z
+  .string('Enter a name.')
+  .overwrite((name) => name.replace(DIRECTION_CONTROLS, '').trim())
+  .refine((name) => VISIBLE_CHARACTER.test(name), { message: 'Enter a name.', abort: true })
+  .refine((name) => characterCount(name) <= MAX_NAME_LENGTH, `Shorten the name to ${MAX_NAME_LENGTH} characters.`)
+  .refine((name) => !CONTROL_CHARACTER.test(name), 'A name can’t hold line breaks or other control characters.');
+
+/** One line for the driver. Empty when there is none. */
+export const pickupNoteSchema = z
+  .string()
+  .overwrite((note) => note.replace(DIRECTION_CONTROLS, '').replace(/\s+/g, ' ').trim())
+  .refine((note) => characterCount(note) <= MAX_NOTE_LENGTH, `Shorten the note to ${MAX_NOTE_LENGTH} characters.`)
+  .refine((note) => !CONTROL_CHARACTER.test(note), 'A note can’t hold control characters.');
+
+export const reachBySchema = z.enum(['call', 'text']);
+export type ReachBy = z.infer<typeof reachBySchema>;
+
+export const ASSISTANCE_NEEDS = ['wheelchair', 'assistance_dog', 'hearing_loss', 'sight_loss'] as const;
+export type AssistanceNeed = (typeof ASSISTANCE_NEEDS)[number];
+
+export const assistanceSchema = z
+  .array(z.enum(ASSISTANCE_NEEDS))
+  .max(20)
+  .overwrite((needs) => ASSISTANCE_NEEDS.filter((need) => needs.includes(need)));
+
+/** Who travels and how to reach them, as stored. `contactInputSchema` in `phone.ts` reads one as typed. */
+export const contactSchema = z.object({
+  name: z.string(),
+  /** E.164. */
+  phone: z.string().nullable(),
+  reachBy: reachBySchema,
+  /** Only the needs that the traveller chose to share for this booking. */
+  assistance: z.array(z.enum(ASSISTANCE_NEEDS)),
+  note: z.string(),
+});
+export type Contact = z.infer<typeof contactSchema>;
