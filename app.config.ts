@@ -1,0 +1,60 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND = '#0B5563';
+const APP_ID = process.env.APP_ID ?? 'scot.forthway.app';
+
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
+const buildsAndroid =
+  process.env.EAS_BUILD_PLATFORM === 'android' ||
+  process.argv.includes('run:android') ||
+  (process.argv.includes('prebuild') && !process.argv.includes('ios') && process.env.EAS_BUILD_PLATFORM !== 'ios');
+if (buildsAndroid && !googleMapsKey) {
+  throw new Error('Set GOOGLE_MAPS_API_KEY to build for Android. Without a key, the map crashes the app.');
+}
+
+const config: ExpoConfig = {
+  name: 'Forthway',
+  slug: 'forthway',
+  version: '0.1.0',
+  scheme: 'forthway',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    // Tickets and contact details stay on the device that signed in.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/mark.png',
+      monochromeImage: './assets/icons/mark.png',
+      backgroundColor: BRAND,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icons/icon.png', lang: 'en-GB', themeColor: BRAND },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Forthway starts your journey from where you are.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-splash-screen', { image: './assets/icons/mark.png', imageWidth: 220, backgroundColor: BRAND }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+  ],
+};
+
+export default config;
