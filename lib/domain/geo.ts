@@ -21,3 +21,16 @@ export function haversineM(fromLat: number, fromLon: number, toLat: number, toLo
 export function distanceM(from: LatLon, to: LatLon): number {
   return haversineM(from.lat, from.lon, to.lat, to.lon);
 }
+
+/** From the origin to a segment, on a flat plan in metres. */
+export function segmentDistanceM(startX: number, startY: number, endX: number, endY: number): number {
+  const alongX = endX - startX;
+  const alongY = endY - startY;
+  const share = Math.max(0, Math.min(1, -(startX * alongX + startY * alongY) / (alongX ** 2 + alongY ** 2) || 0));
+  return Math.sqrt((startX + share * alongX) ** 2 + (startY + share * alongY) ** 2);
+}
+
+/** The point `share` of the way along a short straight line. */
+export function between(from: LatLon, to: LatLon, share: number): LatLon {
+  return { lat: from.lat + (to.lat - from.lat) * share, lon: from.lon + (to.lon - from.lon) * share };
+}

@@ -1,0 +1,36 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { LatLon } from '@/lib/domain/geo';
+import type { MapBase } from '@/lib/domain/region-boundaries';
+
+export interface MapLine {
+  id: string;
+  points: readonly LatLon[];
+  color: string;
+  pattern: 'solid' | 'dashed' | 'dotted';
+  /** In points. The default is 4. */
+  width?: number;
+}
+
+export interface MapMarker {
+  id: string;
+  at: LatLon;
+  /** `letter` names a route with its `label`. `waypoint` is a small ring, for a change or where routes part. */
+  kind: 'from' | 'to' | 'letter' | 'waypoint';
+  label?: string;
+}
+
+export interface MapProps {
+  base: MapBase;
+  /** What the map shows, in words. */
+  accessibilityLabel: string;
+  /** Drawn in order, so the last is on top. */
+  lines?: readonly MapLine[];
+  markers?: readonly MapMarker[];
+  position?: (LatLon & { accuracyM: number }) | null;
+  /** `content` fits the lines and markers. `region` shows all eight areas as well, and names them. */
+  fit?: 'content' | 'region';
+  onPress?: (point: LatLon) => void;
+  /** Gives the map its size. */
+  style?: StyleProp<ViewStyle>;
+}

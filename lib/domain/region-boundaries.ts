@@ -1,0 +1,29 @@
+import type { AreaCode } from './council-area';
+
+/** GeoJSON's MultiPolygon coordinates: polygons of rings of `[lon, lat]`. */
+export type Polygons = number[][][][];
+
+export interface Shape {
+  type: 'MultiPolygon';
+  coordinates: Polygons;
+}
+
+export interface AreaFeature {
+  type: 'Feature';
+  properties: { code: AreaCode; name: string };
+  geometry: Shape;
+}
+
+/** GeoJSON that holds all the geometry of the region rule, so that whoever has it judges alike. */
+export interface Boundaries {
+  type: 'FeatureCollection';
+  features: AreaFeature[];
+  /** The sea and the region's own shore: the only place where a point just off an area counts as in it. */
+  waters: Shape;
+}
+
+/** What a map draws underneath. `boundaries` is null until they have loaded. */
+export interface MapBase {
+  boundaries: Boundaries | null;
+  styleUrl: string | null;
+}
