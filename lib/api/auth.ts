@@ -1,0 +1,23 @@
+import type { Credentials, LinkResult, Registration, Tokens } from '../domain/account';
+import { request } from './client';
+
+export function logIn(credentials: Credentials): Promise<Tokens> {
+  return request({ method: 'POST', url: '/auth/login', data: credentials });
+}
+
+export function register(registration: Registration): Promise<Tokens> {
+  return request({ method: 'POST', url: '/auth/register', data: registration });
+}
+
+export function logOut(refreshToken: string): Promise<void> {
+  return request({ method: 'POST', url: '/auth/logout', data: { refreshToken } });
+}
+
+export function requestLink(email: string): Promise<void> {
+  return request({ method: 'POST', url: '/auth/link', data: { email } });
+}
+
+/** A device that is signed in says so, since proving an address anywhere else ends its other sign-ins. */
+export function verifyLink(code: string, signedIn: boolean): Promise<LinkResult> {
+  return request({ method: 'POST', url: '/auth/link/verify', data: { code }, signedIn });
+}

@@ -1,0 +1,33 @@
+import { t } from 'i18next';
+
+import type { RefusalBody } from '../domain/refusal';
+
+/** After `offline`, `timeout` or `fault`, the server may or may not have acted. After `refusal`, it has not. */
+export type FailureKind = 'offline' | 'timeout' | 'refusal' | 'fault' | 'cancelled';
+
+export class ApiFailure extends Error {
+  constructor(
+    readonly kind: FailureKind,
+    readonly status: number | null = null,
+    readonly refusal: RefusalBody | null = null,
+  ) {
+    super(refusal?.message ?? kind);
+    this.name = 'ApiFailure';
+  }
+}
+
+export function failureKind(error: unknown): FailureKind {
+  return error instanceof ApiFailure ? error.kind : 'fault';
+}
+
+export function refusalOf(error: unknown): RefusalBody | null {
+  return error instanceof ApiFailure ? error.refusal : null;
+}
+
+/** Fit to show a traveller: the server's own words where it gave any. */
+export function failureMessage(error: unknown): string {
+  const kind = failureKind(error);
+  return (
+    refusalOf(error)?.message ?? t(`connection.failure.${kind === 'offline' || kind === 'timeout' ? kind : 'fault'}`)
+  );
+}

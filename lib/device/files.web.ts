@@ -1,0 +1,24 @@
+function keyOf(name: string): string {
+  return `forthway.${name}`;
+}
+
+export function readFile(name: string): string | null {
+  return localStorage.getItem(keyOf(name));
+}
+
+export function writeFile(name: string, text: string): void {
+  localStorage.setItem(keyOf(name), text);
+}
+
+export function removeFile(name: string): void {
+  localStorage.removeItem(keyOf(name));
+}
+
+/** Hears of writes from the app's other tabs. */
+export function watchFile(name: string, onChange: () => void): () => void {
+  function listener(event: StorageEvent): void {
+    if (event.key === keyOf(name) || event.key === null) onChange();
+  }
+  addEventListener('storage', listener);
+  return () => removeEventListener('storage', listener);
+}

@@ -1,0 +1,63 @@
+import { failureMessage } from '@/lib/api/failure';
+import { Replica } from '@/lib/api/replica';
+import type { Kept } from '@/lib/device/kept';
+
+import { currentUid, onTravellerChange, travellerLeft } from './session';
+
+export interface ListStatus {
+  /** False until the server, or the copy on the device, has said what the list holds. */
+  loaded: boolean;
+  /** Why the last read failed. */
+  failure: string | null;
+}
+
+export const UNLOADED: ListStatus = { loaded: false, failure: null };
+
+interface Source<T> {
+  fetch(): Promise<T[]>;
+  publish(items: T[]): void;
+  report(status: Partial<ListStatus>): void;
+  copy?: Kept<{ uid: string; items: T[] }>;
+}
+
+export interface OwnList<T> {
+  /** Never rejects: a failure is reported, and what was known stands. */
+  refresh(): Promise<void>;
+  change(call: (items: T[]) => Promise<T[]>, guess?: (items: T[]) => T[]): Promise<void>;
+}
+
+/** A list that belongs to the signed-in traveller. It empties when they leave, and nobody else sees its copy. */
+export function ownList<T>({ fetch, publish, report, copy }: Source<T>): OwnList<T> {
+  const replica = new Replica<T[]>([], publish);
+
+  function restore(uid: string | null): void {
+    const held = copy?.read();
+    const items = held?.uid === uid ? held.items : null;
+    replica.reset(items ?? []);
+    report({ loaded: items !== null, failure: null });
+  }
+
+  function change(call: (items: T[]) => Promise<T[]>, guess?: (items: T[]) => T[]): Promise<void> {
+    const uid = currentUid();
+    return replica.sync(async (confirmed) => {
+      const items = await call(confirmed);
+      if (uid !== null && uid === currentUid()) copy?.write({ uid, items });
+      return items;
+    }, guess);
+  }
+
+  async function refresh(): Promise<void> {
+    const uid = currentUid();
+    if (uid === null) return;
+    const status = await change(fetch).then(
+      () => ({ loaded: true, failure: null }),
+      (error: unknown) => ({ failure: failureMessage(error) }),
+    );
+    if (uid === currentUid()) report(status);
+  }
+
+  restore(currentUid());
+  onTravellerChange(restore);
+  travellerLeft.listen(() => copy?.clear());
+  return { refresh, change };
+}

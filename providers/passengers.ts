@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+
+import { deletePassenger, fetchPassengers, postPassenger } from '@/lib/api/account';
+import type { NewPassenger, SavedPassenger } from '@/lib/domain/profile';
+
+import { ownList, UNLOADED, type ListStatus } from './own-list';
+
+export const usePassengers = create<ListStatus & { passengers: SavedPassenger[] }>(() => ({
+  ...UNLOADED,
+  passengers: [],
+}));
+
+const list = ownList<SavedPassenger>({
+  fetch: fetchPassengers,
+  publish: (passengers) => usePassengers.setState({ passengers }),
+  report: usePassengers.setState,
+});
+
+export const refreshPassengers = list.refresh;
+
+export function savePassenger(passenger: NewPassenger): Promise<void> {
+  return list.change(async (passengers) =>
+    passengers.some(({ name, phone }) => name === passenger.name && phone === passenger.phone)
+      ? passengers
+      : [...passengers, await postPassenger(passenger)],
+  );
+}
+
+export function removePassenger(id: string): Promise<void> {
+  const remaining = (passengers: SavedPassenger[]): SavedPassenger[] => passengers.filter((other) => other.id !== id);
+  return list.change((passengers) => deletePassenger(id).then(() => remaining(passengers)), remaining);
+}
