@@ -1,0 +1,80 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { download } from './download';
+
+async function serve(handler) {
+  const server = createServer(handler);
+  await new Promise((ready) => server.listen(0, '127.0.0.1', ready));
+  onTestFinished(() => void server.close().closeAllConnections());
+  return `http://127.0.0.1:${server.address().port}`;
+}
+
+function downloader() {
+  const folder = mkdtempSync(join(tmpdir(), 'forthway-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  return (url, headers = {}, onProgress = () => {}) => download({ url, headers }, folder, onProgress);
+}
+
+test('follows a redirect, and keeps the key from the other host', async () => {
+  const keys = [];
+  const mirror = await serve((request, reply) => {
+    keys.push(request.headers['x-api-key']);
+    reply.end('timetable');
+  });
+  const home = await serve((request, reply) => {
+    keys.push(request.headers['x-api-key']);
+    reply.writeHead(302, { location: `${mirror}/bus.zip` }).end();
+  });
+  const progress = [];
+
+  const path = await downloader()(`${home}/latest/`, { 'x-api-key': 'secret' }, (step) => progress.push(step));
+
+  expect(readFileSync(path, 'utf8')).toBe('timetable');
+  expect(keys).toEqual(['secret', undefined]);
+  expect(progress.at(-1)).toMatchObject({ bytesRead: 9, totalBytes: 9 });
+});
+
+test('keeps its copy on a 304', async () => {
+  const asked = [];
+  const url = await serve((request, reply) => {
+    asked.push(request.headers['if-none-match']);
+    if (request.headers['if-none-match'] === '"v1"') reply.writeHead(304).end();
+    else reply.writeHead(200, { etag: '"v1"' }).end('timetable');
+  });
+  const get = downloader();
+
+  await get(`${url}/bus.zip`);
+
+  expect(readFileSync(await get(`${url}/bus.zip`), 'utf8')).toBe('timetable');
+  expect(asked).toEqual([undefined, '"v1"']);
+});
+
+test.each([
+  ['a missing key', (reply) => reply.writeHead(401).end(), /answered 401 Unauthorized. It may need a key/],
+  ['an error page', (reply) => reply.end('\n<!DOCTYPE html><p>Sign in'), /sent a web page/],
+  ['a huge file', (reply) => reply.writeHead(200, { 'content-length': 9e9 }).write('x'), /limit of 8 GB/],
+  ['a redirect loop', (reply) => reply.writeHead(302, { location: '/bus.zip' }).end(), /redirects too many times/],
+  [
+    'a cut connection',
+    (reply) => reply.writeHead(200, { 'content-length': 100 }).write('half', () => reply.destroy()),
+    /connection was cut/,
+  ],
+])('%s is named without the key, and spares the last copy', async (_, fail, message) => {
+  let answer = (reply) => reply.end('good');
+  const url = `${await serve((request, reply) => answer(reply))}/bus.zip?api_key=secret`;
+  const get = downloader();
+  const path = await get(url);
+
+  answer = fail;
+  const error = await get(url).catch((error) => error);
+
+  expect(error.message).toMatch(message);
+  expect(error.message).toContain('/bus.zip');
+  expect(error.message).not.toContain('secret');
+  expect(readFileSync(path, 'utf8')).toBe('good');
+});

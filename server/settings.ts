@@ -1,0 +1,78 @@
+import { availableParallelism } from 'node:os';
+
+import { z } from 'zod';
+
+import { instantSchema } from '@/lib/domain/instant';
+
+import { SetupError } from './setup-error';
+
+function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
+  const message = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(message).int(message).min(min, message).max(max, message);
+}
+
+function address(protocol: RegExp, example: string): z.ZodURL {
+  return z.url({ protocol, error: `must be an address like ${example}` });
+}
+
+function onOrOff(byDefault: boolean): z.ZodType<boolean, string | undefined> {
+  return z.stringbool({ error: 'must be "on" or "off"' }).default(byDefault);
+}
+
+const settingsSchema = z
+  .object({
+    PORT: wholeNumber(0, 65535).default(8080),
+    HOST: z.string().default('127.0.0.1'),
+    PUBLIC_URL: address(/^https?$/, 'https://forthway.example')
+      .transform((url) => url.replace(/\/+$/, ''))
+      .optional(),
+    DATA_DIR: z.string().default('.data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user:password@host/database')
+      .optional(),
+    NETWORK: z.string().optional(),
+    CLOCK_START: z
+      .string()
+      .refine(
+        (text) => instantSchema.safeParse(text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')).success,
+        'must be an instant with its offset, like 2026-06-02T09:00:00+01:00',
+      )
+      .transform((text) => new Date(text))
+      .optional(),
+    RATE_LIMIT: onOrOff(true),
+    TRUST_PROXY: z.string().optional(),
+    SEARCH_WORKERS: wholeNumber(0, 256).default(Math.min(4, Math.max(1, availableParallelism() - 1))),
+    SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example').optional(),
+    MAIL_FROM: z.string().optional(),
+    METRICS_TOKEN: z.string().min(16, 'must be 16 characters or more').optional(),
+    LOG_LEVEL: z
+      .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
+      .default('info'),
+  })
+  .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    message: 'must be set with SMTP_URL, as the address that mail comes from',
+  });
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A blank variable counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (error) throw new SetupError(error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`).join('\n'));
+  return data;
+}
+
+/** Real money needs storage that syncs to disk, mail that arrives, and no pretend checkout beside the real ones. */
+export function checkFitForRealOperators(settings: Settings, hasStandIns: boolean): void {
+  const faults = [
+    hasStandIns && 'Remove "standIns" from the network file: its checkouts give tickets for no payment.',
+    !settings.DATABASE_URL && 'Set DATABASE_URL: the embedded database can lose a paid booking in a power cut.',
+    !settings.SMTP_URL && 'Set SMTP_URL: without it, sign-in links are printed on this console.',
+    !settings.PUBLIC_URL && 'Set PUBLIC_URL: operators send their callbacks, and travellers, to it.',
+    settings.CLOCK_START && 'Unset CLOCK_START: bookings need the real time.',
+  ].filter(Boolean);
+  if (faults.length > 0) throw new SetupError(['The network file names real operators.', ...faults].join('\n'));
+}
