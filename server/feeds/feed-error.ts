@@ -11,3 +11,10 @@ export class FeedError extends Error {
     super(`${file}${line === null ? '' : `, line ${line}`}: ${cause}`);
   }
 }
+
+/** Blames a failure to open, read or unpack a file on that file. */
+export function unreadable(file: string, error: unknown): FeedError {
+  if (error instanceof FeedError) return error;
+  const { code, message } = error as NodeJS.ErrnoException;
+  return new FeedError(file, null, code === 'ENOENT' ? 'there is no such file' : `it cannot be read (${message})`);
+}

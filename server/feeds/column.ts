@@ -1,0 +1,153 @@
+import { isUtf8 } from 'node:buffer';
+
+import { dateOfDay, dayOfDate } from '../routing/transit/schedule';
+import type { CsvRows } from './csv-rows';
+import type { FeedError } from './feed-error';
+
+const ZERO = 48;
+const COLON = 58;
+const MAX_INTEGER = 2 ** 31 - 1;
+const CACHE_SLOTS = 1 << 14;
+const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+
+/** One column of a table, read at the current row. A cell of the wrong form throws a `FeedError`. */
+export class Column {
+  constructor(
+    private readonly rows: CsvRows,
+    readonly name: string,
+    /** Past the end of every row, for a column that the file lacks. */
+    private readonly index: number,
+  ) {}
+
+  isBlank(): boolean {
+    const { rows, index } = this;
+    return index >= rows.cellCount || rows.starts[index] === rows.ends[index];
+  }
+
+  /** Empty when blank. */
+  text(): string {
+    if (this.isBlank()) return '';
+    const { rows, index } = this;
+    const text = rows.bytes.toString('utf8', rows.starts[index], rows.ends[index]);
+    if (text.includes('\uFFFD') && !isUtf8(rows.bytes.subarray(rows.starts[index], rows.ends[index]))) {
+      throw rows.error(`${this.name} "${text}" is not UTF-8 text: save the file as CSV in UTF-8`);
+    }
+    return (rows.quoted[index] ? text.replaceAll('""', '"') : text).trim();
+  }
+
+  required(): string {
+    const text = this.text();
+    if (text === '') throw this.invalid('');
+    return text;
+  }
+
+  number(): number {
+    const text = this.text();
+    const value = Number(text);
+    if (!DECIMAL.test(text) || !Number.isFinite(value)) throw this.invalid('a number such as 12.5');
+    return value;
+  }
+
+  /** A whole number from 0 up. */
+  integer(max = MAX_INTEGER): number {
+    const { rows, index } = this;
+    let value = this.isBlank() ? -1 : digits(rows.bytes, rows.starts[index], rows.ends[index]);
+    // Data frames write whole numbers as 1.0 once a column has a gap in it.
+    if (value < 0 && /^\d+\.0+$/.test(this.text())) value = this.number();
+    if (value >= 0 && value <= max) return value;
+    throw this.invalid(max === MAX_INTEGER ? 'a whole number' : `a whole number from 0 to ${max}`);
+  }
+
+  /** One of the codes 0 to `max`, where blank means 0. */
+  code(max: number): number {
+    return this.isBlank() ? 0 : this.integer(max);
+  }
+
+  /** Seconds, from H:MM:SS or H:MM. Hours go past 24. */
+  time(): number {
+    if (!this.isBlank()) {
+      const { bytes, starts, ends } = this.rows;
+      const start = starts[this.index];
+      const end = ends[this.index];
+      let colon = start + 1;
+      while (colon < end && bytes[colon] !== COLON) colon++;
+      const hasSeconds = end === colon + 6 && bytes[colon + 3] === COLON;
+      if (colon - start <= 3 && (hasSeconds || end === colon + 3)) {
+        const hours = digits(bytes, start, colon);
+        const minutes = digits(bytes, colon + 1, colon + 3);
+        const seconds = hasSeconds ? digits(bytes, colon + 4, end) : 0;
+        if ((hours | minutes | seconds) >= 0 && minutes < 60 && seconds < 60) {
+          return hours * 3600 + minutes * 60 + seconds;
+        }
+      }
+    }
+    throw this.invalid('a time such as 09:30:00');
+  }
+
+  /** Days from 1970-01-01, from YYYYMMDD or YYYY-MM-DD. */
+  day(): number {
+    const date = this.text().replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+    const day = /^\d{4}-\d\d-\d\d$/.test(date) ? dayOfDate(date) : NaN;
+    if (Number.isNaN(day) || dateOfDay(day) !== date) throw this.invalid('a date such as 20270131');
+    return day;
+  }
+
+  /** What the cell's id stands for in another table. */
+  reference<T>(known: ReadonlyMap<string, T>, tableName: string): T {
+    const value = known.get(this.required());
+    if (value === undefined) throw this.invalid(`in ${tableName}`);
+    return value;
+  }
+
+  /** An id that no earlier row has. */
+  newId(known: ReadonlyMap<string, unknown>): string {
+    const id = this.required();
+    if (known.has(id)) throw this.rows.error(`${this.name} "${id}" is on an earlier line too`);
+    return id;
+  }
+
+  /** Wraps a reading of this column so that a cell seen lately gives its last result, and no string is made. */
+  cached<T>(read: () => T): () => T {
+    const texts = new Array<string | undefined>(CACHE_SLOTS);
+    const values = new Array<T>(CACHE_SLOTS);
+    const { rows, index } = this;
+    return () => {
+      if (this.isBlank()) return read();
+      const { bytes } = rows;
+      const start = rows.starts[index];
+      const end = rows.ends[index];
+      let hash = 0;
+      for (let at = start; at < end; at++) hash = Math.imul(hash ^ bytes[at], 0x9e3779b1);
+      const slot = hash >>> Math.clz32(CACHE_SLOTS - 1);
+      if (!spells(texts[slot], bytes, start, end)) {
+        values[slot] = read();
+        texts[slot] = bytes.toString('latin1', start, end);
+      }
+      return values[slot];
+    };
+  }
+
+  /** The error for a cell that is not what it should be, such as "a number". */
+  invalid(expected: string): FeedError {
+    const text = this.text();
+    const shown = text.length > 80 ? `${text.slice(0, 80)}…` : text;
+    return this.rows.error(text === '' ? `${this.name} is blank` : `${this.name} "${shown}" is not ${expected}`);
+  }
+}
+
+/** The number that a run of digits spells, or -1. */
+function digits(bytes: Buffer, start: number, end: number): number {
+  let value = 0;
+  for (let at = start; at < end; at++) {
+    const digit = bytes[at] - ZERO;
+    if (digit < 0 || digit > 9) return -1;
+    value = value * 10 + digit;
+  }
+  return value;
+}
+
+function spells(text: string | undefined, bytes: Buffer, start: number, end: number): boolean {
+  if (text === undefined || text.length !== end - start) return false;
+  for (let at = start; at < end; at++) if (text.charCodeAt(at - start) !== bytes[at]) return false;
+  return true;
+}
