@@ -1,0 +1,54 @@
+// Keeps the whole web app on the device, so that tickets open with no network. It never touches the API.
+/* global OFFLINE, importScripts */
+importScripts('/offline-files.js');
+
+const CACHE = `forthway-${OFFLINE.version}`;
+const SHELL = '/';
+/** One bar of signal is worse than none, as a request hangs instead of failing. */
+const PATIENCE_MS = 3000;
+const NAMED_BY_CONTENT = /[-.][0-9a-f]{32}[.@]/;
+
+async function keptCopy(path) {
+  return (await caches.open(CACHE)).match(path, { ignoreVary: true });
+}
+
+async function keptFirst(request, path) {
+  return (await keptCopy(path)) ?? fetch(request);
+}
+
+async function networkFirst(request, path) {
+  const fresh = fetch(request);
+  const patience = new Promise((resolve) => setTimeout(resolve, PATIENCE_MS, null));
+  const response = await Promise.race([fresh.catch(() => null), patience]);
+  if (response && response.status < 500) return response;
+  return (await keptCopy(path)) ?? fresh;
+}
+
+// A new release waits until the old one's tabs have closed, since they may still load the old one's files.
+self.addEventListener('install', (event) => {
+  const requests = [SHELL, ...OFFLINE.files].map(
+    (path) => new Request(path, { cache: NAMED_BY_CONTENT.test(path) ? 'default' : 'no-cache' }),
+  );
+  event.waitUntil(caches.open(CACHE).then((cache) => cache.addAll(requests)));
+});
+
+self.addEventListener('activate', (event) => {
+  async function takeOver() {
+    const stale = (await caches.keys()).filter((name) => name.startsWith('forthway-') && name !== CACHE);
+    await Promise.all(stale.map((name) => caches.delete(name)));
+    await self.clients.claim();
+  }
+  event.waitUntil(takeOver());
+});
+
+self.addEventListener('fetch', (event) => {
+  const { request } = event;
+  const { origin, pathname } = new URL(request.url);
+  if (request.method !== 'GET' || origin !== self.location.origin) return;
+
+  if (request.mode === 'navigate' && OFFLINE.screens.includes(pathname.split('/')[1])) {
+    event.respondWith(networkFirst(request, SHELL));
+  } else if (OFFLINE.files.includes(pathname)) {
+    event.respondWith((NAMED_BY_CONTENT.test(pathname) ? keptFirst : networkFirst)(request, pathname));
+  }
+});
