@@ -1,0 +1,47 @@
+import { AtkinsonHyperlegibleNext_400Regular } from '@expo-google-fonts/atkinson-hyperlegible-next/400Regular';
+import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold';
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { setI18n } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ErrorState } from '@/components/ui/ErrorState';
+import { useTheme } from '@/components/ui/theme';
+import { i18n, t } from '@/lib/i18n';
+import { fonts } from '@/lib/theme';
+
+setI18n(i18n);
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const { dark, colors } = useTheme();
+  const [loaded, failure] = useFonts({
+    [fonts.regular]: AtkinsonHyperlegibleNext_400Regular,
+    [fonts.bold]: AtkinsonHyperlegibleNext_700Bold,
+  });
+  // Without its typeface the app still works, in the device's own.
+  const ready = loaded || failure !== null;
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+  if (!ready) return null;
+
+  const base = dark ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.ground, primary: colors.brand } }}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View role="main" style={{ flex: 1, backgroundColor: colors.ground }}>
+      <ErrorState title={t('common.crash.title')} message={t('common.crash.message')} onRetry={() => void retry()} />
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/lib/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string | null;
+  icon?: string;
+  /** Sits outside the row's own target, so it may hold buttons. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, detail, icon, trailing, onPress }: Props): ReactElement {
+  const { colors } = useTheme();
+  const Main = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Main style={styles.main} {...(onPress && { onPress })}>
+        {icon && <Icon path={icon} color={colors.brand} />}
+        <View style={styles.words}>
+          <Text bold>{title}</Text>
+          {detail ? (
+            <Text variant="label" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+      </Main>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '@/lib/theme';
+
+import { Header, type HeaderProps } from './Header';
+import { PANEL_WIDTH, useLayout } from './layout';
+import { usePageTitle } from './page';
+import { makeStyles } from './theme';
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  /** Stays under the header while the content scrolls. */
+  banner?: ReactNode;
+  /** The main action, in a bar that stays above the keyboard. */
+  footer?: ReactNode;
+  /** Above the content on a phone, and beside it on a wide screen. */
+  map?: ReactNode;
+  /** False when the content is a list that scrolls itself. */
+  scroll?: boolean;
+  /** The tab bar already keeps the content clear of the home bar. */
+  inTabs?: boolean;
+}
+
+const MAP_SHARE_OF_HEIGHT = 0.3;
+const COLUMN_WIDTH = 640;
+
+export function Screen({ children, banner, footer, map, scroll = true, inTabs, ...header }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { wide, textScale } = useLayout();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const bottom = inTabs ? 0 : insets.bottom;
+  const beside = wide && Boolean(map);
+  usePageTitle(t('common.pageTitle', { title: header.title }));
+
+  return (
+    <View role="main" style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={beside ? [styles.panel, { width: PANEL_WIDTH * textScale }] : styles.fill}
+      >
+        <Header {...header} />
+        {banner}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.grow, !footer && { paddingBottom: bottom }]}
+          >
+            {map && !beside ? <View style={{ height: height * MAP_SHARE_OF_HEIGHT }}>{map}</View> : null}
+            <View style={[styles.column, styles.content]}>{children}</View>
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill, !footer && { paddingBottom: bottom }]}>{children}</View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+            <View style={[styles.column, styles.actions]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+      {beside && <View style={styles.fill}>{map}</View>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  panel: { maxWidth: '60%', borderRightWidth: 1, borderRightColor: colors.line },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space.md, padding: space.md },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.surface },
+  actions: { gap: space.sm, paddingHorizontal: space.md },
+}));

@@ -1,0 +1,70 @@
+import { TZDate } from '@date-fns/tz';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+
+import { t } from '../i18n';
+
+/** An ISO 8601 string, or milliseconds since the epoch. */
+type Moment = string | number;
+
+let timeZone = 'Europe/London';
+
+/** Every time on every screen is in the network's zone, whatever the device's. The server names it. */
+export function setNetworkTimeZone(zone: string): void {
+  timeZone = zone;
+}
+
+export function networkTimeZone(): string {
+  return timeZone;
+}
+
+export function inNetworkZone(moment: Moment): TZDate {
+  return new TZDate(new Date(moment).getTime(), timeZone);
+}
+
+export function formatClock(moment: Moment): string {
+  return format(inNetworkZone(moment), 'HH:mm');
+}
+
+export function formatDate(moment: Moment): string {
+  return format(inNetworkZone(moment), 'EEE d MMM');
+}
+
+/** Calendar days from one moment to another. */
+export function daysLater(from: Moment, to: Moment): number {
+  return differenceInCalendarDays(inNetworkZone(to), inNetworkZone(from));
+}
+
+export function formatDay(moment: Moment, nowMs: number): string {
+  const days = daysLater(nowMs, moment);
+  if (days === 0) return t('common.time.today');
+  if (days === 1) return t('common.time.tomorrow');
+  return days === -1 ? t('common.time.yesterday') : formatDate(moment);
+}
+
+/** The clock time, with "+1" when it falls on the day after `start`. */
+export function formatClockAfter(start: Moment, moment: Moment): string {
+  const days = daysLater(start, moment);
+  const time = formatClock(moment);
+  return days > 0 ? t('common.time.laterDay', { time, days }) : time;
+}
+
+export function formatTimeRange(from: Moment, to: Moment): string {
+  return t('common.time.range', { from: formatClock(from), to: formatClockAfter(from, to) });
+}
+
+export function formatDuration(totalMin: number): string {
+  const hours = Math.floor(totalMin / 60);
+  const minutes = totalMin % 60;
+  if (hours === 0) return t('common.time.minutes', { minutes });
+  return minutes === 0 ? t('common.time.hours', { hours }) : t('common.time.hoursAndMinutes', { hours, minutes });
+}
+
+/** In full words, as a screen reader would stumble over "1 h 8". */
+export function spokenDuration(totalMin: number): string {
+  const hours = Math.floor(totalMin / 60);
+  const minutes = t('common.time.spokenMinutes', { count: totalMin % 60 });
+  if (hours === 0) return minutes;
+  const wholeHours = t('common.time.spokenHours', { count: hours });
+  return totalMin % 60 === 0 ? wholeHours : `${wholeHours} ${minutes}`;
+}

@@ -1,0 +1,31 @@
+import { createInstance } from 'i18next';
+
+import { account } from './en/account';
+import { booking } from './en/booking';
+import { common } from './en/common';
+import { compare } from './en/compare';
+import { journey } from './en/journey';
+import { map } from './en/map';
+import { plan } from './en/plan';
+import { results } from './en/results';
+
+const en = { account, booking, common, compare, journey, map, plan, results };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // Strings are drawn as text, never as HTML.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside React. Components use `useTranslation`. */
+export const t = i18n.t;

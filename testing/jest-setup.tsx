@@ -1,0 +1,48 @@
+// Loaded before anything replaces the global Date, or it silently gives UTC.
+import '@date-fns/tz';
+
+import { setI18n } from 'react-i18next';
+
+import { i18n } from '@/lib/i18n';
+
+setI18n(i18n);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native-maps', () => {
+  const { View } = jest.requireActual('react-native');
+  const { Component } = jest.requireActual('react');
+  class MapView extends Component {
+    fitToCoordinates = jest.fn();
+    animateToRegion = jest.fn();
+    animateCamera = jest.fn();
+    render() {
+      return <View testID="map" {...this.props} />;
+    }
+  }
+  const overlay = (testID: string) => (props: object) => <View testID={testID} {...props} />;
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: overlay('marker'),
+    Polygon: overlay('polygon'),
+    Polyline: overlay('polyline'),
+  };
+});
+
+jest.mock('@react-native-community/datetimepicker', () => {
+  const { View } = jest.requireActual('react-native');
+  return {
+    __esModule: true,
+    default: (props: object) => <View testID="date-time-picker" {...props} />,
+    DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  };
+});
+
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true, isInternetReachable: true })),
+  addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
