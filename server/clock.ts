@@ -7,3 +7,7 @@ export function runningClock(start?: Date): Clock {
   const offsetMs = start ? start.getTime() - Date.now() : 0;
   return { now: () => new Date(Date.now() + offsetMs) };
 }
+
+export function agoBy(clock: Clock, ms: number): Date {
+  return new Date(clock.now().getTime() - ms);
+}

@@ -1,21 +1,19 @@
-import { STATUS_CODES } from 'node:http';
-
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyError,
   type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
   type FastifyServerOptions,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
   type RawServerDefault,
 } from 'fastify';
-import {
-  hasZodFastifySchemaValidationErrors,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import { Refusal } from '../refusal';
+import { parseInput } from './parse-input';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -25,27 +23,55 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
-function refusalFor(error: FastifyError): Refusal {
-  if (error instanceof Refusal) return error;
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const [issue] = error.validation;
-    const field = issue.instancePath.slice(1).replaceAll('/', '.') || undefined;
-    return new Refusal(422, { code: 'invalid_input', message: issue.message ?? error.message, field });
-  }
-  const status = error.statusCode ?? 500;
-  if (status >= 500) return new Refusal(500, { code: 'server_error', message: 'Something went wrong. Try again.' });
-  return new Refusal(status, { code: 'bad_request', message: STATUS_CODES[status] ?? error.message });
+export const NO_CONTENT = { 204: z.undefined() };
+
+/** Twenty long journeys, as an outlook request carries them, come to about half of this. */
+const MAX_BODY_BYTES = 2_000_000;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+const HTTP_REFUSALS: Record<number, [code: string, message: string]> = {
+  400: ['malformed_request', 'The request is not well formed. Its address must be valid, and its body JSON.'],
+  404: ['not_found', 'There is nothing at this address.'],
+  413: ['too_large', `The request is larger than the limit of ${MAX_BODY_BYTES / 1e6} MB.`],
+  415: ['not_json', 'Send the request as application/json.'],
+  429: ['too_many_requests', 'That is too many requests. Wait a minute, then try again.'],
+  500: ['server_error', 'Something went wrong at our end. Try again.'],
+};
+
+export function httpRefusal(status: number): Refusal {
+  const [code, message] = HTTP_REFUSALS[status] ?? HTTP_REFUSALS[400];
+  return new Refusal(status, { code, message });
 }
 
-/** Fastify with zod validation, and every error answered as a refusal. Routes are added by each feature. */
+function refuse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, body } = error instanceof Refusal ? error : httpRefusal(Math.min(error.statusCode ?? 500, 500));
+  if (status === 500) request.log.error({ err: error }, 'request failed');
+  if (status === 503) reply.header('retry-after', 1);
+  void reply.status(status).type('application/json').send(body);
+}
+
+/** Fastify with zod validation, and every error answered as a refusal. Each feature adds its own routes. */
 export function createApi(options: FastifyServerOptions = {}): Api {
-  const api = Fastify(options).withTypeProvider<ZodTypeProvider>();
-  api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(() => JSON.stringify);
-  api.setErrorHandler((error: FastifyError, request, reply) => {
-    const { status, body } = refusalFor(error);
-    if (status === 500) request.log.error({ err: error }, 'request failed');
-    return reply.status(status).send(body);
+  const api = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: refuse,
+    ...options,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  // A call with nothing to say, such as DELETE, may still announce JSON.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parseJson(request, text, done),
+  );
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
+    try {
+      return { value: parseInput(schema, input) };
+    } catch (error) {
+      return { error: error as Error };
+    }
   });
+  api.setSerializerCompiler(() => JSON.stringify);
+  api.setErrorHandler(refuse);
   return api;
 }

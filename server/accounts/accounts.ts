@@ -1,0 +1,49 @@
+import type { FastifyRequest } from 'fastify';
+
+import { HOUR_MS } from '@/lib/domain/instant';
+
+import type { Clock } from '../clock';
+import type { Api } from '../http/api';
+import type { Storage } from '../storage/storage';
+import { Attempts } from './attempts';
+import type { AccountsContext } from './context';
+import { registerCredentialRoutes } from './credential-routes';
+import { sweepLinks } from './email-links';
+import type { Mailer } from './mailer';
+import { Outbox } from './outbox';
+import { registerPassengerRoutes } from './passenger-routes';
+import { registerProfileRoutes } from './profile-routes';
+import { Sessions } from './sessions';
+import { registerSignInRoutes } from './sign-in-routes';
+
+interface AccountsDeps {
+  storage: Storage;
+  clock: Clock;
+  mailer: Mailer;
+  publicUrl(): string;
+  limitsRate: boolean;
+}
+
+export interface Accounts extends AccountsContext {
+  /** The signed-in user's id, or a 401. */
+  authenticate(request: FastifyRequest): Promise<string>;
+}
+
+export async function registerAccounts(api: Api, deps: AccountsDeps): Promise<Accounts> {
+  const { storage, clock } = deps;
+  const { db } = storage;
+  const sessions = new Sessions(db, clock);
+  const attempts = new Attempts(db, clock, await storage.secret('attempts'), deps.limitsRate);
+  const outbox = new Outbox(storage, clock, deps.mailer, deps.publicUrl);
+  const context = { db, clock, sessions, attempts, outbox };
+
+  registerSignInRoutes(api, context);
+  registerCredentialRoutes(api, context);
+  registerProfileRoutes(api, context);
+  registerPassengerRoutes(api, context);
+  storage.jobs.every('sweep-accounts', HOUR_MS, async () => {
+    await Promise.all([sessions.sweep(), attempts.sweep(), outbox.sweep(), sweepLinks(context)]);
+  });
+
+  return { ...context, authenticate: async (request) => (await sessions.of(request)).uid };
+}

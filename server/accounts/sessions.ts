@@ -1,0 +1,89 @@
+import { and, eq, gt, lte, ne, or, type SQL } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+
+import type { Tokens } from '@/lib/domain/account';
+import { DAY_MS, MINUTE_MS } from '@/lib/domain/instant';
+
+import { agoBy, type Clock } from '../clock';
+import { Refusal } from '../refusal';
+import type { Database } from '../storage/database';
+import { sessions } from '../storage/schema/accounts';
+import { hashToken, newToken } from './secret-token';
+
+export type Session = typeof sessions.$inferSelect;
+
+const ACCESS_LASTS_MS = 15 * MINUTE_MS;
+const UNUSED_SESSION_LASTS_MS = 180 * DAY_MS;
+
+export function signedOut(): Refusal {
+  return new Refusal(401, { code: 'signed_out', message: 'Sign in to continue.' });
+}
+
+function refreshesWith(refreshToken: string): SQL | undefined {
+  const hash = hashToken(refreshToken);
+  return or(eq(sessions.refreshHash, hash), eq(sessions.previousRefreshHash, hash));
+}
+
+export class Sessions {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async begin(db: Database, uid: string, { fromLink }: { fromLink: boolean }): Promise<Tokens> {
+    const { tokens, stored } = this.issue();
+    await db.insert(sessions).values({ ...stored, uid, fromLink, createdAt: stored.refreshedAt });
+    return tokens;
+  }
+
+  /** The session whose access token the request bears, or a 401. */
+  async of(request: FastifyRequest): Promise<Session> {
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw signedOut();
+    const fresh = gt(sessions.refreshedAt, agoBy(this.clock, ACCESS_LASTS_MS));
+    const [session] = await this.db
+      .select()
+      .from(sessions)
+      .where(and(eq(sessions.accessHash, hashToken(token)), fresh));
+    if (!session) throw signedOut();
+    return session;
+  }
+
+  /** The token used becomes the previous one, which retires the token before it. */
+  async refresh(refreshToken: string): Promise<Tokens> {
+    const { tokens, stored } = this.issue();
+    const refreshed = await this.db
+      .update(sessions)
+      .set({ ...stored, previousRefreshHash: hashToken(refreshToken) })
+      .where(refreshesWith(refreshToken))
+      .returning({ id: sessions.id });
+    if (refreshed.length === 0) throw signedOut();
+    return tokens;
+  }
+
+  async signOut(refreshToken: string): Promise<void> {
+    await this.db.delete(sessions).where(refreshesWith(refreshToken));
+  }
+
+  async end(db: Database, session: Session): Promise<void> {
+    await db.delete(sessions).where(eq(sessions.id, session.id));
+  }
+
+  async endAll(db: Database, uid: string, except?: Session): Promise<void> {
+    await db.delete(sessions).where(and(eq(sessions.uid, uid), except && ne(sessions.id, except.id)));
+  }
+
+  async sweep(): Promise<void> {
+    await this.db.delete(sessions).where(lte(sessions.refreshedAt, agoBy(this.clock, UNUSED_SESSION_LASTS_MS)));
+  }
+
+  private issue(): { tokens: Tokens; stored: Pick<Session, 'accessHash' | 'refreshHash' | 'refreshedAt'> } {
+    const tokens = { accessToken: newToken(), refreshToken: newToken() };
+    const stored = {
+      accessHash: hashToken(tokens.accessToken),
+      refreshHash: hashToken(tokens.refreshToken),
+      refreshedAt: this.clock.now(),
+    };
+    return { tokens, stored };
+  }
+}

@@ -1,0 +1,55 @@
+import { createHash, timingSafeEqual } from 'node:crypto';
+
+import type { FastifyRequest } from 'fastify';
+import { collectDefaultMetrics, Histogram, Registry } from 'prom-client';
+import { z } from 'zod';
+
+import { Refusal } from '../refusal';
+import { httpRefusal, type Api } from './api';
+
+interface MonitoringDeps {
+  metricsToken: string | undefined;
+  /** Rejects while the database can't be reached. */
+  pingDatabase(): Promise<unknown>;
+}
+
+const okSchema = z.object({ status: z.literal('ok') });
+const processMetrics = new Registry();
+collectDefaultMetrics({ register: processMetrics });
+
+function mayReadMetrics(request: FastifyRequest, token: string | undefined): boolean {
+  if (!token) return /^(127\.|::1$|::ffff:127\.)/.test(request.ip) && !request.headers['x-forwarded-for'];
+  const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
+  return timingSafeEqual(digest(request.headers.authorization ?? ''), digest(`Bearer ${token}`));
+}
+
+/** The request log, metrics, health and readiness. */
+export function registerMonitoring(api: Api, { metricsToken, pingDatabase }: MonitoringDeps): void {
+  const metrics = Registry.merge([processMetrics]);
+  const seconds = new Histogram({
+    name: 'forthway_request_seconds',
+    help: 'Time taken to answer a request',
+    labelNames: ['method', 'route', 'status'],
+    registers: [metrics],
+  });
+
+  // The route's pattern, never the URL: a query holds places, and a path may hold a secret link.
+  api.addHook('onResponse', async (request, reply) => {
+    const labels = { method: request.method, route: request.routeOptions.url ?? 'other', status: reply.statusCode };
+    seconds.observe(labels, reply.elapsedTime / 1000);
+    request.log[labels.route === '/*' ? 'debug' : 'info']({ ...labels, ms: Math.round(reply.elapsedTime) }, 'request');
+  });
+
+  const probe = { schema: { response: { 200: okSchema } }, config: { rateLimit: false } } as const;
+  api.get('/health', probe, () => ({ status: 'ok' as const }));
+  api.get('/ready', probe, async () => {
+    await pingDatabase().catch(() => {
+      throw new Refusal(503, { code: 'not_ready', message: 'The database can’t be reached.' });
+    });
+    return { status: 'ok' as const };
+  });
+  api.get('/metrics', { schema: { hide: true } }, async (request, reply) => {
+    if (!mayReadMetrics(request, metricsToken)) throw httpRefusal(404);
+    return reply.type(metrics.contentType).send(await metrics.metrics());
+  });
+}
