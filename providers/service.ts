@@ -5,8 +5,7 @@ import { create } from 'zustand';
 import { fetchServiceInfo } from '@/lib/api/info';
 import { kept } from '@/lib/device/kept';
 import { serviceInfoSchema, type ServiceInfo } from '@/lib/domain/service-info';
-
-const DEFAULT_TIME_ZONE = 'Europe/London';
+import { setNetworkTimeZone } from '@/lib/format/time';
 
 interface ServiceState {
   info: ServiceInfo | null;
@@ -16,14 +15,22 @@ interface ServiceState {
 
 const keptService = kept<ServiceState>('service', z.object({ info: serviceInfoSchema, clockOffsetMs: z.number() }));
 
-export const useService = create<ServiceState>(() => keptService.read() ?? { info: null, clockOffsetMs: 0 });
+export const useService = create<ServiceState>(() => ({ info: null, clockOffsetMs: 0 }));
+
+function adopt(state: ServiceState | null): void {
+  if (!state?.info) return;
+  setNetworkTimeZone(state.info.timeZone);
+  useService.setState(state);
+}
+
+adopt(keptService.read());
 
 let loading: Promise<void> | null = null;
 
 async function load(): Promise<void> {
   const info = await fetchServiceInfo();
   const state = { info, clockOffsetMs: Date.parse(info.now) - Date.now() };
-  useService.setState(state);
+  adopt(state);
   keptService.write(state);
 }
 
@@ -56,16 +63,4 @@ export function useNow(everyMs: number): number {
     };
   }, [everyMs]);
   return deviceNow + clockOffsetMs;
-}
-
-function zoneOf(state: ServiceState): string {
-  return state.info?.timeZone ?? DEFAULT_TIME_ZONE;
-}
-
-export function timeZone(): string {
-  return zoneOf(useService.getState());
-}
-
-export function useTimeZone(): string {
-  return useService(zoneOf);
 }

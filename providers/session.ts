@@ -30,7 +30,7 @@ export const useSession = create<SessionState>(() => ({ profile: restoredProfile
 const replica = new Replica(useSession.getState().profile, (profile) => useSession.setState({ profile }));
 
 /** Whatever keeps a traveller's data on the device erases it on this signal. */
-export const travellerLeft = createSignal();
+export const travellerLeft = createSignal<'signed_out' | 'replaced'>();
 
 export function currentUid(): string | null {
   return useSession.getState().profile?.uid ?? null;
@@ -50,7 +50,7 @@ function keep(profile: UserProfile): UserProfile {
 export async function beginSession(tokens: Tokens): Promise<void> {
   const profile = await fetchProfileOf(tokens);
   const previous = keptProfile.read();
-  if (previous && previous.uid !== profile.uid) travellerLeft.emit();
+  if (previous && previous.uid !== profile.uid) travellerLeft.emit('replaced');
   writeTokens({ uid: profile.uid, accessToken: tokens.accessToken, refreshToken: tokens.refreshToken });
   useSession.setState({ ended: false });
   replica.reset(keep(profile));
@@ -70,7 +70,7 @@ export function signOut(): void {
   clearTokens();
   keptProfile.clear();
   replica.reset(null);
-  travellerLeft.emit();
+  travellerLeft.emit('signed_out');
   if (tokens) logOut(tokens.refreshToken).catch(() => undefined);
 }
 

@@ -1,6 +1,5 @@
-import { t } from 'i18next';
-
 import type { RefusalBody } from '../domain/refusal';
+import { t } from '../i18n';
 
 /** After `offline`, `timeout` or `fault`, the server may or may not have acted. After `refusal`, it has not. */
 export type FailureKind = 'offline' | 'timeout' | 'refusal' | 'fault' | 'cancelled';
@@ -27,7 +26,5 @@ export function refusalOf(error: unknown): RefusalBody | null {
 /** Fit to show a traveller: the server's own words where it gave any. */
 export function failureMessage(error: unknown): string {
   const kind = failureKind(error);
-  return (
-    refusalOf(error)?.message ?? t(`connection.failure.${kind === 'offline' || kind === 'timeout' ? kind : 'fault'}`)
-  );
+  return refusalOf(error)?.message ?? t(`account.failure.${kind === 'offline' || kind === 'timeout' ? kind : 'fault'}`);
 }
