@@ -38,7 +38,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icons/icon.png', lang: 'en-GB', themeColor: BRAND },
   plugins: [
-    'expo-router',
+    ['expo-router', { asyncRoutes: { web: true } }],
     'expo-font',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

@@ -3,6 +3,7 @@ import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
+import { writeOfflineFiles } from './offline-files.mjs';
 import { run } from './run.mjs';
 
 const folder = process.argv[2] ?? 'dist/web';
@@ -13,6 +14,7 @@ for (const file of ['maplibre-gl.mjs', 'maplibre-gl-shared.mjs', 'maplibre-gl-wo
 }
 
 run(`npx expo export --platform web --output-dir "${folder}"`);
+writeOfflineFiles(folder);
 
 for (const file of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
   if (!/\.(m?js|css|ttf|json)$/.test(file)) continue;

@@ -14,8 +14,8 @@ export const users = pgTable('users', {
   displayName: text('display_name').notNull(),
   phone: text('phone'),
   reachBy: text('reach_by').$type<ReachBy>().notNull().default('call'),
-  assistance: text('assistance').$type<AssistanceNeed>().array().notNull().default([]),
-  defaultModes: text('default_modes').$type<Mode>().array().notNull(),
+  assistance: text('assistance').array().$type<AssistanceNeed[]>().notNull().default([]),
+  defaultModes: text('default_modes').array().$type<Mode[]>().notNull(),
   createdAt: timestamp('created_at', WITH_ZONE).notNull(),
 });
 

@@ -1,0 +1,34 @@
+const TESTS = '\\.(test|spec)\\.tsx?$|/testing/|/test-[^/]+$';
+
+const rule = (name, from, to) => ({ name, severity: 'error', from: { path: from, pathNot: TESTS }, to });
+
+module.exports = {
+  forbidden: [
+    rule('routes-are-imported-by-nothing', '^(components|providers|lib)/', { path: '^app/' }),
+    rule('components-import-no-store', '^components/', { path: '^providers/|node_modules/zustand/' }),
+    rule('providers-draw-nothing', '^providers/', { path: '^components/' }),
+    rule('lib-has-no-react', '^lib/', { path: '^(components|providers)/|node_modules/(react|react-i18next|zustand)/' }),
+    rule('domain-stands-alone', '^lib/domain/', { path: '^lib/|node_modules/(expo|react)', pathNot: '^lib/domain/' }),
+    rule('app-has-no-server', '^(app|components|providers|lib)/', { path: '^server/' }),
+    rule('server-shares-only-the-domain', '^server/', {
+      path: '^(app|components|providers|lib)/',
+      pathNot: '^lib/domain/',
+    }),
+    rule('routing-knows-no-application', '^server/routing/', {
+      pathNot: '^server/routing/|^lib/domain/(geo|region-outline)\\.ts$|node_modules/(flatbush|kdbush|@date-fns/tz)/',
+    }),
+    rule('product-has-no-tests-or-peers', '^(app|components|providers|lib|server)/', {
+      path: `^(bench|e2e)/|^(server|lib|components|providers)/.*(${TESTS})|node_modules/(raptor-journey-planner|ngraph)`,
+    }),
+    rule('no-cycles', '^(app|components|providers|lib|server)/', {
+      circular: true,
+      viaOnly: { dependencyTypesNot: ['type-only'] },
+    }),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsConfig: { fileName: 'tsconfig.json' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'node', 'default'] },
+  },
+};

@@ -1,0 +1,28 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+
+export default defineConfig(
+  globalIgnores(['dist', '.data', '.expo', 'ios', 'android', 'public/maplibre', 'test-results']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      // TypeScript and dependency-cruiser check imports, and faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: TESTS, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
+  { files: ['**/*.{mjs,cjs}'], languageOptions: { globals: globals.node } },
+  // Playwright calls a fixture's `use`, which is not React's.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+);

@@ -1,0 +1,33 @@
+// Bundles the server into dist/server, so that an install needs only the packages that hold binaries or threads.
+import { cpSync, readFileSync, rmSync } from 'node:fs';
+
+import { build } from 'esbuild';
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+
+rmSync('dist/server', { recursive: true, force: true });
+await build({
+  entryPoints: {
+    forthway: 'server/cli/forthway.ts',
+    'search-worker': 'server/journeys/search-worker.ts',
+    'import-worker': 'server/network/import-worker.ts',
+  },
+  outdir: 'dist/server',
+  outExtension: { '.js': '.mjs' },
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  tsconfig: 'server/tsconfig.json',
+  external: Object.keys(dependencies),
+  legalComments: 'linked',
+  banner: {
+    js: [
+      "import { createRequire as requireFrom } from 'node:module';",
+      'const require = requireFrom(import.meta.url), __dirname = import.meta.dirname;',
+    ].join('\n'),
+  },
+  logLevel: 'warning',
+});
+cpSync('server/storage/migrations', 'dist/server/migrations', { recursive: true });
