@@ -110,3 +110,5 @@ export const journeyOptionSchema = z.object({
   signature: z.string(),
 });
 export type JourneyOption = z.infer<typeof journeyOptionSchema>;
+
+export type UnsignedOption = Omit<JourneyOption, 'signature'>;

@@ -20,26 +20,3 @@ export const journeyQuerySchema = z.object({
   replanOf: journeyOptionSchema.optional(),
 });
 export type JourneyQuery = z.infer<typeof journeyQuerySchema>;
-
-const endSchema = z.enum(['from', 'to']);
-
-/** The refusals that only the planner can make, with the fields that let the app offer a way forward. */
-export const planningRefusalSchema = z.discriminatedUnion('code', [
-  /** That end lies beyond the loaded timetables. `nearest` is the covered station closest to it. */
-  z.object({
-    code: z.literal('outside_coverage'),
-    message: z.string(),
-    field: endSchema,
-    nearest: latLonSchema.extend({ name: z.string(), distanceM: z.number().int() }),
-  }),
-  /** No road or path reaches that end. */
-  z.object({ code: z.literal('unreachable'), message: z.string(), field: endSchema }),
-  /** The time is past the timetables' last day, given as YYYY-MM-DD. */
-  z.object({
-    code: z.literal('timetable_ended'),
-    message: z.string(),
-    field: z.literal('time'),
-    lastDay: z.iso.date(),
-  }),
-]);
-export type PlanningRefusal = z.infer<typeof planningRefusalSchema>;

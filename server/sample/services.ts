@@ -1,0 +1,49 @@
+import { type ServiceSettings, serviceSettingsSchema } from '../planning/services/settings';
+import { BUS_STOPS, type Place } from './places';
+
+const NIGHT = { from: '22:00', to: '06:00', extraPercent: 25 };
+const CITY_TARIFF = { basePence: 360, perKmPence: 135, perMinutePence: 10, minimumPence: 500, night: NIGHT };
+const COUNTRY_TARIFF = { basePence: 320, perKmPence: 150, minimumPence: 450, night: NIGHT };
+
+const TAXIS = [
+  { id: 'castle-cabs', name: 'Castle Cabs', areas: ['City of Edinburgh'], seats: 6, tariff: CITY_TARIFF },
+  { id: 'esk-cars', name: 'Esk Cars', areas: ['East Lothian', 'Midlothian'], seats: 6, tariff: COUNTRY_TARIFF },
+  { id: 'canal-cars', name: 'Canal Cars', areas: ['West Lothian', 'Falkirk'], seats: 6, tariff: COUNTRY_TARIFF },
+  { id: 'lomond-taxis', name: 'Lomond Taxis', areas: ['Fife'], seats: 6, tariff: COUNTRY_TARIFF },
+  { id: 'reiver-taxis', name: 'Reiver Taxis', areas: ['Scottish Borders'], seats: 4, tariff: COUNTRY_TARIFF },
+  {
+    id: 'reiver-minibuses',
+    name: 'Reiver Minibuses',
+    areas: ['Scottish Borders'],
+    seats: 8,
+    tariff: { ...COUNTRY_TARIFF, basePence: 480, perKmPence: 200 },
+  },
+  { id: 'hillfoots-cabs', name: 'Hillfoots Cabs', areas: ['Clackmannanshire'], seats: 6, tariff: null },
+];
+
+export const HIRE_FEED_PREFIX = 'sample:';
+
+const HIRE = [
+  { id: 'firth-wheels', name: 'Firth Wheels', mode: 'bike_hire', tariff: { perMinutePence: 11 } },
+  { id: 'firth-car-club', name: 'Firth Car Club', mode: 'car_club', tariff: { perHourPence: 760, perKmPence: 16 } },
+];
+
+const PARK_AND_RIDE: Place[] = [...BUS_STOPS.values()].filter(({ name }) =>
+  /Park and Ride|Tweedbank Station|Leuchars Station/.test(name),
+);
+
+/** The sample's services without a timetable, as a network file would give them. */
+export const SAMPLE_SERVICES: ServiceSettings = serviceSettingsSchema.parse({
+  taxis: TAXIS.map((taxi, i) => ({ ...taxi, id: `sample:${taxi.id}`, phone: `0131 496 013${i}` })),
+  hire: HIRE.map((scheme, i) => ({
+    ...scheme,
+    id: `sample:${scheme.id}`,
+    phone: `0131 496 014${i}`,
+    gbfs: `${HIRE_FEED_PREFIX}${scheme.mode}/gbfs.json`,
+  })),
+  parkAndRide: PARK_AND_RIDE.map(({ name, lat, lon }) => ({
+    name: name.replace(/Station$/, 'Park and Ride'),
+    lat,
+    lon,
+  })),
+});
