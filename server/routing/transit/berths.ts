@@ -1,0 +1,73 @@
+import { groupIndexes } from './groups';
+import { NONE, type Schedule, type Transfer } from './schedule';
+import type { Berths, ChangeTimes } from './timetable';
+
+export interface Berth {
+  stop: number;
+  isTrain: boolean;
+  /** `NONE` unless a transfer rule names it at this stop. */
+  route: number;
+  trip: number;
+}
+
+export function isChangeRule({ kind }: Transfer): boolean {
+  return kind !== 'stay_aboard' && kind !== 'must_alight';
+}
+
+/** Numbers the berths as trips are found to call at them. */
+export class BerthList {
+  readonly all: Berth[] = [];
+  private readonly numbers = new Map<number | string, number>();
+  private readonly namedAt = new Map<number, { routes: Set<number>; trips: Set<number> }>();
+  private readonly namedTrips = new Set<number>();
+
+  constructor(private readonly schedule: Schedule) {
+    for (const rule of schedule.transfers.filter(isChangeRule)) {
+      this.name(rule.fromStop, rule.fromRoute, rule.fromTrip);
+      this.name(rule.toStop, rule.toRoute, rule.toTrip);
+    }
+  }
+
+  private name(stop: number, route: number, trip: number): void {
+    if (route === NONE && trip === NONE) return;
+    const named = this.namedAt.get(stop) ?? { routes: new Set(), trips: new Set() };
+    this.namedAt.set(stop, named);
+    named.routes.add(route);
+    named.trips.add(trip);
+    this.namedTrips.add(trip);
+  }
+
+  hasOwnBerths(trip: number): boolean {
+    return this.namedTrips.has(trip);
+  }
+
+  berthsOf(trip: number): number[] {
+    const { trips, calls, routes } = this.schedule;
+    const route = trips.route[trip];
+    const isTrain = routes[route].mode === 'rail' && routes[route].vehicle !== 'tram';
+    const stops = calls.stop.subarray(trips.firstCall[trip], trips.firstCall[trip] + trips.callCount[trip]);
+
+    return Array.from(stops, (stop) => {
+      const named = this.namedAt.get(stop);
+      const berth = {
+        stop,
+        isTrain,
+        route: named?.routes.has(route) ? route : NONE,
+        trip: named?.trips.has(trip) ? trip : NONE,
+      };
+      const key = named ? Object.values(berth).join() : stop * 2 + Number(isTrain);
+      if (!this.numbers.has(key)) this.numbers.set(key, this.all.push(berth) - 1);
+      return this.numbers.get(key) ?? NONE;
+    });
+  }
+
+  columns({ changeSec, ontoTrainSec }: ChangeTimes): Berths {
+    const stop = Int32Array.from(this.all, (berth) => berth.stop);
+    return {
+      count: stop.length,
+      stop,
+      changeSec: Int32Array.from(this.all, ({ isTrain }) => (isTrain ? ontoTrainSec : changeSec)),
+      byStop: groupIndexes(stop, this.schedule.stops.count),
+    };
+  }
+}

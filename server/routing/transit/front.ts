@@ -1,0 +1,93 @@
+import { LEVELS } from './lower-bounds';
+import type { End, Problem } from './problem';
+import type { Standing, Standings } from './standings';
+import { NEVER } from './timing';
+
+/** A whole journey, on the search's clock. */
+export interface Outcome {
+  departure: number;
+  arrival: number;
+  vehicles: number;
+  pence: number;
+  needs: number;
+  walkSec: number;
+  /** The label of its last arrival by a ride. */
+  label: number;
+  exit: End;
+}
+
+/** Deadlines after a ride whose fare is not known yet look one level further. */
+const DEADLINES = LEVELS + 1;
+
+/** The best journeys that leave no earlier than the one being built, which it must beat in some way. */
+export class Front {
+  private outcomes: Outcome[] = [];
+  private least = { needs: 0, vehicles: 0, pence: 0 };
+  private version = 0;
+
+  constructor(
+    private readonly problem: Problem,
+    private readonly standings: Standings,
+  ) {}
+
+  clear(): void {
+    this.outcomes = [];
+    this.version++;
+  }
+
+  /** Starts afresh, for exits that all have the same needs. */
+  aimAt(exits: readonly End[]): void {
+    this.clear();
+    this.least = {
+      needs: exits[0].needs,
+      vehicles: exits.reduce((least, { vehicles }) => Math.min(least, vehicles), NEVER),
+      pence: exits.reduce((least, { pence }) => Math.min(least, pence), NEVER),
+    };
+  }
+
+  /** Leaves departure aside. */
+  private isNoWorse(a: Outcome, b: Outcome): boolean {
+    return (
+      a.arrival <= b.arrival &&
+      a.vehicles <= b.vehicles &&
+      a.pence <= b.pence &&
+      this.standings.mayDisplace(a.needs, b.needs)
+    );
+  }
+
+  /** False if the journey is beaten. One that only ties, with less walking, is not. */
+  add(outcome: Outcome): boolean {
+    for (const other of this.outcomes) {
+      if (!this.isNoWorse(other, outcome)) continue;
+      const ties = other.departure === outcome.departure && this.isNoWorse(outcome, other);
+      if (!ties || other.walkSec <= outcome.walkSec) return false;
+    }
+    this.outcomes = this.outcomes.filter((other) => !this.isNoWorse(outcome, other));
+    this.outcomes.push(outcome);
+    this.version++;
+    return true;
+  }
+
+  /** By further rides: the latest arrival at the destination that would still be worth having. */
+  deadlines(standing: Standing): readonly number[] {
+    if (standing.deadlinesVersion !== this.version) this.renew(standing);
+    return standing.deadlines;
+  }
+
+  private renew(standing: Standing): void {
+    const { deadlines, floorPence } = standing;
+    const { least } = this;
+    const { maxVehicles, limit } = this.problem;
+    const vehicles = standing.vehicles + least.vehicles;
+    for (let rides = 0; rides < DEADLINES; rides++) deadlines[rides] = vehicles + rides <= maxVehicles ? limit : -NEVER;
+
+    for (const other of this.outcomes) {
+      if (!this.standings.mayDisplace(other.needs, standing.needs | least.needs)) continue;
+      for (let rides = Math.max(0, other.vehicles - vehicles); rides < DEADLINES; rides++) {
+        if (other.arrival < deadlines[rides] && other.pence <= floorPence[rides] + least.pence)
+          deadlines[rides] = other.arrival;
+      }
+    }
+    standing.deadlinesVersion = this.version;
+  }
+}

@@ -1,0 +1,105 @@
+import { departuresOf } from './departures';
+import { Front, type Outcome } from './front';
+import { append } from './groups';
+import { type Hop, hopOf } from './hops';
+import { Labels } from './labels';
+import { LowerBounds, usablePatterns } from './lower-bounds';
+import type { Pricing } from './pricing';
+import type { End, Problem } from './problem';
+import { NONE } from './schedule';
+import { Standings } from './standings';
+import { Sweep } from './sweep';
+import type { Timetable } from './timetable';
+
+export interface RangeProblem extends Problem {
+  windowEnd: number;
+  pricing: Pricing;
+  keepBeside: number;
+  combines(entry: End, exit: End): boolean;
+}
+
+/** `hops` are in the order in which they are travelled. */
+export interface Solution extends Outcome {
+  entry: End;
+  hops: Hop[];
+}
+
+/** Walks come first, as what they find prunes the rest. */
+function byNeeds(exits: readonly End[]): End[][] {
+  const kinds = new Map<number, End[]>();
+  for (const exit of exits) append(kinds, exit.needs, exit);
+  return [...kinds.values()].sort((a, b) => a[0].needs - b[0].needs);
+}
+
+/** Anything that beats a journey sorts ahead of it. */
+function bestFirst(a: Outcome, b: Outcome): number {
+  return (
+    b.departure - a.departure ||
+    a.arrival - b.arrival ||
+    a.vehicles - b.vehicles ||
+    a.pence - b.pence ||
+    a.needs - b.needs ||
+    a.walkSec - b.walkSec
+  );
+}
+
+/** Finds every journey in a window that no other beats on departure, arrival, vehicles, price and needs at once. */
+export class RangeSearch {
+  private readonly labels = new Labels();
+  private readonly bounds: LowerBounds;
+  private readonly arrivalBags: Int32Array;
+  private readonly readyBags: Int32Array;
+
+  constructor(private readonly timetable: Timetable) {
+    this.bounds = new LowerBounds(timetable);
+    this.arrivalBags = new Int32Array(timetable.berths.count);
+    this.readyBags = new Int32Array(timetable.berths.count);
+  }
+
+  solve(problem: RangeProblem): Solution[] {
+    const { labels, bounds, arrivalBags, readyBags } = this;
+    const { route } = this.timetable.patterns;
+    const usable = usablePatterns(problem);
+    const isFlat = usable.map((_, pattern) =>
+      Number(route[pattern] !== NONE && problem.pricing.isFlat(route[pattern])),
+    );
+    const departures = departuresOf(problem, problem.windowEnd, usable);
+    if (departures.length === 0) return [];
+
+    const standings = new Standings(problem.pricing, problem.keepBeside);
+    const front = new Front(problem, standings);
+    const tools = { problem, standings, front, labels, bounds, usable, isFlat, arrivalBags, readyBags };
+    const standingAt = problem.entries.map((entry) => standings.atEntry(entry));
+    let outcomes: Outcome[] = [];
+    labels.count = 0;
+
+    for (const exits of byNeeds(problem.exits)) {
+      const allowed = problem.entries.map((entry, index) =>
+        problem.combines(entry, exits[0]) ? standingAt[index] : null,
+      );
+      if (!allowed.some(Boolean)) continue;
+      bounds.measure(problem, exits, usable);
+      front.aimAt(exits);
+      arrivalBags.fill(NONE);
+      readyBags.fill(NONE);
+      const sweep = new Sweep(tools, exits);
+      sweep.run(departures, allowed, outcomes);
+      outcomes = outcomes.concat(sweep.outcomes).sort(bestFirst);
+    }
+
+    front.clear();
+    return outcomes
+      .filter((outcome) => front.add(outcome) && outcome.departure < problem.windowEnd)
+      .map((outcome) => this.trace(problem, outcome));
+  }
+
+  private trace({ runs, entries }: Problem, outcome: Outcome): Solution {
+    const { parent, place, time } = this.labels;
+    const hops: Hop[] = [];
+    let arrival = outcome.label;
+    for (; arrival >= 0; arrival = parent[parent[arrival]]) {
+      hops.push(hopOf(runs, time[parent[arrival]], place[parent[arrival]], place[arrival]));
+    }
+    return { ...outcome, entry: entries[~arrival], hops: runs.sign > 0 ? hops.reverse() : hops };
+  }
+}

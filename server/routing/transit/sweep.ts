@@ -1,0 +1,203 @@
+import type { Departure } from './departures';
+import type { Front, Outcome } from './front';
+import { append } from './groups';
+import { basketAfter, hopOf } from './hops';
+import type { Labels } from './labels';
+import { LEVELS, type LowerBounds } from './lower-bounds';
+import { type End, firstOpen, type Problem } from './problem';
+import { departureAt, firstLeaving } from './runs';
+import { NONE } from './schedule';
+import type { Standing, Standings } from './standings';
+
+/** What the sweeps of one search share. */
+export interface SweepTools {
+  problem: Problem;
+  standings: Standings;
+  front: Front;
+  labels: Labels;
+  bounds: LowerBounds;
+  /** By pattern. */
+  usable: Uint8Array;
+  isFlat: Uint8Array;
+  /** By berth, with every bag empty. */
+  arrivalBags: Int32Array;
+  readyBags: Int32Array;
+}
+
+/** Whether someone at a berth at a time could still make one of the deadlines. `skip` is 1 if a ride is yet to be counted. */
+function isInTime(
+  bounds: Int32Array,
+  berth: number,
+  time: number,
+  deadlines: readonly number[],
+  skip: number,
+): boolean {
+  const at = berth * LEVELS;
+  return (
+    time + bounds[at] <= deadlines[skip] ||
+    time + bounds[at + 1] <= deadlines[skip + 1] ||
+    time + bounds[at + 2] <= deadlines[skip + 2] ||
+    time + bounds[at + 3] <= deadlines[skip + 3]
+  );
+}
+
+/**
+ * Multi-criteria range RAPTOR towards one kind of exit. Departures are taken latest first and labels are kept from
+ * each to the next, so only what a departure improves is ever looked at. A round follows the runs that were just
+ * boarded, rather than whole patterns, because the lower bounds leave so few.
+ */
+export class Sweep {
+  readonly outcomes: Outcome[] = [];
+  private readonly laneBags: Int32Array;
+  private readonly exitsAt = new Map<number, End[]>();
+  private departure = 0;
+
+  constructor(
+    private readonly tools: SweepTools,
+    exits: readonly End[],
+  ) {
+    this.laneBags = new Int32Array(tools.problem.runs.firstRun.length).fill(NONE);
+    for (const exit of exits) append(this.exitsAt, exit.berth, exit);
+  }
+
+  /** `rivals` are the journeys of earlier sweeps, latest first. `standingAt` has each entry's, or null to leave it out. */
+  run(departures: readonly Departure[], standingAt: readonly (Standing | null)[], rivals: readonly Outcome[]): void {
+    const { labels, front, problem } = this.tools;
+    const { ofCall } = problem.runs.timetable.patterns;
+    let rival = 0;
+    for (let index = 0; index < departures.length;) {
+      this.departure = departures[index].time;
+      while (rival < rivals.length && rivals[rival].departure >= this.departure) front.add(rivals[rival++]);
+
+      let first = labels.count;
+      for (; index < departures.length && departures[index].time === this.departure; index++) {
+        const { entry, lane, run, call } = departures[index];
+        const standing = standingAt[entry];
+        if (standing) this.board(ofCall[call], lane, run, call, standing, ~entry);
+      }
+      while (first < labels.count) first = this.round(first);
+    }
+  }
+
+  /** Takes the aboard labels from `first` on through one ride and one change. Returns the first of the next. */
+  private round(first: number): number {
+    const { labels } = this.tools;
+    const firstArrival = labels.count;
+    for (let label = first; label < firstArrival; label++) if (!labels.isBeaten(label)) this.ride(label);
+    const firstReady = labels.count;
+    for (let label = firstArrival; label < firstReady; label++) if (!labels.isBeaten(label)) this.leave(label);
+    for (let label = firstArrival; label < firstReady; label++) if (!labels.isBeaten(label)) this.change(label);
+    const firstAboard = labels.count;
+    for (let label = firstReady; label < firstAboard; label++) if (!labels.isBeaten(label)) this.catchRuns(label);
+    return firstAboard;
+  }
+
+  private afterRide(standing: Standing, run: number, fromCall: number, toCall: number): Standing {
+    const { standings, problem } = this.tools;
+    const hop = hopOf(problem.runs, run, fromCall, toCall);
+    return standings.after(standing, basketAfter(problem.runs, standings.pricing, standing.basket, hop));
+  }
+
+  /** A flat fare is paid on boarding, and any other on alighting. */
+  private board(pattern: number, lane: number, run: number, call: number, before: Standing, parent: number): void {
+    const { labels, standings, problem, front, bounds } = this.tools;
+    const { runs } = problem;
+    const { route, firstCall } = runs.timetable.patterns;
+    const berth = runs.side.callBerth[call];
+    const leaves = departureAt(runs, run, call);
+    if (parent >= 0 && !isInTime(bounds.whenReady, berth, leaves, front.deadlines(before), 0)) return;
+
+    const isFlat = this.tools.isFlat[pattern] === 1;
+    const standing = isFlat
+      ? (before.afterRoute[route[pattern]] ??= this.afterRide(before, run, call, call + 1))
+      : before;
+    labels.offerAboard(standings, this.laneBags, lane, run, standing, call, firstCall[pattern + 1] - 1, isFlat, parent);
+  }
+
+  private ride(aboard: number): void {
+    const { labels, standings, front, problem, arrivalBags } = this.tools;
+    const { afterArrival } = this.tools.bounds;
+    const { runs } = problem;
+    const { callBerth, arriveSec } = runs.side;
+    const run = labels.time[aboard];
+    const boardedAt = labels.place[aboard];
+    const lastCall = labels.lastCall[aboard];
+    const standing = standings.all[labels.standing[aboard]];
+    const isFlat = this.tools.isFlat[runs.timetable.patterns.ofCall[boardedAt]];
+    const deadlines = front.deadlines(standing);
+    const start = runs.start[run];
+    const shift = runs.timingShift[run];
+    labels.markRidden(aboard);
+
+    for (let call = boardedAt + 1; call <= lastCall; call++) {
+      const berth = callBerth[call];
+      const time = start + arriveSec[shift + call];
+      if (!isInTime(afterArrival, berth, time, deadlines, 1 - isFlat)) continue;
+      const paid = isFlat ? standing : this.afterRide(standing, run, boardedAt, call);
+      labels.offer(standings, arrivalBags, berth, time, paid, call, aboard);
+    }
+  }
+
+  private leave(arrival: number): void {
+    const { labels, standings, front, problem, bounds } = this.tools;
+    const berth = problem.runs.side.callBerth[labels.place[arrival]];
+    const time = labels.time[arrival];
+    const standing = standings.all[labels.standing[arrival]];
+    if (time + bounds.afterArrival[berth * LEVELS] > front.deadlines(standing)[0]) return;
+
+    let label = arrival;
+    while (label >= 0) label = labels.parent[label];
+    for (const exit of this.exitsAt.get(berth) ?? []) {
+      const outcome = {
+        departure: this.departure,
+        arrival: firstOpen(exit, time) + exit.seconds,
+        vehicles: standing.vehicles + exit.vehicles,
+        pence: standing.floorPence[0] + exit.pence,
+        needs: standing.needs | exit.needs,
+        walkSec: problem.entries[~label].walkSec + exit.walkSec,
+        label: arrival,
+        exit,
+      };
+      const isAllowed = outcome.arrival <= problem.limit && outcome.vehicles <= problem.maxVehicles;
+      if (isAllowed && front.add(outcome)) this.outcomes.push(outcome);
+    }
+  }
+
+  private change(arrival: number): void {
+    const { labels, standings, front, problem, readyBags } = this.tools;
+    const { whenReady, afterArrival } = this.tools.bounds;
+    const { callBerth, changes } = problem.runs.side;
+    const berth = callBerth[labels.place[arrival]];
+    const arrivedAt = labels.time[arrival];
+    const standing = standings.all[labels.standing[arrival]];
+    const deadlines = front.deadlines(standing);
+    if (!isInTime(afterArrival, berth, arrivedAt, deadlines, 0)) return;
+
+    for (let change = changes.first[berth], end = changes.first[berth + 1]; change < end; change++) {
+      const to = changes.toBerth[change];
+      const time = arrivedAt + changes.seconds[change];
+      if (isInTime(whenReady, to, time, deadlines, 0))
+        labels.offer(standings, readyBags, to, time, standing, to, arrival);
+    }
+  }
+
+  private catchRuns(ready: number): void {
+    const { labels, standings, problem, usable } = this.tools;
+    const { runs } = problem;
+    const { firstLane, firstRun } = runs;
+    const { first, member } = runs.side.boardings;
+    const berth = labels.place[ready];
+    const time = labels.time[ready];
+    const standing = standings.all[labels.standing[ready]];
+
+    for (let boarding = first[berth], end = first[berth + 1]; boarding < end; boarding++) {
+      const call = member[boarding];
+      const pattern = runs.timetable.patterns.ofCall[call];
+      if (!usable[pattern]) continue;
+      for (let lane = firstLane[pattern]; lane < firstLane[pattern + 1]; lane++) {
+        const run = firstLeaving(runs, firstRun[lane], firstRun[lane + 1], call, time);
+        if (run < firstRun[lane + 1]) this.board(pattern, lane, run, call, standing, labels.parent[ready]);
+      }
+    }
+  }
+}
