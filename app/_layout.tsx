@@ -11,11 +11,13 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { useTheme } from '@/components/ui/theme';
 import { i18n, t } from '@/lib/i18n';
 import { fonts } from '@/lib/theme';
+import { useUpkeep } from '@/providers/upkeep';
 
 setI18n(i18n);
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
+  useUpkeep();
   const { dark, colors } = useTheme();
   const [loaded, failure] = useFonts({
     [fonts.regular]: AtkinsonHyperlegibleNext_400Regular,

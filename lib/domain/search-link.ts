@@ -4,10 +4,8 @@ import { latLonSchema, type LatLon } from './geo';
 import { instantSchema } from './instant';
 import { MODES, modeSchema, type Mode } from './mode';
 import { partySchema, type Party } from './party';
-
-interface NamedPoint extends LatLon {
-  name: string;
-}
+import type { NamedPoint } from './place';
+import type { JourneyQuery } from './query';
 
 export interface SearchEnd extends NamedPoint {
   /** The point or its name is the traveller's own: their position, a saved place or a pin. It stays out of links. */
@@ -25,6 +23,22 @@ export interface Search {
   timeType: 'depart' | 'arrive';
   modes: Mode[];
   party: Party;
+  /** The signed journey that this search continues. Links leave it out. */
+  replanOf?: JourneyQuery['replanOf'];
+}
+
+/** A time that has passed is searched from now, so an old link still gives something to catch. */
+export function queryFor({ from, to, time, timeType, modes, party, replanOf }: Search, nowMs: number): JourneyQuery {
+  const ahead = time !== null && Date.parse(time) > nowMs;
+  return {
+    from: { lat: from.lat, lon: from.lon },
+    to: { lat: to.lat, lon: to.lon },
+    time: ahead ? time : new Date(nowMs).toISOString(),
+    timeType: ahead ? timeType : 'depart',
+    modes,
+    party,
+    ...(replanOf && { replanOf }),
+  };
 }
 
 export type LinkParams = Record<string, string | string[] | undefined>;

@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import i18next from 'i18next';
 
 import { account } from './en/account';
 import { booking } from './en/booking';
@@ -17,7 +17,7 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance();
+export const i18n = i18next;
 
 void i18n.init({
   lng: 'en',

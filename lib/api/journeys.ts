@@ -1,0 +1,17 @@
+import type { JourneyOption } from '../domain/journey';
+import type { Outlook, OutlookRequest } from '../domain/outlook';
+import type { JourneyQuery } from '../domain/query';
+import type { RealtimeUpdate } from '../domain/realtime';
+import { request } from './client';
+
+export function searchJourneys(query: JourneyQuery): Promise<JourneyOption[]> {
+  return request({ method: 'POST', url: '/journeys/search', data: query });
+}
+
+export function fetchOutlooks(data: OutlookRequest): Promise<Outlook[]> {
+  return request({ method: 'POST', url: '/journeys/outlook', data });
+}
+
+export function fetchRealtime(tripIds: readonly string[]): Promise<RealtimeUpdate[]> {
+  return request({ method: 'GET', url: '/realtime', params: { tripIds: tripIds.join(',') } });
+}

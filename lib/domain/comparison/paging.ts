@@ -1,0 +1,55 @@
+import { MINUTE_MS } from '../instant';
+import type { JourneyOption } from '../journey';
+import { SEARCH_WINDOW_MS, type JourneyQuery } from '../query';
+import { hasTimetable } from './table';
+
+/** The options of one window of time, with the query that found them. */
+export interface Page {
+  query: JourneyQuery;
+  options: JourneyOption[];
+}
+
+export type Direction = 'earlier' | 'later';
+
+function forward(query: JourneyQuery): 1 | -1 {
+  return query.timeType === 'depart' ? 1 : -1;
+}
+
+function isOnward(query: JourneyQuery, direction: Direction): boolean {
+  return (direction === 'later') === (query.timeType === 'depart');
+}
+
+/** How far into the query's window an option lies: after the time to leave, or before the time to arrive. */
+function depthMs(query: JourneyQuery, option: JourneyOption): number {
+  const at = query.timeType === 'depart' ? option.departAt : option.arriveAt;
+  return forward(query) * (Date.parse(at) - Date.parse(query.time));
+}
+
+function timetabledDepthsMs({ query, options }: Page): number[] {
+  return options.filter((journey) => hasTimetable({ journey })).map((option) => depthMs(query, option));
+}
+
+/** No bus or train falls in the window, so the server has offered the next ones beyond it. */
+export function looksBeyondWindow(page: Page): boolean {
+  const depthsMs = timetabledDepthsMs(page);
+  return depthsMs.length > 0 && Math.min(...depthsMs) >= SEARCH_WINDOW_MS;
+}
+
+/** The query whose window adjoins the page's, or null when that window is already past. */
+export function adjoiningQuery(page: Page, direction: Direction, nowMs: number): JourneyQuery | null {
+  const { query } = page;
+  const timeMs = Date.parse(query.time);
+  const coveredMs = looksBeyondWindow(page) ? Math.max(...timetabledDepthsMs(page)) + 1000 : SEARCH_WINDOW_MS;
+  const stepMs = isOnward(query, direction) ? coveredMs : SEARCH_WINDOW_MS;
+  const nextMs = direction === 'later' ? timeMs + stepMs : timeMs - stepMs;
+  const windowEndMs = query.timeType === 'depart' ? timeMs : nextMs;
+  if (direction === 'earlier' && windowEndMs < nowMs + MINUTE_MS) return null;
+  return { ...query, time: new Date(Math.max(nextMs, nowMs)).toISOString() };
+}
+
+/** A reply may run into the page that it was reached from. This keeps each option to one page. */
+export function withoutOverlap(options: readonly JourneyOption[], from: Page, direction: Direction): JourneyOption[] {
+  const seen = new Set(from.options.map(({ id }) => id));
+  const onward = isOnward(from.query, direction);
+  return options.filter((option) => !seen.has(option.id) && (onward || depthMs(from.query, option) < 0));
+}

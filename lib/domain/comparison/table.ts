@@ -1,0 +1,61 @@
+import { MINUTE_MS } from '../instant';
+import { isTimetabled } from '../mode';
+import { isComplete } from '../price';
+import type { JourneyQuery } from '../query';
+import type { Assessment } from './assessment';
+import { costOfMissingMin } from './timing';
+
+export const MAX_COMPARED = 3;
+
+export function hasTimetable({ journey }: Pick<Assessment, 'journey'>): boolean {
+  return journey.legs.some((leg) => isTimetabled(leg.mode));
+}
+
+/** The most that missing any one change would cost. Null until that is known of every change. */
+export function worstLossMin({ changes }: Assessment): number | null {
+  const losses = changes.map(costOfMissingMin).filter((loss) => loss !== null);
+  return losses.length < changes.length ? null : Math.max(0, ...losses);
+}
+
+function minute(ms: number): number {
+  return Math.floor(ms / MINUTE_MS);
+}
+
+type Score = (option: Assessment, timeType: JourneyQuery['timeType']) => number | null;
+
+/** Less is better. Null is unknown, or neither better nor worse. */
+const SCORES = {
+  leaves: ({ departMs }, timeType) => (timeType === 'arrive' ? -minute(departMs) : null),
+  arrives: ({ arriveMs }, timeType) => (timeType === 'depart' ? minute(arriveMs) : null),
+  takes: ({ durationMin }) => durationMin,
+  price: ({ price }) => (isComplete(price) ? price.pence : null),
+  payNow: () => null,
+  payOnTheDay: () => null,
+  changes: ({ journey }) => journey.changes,
+  ifMissed: (option) => (option.changes.length === 0 ? -1 : worstLossMin(option)),
+  walking: ({ walkM }) => Math.round(walkM / 10),
+  longestWait: ({ longestWaitMin }) => longestWaitMin,
+  stepFree: ({ stepFree }) => ({ yes: 0, unknown: null, no: 1 })[stepFree],
+  co2: ({ journey }) => journey.co2Grams,
+  runs: (option) => (hasTimetable(option) ? (option.outlook?.everyMin ?? null) : null),
+  lastBack: ({ outlook }) =>
+    outlook && (outlook.lastBackAt === null ? Infinity : -minute(Date.parse(outlook.lastBackAt))),
+} satisfies Record<string, Score>;
+
+export type RowName = keyof typeof SCORES;
+
+export interface Row {
+  name: RowName;
+  /** For each option: no other is known to be better, and one is known to be worse. */
+  best: boolean[];
+}
+
+export function comparisonRows(options: readonly Assessment[], timeType: JourneyQuery['timeType']): Row[] {
+  return (Object.keys(SCORES) as RowName[]).map((name) => {
+    const score: Score = SCORES[name];
+    const scores = options.map((option) => (option.disruption ? null : score(option, timeType)));
+    const known = scores.filter((value) => value !== null);
+    const least = Math.min(...known);
+    return { name, best: scores.map((value) => value === least && known.some((other) => other > least)) };
+  });
+}
