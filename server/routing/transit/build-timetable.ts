@@ -4,7 +4,7 @@ import { concatenated, groupIndexes, offsetsOf } from './groups';
 import { findPatterns, type Pattern } from './patterns';
 import { CallRule, NONE, type Schedule } from './schedule';
 import type { Changes, ChangeTimes, Footpaths, Patterns, Side, Timetable, Workings } from './timetable';
-import { lastSec, lowerHops, mirroredTiming, NEVER, rulesAt, type Timing } from './timing';
+import { endToEnd, lastSec, lowerHops, mirroredTiming, NEVER, rulesAt, type Timing } from './timing';
 
 const USUAL_CHANGE_TIMES: ChangeTimes = { changeSec: 2 * 60, ontoTrainSec: 5 * 60 };
 
@@ -73,15 +73,13 @@ function sideOf(found: readonly Pick<Pattern, 'berths' | 'timings'>[], firstCall
   });
 
   const boardingBerth = callBerth.map((berth, call) => (callRules[call] & CallRule.noPickup ? NONE : berth));
-  const timings = found.flatMap((pattern) => pattern.timings);
   return {
     callBerth,
     callRules,
     leastHopSec,
     boardings: groupIndexes(boardingBerth, changes.first.length - 1),
     changes,
-    arriveSec: concatenated(timings.map(({ arriveSec }) => arriveSec)),
-    departSec: concatenated(timings.map(({ departSec }) => departSec)),
+    ...endToEnd(found.flatMap(({ timings }) => timings)),
   };
 }
 

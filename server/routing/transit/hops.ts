@@ -1,4 +1,4 @@
-import { type LiveRuns, NO_DATA, runKey } from './live';
+import { knownDelay, type LiveRuns, runKey } from './live';
 import type { Pricing } from './pricing';
 import type { Ride } from './request';
 import type { Runs } from './runs';
@@ -22,10 +22,6 @@ export function hopOf(runs: Runs, run: number, fromCall: number, toCall: number)
   return { working: runs.working[run], day: runs.day[run], from, to: from + toCall - fromCall };
 }
 
-function known(delaySec: number | undefined): number | null {
-  return delaySec === undefined || delaySec === NO_DATA ? null : delaySec;
-}
-
 function rideOn(
   schedule: Schedule,
   trip: number,
@@ -47,8 +43,8 @@ function rideOn(
     toStop: calls.stop[first + toPosition],
     departAt: start + calls.departSec[first + fromPosition],
     arriveAt: start + calls.arriveSec[first + toPosition],
-    departDelaySec: known(run?.departDelaySec[fromPosition]),
-    arriveDelaySec: known(run?.arriveDelaySec[toPosition]),
+    departDelaySec: knownDelay(run?.departDelaySec[fromPosition]),
+    arriveDelaySec: knownDelay(run?.arriveDelaySec[toPosition]),
   };
 }
 

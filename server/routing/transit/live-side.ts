@@ -1,8 +1,8 @@
-import { concatenated, membersOf } from './groups';
+import { membersOf } from './groups';
 import { type LiveRuns, runKey } from './live';
 import { NONE } from './schedule';
 import type { Side, Timetable, Workings } from './timetable';
-import { firstSec, lastSec, liveTiming, lowerHops, mirroredTiming, type Timing } from './timing';
+import { endToEnd, firstSec, lastSec, liveTiming, lowerHops, mirroredTiming, type Timing } from './timing';
 
 /** One side of the timetable, with a timing added for each run that live data speaks of. */
 export interface LiveSide {
@@ -43,7 +43,5 @@ export function liveSideOf(timetable: Timetable, isMirrored: boolean, live: Live
       nextOffset += timing.arriveSec.length;
     }
   }
-  const arriveSec = concatenated(all.map((timing) => timing.arriveSec));
-  const departSec = concatenated(all.map((timing) => timing.departSec));
-  return { ...result, side: { ...scheduled, leastHopSec, arriveSec, departSec } };
+  return { ...result, side: { ...scheduled, leastHopSec, ...endToEnd(all) } };
 }

@@ -19,3 +19,7 @@ export const NO_LIVE_RUNS: LiveRuns = new Map();
 export function runKey(trip: number, day: number): number {
   return day * 2 ** 31 + trip;
 }
+
+export function knownDelay(delaySec: number | undefined): number | null {
+  return delaySec === undefined || delaySec === NO_DATA ? null : delaySec;
+}

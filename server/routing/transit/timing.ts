@@ -1,4 +1,5 @@
-import { type LiveRuns, NO_DATA, NO_LIVE_RUNS, runKey } from './live';
+import { concatenated } from './groups';
+import { type LiveRun, type LiveRuns, NO_DATA, NO_LIVE_RUNS, runKey } from './live';
 import { CallRule, type Schedule } from './schedule';
 
 /** Later than any time in a search, and small enough that a few of them add up within 31 bits. */
@@ -17,44 +18,64 @@ function bare(sec: number): number {
   return sec - Math.round(sec / NEVER) * NEVER;
 }
 
-/** Null if live data says that the trips can't be ridden: one is cancelled, or leaves before the last is in. */
-export function liveTiming(schedule: Schedule, parts: ArrayLike<number>, day: number, live: LiveRuns): Timing | null {
-  const { trips, calls } = schedule;
-  let callCount = 0;
-  for (let part = 0; part < parts.length; part++) callCount += trips.callCount[parts[part]];
-  const arriveSec = new Int32Array(callCount);
-  const departSec = new Int32Array(callCount);
+/** One trip's times from its scheduled start, never going backwards. */
+function tripTiming({ trips, calls }: Schedule, trip: number, run?: LiveRun): Timing {
+  const first = trips.firstCall[trip];
+  const count = trips.callCount[trip];
+  const arriveSec = calls.arriveSec.slice(first, first + count);
+  const departSec = calls.departSec.slice(first, first + count);
+  if (!run) return { arriveSec, departSec };
 
-  let at = 0;
-  let reachedSec = -NEVER;
-  for (let part = 0; part < parts.length; part++) {
-    const trip = parts[part];
-    const run = live.get(runKey(trip, day));
-    if (run?.cancelled) return null;
-    const offsetSec = trips.startSec[trip] - trips.startSec[parts[0]];
-    const last = trips.callCount[trip] - 1;
-    for (let position = 0; position <= last; position++, at++) {
-      const call = trips.firstCall[trip] + position;
-      const departure = offsetSec + calls.departSec[call] + delayOrZero(run?.departDelaySec[position]);
-      const arrival = offsetSec + calls.arriveSec[call] + delayOrZero(run?.arriveDelaySec[position]);
-      if (position === 0 && departure < reachedSec) return null;
-
-      // Where live data starts or stops part way along, times can step back. A vehicle's can't.
-      const reachedAt = position === 0 ? departure : Math.max(reachedSec, arrival);
-      const rules = calls.rules[call] | (run?.skipped[position] ? CallRule.noPickup | CallRule.noDropOff : 0);
-      const setsDown = part === parts.length - 1 && position > 0 && !(rules & CallRule.noDropOff);
-      const picksUp = part === 0 && position < last && !(rules & CallRule.noPickup);
-      reachedSec = position === last ? reachedAt : Math.max(reachedAt, departure);
-      arriveSec[at] = reachedAt + (setsDown ? 0 : NEVER);
-      // Nobody is promised a departure later than the one that they are shown.
-      departSec[at] = Math.min(reachedSec, departure) - (picksUp ? 0 : NEVER);
-    }
+  // A call without data keeps its scheduled time, as far as the reports before and after it allow.
+  let laterSec = NEVER;
+  const reported = (sec: number, delaySec: number): number =>
+    delaySec === NO_DATA ? Math.min(sec, laterSec) : sec + delaySec;
+  for (let position = count - 1; position >= 0; position--) {
+    laterSec = departSec[position] = reported(departSec[position], run.departDelaySec[position]);
+    laterSec = arriveSec[position] = reported(arriveSec[position], run.arriveDelaySec[position]);
+  }
+  let earlierSec = -NEVER;
+  for (let position = 0; position < count; position++) {
+    earlierSec = arriveSec[position] = Math.max(earlierSec, arriveSec[position]);
+    earlierSec = departSec[position] = Math.max(earlierSec, departSec[position]);
   }
   return { arriveSec, departSec };
 }
 
-function delayOrZero(delaySec: number | undefined): number {
-  return delaySec === undefined || delaySec === NO_DATA ? 0 : delaySec;
+/** Null if live data says that the trips can't be ridden: one is cancelled, or leaves before the one before it is in. */
+export function liveTiming(schedule: Schedule, parts: ArrayLike<number>, day: number, live: LiveRuns): Timing | null {
+  const { trips, calls } = schedule;
+  const timings: Timing[] = [];
+  let endSec = -NEVER;
+  for (let part = 0; part < parts.length; part++) {
+    const trip = parts[part];
+    const run = live.get(runKey(trip, day));
+    const { arriveSec, departSec } = tripTiming(schedule, trip, run);
+    const offsetSec = trips.startSec[trip] - trips.startSec[parts[0]];
+    const last = arriveSec.length - 1;
+    arriveSec[0] = departSec[0];
+    departSec[last] = arriveSec[last];
+    if (run?.cancelled || offsetSec + departSec[0] < endSec) return null;
+    endSec = offsetSec + arriveSec[last];
+
+    for (let position = 0; position <= last; position++) {
+      const rules = calls.rules[trips.firstCall[trip] + position];
+      const stops = !run?.skipped[position];
+      const setsDown = stops && part === parts.length - 1 && position > 0 && !(rules & CallRule.noDropOff);
+      const picksUp = stops && part === 0 && position < last && !(rules & CallRule.noPickup);
+      arriveSec[position] += offsetSec + (setsDown ? 0 : NEVER);
+      departSec[position] += offsetSec - (picksUp ? 0 : NEVER);
+    }
+    timings.push({ arriveSec, departSec });
+  }
+  return timings.length === 1 ? timings[0] : endToEnd(timings);
+}
+
+export function endToEnd(timings: readonly Timing[]): Timing {
+  return {
+    arriveSec: concatenated(timings.map(({ arriveSec }) => arriveSec)),
+    departSec: concatenated(timings.map(({ departSec }) => departSec)),
+  };
 }
 
 export function scheduledTiming(schedule: Schedule, parts: ArrayLike<number>): Timing {
@@ -84,10 +105,8 @@ export function lastSec({ arriveSec }: Timing): number {
 
 /** Lowers a pattern's least times between calls to this timing's, where it is quicker. */
 export function lowerHops(leastHopSec: Int32Array, firstCall: number, { arriveSec, departSec }: Timing): void {
-  let leftSec = bare(departSec[0]);
   for (let position = 1; position < arriveSec.length; position++) {
-    const reachedSec = bare(arriveSec[position]);
-    leastHopSec[firstCall + position] = Math.min(leastHopSec[firstCall + position], Math.max(0, reachedSec - leftSec));
-    leftSec = Math.max(reachedSec, bare(departSec[position]));
+    const hopSec = bare(arriveSec[position]) - bare(departSec[position - 1]);
+    leastHopSec[firstCall + position] = Math.min(leastHopSec[firstCall + position], hopSec);
   }
 }
