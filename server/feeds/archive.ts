@@ -95,7 +95,7 @@ async function list(source: ArchiveSource, label: string): Promise<ZipListing> {
     const files = Object.entries(source.files).map(([path, content]) => {
       return { path, size: Buffer.byteLength(content), open: fileOf(path, content).open };
     });
-    return { files, close() {} };
+    return { files, async close() {} };
   }
   if (!(await stat(source.path)).isDirectory()) return listZip(source.path, label);
   const names = (await readdir(source.path)).filter((name) => /\.(txt|geojson)$/i.test(name));
@@ -103,7 +103,7 @@ async function list(source: ArchiveSource, label: string): Promise<ZipListing> {
     const path = join(source.path, name);
     return { path: name, size: (await stat(path)).size, open: fileAt(path).open };
   });
-  return { files: await Promise.all(files), close() {} };
+  return { files: await Promise.all(files), async close() {} };
 }
 
 /** Opens a source for as long as `use` takes. */
@@ -118,6 +118,6 @@ export async function withArchive<T>(
   try {
     return await use(new Archive(options.label, listing.files, options.onProgress));
   } finally {
-    listing.close();
+    await listing.close();
   }
 }

@@ -1,5 +1,5 @@
-import { posix } from 'node:path';
-import { pipeline } from 'node:stream';
+import { type FileHandle, open } from 'node:fs/promises';
+import { pipeline, Readable } from 'node:stream';
 import { crc32, createInflateRaw } from 'node:zlib';
 
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
@@ -11,18 +11,53 @@ const MAX_ENTRIES = 2000;
 /** Timetables shrink about tenfold, and a zip bomb about a thousandfold. */
 const MAX_COMPRESSION = 200;
 const HARMLESS_BYTES = 4 * 1024 * 1024;
+const END_SIGNATURE = 'PK\x05\x06';
+const END_RECORD_BYTES = 22;
 
 export interface ZipListing {
   /** By path inside the zip. */
   files: { path: string; size: number; open: TableFile['open'] }[];
-  close(): void;
+  close(): Promise<void>;
+}
+
+/** A file that reads as zeros past its end. */
+class PaddedFile extends yauzl.RandomAccessReader {
+  constructor(private readonly file: FileHandle) {
+    super();
+  }
+
+  override _readStreamForRange(start: number, end: number): Readable {
+    return Readable.from(this.chunks(start, end), { objectMode: false });
+  }
+
+  private async *chunks(start: number, end: number): AsyncGenerator<Buffer> {
+    for (let position = start; position < end; position += CHUNK_BYTES) {
+      const chunk = Buffer.alloc(Math.min(CHUNK_BYTES, end - position));
+      await this.file.read(chunk, 0, chunk.length, position);
+      yield chunk;
+    }
+  }
+}
+
+/**
+ * The size that a zip's closing record implies, or null if it has none. Agencies publish zips whose closing comment
+ * is cut off, which other tools open, but yauzl wants the file to end exactly where the comment does.
+ */
+async function statedSize(file: FileHandle): Promise<number | null> {
+  const { size } = await file.stat();
+  const tail = Buffer.alloc(Math.min(size, END_RECORD_BYTES + 0xffff));
+  await file.read(tail, 0, tail.length, size - tail.length);
+  const record = tail.length < END_RECORD_BYTES ? -1 : tail.lastIndexOf(END_SIGNATURE, -END_RECORD_BYTES);
+  if (record === -1) return null;
+  return size - tail.length + record + END_RECORD_BYTES + tail.readUInt16LE(record + END_RECORD_BYTES - 2);
 }
 
 export async function listZip(path: string, label: string): Promise<ZipListing> {
-  const zip = await yauzl.openPromise(path, { autoClose: false }).catch((error: Error) => {
-    throw new FeedError(label, null, `${posix.basename(path)} is not a zip file, or is cut short (${error.message})`);
-  });
+  const file = await open(path);
   try {
+    const zipSize = await statedSize(file);
+    if (zipSize === null) throw new FeedError(path, null, 'it is not a zip file, or it is cut short');
+    const zip = await yauzl.fromRandomAccessReaderPromise(new PaddedFile(file), zipSize, { autoClose: false });
     if (zip.entryCount > MAX_ENTRIES) throw new FeedError(label, null, `the zip holds over ${MAX_ENTRIES} files`);
     const files: ZipListing['files'] = [];
     for await (const entry of zip.eachEntry()) {
@@ -33,9 +68,9 @@ export async function listZip(path: string, label: string): Promise<ZipListing> 
       }
       files.push({ path: entry.fileName, size, open: () => unpack(zip, entry) });
     }
-    return { files, close: () => zip.close() };
+    return { files, close: () => file.close() };
   } catch (error) {
-    zip.close();
+    await file.close();
     throw error;
   }
 }

@@ -1,5 +1,5 @@
 /**
- * Every loaded timetable as plain columns. A stop, route, trip, call, service or shape is an index into its table.
+ * Every loaded timetable as plain columns. A stop, route, trip, call or service is an index into its table.
  * Ids are the feed's own, as GTFS-Realtime names them, so they are unique only together with `feed`.
  */
 export interface Schedule {
@@ -75,7 +75,6 @@ export interface Trips {
   headsigns: string[];
   /** Trips of one block are worked by one vehicle, in turn. `NONE` where the feed does not say. */
   block: Int32Array;
-  shape: Int32Array;
   wheelchair: Uint8Array;
   bikes: Uint8Array;
   /**
@@ -96,6 +95,10 @@ export interface Calls {
   rules: Uint8Array;
   /** The feed's `stop_sequence`. */
   sequence: Uint32Array;
+  /** From the first call: along the shape where there is one, else from stop to stop. */
+  distanceM: Int32Array;
+  /** The first point in `Shapes` that comes after the stop, or `NONE` where the stop is on no shape. */
+  shapePoint: Int32Array;
 }
 
 /**
@@ -126,10 +129,8 @@ export interface Transfer {
   toTrip: number;
 }
 
+/** The points of every shape, end to end, in millionths of a degree. */
 export interface Shapes {
-  /** A shape's points are `firstPoint[shape]` up to `firstPoint[shape + 1]`. */
-  firstPoint: Int32Array;
-  /** Millionths of a degree. */
   latE6: Int32Array;
   lonE6: Int32Array;
 }

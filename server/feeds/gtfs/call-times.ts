@@ -1,0 +1,69 @@
+import { Call } from './feed';
+
+export const BLANK = -1;
+
+const DAY_SEC = 86_400;
+/** Rounding and hand-editing put a time this far back. Any further, and there is no telling which one is wrong. */
+const MAX_SLIP_SEC = 300;
+
+type Settled = { startSec: number; mended: string[] } | { skipped: string };
+
+/** Makes a trip's times complete, ascending and relative to its first departure, in place. */
+export function settleTimes(calls: Int32Array): Settled {
+  const last = calls.length - Call.size;
+  let hasBlanks = false;
+  let wrapped = false;
+  let slipped = false;
+  let latest = 0;
+
+  for (let at = 0; at <= last; at += Call.size) {
+    if (calls[at + Call.departSec] === BLANK) calls[at + Call.departSec] = calls[at + Call.arriveSec];
+    // Nobody arrives at the first stop or leaves the last, and feeds put anything there.
+    if (at === 0 || calls[at + Call.arriveSec] === BLANK) calls[at + Call.arriveSec] = calls[at + Call.departSec];
+    if (at === last) calls[at + Call.departSec] = calls[at + Call.arriveSec];
+    if (calls[at + Call.arriveSec] === BLANK) {
+      if (at === 0 || at === last) return { skipped: 'trips with no time at their first or last stop' };
+      hasBlanks = true;
+      continue;
+    }
+    for (let field = at + Call.arriveSec; field <= at + Call.departSec; field++) {
+      let time = calls[field];
+      if (latest - time > DAY_SEC / 2) {
+        wrapped = true;
+        time += DAY_SEC;
+      }
+      if (latest - time > MAX_SLIP_SEC) return { skipped: 'trips whose times go backwards' };
+      if (time < latest) slipped = true;
+      else latest = time;
+      calls[field] = latest;
+    }
+  }
+
+  if (hasBlanks) spreadBlanks(calls);
+  const startSec = calls[Call.departSec];
+  for (let at = 0; at <= last; at += Call.size) {
+    calls[at + Call.arriveSec] -= startSec;
+    calls[at + Call.departSec] -= startSec;
+  }
+  const mended: string[] = [];
+  if (hasBlanks) mended.push('trips with blank times, by spreading them evenly');
+  if (wrapped) mended.push('trips whose times start again at midnight, by counting on past 24:00');
+  if (slipped) mended.push('trips with a time just before the one above it, by holding it back');
+  return { startSec, mended };
+}
+
+/** Evenly by stop count, rounded down. */
+function spreadBlanks(calls: Int32Array): void {
+  let before = 0;
+  for (let after = Call.size; after < calls.length; after += Call.size) {
+    if (calls[after + Call.arriveSec] === BLANK) continue;
+    const fromSec = calls[before + Call.departSec];
+    const takesSec = calls[after + Call.arriveSec] - fromSec;
+    for (let at = before + Call.size; at < after; at += Call.size) {
+      const time = fromSec + Math.floor((takesSec * (at - before)) / (after - before));
+      calls[at + Call.arriveSec] = time;
+      calls[at + Call.departSec] = time;
+    }
+    before = after;
+  }
+}

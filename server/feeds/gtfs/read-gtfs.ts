@@ -1,0 +1,44 @@
+import type { Schedule, Transfer } from '../../routing/transit/schedule';
+import { type ArchiveSource, withArchive } from '../archive';
+import { FeedError } from '../feed-error';
+import { emptyReport, type ImportReport } from '../import-report';
+import type { Feed, GtfsOptions, Reading } from './feed';
+import { mergeFeeds } from './merge-feeds';
+import { readFeed } from './read-feed';
+import { foldSameTrips } from './same-trips';
+import { ServiceDays } from './service-days';
+import { readTransfers } from './transfers';
+
+export type GtfsSource = ArchiveSource & { id: string };
+
+export interface Gtfs {
+  schedule: Schedule;
+  report: ImportReport;
+}
+
+/** Reads one or more feeds into one schedule. A broken feed throws a `FeedError`. */
+export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOptions = {}): Promise<Gtfs> {
+  const repeated = sources.find((source, index) => sources.findIndex(({ id }) => id === source.id) < index);
+  if (repeated) throw new FeedError(repeated.id, null, 'two timetables have this id');
+  const report = emptyReport();
+  const open = <T>(source: GtfsSource, read: (reading: Reading) => Promise<T>): Promise<T> =>
+    withArchive(source, { label: source.id, onProgress: options.onProgress }, (archive) =>
+      read({ feedId: source.id, archive, options, report }),
+    );
+
+  const feeds: Feed[] = [];
+  for (const source of sources) feeds.push(await open(source, (reading) => readFeed(reading, false)));
+  const serviceDays = new ServiceDays(feeds.flatMap((feed) => [...feed.services.values()]));
+  const merged = mergeFeeds(feeds, serviceDays);
+  foldSameTrips(merged, feeds, serviceDays, report);
+
+  // These tables point at stops, routes and trips, so they wait until those have their places.
+  const transfers: Transfer[][] = [];
+  for (const [index, feed] of feeds.entries()) {
+    await open(sources[index], async (reading) => {
+      transfers.push(await readTransfers(reading, feed));
+    });
+  }
+  const services = serviceDays.build(merged.trips.service);
+  return { schedule: { ...merged, services, transfers: transfers.flat() }, report };
+}

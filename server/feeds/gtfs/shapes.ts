@@ -1,0 +1,48 @@
+import { note, tally } from '../import-report';
+import type { Reading, Run, Shape } from './feed';
+import { SequencedRows } from './sequenced-rows';
+import { isRealPosition } from './stop-positions';
+
+const LAT = 0;
+const LON = 1;
+
+/** Reads the shapes that the runs follow, and no others. */
+export async function readShapes({ archive, report }: Reading, runs: readonly Run[]): Promise<Map<string, Shape>> {
+  const file = archive.nameOf('shapes.txt');
+  const ids = [...new Set(runs.map((run) => run.shapeId))].filter((id) => id !== '');
+  const shapes = new Map<string, Shape>();
+  if (ids.length === 0) return shapes;
+
+  const groups = new Map(ids.map((id, group) => [id, group]));
+  const rows = new SequencedRows(file, 'shape_pt_sequence', ids.length, 2);
+  await archive.read('shapes.txt', (table) => {
+    const id = table.column('shape_id');
+    const latColumn = table.column('shape_pt_lat');
+    const lonColumn = table.column('shape_pt_lon');
+    const sequence = table.column('shape_pt_sequence');
+    const groupOfRow = id.cached(() => groups.get(id.required()));
+    return () => {
+      const group = groupOfRow();
+      if (group === undefined) return;
+      const lat = latColumn.number();
+      const lon = lonColumn.number();
+      if (!isRealPosition(lat, lon)) return note(report.skipped, file, 'points with no usable position', id.text());
+      const row = rows.add(group, sequence.integer(), table.line);
+      rows.set(row, LAT, Math.round(lat * 1e6));
+      rows.set(row, LON, Math.round(lon * 1e6));
+    };
+  });
+
+  ids.forEach((id, group) => {
+    const points = rows.rowsOf(group);
+    if (points.length < 2) return note(report.mended, file, 'missing shapes, by drawing from stop to stop', id);
+    const shape = new Int32Array(points.length * 2);
+    points.forEach((row, point) => {
+      shape[point * 2] = rows.get(row, LAT);
+      shape[point * 2 + 1] = rows.get(row, LON);
+    });
+    shapes.set(id, shape);
+  });
+  tally(report.read, file, 'shapes', shapes.size);
+  return shapes;
+}

@@ -1,0 +1,111 @@
+import { distanceM, type LatLon } from '@/lib/domain/geo';
+
+import { note } from '../import-report';
+import { Call, type FeedStop, type Reading, type Run, stopsOf } from './feed';
+
+/** What a missing position turns into: zero degrees, and zero on the British National Grid. */
+const PLACEHOLDERS: LatLon[] = [
+  { lat: 0, lon: 0 },
+  { lat: 49.7668, lon: -7.5571 },
+];
+const PLACEHOLDER_DEGREES = 0.01;
+const FAR_FROM_THE_REST_M = 1_000_000;
+/** No vehicle covers more than this leeway plus this speed, however roughly its times are rounded. */
+const LEEWAY_M = 30_000;
+const TOP_SPEED_M_PER_SEC = 100;
+
+export function isRealPosition(lat: number, lon: number): boolean {
+  const isNear = (place: LatLon): boolean =>
+    Math.abs(lat - place.lat) < PLACEHOLDER_DEGREES && Math.abs(lon - place.lon) < PLACEHOLDER_DEGREES;
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !PLACEHOLDERS.some(isNear);
+}
+
+function centreOf(stops: readonly FeedStop[]): LatLon {
+  const real = stops.filter((stop) => isRealPosition(stop.lat, stop.lon));
+  const median = (values: number[]): number => new Float64Array(values).sort()[values.length >> 1] ?? 0;
+  return { lat: median(real.map((stop) => stop.lat)), lon: median(real.map((stop) => stop.lon)) };
+}
+
+function nameOf(stop: FeedStop): string {
+  return stop.name === stop.id ? stop.id : `${stop.name} [${stop.id}]`;
+}
+
+function moveTo(stop: FeedStop, { lat, lon }: LatLon): void {
+  stop.lat = lat;
+  stop.lon = lon;
+}
+
+/** Mends what can be told from `stops.txt` alone. */
+export function mendPositions(stops: readonly FeedStop[], { archive, options, report }: Reading): void {
+  const file = archive.nameOf('stops.txt');
+  const { covers } = options;
+  const swapWhere = (isSwapped: (stop: LatLon, swapped: LatLon) => boolean): void => {
+    for (const stop of stops) {
+      const swapped = { lat: stop.lon, lon: stop.lat };
+      if (!isRealPosition(swapped.lat, swapped.lon) || !isSwapped(stop, swapped)) continue;
+      moveTo(stop, swapped);
+      note(report.mended, file, 'stops with latitude and longitude swapped', nameOf(stop));
+    }
+  };
+  // The coverage area comes first, as it can tell even when most of the feed is swapped.
+  if (covers) swapWhere((stop, swapped) => covers(swapped.lat, swapped.lon) && !covers(stop.lat, stop.lon));
+  const centre = centreOf(stops);
+  swapWhere((stop, swapped) => {
+    const awayM = distanceM(stop, centre);
+    return awayM > FAR_FROM_THE_REST_M && distanceM(swapped, centre) < awayM / 5;
+  });
+
+  const lost = stops.filter((stop) => !isRealPosition(stop.lat, stop.lon));
+  for (const stop of lost) stop.located = false;
+  for (const stop of lost) {
+    if (stop.parent?.located) {
+      moveTo(stop, stop.parent);
+      stop.located = true;
+      note(report.mended, file, "stops with no usable position, by taking their station's", nameOf(stop));
+    } else {
+      moveTo(stop, centre);
+    }
+  }
+}
+
+/** Finds the stops that their trips could not reach in time, and puts every misplaced stop between its neighbours. */
+export function placeAlongRuns(stops: readonly FeedStop[], runs: readonly Run[], { archive, report }: Reading): void {
+  for (const run of runs) markOutliers(run, stopsOf(run, stops));
+  const misplaced = stops.filter((stop) => stop.isStopOrStation && !stop.located);
+  if (misplaced.length === 0) return;
+
+  for (const run of runs) {
+    const called = stopsOf(run, stops);
+    let before = -1;
+    for (let after = 0; after <= called.length; after++) {
+      if (after < called.length && !called[after].located) continue;
+      const from: FeedStop | undefined = called[before] ?? called[after];
+      const to: FeedStop | undefined = called[after] ?? from;
+      for (let position = before + 1; from && to && position < after; position++) {
+        const share = (position - before) / (after - before);
+        moveTo(called[position], {
+          lat: from.lat + (to.lat - from.lat) * share,
+          lon: from.lon + (to.lon - from.lon) * share,
+        });
+      }
+      before = after;
+    }
+  }
+  const what = 'stops with no usable position, by drawing them along their route; nobody is sent to walk to them';
+  for (const stop of misplaced) note(report.mended, archive.nameOf('stops.txt'), what, nameOf(stop));
+}
+
+/** A stop is the odd one out when it is impossibly far from two others that are near enough to each other. */
+function markOutliers(run: Run, called: readonly FeedStop[]): void {
+  if (called.length < 3) return;
+  const timeAt = (position: number): number => run.calls[position * Call.size + Call.arriveSec];
+  const isTooFar = (a: number, b: number): boolean =>
+    distanceM(called[a], called[b]) > LEEWAY_M + TOP_SPEED_M_PER_SEC * Math.abs(timeAt(a) - timeAt(b));
+  const last = called.length - 1;
+  for (let position = 0; position <= last; position++) {
+    const one = position === 0 ? 2 : position - 1;
+    const other = position === last ? last - 2 : position + 1;
+    if (!called[one].located || !called[other].located) continue;
+    if (isTooFar(position, one) && isTooFar(position, other) && !isTooFar(one, other)) called[position].located = false;
+  }
+}
