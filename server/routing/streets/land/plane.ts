@@ -1,0 +1,41 @@
+import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@/lib/domain/geo';
+
+/** Metres east and north on a flat plan, which is true to scale along one latitude. */
+export interface Position {
+  x: number;
+  y: number;
+}
+
+export function metresPerDegreeOfLongitude(lat: number): number {
+  return METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
+export function project({ lat, lon }: LatLon, xScale: number): Position {
+  return { x: lon * xScale, y: lat * METRES_PER_DEGREE };
+}
+
+export function unproject({ x, y }: Position, xScale: number): LatLon {
+  return { lat: y / METRES_PER_DEGREE, lon: x / xScale };
+}
+
+export function apartM(a: Position, b: Position): number {
+  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+}
+
+/** Twice the triangle's area: positive when `c` is left of the line from `a` to `b`. */
+export function leftOf(a: Position, b: Position, c: Position): number {
+  return (b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x);
+}
+
+export function nearestOnSegment(point: Position, a: Position, b: Position): Position {
+  const alongX = b.x - a.x;
+  const alongY = b.y - a.y;
+  const along = ((point.x - a.x) * alongX + (point.y - a.y) * alongY) / (alongX ** 2 + alongY ** 2) || 0;
+  const share = Math.max(0, Math.min(1, along));
+  return { x: a.x + share * alongX, y: a.y + share * alongY };
+}
+
+/** Positive for a ring that runs anticlockwise. */
+export function signedArea(ring: readonly Position[]): number {
+  return ring.reduce((sum, vertex, at) => sum + leftOf(ring[0], vertex, ring[(at + 1) % ring.length]), 0) / 2;
+}

@@ -1,0 +1,131 @@
+import { distanceM } from '@/lib/domain/geo';
+
+import { AStar } from './graph/a-star';
+import { rampBetween, rampsOff, rampsOn } from './graph/ramps';
+import type { Snap } from './graph/snap';
+import { COST_PER_SECOND, type Geometry, type ModeGraph, UNREACHED } from './graph/street-graph';
+import { Trait } from './graph/street-ways';
+import { Sweep } from './graph/sweep';
+import { trailPath } from './graph/trail-path';
+import { WALK_KMH, secondsAt } from './speeds';
+import { ROADSIDE_M, type Spot } from './spot';
+import type { StepFree, StreetMode, StreetRoute, Travel } from './street-route';
+
+/** Two spots on streets that join up. */
+export interface Ends {
+  from: Spot;
+  to: Spot;
+  start: Snap;
+  end: Snap;
+}
+
+/** The gaps between the spots and their streets are covered on foot, whatever the mode. */
+function gapSeconds({ start, end }: Ends): number {
+  return secondsAt(WALK_KMH, start.gapM + end.gapM);
+}
+
+function travelOf(ends: Ends, cost: number, streetM: number): Travel {
+  return {
+    seconds: Math.round(cost / COST_PER_SECOND + gapSeconds(ends)),
+    distanceM: Math.round(streetM + ends.start.gapM + ends.end.gapM),
+  };
+}
+
+/** The highest cost that rounds to no more than `maxSeconds`. */
+function costLimit(ends: Ends, maxSeconds: number): number {
+  return Math.min(UNREACHED - 1, Math.ceil((maxSeconds + 0.5 - gapSeconds(ends)) * COST_PER_SECOND) - 1);
+}
+
+/** Two spots that are nearer each other than the street have nothing between them to go round. */
+function shortcut({ from, to, start, end }: Ends): StreetRoute | null {
+  const clearM = Math.max(start.gapM, end.gapM);
+  if (Math.abs(from.lat - to.lat) * 1e5 > clearM) return null;
+  const lineM = distanceM(from, to);
+  if (lineM > clearM) return null;
+  return {
+    seconds: Math.round(secondsAt(WALK_KMH, lineM)),
+    distanceM: Math.round(lineM),
+    estimated: lineM > ROADSIDE_M,
+    stepFree: 'unknown',
+    path: () => [
+      [from.lat, from.lon],
+      [to.lat, to.lon],
+    ],
+  };
+}
+
+/** One mode's searches over loaded streets. */
+export class ModeRouter {
+  private readonly aStar: AStar;
+  private readonly sweep: Sweep;
+
+  constructor(
+    private readonly mode: StreetMode,
+    private readonly graph: ModeGraph,
+    private readonly geometry: Geometry,
+  ) {
+    this.aStar = new AStar(graph);
+    this.sweep = new Sweep(graph.nextCopy.length);
+  }
+
+  /** Null unless the loaded streets join the two. */
+  endsOf(from: Spot, to: Spot): Ends | null {
+    const start = from.snap(this.mode);
+    const end = start && to.snap(this.mode);
+    const { component } = this.graph;
+    return end && component[start.edge] === component[end.edge] ? { from, to, start, end } : null;
+  }
+
+  route(ends: Ends, maxSeconds: number): StreetRoute | null {
+    const { from, to, start, end } = ends;
+    const straight = shortcut(ends);
+    if (straight) return straight;
+    const trail = this.aStar.search(start, end, costLimit(ends, maxSeconds));
+    if (!trail) return null;
+    const { seconds, distanceM } = travelOf(ends, trail.cost, trail.distanceM);
+    const estimated = Math.max(start.gapM, end.gapM) > ROADSIDE_M;
+    return {
+      seconds,
+      distanceM,
+      estimated,
+      stepFree: this.stepFree(trail.steps, estimated),
+      path: () => [
+        [from.lat, from.lon],
+        ...trailPath(this.graph.edges, this.geometry, trail.steps, start, end),
+        [to.lat, to.lon],
+      ],
+    };
+  }
+
+  /** One search for many pairs that all leave the same spot, or else all arrive at it. It stops when all are settled. */
+  travelsOf(pairs: readonly Ends[], leaving: boolean, maxSeconds: number): (Travel | null)[] {
+    if (pairs.length === 0) return [];
+    const { graph, sweep } = this;
+    const arcs = leaving ? graph.outgoing : graph.incoming;
+    sweep.clear();
+    for (const ramp of leaving ? rampsOn(graph, pairs[0].start) : rampsOff(graph, pairs[0].end)) {
+      sweep.seed(ramp.node, ramp.cost, ramp.distanceM);
+    }
+    return pairs.map((ends) => {
+      const straight = shortcut(ends);
+      if (straight) return straight;
+      const limit = costLimit(ends, maxSeconds);
+      const direct = rampBetween(graph, ends.start, ends.end);
+      let cost = direct ? direct.cost : UNREACHED;
+      let streetM = direct ? direct.distanceM : 0;
+      for (const ramp of leaving ? rampsOff(graph, ends.end) : rampsOn(graph, ends.start)) {
+        sweep.settle(arcs, ramp.node, Math.min(limit, cost) - ramp.cost);
+        if (sweep.cost[ramp.node] + ramp.cost >= cost) continue;
+        cost = sweep.cost[ramp.node] + ramp.cost;
+        streetM = sweep.distanceM[ramp.node] + ramp.distanceM;
+      }
+      return cost <= limit ? travelOf(ends, cost, streetM) : null;
+    });
+  }
+
+  private stepFree(steps: readonly number[], estimated: boolean): StepFree {
+    const traits = steps.reduce((all, step) => all | this.graph.edges.traits[step >> 1], 0);
+    if (traits & Trait.steps) return 'no';
+    return estimated || traits & Trait.rough ? 'unknown' : 'yes';
+  }
+}

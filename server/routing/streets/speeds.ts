@@ -1,0 +1,19 @@
+import type { StreetMode, TravelLimit } from './street-route';
+
+export const KMH_PER_METRE_A_SECOND = 3.6;
+
+export const WALK_KMH = 4.8;
+
+/** No street or estimate is quicker, so a time limit is also a radius. */
+export const TOP_KMH: Record<StreetMode, number> = { walk: WALK_KMH, cycle: 18, drive: 105 };
+
+/** Steps and crossings make a walk slower than its length suggests. */
+const SLOW_WALK_FACTOR = 1.25;
+
+export function secondsAt(kmh: number, distanceM: number): number {
+  return (distanceM * KMH_PER_METRE_A_SECOND) / kmh;
+}
+
+export function walkLimit(maxDistanceM: number): TravelLimit {
+  return { maxSeconds: Math.ceil(secondsAt(WALK_KMH, maxDistanceM) * SLOW_WALK_FACTOR), maxDistanceM };
+}

@@ -1,0 +1,52 @@
+import type { LatLon } from '@/lib/domain/geo';
+
+import { type Snap, snapToStreet } from './graph/snap';
+import { trailPath } from './graph/trail-path';
+import { boxHolds } from './grid';
+import { Footing } from './land/footing';
+import type { StreetData } from './street-data';
+import type { StreetMode } from './street-route';
+
+/** Within this of a street, a point is on it: in a house beside it, or on a forecourt or platform. */
+export const ROADSIDE_M = 150;
+/** Further than this from any street, a point is taken to be where none are loaded. */
+const OPEN_COUNTRY_M = 1500;
+
+/** A point, with where it stands on the land and joins the streets. Each is worked out once, when first wanted. */
+export class Spot implements LatLon {
+  private knownFooting: Footing | null | undefined;
+
+  constructor(
+    private readonly data: StreetData,
+    readonly lat: number,
+    readonly lon: number,
+    private readonly snaps: Record<StreetMode, Snap | null | undefined> = {
+      walk: undefined,
+      cycle: undefined,
+      drive: undefined,
+    },
+  ) {}
+
+  /** Null in open water. */
+  get footing(): Footing | null {
+    if (this.knownFooting === undefined) this.knownFooting = Footing.at(this.data.land, this);
+    return this.knownFooting;
+  }
+
+  /** Null where the mode has no streets loaded. */
+  snap(mode: StreetMode): Snap | null {
+    const known = this.snaps[mode];
+    return known === undefined ? (this.snaps[mode] = this.findSnap(mode)) : known;
+  }
+
+  private findSnap(mode: StreetMode): Snap | null {
+    const { graph, land } = this.data;
+    if (!graph) return null;
+    const inExtract = boxHolds(graph.bounds, this.lon, this.lat);
+    const snap = snapToStreet(graph.modes[mode], graph.geometry, this, inExtract ? OPEN_COUNTRY_M : ROADSIDE_M);
+    if (!snap || snap.gapM <= ROADSIDE_M) return snap;
+    const [[lat, lon]] = trailPath(graph.modes[mode].edges, graph.geometry, [2 * snap.edge], snap, snap);
+    const street = Footing.at(land, { lat, lon });
+    return street && this.footing?.sees(street) ? snap : null;
+  }
+}
