@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { buildOutlines } from './boundaries/outlines';
+import { buildStations, buildTowns } from './boundaries/places';
 import { installSources } from './boundaries/sources';
 
 function writeAsset(name: string, value: unknown): void {
@@ -14,3 +15,6 @@ const { areas, land, waters } = buildOutlines();
 writeAsset('areas.json', { type: 'FeatureCollection', features: areas });
 writeAsset('land.json', land);
 writeAsset('waters.json', waters);
+const towns = buildTowns();
+writeAsset('towns.json', towns);
+writeAsset('stations.json', buildStations(towns));

@@ -21,11 +21,11 @@ export const placeMatchSchema = namedPointSchema.extend({
 });
 export type PlaceMatch = z.infer<typeof placeMatchSchema>;
 
-/** `GET /places/nearby`: how to name a bare point, and where the region can be joined from it. */
-export const surroundingsSchema = z.object({
-  /** The town or suburb that the point is in or near. */
-  near: z.string().nullable(),
-  /** The nearest station or town inside the region. */
-  nearestInside: placeMatchSchema.nullable(),
-});
-export type Surroundings = z.infer<typeof surroundingsSchema>;
+/** A place as its source gives it. */
+export interface Place extends NamedPoint {
+  kind: PlaceKind;
+  locality?: string;
+  /** Other words that should find it, such as "ERI". */
+  alsoKnownAs?: string;
+  population?: number;
+}

@@ -18,7 +18,7 @@ export interface AreaFeature {
 export interface Boundaries {
   type: 'FeatureCollection';
   features: AreaFeature[];
-  /** The sea and the region's own shore: the only place where a point just off an area counts as in it. */
+  /** Where a point just off the areas can only be on water: the sea, and tidal rivers far from a land border. */
   waters: Shape;
 }
 

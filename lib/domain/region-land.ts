@@ -1,5 +1,5 @@
 import land from '../../assets/region/land.json';
 import type { Shape } from './region-boundaries';
 
-/** Great Britain at the high-water mark: detailed round the region, and coarse far from it. */
+/** Britain at the high-water mark: detailed round the region, and coarse far from it. */
 export const LAND = land as Shape;

@@ -2,7 +2,7 @@ import { readSource } from './sources';
 
 /**
  * Three constituencies straddle a council boundary. Each cut is a ring round the part that belongs to
- * one council: it follows the boundary through the constituency, and closes far outside it.
+ * one council: it follows the boundary through the constituency, and closes outside it, clear of the other cuts.
  *
  * Waypoints are `[lat, lon]`. They are model-labelled from general knowledge of the rivers and hills
  * that the boundaries follow, are good to a few hundred metres, and keep each village on its own side.
@@ -34,8 +34,8 @@ const FALKIRK: Waypoint[] = [
   [55.902, -3.774],
   [55.895, -3.809], // Blawhorn Moss: Blackridge is in West Lothian
   [55.89, -3.95],
-  [56.1, -3.95],
-  [56.1, -3.505],
+  [56.055, -3.95],
+  [56.055, -3.505],
 ];
 
 const CLACKMANNANSHIRE: Waypoint[] = [
@@ -57,8 +57,8 @@ const CLACKMANNANSHIRE: Waypoint[] = [
   [56.155, -3.645], // Blairingone and Solsgirth are in Perth and Kinross
   [56.14, -3.648],
   [56.12, -3.62],
-  [56.03, -3.6],
-  [56.03, -3.95],
+  [56.06, -3.6],
+  [56.06, -3.95],
 ];
 
 /** Natural Earth's line runs through Skirling, which is in the Borders. */

@@ -83,18 +83,23 @@ export function buildOutlines(): { areas: AreaFeature[]; land: Shape; waters: Sh
   mapshaper(`
     -i britain.json cuts.json combine-files -clean target=britain gap-width=0
     -union target=britain,cuts name=parts -filter !!code -each part=code==constituency?council:part
-    -dissolve part gap-width=0 -smooth 200m no-corners no-prefilter
-    -simplify dp variable interval={far:900,near:70}[part]||10 -filter-islands min-area=2500 -clean gap-width=0
+    -dissolve part gap-width=0 -smooth 50m no-corners no-prefilter
+    -simplify dp variable interval={far:900,near:70}[part]||8 -clean gap-width=400m -filter-slivers min-area=6000 sliver-control=0
+    -clean gap-width=400m
     -o parts.json precision=0.00001 format=geojson`);
   mapshaper(`-i parts.json -each part='land' -dissolve part gap-width=0 -o land.json format=geojson`);
 
-  // The waters reach a little way up the region's own shore, since two surveys never agree on a coastline.
+  // An official file may leave out any dock or tidal river, so the waters take in the region's interior.
+  // They keep well back from its land borders, but for a strip of shore, as no two surveys agree on a coast.
   mapshaper(`
     -i parts.json land.json combine-files
     -filter target=parts part=='near' + name=neighbours -buffer 30m
     -filter target=parts part!='near'&&part!='far' + name=reach -dissolve -buffer 2500m
-    -erase source=land -buffer 150m -erase source=neighbours
-    -each part='waters' -dissolve part -simplify dp interval=40 -o waters.json precision=0.0001 format=geojson`);
+    -erase source=land + name=shore -buffer 150m
+    -filter target=parts part=='near' + name=borderland -buffer 4000m -erase source=shore
+    -erase target=reach source=borderland -erase source=neighbours
+    -each part='waters' -dissolve part -simplify dp interval=20 -filter-slivers min-area=10000
+    -o waters.json precision=0.0001 format=geojson`);
 
   const parts = read('parts.json');
   return {

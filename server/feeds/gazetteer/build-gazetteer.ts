@@ -1,0 +1,92 @@
+import { type NamedPoint, type Place, PLACE_KINDS } from '@/lib/domain/place';
+import { BUNDLED_PLACES } from '@/lib/domain/place-bundled';
+import { keyOf, spellingsOf, wordsOf } from '@/lib/domain/place-name';
+import { NearestPlace } from '@/lib/domain/place-nearest';
+import type { Region } from '@/lib/domain/region';
+
+import type { Stops } from '../../routing/transit/schedule';
+import { emptyReport, type ImportReport } from '../import-report';
+import type { TableFile } from '../table-file';
+import { distinctPlaces, isSettlement } from './distinct-places';
+import { readNaptan } from './read-naptan';
+import { NO_POSTCODES, type Postcodes, readPostcodes } from './read-postcodes';
+import { buildWordIndex, type WordIndex } from './word-index';
+
+const LOCALITY_WITHIN_M = 5000;
+const STATION_WORDS = 'railway train';
+
+/** Every place that can be searched for, as plain columns, the most sought-after first. */
+export interface GazetteerData {
+  names: string[];
+  /** Of each name: see `keyOf`. */
+  keys: string[];
+  localities: (string | null)[];
+  /** Into `PLACE_KINDS`. */
+  kinds: Uint8Array;
+  inside: Uint8Array;
+  lat: Float64Array;
+  lon: Float64Array;
+  /** The words of each name. */
+  byName: WordIndex;
+  /** The words that may narrow a search, such as a street's town. */
+  byContext: WordIndex;
+  postcodes: Postcodes;
+}
+
+export interface GazetteerSources {
+  region: Region;
+  /** The timetables' stops. */
+  stops?: Stops;
+  /** Streets and named places, as from OpenStreetMap. */
+  named?: readonly Place[];
+  naptan?: TableFile;
+  postcodes?: TableFile;
+}
+
+function stopPlaces(stops: Stops): Place[] {
+  return stops.name
+    .map((name, i): Place => ({ kind: 'stop', name, lat: stops.lat[i], lon: stops.lon[i] }))
+    .filter((_, i) => stops.located[i]);
+}
+
+export async function buildGazetteer(
+  sources: GazetteerSources,
+): Promise<{ data: GazetteerData; report: ImportReport }> {
+  const { region, stops, named = [] } = sources;
+  const report = emptyReport();
+  const naptan = sources.naptan ? await readNaptan(sources.naptan, report) : [];
+  const postcodes = sources.postcodes ? await readPostcodes(sources.postcodes, report) : NO_POSTCODES;
+
+  const byKind = (a: Place, b: Place): number => PLACE_KINDS.indexOf(a.kind) - PLACE_KINDS.indexOf(b.kind);
+  const loaded = [...named, ...naptan, ...(stops ? stopPlaces(stops) : [])].sort(byKind);
+  const places = distinctPlaces(BUNDLED_PLACES, loaded);
+
+  const settlements = new NearestPlace(places.filter(isSettlement));
+  const wellKnown = new NearestPlace(BUNDLED_PLACES.filter(isSettlement));
+  const nameNear = (nearest: NearestPlace<Place>, place: NamedPoint): string | null =>
+    nearest.to(place, LOCALITY_WITHIN_M)?.name ?? null;
+  const localities = places.map((place) => {
+    if (place.locality || place.kind === 'town') return place.locality ?? null;
+    return nameNear(place.kind === 'stop' || place.kind === 'street' ? settlements : wellKnown, place);
+  });
+  const areas = places.map((place) => region.locate(place));
+  const words = places.map((place) => wordsOf(place.name));
+  const keys = words.map(keyOf);
+  const spell = (...texts: (string | null | undefined)[]): string[] => spellingsOf(wordsOf(texts.join(' ')));
+
+  const data = {
+    names: places.map((place) => place.name),
+    keys,
+    localities,
+    kinds: Uint8Array.from(places, (place) => PLACE_KINDS.indexOf(place.kind)),
+    inside: Uint8Array.from(areas, (area) => Number(area !== null)),
+    lat: Float64Array.from(places, (place) => place.lat),
+    lon: Float64Array.from(places, (place) => place.lon),
+    byName: buildWordIndex(places, (place, i) => [keys[i], ...spellingsOf(words[i]), ...spell(place.alsoKnownAs)]),
+    byContext: buildWordIndex(places, (place, i) =>
+      spell(localities[i], nameNear(wellKnown, place), areas[i]?.name, place.kind === 'station' ? STATION_WORDS : ''),
+    ),
+    postcodes,
+  };
+  return { data, report };
+}

@@ -1,0 +1,25 @@
+import type { LatLon } from '@/lib/domain/geo';
+
+import type { Column } from '../column';
+import type { Table } from '../table';
+
+/** The column that goes by any of these names. The first name is the one that an error asks for. */
+export function columnNamed(table: Table, ...names: string[]): Column {
+  return table.column(names.find((name) => table.has(name)) ?? names[0]);
+}
+
+function inBritishIsles(lat: number, lon: number): boolean {
+  return lat > 49.8 && lat < 61 && lon > -11 && lon < 2;
+}
+
+/** Reads a row's position. It is null where the cells are blank or hold a stand-in, such as the ONS's 99.999999. */
+export function positionReader(table: Table): () => LatLon | null {
+  const latitude = columnNamed(table, 'latitude', 'lat');
+  const longitude = columnNamed(table, 'longitude', 'long', 'lon', 'lng');
+  return () => {
+    if (latitude.isBlank() || longitude.isBlank()) return null;
+    const [lat, lon] = [latitude.number(), longitude.number()];
+    if (inBritishIsles(lon, lat)) throw table.error(`latitude ${lat} and longitude ${lon} are the wrong way round`);
+    return inBritishIsles(lat, lon) ? { lat, lon } : null;
+  };
+}

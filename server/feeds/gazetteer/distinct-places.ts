@@ -1,0 +1,42 @@
+import { distanceM } from '@/lib/domain/geo';
+import type { Place, PlaceKind } from '@/lib/domain/place';
+import { keyOf, wordsOf } from '@/lib/domain/place-name';
+import { NearestPlace } from '@/lib/domain/place-nearest';
+
+/** How near a place of the same name must be, to be the same place. */
+const SAME_WITHIN_M: Record<PlaceKind, number> = {
+  town: 4000,
+  suburb: 3000,
+  landmark: 1000,
+  street: 1000,
+  station: 600,
+  stop: 600,
+  postcode: 0,
+};
+const SAME_STATION_M = 300;
+const STATION_SUFFIX = /( \(.*\))?( rail| railway| train)? station$/i;
+
+export function isSettlement({ kind }: Pick<Place, 'kind'>): boolean {
+  return kind === 'town' || kind === 'suburb';
+}
+
+/** Sources overlap, and a stop comes once for each side of the road. The first of each place stays. */
+export function distinctPlaces(trusted: readonly Place[], loaded: readonly Place[]): Place[] {
+  const keptByName = new Map<string, Place[]>();
+  // Each source has its own name for a station: Edinburgh Waverley is "Edinburgh Rail Station" in NaPTAN.
+  const stations = new NearestPlace(trusted.filter(({ kind }) => kind === 'station'));
+  const others = loaded.filter((place) => place.kind !== 'station' || !stations.to(place, SAME_STATION_M));
+  return [...trusted, ...others].filter((place) => {
+    const key = keyOf(wordsOf(place.name.replace(STATION_SUFFIX, '')));
+    const kept = keptByName.get(key) ?? [];
+    const isSame = (other: Place): boolean =>
+      // A station shares its name with its town, and is another place to go to.
+      (place.kind === 'stop' || (place.kind === 'station') === (other.kind === 'station')) &&
+      (!isSettlement(place) || isSettlement(other) || other.kind === 'landmark') &&
+      distanceM(place, other) < SAME_WITHIN_M[place.kind];
+    if (key === '' || kept.some(isSame)) return false;
+    kept.push(place);
+    keptByName.set(key, kept);
+    return true;
+  });
+}

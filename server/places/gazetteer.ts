@@ -1,0 +1,37 @@
+import { PLACE_KINDS, type PlaceMatch } from '@/lib/domain/place';
+import { wordsOf } from '@/lib/domain/place-name';
+import type { Region } from '@/lib/domain/region';
+
+import type { GazetteerData } from '../feeds/gazetteer/build-gazetteer';
+import { searchNames } from './name-search';
+import { searchPostcodes } from './postcode-search';
+
+const MAX_MATCHES = 12;
+
+export class Gazetteer {
+  constructor(
+    private readonly data: GazetteerData,
+    private readonly region: Region,
+  ) {}
+
+  /** Best first. */
+  search(text: string): PlaceMatch[] {
+    const { data } = this;
+    const words = wordsOf(text);
+    const postcodes = searchPostcodes(data.postcodes, words, MAX_MATCHES).map((point) => ({
+      ...point,
+      kind: 'postcode' as const,
+      locality: null,
+    }));
+    const named = (postcodes.length > 0 ? [] : searchNames(data, words, MAX_MATCHES)).map((place) => ({
+      name: data.names[place],
+      lat: data.lat[place],
+      lon: data.lon[place],
+      kind: PLACE_KINDS[data.kinds[place]],
+      locality: data.localities[place],
+    }));
+    return [...postcodes, ...named]
+      .slice(0, MAX_MATCHES)
+      .map((match) => ({ ...match, area: this.region.locate(match) }));
+  }
+}

@@ -1,0 +1,63 @@
+import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+
+import { z } from 'zod';
+
+import { councilAreaSchema } from '@/lib/domain/council-area';
+import type { Region } from '@/lib/domain/region';
+
+import type { Api } from '../http/api';
+
+interface Published {
+  json: Buffer;
+  gzipped: Buffer;
+  etag: string;
+}
+
+/** Official boundaries run to megabytes, so each set is written and compressed once. */
+const published = new WeakMap<Region, Published>();
+
+function publish(region: Region): Published {
+  const known = published.get(region);
+  if (known) return known;
+  const json = Buffer.from(JSON.stringify(region.boundaries));
+  const made = { json, gzipped: gzipSync(json), etag: `"${createHash('sha256').update(json).digest('base64url')}"` };
+  published.set(region, made);
+  return made;
+}
+
+function degrees(name: string, limit: number): z.ZodType<number, string> {
+  const message = `Give the ${name} in degrees, from -${limit} to ${limit}.`;
+  return z
+    .string(message)
+    .trim()
+    .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, message)
+    .transform(Number)
+    .refine((value) => Math.abs(value) <= limit, message);
+}
+
+export function registerRegionRoutes(api: Api, { region }: { region: () => Region }): void {
+  api.get('/region', { schema: { summary: 'The boundaries in force, as GeoJSON' } }, (request, reply) => {
+    const { json, gzipped, etag } = publish(region());
+    reply.headers({ etag, 'cache-control': 'no-cache', vary: 'Accept-Encoding' });
+    if (request.headers['if-none-match']?.includes(etag)) return reply.status(304).send();
+    reply.type('application/json');
+    if (!request.headers['accept-encoding']?.includes('gzip')) return reply.send(json);
+    return reply.header('content-encoding', 'gzip').send(gzipped);
+  });
+
+  api.get(
+    '/region/locate',
+    {
+      schema: {
+        summary: 'The council area that a point is in',
+        querystring: z.object({ lat: degrees('latitude', 90), lon: degrees('longitude', 180) }),
+        response: { 200: z.object({ inside: z.boolean(), area: councilAreaSchema.nullable() }) },
+      },
+    },
+    (request) => {
+      const area = region().locate(request.query);
+      return { inside: area !== null, area };
+    },
+  );
+}
