@@ -9,8 +9,8 @@ rmSync('dist/server', { recursive: true, force: true });
 await build({
   entryPoints: {
     forthway: 'server/cli/forthway.ts',
-    'search-worker': 'server/journeys/search-worker.ts',
-    'import-worker': 'server/network/import-worker.ts',
+    'search-worker': 'server/journeys/search-thread.ts',
+    'import-worker': 'server/network/import-thread.ts',
   },
   outdir: 'dist/server',
   outExtension: { '.js': '.mjs' },

@@ -1,0 +1,57 @@
+import { eq } from 'drizzle-orm';
+
+import { proofSchema } from '@/lib/domain/account';
+
+import type { BookingPrivacy } from '../bookings/privacy';
+import { NO_CONTENT, type Api } from '../http/api';
+import type { SavedPlaces } from '../places/saved-places';
+import { Refusal } from '../refusal';
+import { emailLinks, sessions as sessionRows, users } from '../storage/schema/accounts';
+import type { AccountsContext } from './context';
+import { listPassengers } from './passenger-routes';
+import { requireProof } from './proof';
+import { profileOf, readUser } from './users';
+
+/** Downloading everything that is held about a user, and deleting it. */
+export function registerPrivacyRoutes(
+  api: Api,
+  context: AccountsContext,
+  { places, bookings }: { places: SavedPlaces; bookings: BookingPrivacy },
+): void {
+  const { db, clock, sessions } = context;
+
+  api.get('/me/export', { schema: { summary: 'Everything that is held about the user' } }, async (request) => {
+    const { uid } = await sessions.of(request);
+    return {
+      exportedAt: clock.now(),
+      profile: profileOf(await readUser(db, uid)),
+      places: await places.list(uid),
+      passengers: await listPassengers(db, uid),
+      signIns: await db
+        .select({ since: sessionRows.createdAt, lastRefreshedAt: sessionRows.refreshedAt })
+        .from(sessionRows)
+        .where(eq(sessionRows.uid, uid)),
+      unusedLinks: await db
+        .select({ address: emailLinks.address, purpose: emailLinks.purpose, sentAt: emailLinks.createdAt })
+        .from(emailLinks)
+        .where(eq(emailLinks.uid, uid)),
+      ...(await bookings.exportFor(uid)),
+    };
+  });
+
+  api.delete('/account', { schema: { body: proofSchema.nullish(), response: NO_CONTENT } }, async (request, reply) => {
+    const { user } = await requireProof(context, request, request.body ?? {});
+    await db.transaction(async (tx) => {
+      // This lock, unlike an ordinary update's, holds back a booking that is being made for the user.
+      await tx.select({ id: users.id }).from(users).where(eq(users.id, user.id)).for('update');
+      const bookingIds = await bookings.blockingDeletion(tx, user.id);
+      if (bookingIds.length > 0) {
+        const message = 'You have upcoming bookings. Cancel them, or wait until you have travelled.';
+        throw new Refusal(409, { code: 'upcoming_bookings', message, bookingIds });
+      }
+      await bookings.anonymise(tx, user.id);
+      await tx.delete(users).where(eq(users.id, user.id));
+    });
+    return reply.status(204).send();
+  });
+}

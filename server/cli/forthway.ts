@@ -1,0 +1,53 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+
+import { version } from '@/package.json';
+
+import { FeedError } from '../feeds/feed-error';
+import { Refusal } from '../refusal';
+import { readSettings } from '../settings';
+import { SetupError } from '../setup-error';
+import type { PlanOptions } from './plan';
+
+const program = new Command('forthway')
+  .description('Plan, compare and book journeys in south-east Scotland. NETWORK names the timetables to use.')
+  .version(version);
+
+// Each command is loaded when it is run, so that `plan` doesn't wait for a database driver.
+program
+  .command('serve')
+  .description('serve the app and its API')
+  .action(async () => (await import('./serve')).serve(readSettings(process.env)));
+
+program
+  .command('import')
+  .description('download and read a network, and report what was read, skipped and mended')
+  .argument('[network]', 'a network file, or "scotland" (default: NETWORK, else the sample)')
+  .action(async (network?: string) => {
+    const settings = readSettings({ ...process.env, ...(network && { NETWORK: network }) });
+    await (await import('./import')).importNetwork(settings);
+  });
+
+program
+  .command('plan')
+  .description('print the ways of going from one place to another')
+  .argument('<from>', 'a place, a postcode, or "lat,lon"')
+  .argument('<to>', 'the same')
+  .option('--depart <time>', 'leave at 09:00, or "2027-06-01 09:00", by the network’s clock (default: now)')
+  .option('--arrive <time>', 'arrive by this time instead')
+  .option('--modes <list>', 'such as bus,rail,walk (default: all nine)')
+  .option('--adults <count>', '(default: 1, when the party has nobody else)')
+  .option('--children <count>')
+  .option('--bus-pass <count>', 'holders of a free bus pass')
+  .option('--json', 'print the options as the API gives them')
+  .action(async (from: string, to: string, options: PlanOptions) =>
+    (await import('./plan')).plan(readSettings(process.env), from, to, options),
+  );
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof SetupError || error instanceof FeedError || error instanceof Refusal)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,72 @@
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
+import { distanceM } from '@/lib/domain/geo';
+import { journeyOptionSchema, type JourneyOption } from '@/lib/domain/journey';
+import { outlookRequestSchema, outlookSchema } from '@/lib/domain/outlook';
+import { journeyQuerySchema, type JourneyQuery } from '@/lib/domain/query';
+import { checkQuery } from '@/lib/domain/query-check';
+
+import type { Clock } from '../clock';
+import type { Api } from '../http/api';
+import type { Network } from '../network/network';
+import { Refusal } from '../refusal';
+import type { SearchReply } from './search-task';
+import { isAuthentic } from './signature';
+
+interface JourneyDeps {
+  network(): Network;
+  clock: Clock;
+  signingKey: string;
+}
+
+const SEARCH_RATE = { rateLimit: { max: 300, timeWindow: '1 minute' } };
+/** A leg's ends and the query's are rounded apart. */
+const SAME_PLACE_M = 50;
+
+function journeyInvalid(field: string, message: string): Refusal {
+  return new Refusal(422, { code: 'journey_invalid', message, field });
+}
+
+/** A re-plan skips the region rule, so it must start on its journey and keep the destination. */
+function continues({ from, to }: JourneyQuery, { legs }: JourneyOption): boolean {
+  const points = legs.flatMap((leg) => [leg.from, ...leg.stops]);
+  const destination = legs[legs.length - 1].to;
+  return points.some((point) => distanceM(point, from) <= SAME_PLACE_M) && distanceM(destination, to) <= SAME_PLACE_M;
+}
+
+function send(reply: FastifyReply, { status, json }: SearchReply): FastifyReply {
+  return reply.status(status).type('application/json').send(json);
+}
+
+export function registerJourneyRoutes(api: Api, { network, clock, signingKey }: JourneyDeps): void {
+  const requireAuthentic = (journeys: JourneyOption[], field: string): void => {
+    if (journeys.every((journey) => isAuthentic(journey, signingKey))) return;
+    throw journeyInvalid(field, 'That journey is not one that we offered. Search again.');
+  };
+
+  api.post(
+    '/journeys/search',
+    { schema: { body: journeyQuerySchema, response: { 200: z.array(journeyOptionSchema) } }, config: SEARCH_RATE },
+    async ({ body: query }, reply) => {
+      if (query.replanOf) {
+        requireAuthentic([query.replanOf], 'replanOf');
+        if (!continues(query, query.replanOf)) {
+          throw journeyInvalid('replanOf', 'A re-plan must start on its journey, and keep its destination.');
+        }
+      }
+      const refusal = checkQuery(query, { region: network().region, now: clock.now() });
+      if (refusal) throw new Refusal(422, refusal);
+      return send(reply, await network().answer({ query, signingKey }));
+    },
+  );
+
+  api.post(
+    '/journeys/outlook',
+    { schema: { body: outlookRequestSchema, response: { 200: z.array(outlookSchema) } }, config: SEARCH_RATE },
+    async ({ body: outlook }, reply) => {
+      requireAuthentic(outlook.journeys, 'journeys');
+      return send(reply, await network().answer({ outlook }));
+    },
+  );
+}

@@ -1,0 +1,72 @@
+import { Piscina } from 'piscina';
+
+import type { NetworkData } from '../network/build-network';
+import type { Snapshot } from '../network/snapshot';
+import type { PlanningContext } from '../planning/context';
+import { Refusal } from '../refusal';
+import { BulletinWriter, type Bulletin } from './bulletin';
+import type { SearchReply, SearchTask } from './search-task';
+
+export interface PostedTask {
+  task: SearchTask;
+  context: Omit<PlanningContext, 'live' | 'hire'> & { live: Bulletin; hire: Bulletin };
+}
+
+/** About a second's work on a city's network. A longer queue would only make everyone wait. */
+const WAITING_PER_WORKER = 32;
+/** Under the app's own 15 seconds, so that the traveller hears why. */
+const GIVE_UP_MS = 12_000;
+
+function busy(): Refusal {
+  return new Refusal(503, { code: 'busy', message: 'A lot of people are searching just now. Try again in a moment.' });
+}
+
+/** Worker threads that search one network in shared memory, leaving the main thread free for bookings. */
+export class SearchPool {
+  private readonly threads: Piscina<PostedTask, SearchReply>;
+  private readonly live = new BulletinWriter<PlanningContext['live']>();
+  private readonly hire = new BulletinWriter<PlanningContext['hire']>();
+  private inHand = 0;
+
+  constructor(
+    snapshot: Snapshot<NetworkData>,
+    private readonly workers: number,
+    onError: (error: Error) => void,
+  ) {
+    this.threads = new Piscina({
+      filename: new URL('./search-worker.mjs', import.meta.url).href,
+      workerData: snapshot,
+      minThreads: workers,
+      maxThreads: workers,
+    });
+    this.threads.on('error', onError);
+  }
+
+  /** Resolves once the workers have opened the network, and rejects if they can't. */
+  async ready(context: PlanningContext): Promise<void> {
+    const task = { outlook: { journeys: [], modes: [] } };
+    await Promise.all(Array.from({ length: this.workers }, () => this.threads.run(this.post(task, context))));
+  }
+
+  async run(task: SearchTask, context: PlanningContext): Promise<SearchReply> {
+    if (this.inHand >= this.workers * (1 + WAITING_PER_WORKER)) throw busy();
+    const signal = AbortSignal.timeout(GIVE_UP_MS);
+    this.inHand++;
+    try {
+      return await this.threads.run(this.post(task, context), { signal });
+    } catch (error) {
+      throw signal.aborted ? busy() : error;
+    } finally {
+      this.inHand--;
+    }
+  }
+
+  /** Finishes the searches in hand first. */
+  close(): Promise<void> {
+    return this.threads.close();
+  }
+
+  private post(task: SearchTask, context: PlanningContext): PostedTask {
+    return { task, context: { ...context, live: this.live.write(context.live), hire: this.hire.write(context.hire) } };
+  }
+}

@@ -1,0 +1,26 @@
+import type { OutlookRequest } from '@/lib/domain/outlook';
+import type { JourneyQuery } from '@/lib/domain/query';
+
+import type { PlanningContext } from '../planning/context';
+import type { Planner } from '../planning/planner';
+import { Refusal } from '../refusal';
+import { signedJson } from './signature';
+
+export type SearchTask = { query: JourneyQuery; signingKey: string } | { outlook: OutlookRequest };
+
+/** A finished HTTP reply, so that the main thread has only to send it. */
+export interface SearchReply {
+  status: number;
+  json: string;
+}
+
+export function answer(task: SearchTask, planner: Planner, context: PlanningContext): SearchReply {
+  try {
+    if ('outlook' in task) return { status: 200, json: JSON.stringify(planner.outlook(task.outlook, context)) };
+    const options = planner.search(task.query, context).map((option) => signedJson(option, task.signingKey));
+    return { status: 200, json: `[${options.join(',')}]` };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { status: error.status, json: JSON.stringify(error.body) };
+  }
+}

@@ -1,0 +1,84 @@
+import { Region } from '@/lib/domain/region';
+import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
+
+import { buildGazetteer, type GazetteerData } from '../feeds/gazetteer/build-gazetteer';
+import { readGtfs, type GtfsSource } from '../feeds/gtfs/read-gtfs';
+import { mergeReports, type ImportReport } from '../feeds/import-report';
+import { BUNDLED_GEOGRAPHY } from '../feeds/land/bundled-geography';
+import { readOsm } from '../feeds/osm/read-osm';
+import type { Source } from '../feeds/source';
+import { fileAt } from '../feeds/table-file';
+import { buildPlanningData, type PlanningData } from '../planning/planning-data';
+import { readBoundaries } from '../region/read-boundaries';
+import { buildStreetData } from '../routing/streets/street-data';
+import { sampleOnDemand } from '../sample/on-demand-feed';
+import { sampleTimetables } from '../sample/timetable-feed';
+import type { NetworkFile } from './network-file';
+import { servicesOf } from './services';
+import type { OnProgress } from './progress';
+import type { LocalFiles } from './sources';
+
+export interface ImportJob {
+  file: NetworkFile;
+  files: LocalFiles;
+  /** Identifies the files' contents. */
+  stamp: string;
+}
+
+/** Everything that is read at import, as plain data. */
+export interface NetworkData {
+  planning: PlanningData;
+  gazetteer: GazetteerData;
+  report: ImportReport;
+  stamp: string;
+}
+
+function timetablesOf({ file, files }: ImportJob): GtfsSource[] {
+  const at = (source: Source): { path: string } => ({ path: files.get(source) as string });
+  return [
+    ...file.timetables.map(({ id, gtfs, fares }) => ({
+      id,
+      ...at(gtfs),
+      fares: fares && 'source' in fares ? at(fares.source) : fares,
+    })),
+    ...(file.sample ? [sampleTimetables()] : []),
+    ...(file.standIns ? [sampleOnDemand()] : []),
+  ];
+}
+
+export async function buildNetwork(job: ImportJob, onProgress: OnProgress): Promise<NetworkData> {
+  const { file, files, stamp } = job;
+  const pathOf = (source: Source | undefined): string | undefined => source && files.get(source);
+  const box = file.coverage;
+  const covers =
+    box && ((lat: number, lon: number) => lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east);
+  const reading = ({ file: name, ...bytes }: { file: string; bytesRead: number; totalBytes: number }): void =>
+    onProgress({ step: `Reading ${name}`, ...bytes });
+
+  const regionPath = pathOf(file.region);
+  const boundaries = regionPath ? await readBoundaries(regionPath) : BUNDLED_BOUNDARIES;
+  const { report, ...gtfs } = await readGtfs(timetablesOf(job), { covers, onProgress: reading });
+  const streetsPath = pathOf(file.streets);
+  const osm = streetsPath ? await readOsm(streetsPath, { clip: covers, onProgress: reading }) : null;
+
+  onProgress({ step: 'Joining stops and streets' });
+  const streets = buildStreetData(BUNDLED_GEOGRAPHY, osm?.graph ?? null);
+  const planning = buildPlanningData({ ...gtfs, streets, boundaries, services: servicesOf(file) });
+
+  onProgress({ step: 'Indexing places' });
+  const [naptan, postcodes] = [file.naptan, file.postcodes]
+    .map(pathOf)
+    .map((path) => (path ? fileAt(path) : undefined));
+  const { stops } = gtfs.schedule;
+  const places = await buildGazetteer({
+    region: new Region(boundaries),
+    stops,
+    named: osm?.places,
+    naptan,
+    postcodes,
+    covers,
+  });
+
+  const reports = [report, ...(osm ? [osm.report] : []), places.report];
+  return { planning, gazetteer: places.data, report: mergeReports(reports), stamp };
+}

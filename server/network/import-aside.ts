@@ -1,0 +1,21 @@
+import { Worker } from 'node:worker_threads';
+
+import { SetupError } from '../setup-error';
+import type { ImportJob, NetworkData } from './build-network';
+import type { OnProgress, Progress } from './progress';
+import type { Snapshot } from './snapshot';
+
+export type ImportMessage = { progress: Progress } | { snapshot: Snapshot<NetworkData> } | { fault: string };
+
+/** Imports in a thread of its own, so that searches go on meanwhile, and the import's memory is freed whole. */
+export function importAside(job: ImportJob, onProgress: OnProgress): Promise<Snapshot<NetworkData>> {
+  return new Promise((resolve, reject) => {
+    new Worker(new URL('./import-worker.mjs', import.meta.url), { workerData: job })
+      .on('error', reject)
+      .on('message', (message: ImportMessage) => {
+        if ('progress' in message) onProgress(message.progress);
+        else if ('snapshot' in message) resolve(message.snapshot);
+        else reject(new SetupError(message.fault));
+      });
+  });
+}

@@ -1,0 +1,17 @@
+import { parentPort, workerData } from 'node:worker_threads';
+
+import { FeedError } from '../feeds/feed-error';
+import { buildNetwork, type ImportJob } from './build-network';
+import type { ImportMessage } from './import-aside';
+import { takeSnapshot } from './snapshot';
+
+function post(message: ImportMessage): void {
+  parentPort?.postMessage(message);
+}
+
+try {
+  post({ snapshot: takeSnapshot(await buildNetwork(workerData as ImportJob, (progress) => post({ progress }))) });
+} catch (error) {
+  if (!(error instanceof FeedError)) throw error;
+  post({ fault: error.message });
+}

@@ -1,0 +1,24 @@
+import { serviceInfoSchema } from '@/lib/domain/service-info';
+
+import type { Clock } from '../clock';
+import type { Api } from '../http/api';
+import { SAMPLE_CREDITS } from '../sample/credits';
+import type { Network } from './network';
+import type { NetworkFile } from './network-file';
+
+const STREETS_CREDIT = 'Streets © OpenStreetMap contributors, ODbL';
+
+export function registerInfoRoute(api: Api, deps: { file: NetworkFile; network(): Network; clock: Clock }): void {
+  const { file } = deps;
+  api.get('/info', { schema: { response: { 200: serviceInfoSchema } } }, (_, reply) => {
+    reply.header('cache-control', 'no-store');
+    return {
+      now: deps.clock.now().toISOString(),
+      timeZone: deps.network().timeZone,
+      sampleTimetables: file.sample,
+      standIns: file.standIns,
+      mapStyleUrl: file.mapStyle ?? null,
+      credits: [...file.credits, ...(file.streets ? [STREETS_CREDIT] : []), ...(file.standIns ? SAMPLE_CREDITS : [])],
+    };
+  });
+}

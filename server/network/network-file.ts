@@ -1,0 +1,88 @@
+import { dirname, resolve } from 'node:path';
+
+import { z } from 'zod';
+
+import scotland from '@/networks/scotland.json';
+
+import { FeedError } from '../feeds/feed-error';
+import { readSource, sourceSchema, type Source } from '../feeds/source';
+import { operatorsSchema } from '../operators/settings';
+import { inlineFaresSchema } from '../feeds/gtfs/inline-fares';
+import { serviceSettingsSchema } from '../planning/services/settings';
+
+const MAX_FILE_BYTES = 5e6;
+
+const coverageSchema = z
+  .strictObject({ west: z.number(), south: z.number(), east: z.number(), north: z.number() })
+  .refine((box) => box.west < box.east && box.south < box.north, 'West must be less than east, and south than north.');
+
+const timetableSchema = z.strictObject({
+  id: z.string().regex(/^[\w.-]+$/, 'Use letters, digits, dots and dashes.'),
+  gtfs: sourceSchema,
+  fares: z.union([sourceSchema.transform((source) => ({ source })), inlineFaresSchema]).optional(),
+  realtime: z.array(sourceSchema).default([]),
+});
+
+const networkFileSchema = z.strictObject({
+  timetables: z
+    .array(timetableSchema, 'List the timetables, each with an "id" and a "gtfs".')
+    .min(1, 'List at least one timetable.')
+    .refine((all) => new Set(all.map(({ id }) => id)).size === all.length, 'Two timetables have the same id.'),
+  streets: sourceSchema.optional(),
+  region: sourceSchema.optional(),
+  postcodes: sourceSchema.optional(),
+  naptan: sourceSchema.optional(),
+  coverage: coverageSchema.optional(),
+  refreshHours: z.number().min(0.01).max(500).default(24),
+  standIns: z.boolean().default(false),
+  operators: operatorsSchema,
+  mapStyle: z.url({ protocol: /^https$/ }).optional(),
+  credits: z.array(z.string()).default([]),
+  ...serviceSettingsSchema.shape,
+});
+
+export type NetworkFile = z.output<typeof networkFileSchema> & {
+  /** Its timetables are the sample's. */
+  sample: boolean;
+  /** Where its relative paths start. */
+  folder: string;
+};
+
+function parse(name: string, json: unknown, folder: string): NetworkFile {
+  const { data, error } = networkFileSchema.safeParse(json);
+  if (!error) return { ...data, sample: false, folder };
+  const faults = error.issues.map(({ path, message }) => [z.core.toDotPath(path), message].filter(Boolean).join(': '));
+  throw new FeedError(name, null, faults.join('\n'));
+}
+
+/** Keys stay out of the file: `${NAME}` in any text stands for that environment variable. */
+function withVariables(text: string): string {
+  return text.replace(/\$\{(\w+)\}/g, (_, name: string) => {
+    const value = process.env[name];
+    if (!value) throw new Error(`it needs the environment variable ${name}`);
+    return value;
+  });
+}
+
+async function readJson(path: string): Promise<unknown> {
+  try {
+    const text = new TextDecoder('utf-8', { fatal: true }).decode(await readSource({ path }, MAX_FILE_BYTES));
+    return JSON.parse(text, (_, value: unknown) => (typeof value === 'string' ? withVariables(value) : value));
+  } catch (error) {
+    throw new FeedError(path, null, `can't be read as UTF-8 JSON: ${(error as Error).message}`);
+  }
+}
+
+/** The network that the `NETWORK` setting names: a file, the ready one for Scotland, or by default the sample. */
+export async function readNetworkFile(setting: string | undefined): Promise<NetworkFile> {
+  if (setting === undefined) {
+    const defaults = networkFileSchema.omit({ timetables: true }).parse({ standIns: true });
+    return { ...defaults, timetables: [], sample: true, folder: '.' };
+  }
+  if (setting === 'scotland') return parse(setting, scotland, '.');
+  return parse(setting, await readJson(setting), dirname(resolve(setting)));
+}
+
+export function locate(file: NetworkFile, source: Source): Source {
+  return 'path' in source ? { path: resolve(file.folder, source.path) } : source;
+}

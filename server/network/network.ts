@@ -1,0 +1,98 @@
+import type { Logger } from 'pino';
+
+import type { JourneyOption, Leg } from '@/lib/domain/journey';
+import type { Party } from '@/lib/domain/party';
+import { Region } from '@/lib/domain/region';
+
+import type { Clock } from '../clock';
+import { HirePoller, loadJson } from '../feeds/gbfs/hire-poller';
+import { SearchPool } from '../journeys/search-pool';
+import { answer, type SearchReply, type SearchTask } from '../journeys/search-task';
+import { LiveFeeds } from '../live/live-feeds';
+import { liveSourceAt, type LiveSource } from '../live/live-source';
+import { Gazetteer } from '../places/gazetteer';
+import type { PlanningContext } from '../planning/context';
+import { Planner } from '../planning/planner';
+import { SampleHireFeeds } from '../sample/hire-feeds';
+import { SampleLiveFeed } from '../sample/live-feed';
+import type { NetworkData } from './build-network';
+import { locate, type NetworkFile } from './network-file';
+import { openSnapshot, type Snapshot } from './snapshot';
+
+export interface NetworkDeps {
+  file: NetworkFile;
+  clock: Clock;
+  log: Logger;
+  /** With none, searches run on this thread. */
+  workers: number;
+}
+
+/** One import in service: its searches, and the live data that is laid over it. A refresh replaces it whole. */
+export class Network {
+  readonly timeZone: string;
+  readonly region: Region;
+  readonly gazetteer: Gazetteer;
+  readonly live: LiveFeeds;
+  readonly hire: HirePoller;
+  readonly sampleHire = new SampleHireFeeds();
+  readonly sampleLive: SampleLiveFeed | undefined;
+  private readonly planner: Planner;
+  private readonly pool: SearchPool | undefined;
+  private readonly connected: PlanningContext['connected'];
+
+  private constructor(
+    readonly snapshot: Snapshot<NetworkData>,
+    private readonly deps: NetworkDeps,
+  ) {
+    const { file, clock, log, workers } = deps;
+    const { planning, gazetteer } = openSnapshot(snapshot);
+    const { schedule } = planning.timetable;
+    this.timeZone = schedule.timeZone;
+    this.region = new Region(planning.boundaries);
+    this.gazetteer = new Gazetteer(gazetteer, this.region);
+    this.planner = new Planner(planning);
+    this.connected = file.standIns ? 'all' : new Set(file.operators.flatMap((operator) => operator.serves));
+
+    const sources: LiveSource[] = file.timetables.flatMap(({ id, realtime }) =>
+      realtime.map((source) => liveSourceAt(id, locate(file, source))),
+    );
+    this.sampleLive = file.sample ? new SampleLiveFeed(clock) : undefined;
+    this.live = new LiveFeeds({ schedule, sources: this.sampleLive ? [this.sampleLive] : sources, clock, log });
+    this.hire = new HirePoller(planning.services.hire, {
+      clock,
+      log,
+      load: (location) => (this.sampleHire.has(location) ? this.sampleHire.load(location) : loadJson(location)),
+    });
+    if (workers > 0)
+      this.pool = new SearchPool(snapshot, workers, (err) => log.error({ err }, 'a search worker failed'));
+  }
+
+  /** Resolves once it can answer searches, with the first live data in. */
+  static async start(snapshot: Snapshot<NetworkData>, deps: NetworkDeps): Promise<Network> {
+    const network = new Network(snapshot, deps);
+    network.live.start();
+    await Promise.all([network.live.poll(), network.hire.start()]);
+    await network.pool?.ready(network.context());
+    return network;
+  }
+
+  async answer(task: SearchTask): Promise<SearchReply> {
+    return this.pool ? this.pool.run(task, this.context()) : answer(task, this.planner, this.context());
+  }
+
+  /** On this thread, so that a booking never waits behind searches. */
+  reprice(journey: JourneyOption, legIds: string[], party: Party): Leg[] {
+    return this.planner.reprice(journey, legIds, party, this.context());
+  }
+
+  async close(): Promise<void> {
+    this.live.stop();
+    this.hire.stop();
+    await this.pool?.close();
+  }
+
+  private context(): PlanningContext {
+    const now = this.deps.clock.now().getTime();
+    return { now, live: this.live.runs(), hire: this.hire.hire, connected: this.connected };
+  }
+}

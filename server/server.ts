@@ -1,0 +1,107 @@
+import type { AddressInfo } from 'node:net';
+import { constants } from 'node:zlib';
+
+import compress from '@fastify/compress';
+import { sql } from 'drizzle-orm';
+import type { Logger } from 'pino';
+
+import { registerAccounts } from './accounts/accounts';
+import type { Mailer } from './accounts/mailer';
+import { registerPrivacyRoutes } from './accounts/privacy-routes';
+import { registerBookings } from './bookings/register';
+import type { Clock } from './clock';
+import { createApi, type Api } from './http/api';
+import { registerMonitoring } from './http/monitoring';
+import { registerOpenApi } from './http/openapi';
+import { registerProtection } from './http/protection';
+import { registerWebApp } from './http/web-app';
+import { registerJourneyRoutes } from './journeys/journey-routes';
+import { isAuthentic } from './journeys/signature';
+import { registerRealtimeRoutes } from './live/realtime-routes';
+import { registerInfoRoute } from './network/info-route';
+import type { Network } from './network/network';
+import type { NetworkFile } from './network/network-file';
+import { registerSavedPlaces } from './places/saved-place-routes';
+import { SavedPlaces } from './places/saved-places';
+import { registerPlaceSearch } from './places/search-routes';
+import { registerRegionRoutes } from './region/routes';
+import type { Settings } from './settings';
+import { SetupError } from './setup-error';
+import type { Storage } from './storage/storage';
+
+export interface ServerParts {
+  settings: Settings;
+  file: NetworkFile;
+  /** The network in service, which a refresh replaces. */
+  network(): Network;
+  storage: Storage;
+  clock: Clock;
+  mailer: Mailer;
+  log: Logger;
+  webFolder: string | undefined;
+}
+
+export interface Server {
+  url: string;
+  api: Api;
+  bookings: Awaited<ReturnType<typeof registerBookings>>;
+  /** Answers the requests in hand first. */
+  close(): Promise<void>;
+}
+
+/** Wires every feature to one HTTP server, and listens. */
+export async function startServer(parts: ServerParts): Promise<Server> {
+  const { settings, file, network, storage, clock, mailer, log } = parts;
+  const { db } = storage;
+  const limitsRate = settings.RATE_LIMIT;
+  const signingKey = await storage.secret('journeys');
+  const api = createApi({ loggerInstance: log, disableRequestLogging: true, trustProxy: settings.TRUST_PROXY });
+
+  // Never from a request's Host header, which would let a stranger choose where a sign-in link leads.
+  const publicUrl = (): string => {
+    const { address, family, port } = api.server.address() as AddressInfo;
+    const host = ['0.0.0.0', '::'].includes(address) ? 'localhost' : family === 'IPv6' ? `[${address}]` : address;
+    return settings.PUBLIC_URL ?? `http://${host}:${port}`;
+  };
+
+  await registerProtection(api, { limitsRate, hasTiles: file.mapStyle !== undefined });
+  await registerOpenApi(api);
+  // A search's reply repeats itself, so the quickest levels already make it a tenth of the size.
+  await api.register(compress, {
+    globalDecompression: false,
+    zlibOptions: { level: 1 },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  });
+  registerMonitoring(api, { metricsToken: settings.METRICS_TOKEN, pingDatabase: () => db.execute(sql`select 1`) });
+
+  registerInfoRoute(api, { file, network, clock });
+  registerRegionRoutes(api, { region: () => network().region });
+  registerPlaceSearch(api, { gazetteer: () => network().gazetteer });
+  registerJourneyRoutes(api, { network, clock, signingKey });
+  registerRealtimeRoutes(api, { live: () => network().live });
+
+  const accounts = await registerAccounts(api, { storage, clock, mailer, publicUrl, limitsRate });
+  const { authenticate } = accounts;
+  const places = new SavedPlaces(db, clock, (point) => network().region.locate(point));
+  registerSavedPlaces(api, places, authenticate);
+  const bookings = await registerBookings(api, {
+    storage,
+    clock,
+    log,
+    publicUrl,
+    authenticate,
+    operators: file.operators,
+    standIns: file.standIns,
+    verifyJourney: (journey) => isAuthentic(journey, signingKey),
+    reprice: async (journey, legIds, party) => network().reprice(journey, legIds, party),
+  });
+  registerPrivacyRoutes(api, accounts, { places, bookings: bookings.privacy });
+  await registerWebApp(api, parts.webFolder);
+
+  await api.ready();
+  await api.listen({ host: settings.HOST, port: settings.PORT }).catch((error: NodeJS.ErrnoException) => {
+    const cause = error.code === 'EADDRINUSE' ? 'another program is using it' : error.message;
+    throw new SetupError(`Can't listen on ${settings.HOST} port ${settings.PORT}: ${cause}. Set HOST or PORT.`);
+  });
+  return { url: publicUrl(), api, bookings, close: () => api.close() };
+}
