@@ -3,8 +3,12 @@ import { z } from 'zod';
 import { create } from 'zustand';
 
 import { kept } from '@/lib/device/kept';
+import type { Booking } from '@/lib/domain/booking';
+import { contactSchema } from '@/lib/domain/contact';
 import { journeyOptionSchema, type JourneyOption } from '@/lib/domain/journey';
+import { partySchema } from '@/lib/domain/party';
 import { journeyQuerySchema } from '@/lib/domain/query';
+import { queryFinding } from '@/lib/domain/recheck';
 
 import { currentUid, travellerLeft } from './session';
 
@@ -14,6 +18,11 @@ const draftSchema = z.object({
   query: journeyQuerySchema,
   fromName: z.string(),
   toName: z.string(),
+  party: partySchema,
+  /** Bookable legs that the traveller will pay for some other way. */
+  skippedLegIds: z.array(z.string()),
+  /** From the booking that is being tried again. */
+  earlier: z.object({ contact: contactSchema, forSomeoneElse: z.boolean() }).nullable(),
 });
 export type CheckoutDraft = z.infer<typeof draftSchema>;
 
@@ -22,11 +31,28 @@ const keptDraft = kept('checkout', draftSchema);
 /** The journey in hand. It is kept on the device, since a sign-in link may open a new tab. */
 export const useCheckout = create<{ draft: CheckoutDraft | null }>(() => ({ draft: keptDraft.read() }));
 
-travellerLeft.listen(() => keptDraft.clear());
+export function holdDraft(draft: CheckoutDraft | null): void {
+  if (draft) keptDraft.write(draft);
+  else keptDraft.clear();
+  useCheckout.setState({ draft });
+}
+
+travellerLeft.listen((how) => {
+  const { draft } = useCheckout.getState();
+  // Whoever signs in over an ended sign-in is the one who chose the journey.
+  holdDraft(how === 'replaced' && draft ? { ...draft, earlier: null } : null);
+});
 
 /** Takes the journey in hand, and says which screen comes next. */
-export function beginCheckout(draft: CheckoutDraft): Href {
-  keptDraft.write(draft);
-  useCheckout.setState({ draft });
+export function beginCheckout(chosen: Pick<CheckoutDraft, 'journey' | 'query' | 'fromName' | 'toName'>): Href {
+  holdDraft({ ...chosen, party: chosen.journey.party, skippedLegIds: [], earlier: null });
   return currentUid() ? '/checkout' : '/sign-in?next=checkout';
+}
+
+/** Takes a failed or expired booking in hand again, with everything that was chosen and typed for it. */
+export function retryCheckout(booking: Booking): void {
+  const { journeySnapshot: journey, fromName, toName, party, legIds, contact, forSomeoneElse } = booking;
+  const skippedLegIds = journey.legs.map((leg) => leg.id).filter((id) => !legIds.includes(id));
+  const earlier = contact && { contact, forSomeoneElse };
+  holdDraft({ journey, query: queryFinding(journey), fromName, toName, party, skippedLegIds, earlier });
 }

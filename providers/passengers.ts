@@ -19,11 +19,10 @@ const list = ownList<SavedPassenger>({
 export const refreshPassengers = list.refresh;
 
 export function savePassenger(passenger: NewPassenger): Promise<void> {
-  return list.change(async (passengers) =>
-    passengers.some(({ name, phone }) => name === passenger.name && phone === passenger.phone)
-      ? passengers
-      : [...passengers, await postPassenger(passenger)],
-  );
+  return list.change(async (passengers) => {
+    const saved = await postPassenger(passenger);
+    return [...passengers.filter(({ id }) => id !== saved.id), saved];
+  });
 }
 
 export function removePassenger(id: string): Promise<void> {

@@ -6,7 +6,7 @@ import { signInEnded } from '@/lib/api/client';
 import { Replica } from '@/lib/api/replica';
 import { createSignal } from '@/lib/api/signal';
 import { kept } from '@/lib/device/kept';
-import { clearTokens, readTokens, writeTokens } from '@/lib/device/tokens';
+import { clearTokens, readTokens, watchTokens, writeTokens } from '@/lib/device/tokens';
 import type { Credentials, Registration, Tokens } from '@/lib/domain/account';
 import { userProfileSchema, type ProfileChange, type UserProfile } from '@/lib/domain/profile';
 
@@ -81,11 +81,18 @@ signInEnded.listen(() => {
 
 /** Follows a sign-in, a sign-out or an edit in another of the browser's tabs. */
 export function followOtherTabs(): () => void {
-  return keptProfile.watch(() => replica.reset(restoredProfile()));
+  function follow(): void {
+    const profile = restoredProfile();
+    if ((profile?.uid ?? null) !== currentUid()) replica.reset(profile);
+    else replica.sync(() => Promise.resolve(restoredProfile())).catch(() => undefined);
+  }
+  const stops = [keptProfile.watch(follow), watchTokens(follow)];
+  return () => stops.forEach((stop) => stop());
 }
 
+/** Never rejects: what was last known stands. */
 export function refreshProfile(): Promise<void> {
-  return replica.sync(async () => keep(await fetchProfile()));
+  return replica.sync(async () => keep(await fetchProfile())).catch(() => undefined);
 }
 
 /** Shows at once, and is rolled back if it fails. */

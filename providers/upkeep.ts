@@ -1,18 +1,24 @@
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
+import { signInEnded } from '@/lib/api/client';
 import { inBackground, watchForeground, watchNetwork } from '@/lib/device/network';
+import { keepAppOffline } from '@/lib/device/offline-copy';
 
 import { onReconnect, useConnection } from './connection';
 import { refreshPlaces } from './saved-places';
 import { refreshService } from './service';
 import { currentUid, followOtherTabs, onTravellerChange, refreshProfile } from './session';
+import { refreshTrips } from './trips';
 
 const RETRY_EVERY_MS = 5000;
 
+/** Trips too, so that a ticket bought on another device is here before the signal goes. */
 function refreshTraveller(): void {
   if (!currentUid()) return;
-  refreshProfile().catch(() => undefined);
+  void refreshProfile();
   void refreshPlaces();
+  void refreshTrips();
 }
 
 function refreshAll(): void {
@@ -36,6 +42,7 @@ function noteNetwork(connected: boolean): void {
 export function useUpkeep(): void {
   useEffect(() => {
     refreshAll();
+    keepAppOffline();
     const stops = [
       watchNetwork(noteNetwork),
       watchForeground(refreshAll),
@@ -46,4 +53,7 @@ export function useUpkeep(): void {
     ];
     return () => stops.forEach((stop) => stop());
   }, []);
+
+  const signingIn = usePathname() === '/sign-in';
+  useEffect(() => (signingIn ? undefined : signInEnded.listen(() => router.push('/sign-in'))), [signingIn]);
 }

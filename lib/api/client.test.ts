@@ -16,6 +16,7 @@ vi.mock('../device/keychain', () => {
     withSecretLock: (_name, work) => work(),
   };
 });
+vi.mock('../device/files', () => ({}));
 vi.mock('./address', () => ({ serverAddress: () => `http://127.0.0.1:${(server.address() as AddressInfo).port}` }));
 
 type Handler = (response: ServerResponse, request: IncomingMessage) => unknown;

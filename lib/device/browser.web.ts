@@ -1,9 +1,7 @@
-export function linkTo(path: string): string {
-  return new URL(path, location.origin).href;
-}
+export const RETURN_TO: 'app' | 'web' = 'web';
 
 /** In this tab, since browsers block a window that opens after a wait. The page leads back to the booking. */
-export function openCheckoutPage(url: string, _returnPath: string): Promise<void> {
+export function openCheckoutPage(url: string, _bookingId: string): Promise<void> {
   location.assign(url);
   return Promise.resolve();
 }

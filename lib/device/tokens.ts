@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { watchFile } from './files';
 import { readSecret, removeSecret, withSecretLock, writeSecret } from './keychain';
 
 const NAME = 'tokens';
@@ -21,6 +22,11 @@ export function writeTokens(tokens: HeldTokens): void {
 
 export function clearTokens(): void {
   removeSecret(NAME);
+}
+
+/** Hears when another of the browser's tabs changes them. */
+export function watchTokens(onChange: () => void): () => void {
+  return watchFile(NAME, onChange);
 }
 
 export function withTokenLock<T>(work: () => Promise<T>): Promise<T> {

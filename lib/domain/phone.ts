@@ -7,6 +7,7 @@ import {
 import { z } from 'zod';
 
 import { assistanceSchema, personNameSchema, pickupNoteSchema, reachBySchema, type ReachBy } from './contact';
+import { newPassengerSchema } from './profile';
 
 const HOME_COUNTRY = 'GB';
 const HOME_CALLING_CODE = '44';
@@ -138,14 +139,34 @@ export const optionalPhoneSchema = z
   .nullable()
   .transform((typed, context) => (typed?.replace(INVISIBLE, '').trim() ? toE164(typed, context) : null));
 
+const REACH_BY_ISSUE = { path: ['reachBy'], message: TEXT_NEEDS_MOBILE };
+
+const contactFields = z.object({
+  name: personNameSchema,
+  phone: optionalPhoneSchema.default(null),
+  reachBy: reachBySchema.default('call'),
+  assistance: assistanceSchema.default([]),
+  note: pickupNoteSchema.default(''),
+});
+
 /** A booking's contact as typed in, a `Contact` out. */
-export const contactInputSchema = z
-  .object({
-    name: personNameSchema,
-    phone: optionalPhoneSchema.default(null),
-    reachBy: reachBySchema.default('call'),
-    assistance: assistanceSchema.default([]),
-    note: pickupNoteSchema.default(''),
-  })
-  .refine(canBeReached, { path: ['reachBy'], message: TEXT_NEEDS_MOBILE });
+export const contactInputSchema = contactFields.refine(canBeReached, REACH_BY_ISSUE);
 export type ContactInput = z.input<typeof contactInputSchema>;
+
+/** The same, where a driver needs the number. */
+export const pickupContactSchema = contactFields.extend({ phone: phoneSchema }).refine(canBeReached, REACH_BY_ISSUE);
+
+/** The same, where nobody needs more than a name. Whatever else was typed stays on the device. */
+export const nameOnlySchema = contactFields.pick({ name: true }).transform((named) => contactFields.parse(named));
+
+/** The part of a profile that says how to reach its owner. */
+export const detailsSchema = z
+  .object({
+    displayName: personNameSchema,
+    phone: optionalPhoneSchema,
+    reachBy: reachBySchema,
+    assistance: assistanceSchema,
+  })
+  .refine(canBeReached, REACH_BY_ISSUE);
+
+export const passengerSchema = newPassengerSchema.extend({ phone: phoneSchema });

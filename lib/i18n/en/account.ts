@@ -4,6 +4,7 @@ export const account = {
     timeout: 'That took too long. Check your signal and try again.',
     fault: 'Something went wrong on our side. Try again in a moment.',
   },
+  offline: 'Changes can be saved once you are back online.',
   fields: {
     name: 'Name',
     email: 'E-mail address',
@@ -39,7 +40,6 @@ export const account = {
     submit: 'Sign in',
     forgot: 'Forgotten your password?',
     byLink: 'E-mail me a sign-in link',
-    newHere: 'New to Forthway?',
     register: 'Create account',
     registerNote: 'We use your details to book your travel, and for nothing else.',
     haveAccount: 'I already have an account',
@@ -73,18 +73,18 @@ export const account = {
     discard: 'Discard changes',
     saved: 'Your details are saved.',
     notSaved: 'Not saved',
-    offline: 'Changes can be saved once you are back online.',
   },
   pickups: {
     line: '{{day}} {{time}} from {{place}}',
     updateTitle_one: 'Tell your driver?',
     updateTitle_other: 'Tell your drivers?',
-    updateMessage_one: 'This booking still has your earlier details. We can send its operator {{phone}}.',
-    updateMessage_other: 'These bookings still have your earlier details. We can send their operators {{phone}}.',
+    updateMessage_one:
+      'This booking still has your earlier details. We can give its operator your new ones, with the number {{phone}}.',
+    updateMessage_other:
+      'These bookings still have your earlier details. We can give their operators your new ones, with the number {{phone}}.',
     update_one: 'Update booking',
     update_other: 'Update {{count}} bookings',
     leave: 'Not now',
-    updated: 'Saved. We keep trying until each operator has it; Trips shows what your driver has.',
     clearTitle: 'Remove your number?',
     clearMessage_one:
       'A driver needs it for this pickup, so the booking keeps the number that it has. You can change that in Trips.',
@@ -95,17 +95,15 @@ export const account = {
   },
   modes: { title: 'Default ways to travel', hint: 'Plan starts with these on.' },
   menu: {
-    signingIn: 'Signing in',
     unconfirmed: '{{email}} · not confirmed',
     passwordSet: 'Changing it signs out your other devices',
     passwordUnset: 'Not chosen yet',
-    privacy: 'Privacy',
     passengersHint: 'People you book for',
     disclosuresHint: 'Each operator, what it was sent and when',
     download: 'Download my data',
     downloadHint: 'Everything we hold, in one file',
     downloading: 'Preparing your file',
-    creditsHint: 'Where the timetables and maps come from',
+    deletionHint: 'Remove your details for good',
   },
   signOut: {
     action: 'Sign out',
@@ -120,7 +118,6 @@ export const account = {
   },
   email: {
     title: 'E-mail address',
-    current: 'You sign in as {{email}}.',
     unconfirmed: 'This address is not confirmed yet. A link confirms it.',
     confirm: 'Send link',
     confirmSent: 'Open the link that we sent to {{email}}.',
@@ -152,6 +149,7 @@ export const account = {
     intro:
       'Only the operator of a taxi or on-demand ride gets a phone number. It is erased from the booking {{days}} days after you travel.',
     empty: 'No operator has your details',
+    offline: 'This list updates once you are back online.',
     sent: 'Sent {{day}} {{time}}',
     sending: 'Still being sent',
     eraseOn: 'To be erased on {{day}}',
@@ -178,6 +176,7 @@ export const account = {
   credits: {
     title: 'Credits',
     data: 'Data',
+    offline: 'These are listed once the app has reached its server.',
     app: 'In the app',
     typeface: 'Atkinson Hyperlegible Next, by the Braille Institute of America. SIL Open Font License 1.1.',
     icons: 'Material Design Icons, by Pictogrammers. Apache License 2.0.',

@@ -1,0 +1,89 @@
+import { mdiTicketOutline } from '@mdi/js';
+import { useRouter } from 'expo-router';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountPage } from '@/components/account/AccountPage';
+import { ListState } from '@/components/account/ListState';
+import { TravelPapers } from '@/components/booking/TravelPapers';
+import { TripRow } from '@/components/booking/TripRow';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import type { Booking } from '@/lib/domain/booking';
+import { currentTrip, pollEveryMs, sortTrips } from '@/lib/domain/trips';
+import { useLiveJourney } from '@/providers/live';
+import { usePageAccess } from '@/providers/page-access';
+import { useNow } from '@/providers/service';
+import { changeContact, refreshTrips, useTrips } from '@/providers/trips';
+import { useRefreshWhileShown } from '@/providers/while-shown';
+
+const PAST_PAGE = 20;
+
+export default function TripsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const access = usePageAccess('trips', t('booking.trips.offline'));
+  const online = access.offline === null;
+  const now = useNow(30_000);
+  const { bookings, ...status } = useTrips();
+  const [pastShown, setPastShown] = useState(PAST_PAGE);
+  useRefreshWhileShown(refreshTrips, pollEveryMs(bookings, now));
+
+  const { upcoming, past } = sortTrips(bookings, now);
+  const current = currentTrip(upcoming, now);
+  const others = upcoming.filter((booking) => booking !== current);
+  const rowOf = (booking: Booking): ComponentProps<typeof TripRow> => ({
+    booking,
+    now,
+    onPress: () => router.push(`/booking/${booking.id}`),
+  });
+  return (
+    <AccountPage inTabs title={t('common.tabs.trips')} {...access}>
+      <ListState {...status} offline={!online} onRetry={refreshTrips}>
+        {bookings.length === 0 && (
+          <EmptyState
+            icon={mdiTicketOutline}
+            title={t('booking.trips.empty')}
+            message={t('booking.trips.emptyMessage')}
+            action={{ label: t('common.planJourney'), onPress: () => router.navigate('/') }}
+          />
+        )}
+        {upcoming.length > 0 && <Heading text={t('booking.trips.upcoming')} />}
+        {current && <LiveTripRow {...rowOf(current)} />}
+        {current && (
+          <TravelPapers
+            key={current.id}
+            booking={current}
+            now={now}
+            online={online}
+            onChangeContact={(contact) => changeContact(current.id, contact)}
+          />
+        )}
+        {current && others.length > 0 && <Heading text={t('booking.trips.others')} />}
+        {others.map((booking) => (
+          <LiveTripRow key={booking.id} {...rowOf(booking)} />
+        ))}
+        {past.length > 0 && <Heading text={t('booking.trips.past')} />}
+        {past.slice(0, pastShown).map((booking) => (
+          <TripRow key={booking.id} {...rowOf(booking)} />
+        ))}
+        {past.length > pastShown && (
+          <Button kind="quiet" label={t('booking.trips.more')} onPress={() => setPastShown(pastShown + PAST_PAGE)} />
+        )}
+      </ListState>
+    </AccountPage>
+  );
+}
+
+function Heading({ text }: { text: string }): ReactElement {
+  return (
+    <Text heading bold tone="muted">
+      {text}
+    </Text>
+  );
+}
+
+function LiveTripRow(props: ComponentProps<typeof TripRow>): ReactElement {
+  return <TripRow {...props} live={useLiveJourney(props.booking.journeySnapshot)} />;
+}

@@ -1,0 +1,86 @@
+import { mdiCheckCircleOutline } from '@mdi/js';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountPage } from '@/components/account/AccountPage';
+import { DeletionForm } from '@/components/account/CredentialForms';
+import { Section } from '@/components/account/Section';
+import { TripRow } from '@/components/booking/TripRow';
+import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { refusalOf } from '@/lib/api/failure';
+import type { Proof } from '@/lib/domain/account';
+import { sortTrips } from '@/lib/domain/trips';
+import { closeAccount, useProving } from '@/providers/account';
+import { useGoBack } from '@/providers/go-back';
+import { usePageAccess } from '@/providers/page-access';
+import { useNow } from '@/providers/service';
+import { useSession } from '@/providers/session';
+import { refreshTrips, useTrips } from '@/providers/trips';
+import { useRefreshWhileShown } from '@/providers/while-shown';
+
+export default function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack('/account');
+  const access = usePageAccess('account');
+  const proving = useProving(
+    useSession((state) => state.profile),
+    '/account/delete',
+  );
+  const now = useNow(30_000);
+  const { bookings } = useTrips();
+  const ahead = sortTrips(bookings, now).upcoming.filter(
+    ({ journeySnapshot }) => Date.parse(journeySnapshot.arriveAt) > now,
+  );
+  const [deleted, setDeleted] = useState(false);
+  useRefreshWhileShown(refreshTrips);
+
+  async function submit(proof: Proof): Promise<void> {
+    try {
+      await closeAccount(proof);
+      setDeleted(true);
+    } catch (error) {
+      if (refusalOf(error)?.code === 'upcoming_bookings') void refreshTrips();
+      throw error;
+    }
+  }
+
+  if (deleted) {
+    return (
+      <Screen title={t('account.deletion.title')}>
+        <EmptyState
+          icon={mdiCheckCircleOutline}
+          title={t('account.deletion.done')}
+          message={t('account.deletion.doneMessage')}
+          action={{ label: t('common.done'), onPress: () => router.dismissTo('/') }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <AccountPage title={t('account.deletion.title')} onBack={goBack} {...access}>
+      {ahead.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('account.deletion.upcoming', { count: ahead.length })}
+          message={t('account.deletion.upcomingMessage')}
+        />
+      )}
+      {ahead.map((booking) => (
+        <TripRow key={booking.id} booking={booking} now={now} onPress={() => router.push(`/booking/${booking.id}`)} />
+      ))}
+      <Section title={t('account.deletion.goes')}>
+        <Text>{t('account.deletion.goesMessage')}</Text>
+        <Text variant="heading" heading>
+          {t('account.deletion.stays')}
+        </Text>
+        <Text>{t('account.deletion.staysMessage')}</Text>
+      </Section>
+      <DeletionForm key={proving.by} proving={proving} onSubmit={submit} />
+    </AccountPage>
+  );
+}

@@ -1,0 +1,100 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountPage } from '@/components/account/AccountPage';
+import { useTask } from '@/components/account/form';
+import { ListState } from '@/components/account/ListState';
+import { FailureNotice } from '@/components/account/Notice';
+import { BookingSummary } from '@/components/booking/BookingSummary';
+import { Cancellation } from '@/components/booking/Cancellation';
+import { StatusCard } from '@/components/booking/StatusCard';
+import { TravelPapers } from '@/components/booking/TravelPapers';
+import { between, dayAndTime } from '@/components/booking/words';
+import { Button } from '@/components/ui/Button';
+import { fetchCancellationTerms } from '@/lib/api/bookings';
+import type { Booking } from '@/lib/domain/booking';
+import { canCancel, isUpcoming } from '@/lib/domain/trips';
+import { useBooking } from '@/providers/booking-watch';
+import { retryCheckout } from '@/providers/checkout';
+import { useGoBack } from '@/providers/go-back';
+import { useLiveJourney } from '@/providers/live';
+import { usePageAccess } from '@/providers/page-access';
+import { openPayment, takePaymentPage } from '@/providers/payment';
+import { useNow } from '@/providers/service';
+import { cancelBooking, changeContact } from '@/providers/trips';
+
+export default function BookingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const access = usePageAccess('trips', t('booking.result.offline'));
+  const online = access.offline === null;
+  const now = useNow(15_000);
+  const { booking, failure, refresh } = useBooking(id, now);
+  const refreshing = useTask(refresh);
+  const payment = useTask((url: string) => openPayment(id, url));
+
+  const payIfNew = useEffectEvent(() => {
+    const url = takePaymentPage(id);
+    if (url) payment.run(url);
+  });
+  useEffect(() => {
+    // After the navigation that led here has reached the browser's history.
+    const timer = setTimeout(payIfNew);
+    return () => clearTimeout(timer);
+  }, [id]);
+
+  function mainAction(shown: Booking): ReactElement {
+    if (shown.status === 'pending') {
+      return <Button label={t('booking.result.refresh')} busy={refreshing.busy} onPress={refreshing.run} />;
+    }
+    if (shown.status === 'failed' || shown.status === 'expired') {
+      const retry = (): void => {
+        retryCheckout(shown);
+        router.replace('/checkout');
+      };
+      return <Button label={t('booking.result.retry')} disabled={!online} onPress={retry} />;
+    }
+    return <Button kind="secondary" label={t('booking.result.trips')} onPress={() => router.dismissTo('/trips')} />;
+  }
+
+  const checkoutUrl = online && booking?.checkoutUrl;
+  return (
+    <AccountPage
+      title={booking ? between(booking) : t('booking.result.title')}
+      subtitle={booking && dayAndTime(booking.journeySnapshot.departAt, now)}
+      onBack={useGoBack('/trips')}
+      footer={booking && mainAction(booking)}
+      {...access}
+    >
+      <ListState loaded={booking !== undefined} failure={failure} offline={!online} onRetry={refresh}>
+        {booking && (
+          <>
+            <StatusCard booking={booking} now={now} />
+            <FailureNotice message={payment.failure} />
+            {checkoutUrl && (
+              <Button kind="quiet" label={t('booking.result.openPayment')} onPress={() => payment.run(checkoutUrl)} />
+            )}
+            <TravelPapers
+              booking={booking}
+              now={now}
+              online={online}
+              onChangeContact={(contact) => changeContact(id, contact)}
+            />
+            {isUpcoming(booking, now) ? <LiveSummary booking={booking} /> : <BookingSummary booking={booking} />}
+            <Cancellation
+              offered={online && canCancel(booking, now)}
+              onAskTerms={() => fetchCancellationTerms(id)}
+              onCancel={(refundPence) => cancelBooking(id, refundPence)}
+            />
+          </>
+        )}
+      </ListState>
+    </AccountPage>
+  );
+}
+
+function LiveSummary({ booking }: { booking: Booking }): ReactElement {
+  return <BookingSummary booking={booking} live={useLiveJourney(booking.journeySnapshot)} />;
+}

@@ -1,0 +1,22 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Screen } from '../ui/Screen';
+import { Invitation } from './Invitation';
+import { OfflineNotice } from './Notice';
+
+interface Props extends ComponentProps<typeof Screen> {
+  /** For a guest, who sees an invitation in place of the content. */
+  guest: ComponentProps<typeof Invitation> | null;
+  /** What the traveller can't do for now. Null while online. */
+  offline: string | null;
+}
+
+/** A screen that needs an account and, for some of what it does, a connection. */
+export function AccountPage({ guest, offline, children, footer, ...screen }: Props): ReactElement {
+  return (
+    <Screen {...screen} footer={guest ? null : footer}>
+      {offline !== null && <OfflineNotice message={guest ? undefined : offline} />}
+      {guest ? <Invitation {...guest} /> : children}
+    </Screen>
+  );
+}

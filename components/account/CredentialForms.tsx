@@ -1,0 +1,101 @@
+import { mdiEmailFastOutline } from '@mdi/js';
+import { useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  emailChangeSchema,
+  LINK_LASTS_MINUTES,
+  passwordChangeSchema,
+  proofSchema,
+  type EmailChange,
+  type PasswordChange,
+  type Proof,
+} from '@/lib/domain/account';
+
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { EmailField, PasswordField } from './fields';
+import { useSchemaForm } from './form';
+import { FailureNotice } from './Notice';
+import { proofDefaults, ProofField, type Proving } from './ProofField';
+
+interface Props<Values> {
+  proving: Proving;
+  onSubmit: (values: Values) => Promise<void>;
+}
+
+export function NewPasswordForm({ proving, onSubmit }: Props<PasswordChange>): ReactElement {
+  const { t } = useTranslation();
+  const blank = { ...proofDefaults(proving), newPassword: '' };
+  const { form, run, busy, failure } = useSchemaForm(passwordChangeSchema, blank, onSubmit);
+  return (
+    <FormProvider {...form}>
+      <Card>
+        <ProofField proving={proving} onSubmit={() => form.setFocus('newPassword')} />
+        <PasswordField
+          choosing
+          name="newPassword"
+          label={t('account.fields.newPassword')}
+          onSubmitEditing={() => run()}
+        />
+        <FailureNotice message={failure} />
+        <Button label={t('account.password.submit')} busy={busy} disabled={proving.by === 'link'} onPress={run} />
+        <Text variant="label" tone="muted" center>
+          {t('account.password.note')}
+        </Text>
+      </Card>
+    </FormProvider>
+  );
+}
+
+export function NewEmailForm({ proving, onSubmit }: Props<EmailChange>): ReactElement {
+  const { t } = useTranslation();
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const blank = { ...proofDefaults(proving), email: '' };
+  const { form, run, busy, failure } = useSchemaForm(emailChangeSchema, blank, async (change) => {
+    setSentTo(null);
+    await onSubmit(change);
+    setSentTo(change.email);
+  });
+  return (
+    <FormProvider {...form}>
+      <Card>
+        <EmailField label={t('account.email.field')} />
+        <ProofField proving={proving} onSubmit={run} />
+        <FailureNotice message={failure} />
+        {sentTo && (
+          <Banner
+            tone="success"
+            icon={mdiEmailFastOutline}
+            title={t('account.signIn.sent')}
+            message={t('account.email.sentTo', { email: sentTo, minutes: LINK_LASTS_MINUTES })}
+          />
+        )}
+        <Button label={t('account.email.submit')} busy={busy} disabled={proving.by === 'link'} onPress={run} />
+      </Card>
+    </FormProvider>
+  );
+}
+
+export function DeletionForm({ proving, onSubmit }: Props<Proof>): ReactElement {
+  const { t } = useTranslation();
+  const { form, run, busy, failure } = useSchemaForm(proofSchema, proofDefaults(proving), onSubmit);
+  return (
+    <FormProvider {...form}>
+      <Card>
+        <ProofField proving={proving} />
+        <FailureNotice message={failure} />
+        <Button
+          kind="danger"
+          label={t('account.deletion.submit')}
+          busy={busy}
+          disabled={proving.by === 'link'}
+          onPress={run}
+        />
+      </Card>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import { mdiCloudOffOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../ui/Banner';
+
+interface FailureProps {
+  title?: string;
+  message: string | null;
+  onRetry?: () => void;
+}
+
+export function FailureNotice({ title, message, onRetry }: FailureProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (!message) return null;
+  return (
+    <Banner
+      tone="danger"
+      title={title}
+      message={message}
+      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+export function OfflineNotice({ message }: { message?: string }): ReactElement {
+  const { t } = useTranslation();
+  return <Banner tone="warning" icon={mdiCloudOffOutline} title={t('common.noConnection')} message={message} />;
+}

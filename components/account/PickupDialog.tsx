@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Booking } from '@/lib/domain/booking';
+import { nextPickup } from '@/lib/domain/trips';
+import { formatClock, formatDay } from '@/lib/format/time';
+
+import { pickupPlace } from '../booking/words';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Text } from '../ui/Text';
+import { useTask } from './form';
+import { FailureNotice } from './Notice';
+import { useFormatPhone } from './WithPhoneRules';
+
+interface Pickups {
+  bookings: readonly Booking[];
+  now: number;
+}
+
+function PickupLines({ bookings, now }: Pickups): (ReactElement | undefined)[] {
+  const { t } = useTranslation();
+  return bookings.map((booking) => {
+    const pickup = nextPickup(booking, now);
+    return (
+      pickup && (
+        <Text key={booking.id} bold>
+          {t('account.pickups.line', {
+            day: formatDay(pickup.at, now),
+            time: formatClock(pickup.at),
+            place: pickupPlace(pickup),
+          })}
+        </Text>
+      )
+    );
+  });
+}
+
+export function ClearPhoneDialog({
+  answer,
+  ...pickups
+}: Pickups & { answer: (goAhead: boolean) => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      visible
+      destructive
+      title={t('account.pickups.clearTitle')}
+      message={t('account.pickups.clearMessage', { count: pickups.bookings.length })}
+      confirmLabel={t('account.pickups.clear')}
+      cancelLabel={t('account.pickups.keep')}
+      onConfirm={() => answer(true)}
+      onCancel={() => answer(false)}
+    >
+      <PickupLines {...pickups} />
+    </ConfirmDialog>
+  );
+}
+
+interface UpdateProps extends Pickups {
+  phone: string;
+  update: () => Promise<void>;
+  close: () => void;
+}
+
+export function UpdatePickupsDialog({ phone, update, close, ...pickups }: UpdateProps): ReactElement {
+  const { t } = useTranslation();
+  const formatPhone = useFormatPhone();
+  const { run, busy, failure } = useTask(update);
+  const count = pickups.bookings.length;
+  return (
+    <ConfirmDialog
+      visible
+      title={t('account.pickups.updateTitle', { count })}
+      message={t('account.pickups.updateMessage', { count, phone: formatPhone(phone) })}
+      confirmLabel={t('account.pickups.update', { count })}
+      cancelLabel={t('account.pickups.leave')}
+      busy={busy}
+      onConfirm={run}
+      onCancel={close}
+    >
+      <PickupLines {...pickups} />
+      <FailureNotice message={failure} />
+    </ConfirmDialog>
+  );
+}

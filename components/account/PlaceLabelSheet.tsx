@@ -1,0 +1,65 @@
+import { mdiBriefcaseOutline, mdiHomeOutline, mdiStarOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { newPlaceSchema } from '@/lib/domain/saved-place';
+import { t } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { Field } from './fields';
+import { useSchemaForm } from './form';
+
+const labelSchema = newPlaceSchema.pick({ label: true });
+
+export function labelIcon(label: string): string {
+  if (label.toLowerCase() === t('account.saved.home').toLowerCase()) return mdiHomeOutline;
+  return label.toLowerCase() === t('account.saved.work').toLowerCase() ? mdiBriefcaseOutline : mdiStarOutline;
+}
+
+interface Props {
+  title: string;
+  placeName: string;
+  label: string;
+  /** Labels in use, which are not suggested again. */
+  taken: readonly string[];
+  onSave: (label: string) => void;
+  onClose: () => void;
+}
+
+export function PlaceLabelSheet({ title, placeName, label, taken, onSave, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { form, run } = useSchemaForm(labelSchema, { label }, (values) => Promise.resolve(onSave(values.label)));
+  const suggestions = [t('account.saved.home'), t('account.saved.work')].filter((each) => !taken.includes(each));
+  return (
+    <Sheet visible title={title} onClose={onClose} footer={<Button label={t('common.save')} onPress={run} />}>
+      <Text tone="muted">{placeName}</Text>
+      <FormProvider {...form}>
+        <Field
+          name="label"
+          label={t('account.saved.label')}
+          autoComplete="off"
+          selectTextOnFocus
+          onSubmitEditing={() => run()}
+        />
+      </FormProvider>
+      <View style={styles.chips}>
+        {suggestions.map((each) => (
+          <Chip
+            key={each}
+            icon={labelIcon(each)}
+            label={each}
+            onPress={() => form.setValue('label', each, { shouldValidate: true })}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm } });

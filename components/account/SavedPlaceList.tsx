@@ -1,0 +1,51 @@
+import { mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SavedPlace } from '@/lib/domain/saved-place';
+
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { Rows } from './Menu';
+import { labelIcon } from './PlaceLabelSheet';
+
+interface Props {
+  places: readonly SavedPlace[];
+  canChange: (place: SavedPlace) => boolean;
+  onPlan: (place: SavedPlace) => void;
+  onRename: (place: SavedPlace) => void;
+  onDelete: (place: SavedPlace) => void;
+}
+
+export function SavedPlaceList({ places, canChange, onPlan, onRename, onDelete }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Rows>
+      {places.map((place) => (
+        <ListRow
+          key={place.id}
+          icon={labelIcon(place.label)}
+          title={place.label}
+          detail={[place.name, place.area?.name].filter(Boolean).join(' · ')}
+          onPress={() => onPlan(place)}
+          trailing={
+            <>
+              <IconButton
+                icon={mdiPencilOutline}
+                label={t('account.saved.rename', { label: place.label })}
+                disabled={!canChange(place)}
+                onPress={() => onRename(place)}
+              />
+              <IconButton
+                icon={mdiTrashCanOutline}
+                label={t('account.saved.delete', { label: place.label })}
+                disabled={!canChange(place)}
+                onPress={() => onDelete(place)}
+              />
+            </>
+          }
+        />
+      ))}
+    </Rows>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Booking } from '@/lib/domain/booking';
+import type { JourneyOption } from '@/lib/domain/journey';
+import { formatPence } from '@/lib/format/amounts';
+import { formatParty } from '@/lib/format/words';
+
+import { Facts } from '../account/Facts';
+import { Section } from '../account/Section';
+import { Divider } from '../ui/Divider';
+import { LegRow } from './LegRow';
+import { quotedPrice, ridesOf } from './words';
+
+/** The legs, with their live times, and what was paid for each. */
+export function BookingSummary({ booking, live }: { booking: Booking; live?: JourneyOption }): ReactElement {
+  const { t } = useTranslation();
+  const { parts, totalPence, paidPence, refundedPence } = booking;
+  const prices = parts.flatMap((part) => part.legs);
+  return (
+    <Section title={t('booking.result.journey')}>
+      {ridesOf(live ?? booking.journeySnapshot).map((leg) => {
+        const quoted = prices.find(({ legId }) => legId === leg.id);
+        const price = quoted ? quotedPrice(quoted) : t('booking.checkout.payOnTheDay');
+        return (
+          <LegRow
+            key={leg.id}
+            leg={leg}
+            ends={booking}
+            price={price}
+            aside={!quoted}
+            outdated={!live}
+            detail={leg.operatorName ?? undefined}
+          />
+        );
+      })}
+      <Divider />
+      <Facts
+        facts={[
+          { label: t('booking.pickup.passenger'), value: booking.contact?.name },
+          { label: t('booking.result.travellers'), value: formatParty(booking.party) },
+          { label: t('booking.checkout.total'), value: formatPence(totalPence) },
+          { label: t('booking.result.paid'), value: paidPence > 0 && formatPence(paidPence) },
+          { label: t('booking.result.refundedLabel'), value: refundedPence > 0 && formatPence(refundedPence) },
+          // A confirmed part's reference is on its ticket.
+          ...parts.map(({ operatorName: operator, reference, status }) => ({
+            label: t('booking.result.referenceWith', { operator }),
+            value: status !== 'confirmed' && reference,
+          })),
+        ]}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { refusalOf } from '@/lib/api/failure';
+import type { CancellationTerms } from '@/lib/domain/booking';
+import { formatPence } from '@/lib/format/amounts';
+import { t } from '@/lib/i18n';
+
+import { Facts } from '../account/Facts';
+import { useTask } from '../account/form';
+import { FailureNotice } from '../account/Notice';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+
+interface Props {
+  /** A refusal can end the offer, and its reason must outlast that. */
+  offered: boolean;
+  onAskTerms: () => Promise<CancellationTerms>;
+  onCancel: (refundPence: number) => Promise<void>;
+}
+
+function refundWords({ paidPence, refundPence }: CancellationTerms): string {
+  const amounts = { paid: formatPence(paidPence), refund: formatPence(refundPence) };
+  if (paidPence === 0) return t('booking.cancel.nothingPaid');
+  if (refundPence === 0) return t('booking.cancel.noRefund', amounts);
+  return t(refundPence === paidPence ? 'booking.cancel.fullRefund' : 'booking.cancel.refund', amounts);
+}
+
+/** Shows the refund first, and cancels for no less than it showed. */
+export function Cancellation({ offered, onAskTerms, onCancel }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [terms, setTerms] = useState<CancellationTerms | null>(null);
+  const step = useTask(async (agreed?: CancellationTerms) => {
+    if (!agreed) return setTerms(await onAskTerms());
+    try {
+      await onCancel(agreed.refundPence);
+      setTerms(null);
+    } catch (error) {
+      setTerms(refusalOf(error)?.code === 'refund_changed' ? await onAskTerms() : null);
+      throw error;
+    }
+  });
+  const failure = <FailureNotice message={step.failure} />;
+  return (
+    <>
+      {!terms && failure}
+      {offered && (
+        <Button kind="danger" label={t('booking.cancel.action')} busy={step.busy && !terms} onPress={step.run} />
+      )}
+      {terms && (
+        <ConfirmDialog
+          visible
+          destructive
+          title={t('booking.cancel.title')}
+          message={refundWords(terms)}
+          confirmLabel={t('booking.cancel.confirm')}
+          cancelLabel={t('booking.cancel.keep')}
+          busy={step.busy}
+          onConfirm={() => step.run(terms)}
+          onCancel={() => setTerms(null)}
+        >
+          {terms.parts.length > 1 && (
+            <Facts
+              facts={terms.parts.map((part) => ({ label: part.operatorName, value: formatPence(part.refundPence) }))}
+            />
+          )}
+          {failure}
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

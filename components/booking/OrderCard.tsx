@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Quote, QuotedLeg } from '@/lib/domain/booking';
+import type { Leg } from '@/lib/domain/journey';
+import { isSearchedParty, orderedLegs, type Order } from '@/lib/domain/order';
+import type { Party } from '@/lib/domain/party';
+import { priceOf } from '@/lib/domain/price';
+import { formatPence, formatPrice } from '@/lib/format/amounts';
+import { t } from '@/lib/i18n';
+
+import { Card } from '../ui/Card';
+import { Checkbox } from '../ui/Checkbox';
+import { Divider } from '../ui/Divider';
+import { PartyPicker } from '../ui/PartyPicker';
+import { Text } from '../ui/Text';
+import { LegRow } from './LegRow';
+import { quotedPrice, rideName, ridesOf, type Ends } from './words';
+
+interface Props {
+  order: Order & Ends;
+  /** Null while there is no firm price. */
+  quote: Quote | null;
+  onChange: (change: { party?: Party; skippedLegIds?: string[] }) => void;
+}
+
+function fareTypes({ priceLines }: QuotedLeg): string {
+  return priceLines
+    .flatMap(({ kind, name, quantity }) => {
+      if (kind !== 'adult' && kind !== 'child' && kind !== 'bus_pass') return [];
+      const rider = t(`booking.checkout.fares.${kind}`);
+      const named = name && !name.toLowerCase().includes(rider.toLowerCase()) ? `${rider}, ${name}` : (name ?? rider);
+      return t('booking.checkout.fareLine', { quantity, name: named });
+    })
+    .join(' · ');
+}
+
+export function OrderCard({ order, quote, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const ordered = orderedLegs(order);
+  const rides = ridesOf(order.journey);
+  const canSkip = rides.filter((leg) => leg.bookable).length > 1;
+
+  function include(leg: Leg, on: boolean): void {
+    const others = order.skippedLegIds.filter((id) => id !== leg.id);
+    onChange({ skippedLegIds: on ? others : [...others, leg.id] });
+  }
+
+  function row(leg: Leg): ReactElement {
+    const booked = ordered.includes(leg);
+    const quoted = quote?.legs.find(({ legId }) => legId === leg.id);
+    const price = priceOf([leg]);
+    const guide = isSearchedParty(order) && price.pence > 0 ? formatPrice(price) : undefined;
+    return (
+      <LegRow
+        key={leg.id}
+        leg={leg}
+        ends={order}
+        price={booked ? quoted && quotedPrice(quoted) : t('booking.checkout.payOnTheDay')}
+        aside={!booked}
+        detail={booked ? quoted && fareTypes(quoted) : guide}
+        trailing={
+          canSkip &&
+          leg.bookable && (
+            <Checkbox
+              hideLabel
+              label={t('booking.checkout.include', { leg: rideName([leg], order) })}
+              checked={booked}
+              disabled={booked && ordered.length === 1}
+              onChange={(on) => include(leg, on)}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <Card>
+      {rides.map(row)}
+      <Divider />
+      <PartyPicker value={order.party} onChange={(party) => onChange({ party })} />
+      <Divider />
+      <View accessible role="status" aria-live="polite" style={styles.total}>
+        <Text variant="heading">{t('booking.checkout.total')}</Text>
+        <Text variant="heading">{quote ? formatPence(quote.totalPence) : '…'}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

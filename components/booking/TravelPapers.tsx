@@ -1,0 +1,71 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Booking } from '@/lib/domain/booking';
+import type { Contact } from '@/lib/domain/contact';
+import { canEditContact } from '@/lib/domain/trips';
+
+import { usePhoneRules } from '../account/phone-rules';
+import { Banner } from '../ui/Banner';
+import { ContactSheet } from './ContactSheet';
+import { PickupCard } from './PickupCard';
+import { TicketCard } from './TicketCard';
+
+interface Props {
+  booking: Booking;
+  now: number;
+  online: boolean;
+  onChangeContact: (contact: Contact) => Promise<void>;
+}
+
+/** What the traveller needs on the day, in the order of travel. All of it comes from the copy on the device. */
+export function TravelPapers({ booking, now, online, onChangeContact }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const rules = usePhoneRules();
+  const [editing, setEditing] = useState(false);
+  if (booking.status !== 'confirmed') return null;
+
+  const onEdit = online && canEditContact(booking, now) ? (): void => setEditing(true) : undefined;
+  const cancelledFirst = [...booking.parts].sort(
+    (a, b) => Number(b.status === 'cancelled') - Number(a.status === 'cancelled'),
+  );
+  return (
+    <>
+      {cancelledFirst.map((part) => {
+        const { operatorName: operator, notice } = part;
+        if (part.status === 'cancelled') {
+          return (
+            <Banner
+              key={part.id}
+              tone="danger"
+              title={t('booking.result.partCancelled', { operator })}
+              message={notice ?? undefined}
+            />
+          );
+        }
+        return (
+          <Fragment key={part.id}>
+            {notice ? (
+              <Banner tone="warning" title={t('booking.result.partNotice', { operator })} message={notice} />
+            ) : null}
+            {part.pickups.map((pickup) => (
+              <PickupCard key={pickup.legId} part={part} pickup={pickup} now={now} onEdit={onEdit} />
+            ))}
+            {part.tickets.map((ticket) => (
+              <TicketCard key={ticket.code} booking={booking} part={part} ticket={ticket} now={now} />
+            ))}
+          </Fragment>
+        );
+      })}
+      {editing && rules && booking.contact && (
+        <ContactSheet
+          contact={booking.contact}
+          someoneElse={booking.forSomeoneElse}
+          rules={rules}
+          onSave={onChangeContact}
+          onClose={() => setEditing(false)}
+        />
+      )}
+    </>
+  );
+}

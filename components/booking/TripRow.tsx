@@ -1,0 +1,79 @@
+import { mdiChevronRight } from '@mdi/js';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Booking } from '@/lib/domain/booking';
+import type { JourneyOption } from '@/lib/domain/journey';
+import { formatPence } from '@/lib/format/amounts';
+import { formatDay, formatTimeRange } from '@/lib/format/time';
+import { modeName } from '@/lib/format/words';
+import { radius, space } from '@/lib/theme';
+
+import { LiveBadge } from '../journey/LiveBadge';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ModePill } from '../ui/ModePill';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
+import { STATUS_LOOKS } from './status';
+import { between, ridesOf } from './words';
+
+interface Props {
+  booking: Booking;
+  /** The journey with its live delays. Those in the booking's own copy are from the day it was searched for. */
+  live?: JourneyOption;
+  now: number;
+  onPress: () => void;
+}
+
+export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { status, parts, totalPence, journeySnapshot } = booking;
+  const { departAt, arriveAt } = journeySnapshot;
+  const partly = status === 'confirmed' && parts.some((part) => part.status === 'cancelled');
+  return (
+    <Touchable onPress={onPress} style={styles.target}>
+      <Card style={styles.card}>
+        <View style={styles.words}>
+          <View style={[styles.line, styles.apart]}>
+            <Text variant="heading">{`${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`}</Text>
+            <Text bold>{formatPence(totalPence)}</Text>
+          </View>
+          <Text>{between(booking)}</Text>
+          <View style={styles.line}>
+            {ridesOf(live ?? journeySnapshot).map((leg) => (
+              <Fragment key={leg.id}>
+                <ModePill
+                  mode={leg.mode}
+                  vehicle={leg.vehicle}
+                  label={(leg.mode === 'bus' && leg.line) || modeName(leg.mode, leg.vehicle)}
+                />
+                {live && <LiveBadge leg={leg} />}
+              </Fragment>
+            ))}
+            <View style={styles.status}>
+              <Badge
+                tone={partly ? 'danger' : STATUS_LOOKS[status].tone}
+                label={t(`booking.status.${partly ? 'partly' : status}`)}
+              />
+            </View>
+          </View>
+        </View>
+        <Icon path={mdiChevronRight} color={colors.muted} />
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { borderRadius: radius.lg },
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingRight: space.xs },
+  words: { flex: 1, gap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  apart: { justifyContent: 'space-between' },
+  status: { marginLeft: 'auto', maxWidth: '100%' },
+});

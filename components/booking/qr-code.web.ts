@@ -1,0 +1,3 @@
+import { late } from '../account/late';
+
+export const useQrLibrary = late(() => import('react-native-qrcode-svg'));

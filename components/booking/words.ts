@@ -1,0 +1,37 @@
+import type { Pickup, QuotedLeg } from '@/lib/domain/booking';
+import type { JourneyOption, Leg } from '@/lib/domain/journey';
+import { formatPence } from '@/lib/format/amounts';
+import { formatClock, formatDay } from '@/lib/format/time';
+import { t } from '@/lib/i18n';
+
+/** What the traveller calls a journey's two ends. */
+export interface Ends {
+  fromName: string;
+  toName: string;
+}
+
+export function between({ fromName, toName }: Ends): string {
+  return t('booking.between', { from: fromName || t('booking.start'), to: toName || t('booking.destination') });
+}
+
+/** A leg leaves the journey's own ends unnamed. Legs that share a ticket read as one ride. */
+export function rideName(legs: readonly Leg[], ends: Ends): string {
+  return between({ fromName: legs[0]?.fromName || ends.fromName, toName: legs.at(-1)?.toName || ends.toName });
+}
+
+export function dayAndTime(instant: string, now: number): string {
+  return t('booking.dayAndTime', { day: formatDay(instant, now), time: formatClock(instant) });
+}
+
+export function pickupPlace({ placeName }: Pickup): string {
+  return placeName || t('booking.pickup.unnamed');
+}
+
+export function quotedPrice({ included, pricePence }: QuotedLeg): string {
+  return included ? t('booking.checkout.included') : formatPence(pricePence);
+}
+
+/** The legs that an operator is paid for, here or on the day. */
+export function ridesOf({ legs }: JourneyOption): Leg[] {
+  return legs.filter(({ mode }) => mode !== 'walk' && mode !== 'cycle' && mode !== 'car');
+}

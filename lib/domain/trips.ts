@@ -1,0 +1,65 @@
+import type { Booking, Pickup } from './booking';
+import { HOUR_MS } from './instant';
+import type { UserProfile } from './profile';
+
+/** A late bus must not move its ticket out of reach. */
+const UPCOMING_AFTER_ARRIVAL_MS = 3 * HOUR_MS;
+
+export function isUpcoming({ status, journeySnapshot }: Booking, nowMs: number): boolean {
+  const live = status === 'confirmed' || status === 'pending';
+  return live && nowMs < Date.parse(journeySnapshot.arriveAt) + UPCOMING_AFTER_ARRIVAL_MS;
+}
+
+function departMs(booking: Booking): number {
+  return Date.parse(booking.journeySnapshot.departAt);
+}
+
+/** Upcoming trips soonest first, and past ones latest first. */
+export function sortTrips(bookings: readonly Booking[], nowMs: number): { upcoming: Booking[]; past: Booking[] } {
+  const sorted = [...bookings].sort((a, b) => departMs(a) - departMs(b) || a.createdAt.localeCompare(b.createdAt));
+  return {
+    upcoming: sorted.filter((booking) => isUpcoming(booking, nowMs)),
+    past: sorted.filter((booking) => !isUpcoming(booking, nowMs)).reverse(),
+  };
+}
+
+/** The trip whose tickets are wanted: the one under way or next to leave, or else the one that has just ended. */
+export function currentTrip(upcoming: readonly Booking[], nowMs: number): Booking | undefined {
+  const confirmed = upcoming.filter((booking) => booking.status === 'confirmed');
+  const stillToArrive = (booking: Booking): boolean =>
+    Date.parse(booking.journeySnapshot.arriveAt) + HOUR_MS / 4 > nowMs;
+  return confirmed.find(stillToArrive) ?? confirmed.at(-1);
+}
+
+function awaitsOperator({ status, cancelling, refundDuePence, parts }: Booking): boolean {
+  return status === 'pending' || cancelling || refundDuePence > 0 || parts.some((part) => part.contactUndelivered);
+}
+
+/** How often to ask after these bookings. An operator can cancel or move a trip until it is over. */
+export function pollEveryMs(bookings: readonly Booking[], nowMs: number): number | undefined {
+  if (bookings.some(awaitsOperator)) return 3000;
+  return bookings.some((booking) => isUpcoming(booking, nowMs)) ? 30_000 : undefined;
+}
+
+export function canCancel(booking: Booking, nowMs: number): boolean {
+  return booking.cancellable && !booking.cancelling && nowMs < Date.parse(booking.cancelBy);
+}
+
+export function canEditContact({ contactEditableUntil }: Booking, nowMs: number): boolean {
+  return contactEditableUntil !== null && nowMs < Date.parse(contactEditableUntil);
+}
+
+export function nextPickup(booking: Booking, nowMs: number): Pickup | undefined {
+  return booking.parts.flatMap((part) => part.pickups).find((pickup) => Date.parse(pickup.at) > nowMs);
+}
+
+/** Bookings whose driver is still to fetch the account's holder. */
+export function ownPickups(bookings: readonly Booking[], nowMs: number): Booking[] {
+  return sortTrips(bookings, nowMs).upcoming.filter(
+    (booking) => !booking.forSomeoneElse && canEditContact(booking, nowMs),
+  );
+}
+
+export function differsFromProfile({ contact }: Booking, { displayName, phone, reachBy }: UserProfile): boolean {
+  return contact?.name !== displayName || contact.phone !== phone || contact.reachBy !== reachBy;
+}

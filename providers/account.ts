@@ -1,0 +1,43 @@
+import { deleteAccount, fetchExport, postEmail, postPassword } from '@/lib/api/account';
+import { discardDownload, saveDownload } from '@/lib/device/download';
+import type { EmailChange, PasswordChange, Proof } from '@/lib/domain/account';
+import type { UserProfile } from '@/lib/domain/profile';
+
+import { refreshProfile, signOut, travellerLeft } from './session';
+import { askForLink, expectLink, useProvedByLink, type Errand } from './sign-in-link';
+
+const EXPORT_FILE = 'forthway-data.json';
+
+travellerLeft.listen(() => discardDownload(EXPORT_FILE));
+
+export async function downloadData(): Promise<void> {
+  await saveDownload(EXPORT_FILE, JSON.stringify(await fetchExport(), null, 2));
+}
+
+export async function changePassword(change: PasswordChange): Promise<void> {
+  await postPassword(change);
+  void refreshProfile();
+}
+
+export async function changeEmail(change: EmailChange): Promise<void> {
+  await postEmail(change);
+  expectLink({ screen: '/account' });
+}
+
+export async function closeAccount(proof: Proof): Promise<void> {
+  await deleteAccount(proof);
+  signOut();
+}
+
+interface Proving {
+  by: 'given' | 'password' | 'link';
+  email: string;
+  sendLink: () => Promise<void>;
+}
+
+/** How the traveller can prove again that the account is theirs. A link leads back to `screen`. */
+export function useProving(profile: UserProfile | null, screen: Errand['screen']): Proving {
+  const email = profile?.email ?? '';
+  const asked = profile?.hasPassword ? 'password' : 'link';
+  return { by: useProvedByLink() ? 'given' : asked, email, sendLink: () => askForLink(email, { screen }) };
+}
