@@ -73,6 +73,8 @@ const hireSchemeSchema = z.strictObject({
   mode: z.enum(['bike_hire', 'car_club']),
   /** The URL or path of the feed's `gbfs.json`. */
   gbfs: z.string().trim().min(1),
+  /** Often a key. They are sent to the origin of `gbfs` alone. */
+  headers: z.record(z.string(), z.string()).default({}),
   /** Replaces the feed's own pricing plans. */
   tariff: hireTariffSchema.nullable().default(null),
   /** The feed's plan for vehicles that name none. */

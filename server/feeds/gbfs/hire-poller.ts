@@ -1,0 +1,84 @@
+import type { BaseLogger } from 'pino';
+
+import type { Clock } from '../../clock';
+import type { HireData, HireFleet } from '../../planning/services/hire';
+import type { HireScheme } from '../../planning/services/settings';
+import { GbfsFeed, type LoadDocument, loadJson } from './gbfs-feed';
+
+interface Options {
+  clock: Clock;
+  log: Pick<BaseLogger, 'warn' | 'info'>;
+  onChange?: (hire: HireData) => void;
+  load?: LoadDocument;
+}
+
+interface Watch {
+  feed: GbfsFeed;
+  fleet: HireFleet | null;
+  /** The last one logged, so that a long outage is one line. */
+  problem: string | null;
+  /** Counts the polls begun. Only the latest one's answer is used. */
+  polls: number;
+  timer?: NodeJS.Timeout;
+}
+
+/** Keeps each scheme's stations up to date. One whose feed fails has no fleet until it is back. */
+export class HirePoller {
+  /** A new array after each change. */
+  hire: HireData = [];
+  private readonly watches: Watch[];
+  private running = false;
+
+  constructor(
+    schemes: readonly HireScheme[],
+    private readonly options: Options,
+  ) {
+    const load = options.load ?? loadJson;
+    this.watches = schemes.map((scheme) => ({
+      feed: new GbfsFeed(scheme, load),
+      fleet: null,
+      problem: null,
+      polls: 0,
+    }));
+  }
+
+  /** Resolves when every feed has answered or failed once. It never rejects. */
+  start(): Promise<void> {
+    this.running = true;
+    return this.refresh();
+  }
+
+  async refresh(): Promise<void> {
+    await Promise.all(this.watches.map((watch) => this.poll(watch)));
+  }
+
+  stop(): void {
+    this.running = false;
+    for (const watch of this.watches) {
+      watch.polls++;
+      clearTimeout(watch.timer);
+    }
+  }
+
+  private async poll(watch: Watch): Promise<void> {
+    const { clock, log, onChange } = this.options;
+    clearTimeout(watch.timer);
+    const poll = ++watch.polls;
+    const now = clock.now().getTime();
+    const { fleet, problem } = await watch.feed.read(now).then(
+      (read) => ({ fleet: read, problem: read.staleAt < now ? 'its station_status is out of date' : null }),
+      (error: Error) => ({ fleet: null, problem: error.message }),
+    );
+    if (poll !== watch.polls) return;
+
+    const scheme = watch.feed.scheme.id;
+    if (problem !== watch.problem) {
+      if (problem) log.warn({ scheme, problem }, 'hire feed is not usable');
+      else log.info({ scheme }, 'hire feed is back');
+    }
+    Object.assign(watch, { fleet, problem });
+    this.hire = this.watches.flatMap((each) => each.fleet ?? []);
+    if (this.running) watch.timer = setTimeout(() => void this.poll(watch), watch.feed.waitMs).unref();
+    onChange?.(this.hire);
+  }
+}
