@@ -21,7 +21,8 @@ const TAXIS = [
   { id: 'hillfoots-cabs', name: 'Hillfoots Cabs', areas: ['Clackmannanshire'], seats: 6, tariff: null },
 ];
 
-export const HIRE_FEED_PREFIX = 'sample:';
+/** A reserved name that no request can reach: `SampleHireFeeds` answers for it. */
+export const HIRE_FEED_PREFIX = 'https://sample.invalid/';
 
 const HIRE = [
   { id: 'firth-wheels', name: 'Firth Wheels', mode: 'bike_hire', tariff: { perMinutePence: 11 } },

@@ -1,0 +1,136 @@
+import type { LegPrice } from '@/lib/domain/journey';
+import { co2Grams } from '@/lib/domain/journey-totals';
+
+import { rideDistanceM } from '../../feeds/gtfs/ride-path';
+import type { JourneyRide, Ride } from '../../routing/transit/request';
+import type { Schedule } from '../../routing/transit/schedule';
+import { priceRides } from '../fares/price-rides';
+import { NEEDS, type StopLink } from '../links/stop-link';
+import { type Passage, passagePence, vehicleOf, walkSecOf } from '../passages/passage';
+import type { Search } from '../search';
+import { isTrain } from '../stop-index';
+import { firstOpen, lastOpen } from '../time';
+
+/** A journey as bare numbers. Only those that make the list are turned into legs. */
+export interface Itinerary {
+  /** The way to the first ride, or the whole journey where there is none. */
+  first: Passage;
+  transit: Transit | null;
+  /** Shared by the departures of one way of going. */
+  way: string;
+  /** The `NEEDS` of its vehicles besides buses and trains. */
+  needs: number;
+  /** Both with live delays counted. */
+  departAt: number;
+  arriveAt: number;
+  /** The known part of the price. */
+  pence: number;
+  isPriced: boolean;
+  changes: number;
+  co2Grams: number;
+  walkSec: number;
+  longestWaitSec: number;
+}
+
+export interface Transit {
+  access: StopLink;
+  rides: JourneyRide[];
+  egress: StopLink;
+  fares: LegPrice[];
+  /** When the egress passage starts, by the timetable. */
+  egressAt: number;
+}
+
+export function durationSec({ departAt, arriveAt }: Itinerary): number {
+  return arriveAt - departAt;
+}
+
+export function liveDeparture(ride: Ride): number {
+  return ride.departAt + (ride.departDelaySec ?? 0);
+}
+
+export function liveArrival(ride: Ride): number {
+  return ride.arriveAt + (ride.arriveDelaySec ?? 0);
+}
+
+/** A bus is known by its number. One operator's trains are all "the train". */
+export function lineOf({ routes, agencies }: Schedule, routeIndex: number): string {
+  const route = routes[routeIndex];
+  return `${agencies[route.agency].operatorId}/${isTrain(route) ? '' : route.name}`;
+}
+
+function priceOf(parts: readonly (number | null)[]): Pick<Itinerary, 'pence' | 'isPriced'> {
+  return { pence: parts.reduce<number>((sum, pence) => sum + (pence ?? 0), 0), isPriced: !parts.includes(null) };
+}
+
+export function directItinerary(first: Passage, departAt: number): Itinerary {
+  return {
+    first,
+    transit: null,
+    way: `${first.mode}/${vehicleOf(first)?.service?.operator?.id ?? ''}`,
+    needs: NEEDS[first.mode],
+    departAt,
+    arriveAt: departAt + first.seconds,
+    ...priceOf([passagePence(first, departAt)]),
+    changes: 0,
+    co2Grams: co2Grams(first.hops),
+    walkSec: walkSecOf(first),
+    longestWaitSec: 0,
+  };
+}
+
+/** A late vehicle can make up time, so the traveller sets off for its timetabled departure if there is still time. */
+function settingOff(search: Search, access: StopLink, ride: JourneyRide): number {
+  const latestFor = (departure: number): number => lastOpen(access.hours, departure - ride.changeSec - access.seconds);
+  const earliest = firstOpen(access.hours, search.timeType === 'depart' ? search.window.from : search.now);
+  return Math.min(latestFor(liveDeparture(ride)), Math.max(earliest, latestFor(ride.departAt)));
+}
+
+/** Its times are infinite where a link's hours don't allow it. */
+export function transitItinerary(search: Search, access: StopLink, rides: JourneyRide[], egress: StopLink): Itinerary {
+  const { schedule } = search.network;
+  const routeOf = (ride: Ride): number => schedule.trips.route[ride.trip];
+  const lastRide = rides[rides.length - 1];
+  const boarded = rides.filter((ride) => !ride.staysAboard);
+  const departAt = settingOff(search, access, rides[0]);
+  const egressAt = firstOpen(egress.hours, lastRide.arriveAt) + egress.leadSec;
+  const liveEgressAt = firstOpen(egress.hours, liveArrival(lastRide));
+  const fares = priceRides(search.network.data.fares, schedule, rides, search.party);
+  const waits = rides.map(
+    (ride, i) => liveDeparture(ride) - (i > 0 ? liveArrival(rides[i - 1]) : departAt + access.seconds),
+  );
+  const isPossible = Number.isFinite(departAt + egressAt);
+  const linkPence = isPossible ? [passagePence(access.passage, departAt), passagePence(egress.passage, egressAt)] : [];
+  return {
+    first: access.passage,
+    transit: { access, rides, egress, fares, egressAt },
+    way: [access.passage.mode, ...boarded.map((ride) => lineOf(schedule, routeOf(ride))), egress.passage.mode].join(
+      ' ',
+    ),
+    needs: access.needs | egress.needs,
+    departAt,
+    arriveAt: liveEgressAt + egress.seconds,
+    ...priceOf([...linkPence, ...fares.map((fare) => fare.pricePence)]),
+    changes: access.vehicles + boarded.length + egress.vehicles - 1,
+    co2Grams: co2Grams([
+      ...access.passage.hops,
+      ...rides.map((ride) => ({
+        mode: schedule.routes[routeOf(ride)].mode,
+        distanceM: rideDistanceM(schedule, ride.trip, ride.fromPosition, ride.toPosition),
+      })),
+      ...egress.passage.hops,
+    ]),
+    walkSec: rides.reduce((sum, ride) => sum + ride.walkSec, access.walkSec + egress.walkSec),
+    longestWaitSec: Math.max(...waits, liveEgressAt - liveArrival(lastRide)),
+  };
+}
+
+/** A late first ride belongs to the window in which the traveller could still set off for it. */
+export function isInWindow({ window, timeType, now }: Search, { departAt, arriveAt, transit }: Itinerary): boolean {
+  if (timeType === 'arrive') return departAt >= now && arriveAt >= window.from && arriveAt <= window.until;
+  const [ride] = transit?.rides ?? [];
+  const latest = transit
+    ? lastOpen(transit.access.hours, liveDeparture(ride) - ride.changeSec - transit.access.seconds)
+    : departAt;
+  return latest >= window.from && latest <= window.until && Number.isFinite(arriveAt);
+}

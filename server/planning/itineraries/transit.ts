@@ -1,0 +1,126 @@
+import { SEARCH_WINDOW_MS } from '@/lib/domain/query';
+
+import type { RideFilter, TransitRequest } from '../../routing/transit/request';
+import { pricingFor } from '../fares/search-pricing';
+import { NEEDS, type StopLink } from '../links/stop-link';
+import { vehicleLinks } from '../links/vehicle-links';
+import { walkLinks } from '../links/walk-links';
+import { SHORT_WALK_M } from '../passages/passage';
+import type { Search } from '../search';
+import { HOUR_SEC, LOOK_AHEAD_SEC } from '../time';
+import { type Itinerary, transitItinerary } from './itinerary';
+
+export const MOST_VEHICLES = 5;
+/** A longer wait is a night on a bench. */
+export const LONGEST_WAIT_SEC = 3 * HOUR_SEC;
+/** A shorter journey never has a vehicle at both ends, unless it is the traveller's own bike. */
+const TWO_VEHICLES_FROM_M = 15_000;
+const SLOWEST_METRES_PER_SEC = 8;
+const MOST_LOOKS_AHEAD = 4;
+
+interface Ends extends RideFilter {
+  access: StopLink[];
+  egress: StopLink[];
+}
+
+const PAIRS_FIRST = NEEDS.cycle | NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt | NEEDS.car;
+const PAIRS_LAST = NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt | NEEDS.car_club;
+
+function combines(search: Search, access: number, egress: number): boolean {
+  if (access === 0 || egress === 0 || egress === NEEDS.cycle) return true;
+  if (access === NEEDS.car && egress === NEEDS.car_club) return false;
+  return search.crowM >= TWO_VEHICLES_FROM_M && (access & PAIRS_FIRST) !== 0 && (egress & PAIRS_LAST) !== 0;
+}
+
+/** Looks from `time` for `reachSec`, onwards or backwards, and then for as long as a journey could take. */
+function requestOf(search: Search, ends: Ends, time: number, reachSec: number): TransitRequest {
+  const { timeType, now, crowM, context } = search;
+  const spanSec = reachSec + LONGEST_WAIT_SEC + HOUR_SEC + crowM / SLOWEST_METRES_PER_SEC;
+  const limit = timeType === 'depart' ? time + spanSec : Math.max(now, time - spanSec);
+  return { ...ends, timeType, time, limit, live: context.live, maxVehicles: MOST_VEHICLES };
+}
+
+function journeysFrom(search: Search, ends: Ends, time: number, windowSec: number): Itinerary[] {
+  if (ends.access.length === 0 || ends.egress.length === 0) return [];
+  return search.network.transit
+    .journeys({
+      ...requestOf(search, ends, time, windowSec),
+      windowSec,
+      pricing: pricingFor(search.network.data.fares, search.network.schedule, search.party),
+      combines: (access, egress) => combines(search, access, egress),
+      keepBeside: NEEDS.drt,
+    })
+    .map((journey) =>
+      transitItinerary(search, ends.access[journey.access], journey.rides(), ends.egress[journey.egress]),
+    );
+}
+
+function isBearable(itinerary: Itinerary): boolean {
+  return itinerary.longestWaitSec <= LONGEST_WAIT_SEC;
+}
+
+function timeAsked({ timeType, window }: Search): number {
+  return timeType === 'depart' ? window.from : window.until;
+}
+
+function inWindow(search: Search, ends: Ends): Itinerary[] {
+  const { window } = search;
+  return journeysFrom(search, ends, timeAsked(search), window.until - window.from + 1).filter(isBearable);
+}
+
+/** What leaves next, within a day, and whatever follows it for `windowSec`. For arrive-by, what arrives before. */
+function beyondWindow(search: Search, ends: Ends, windowSec: number): Itinerary[] {
+  const sign = search.timeType === 'depart' ? 1 : -1;
+  let time = timeAsked(search);
+  let lastResort: Itinerary[] = [];
+  for (let look = 0; look < MOST_LOOKS_AHEAD; look++) {
+    const next = search.network.transit.nextDeparture(requestOf(search, ends, time, LOOK_AHEAD_SEC));
+    if (next === null || Math.abs(next - timeAsked(search)) > LOOK_AHEAD_SEC) break;
+    const found = journeysFrom(search, ends, next, windowSec);
+    if (found.some(isBearable)) return found.filter(isBearable);
+    if (lastResort.length === 0) lastResort = found.slice(0, 1);
+    time = next + sign * windowSec;
+  }
+  return lastResort;
+}
+
+/** The window's last departures may be overtaken by one just after it, which is then the one to catch. */
+function overtakers(search: Search, ends: Ends, found: readonly Itinerary[]): Itinerary[] {
+  const best = search.network.transit.bestTime(requestOf(search, ends, timeAsked(search), SEARCH_WINDOW_MS / 1000));
+  const matches = (itinerary: Itinerary): boolean =>
+    best === null || (search.timeType === 'depart' ? itinerary.arriveAt <= best : itinerary.departAt >= best);
+  return found.some(matches) ? [] : beyondWindow(search, ends, 1).filter(isBearable);
+}
+
+/** Every journey with a bus or train in it that is worth a second look. */
+export function transitItineraries(search: Search): Itinerary[] {
+  const modes = search.transitModes;
+  if (modes.length === 0) return [];
+  const onFoot: Ends = { modes, access: walkLinks(search, 'access'), egress: walkLinks(search, 'egress') };
+  const [first, last] = [vehicleLinks(search, 'access'), vehicleLinks(search, 'egress')];
+  const isCycle = (link: StopLink): boolean => link.needs === NEEDS.cycle;
+  const anyhow: Ends = {
+    modes,
+    access: [...onFoot.access, ...first],
+    egress: [...onFoot.egress, ...last.filter((link) => !isCycle(link))],
+  };
+  const withBike: Ends = {
+    modes,
+    withBike: true,
+    access: [
+      ...onFoot.access.filter(({ passage }) => (passage.hops[0]?.distanceM ?? 0) <= SHORT_WALK_M),
+      ...first.filter(isCycle),
+    ],
+    egress: last.filter(isCycle),
+  };
+
+  const found = [...inWindow(search, anyhow), ...inWindow(search, withBike)];
+  // The router knows nothing of CO₂, so a bus that is as quick and as cheap would hide the greener train.
+  if (modes.length > 1) found.push(...inWindow(search, { ...onFoot, modes: ['rail'] }));
+
+  const plain = found.filter(({ needs }) => needs === 0);
+  found.push(
+    ...(plain.length > 0 ? overtakers(search, onFoot, plain) : beyondWindow(search, onFoot, SEARCH_WINDOW_MS / 1000)),
+  );
+  return found.length > 0 ? found : beyondWindow(search, anyhow, SEARCH_WINDOW_MS / 1000);
+}

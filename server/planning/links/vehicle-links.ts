@@ -1,0 +1,43 @@
+import { type PassageMode, vehicleOf } from '../passages/passage';
+import { PASSAGES } from '../passages/passages';
+import type { Search } from '../search';
+import type { End } from '../stop-index';
+import { Hubs, type Reach } from './hubs';
+import { parkAndRideLinks } from './park-and-ride';
+import { type StopLink, stopLink, stretchAt } from './stop-link';
+
+type VehicleMode = Exclude<PassageMode, 'walk'>;
+
+const REACH: Record<VehicleMode, Reach> = {
+  cycle: { leastM: 500, mostM: 12_000, mostShare: 0.5 },
+  bike_hire: { leastM: 800, mostM: 7000, mostShare: 0.5 },
+  taxi: { leastM: 800, mostM: 40_000, mostShare: 0.5 },
+  drt: { leastM: 400, mostM: 50_000, mostShare: 0.8 },
+  car: { leastM: 1000, mostM: 80_000, mostShare: 0.85 },
+  car_club: { leastM: 1500, mostM: 60_000, mostShare: 0.6 },
+};
+
+const VEHICLE_MODES = Object.keys(REACH) as VehicleMode[];
+
+/** The crow's distance can mislead, as round a firth: a vehicle must also do less than it would going all the way. */
+function savesTheVehicle(search: Search, { passage }: StopLink): boolean {
+  const metres = vehicleOf(passage)?.distanceM ?? 0;
+  return metres < search.crowM || metres < (search.route('drive', search.from, search.to)?.distanceM ?? Infinity);
+}
+
+/** Every way by vehicle between one end and a stop. None depends on which other vehicles are turned on. */
+export function vehicleLinks(search: Search, end: End): StopLink[] {
+  const modes = VEHICLE_MODES.filter((mode) => search.modes.has(mode));
+  if (modes.length === 0) return [];
+  const hubs = new Hubs(search, end);
+  const linksTo = (stops: number[], mode: VehicleMode): StopLink[] =>
+    stops.flatMap((stop) =>
+      PASSAGES[mode](search, stretchAt(search, end, stop)).map((passage) => stopLink(search, end, stop, passage)),
+    );
+  const linksBy = (mode: VehicleMode): StopLink[] => {
+    if (mode !== 'car') return linksTo(hubs.within(REACH[mode]), mode);
+    const stations = end === 'access' ? hubs.stationsWithin(REACH.car) : [];
+    return [...linksTo(stations, mode), ...parkAndRideLinks(search, end, REACH.car)];
+  };
+  return modes.flatMap(linksBy).filter((link) => savesTheVehicle(search, link));
+}

@@ -1,0 +1,56 @@
+import { walkLimit } from '../../routing/streets/speeds';
+import type { TravelLimit } from '../../routing/streets/street-route';
+import type { SiteTrip } from '../../routing/streets/street-router';
+import { LONGEST_WALK_SEC } from '../passages/own-means';
+import { hopOf, passageOf, SHORT_WALK_M, unlessThere } from '../passages/passage';
+import type { Search } from '../search';
+import type { End } from '../stop-index';
+import { type StopLink, stopLink, stretchAt } from './stop-link';
+
+/** Where this many stops lie within the town walk, nobody needs to walk further, except to a station. */
+const WELL_SERVED_STOPS = 20;
+const TOWN_WALK_M = 1200;
+const STATION_WALK_M = 2000;
+const MOST_STATIONS = 3;
+
+function stopsWithin(search: Search, end: End, limit: TravelLimit): SiteTrip[] {
+  const { streets, data } = search.network;
+  return end === 'access'
+    ? streets.fromPoint('walk', search.from, data.stopSites, limit)
+    : streets.toPoint('walk', data.stopSites, search.to, limit);
+}
+
+function stationsWithin(search: Search, end: End, limitM: number): SiteTrip[] {
+  const crowM = search.stopDistancesM(end);
+  const near = search.network.stops.stations
+    .filter((stop) => crowM[stop] <= limitM)
+    .sort((a, b) => crowM[a] - crowM[b]);
+  return near.slice(0, MOST_STATIONS).flatMap((site) => {
+    const { from, to } = stretchAt(search, end, site);
+    const route = search.route('walk', from, to);
+    return route && route.distanceM <= limitM ? [{ site, seconds: route.seconds, distanceM: route.distanceM }] : [];
+  });
+}
+
+function walkableStops(search: Search, end: End): SiteTrip[] {
+  if (!search.modes.has('walk')) return stopsWithin(search, end, walkLimit(SHORT_WALK_M));
+  const inTown = stopsWithin(search, end, walkLimit(TOWN_WALK_M));
+  if (inTown.length < WELL_SERVED_STOPS) return stopsWithin(search, end, { maxSeconds: LONGEST_WALK_SEC });
+  return [...inTown, ...stationsWithin(search, end, STATION_WALK_M).filter(({ distanceM }) => distanceM > TOWN_WALK_M)];
+}
+
+/** Every stop within a short walk, and each further one that is the nearest for some service. */
+export function walkLinks(search: Search, end: End): StopLink[] {
+  const served = new Set<number>();
+  const links: StopLink[] = [];
+  for (const trip of walkableStops(search, end).sort((a, b) => a.seconds - b.seconds || a.site - b.site)) {
+    const patterns = search.network.stops.patternsAt(trip.site, end);
+    const isWorthIt =
+      trip.distanceM <= SHORT_WALK_M ? patterns.length > 0 : patterns.some((pattern) => !served.has(pattern));
+    if (!isWorthIt) continue;
+    for (const pattern of patterns) served.add(pattern);
+    const walk = unlessThere(hopOf('walk', stretchAt(search, end, trip.site), trip));
+    links.push(stopLink(search, end, trip.site, passageOf('walk', walk)));
+  }
+  return links;
+}

@@ -1,0 +1,38 @@
+import { Region } from '@/lib/domain/region';
+
+import { StreetRouter } from '../routing/streets/street-router';
+import type { Schedule } from '../routing/transit/schedule';
+import { TransitRouter } from '../routing/transit/transit-router';
+import { Instants } from './options/instants';
+import type { PlanningData } from './planning-data';
+import { Drt } from './services/drt';
+import { StopIndex } from './stop-index';
+import { TripFinder } from './trip-finder';
+
+/** One thread's routers and indexes over the shared data. */
+export interface Network {
+  data: PlanningData;
+  schedule: Schedule;
+  transit: TransitRouter;
+  streets: StreetRouter;
+  stops: StopIndex;
+  region: Region;
+  drt: Drt;
+  instants: Instants;
+  trips: TripFinder;
+}
+
+export function openNetwork(data: PlanningData): Network {
+  const { schedule } = data.timetable;
+  return {
+    data,
+    schedule,
+    transit: new TransitRouter(data.timetable),
+    streets: new StreetRouter(data.streets),
+    stops: new StopIndex(data.timetable),
+    region: new Region(data.boundaries),
+    drt: new Drt(data.flex, schedule),
+    instants: new Instants(schedule.timeZone),
+    trips: new TripFinder(schedule),
+  };
+}

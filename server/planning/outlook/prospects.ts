@@ -1,0 +1,123 @@
+import type { LatLon } from '@/lib/domain/geo';
+import type { Leg, UnsignedOption } from '@/lib/domain/journey';
+import { isTimetabled, type Mode } from '@/lib/domain/mode';
+
+import { knownDelay, runKey } from '../../routing/transit/live';
+import { serviceDayAt, serviceDayStart } from '../../routing/transit/service-day';
+import type { PlanningContext } from '../context';
+import { LONGEST_WAIT_SEC, MOST_VEHICLES } from '../itineraries/transit';
+import { type StopLink, stopLink, stretchAt } from '../links/stop-link';
+import { walkLinks } from '../links/walk-links';
+import type { Network } from '../network';
+import { onFoot } from '../passages/own-means';
+import type { PassageMode } from '../passages/passage';
+import { PASSAGES } from '../passages/passages';
+import { Search } from '../search';
+import type { End } from '../stop-index';
+import { downToMinute, HOUR_SEC, MINUTE_SEC, secondsOf } from '../time';
+
+/** For a traveller, "today" runs on until this long after midnight. */
+const SMALL_HOURS_SEC = 4 * HOUR_SEC;
+
+/** The further searches behind an outlook. Journeys share their ends and stops, so each walk is found once. */
+export class Prospects {
+  private readonly modes: Mode[];
+  private readonly walks = new Map<string, StopLink[]>();
+  private readonly returns = new Map<string, number | null>();
+
+  constructor(
+    private readonly network: Network,
+    modes: readonly Mode[],
+    private readonly context: PlanningContext,
+  ) {
+    const asked = modes.filter((mode) => isTimetabled(mode) || mode === 'walk');
+    this.modes = asked.some(isTimetabled) ? asked : [...asked, 'bus', 'rail'];
+  }
+
+  /**
+   * The earliest arrival from the leg's stop, starting in the minute after it has left: by public transport and on
+   * foot, or with the vehicle that was to end the journey. Null if there is none today.
+   */
+  ifMissed(journey: UnsignedOption, leg: Leg): number | null {
+    const time = downToMinute(this.liveDeparture(leg)) + MINUTE_SEC;
+    const search = this.searchOf(journey, leg.from, journey.legs[journey.legs.length - 1].to, time);
+    const lastVehicle = this.lastVehicleLinks(search, journey);
+    const byTransit = this.network.transit.bestTime({
+      timeType: 'depart',
+      time: search.window.from,
+      limit: Math.max(this.endOfDay(time), time + LONGEST_WAIT_SEC, secondsOf(journey.arriveAt) + HOUR_SEC),
+      access: this.walksAt(search, 'access'),
+      egress: [...this.walksAt(search, 'egress'), ...lastVehicle],
+      modes: search.transitModes,
+      withBike: lastVehicle[0]?.passage.mode === 'cycle',
+      live: this.context.live,
+      maxVehicles: MOST_VEHICLES,
+    });
+    const [walk] = search.modes.has('walk') ? onFoot(search, search) : [];
+    const arrival = Math.min(byTransit ?? Infinity, search.window.from + (walk?.seconds ?? Infinity));
+    return Number.isFinite(arrival) ? arrival : null;
+  }
+
+  /** When to leave the destination for the day's last way back by public transport. */
+  lastBack(journey: UnsignedOption): number | null {
+    const { legs } = journey;
+    const time = this.endOfDay(secondsOf(journey.departAt));
+    const search = this.searchOf(journey, legs[legs.length - 1].to, legs[0].from, time);
+    const key = [time, search.from.lat, search.from.lon, search.to.lat, search.to.lon].join();
+    if (!this.returns.has(key)) {
+      const last = this.network.transit.bestTime({
+        timeType: 'arrive',
+        time,
+        limit: time - 24 * HOUR_SEC,
+        access: this.walksAt(search, 'access'),
+        egress: this.walksAt(search, 'egress'),
+        modes: search.transitModes,
+        live: this.context.live,
+        maxVehicles: MOST_VEHICLES,
+      });
+      this.returns.set(key, last);
+    }
+    const last = this.returns.get(key) ?? null;
+    return last !== null && last >= secondsOf(journey.arriveAt) ? last : null;
+  }
+
+  private searchOf({ party }: UnsignedOption, from: LatLon, to: LatLon, time: number): Search {
+    const { network, modes, context } = this;
+    return new Search(
+      network,
+      { from, to, time: network.instants.of(time), timeType: 'depart', modes, party },
+      context,
+    );
+  }
+
+  private walksAt(search: Search, end: End): StopLink[] {
+    const { lat, lon } = search.pointAt(end);
+    const key = [end, lat, lon].join();
+    let links = this.walks.get(key);
+    if (!links) this.walks.set(key, (links = walkLinks(search, end)));
+    return links;
+  }
+
+  private lastVehicleLinks(search: Search, { legs }: UnsignedOption): StopLink[] {
+    const vehicle = legs.findLast((leg) => leg.mode !== 'walk');
+    const lastRide = legs.findLast((leg) => leg.tripId !== null);
+    const stop = lastRide && vehicle !== lastRide ? this.network.trips.rideOf(lastRide)?.toStop : undefined;
+    if (!vehicle || stop === undefined) return [];
+    const passages = PASSAGES[vehicle.mode as PassageMode](search, stretchAt(search, 'egress', stop));
+    return passages.map((passage) => stopLink(search, 'egress', stop, passage));
+  }
+
+  /** By the latest live data, which may be newer than the leg's own. */
+  private liveDeparture(leg: Leg): number {
+    const ride = this.network.trips.rideOf(leg);
+    const delaySec = ride
+      ? this.context.live.get(runKey(ride.trip, ride.day))?.departDelaySec[ride.fromPosition]
+      : undefined;
+    return secondsOf(leg.departAt) + (knownDelay(delaySec) ?? 0);
+  }
+
+  private endOfDay(time: number): number {
+    const { timeZone } = this.network.schedule;
+    return serviceDayStart(timeZone, serviceDayAt(timeZone, time - SMALL_HOURS_SEC) + 1) + SMALL_HOURS_SEC;
+  }
+}

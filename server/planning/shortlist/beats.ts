@@ -1,0 +1,44 @@
+import { durationSec, type Itinerary } from '../itineraries/itinerary';
+import { NEEDS } from '../links/stop-link';
+import { MINUTE_SEC } from '../time';
+
+// Differences smaller than these don't make a traveller choose otherwise.
+const SAME_TIME_SEC = 3 * MINUTE_SEC;
+const SAME_DEPARTURE_SEC = 15 * MINUTE_SEC;
+const SAME_WALK_SEC = 10 * MINUTE_SEC;
+const SAME_PRICE_PENCE = 30;
+const SAME_CO2_RATIO = 1.3;
+const SAME_CO2_GRAMS = 150;
+/** What a taxi, car or bike must save to be worth arranging. */
+const WORTH_A_VEHICLE_SEC = 8 * MINUTE_SEC;
+
+/** Whoever can take `other` can take this. DRT stands alone, as it is for those who can't walk to the stop. */
+export function needsNoMore(itinerary: Itinerary, other: Itinerary): boolean {
+  const sharesDrt = (itinerary.needs & NEEDS.drt) === (other.needs & NEEDS.drt);
+  return sharesDrt && (itinerary.needs & ~other.needs) === 0;
+}
+
+function isAsSoon(a: Itinerary, b: Itinerary): boolean {
+  const marginSec = a.needs === b.needs ? SAME_TIME_SEC : WORTH_A_VEHICLE_SEC;
+  if (durationSec(a) > durationSec(b) + marginSec) return false;
+  const leavesAnyTime = !a.transit && a.needs !== NEEDS.drt;
+  if (leavesAnyTime || !b.transit) return leavesAnyTime || a.arriveAt <= b.arriveAt + marginSec;
+  return a.arriveAt <= b.arriveAt + marginSec && a.departAt >= b.departAt - SAME_DEPARTURE_SEC;
+}
+
+/** An unknown price beats no known one. A known one beats an unknown only by being less than its known part. */
+function isAsCheap(a: Itinerary, b: Itinerary): boolean {
+  return (a.isPriced || !b.isPriced) && (a.pence <= b.pence + SAME_PRICE_PENCE || (!b.isPriced && a.needs !== b.needs));
+}
+
+/** Whether `b` offers nothing over `a` that a traveller would notice. */
+export function roughlyBeats(a: Itinerary, b: Itinerary): boolean {
+  return (
+    needsNoMore(a, b) &&
+    a.changes <= b.changes &&
+    a.walkSec <= b.walkSec + SAME_WALK_SEC &&
+    a.co2Grams <= b.co2Grams * SAME_CO2_RATIO + SAME_CO2_GRAMS &&
+    isAsCheap(a, b) &&
+    isAsSoon(a, b)
+  );
+}

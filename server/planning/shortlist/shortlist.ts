@@ -1,0 +1,51 @@
+import { runKey } from '../../routing/transit/live';
+import { otherDepartures } from '../itineraries/departures';
+import type { Itinerary } from '../itineraries/itinerary';
+import type { Search } from '../search';
+import { markChampions } from './champions';
+import { FILTERS } from './filters';
+import { type Way, waysOf } from './way';
+
+/** Every way, each flagged with the reason for dropping it, if there is one. */
+export function judgeWays(search: Search, itineraries: readonly Itinerary[]): Way[] {
+  const ways = waysOf(search, itineraries);
+  markChampions(search, ways);
+  for (const [reason, filter] of FILTERS) {
+    const standing = ways.filter((way) => !way.dropped);
+    for (const way of filter(standing, search)) if (way.champions.size === 0) way.dropped = reason;
+  }
+  return ways;
+}
+
+function runsOf({ transit }: Itinerary): number[] {
+  return transit?.rides.map(({ trip, day }) => runKey(trip, day)) ?? [];
+}
+
+function isNoWorse(a: Itinerary, b: Itinerary): boolean {
+  return a.departAt >= b.departAt && a.arriveAt <= b.arriveAt && a.pence <= b.pence;
+}
+
+/** All of a way's departures, in order. No vehicle is in two of them, unless both are champions. */
+function departuresOf(search: Search, way: Way): Itinerary[] {
+  const kept = [...way.champions];
+  const taken = new Set(kept.flatMap(runsOf));
+  for (const itinerary of [...(way.inWindow ? otherDepartures(search, way.model) : []), ...way.itineraries]) {
+    const runs = runsOf(itinerary);
+    if (runs.some((run) => taken.has(run)) || kept.some((other) => isNoWorse(other, itinerary))) continue;
+    kept.push(itinerary);
+    for (const run of runs) taken.add(run);
+  }
+  return kept
+    .filter(
+      (itinerary) =>
+        way.champions.has(itinerary) || !kept.some((other) => other !== itinerary && isNoWorse(other, itinerary)),
+    )
+    .sort((a, b) => a.departAt - b.departAt);
+}
+
+/** The one step that drops what the filters flagged. */
+export function shortlist(search: Search, itineraries: readonly Itinerary[]): Itinerary[] {
+  return judgeWays(search, itineraries)
+    .filter((way) => !way.dropped)
+    .flatMap((way) => departuresOf(search, way));
+}

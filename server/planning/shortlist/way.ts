@@ -1,0 +1,56 @@
+import { partySize } from '@/lib/domain/party';
+
+import { durationSec, isInWindow, type Itinerary } from '../itineraries/itinerary';
+import type { Search } from '../search';
+import { MINUTE_SEC } from '../time';
+
+export type DropReason = 'not_soon' | 'no_real_gain' | 'too_much_effort' | 'list_full';
+
+/** One card: the departures that go the same way. */
+export interface Way {
+  itineraries: Itinerary[];
+  /** The departure of least effort, and that effort. */
+  model: Itinerary;
+  effort: number;
+  /** False where it is offered as the next departure. */
+  inWindow: boolean;
+  /** Its departures that are the best on some measure. No filter flags a way that has one. */
+  champions: Set<Itinerary>;
+  dropped: DropReason | null;
+}
+
+const WALK_RELUCTANCE = 0.8;
+const CHANGE_SEC = 6 * MINUTE_SEC;
+/** Values a traveller's time at £12 an hour. */
+const SECONDS_PER_PENNY = 3;
+const UNKNOWN_PRICE_SEC = 30 * MINUTE_SEC;
+
+/** Time, walking, changes and money as one number of seconds. It orders the filters' work, and is never shown. */
+export function effortOf({ party }: Search, itinerary: Itinerary): number {
+  const moneySec =
+    (SECONDS_PER_PENNY * itinerary.pence) / partySize(party) + (itinerary.isPriced ? 0 : UNKNOWN_PRICE_SEC);
+  return durationSec(itinerary) + WALK_RELUCTANCE * itinerary.walkSec + CHANGE_SEC * itinerary.changes + moneySec;
+}
+
+/** How long after the time asked for it arrives. For arrive-by, how long before that time it leaves. */
+export function reachSec({ timeType, window }: Search, itinerary: Itinerary): number {
+  return timeType === 'depart' ? itinerary.arriveAt - window.from : window.until - itinerary.departAt;
+}
+
+/** Least effort first, and within each way too. */
+export function waysOf(search: Search, itineraries: readonly Itinerary[]): Way[] {
+  const ranked = itineraries
+    .map((itinerary) => ({ itinerary, effort: effortOf(search, itinerary) }))
+    .sort((a, b) => a.effort - b.effort || reachSec(search, a.itinerary) - reachSec(search, b.itinerary));
+  const ways = new Map<string, Way>();
+  for (const { itinerary, effort } of ranked) {
+    let way = ways.get(itinerary.way);
+    if (!way) {
+      way = { itineraries: [], model: itinerary, effort, inWindow: false, champions: new Set(), dropped: null };
+      ways.set(itinerary.way, way);
+    }
+    way.itineraries.push(itinerary);
+    way.inWindow ||= isInWindow(search, itinerary);
+  }
+  return [...ways.values()];
+}

@@ -1,0 +1,94 @@
+import { type LatLon } from '@/lib/domain/geo';
+import type { UnsignedOption } from '@/lib/domain/journey';
+import { type Mode, MODES } from '@/lib/domain/mode';
+import { ONE_ADULT } from '@/lib/domain/party';
+import type { JourneyQuery } from '@/lib/domain/query';
+import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
+
+import { GbfsFeed } from '../feeds/gbfs/gbfs-feed';
+import { type GtfsSource, readGtfs } from '../feeds/gtfs/read-gtfs';
+import { BUNDLED_GEOGRAPHY } from '../feeds/land/bundled-geography';
+import type { PlanningContext } from '../planning/context';
+import { Planner } from '../planning/planner';
+import { buildPlanningData, type PlanningData } from '../planning/planning-data';
+import type { HireData } from '../planning/services/hire';
+import { type ServiceSettings, serviceSettingsSchema } from '../planning/services/settings';
+import type { StreetGraph } from '../routing/streets/graph/street-graph';
+import { buildStreetData } from '../routing/streets/street-data';
+import { NO_LIVE_RUNS } from '../routing/transit/live';
+import { SampleHireFeeds } from '../sample/hire-feeds';
+import { sampleOnDemand } from '../sample/on-demand-feed';
+import { SAMPLE_SERVICES } from '../sample/services';
+import { sampleTimetables } from '../sample/timetable-feed';
+
+export interface TestPlanner {
+  planner: Planner;
+  data: PlanningData;
+  /** No live delays, every operator connected, and hire counts that never go stale. */
+  context(now: string | number): PlanningContext;
+  /** Asks a day ahead, with every mode and one adult, unless told otherwise. */
+  search(
+    from: LatLon,
+    to: LatLon,
+    time: string,
+    query?: Partial<JourneyQuery>,
+    context?: Partial<PlanningContext>,
+  ): UnsignedOption[];
+}
+
+interface Parts {
+  services?: ServiceSettings;
+  graph?: StreetGraph;
+  hire?: HireData;
+}
+
+const A_DAY_MS = 86_400_000;
+
+export async function plannerOf(
+  sources: GtfsSource[],
+  { services, graph, hire = [] }: Parts = {},
+): Promise<TestPlanner> {
+  const { schedule, fares, flex } = await readGtfs(sources);
+  const data = buildPlanningData({
+    schedule,
+    fares,
+    flex,
+    streets: buildStreetData(BUNDLED_GEOGRAPHY, graph ?? null),
+    boundaries: BUNDLED_BOUNDARIES,
+    services: services ?? serviceSettingsSchema.parse({}),
+  });
+  const planner = new Planner(data);
+  const fleets = hire.map((fleet) => ({ ...fleet, staleAt: Infinity }));
+  const context = (now: string | number): PlanningContext => ({
+    now: new Date(now).getTime(),
+    live: NO_LIVE_RUNS,
+    hire: fleets,
+    connected: 'all',
+  });
+  return {
+    planner,
+    data,
+    context,
+    search: (from, to, time, query, given) =>
+      planner.search(
+        { from, to, time, timeType: 'depart', modes: [...MODES], party: ONE_ADULT, ...query },
+        { ...context(Date.parse(time) - A_DAY_MS), ...given },
+      ),
+  };
+}
+
+export function sampleHire(feeds = new SampleHireFeeds()): Promise<HireData> {
+  return Promise.all(
+    SAMPLE_SERVICES.hire.map((scheme) => new GbfsFeed(scheme, (location) => feeds.load(location)).read(0)),
+  );
+}
+
+/** The sample's taxis, DRT, bikes and club cars, over its own timetables or others. */
+export async function samplePlanner(timetables = sampleTimetables(), graph?: StreetGraph): Promise<TestPlanner> {
+  return plannerOf([timetables, sampleOnDemand()], { services: SAMPLE_SERVICES, graph, hire: await sampleHire() });
+}
+
+/** The vehicles of an option in order, such as `taxi rail bus`. A walk all the way is `walk`. */
+export function modesOf({ legs }: UnsignedOption): string {
+  return legs.flatMap((leg): Mode[] => (leg.mode === 'walk' ? [] : [leg.mode])).join(' ') || 'walk';
+}
