@@ -1,5 +1,6 @@
 import { distanceM } from '@/lib/domain/geo';
 
+import type { Clock } from '../clock';
 import type { HireMode } from '../planning/services/hire';
 import { BUS_STOPS, type Place, STATIONS } from './places';
 import { HIRE_FEED_PREFIX } from './services';
@@ -60,6 +61,8 @@ export class SampleHireFeeds {
   private readonly stations = { bike_hire: stationsOf('bike_hire'), car_club: stationsOf('car_club') };
   private readonly reported = new Map<string, number>();
 
+  constructor(private readonly clock: Clock) {}
+
   has(location: string): boolean {
     return location.startsWith(HIRE_FEED_PREFIX);
   }
@@ -80,7 +83,7 @@ export class SampleHireFeeds {
     };
     const feeds = Object.keys(documents).map((name) => ({ name, url: `${HIRE_FEED_PREFIX}${mode}/${name}.json` }));
     const data = Object.entries(documents).find(([name]) => file === `${name}.json`)?.[1] ?? { en: { feeds } };
-    return { version: '2.3', ttl: TTL_SEC, data };
+    return { version: '2.3', last_updated: Math.floor(this.clock.now().getTime() / 1000), ttl: TTL_SEC, data };
   }
 
   private statusOf(mode: HireMode, id: string, index: number): object {

@@ -5,6 +5,7 @@ import { ONE_ADULT } from '@/lib/domain/party';
 import type { JourneyQuery } from '@/lib/domain/query';
 import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
 
+import { runningClock } from '../clock';
 import { GbfsFeed } from '../feeds/gbfs/gbfs-feed';
 import { type GtfsSource, readGtfs } from '../feeds/gtfs/read-gtfs';
 import { BUNDLED_GEOGRAPHY } from '../feeds/land/bundled-geography';
@@ -77,7 +78,7 @@ export async function plannerOf(
   };
 }
 
-export function sampleHire(feeds = new SampleHireFeeds()): Promise<HireData> {
+export function sampleHire(feeds = new SampleHireFeeds(runningClock())): Promise<HireData> {
   return Promise.all(
     SAMPLE_SERVICES.hire.map((scheme) => new GbfsFeed(scheme, (location) => feeds.load(location)).read(0)),
   );
