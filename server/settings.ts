@@ -19,6 +19,8 @@ function onOrOff(byDefault: boolean): z.ZodType<boolean, string | undefined> {
   return z.stringbool({ error: 'must be "on" or "off"' }).default(byDefault);
 }
 
+const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const settingsSchema = z
   .object({
     PORT: wholeNumber(0, 65535).default(8080),
@@ -41,7 +43,14 @@ const settingsSchema = z
       .transform((text) => new Date(text))
       .optional(),
     RATE_LIMIT: onOrOff(true),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .transform((list) => list.split(/[\s,]+/))
+      .refine(
+        (proxies) => proxies.every((proxy) => proxySchema.safeParse(proxy).success),
+        'must list the addresses or ranges of your proxies, like 127.0.0.1 or 10.0.0.0/8',
+      )
+      .optional(),
     SEARCH_WORKERS: wholeNumber(0, 256).default(Math.min(4, Math.max(1, availableParallelism() - 1))),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example').optional(),
     MAIL_FROM: z.string().optional(),

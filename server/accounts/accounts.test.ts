@@ -7,6 +7,7 @@ import { registerSavedPlaces } from '../places/saved-place-routes';
 import { SavedPlaces } from '../places/saved-places';
 import { emailLinks, sessions, users } from '../storage/schema/accounts';
 import { testStorage } from '../storage/test-storage';
+import { callerOf } from '../testing/api-caller';
 import { Mailbox } from '../testing/mailbox';
 import { SettableClock } from '../testing/settable-clock';
 import { registerAccounts } from './accounts';
@@ -21,12 +22,7 @@ const accounts = await registerAccounts(api, { storage, clock, mailer: mailbox.m
 registerSavedPlaces(api, new SavedPlaces(storage.db, clock, () => null), accounts.authenticate);
 afterAll(() => storage.close());
 
-async function call(route, payload?, device?) {
-  const [method, url] = route.split(' ');
-  const headers = device ? { authorization: `Bearer ${device.accessToken}` } : {};
-  const reply = await api.inject({ method, url, payload, headers });
-  return { status: reply.statusCode, body: reply.body ? reply.json() : null };
-}
+const call = callerOf(api);
 
 let count = 0;
 async function register() {

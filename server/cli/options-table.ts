@@ -1,4 +1,5 @@
 import { assess } from '@/lib/domain/comparison/assessment';
+import { orderBy } from '@/lib/domain/comparison/order';
 import { foldWays, type Way } from '@/lib/domain/comparison/ways';
 import type { JourneyOption, Leg } from '@/lib/domain/journey';
 import { priceOf } from '@/lib/domain/price';
@@ -29,7 +30,7 @@ export function optionsTable(options: JourneyOption[], query: JourneyQuery, time
     const [day, askedDay] = [instant, query.time].map((one) => weekday.format(new Date(one)));
     return `${day === askedDay ? '' : `${day} `}${time.format(new Date(instant))}`;
   };
-  const row = ({ shown: { journey }, departures }: Way): string[] => [
+  const row = ({ shown: { journey }, others }: Way): string[] => [
     clock(journey.departAt),
     clock(journey.arriveAt),
     String(journey.durationMin),
@@ -37,16 +38,14 @@ export function optionsTable(options: JourneyOption[], query: JourneyQuery, time
     String(journey.changes),
     (journey.co2Grams / 1000).toFixed(1),
     legsText(journey.legs),
-    departures
-      .filter((other) => other.journey !== journey)
+    others
       .slice(0, MAX_OTHER_TIMES)
       .map((other) => clock(other.journey.departAt))
       .join(' '),
   ];
-  const ways = foldWays(
-    options.map((option) => assess(option)),
-    { sort: 'fastest', timeType: query.timeType, chosen: {} },
-  );
+  const assessed = options.map((option) => assess(option));
+  const fastest = orderBy('fastest');
+  const ways = foldWays(assessed, query.timeType).sort((a, b) => fastest(a.shown, b.shown));
   const rows = [HEADINGS, ...ways.map(row)];
   const widths = HEADINGS.map((_, column) => Math.max(...rows.map((cells) => cells[column].length)));
   return rows

@@ -1,32 +1,23 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { createServer } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
+import { serveOnLoopback } from '../testing/loopback-server';
+import { scratchFolder } from '../testing/scratch-folder';
 import { download } from './download';
 
-async function serve(handler) {
-  const server = createServer(handler);
-  await new Promise((ready) => server.listen(0, '127.0.0.1', ready));
-  onTestFinished(() => void server.close().closeAllConnections());
-  return `http://127.0.0.1:${server.address().port}`;
-}
-
 function downloader() {
-  const folder = mkdtempSync(join(tmpdir(), 'forthway-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const folder = scratchFolder();
   return (url, headers = {}, onProgress = () => {}) => download({ url, headers }, folder, onProgress);
 }
 
 test('follows a redirect, and keeps the key from the other host', async () => {
   const keys = [];
-  const mirror = await serve((request, reply) => {
+  const mirror = await serveOnLoopback((request, reply) => {
     keys.push(request.headers['x-api-key']);
     reply.end('timetable');
   });
-  const home = await serve((request, reply) => {
+  const home = await serveOnLoopback((request, reply) => {
     keys.push(request.headers['x-api-key']);
     reply.writeHead(302, { location: `${mirror}/bus.zip` }).end();
   });
@@ -41,7 +32,7 @@ test('follows a redirect, and keeps the key from the other host', async () => {
 
 test('keeps its copy on a 304', async () => {
   const asked = [];
-  const url = await serve((request, reply) => {
+  const url = await serveOnLoopback((request, reply) => {
     asked.push(request.headers['if-none-match']);
     if (request.headers['if-none-match'] === '"v1"') reply.writeHead(304).end();
     else reply.writeHead(200, { etag: '"v1"' }).end('timetable');
@@ -66,7 +57,7 @@ test.each([
   ],
 ])('%s is named without the key, and spares the last copy', async (_, fail, message) => {
   let answer = (reply) => reply.end('good');
-  const url = `${await serve((request, reply) => answer(reply))}/bus.zip?api_key=secret`;
+  const url = `${await serveOnLoopback((request, reply) => answer(reply))}/bus.zip?api_key=secret`;
   const get = downloader();
   const path = await get(url);
 

@@ -1,13 +1,10 @@
-import { mkdtempSync, rmSync, statSync, truncateSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { afterAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
+import { scratchFolder } from '../testing/scratch-folder';
 import { openSnapshot, readSnapshot, takeSnapshot, writeSnapshot } from './snapshot';
-
-const folder = mkdtempSync(join(tmpdir(), 'forthway-'));
-afterAll(() => rmSync(folder, { recursive: true }));
 
 const data = {
   names: new Map([['Duns', 1]]),
@@ -25,7 +22,7 @@ test('two openings share their arrays', () => {
 });
 
 test('a file opens under its own key alone, and only when whole', async () => {
-  const path = join(folder, 'network.bin');
+  const path = join(scratchFolder(), 'network.bin');
   expect(await readSnapshot(path, 'a')).toBeNull();
 
   await writeSnapshot(path, 'a', takeSnapshot(data));

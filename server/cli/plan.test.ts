@@ -1,0 +1,53 @@
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { scratchFolder } from '../testing/scratch-folder';
+import { gtfsOf } from '../testing/timetable-text';
+import { readTime } from './plan';
+
+function forthway(args, env) {
+  const command = ['--import', './server/typescript-in-thread.mjs', 'server/cli/forthway.ts', ...args];
+  return new Promise((done) =>
+    execFile(process.execPath, command, { env }, (error, stdout, stderr) =>
+      done({ code: error?.code ?? 0, stdout, stderr }),
+    ),
+  );
+}
+
+test.each([
+  ['09:00', '2027-06-01T08:00:00Z'],
+  ['8:59', '2027-06-02T07:59:00Z'],
+  ['2027-12-01 09:00', '2027-12-01T09:00:00Z'],
+])('%s is a time in Scotland, and the next to come', (text, instant) => {
+  expect(readTime(text, new Date('2027-06-01T08:00:30Z'), 'Europe/London')).toEqual(new Date(instant));
+});
+
+test.each(['9am', '24:30', '2027-02-30 09:00', '01/06/2027 09:00'])('%s is refused', (text) => {
+  expect(() => readTime(text, new Date(), 'Europe/London')).toThrow('is not a time');
+});
+
+test('plan prints a row for each way, and says when the timetables are samples', async () => {
+  const env = { DATA_DIR: scratchFolder(), CLOCK_START: '2027-06-01T08:00:00Z' };
+  const { stdout, stderr } = await forthway(['plan', 'Peebles', 'Kirkcaldy'], env);
+
+  expect(stderr).toContain('Sample timetables: not for real travel');
+  expect(stdout).toContain('Peebles (Scottish Borders) to Kirkcaldy (Fife)');
+  expect(stdout).toMatch(/^\d\d:\d\d +\d\d:\d\d +\d+ +£\d+\.\d\d .* bus \w+ > rail/m);
+});
+
+test('a broken feed stops the start, naming the file, line and cause', async () => {
+  const files = gtfsOf('X62  Peebles 10:00  Galashiels 10:50');
+  files['stop_times.txt'] = files['stop_times.txt'].replaceAll('10:50:00', 'soon');
+  const folder = scratchFolder({ ...files, 'network.json': '{ "timetables": [{ "id": "bus", "gtfs": "." }] }' });
+
+  const { code, stderr } = await forthway(['serve'], {
+    DATA_DIR: scratchFolder(),
+    NETWORK: join(folder, 'network.json'),
+    PORT: '0',
+  });
+
+  expect(code).toBe(1);
+  expect(stderr).toMatch(/stop_times.txt, line 3: .*soon.*\n$/);
+});
