@@ -1,3 +1,4 @@
+import { possibleArrivals } from './possible-arrivals';
 import { LEVELS } from './lower-bounds';
 import type { End, Problem } from './problem';
 import type { Standing, Standings } from './standings';
@@ -21,9 +22,11 @@ const DEADLINES = LEVELS + 1;
 
 /** The best journeys that leave no earlier than the one being built, which it must beat in some way. */
 export class Front {
-  private outcomes: Outcome[] = [];
+  /** `beatBy` is the last moment before the outcome's arrival at which anything can arrive. */
+  private members: { outcome: Outcome; beatBy: number }[] = [];
   private least = { needs: 0, vehicles: 0, pence: 0 };
   private version = 0;
+  private possible: Uint8Array = new Uint8Array();
 
   constructor(
     private readonly problem: Problem,
@@ -31,13 +34,14 @@ export class Front {
   ) {}
 
   clear(): void {
-    this.outcomes = [];
+    this.members = [];
     this.version++;
   }
 
   /** Starts afresh, for exits that all have the same needs. */
   aimAt(exits: readonly End[]): void {
     this.clear();
+    this.possible = possibleArrivals(this.problem, exits);
     this.least = {
       needs: exits[0].needs,
       vehicles: exits.reduce((least, { vehicles }) => Math.min(least, vehicles), NEVER),
@@ -57,13 +61,15 @@ export class Front {
 
   /** False if the journey is beaten. One that only ties, with less walking, is not. */
   add(outcome: Outcome): boolean {
-    for (const other of this.outcomes) {
+    for (const { outcome: other } of this.members) {
       if (!this.isNoWorse(other, outcome)) continue;
       const ties = other.departure === outcome.departure && this.isNoWorse(outcome, other);
       if (!ties || other.walkSec <= outcome.walkSec) return false;
     }
-    this.outcomes = this.outcomes.filter((other) => !this.isNoWorse(outcome, other));
-    this.outcomes.push(outcome);
+    const { time } = this.problem;
+    const beatBy = time + this.possible.lastIndexOf(1, Math.max(0, outcome.arrival - 1 - time));
+    this.members = this.members.filter((member) => !this.isNoWorse(outcome, member.outcome));
+    this.members.push({ outcome, beatBy });
     this.version++;
     return true;
   }
@@ -81,11 +87,10 @@ export class Front {
     const vehicles = standing.vehicles + least.vehicles;
     for (let rides = 0; rides < DEADLINES; rides++) deadlines[rides] = vehicles + rides <= maxVehicles ? limit : -NEVER;
 
-    for (const other of this.outcomes) {
+    for (const { outcome: other, beatBy } of this.members) {
       if (!this.standings.mayDisplace(other.needs, standing.needs | least.needs)) continue;
       for (let rides = Math.max(0, other.vehicles - vehicles); rides < DEADLINES; rides++) {
-        if (other.arrival < deadlines[rides] && other.pence <= floorPence[rides] + least.pence)
-          deadlines[rides] = other.arrival;
+        if (beatBy < deadlines[rides] && other.pence <= floorPence[rides] + least.pence) deadlines[rides] = beatBy;
       }
     }
     standing.deadlinesVersion = this.version;

@@ -8,6 +8,26 @@ import { NEVER } from './timing';
 /** Bounds are kept for no more rides, one, two, and any number. */
 export const LEVELS = 4;
 
+/**
+ * Whether someone at a berth or call could still make one of the deadlines, which are by further rides from `skip` on.
+ * The sign bits are combined because this is asked so often, and a branch on each would be hard to predict.
+ */
+export function isInTime(
+  bounds: Int32Array,
+  place: number,
+  time: number,
+  deadlines: readonly number[],
+  skip: number,
+): boolean {
+  const at = place * LEVELS;
+  const spare =
+    (deadlines[skip] - time - bounds[at]) &
+    (deadlines[skip + 1] - time - bounds[at + 1]) &
+    (deadlines[skip + 2] - time - bounds[at + 2]) &
+    (deadlines[skip + 3] - time - bounds[at + 3]);
+  return spare >= 0;
+}
+
 function isOnRoad(runs: Runs, pattern: number, from: number, until: number): boolean {
   const { firstLane, firstRun, start } = runs;
   const reachSec = runs.timetable.patterns.longestSec[pattern] + runs.driftSec;
@@ -32,6 +52,8 @@ export class LowerBounds {
   /** At `berth * LEVELS + rides`: for someone just set down, and for someone ready to board. */
   readonly afterArrival: Int32Array;
   readonly whenReady: Int32Array;
+  /** At `call * LEVELS + rides`: for someone who boards there, this ride included. */
+  readonly fromBoarding: Int32Array;
   private readonly arrived: Int32Array;
   private readonly ready: Int32Array;
   private readonly improved: IndexSet;
@@ -40,21 +62,23 @@ export class LowerBounds {
     const { count } = timetable.berths;
     this.afterArrival = new Int32Array(count * LEVELS);
     this.whenReady = new Int32Array(count * LEVELS);
+    this.fromBoarding = new Int32Array(timetable.patterns.ofCall.length * LEVELS);
     this.arrived = new Int32Array(count);
     this.ready = new Int32Array(count);
     this.improved = new IndexSet(count);
   }
 
   measure({ runs, maxVehicles }: Problem, exits: readonly End[], usable: Uint8Array): void {
+    this.fromBoarding.fill(NEVER);
     this.arrived.fill(NEVER);
     this.ready.fill(NEVER);
     for (const { berth, seconds } of exits) this.arrived[berth] = Math.min(this.arrived[berth], seconds);
 
     for (let level = 0; level < LEVELS - 1; level++) {
       this.keep(level);
-      this.addRide(runs, usable);
+      this.addRide(runs, usable, level + 1);
     }
-    for (let rides = LEVELS; rides < maxVehicles && this.addRide(runs, usable); rides++);
+    for (let rides = LEVELS; rides <= maxVehicles && this.addRide(runs, usable, LEVELS - 1); rides++);
     this.keep(LEVELS - 1);
   }
 
@@ -67,8 +91,8 @@ export class LowerBounds {
   }
 
   /** False if it improved nothing. */
-  private addRide({ side, sign }: Runs, usable: Uint8Array): boolean {
-    const { arrived, ready, improved } = this;
+  private addRide({ side, sign }: Runs, usable: Uint8Array, level: number): boolean {
+    const { arrived, ready, improved, fromBoarding } = this;
     const { callBerth, callRules, leastHopSec } = side;
     const { firstCall } = this.timetable.patterns;
     const { noPickup, noDropOff } = CallRule;
@@ -77,6 +101,7 @@ export class LowerBounds {
       let aboard = NEVER;
       for (let call = firstCall[pattern + 1] - 1, first = firstCall[pattern]; call >= first; call--) {
         const berth = callBerth[call];
+        fromBoarding[call * LEVELS + level] = aboard;
         if (aboard < ready[berth] && !(callRules[call] & noPickup)) {
           ready[berth] = aboard;
           improved.add(berth);

@@ -1,3 +1,4 @@
+import { Catches } from './catches';
 import { departuresOf } from './departures';
 import { Front, type Outcome } from './front';
 import { append } from './groups';
@@ -46,6 +47,7 @@ function bestFirst(a: Outcome, b: Outcome): number {
 /** Finds every journey in a window that no other beats on departure, arrival, vehicles, price and needs at once. */
 export class RangeSearch {
   private readonly labels = new Labels();
+  private readonly catches = new Catches();
   private readonly bounds: LowerBounds;
   private readonly arrivalBags: Int32Array;
   private readonly readyBags: Int32Array;
@@ -57,7 +59,7 @@ export class RangeSearch {
   }
 
   solve(problem: RangeProblem): Solution[] {
-    const { labels, bounds, arrivalBags, readyBags } = this;
+    const { labels, catches, bounds, arrivalBags, readyBags } = this;
     const { route } = this.timetable.patterns;
     const usable = usablePatterns(problem);
     const isFlat = usable.map((_, pattern) =>
@@ -68,7 +70,7 @@ export class RangeSearch {
 
     const standings = new Standings(problem.pricing, problem.keepBeside);
     const front = new Front(problem, standings);
-    const tools = { problem, standings, front, labels, bounds, usable, isFlat, arrivalBags, readyBags };
+    const tools = { problem, standings, front, labels, catches, bounds, usable, isFlat, arrivalBags, readyBags };
     const standingAt = problem.entries.map((entry) => standings.atEntry(entry));
     let outcomes: Outcome[] = [];
     labels.count = 0;
@@ -80,6 +82,7 @@ export class RangeSearch {
       if (!allowed.some(Boolean)) continue;
       bounds.measure(problem, exits, usable);
       front.aimAt(exits);
+      catches.clear(problem.runs);
       arrivalBags.fill(NONE);
       readyBags.fill(NONE);
       const sweep = new Sweep(tools, exits);

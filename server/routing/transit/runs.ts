@@ -19,6 +19,9 @@ export interface Runs {
   /** A pattern's lanes are `firstLane[p]` up to `firstLane[p + 1]`, and a lane's runs likewise. */
   firstLane: Int32Array;
   firstRun: Int32Array;
+  /** `laneCallShift[lane] + call` numbers the calls of all lanes, from 0 up to `laneCallCount`. */
+  laneCallShift: Int32Array;
+  laneCallCount: number;
   /** A run leaves a call at `start[run] + side.departSec[timingShift[run] + call]`. */
   start: Int32Array;
   timingShift: Int32Array;
@@ -41,10 +44,11 @@ class Dealer {
   private count = 0;
 
   constructor(
-    private readonly runs: Runs,
-    private readonly scheduledLength: number,
-    capacity: number,
+    private readonly timetable: Timetable,
+    private readonly side: Side,
+    private readonly runs: RunColumns,
   ) {
+    const capacity = runs.start.length;
     this.hand = runColumns(capacity);
     this.lane = new Int32Array(capacity);
   }
@@ -53,7 +57,7 @@ class Dealer {
     const { hand, lastInLane } = this;
     const run = this.count++;
     hand.start[run] = start;
-    hand.timingShift[run] = timing - this.runs.timetable.patterns.firstCall[pattern];
+    hand.timingShift[run] = timing - this.timetable.patterns.firstCall[pattern];
     hand.working[run] = working;
     hand.day[run] = day;
 
@@ -64,13 +68,17 @@ class Dealer {
   }
 
   private follows(pattern: number, run: number, leader: number): boolean {
-    const { firstCall, spreadSec } = this.runs.timetable.patterns;
-    const { arriveSec, departSec } = this.runs.side;
+    const { firstCall, spreadSec } = this.timetable.patterns;
+    const { arriveSec, departSec } = this.side;
     const gapSec = this.hand.start[run] - this.hand.start[leader];
     const own = this.hand.timingShift[run];
     const ahead = this.hand.timingShift[leader];
     if (own === ahead) return gapSec >= 0;
-    if (gapSec >= spreadSec[pattern] && Math.max(own, ahead) + firstCall[pattern] < this.scheduledLength) return true;
+    if (
+      gapSec >= spreadSec[pattern] &&
+      Math.max(own, ahead) + firstCall[pattern] < this.timetable.forward.arriveSec.length
+    )
+      return true;
 
     for (let call = firstCall[pattern]; call < firstCall[pattern + 1]; call++) {
       if (gapSec + arriveSec[own + call] < arriveSec[ahead + call]) return false;
@@ -125,8 +133,10 @@ export function runsOver(timetable: Timetable, live: LiveSide, sign: 1 | -1, fir
   const capacity = days.reduce((sum, { running }) => sum + running.length, 0);
   const firstLane = new Int32Array(patterns.count + 1);
   const { side, driftSec } = live;
-  const runs: Runs = { timetable, side, sign, zero, driftSec, firstLane, firstRun: firstLane, ...runColumns(capacity) };
-  const dealer = new Dealer(runs, timetable.forward.arriveSec.length, capacity);
+  const columns = runColumns(capacity);
+  const dealer = new Dealer(timetable, side, columns);
+  const laneCallShift: number[] = [];
+  let laneCallCount = 0;
   const firstRun = [0];
 
   for (let pattern = 0; pattern < patterns.count; pattern++) {
@@ -143,9 +153,18 @@ export function runsOver(timetable: Timetable, live: LiveSide, sign: 1 | -1, fir
     }
     dealer.lay(firstRun);
     firstLane[pattern + 1] = firstRun.length - 1;
+    while (laneCallShift.length < firstLane[pattern + 1]) {
+      laneCallShift.push(laneCallCount - patterns.firstCall[pattern]);
+      laneCallCount += patterns.firstCall[pattern + 1] - patterns.firstCall[pattern];
+    }
   }
-  runs.firstRun = Int32Array.from(firstRun);
-  return runs;
+  const lanes = {
+    firstLane,
+    firstRun: Int32Array.from(firstRun),
+    laneCallShift: Int32Array.from(laneCallShift),
+    laneCallCount,
+  };
+  return { timetable, side, sign, zero, driftSec, ...lanes, ...columns };
 }
 
 /** The first run from `low` up to `high` that leaves a call at or after `time`, or `high` if none does. */

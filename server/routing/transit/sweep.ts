@@ -1,13 +1,15 @@
+import type { Catches } from './catches';
 import type { Departure } from './departures';
 import type { Front, Outcome } from './front';
 import { append } from './groups';
 import { basketAfter, hopOf } from './hops';
 import type { Labels } from './labels';
-import { LEVELS, type LowerBounds } from './lower-bounds';
+import { isInTime, LEVELS, type LowerBounds } from './lower-bounds';
 import { type End, firstOpen, type Problem } from './problem';
-import { departureAt, firstLeaving } from './runs';
+import { departureAt } from './runs';
 import { NONE } from './schedule';
 import type { Standing, Standings } from './standings';
+import { NEVER } from './timing';
 
 /** What the sweeps of one search share. */
 export interface SweepTools {
@@ -15,6 +17,7 @@ export interface SweepTools {
   standings: Standings;
   front: Front;
   labels: Labels;
+  catches: Catches;
   bounds: LowerBounds;
   /** By pattern. */
   usable: Uint8Array;
@@ -22,23 +25,6 @@ export interface SweepTools {
   /** By berth, with every bag empty. */
   arrivalBags: Int32Array;
   readyBags: Int32Array;
-}
-
-/** Whether someone at a berth at a time could still make one of the deadlines. `skip` is 1 if a ride is yet to be counted. */
-function isInTime(
-  bounds: Int32Array,
-  berth: number,
-  time: number,
-  deadlines: readonly number[],
-  skip: number,
-): boolean {
-  const at = berth * LEVELS;
-  return (
-    time + bounds[at] <= deadlines[skip] ||
-    time + bounds[at + 1] <= deadlines[skip + 1] ||
-    time + bounds[at + 2] <= deadlines[skip + 2] ||
-    time + bounds[at + 3] <= deadlines[skip + 3]
-  );
 }
 
 /**
@@ -103,9 +89,7 @@ export class Sweep {
     const { labels, standings, problem, front, bounds } = this.tools;
     const { runs } = problem;
     const { route, firstCall } = runs.timetable.patterns;
-    const berth = runs.side.callBerth[call];
-    const leaves = departureAt(runs, run, call);
-    if (parent >= 0 && !isInTime(bounds.whenReady, berth, leaves, front.deadlines(before), 0)) return;
+    if (!isInTime(bounds.fromBoarding, call, departureAt(runs, run, call), front.deadlines(before), 0)) return;
 
     const isFlat = this.tools.isFlat[pattern] === 1;
     const standing = isFlat
@@ -143,7 +127,7 @@ export class Sweep {
     const berth = problem.runs.side.callBerth[labels.place[arrival]];
     const time = labels.time[arrival];
     const standing = standings.all[labels.standing[arrival]];
-    if (time + bounds.afterArrival[berth * LEVELS] > front.deadlines(standing)[0]) return;
+    if (bounds.afterArrival[berth * LEVELS] === NEVER) return;
 
     let label = arrival;
     while (label >= 0) label = labels.parent[label];
@@ -182,21 +166,23 @@ export class Sweep {
   }
 
   private catchRuns(ready: number): void {
-    const { labels, standings, problem, usable } = this.tools;
+    const { labels, standings, problem, front, bounds } = this.tools;
     const { runs } = problem;
-    const { firstLane, firstRun } = runs;
+    const { firstLane } = runs;
+    const { catches } = this.tools;
     const { first, member } = runs.side.boardings;
     const berth = labels.place[ready];
     const time = labels.time[ready];
     const standing = standings.all[labels.standing[ready]];
+    const deadlines = front.deadlines(standing);
 
     for (let boarding = first[berth], end = first[berth + 1]; boarding < end; boarding++) {
       const call = member[boarding];
+      if (!isInTime(bounds.fromBoarding, call, time, deadlines, 0)) continue;
       const pattern = runs.timetable.patterns.ofCall[call];
-      if (!usable[pattern]) continue;
       for (let lane = firstLane[pattern]; lane < firstLane[pattern + 1]; lane++) {
-        const run = firstLeaving(runs, firstRun[lane], firstRun[lane + 1], call, time);
-        if (run < firstRun[lane + 1]) this.board(pattern, lane, run, call, standing, labels.parent[ready]);
+        const run = catches.next(runs, standings, lane, call, time, standing);
+        if (run !== NONE) this.board(pattern, lane, run, call, standing, labels.parent[ready]);
       }
     }
   }
