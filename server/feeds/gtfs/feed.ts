@@ -86,13 +86,6 @@ export interface FeedTrip {
   index: number;
 }
 
-/** A row of `stop_times.txt` that names a zone or a time window, as GTFS-Flex does. */
-export interface OnDemandRow {
-  line: number;
-  /** By lower-case column name. */
-  cells: Record<string, string>;
-}
-
 /** Latitudes and longitudes in turn, in millionths of a degree. */
 export type Shape = Int32Array;
 
@@ -106,7 +99,8 @@ export interface Feed {
   trips: Map<string, FeedTrip>;
   runs: Run[];
   shapes: Map<string, Shape>;
-  onDemandRows: Map<FeedTrip, OnDemandRow[]>;
+  /** Those with a row of `stop_times.txt` that names a zone or a time window, as GTFS-Flex does. */
+  onDemandTrips: Set<FeedTrip>;
   hasFares: boolean;
 }
 

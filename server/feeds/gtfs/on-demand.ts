@@ -1,7 +1,7 @@
 import type { LatLon } from '@/lib/domain/geo';
 
 import type { Agency } from '../../routing/transit/schedule';
-import type { Feed, OnDemandRow } from './feed';
+import type { Feed } from './feed';
 import type { ServiceDays } from './service-days';
 
 export interface OnDemandTrip {
@@ -9,8 +9,6 @@ export interface OnDemandTrip {
   route: { id: string; name: string; agency: Agency };
   /** An index into the schedule's services. */
   service: number;
-  /** In the file's order. */
-  rows: OnDemandRow[];
 }
 
 /** What the GTFS-Flex reader needs from the tables that it shares with timetables. */
@@ -22,10 +20,10 @@ export interface OnDemandTables {
 }
 
 export function onDemandTables(feed: Feed, serviceDays: ServiceDays): OnDemandTables {
-  const trips = [...feed.onDemandRows].map(([{ id, route, service }, rows]) => {
+  const trips = [...feed.onDemandTrips].map(({ id, route, service }) => {
     const { operatorId, name, phone } = route.agency;
     const agency = { operatorId, name, phone };
-    return { id, route: { id: route.id, name: route.name, agency }, service: serviceDays.indexOf(service), rows };
+    return { id, route: { id: route.id, name: route.name, agency }, service: serviceDays.indexOf(service) };
   });
   return { trips, stops: feed.stopsById, serviceIndex: (id) => serviceDays.indexOfId(feed, id) };
 }

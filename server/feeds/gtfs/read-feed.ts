@@ -19,26 +19,26 @@ export async function readFeed(reading: Reading, hasFares: boolean): Promise<Fee
   const services = await readCalendar(reading);
   const trips = await readTrips(reading, routes, services);
   await skipTripsOutsideCoverage(reading, trips, stopsById);
-  const { runs, onDemandRows } = await readStopTimes(reading, trips, stopsById);
+  const { runs, onDemandTrips } = await readStopTimes(reading, trips, stopsById);
   await readFrequencies(reading, trips);
   placeAlongRuns(stops, runs, reading);
   const shapes = await readShapes(reading, runs);
 
   const id = reading.feedId;
-  const feed = { id, agencies, routes, stops, stopsById, services, trips, runs, shapes, onDemandRows, hasFares };
+  const feed = { id, agencies, routes, stops, stopsById, services, trips, runs, shapes, onDemandTrips, hasFares };
   reportTrips(reading, feed);
   return feed;
 }
 
-function reportTrips({ archive, report }: Reading, { trips, onDemandRows }: Feed): void {
+function reportTrips({ archive, report }: Reading, { trips, onDemandTrips }: Feed): void {
   const file = archive.nameOf('trips.txt');
   let count = 0;
   for (const trip of trips.values()) {
     count += trip.startsSec.length;
-    if (trip.skipped !== null && !onDemandRows.has(trip)) note(report.skipped, file, trip.skipped, trip.id);
+    if (trip.skipped !== null && !onDemandTrips.has(trip)) note(report.skipped, file, trip.skipped, trip.id);
   }
   tally(report.read, file, 'timetabled trips', count);
-  if (count > 0 || onDemandRows.size > 0) return;
+  if (count > 0 || onDemandTrips.size > 0) return;
   const reasons = report.skipped.filter((finding) => finding.file === file);
   const listed = reasons.map((finding) => `${finding.count} ${finding.what}`).join('; ');
   throw new FeedError(file, null, `no trip can be used: there are ${listed}`);

@@ -1,18 +1,26 @@
+import type { Fares } from '../../planning/fares/fares';
+import type { FlexFeed } from '../../planning/services/drt-service';
 import type { Schedule, Transfer } from '../../routing/transit/schedule';
 import { type ArchiveSource, withArchive } from '../archive';
 import { FeedError } from '../feed-error';
 import { emptyReport, type ImportReport } from '../import-report';
+import { FaresBuilder } from './fares-builder';
 import type { Feed, GtfsOptions, Reading } from './feed';
+import { readFlex } from './flex';
 import { mergeFeeds } from './merge-feeds';
+import { onDemandTables } from './on-demand';
+import { type FaresSource, hasFareFiles, readFares } from './read-fares';
 import { readFeed } from './read-feed';
 import { foldSameTrips } from './same-trips';
 import { ServiceDays } from './service-days';
 import { readTransfers } from './transfers';
 
-export type GtfsSource = ArchiveSource & { id: string };
+export type GtfsSource = ArchiveSource & { id: string; fares?: FaresSource };
 
 export interface Gtfs {
   schedule: Schedule;
+  fares: Fares;
+  flex: FlexFeed[];
   report: ImportReport;
 }
 
@@ -27,18 +35,25 @@ export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOpti
     );
 
   const feeds: Feed[] = [];
-  for (const source of sources) feeds.push(await open(source, (reading) => readFeed(reading, false)));
+  for (const source of sources) {
+    const isPriced = (reading: Reading): boolean => source.fares !== undefined || hasFareFiles(reading.archive);
+    feeds.push(await open(source, (reading) => readFeed(reading, isPriced(reading))));
+  }
   const serviceDays = new ServiceDays(feeds.flatMap((feed) => [...feed.services.values()]));
   const merged = mergeFeeds(feeds, serviceDays);
   foldSameTrips(merged, feeds, serviceDays, report);
 
   // These tables point at stops, routes and trips, so they wait until those have their places.
   const transfers: Transfer[][] = [];
+  const flex: FlexFeed[] = [];
+  const builder = new FaresBuilder(merged);
   for (const [index, feed] of feeds.entries()) {
     await open(sources[index], async (reading) => {
       transfers.push(await readTransfers(reading, feed));
+      await readFares(reading, feed, sources[index].fares, { builder, serviceDays });
+      if (feed.onDemandTrips.size > 0) flex.push(await readFlex(reading, onDemandTables(feed, serviceDays)));
     });
   }
   const services = serviceDays.build(merged.trips.service);
-  return { schedule: { ...merged, services, transfers: transfers.flat() }, report };
+  return { schedule: { ...merged, services, transfers: transfers.flat() }, fares: builder.fares, flex, report };
 }

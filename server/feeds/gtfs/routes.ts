@@ -13,7 +13,7 @@ const DEMAND_RESPONSIVE_BUS = 715;
 const BASIC_TYPES: Partial<Record<number, FeedRoute['kind']>> = { 0: TRAM, 2: TRAIN, 3: BUS };
 const EXTENDED_TYPES_BY_HUNDRED: Partial<Record<number, FeedRoute['kind']>> = { 1: TRAIN, 2: COACH, 7: BUS, 9: TRAM };
 
-function kindOf(routeType: number): FeedRoute['kind'] {
+export function kindOf(routeType: number): FeedRoute['kind'] {
   if (routeType === DEMAND_RESPONSIVE_BUS) return null;
   return BASIC_TYPES[routeType] ?? EXTENDED_TYPES_BY_HUNDRED[Math.floor(routeType / 100)] ?? null;
 }

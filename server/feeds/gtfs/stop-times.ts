@@ -1,9 +1,8 @@
 import { CallRule } from '../../routing/transit/schedule';
 import { note, tally } from '../import-report';
-import { addTo } from '../multimap';
 import type { Table } from '../table';
 import { BLANK, settleTimes } from './call-times';
-import { Call, type Feed, type FeedStop, type FeedTrip, type OnDemandRow, type Reading, type Run } from './feed';
+import { Call, type Feed, type FeedStop, type FeedTrip, type Reading, type Run } from './feed';
 import { RunPool } from './run-pool';
 import { SequencedRows } from './sequenced-rows';
 
@@ -57,10 +56,10 @@ export async function readStopTimes(
   reading: Reading,
   trips: ReadonlyMap<string, FeedTrip>,
   stops: ReadonlyMap<string, FeedStop>,
-): Promise<Pick<Feed, 'runs' | 'onDemandRows'>> {
+): Promise<Pick<Feed, 'runs' | 'onDemandTrips'>> {
   const { archive, report } = reading;
   const rows = new SequencedRows(archive.nameOf(FILE), 'stop_sequence', trips.size, Object.keys(Value).length);
-  const onDemandRows = new Map<FeedTrip, OnDemandRow[]>();
+  const onDemandTrips = new Set<FeedTrip>();
 
   const count = await archive.readRequired(FILE, (table) => {
     const { trip: tripOfRow, stop: stopOfRow, isOnDemand } = keyColumns(table, trips, stops);
@@ -70,12 +69,10 @@ export async function readStopTimes(
     const departure = table[timeColumn]('departure_time');
     const pickup = table.optionalColumn('pickup_type');
     const dropOff = table.optionalColumn('drop_off_type');
-    const everyColumn = isOnDemand ? table.names.map((name) => table.column(name)) : [];
     return () => {
       const trip = tripOfRow();
       if (isOnDemand?.()) {
-        const cells = Object.fromEntries(everyColumn.map((column) => [column.name.toLowerCase(), column.text()]));
-        addTo(onDemandRows, trip, { line: table.line, cells });
+        onDemandTrips.add(trip);
       } else if (trip.skipped === null) {
         const row = rows.add(trip.ordinal, sequence.integer(), table.line);
         const noPickup = pickup.code(3) === NOT_AVAILABLE ? CallRule.noPickup : 0;
@@ -88,7 +85,7 @@ export async function readStopTimes(
     };
   });
   tally(report.read, archive.nameOf(FILE), 'stop times', count);
-  return { runs: makeRuns(reading, trips, rows), onDemandRows };
+  return { runs: makeRuns(reading, trips, rows), onDemandTrips };
 }
 
 function makeRuns({ archive, report }: Reading, trips: ReadonlyMap<string, FeedTrip>, rows: SequencedRows): Run[] {

@@ -1,0 +1,101 @@
+import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
+import type { FareBook } from './fare-book';
+import type { FareRide } from './fare-ride';
+import { EMPTY_WALLET, type Held, type OpenLeg, type Wallet, walletsAfter } from './wallet';
+
+/** Keeps, ride by ride, the wallets that may yet turn out cheapest, and bounds what each can come to. */
+export class BestWallets {
+  static readonly AT_START: readonly Wallet[] = [EMPTY_WALLET];
+
+  /** By ticket. */
+  private readonly leastPence: number[] = [];
+  private readonly groupPence = new Map<number, { least: number; most: number }>();
+  /** The cheapest fare that covers one ride only, and the cheapest that may cover more. */
+  private leastForOne = UNKNOWN_PENCE;
+  private leastForMany = Infinity;
+
+  constructor(readonly book: FareBook) {
+    for (const { prices, group, maxRides } of book.fares.tickets) {
+      const range = this.groupPence.get(group) ?? { least: Infinity, most: 0 };
+      let least = Infinity;
+      for (const product of new Set([...prices.values()].flat())) {
+        least = Math.min(least, book.price(product)?.pence ?? Infinity);
+        range.most = Math.max(range.most, book.price(product)?.pence ?? 0);
+      }
+      this.groupPence.set(group, { least: Math.min(range.least, least), most: range.most });
+
+      const entitlement = book.entitlement(group);
+      // A transfer can replace a fare with a lower one.
+      if (entitlement && !entitlement.isPass) least = 0;
+      this.leastPence.push(least);
+      if (entitlement || maxRides > 1) this.leastForMany = Math.min(this.leastForMany, least);
+      else this.leastForOne = Math.min(this.leastForOne, least);
+    }
+    if (book.rider === 'busPass') this.leastForOne = 0;
+  }
+
+  /** Cheapest first. */
+  after(wallets: readonly Wallet[], ride: FareRide, index: number): Wallet[] {
+    const candidates: Wallet[] = [];
+    for (const wallet of wallets) candidates.push(...walletsAfter(this.book, wallet, ride, index));
+    candidates.sort((a, b) => a.pence - b.pence || a.estimates - b.estimates);
+    const best: Wallet[] = [];
+    for (const wallet of candidates) if (!best.some((kept) => this.worstGap(kept, wallet) <= 0)) best.push(wallet);
+    return best;
+  }
+
+  /** The most by which `a` can end up dearer than `b`, after the same further rides. */
+  worstGap(a: Wallet, b: Wallet): number {
+    if (!isAsGood(a.open, b.open)) return Infinity;
+    let gap = a.pence - b.pence;
+    for (const wanted of b.held) {
+      const isPass = this.book.entitlement(wanted.group)?.isPass === true;
+      if (a.held.some((held) => standsInFor(held, wanted, isPass))) continue;
+      if (!isPass) return Infinity;
+      gap += this.groupPence.get(wanted.group)?.most ?? Infinity;
+    }
+    return gap;
+  }
+
+  /** The least that a wallet can come to, after at least this many further rides. */
+  floor({ pence, held, open }: Wallet, rides: number): number {
+    if (held.length === 0) {
+      if (open) return pence + Math.min(...open.tickets.map((ticket) => this.leastPence[ticket]));
+      return pence + Math.min(rides * this.leastForOne, this.leastForMany);
+    }
+    let floor = pence;
+    for (const { group, refundPence } of held) {
+      const replacedBy = this.book.entitlement(group)?.isPass ? (this.groupPence.get(group)?.least ?? 0) : 0;
+      floor -= Math.max(0, refundPence - replacedBy);
+    }
+    return floor;
+  }
+}
+
+/** The cheapest of those that have paid for every ride. There is always one. */
+export function settled(wallets: readonly Wallet[]): Wallet {
+  return wallets.find((wallet) => wallet.open === null) ?? EMPTY_WALLET;
+}
+
+function standsInFor(a: Held, b: Held, isPass: boolean): boolean {
+  const hasAsMuchRoom = isPass ? a.transfers <= b.transfers : a.transfers === b.transfers;
+  const isAsNew = a.departAt >= b.departAt && a.arriveAt >= b.arriveAt;
+  return a.group === b.group && hasAsMuchRoom && isAsNew && a.refundPence >= b.refundPence;
+}
+
+function isAsGood(a: OpenLeg | null, b: OpenLeg | null): boolean {
+  if (a === null || b === null) return a === b;
+  return (
+    a.from.place === b.from.place &&
+    a.rides <= b.rides &&
+    a.departAt >= b.departAt &&
+    a.arriveAt >= b.arriveAt &&
+    areEqual(a.tickets, b.tickets) &&
+    areEqual(a.through, b.through) &&
+    areEqual(a.from.timeframes, b.from.timeframes)
+  );
+}
+
+function areEqual(one: readonly number[], other: readonly number[]): boolean {
+  return one.length === other.length && one.every((value, index) => value === other[index]);
+}

@@ -1,0 +1,175 @@
+import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
+import { NONE } from '../../routing/transit/schedule';
+import { serviceDayAt } from '../../routing/transit/service-day';
+import { type FareBook, FREE, type Offer, type Price } from './fare-book';
+import { type FareRide, type RideEnd, unionOf } from './fare-ride';
+import type { FareTransfer, Ticket, TimeLimit } from './fares';
+
+/** Day tickets run on through the small hours. */
+const TRAVEL_DAY_STARTS_SEC = 4 * 3600;
+
+interface Times {
+  departAt: number;
+  arriveAt: number;
+}
+
+/** A ticket that may still earn a transfer. Fields that its rules do not ask about are 0. */
+export interface Held extends Times {
+  group: number;
+  transfers: number;
+  refundPence: number;
+}
+
+/** Rides in a row that one through ticket is to cover. It has no price until a later ride ends it. */
+export interface OpenLeg extends Times {
+  tickets: number[];
+  from: RideEnd;
+  through: number[];
+  rides: number;
+  firstRide: number;
+}
+
+export interface Payment {
+  ride: number;
+  /** Null where no fare is known. */
+  price: Price | null;
+  before: Payment | null;
+}
+
+/** One way for one rider to pay for the rides so far. */
+export interface Wallet {
+  /** With `UNKNOWN_PENCE` for each ride that has no fare. */
+  pence: number;
+  held: Held[];
+  open: OpenLeg | null;
+  /** The latest. */
+  paid: Payment | null;
+  estimates: number;
+}
+
+export const EMPTY_WALLET: Wallet = { pence: 0, held: [], open: null, paid: null, estimates: 0 };
+
+/** Every way to go on from a wallet with one more ride, the `index`th. */
+export function walletsAfter(book: FareBook, wallet: Wallet, ride: FareRide, index: number): Wallet[] {
+  const { tickets, routeClasses } = book.fares;
+  const { isBus, tickets: taken } = routeClasses[ride.routeClass];
+  const { from, through, departAt, arriveAt } = ride;
+  const leg: OpenLeg = wallet.open
+    ? extended(book, wallet.open, ride)
+    : { tickets: taken, from, through, rides: 1, firstRide: index, departAt, arriveAt };
+  const lasting = wallet.held.filter((held) => book.entitlement(held.group)?.lasts);
+  const offers = book.offers(leg.tickets, leg.from, ride.to, leg.through);
+  const wallets: Wallet[] = [];
+
+  if (!wallet.open && isBus && book.rider === 'busPass') wallets.push(paying(wallet, lasting, index, FREE));
+  else if (!wallet.open && offers.length === 0) wallets.push(paying(wallet, lasting, index, null));
+
+  const times = { departAt: leg.departAt, arriveAt };
+  for (const offer of offers) {
+    for (const held of wallet.held) {
+      for (const rule of transfersAllowed(book, held, offer.group, times)) {
+        const after = transferring(book, wallet, lasting, { held, rule, offer, times, ride: leg.firstRide });
+        if (after) wallets.push(after);
+      }
+    }
+    wallets.push(paying(wallet, holding(book, lasting, offer.group, times, 0, offer.pence), leg.firstRide, offer));
+  }
+
+  const roomy = leg.tickets.filter((ticket) => ride.goesOn || leg.rides < tickets[ticket].maxRides);
+  if (roomy.length > 0) wallets.push({ ...wallet, open: trimmed(book, { ...leg, tickets: roomy }) });
+  return wallets;
+}
+
+function extended({ fares }: FareBook, leg: OpenLeg, ride: FareRide): OpenLeg {
+  const taken = fares.routeClasses[ride.routeClass].tickets;
+  const isValid = (ticket: number): boolean =>
+    taken.includes(ticket) && (ride.staysAboard || isWithin(fares.tickets[ticket].limit, leg, ride));
+  const rides = leg.rides + (ride.staysAboard ? 0 : 1);
+  return { ...leg, tickets: leg.tickets.filter(isValid), through: unionOf(leg.through, ride.through), rides };
+}
+
+/** Forgets what none of its tickets asks about, so that more legs compare equal. */
+function trimmed(book: FareBook, leg: OpenLeg): OpenLeg {
+  const some = (asks: (ticket: Ticket) => unknown): boolean =>
+    leg.tickets.some((ticket) => asks(book.fares.tickets[ticket]));
+  if (!some((ticket) => ticket.maxRides !== Infinity)) leg.rides = 1;
+  if (!some((ticket) => ticket.limit !== null || ticket.group !== NONE)) leg.departAt = leg.arriveAt = 0;
+  return leg;
+}
+
+function isWithin(limit: TimeLimit | null, earlier: Times, later: Times): boolean {
+  return limit === null || later[limit.to] - earlier[limit.from] <= limit.seconds;
+}
+
+/** Where several rules have room for one more transfer, GTFS takes those with the least. */
+function transfersAllowed(book: FareBook, held: Held, toGroup: number, times: Times): FareTransfer[] {
+  const transfers = book.entitlement(held.group)?.transfers ?? [];
+  const withRoom = transfers.filter((rule) => rule.toGroup === toGroup && held.transfers < rule.maxTransfers);
+  const least = Math.min(...withRoom.map((rule) => rule.maxTransfers));
+  const dayOf = ({ departAt }: Times): number => serviceDayAt(book.fares.timeZone, departAt - TRAVEL_DAY_STARTS_SEC);
+  return withRoom.filter(
+    (rule) =>
+      rule.maxTransfers === least &&
+      isWithin(rule.limit, held, times) &&
+      (!rule.sameDay || dayOf(held) === dayOf(times)),
+  );
+}
+
+function transferring(
+  book: FareBook,
+  wallet: Wallet,
+  lasting: Held[],
+  { held, rule, offer, times, ride }: { held: Held; rule: FareTransfer; offer: Offer; times: Times; ride: number },
+): Wallet | null {
+  const fee = book.price(rule.product);
+  if (fee === null) return null;
+  const ownPence = rule.pays === 'later' || rule.pays === 'both' ? offer.pence : 0;
+  // Only a chain's first fare can be given back, and in mirrored order the first is the latest.
+  const refundPence = book.isMirrored ? ownPence : 0;
+  const nowHeld =
+    held.group === offer.group
+      ? holding(book, lasting, offer.group, held, held.transfers + 1, refundPence)
+      : holding(book, lasting, offer.group, times, 0, refundPence);
+
+  // A fee below zero is a discount, but never pays the rider.
+  const pence = Math.max(0, fee.pence + ownPence);
+  const isEstimate = fee.isEstimate || (ownPence > 0 && offer.isEstimate);
+  const price = { name: ownPence > 0 ? offer.name : fee.name, pence, isEstimate };
+  const refunds = (rule.pays === 'later' || rule.pays === 'neither') && held.refundPence > 0;
+  if (refunds && wallet.paid) {
+    const refunded = { ...wallet, pence: wallet.pence - held.refundPence, paid: wallet.paid.before };
+    return paying(refunded, nowHeld, wallet.paid.ride, price);
+  }
+  return pence === 0 ? { ...wallet, held: nowHeld, open: null } : paying(wallet, nowHeld, ride, price);
+}
+
+function holding(
+  book: FareBook,
+  lasting: Held[],
+  group: number,
+  from: Times,
+  transfers: number,
+  pence: number,
+): Held[] {
+  const entitlement = book.entitlement(group);
+  if (!entitlement) return lasting;
+  const { isTimed, isCounted, isRefundable } = entitlement;
+  const held = {
+    group,
+    departAt: isTimed ? from.departAt : 0,
+    arriveAt: isTimed ? from.arriveAt : 0,
+    transfers: isCounted ? transfers : 0,
+    refundPence: isRefundable ? pence : 0,
+  };
+  return [...lasting.filter((other) => other.group !== group), held].sort((a, b) => a.group - b.group);
+}
+
+function paying(wallet: Wallet, held: Held[], ride: number, price: Price | null): Wallet {
+  return {
+    pence: wallet.pence + (price?.pence ?? UNKNOWN_PENCE),
+    held,
+    open: null,
+    paid: { ride, price, before: wallet.paid },
+    estimates: wallet.estimates + (price?.isEstimate ? 1 : 0),
+  };
+}
