@@ -20,7 +20,20 @@ function crossing(from: Place, to: Place, modes: readonly StreetMode[] = STREET_
 }
 
 /** Crossings of tidal rivers, bank to bank. Their ends are model-labelled. */
-const RIVER_CROSSINGS: Record<string, Crossing> = {};
+const RIVER_CROSSINGS: Record<string, Crossing> = {
+  'Stirling Bridge': crossing([56.1265, -3.9375], [56.1305, -3.9345]),
+  'Friarton Bridge': crossing([56.378, -3.411], [56.387, -3.405], ['drive']),
+  'Royal Tweed Bridge': crossing([55.7668, -2.0125], [55.7697, -2.006]),
+  'Berwick bypass': crossing([55.757, -2.04], [55.765, -2.046], ['drive']),
+  'Erskine Bridge': crossing([55.915, -4.469], [55.926, -4.455]),
+  'Clyde Tunnel': crossing([55.863, -4.333], [55.874, -4.328]),
+  'Clyde Arc': crossing([55.855, -4.284], [55.859, -4.281]),
+  'Tyne Tunnel': crossing([54.979, -1.485], [54.993, -1.486]),
+  'Cramond causeway': crossing([55.9805, -3.2985], [55.9945, -3.289], ['walk', 'cycle']),
+};
+
+/** The outline stops short of Stirling, but the Forth has no bridge between there and Alloa. */
+const UPPER_FORTH = { from: { lat: 56.1265, lon: -3.891 }, to: { lat: 56.1286, lon: -3.938 } };
 
 /** Centre and radius, in kilometres, of the slow driving. Model-labelled. */
 const TOWNS: Record<string, [...Place, radiusKm: number]> = {
@@ -40,6 +53,7 @@ const TOWNS: Record<string, [...Place, radiusKm: number]> = {
 export const BUNDLED_GEOGRAPHY: Geography = {
   bounds: { west: -4.6, south: 54.8, east: -0.5, north: 56.75 },
   coasts: LAND.coordinates.map(([outline]) => outline),
+  rivers: [UPPER_FORTH],
   crossings: [
     ...BRIDGES.flatMap(({ name, from, to }) => (name in BRIDGE_USERS ? [{ from, to, modes: BRIDGE_USERS[name] }] : [])),
     ...Object.values(RIVER_CROSSINGS),

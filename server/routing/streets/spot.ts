@@ -1,7 +1,7 @@
 import type { LatLon } from '@/lib/domain/geo';
 
 import { type Snap, snapToStreet } from './graph/snap';
-import { trailPath } from './graph/trail-path';
+import { snappedPoint } from './graph/trail-path';
 import { boxHolds } from './grid';
 import { Footing } from './land/footing';
 import type { StreetData } from './street-data';
@@ -45,7 +45,7 @@ export class Spot implements LatLon {
     const inExtract = boxHolds(graph.bounds, this.lon, this.lat);
     const snap = snapToStreet(graph.modes[mode], graph.geometry, this, inExtract ? OPEN_COUNTRY_M : ROADSIDE_M);
     if (!snap || snap.gapM <= ROADSIDE_M) return snap;
-    const [[lat, lon]] = trailPath(graph.modes[mode].edges, graph.geometry, [2 * snap.edge], snap, snap);
+    const [lat, lon] = snappedPoint(graph.modes[mode].edges, graph.geometry, snap);
     const street = Footing.at(land, { lat, lon });
     return street && this.footing?.sees(street) ? snap : null;
   }

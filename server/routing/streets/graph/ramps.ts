@@ -10,7 +10,7 @@ export interface Ramp {
 }
 
 /** How far along a step a snapped point is, from 0 to 1. */
-export function shareAlong(snap: Snap, step: number): number {
+function shareAlong(snap: Snap, step: number): number {
   return step & 1 ? 1 - snap.share : snap.share;
 }
 

@@ -21,7 +21,7 @@ export const Trait = {
 export const Obstacle = { walk: 1, cycle: 2, drive: 4, steps: 8, signals: 16 } as const;
 
 export interface TurnRestriction {
-  modes: readonly StreetMode[];
+  mode: StreetMode;
   /** True if this is the only turn allowed, and false if it is banned. */
   only: boolean;
   /** The way turned from, any passed along, and the one turned into. A way cut by clipping has several pieces. */

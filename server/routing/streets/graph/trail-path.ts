@@ -1,45 +1,40 @@
 import type { PathPoint } from '../street-route';
 import { segmentM } from './edges';
-import { shareAlong } from './ramps';
 import type { Snap } from './snap';
 import { E7, type Edges, type Geometry } from './street-graph';
 
-/** The points of a step between two shares of its length. */
-function stepPath(edges: Edges, geometry: Geometry, step: number, fromShare: number, toShare: number): PathPoint[] {
-  const { latE7, lonE7 } = geometry;
-  const onward = step & 1 ? -1 : 1;
-  const between = (point: number, share: number): PathPoint => [
-    (latE7[point] + (latE7[point + onward] - latE7[point]) * share) / E7,
-    (lonE7[point] + (lonE7[point + onward] - lonE7[point]) * share) / E7,
-  ];
-  const isWhole = fromShare === 0 && toShare === 1;
-  const [fromM, toM] = [fromShare, toShare].map((share) => share * edges.lengthM[step >> 1]);
-  const path: PathPoint[] = [];
-  let doneM = 0;
-  for (let point = edges.point[step]; point !== edges.point[step ^ 1]; point += onward) {
-    if (isWhole) {
-      path.push(between(point, 1));
-      continue;
-    }
-    const lengthM = segmentM(geometry, Math.min(point, point + onward));
-    if (doneM + lengthM >= fromM && doneM <= toM && lengthM > 0) {
-      if (path.length === 0) path.push(between(point, (fromM - doneM) / lengthM));
-      path.push(between(point, Math.min(1, (toM - doneM) / lengthM)));
-    }
-    doneM += lengthM;
+/** A place in the geometry is a point's index, with a fraction for the way on to the next. */
+function placeOf(edges: Edges, geometry: Geometry, { edge, share }: Snap): number {
+  let leftM = share * edges.lengthM[edge];
+  for (let point = edges.point[2 * edge]; point < edges.point[2 * edge + 1]; point++) {
+    const lengthM = segmentM(geometry, point);
+    if (leftM < lengthM) return point + leftM / lengthM;
+    leftM -= lengthM;
   }
-  return path;
+  return edges.point[2 * edge + 1];
 }
 
+function pointAt({ latE7, lonE7 }: Geometry, place: number): PathPoint {
+  const [before, after] = [Math.floor(place), Math.ceil(place)];
+  const between = (values: Int32Array): number => values[before] + (values[after] - values[before]) * (place - before);
+  return [between(latE7) / E7, between(lonE7) / E7];
+}
+
+export function snappedPoint(edges: Edges, geometry: Geometry, snap: Snap): PathPoint {
+  return pointAt(geometry, placeOf(edges, geometry, snap));
+}
+
+/** The shape of the streets from one snapped point to another. */
 export function trailPath(edges: Edges, geometry: Geometry, steps: number[], from: Snap, to: Snap): PathPoint[] {
-  const path: PathPoint[] = [];
+  const [start, end] = [placeOf(edges, geometry, from), placeOf(edges, geometry, to)];
+  const path = [pointAt(geometry, start)];
   steps.forEach((step, at) => {
-    const fromShare = at === 0 ? shareAlong(from, step) : 0;
-    const toShare = at === steps.length - 1 ? shareAlong(to, step) : 1;
-    if (at === 0 && fromShare === 0) {
-      path.push([geometry.latE7[edges.point[step]] / E7, geometry.lonE7[edges.point[step]] / E7]);
-    }
-    path.push(...stepPath(edges, geometry, step, fromShare, toShare));
+    const onward = step & 1 ? -1 : 1;
+    const enters = at === 0 ? start : edges.point[step];
+    const leaves = at === steps.length - 1 ? end : edges.point[step ^ 1];
+    const next = onward > 0 ? Math.floor(enters) + 1 : Math.ceil(enters) - 1;
+    for (let point = next; (leaves - point) * onward > 0; point += onward) path.push(pointAt(geometry, point));
+    if (leaves !== enters) path.push(pointAt(geometry, leaves));
   });
   return path;
 }

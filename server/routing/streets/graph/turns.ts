@@ -87,7 +87,7 @@ export interface TurnGraph {
  */
 export function applyTurnRestrictions(ways: StreetWays, edges: Edges, junctions: number, mode: StreetMode): TurnGraph {
   const arcs = buildArcs(junctions, edges, openSteps(edges));
-  const restrictions = ways.restrictions.filter((restriction) => restriction.modes.includes(mode));
+  const restrictions = ways.restrictions.filter((restriction) => restriction.mode === mode);
   const mapped = bansOf(restrictions, ways, edges, arcs);
   const bans = [...mapped, ...dodgesOf(mapped, edges, arcs)];
   const banned = new Set(bans.map(String));

@@ -35,7 +35,7 @@ function townShare(map: LandMap, line: readonly Position[]): number {
  */
 export function estimateRoute(map: LandMap, mode: StreetMode, from: Spot, to: Spot, hub: Spot): StreetRoute | null {
   const [start, end] = [from.footing, to.footing];
-  if (!start || !end) return null;
+  if (!start?.isOpenTo(mode) || !end?.isOpenTo(mode)) return null;
   let bends: Position[] | null | undefined = [];
   if (!start.sees(end)) bends = hub === from ? start.bendsTo(end, mode) : end.bendsTo(start, mode)?.reverse();
   if (!bends) return null;

@@ -43,6 +43,11 @@ export class Footing {
     return nearest;
   }
 
+  /** False on a bridge that is closed to the mode. */
+  isOpenTo(mode: StreetMode): boolean {
+    return this.bridge === NONE || this.map.bridges[this.bridge].modes.includes(mode);
+  }
+
   sees(other: Footing): boolean {
     if (this.bridge !== NONE || other.bridge !== NONE) return this.bridge === other.bridge;
     return staysOnLand(this.map.coast, this.position, other.position);

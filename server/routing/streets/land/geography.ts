@@ -20,6 +20,8 @@ export interface Geography {
   bounds: Box;
   /** The outline of each land mass, as GeoJSON rings of [lon, lat], wound either way. */
   coasts: readonly (readonly (readonly number[])[])[];
+  /** Straight stretches of water that the outlines leave out. */
+  rivers: readonly { from: LatLon; to: LatLon }[];
   crossings: readonly Crossing[];
   towns: readonly Town[];
 }
@@ -27,6 +29,7 @@ export interface Geography {
 export const ALL_LAND: Geography = {
   bounds: { west: 0, south: 0, east: 0, north: 0 },
   coasts: [],
+  rivers: [],
   crossings: [],
   towns: [],
 };

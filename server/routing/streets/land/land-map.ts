@@ -86,7 +86,9 @@ export function buildLandMap(geography: Geography): LandMap {
   const [least, most] = [project({ lat: south, lon: west }, xScale), project({ lat: north, lon: east }, xScale)];
   const bounds = { west: least.x, south: least.y, east: most.x, north: most.y };
   const rings = landRings(geography, bounds, xScale);
-  const coast = buildCoast(rings, bounds);
+  // A ring of two corners has a shore on each side, and no water between them.
+  const rivers = geography.rivers.map(({ from, to }) => [project(from, xScale), project(to, xScale)]);
+  const coast = buildCoast([...rings, ...rivers], bounds);
 
   const waypoints = rings.flatMap(bayHeads);
   const addEnd = (end: LatLon): number => {
