@@ -1,0 +1,20 @@
+import { OperatorRefusal, OperatorSilence } from '../operators/client';
+import { Refusal } from '../refusal';
+
+/** For a call that changes nothing, made while the traveller waits: its failure becomes their reply. */
+export async function askOperator<Answer>(
+  operatorName: string,
+  refusalCode: string,
+  call: () => Promise<Answer>,
+): Promise<Answer> {
+  try {
+    return await call();
+  } catch (error) {
+    if (error instanceof OperatorRefusal) {
+      throw new Refusal(409, { code: refusalCode, message: `${operatorName}: ${error.message}` });
+    }
+    if (!(error instanceof OperatorSilence)) throw error;
+    const message = `${operatorName} can’t be reached just now. Nothing has changed. Try again in a moment.`;
+    throw new Refusal(503, { code: 'operator_unavailable', message });
+  }
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import {
+  bookingSchema,
+  createdBookingSchema,
+  priceChangedSchema,
+  quoteRequestSchema,
+  quoteSchema,
+} from '@/lib/domain/booking';
+import { refusalSchema } from '@/lib/domain/refusal';
+
+import type { Api } from '../http/api';
+import { recordParams as params } from '../http/records';
+import type { BookingContext } from './context';
+import { bookingRequestSchema, createBooking } from './create';
+import { chosenLegs, quoteFor } from './quote';
+import { bookingView } from './view';
+
+const NEEDS_KEY = 'Send an Idempotency-Key header of up to 255 characters, new for each booking.';
+const headers = z.looseObject({ 'idempotency-key': z.string(NEEDS_KEY).min(1, NEEDS_KEY).max(255, NEEDS_KEY) });
+
+export function registerBookingRoutes(api: Api, context: BookingContext): void {
+  const { authenticate, store, settler, links } = context;
+
+  api.post(
+    '/bookings/quote',
+    { schema: { body: quoteRequestSchema, response: { 200: quoteSchema } } },
+    async ({ body }) => {
+      const { quote } = await quoteFor(context, body, chosenLegs(context, body));
+      return quote;
+    },
+  );
+
+  const response = { 200: createdBookingSchema, 409: z.union([priceChangedSchema, refusalSchema]) };
+  api.post('/bookings', { schema: { headers, body: bookingRequestSchema, response } }, async (request) => {
+    const uid = await authenticate(request);
+    const { 'idempotency-key': idempotencyKey, origin } = request.headers;
+    const id = await createBooking(context, { uid, idempotencyKey, origin }, request.body);
+    await settler.settle(id);
+    return { id, checkoutUrl: links.checkout(id), status: (await store.owned(uid, id)).status };
+  });
+
+  api.get('/bookings', { schema: { response: { 200: z.array(bookingSchema) } } }, async (request) => {
+    const bookings = await store.allOwned(await authenticate(request));
+    return bookings.map((booking) => bookingView(context, booking));
+  });
+
+  api.get('/bookings/:id', { schema: { params, response: { 200: bookingSchema } } }, async (request) =>
+    bookingView(context, await store.owned(await authenticate(request), request.params.id)),
+  );
+}

@@ -1,0 +1,113 @@
+import {
+  bookingSchema,
+  type CancellationTerms,
+  cancellationTermsSchema,
+  cancelRequestSchema,
+} from '@/lib/domain/booking';
+
+import type { Api } from '../http/api';
+import { recordParams as params } from '../http/records';
+import { Refusal } from '../refusal';
+import { askOperator } from './ask-operator';
+import type { BookingContext } from './context';
+import { cancelBy, isOpen, openParts, type OwnedBooking, type Part, partOf } from './record';
+import { bookingView, sumOf } from './view';
+
+interface Offer {
+  part: Part;
+  refundPence: number;
+}
+
+function conflict(code: string, message: string): Refusal {
+  return new Refusal(409, { code, message });
+}
+
+function checkCancellable(booking: OwnedBooking, now: Date): void {
+  if (!isOpen(booking)) throw conflict('not_cancellable', 'This booking has already ended.');
+  if (booking.status === 'confirmed' && now >= cancelBy(booking)) {
+    throw conflict('departed', 'A booking can’t be cancelled after departure.');
+  }
+}
+
+/** A pending booking gives everything back. A confirmed one needs every operator to be willing. */
+function refundOffers(context: BookingContext, booking: OwnedBooking): Promise<Offer[]> {
+  checkCancellable(booking, context.clock.now());
+  return Promise.all(
+    openParts(booking).map(async (part) => {
+      if (booking.status === 'pending') return { part, refundPence: part.paidPence };
+      const { refundPence } = await askOperator(part.operatorName, 'cancel_refused', () =>
+        context.operators.seller(part.sellerId).refundOffer(part.id),
+      );
+      return { part, refundPence };
+    }),
+  );
+}
+
+function termsOf(offers: Offer[]): CancellationTerms {
+  const parts = offers.map(({ part: { operatorName, paidPence }, refundPence }) => ({
+    operatorName,
+    paidPence,
+    refundPence,
+  }));
+  return {
+    paidPence: sumOf(parts, (part) => part.paidPence),
+    refundPence: sumOf(parts, (part) => part.refundPence),
+    parts,
+  };
+}
+
+/** Puts the wish on record, so that it is carried out whatever happens to this request. */
+async function requestCancellation(context: BookingContext, seen: OwnedBooking, shownPence = 0): Promise<void> {
+  const offers = await refundOffers(context, seen);
+  const terms = termsOf(offers);
+  if (terms.refundPence < shownPence) {
+    const message = 'The refund has changed. Check the new one before you cancel.';
+    throw new Refusal(409, { code: 'refund_changed', message, terms });
+  }
+
+  let wasConfirmedMeanwhile = false;
+  await context.store.changeOwned(seen.uid, seen.id, (booking, now) => {
+    if (booking.status === 'cancelled') return;
+    checkCancellable(booking, now);
+    if (booking.status === 'pending') booking.status = 'cancelled';
+    else if (seen.status === 'pending') wasConfirmedMeanwhile = true;
+    else {
+      for (const { part, refundPence } of offers) {
+        const cancelRequest = { refundPence, requestedAt: now.toISOString() };
+        Object.assign(partOf(booking, part.id), { cancelRequest, cancelRefusal: null });
+      }
+    }
+  });
+  if (wasConfirmedMeanwhile)
+    await requestCancellation(context, await context.store.owned(seen.uid, seen.id), shownPence);
+}
+
+/** An operator that was willing a moment ago can still refuse, after another has agreed. */
+function checkNoneRefused(booking: OwnedBooking): void {
+  const open = openParts(booking);
+  const refuser = open.find((part) => part.cancelRefusal);
+  if (!refuser) return;
+  const rest = booking.parts.some((part) => part.cancelRequest) ? ' The rest of the booking is being cancelled.' : '';
+  throw conflict('cancel_refused', `${refuser.operatorName}: ${refuser.cancelRefusal}${rest}`);
+}
+
+export function registerCancelRoutes(api: Api, context: BookingContext): void {
+  const { authenticate, store, settler } = context;
+
+  const preview = { params, response: { 200: cancellationTermsSchema } };
+  api.get('/bookings/:id/cancellation', { schema: preview }, async (request) => {
+    const booking = await store.owned(await authenticate(request), request.params.id);
+    return termsOf(await refundOffers(context, booking));
+  });
+
+  const schema = { params, body: cancelRequestSchema.nullish(), response: { 200: bookingSchema } };
+  api.post('/bookings/:id/cancel', { schema }, async (request) => {
+    const seen = await store.owned(await authenticate(request), request.params.id);
+    const isRepeat = seen.status === 'cancelled' || openParts(seen).some((part) => part.cancelRequest);
+    if (!isRepeat) await requestCancellation(context, seen, request.body?.refundPence);
+    await settler.settle(seen.id);
+    const booking = await store.owned(seen.uid, seen.id);
+    checkNoneRefused(booking);
+    return bookingView(context, booking);
+  });
+}

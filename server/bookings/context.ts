@@ -1,0 +1,34 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { JourneyOption, Leg } from '@/lib/domain/journey';
+import type { Party } from '@/lib/domain/party';
+
+import type { Clock } from '../clock';
+import type { OperatorDirectory } from '../operators/directory';
+import type { StorageLog } from '../storage/database';
+import type { Enqueue } from '../storage/jobs';
+import type { Storage } from '../storage/storage';
+import type { Links } from './links';
+import type { Settler } from './settler';
+import type { BookingStore } from './store';
+
+export interface BookingDeps {
+  storage: Storage;
+  clock: Clock;
+  log: StorageLog;
+  publicUrl(): string;
+  /** The signed-in user's id, or a 401. */
+  authenticate(request: FastifyRequest): Promise<string>;
+  verifyJourney(journey: JourneyOption): boolean;
+  /** The chosen legs at today's prices for this party. It refuses legs that can no longer be had. */
+  reprice(journey: JourneyOption, legIds: string[], party: Party): Promise<Leg[]>;
+}
+
+/** What the booking routes share. */
+export interface BookingContext extends BookingDeps {
+  operators: OperatorDirectory;
+  store: BookingStore;
+  settler: Settler;
+  links: Links;
+  watchFrom: Enqueue<string>;
+}

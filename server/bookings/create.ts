@@ -1,0 +1,97 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import type { z } from 'zod';
+
+import { newBookingSchema } from '@/lib/domain/booking';
+import { type Contact, CONTACT_KEPT_DAYS } from '@/lib/domain/contact';
+import { DAY_MS } from '@/lib/domain/instant';
+import { hasPickup } from '@/lib/domain/mode';
+import { contactInputSchema } from '@/lib/domain/phone';
+
+import { readUser } from '../accounts/users';
+import { Refusal } from '../refusal';
+import type { BookingContext } from './context';
+import { chosenLegs, quoteFor } from './quote';
+import type { BookingRecord } from './record';
+import { nameOnly, newSending, requirePhone } from './sendings';
+import { FIRST_LOOK_MS } from './watch';
+
+export const bookingRequestSchema = newBookingSchema.extend({ contact: contactInputSchema.nullish() });
+type BookingRequest = z.infer<typeof bookingRequestSchema>;
+
+interface Caller {
+  uid: string;
+  idempotencyKey: string;
+  origin: string | undefined;
+}
+
+function idOfRepeat(earlier: BookingRecord, requestHash: string): string {
+  if (earlier.requestHash === requestHash) return earlier.id;
+  const message = 'That Idempotency-Key was used for a different booking. Look in Trips before you book again.';
+  throw new Refusal(422, { code: 'idempotency_key_reused', message });
+}
+
+/** Assistance needs are never taken from the profile: they go only where the traveller has put them. */
+async function contactFor(context: BookingContext, uid: string, request: BookingRequest): Promise<Contact> {
+  if (request.contact) return request.contact;
+  if (request.forSomeoneElse) {
+    throw new Refusal(422, { code: 'invalid_input', message: 'Say who is travelling.', field: 'contact' });
+  }
+  const { displayName, phone, reachBy } = await readUser(context.storage.db, uid);
+  return { name: displayName, phone, reachBy, assistance: [], note: '' };
+}
+
+/** Records a pending booking and gives its id. No operator holds anything for it yet. */
+export async function createBooking(context: BookingContext, caller: Caller, request: BookingRequest): Promise<string> {
+  const { uid, idempotencyKey } = caller;
+  const requestHash = createHash('sha256').update(JSON.stringify(request)).digest('base64url');
+  // Before any check that the passing of time could make fail.
+  const earlier = await context.store.findByKey(uid, idempotencyKey);
+  if (earlier) return idOfRepeat(earlier, requestHash);
+
+  const legs = chosenLegs(context, request);
+  const contact = await contactFor(context, uid, request);
+  if (legs.some((leg) => hasPickup(leg.mode))) requirePhone(contact);
+  const { quote, parts } = await quoteFor(context, request, legs);
+  if (quote.totalPence !== request.totalPence) {
+    const message = 'The price has changed. Check the new one before you pay.';
+    throw new Refusal(409, { code: 'price_changed', message, quote });
+  }
+
+  const { journey, fromName, toName, forSomeoneElse } = request;
+  const returnBase = context.links.returnBase(request.returnTo, caller.origin);
+  return context.storage.db.transaction(async (tx) => {
+    const store = context.store.within(tx);
+    // With the user's row locked, two taps take turns, and the second finds the first.
+    await readUser(tx, uid);
+    const twin = await store.findByKey(uid, idempotencyKey);
+    if (twin) return idOfRepeat(twin, requestHash);
+
+    const id = randomUUID();
+    const now = context.clock.now();
+    await store.insert(
+      {
+        id,
+        uid,
+        idempotencyKey,
+        requestHash,
+        status: 'pending',
+        totalPence: quote.totalPence,
+        itinerary: { journey, fromName, toName, party: quote.party, forSomeoneElse, returnBase },
+        contact: quote.needsPhone ? contact : nameOnly(contact),
+        eraseAt: new Date(Date.parse(journey.arriveAt) + CONTACT_KEPT_DAYS * DAY_MS),
+        createdAt: now,
+        updatedAt: now,
+      },
+      parts.map((part, position) => ({
+        ...part,
+        id: randomUUID(),
+        bookingId: id,
+        position,
+        sendings: [newSending(contact, part.hasPickup)],
+      })),
+    );
+    await context.watchFrom(tx, id, new Date(now.getTime() + FIRST_LOOK_MS));
+    return id;
+  });
+}

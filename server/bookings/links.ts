@@ -1,0 +1,36 @@
+import { isSameSecret, linkToken } from '../operators/link-token';
+import { isLoopback } from '../operators/settings';
+
+const APP_SCHEME = 'forthway://';
+
+/** The addresses that carry a browser, or an operator's callback, to a booking. */
+export class Links {
+  constructor(
+    private readonly publicUrl: () => string,
+    private readonly key: string,
+  ) {}
+
+  /** With `afterPartId`, it is where that part's operator sends the browser back to. */
+  checkout(bookingId: string, afterPartId?: string): string {
+    const url = `${this.publicUrl()}/bookings/${bookingId}/checkout?token=${linkToken(this.key, bookingId)}`;
+    return afterPartId ? `${url}&after=${afterPartId}` : url;
+  }
+
+  opensCheckout(bookingId: string, token: string): boolean {
+    return isSameSecret(token, linkToken(this.key, bookingId));
+  }
+
+  callback(sellerId: string): string {
+    return `${this.publicUrl()}/operators/${sellerId}/callbacks`;
+  }
+
+  /**
+   * Checkout ends in the app or on this server, never at an address of the caller's choosing. A server on
+   * loopback goes by several names, and the web app is signed in only under the one that it was opened by.
+   */
+  returnBase(returnTo: 'web' | 'app', origin = ''): string {
+    if (returnTo === 'app') return APP_SCHEME;
+    const isLocal = /^https?:/.test(origin) && isLoopback(origin) && isLoopback(this.publicUrl());
+    return `${isLocal ? new URL(origin).origin : this.publicUrl()}/`;
+  }
+}

@@ -1,0 +1,60 @@
+import type { Contact } from '@/lib/domain/contact';
+import type { LatLon } from '@/lib/domain/geo';
+import type { Leg } from '@/lib/domain/journey';
+import { hasPickup } from '@/lib/domain/mode';
+
+import type { Hold, OrderLeg, Traveller } from '../operators/protocol';
+import type { Links } from './links';
+import { expiresAt, legsOf, type OwnedBooking, type Part } from './record';
+
+// Everything that an operator is told is put together here.
+
+/** To about 100 m: enough to price a ride, and too little to find a front door. */
+function roughly({ lat, lon }: LatLon): LatLon {
+  return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
+}
+
+export function orderLeg(leg: Leg, price: Pick<OrderLeg, 'pricePence' | 'included'>): OrderLeg {
+  const { id, mode, departAt, arriveAt, distanceM, tripId, serviceDate, vehicleRef, stationId } = leg;
+  return {
+    id,
+    mode,
+    from: { ...roughly(leg.from), name: leg.fromName, stopId: leg.stops.at(0)?.stopId ?? null },
+    to: { ...roughly(leg.to), name: leg.toName, stopId: leg.stops.at(-1)?.stopId ?? null },
+    departAt,
+    arriveAt,
+    distanceM,
+    tripId,
+    serviceDate,
+    vehicleRef,
+    stationId,
+    pricePence: price.pricePence,
+    included: price.included,
+  };
+}
+
+export function holdMessage(booking: OwnedBooking, part: Part, links: Links): Hold {
+  return {
+    operatorId: part.operatorId,
+    operatorName: part.operatorName,
+    party: booking.itinerary.party,
+    legs: legsOf(booking, part).map((leg, index) => orderLeg(leg, part.legs[index])),
+    totalPence: part.pricePence,
+    expiresAt: expiresAt(booking).toISOString(),
+    callbackUrl: links.callback(part.sellerId),
+    returnUrl: links.checkout(booking.id, part.id),
+  };
+}
+
+export function travellerMessage(booking: OwnedBooking, part: Part, contact: Contact, version: number): Traveller {
+  const { name, ...forDriver } = contact;
+  const { fromName, toName } = booking.itinerary;
+  const legs = legsOf(booking, part)
+    .filter((leg) => hasPickup(leg.mode))
+    .map((leg) => ({
+      id: leg.id,
+      from: { ...leg.from, name: leg.fromName || fromName, stopId: null },
+      to: { ...leg.to, name: leg.toName || toName, stopId: null },
+    }));
+  return { version, name, pickup: legs.length > 0 ? { ...forDriver, legs } : null };
+}

@@ -1,0 +1,100 @@
+import type { Quote, QuotedLeg, QuoteRequest } from '@/lib/domain/booking';
+import type { Leg } from '@/lib/domain/journey';
+import { knownPricePence } from '@/lib/domain/journey-totals';
+import { hasPickup } from '@/lib/domain/mode';
+import { type Party, partySize } from '@/lib/domain/party';
+
+import { type OperatorClient, OperatorSilence } from '../operators/client';
+import { STAND_IN_ID } from '../operators/settings';
+import { Refusal } from '../refusal';
+import { askOperator } from './ask-operator';
+import type { BookingContext } from './context';
+import { orderLeg } from './messages';
+
+export interface QuotedPart {
+  sellerId: string;
+  operatorId: string;
+  operatorName: string;
+  legs: QuotedLeg[];
+  pricePence: number;
+  hasPickup: boolean;
+}
+
+function invalid(code: string, field: string, message: string): Refusal {
+  return new Refusal(422, { code, message, field });
+}
+
+function partyOf({ passengers, party = { adults: passengers, children: 0, busPass: 0 } }: QuoteRequest): Party {
+  if (partySize(party) === passengers) return party;
+  throw invalid('invalid_input', 'party', `The party has ${partySize(party)} travellers, not ${passengers}.`);
+}
+
+/** The legs to book, in the journey's order, from a journey that this server made. */
+export function chosenLegs({ verifyJourney }: BookingContext, { journey, legIds }: QuoteRequest): Leg[] {
+  if (!verifyJourney(journey)) {
+    throw invalid('journey_invalid', 'journey', 'This journey can’t be booked as it is. Search for it again.');
+  }
+  const legs = journey.legs.filter((leg) => legIds.includes(leg.id));
+  if (legs.length !== legIds.length) {
+    throw invalid('journey_invalid', 'legIds', 'Choose each leg once, and only from this journey.');
+  }
+  return legs;
+}
+
+async function firmPrices(seller: OperatorClient, operatorId: string, legs: Leg[], party: Party): Promise<QuotedLeg[]> {
+  const asked = legs.map((leg) => orderLeg(leg, { ...leg, included: leg.priceKind === 'included' }));
+  const prices = await seller.quote({ operatorId, party, legs: asked });
+  return legs.map((leg) => {
+    const pricePence = prices.legs.find(({ id }) => id === leg.id)?.pricePence;
+    if (pricePence === undefined) throw new OperatorSilence(`${seller.id} left a leg unpriced`);
+    const asPublished = pricePence === leg.pricePence;
+    const included = asPublished && leg.priceKind === 'included';
+    return { legId: leg.id, pricePence, included, priceLines: asPublished ? leg.priceLines : [] };
+  });
+}
+
+/** Prices the legs again, then has each operator make its price firm. */
+export async function quoteFor(
+  context: BookingContext,
+  request: QuoteRequest,
+  legs: Leg[],
+): Promise<{ quote: Quote; parts: QuotedPart[] }> {
+  const party = partyOf(request);
+  const sellers = new Map<string, OperatorClient>();
+  for (const { bookable, operatorId } of legs) {
+    const seller = bookable && operatorId && context.operators.sellerOf(operatorId);
+    if (!seller) throw invalid('not_bookable', 'legIds', 'Part of this journey can’t be booked here. Pay on the day.');
+    sellers.set(operatorId, seller);
+  }
+
+  const legIds = legs.map(({ id }) => id);
+  const repriced = await context.reprice(request.journey, legIds, party);
+  const parts = await Promise.all(
+    [...sellers].map(async ([operatorId, seller]): Promise<QuotedPart> => {
+      const own = repriced.filter((leg) => leg.operatorId === operatorId);
+      const operatorName = own[0].operatorName ?? operatorId;
+      const quoted = await askOperator(operatorName, 'operator_refused', () =>
+        firmPrices(seller, operatorId, own, party),
+      );
+      return {
+        sellerId: seller.id,
+        operatorId,
+        operatorName,
+        legs: quoted,
+        pricePence: knownPricePence(quoted),
+        hasPickup: own.some((leg) => hasPickup(leg.mode)),
+      };
+    }),
+  );
+
+  const quote: Quote = {
+    totalPence: knownPricePence(parts),
+    currency: 'GBP',
+    party,
+    legs: parts.flatMap((part) => part.legs).sort((a, b) => legIds.indexOf(a.legId) - legIds.indexOf(b.legId)),
+    needsPhone: parts.some((part) => part.hasPickup),
+    payments: parts.filter((part) => part.pricePence > 0).length,
+    standIn: parts.some((part) => part.sellerId === STAND_IN_ID),
+  };
+  return { quote, parts };
+}

@@ -1,0 +1,84 @@
+import { BOOKING_EXPIRY_MS, type Pickup } from '@/lib/domain/booking';
+import type { Leg } from '@/lib/domain/journey';
+import { hasPickup } from '@/lib/domain/mode';
+
+import { isClosed } from '../operators/protocol';
+import type { bookingParts, bookings, Itinerary } from '../storage/schema/bookings';
+
+export type Part = typeof bookingParts.$inferSelect;
+export type BookingRecord = typeof bookings.$inferSelect & { parts: Part[] };
+/** A booking whose account has not been deleted. */
+export type OwnedBooking = BookingRecord & { uid: string; itinerary: Itinerary };
+
+export function isOwned(booking: BookingRecord): booking is OwnedBooking {
+  return booking.uid !== null;
+}
+
+export function partOf(booking: BookingRecord, partId: string): Part {
+  const part = booking.parts.find(({ id }) => id === partId);
+  if (!part) throw new Error(`Booking ${booking.id} has no part ${partId}.`);
+  return part;
+}
+
+export function expiresAt(booking: BookingRecord): Date {
+  return new Date(booking.createdAt.getTime() + BOOKING_EXPIRY_MS);
+}
+
+/** It ended without ever being confirmed, so every penny goes back. */
+export function fellThrough(booking: BookingRecord): boolean {
+  return booking.status !== 'pending' && booking.confirmedAt === null;
+}
+
+export function isOpen(booking: BookingRecord): boolean {
+  return booking.status === 'pending' || booking.status === 'confirmed';
+}
+
+export function openParts(booking: BookingRecord): Part[] {
+  return isOpen(booking) ? booking.parts.filter((part) => !isClosed(part.status)) : [];
+}
+
+export function legsOf(booking: BookingRecord, part: Part): Leg[] {
+  return booking.itinerary?.journey.legs.filter((leg) => part.legs.some(({ legId }) => legId === leg.id)) ?? [];
+}
+
+function departureOf(part: Part, leg: Leg): string {
+  return part.movedPickups.find(({ legId }) => legId === leg.id)?.at ?? leg.departAt;
+}
+
+/** When each leg of these parts leaves and arrives, allowing for pickups that an operator has moved. */
+export function spansOf(booking: BookingRecord, parts: Part[]): { departMs: number; arriveMs: number }[] {
+  return parts.flatMap((part) =>
+    legsOf(booking, part).map((leg) => {
+      const departMs = Date.parse(departureOf(part, leg));
+      return { departMs, arriveMs: departMs + Date.parse(leg.arriveAt) - Date.parse(leg.departAt) };
+    }),
+  );
+}
+
+/** The first departure that is still booked. */
+export function cancelBy(booking: OwnedBooking): Date {
+  const parts = isOpen(booking) ? openParts(booking) : booking.parts;
+  return new Date(Math.min(...spansOf(booking, parts).map(({ departMs }) => departMs)));
+}
+
+export function isUpcoming(booking: BookingRecord, now: Date): boolean {
+  return (
+    booking.status === 'pending' ||
+    spansOf(booking, openParts(booking)).some(({ arriveMs }) => arriveMs > now.getTime())
+  );
+}
+
+export function pickupsOf(booking: OwnedBooking, part: Part): Pickup[] {
+  return legsOf(booking, part)
+    .filter((leg) => hasPickup(leg.mode))
+    .map((leg) => {
+      const at = departureOf(part, leg);
+      const placeName = leg.fromName || booking.itinerary.fromName;
+      return { legId: leg.id, mode: leg.mode, at, moved: at !== leg.departAt, placeName, place: leg.from };
+    });
+}
+
+/** The part's last pickup, if that is still to come. */
+export function upcomingPickup(booking: OwnedBooking, part: Part, now: Date): Pickup | undefined {
+  return pickupsOf(booking, part).findLast(({ at }) => new Date(at) > now);
+}

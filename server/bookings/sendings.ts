@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import { DISCLOSED_FIELDS, type DisclosedField } from '@/lib/domain/booking';
+import type { Contact } from '@/lib/domain/contact';
+
+import { Refusal } from '../refusal';
+import type { Sending } from '../storage/schema/bookings';
+import type { Part } from './record';
+
+const MAX_VERSIONS = 50;
+
+/** All that an operator without a pickup may have. */
+export function nameOnly({ name }: Contact): Contact {
+  return { name, phone: null, reachBy: 'call', assistance: [], note: '' };
+}
+
+export function requirePhone(contact: Contact): void {
+  if (contact.phone) return;
+  const message = 'Add a phone number, so that the driver can reach you.';
+  throw new Refusal(422, { code: 'phone_required', message, field: 'contact.phone' });
+}
+
+export function newSending(given: Contact, hasPickup: boolean, version = 1): Sending {
+  const contact = hasPickup ? given : nameOnly(given);
+  const isSent: Record<DisclosedField, boolean> = {
+    name: true,
+    phone: contact.phone !== null,
+    assistance: contact.assistance.length > 0,
+    note: contact.note !== '',
+    pickup_point: hasPickup,
+  };
+  const fields = DISCLOSED_FIELDS.filter((field) => isSent[field]);
+  return { id: randomUUID(), version, fields, contact, sentAt: null, deliveredAt: null };
+}
+
+export function wantsPickupDetails(part: Part): boolean {
+  return part.sendings.some(({ fields }) => fields.includes('pickup_point'));
+}
+
+/** Makes `contact` the next thing that the part's operator is sent, in place of anything not yet sent. */
+export function queueContact(part: Part, contact: Contact): void {
+  const last = part.sendings[part.sendings.length - 1];
+  const sending = newSending(contact, wantsPickupDetails(part), last.version + 1);
+  if (isDeepStrictEqual(sending.contact, last.contact)) return;
+  if (sending.version > MAX_VERSIONS) {
+    const message = 'This booking’s contact has been changed too often. Phone the operator instead.';
+    throw new Refusal(409, { code: 'too_many_changes', message });
+  }
+  part.sendings = [...part.sendings.filter(({ sentAt }) => sentAt), sending];
+}

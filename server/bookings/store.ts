@@ -1,0 +1,131 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { and, desc, eq, type SQL } from 'drizzle-orm';
+
+import type { Clock } from '../clock';
+import { recordNotFound } from '../http/records';
+import type { Database } from '../storage/database';
+import type { Enqueue } from '../storage/jobs';
+import { bookingParts, bookings } from '../storage/schema/bookings';
+import { type BookingRecord, expiresAt, isOwned, type OwnedBooking } from './record';
+import { judge } from './states';
+import { stepKey, stepsOwed } from './steps';
+
+function changedFields<Row extends object>(before: Row, after: Row): Partial<Row> | null {
+  const changed = Object.entries(after).filter(([key, value]) => !isDeepStrictEqual(value, before[key as keyof Row]));
+  return changed.length > 0 ? (Object.fromEntries(changed) as Partial<Row>) : null;
+}
+
+/** Reads and changes bookings. Whatever it returns has been judged by the clock. */
+export class BookingStore {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly settleLater: Enqueue<string>,
+  ) {}
+
+  /** The same store, inside someone else's transaction. */
+  within(tx: Database): BookingStore {
+    return new BookingStore(tx, this.clock, this.settleLater);
+  }
+
+  async find(id: string): Promise<BookingRecord | undefined> {
+    return (await this.select(eq(bookings.id, id)))[0];
+  }
+
+  async findByKey(uid: string, key: string): Promise<BookingRecord | undefined> {
+    return (await this.select(and(eq(bookings.uid, uid), eq(bookings.idempotencyKey, key))))[0];
+  }
+
+  async owned(uid: string, id: string): Promise<OwnedBooking> {
+    const booking = await this.find(id);
+    if (!booking || !isOwned(booking) || booking.uid !== uid) throw recordNotFound('booking');
+    return booking;
+  }
+
+  /** Newest first. */
+  async allOwned(uid: string): Promise<OwnedBooking[]> {
+    return (await this.select(eq(bookings.uid, uid))).filter(isOwned);
+  }
+
+  async bookingIdOfOrder(sellerId: string, orderId: string): Promise<string | undefined> {
+    const [part] = await this.db
+      .select({ bookingId: bookingParts.bookingId })
+      .from(bookingParts)
+      .where(and(eq(bookingParts.id, orderId), eq(bookingParts.sellerId, sellerId)));
+    return part?.bookingId;
+  }
+
+  async insert(booking: typeof bookings.$inferInsert, parts: (typeof bookingParts.$inferInsert)[]): Promise<void> {
+    await this.db.insert(bookings).values(booking);
+    await this.db.insert(bookingParts).values(parts);
+    await this.settleLater(this.db, booking.id);
+  }
+
+  /**
+   * The one way in which a booking changes: `edit` alters it in place, under the row's lock. If that leaves a
+   * new call owed to an operator, the job that makes the call is queued in the same transaction.
+   */
+  change(id: string, edit: (booking: BookingRecord, now: Date) => void): Promise<BookingRecord> {
+    return this.db.transaction(async (tx) => {
+      const [row] = await tx.select().from(bookings).where(eq(bookings.id, id)).for('no key update');
+      if (!row) throw recordNotFound('booking');
+      const parts = await tx
+        .select()
+        .from(bookingParts)
+        .where(eq(bookingParts.bookingId, id))
+        .orderBy(bookingParts.position);
+
+      const before = { ...row, parts };
+      const booking = { ...row, parts: structuredClone(parts) };
+      const now = this.clock.now();
+      judge(booking, now);
+      edit(booking, now);
+      judge(booking, now);
+
+      const changes = changedFields(before, booking);
+      if (!changes) return booking;
+      booking.updatedAt = now;
+      const { parts: _, ...rowChanges } = changes;
+      await tx
+        .update(bookings)
+        .set({ ...rowChanges, updatedAt: now })
+        .where(eq(bookings.id, id));
+      for (const [index, part] of booking.parts.entries()) {
+        const partChanges = changedFields(parts[index], part);
+        if (partChanges) await tx.update(bookingParts).set(partChanges).where(eq(bookingParts.id, part.id));
+      }
+      const alreadyOwed = new Set(stepsOwed(before).map(stepKey));
+      if (stepsOwed(booking).some((step) => !alreadyOwed.has(stepKey(step)))) await this.settleLater(tx, id);
+      return booking;
+    });
+  }
+
+  /** As `change`, for the traveller whose booking it is. */
+  async changeOwned(uid: string, id: string, edit: (booking: OwnedBooking, now: Date) => void): Promise<void> {
+    await this.change(id, (booking, now) => {
+      if (!isOwned(booking) || booking.uid !== uid) throw recordNotFound('booking');
+      edit(booking, now);
+    });
+  }
+
+  private async select(where: SQL | undefined): Promise<BookingRecord[]> {
+    // One statement, so that a booking and its parts are seen at the same moment.
+    const rows = await this.db
+      .select({ row: bookings, part: bookingParts })
+      .from(bookings)
+      .innerJoin(bookingParts, eq(bookingParts.bookingId, bookings.id))
+      .where(where)
+      .orderBy(desc(bookings.position), bookingParts.position);
+
+    const found = new Map<string, BookingRecord>();
+    for (const { row, part } of rows) {
+      found.set(row.id, { ...row, parts: [...(found.get(row.id)?.parts ?? []), part] });
+    }
+    for (const booking of found.values()) {
+      const isOverdue = booking.status === 'pending' && this.clock.now() >= expiresAt(booking);
+      if (isOverdue) found.set(booking.id, await this.change(booking.id, judge));
+    }
+    return [...found.values()];
+  }
+}

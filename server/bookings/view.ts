@@ -1,0 +1,106 @@
+import type { Booking, BookingPart, Disclosure } from '@/lib/domain/booking';
+import { partySize } from '@/lib/domain/party';
+
+import { isClosed } from '../operators/protocol';
+import { STAND_IN_ID } from '../operators/settings';
+import type { BookingContext } from './context';
+import {
+  cancelBy,
+  expiresAt,
+  fellThrough,
+  legsOf,
+  openParts,
+  type OwnedBooking,
+  type Part,
+  pickupsOf,
+  upcomingPickup,
+} from './record';
+
+export function sumOf<Item>(items: Item[], pence: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + pence(item), 0);
+}
+
+function partView(booking: OwnedBooking, part: Part): BookingPart {
+  const { id, operatorId, operatorName, legs, pricePence, paidPence, refundedPence } = part;
+  const status = booking.status === 'confirmed' && isClosed(part.status) ? 'cancelled' : booking.status;
+  const isConfirmed = status === 'confirmed';
+  const pickups = pickupsOf(booking, part);
+  const hasDriver = isConfirmed && pickups.length > 0 && booking.contact !== null;
+  return {
+    id,
+    operatorId,
+    operatorName,
+    operatorPhone: legsOf(booking, part)[0].operatorPhone,
+    standIn: part.sellerId === STAND_IN_ID,
+    status,
+    legs,
+    pricePence,
+    paidPence,
+    refundedPence,
+    reference: booking.confirmedAt && part.reference,
+    tickets: isConfirmed ? part.tickets : [],
+    notice: (isConfirmed && part.cancelRefusal) || part.notice,
+    orderUrl: part.orderUrl,
+    pickups,
+    driverContact: (hasDriver && part.sendings.findLast(({ deliveredAt }) => deliveredAt)?.contact) || null,
+    contactUndelivered: hasDriver && !part.sendings.at(-1)?.deliveredAt,
+  };
+}
+
+/** A booking as its traveller sees it. */
+export function bookingView({ links, clock }: BookingContext, booking: OwnedBooking): Booking {
+  const { id, uid, status, totalPence, failureReason, contact } = booking;
+  const { journey, fromName, toName, party, forSomeoneElse } = booking.itinerary;
+  const now = clock.now();
+  const parts = booking.parts.map((part) => partView(booking, part));
+  const leading = parts.find((part) => part.status === 'confirmed') ?? parts[0];
+  const booked = new Set(parts.flatMap((part) => part.legs.map(({ legId }) => legId)));
+  const open = openParts(booking);
+  const cancelling = open.some((part) => part.cancelRequest);
+  const pickupTimesMs = open
+    .flatMap((part) => upcomingPickup(booking, part, now) ?? [])
+    .map(({ at }) => Date.parse(at));
+  return {
+    id,
+    uid,
+    status,
+    journeySnapshot: journey,
+    fromName,
+    toName,
+    legIds: journey.legs.map((leg) => leg.id).filter((legId) => booked.has(legId)),
+    passengers: partySize(party),
+    party,
+    totalPence,
+    currency: 'GBP',
+    paidPence: sumOf(parts, (part) => part.paidPence),
+    refundedPence: sumOf(parts, (part) => part.refundedPence),
+    refundDuePence: fellThrough(booking) ? sumOf(parts, (part) => Math.max(0, part.paidPence - part.refundedPence)) : 0,
+    operatorRef: leading.reference,
+    ticketCode: leading.tickets[0]?.code ?? null,
+    failureReason,
+    parts,
+    contact,
+    forSomeoneElse,
+    contactEditableUntil: pickupTimesMs.length > 0 ? new Date(Math.max(...pickupTimesMs)).toISOString() : null,
+    checkoutUrl: status === 'pending' ? links.checkout(id) : null,
+    cancellable: status === 'pending' || (status === 'confirmed' && !cancelling && now < cancelBy(booking)),
+    cancelBy: cancelBy(booking).toISOString(),
+    cancelling,
+    expiresAt: expiresAt(booking).toISOString(),
+    createdAt: booking.createdAt.toISOString(),
+    updatedAt: booking.updatedAt.toISOString(),
+  };
+}
+
+/** Newest first. */
+export function disclosuresOf(bookings: OwnedBooking[]): Disclosure[] {
+  const all = bookings.flatMap(({ id: bookingId, parts, eraseAt }) =>
+    parts.flatMap(({ operatorName, sendings }) =>
+      sendings.toReversed().flatMap(({ id, fields, contact, sentAt, deliveredAt }) => {
+        if (!sentAt) return [];
+        return { id, bookingId, operatorName, fields, contact, sentAt, deliveredAt, eraseAt: eraseAt.toISOString() };
+      }),
+    ),
+  );
+  return all.sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt));
+}

@@ -1,0 +1,41 @@
+import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
+
+import type { BookingContext } from './context';
+import { eraseContact } from './erasure';
+import { type BookingRecord, expiresAt, openParts, spansOf } from './record';
+
+export const FIRST_LOOK_MS = 10_000;
+const LONGEST_PENDING_GAP_MS = MINUTE_MS;
+const SHORTEST_CONFIRMED_GAP_MS = 5 * MINUTE_MS;
+const LONGEST_CONFIRMED_GAP_MS = 24 * HOUR_MS;
+
+function clamp(value: number, least: number, most: number): number {
+  return Math.min(most, Math.max(least, value));
+}
+
+/** Often while the traveller waits for an answer, and ever more often as a departure nears. */
+function nextLook(booking: BookingRecord, nowMs: number): Date {
+  if (booking.status === 'pending') {
+    const gapMs = clamp((nowMs - booking.createdAt.getTime()) / 4, FIRST_LOOK_MS, LONGEST_PENDING_GAP_MS);
+    return new Date(Math.min(nowMs + gapMs, expiresAt(booking).getTime()));
+  }
+  const spans = spansOf(booking, openParts(booking));
+  const nextDepartMs = Math.min(...spans.map(({ departMs }) => departMs).filter((departMs) => departMs > nowMs));
+  if (nextDepartMs === Infinity) return booking.eraseAt;
+  return new Date(nowMs + clamp((nextDepartMs - nowMs) / 2, SHORTEST_CONFIRMED_GAP_MS, LONGEST_CONFIRMED_GAP_MS));
+}
+
+/**
+ * One job follows each booking through its life. It expires it, makes up for lost callbacks, and at last
+ * erases its contact. It returns when to look again.
+ */
+export async function watch({ store, settler, clock }: BookingContext, id: string): Promise<Date | void> {
+  const seen = await store.find(id);
+  if (!seen?.contact) return;
+  if (clock.now() >= seen.eraseAt) {
+    await store.change(id, eraseContact);
+    return;
+  }
+  await settler.refresh(openParts(seen));
+  return nextLook(seen, clock.now().getTime());
+}

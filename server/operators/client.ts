@@ -1,0 +1,127 @@
+import { Webhook } from 'standardwebhooks';
+import type { z } from 'zod';
+
+import {
+  type CancelOrder,
+  type Hold,
+  operatorRefusalSchema,
+  type Order,
+  orderSchema,
+  type PriceRequest,
+  type Prices,
+  pricesSchema,
+  type RefundOffer,
+  refundOfferSchema,
+  type Traveller,
+} from './protocol';
+
+/** Two calls in a row must fit in the 15 s that the app waits. */
+export const OPERATOR_TIMEOUT_MS = 5000;
+
+/** The operator said no, in words meant for the traveller. */
+export class OperatorRefusal extends Error {}
+
+/** No usable answer came, so the call may or may not have taken effect. Its message holds nothing that was sent. */
+export class OperatorSilence extends Error {}
+
+export interface OperatorAddress {
+  id: string;
+  url(): string;
+  secret: string;
+}
+
+/** Our side of the operator protocol. Every call is safe to repeat. */
+export class OperatorClient {
+  readonly id: string;
+  private readonly webhook: Webhook;
+
+  constructor(
+    private readonly address: OperatorAddress,
+    private readonly send: typeof fetch = fetch,
+  ) {
+    this.id = address.id;
+    this.webhook = new Webhook(address.secret);
+  }
+
+  async quote(request: PriceRequest): Promise<Prices> {
+    return this.read(pricesSchema, await this.call('POST', '/quotes', request));
+  }
+
+  hold(orderId: string, hold: Hold): Promise<Order> {
+    return this.orderCall('PUT', orderId, '', hold);
+  }
+
+  order(orderId: string): Promise<Order> {
+    return this.orderCall('GET', orderId, '');
+  }
+
+  commit(orderId: string, traveller: Traveller): Promise<Order> {
+    return this.orderCall('POST', orderId, '/commit', traveller);
+  }
+
+  release(orderId: string): Promise<Order> {
+    return this.orderCall('POST', orderId, '/release');
+  }
+
+  async refundOffer(orderId: string): Promise<RefundOffer> {
+    return this.read(refundOfferSchema, await this.call('GET', `/orders/${orderId}/cancellation`));
+  }
+
+  cancel(orderId: string, request: CancelOrder): Promise<Order> {
+    return this.orderCall('POST', orderId, '/cancel', request);
+  }
+
+  async updateTraveller(orderId: string, traveller: Traveller): Promise<void> {
+    await this.call('PUT', `/orders/${orderId}/traveller`, traveller);
+  }
+
+  async eraseTraveller(orderId: string): Promise<void> {
+    await this.call('DELETE', `/orders/${orderId}/traveller`);
+  }
+
+  /** Whether this operator signed a callback's body within the last five minutes. */
+  signed(body: string, headers: Record<string, string>): boolean {
+    try {
+      this.webhook.verify(body, headers, { jsonParse: false });
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  private async orderCall(method: string, orderId: string, action: string, body?: object): Promise<Order> {
+    const order = this.read(orderSchema, await this.call(method, `/orders/${orderId}${action}`, body));
+    if (order.id !== orderId) throw new OperatorSilence(`${this.id} answered about another order`);
+    return order;
+  }
+
+  private async call(method: string, path: string, body?: object): Promise<string> {
+    const { status, text } = await this.send(this.address.url() + path, {
+      method,
+      headers: { authorization: `Bearer ${this.address.secret}`, ...(body && { 'content-type': 'application/json' }) },
+      body: body && JSON.stringify(body),
+      redirect: 'error',
+      signal: AbortSignal.timeout(OPERATOR_TIMEOUT_MS),
+    })
+      .then(async (response) => ({ status: response.status, text: await response.text() }))
+      .catch((error: Error) => {
+        throw new OperatorSilence(`${this.id} gave no answer to ${method} ${path}: ${error.message}`);
+      });
+    if (status === 409) throw new OperatorRefusal(this.read(operatorRefusalSchema, text).message);
+    if (status >= 300) throw new OperatorSilence(`${this.id} answered ${method} ${path} with ${status}`);
+    return text;
+  }
+
+  private read<Schema extends z.ZodType>(schema: Schema, text: string): z.output<Schema> {
+    let json: unknown;
+    try {
+      json = JSON.parse(text);
+    } catch {
+      throw new OperatorSilence(`${this.id} gave a reply that is not JSON`);
+    }
+    const { data, error } = schema.safeParse(json);
+    if (!error) return data;
+    const [{ path, message }] = error.issues;
+    throw new OperatorSilence(`${this.id} gave a reply that breaks the protocol at “${path.join('.')}”: ${message}`);
+  }
+}

@@ -1,0 +1,116 @@
+import { z } from 'zod';
+
+import { ticketSchema } from '@/lib/domain/booking';
+import { contactSchema } from '@/lib/domain/contact';
+import { latLonSchema } from '@/lib/domain/geo';
+import { instantSchema } from '@/lib/domain/instant';
+import { modeSchema } from '@/lib/domain/mode';
+import { partySchema } from '@/lib/domain/party';
+
+// The messages of the operator protocol, which docs/operators.md describes.
+
+/** Bounded, so that the sum over a journey's legs fits the database's integers. */
+const amountSchema = z.number().int().min(0).max(10_000_000);
+const pageSchema = z.url({ protocol: /^https?$/ }).max(2000);
+const textSchema = z
+  .string()
+  .max(2000)
+  .regex(/^[^\0\p{Cs}]*$/u);
+
+const orderPlaceSchema = latLonSchema.extend({ name: z.string(), stopId: z.string().nullable() });
+
+const orderLegSchema = z.object({
+  id: z.string(),
+  mode: modeSchema,
+  from: orderPlaceSchema,
+  to: orderPlaceSchema,
+  departAt: instantSchema,
+  arriveAt: instantSchema,
+  distanceM: z.number().int().min(0),
+  tripId: z.string().nullable(),
+  serviceDate: z.iso.date().nullable(),
+  vehicleRef: z.string().nullable(),
+  stationId: z.string().nullable(),
+  /** For the whole party. In a quote request, the published price if there is one. In a hold, the quoted one. */
+  pricePence: amountSchema.nullable(),
+  /** A ticket sold with an earlier leg of the journey covers this one. */
+  included: z.boolean(),
+});
+export type OrderLeg = z.infer<typeof orderLegSchema>;
+
+export const priceRequestSchema = z.object({
+  operatorId: z.string(),
+  party: partySchema,
+  legs: z.array(orderLegSchema).min(1).max(40),
+});
+export type PriceRequest = z.infer<typeof priceRequestSchema>;
+
+export const pricesSchema = z.object({ legs: z.array(z.object({ id: z.string(), pricePence: amountSchema })) });
+export type Prices = z.infer<typeof pricesSchema>;
+
+export const holdSchema = priceRequestSchema.extend({
+  operatorName: z.string(),
+  totalPence: amountSchema,
+  expiresAt: instantSchema,
+  callbackUrl: pageSchema,
+  returnUrl: pageSchema,
+});
+export type Hold = z.infer<typeof holdSchema>;
+
+export const travellerSchema = z.object({
+  /** Rises with each change. An operator keeps the highest that it has seen. */
+  version: z.number().int().min(1),
+  name: contactSchema.shape.name,
+  /** Only for an order with a taxi or DRT leg. */
+  pickup: contactSchema
+    .omit({ name: true })
+    .extend({ legs: z.array(z.object({ id: z.string(), from: orderPlaceSchema, to: orderPlaceSchema })) })
+    .nullable(),
+});
+export type Traveller = z.infer<typeof travellerSchema>;
+
+const orderStatusSchema = z.enum(['held', 'paid', 'committed', 'failed', 'released', 'cancelled']);
+export type OrderStatus = z.infer<typeof orderStatusSchema>;
+
+export function isClosed(status: OrderStatus | null): boolean {
+  return status === 'failed' || status === 'released' || status === 'cancelled';
+}
+
+/** An order's whole state. Every reply and callback carries it, so their order and number don't matter. */
+export const orderSchema = z
+  .object({
+    id: z.uuid(),
+    version: z.int32().min(1),
+    status: orderStatusSchema,
+    paidPence: amountSchema,
+    refundedPence: amountSchema,
+    checkoutUrl: pageSchema.nullable().default(null),
+    orderUrl: pageSchema.nullable().default(null),
+    reference: textSchema.nullable().default(null),
+    tickets: z
+      .array(ticketSchema.extend({ code: textSchema.min(1), legIds: z.array(textSchema).max(40) }))
+      .max(240)
+      .default([]),
+    movedPickups: z
+      .array(z.object({ legId: textSchema, at: instantSchema }))
+      .max(40)
+      .default([]),
+    notice: textSchema.nullable().default(null),
+  })
+  .refine((order) => order.status !== 'held' || order.checkoutUrl, 'A held order needs a checkoutUrl.')
+  .refine(
+    (order) => order.status !== 'committed' || (order.reference && order.tickets.length > 0),
+    'A committed order needs a reference and a ticket.',
+  );
+export type Order = z.infer<typeof orderSchema>;
+
+export const orderEventSchema = z.object({ type: z.literal('order.changed'), data: orderSchema });
+
+export const refundOfferSchema = z.object({ refundPence: amountSchema });
+export type RefundOffer = z.infer<typeof refundOfferSchema>;
+
+export const cancelOrderSchema = refundOfferSchema.extend({ requestedAt: instantSchema });
+export type CancelOrder = z.infer<typeof cancelOrderSchema>;
+
+/** The body of a 409, which only quoting and cancelling may give. */
+export const operatorRefusalSchema = z.object({ message: textSchema.min(1) });
