@@ -8,6 +8,7 @@ import type { Logger } from 'pino';
 import { registerAccounts } from './accounts/accounts';
 import type { Mailer } from './accounts/mailer';
 import { registerPrivacyRoutes } from './accounts/privacy-routes';
+import { readUser } from './accounts/users';
 import { registerBookings } from './bookings/register';
 import type { Clock } from './clock';
 import { createApi, type Api } from './http/api';
@@ -21,6 +22,8 @@ import { registerRealtimeRoutes } from './live/realtime-routes';
 import { registerInfoRoute } from './network/info-route';
 import type { Network } from './network/network';
 import type { NetworkFile } from './network/network-file';
+import { OperatorDirectory } from './operators/directory';
+import { registerStandIns, type StandIns } from './operators/stand-in/stand-ins';
 import { registerSavedPlaces } from './places/saved-place-routes';
 import { SavedPlaces } from './places/saved-places';
 import { registerPlaceSearch } from './places/search-routes';
@@ -44,7 +47,7 @@ export interface ServerParts {
 export interface Server {
   url: string;
   api: Api;
-  bookings: Awaited<ReturnType<typeof registerBookings>>;
+  standIns: StandIns | null;
   /** Answers the requests in hand first. */
   close(): Promise<void>;
 }
@@ -55,7 +58,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const { db } = storage;
   const limitsRate = settings.RATE_LIMIT;
   const signingKey = await storage.secret('journeys');
-  const api = createApi({ loggerInstance: log, disableRequestLogging: true, trustProxy: settings.TRUST_PROXY });
+  const api = createApi({ loggerInstance: log, trustProxy: settings.TRUST_PROXY });
 
   // Never from a request's Host header, which would let a stranger choose where a sign-in link leads.
   const publicUrl = (): string => {
@@ -84,18 +87,18 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const { authenticate } = accounts;
   const places = new SavedPlaces(db, clock, (point) => network().region.locate(point));
   registerSavedPlaces(api, places, authenticate);
+  const standIns = file.standIns ? await registerStandIns(api, { storage, clock, publicUrl }) : null;
   const bookings = await registerBookings(api, {
     storage,
     clock,
-    log,
     publicUrl,
     authenticate,
-    operators: file.operators,
-    standIns: file.standIns,
+    readUser,
+    operators: new OperatorDirectory(file.operators, standIns?.address ?? null),
     verifyJourney: (journey) => isAuthentic(journey, signingKey),
     reprice: async (journey, legIds, party) => network().reprice(journey, legIds, party),
   });
-  registerPrivacyRoutes(api, accounts, { places, bookings: bookings.privacy });
+  registerPrivacyRoutes(api, accounts, { places, bookings });
   await registerWebApp(api, parts.webFolder);
 
   await api.ready();
@@ -103,5 +106,5 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     const cause = error.code === 'EADDRINUSE' ? 'another program is using it' : error.message;
     throw new SetupError(`Can't listen on ${settings.HOST} port ${settings.PORT}: ${cause}. Set HOST or PORT.`);
   });
-  return { url: publicUrl(), api, bookings, close: () => api.close() };
+  return { url: publicUrl(), api, standIns, close: () => api.close() };
 }

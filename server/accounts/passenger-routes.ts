@@ -1,13 +1,8 @@
 import { and, asc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { phoneSchema } from '@/lib/domain/phone';
-import {
-  MAX_SAVED_PASSENGERS,
-  newPassengerSchema,
-  savedPassengerSchema,
-  type SavedPassenger,
-} from '@/lib/domain/profile';
+import { passengerSchema } from '@/lib/domain/phone';
+import { MAX_SAVED_PASSENGERS, savedPassengerSchema, type SavedPassenger } from '@/lib/domain/profile';
 
 import { NO_CONTENT, type Api } from '../http/api';
 import { recordParams, recordNotFound } from '../http/records';
@@ -31,7 +26,7 @@ export function registerPassengerRoutes(api: Api, { db, clock, sessions }: Accou
 
   api.post(
     '/me/passengers',
-    { schema: { body: newPassengerSchema.extend({ phone: phoneSchema }), response: { 200: savedPassengerSchema } } },
+    { schema: { body: passengerSchema, response: { 200: savedPassengerSchema } } },
     async (request) => {
       const { uid } = await sessions.of(request);
       const { name, phone } = request.body;

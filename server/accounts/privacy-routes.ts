@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { proofSchema } from '@/lib/domain/account';
 
-import type { BookingPrivacy } from '../bookings/privacy';
+import type { Bookings } from '../bookings/register';
 import { NO_CONTENT, type Api } from '../http/api';
 import type { SavedPlaces } from '../places/saved-places';
 import { Refusal } from '../refusal';
@@ -16,7 +16,7 @@ import { profileOf, readUser } from './users';
 export function registerPrivacyRoutes(
   api: Api,
   context: AccountsContext,
-  { places, bookings }: { places: SavedPlaces; bookings: BookingPrivacy },
+  { places, bookings }: { places: SavedPlaces; bookings: Bookings },
 ): void {
   const { db, clock, sessions } = context;
 
@@ -42,9 +42,9 @@ export function registerPrivacyRoutes(
   api.delete('/account', { schema: { body: proofSchema.nullish(), response: NO_CONTENT } }, async (request, reply) => {
     const { user } = await requireProof(context, request, request.body ?? {});
     await db.transaction(async (tx) => {
-      // This lock, unlike an ordinary update's, holds back a booking that is being made for the user.
-      await tx.select({ id: users.id }).from(users).where(eq(users.id, user.id)).for('update');
-      const bookingIds = await bookings.blockingDeletion(tx, user.id);
+      // Making a booking takes the same lock, so none slips in between the check and the deletion.
+      await readUser(tx, user.id);
+      const bookingIds = await bookings.upcomingIds(tx, user.id);
       if (bookingIds.length > 0) {
         const message = 'You have upcoming bookings. Cancel them, or wait until you have travelled.';
         throw new Refusal(409, { code: 'upcoming_bookings', message, bookingIds });

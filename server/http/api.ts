@@ -1,4 +1,5 @@
 import Fastify, {
+  LogController,
   type FastifyBaseLogger,
   type FastifyError,
   type FastifyInstance,
@@ -56,6 +57,8 @@ export function createApi(options: FastifyServerOptions = {}): Api {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: refuse,
+    // Fastify's own lines hold the whole URL.
+    logController: new LogController({ disableRequestLogging: true }),
     ...options,
   }).withTypeProvider<ZodTypeProvider>();
 

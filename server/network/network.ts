@@ -5,7 +5,8 @@ import type { Party } from '@/lib/domain/party';
 import { Region } from '@/lib/domain/region';
 
 import type { Clock } from '../clock';
-import { HirePoller, loadJson } from '../feeds/gbfs/hire-poller';
+import { loadJson } from '../feeds/gbfs/gbfs-feed';
+import { HirePoller } from '../feeds/gbfs/hire-poller';
 import { SearchPool } from '../journeys/search-pool';
 import { answer, type SearchReply, type SearchTask } from '../journeys/search-task';
 import { LiveFeeds } from '../live/live-feeds';
@@ -34,7 +35,7 @@ export class Network {
   readonly gazetteer: Gazetteer;
   readonly live: LiveFeeds;
   readonly hire: HirePoller;
-  readonly sampleHire = new SampleHireFeeds();
+  readonly sampleHire: SampleHireFeeds;
   readonly sampleLive: SampleLiveFeed | undefined;
   private readonly planner: Planner;
   private readonly pool: SearchPool | undefined;
@@ -58,10 +59,12 @@ export class Network {
     );
     this.sampleLive = file.sample ? new SampleLiveFeed(clock) : undefined;
     this.live = new LiveFeeds({ schedule, sources: this.sampleLive ? [this.sampleLive] : sources, clock, log });
+    this.sampleHire = new SampleHireFeeds(clock);
     this.hire = new HirePoller(planning.services.hire, {
       clock,
       log,
-      load: (location) => (this.sampleHire.has(location) ? this.sampleHire.load(location) : loadJson(location)),
+      load: (location, headers) =>
+        this.sampleHire.has(location) ? this.sampleHire.load(location) : loadJson(location, headers),
     });
     if (workers > 0)
       this.pool = new SearchPool(snapshot, workers, (err) => log.error({ err }, 'a search worker failed'));
