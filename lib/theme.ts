@@ -26,6 +26,8 @@ const lightColors = {
   mapLand: '#E3E4DE',
   mapRegion: '#FCFBF6',
   mapBorder: '#4F8790',
+  /** The band under a stretch that compared routes share. */
+  mapShared: '#F3D98B',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -78,6 +80,7 @@ export const darkTheme: Theme = {
     mapLand: '#161E23',
     mapRegion: '#222E35',
     mapBorder: '#5E98A1',
+    mapShared: '#6B5A22',
   },
   modes: {
     bus: '#FF8F86',

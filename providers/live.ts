@@ -1,9 +1,7 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { fetchRealtime } from '@/lib/api/journeys';
-import { inBackground, watchForeground } from '@/lib/device/network';
 import type { JourneyOption, Leg } from '@/lib/domain/journey';
 import {
   alertsFor,
@@ -13,8 +11,8 @@ import {
   type RealtimeUpdate,
 } from '@/lib/domain/realtime';
 
-import { onReconnect } from './connection';
 import { serverNow } from './service';
+import { useWhileVisible } from './while-visible';
 
 const POLL_EVERY_MS = 30_000;
 
@@ -34,7 +32,7 @@ function isFresh(instant: string): boolean {
 /** With no reply, what was known stands until it is too old to trust. */
 function withoutStale(trips: Trips, journeys: readonly JourneyOption[]): Trips {
   const unchecked = tripIdsOf(journeys.filter(({ fetchedAt }) => !isFresh(fetchedAt)));
-  return new Map([
+  return new Map<string, readonly RealtimeUpdate[]>([
     ...unchecked.map((tripId) => [tripId, []] as const),
     ...[...trips].map(
       ([tripId, updates]) => [tripId, updates.filter(({ receivedAt }) => isFresh(receivedAt))] as const,
@@ -62,18 +60,8 @@ export function supersedeLive(journeys: readonly JourneyOption[]): void {
 
 /** Asks every 30 s while the screen can be seen. `atOnce` is for journeys that may not be fresh from a search. */
 export function useLivePolling(journeys: readonly JourneyOption[], { atOnce }: { atOnce: boolean }): void {
-  const focused = useIsFocused();
-  const tripKey = tripIdsOf(journeys).sort().join();
-  const ask = useEffectEvent(() => {
-    if (!inBackground()) void poll(journeys);
-  });
-  useEffect(() => {
-    if (!focused || tripKey === '') return;
-    if (atOnce) ask();
-    const timer = setInterval(() => ask(), POLL_EVERY_MS);
-    const stops = [watchForeground(() => ask()), onReconnect(() => ask()), () => clearInterval(timer)];
-    return () => stops.forEach((stop) => stop());
-  }, [focused, tripKey, atOnce]);
+  const subject = tripIdsOf(journeys).sort().join() || null;
+  useWhileVisible(() => poll(journeys), { subject, everyMs: POLL_EVERY_MS, atOnce });
 }
 
 function overlay(journey: JourneyOption, trips: Trips): JourneyOption {

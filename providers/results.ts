@@ -1,4 +1,5 @@
-import type { Href } from 'expo-router';
+import { useIsFocused, type Href } from 'expo-router';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import { searchJourneys } from '@/lib/api/journeys';
@@ -9,7 +10,7 @@ import { wayKey } from '@/lib/domain/comparison/ways';
 import type { JourneyOption } from '@/lib/domain/journey';
 import type { Mode } from '@/lib/domain/mode';
 import type { JourneyQuery } from '@/lib/domain/query';
-import { queryFor, searchQueryString, type Search } from '@/lib/domain/search-link';
+import { queryFor, searchFromLink, searchQueryString, type LinkParams, type Search } from '@/lib/domain/search-link';
 
 import { supersedeLive } from './live';
 import { refreshService, serverNow } from './service';
@@ -21,6 +22,12 @@ export interface Found {
   query: JourneyQuery;
 }
 
+/** Why a request failed, and how to make it again. */
+export interface Failure {
+  error: unknown;
+  retry: () => void;
+}
+
 /** One search, and everything that the traveller has done with its results. */
 export interface Results {
   search: Search;
@@ -28,8 +35,7 @@ export interface Results {
   pages: Record<number, Page | undefined>;
   step: number;
   loading: boolean;
-  /** Why the last request failed, and how to make it again. */
-  failure: { error: unknown; retry: () => void } | null;
+  failure: Failure | null;
   sort: Sort;
   hiddenModes: Mode[];
   /** The departure that each way shows, as journey ids by way key. */
@@ -40,12 +46,12 @@ export interface Results {
 const SEARCHES_KEPT = 12;
 
 /** By each search's link, as several can be open at once behind the Back button. */
-export const useResults = create<{ searches: Record<string, Results | undefined> }>(() => ({ searches: {} }));
+const useSearches = create<{ searches: Record<string, Results | undefined> }>(() => ({ searches: {} }));
 
-travellerLeft.listen(() => useResults.setState({ searches: {} }));
+travellerLeft.listen(() => useSearches.setState({ searches: {} }));
 
 function resultsOf(search: Search): Results | undefined {
-  const results = useResults.getState().searches[searchQueryString(search)];
+  const results = useSearches.getState().searches[searchQueryString(search)];
   // The same link may since have been searched afresh, and a late reply must not land in that search.
   return results?.search === search ? results : undefined;
 }
@@ -54,7 +60,7 @@ function update(search: Search, change: (results: Results) => Partial<Results>):
   const results = resultsOf(search);
   if (!results) return;
   const changed = { [searchQueryString(search)]: { ...results, ...change(results) } };
-  useResults.setState(({ searches }) => ({ searches: { ...searches, ...changed } }));
+  useSearches.setState(({ searches }) => ({ searches: { ...searches, ...changed } }));
 }
 
 async function loadPage(search: Search, step: number, fetchPage: () => Promise<Page>): Promise<void> {
@@ -69,9 +75,13 @@ async function loadPage(search: Search, step: number, fetchPage: () => Promise<P
   }
 }
 
+export function resultsPath(search: Search): `/results?${string}` {
+  return `/results?${searchQueryString(search)}`;
+}
+
 function begin(search: Search, clockKnown: Promise<void> | null, kept: Partial<Results> = {}): Href {
   const link = searchQueryString(search);
-  const others = Object.entries(useResults.getState().searches).filter(([key]) => key !== link);
+  const others = Object.entries(useSearches.getState().searches).filter(([key]) => key !== link);
   const fresh: Results = {
     search,
     pages: {},
@@ -84,13 +94,13 @@ function begin(search: Search, clockKnown: Promise<void> | null, kept: Partial<R
     picked: [],
     ...kept,
   };
-  useResults.setState({ searches: { ...Object.fromEntries(others.slice(1 - SEARCHES_KEPT)), [link]: fresh } });
+  useSearches.setState({ searches: { ...Object.fromEntries(others.slice(1 - SEARCHES_KEPT)), [link]: fresh } });
   void loadPage(search, 0, async () => {
     if (clockKnown) await clockKnown;
     const query = queryFor(search, serverNow());
     return { query, options: await searchJourneys(query) };
   });
-  return `/results?${link}`;
+  return resultsPath(search);
 }
 
 /** Starts the search at once, and gives the link to its results. The exact ends stay here, out of the link. */
@@ -98,9 +108,17 @@ export function startSearch(search: Search): Href {
   return begin({ ...search }, null);
 }
 
-/** For a link, which may open the app before it has heard the server's time. */
-export function reopenSearch(search: Search): void {
-  begin({ ...search }, refreshService());
+/** The results that a link names: those in hand, or else a new search. Undefined at first, and null for a damaged link. */
+export function useResults(params: LinkParams): Results | null | undefined {
+  const focused = useIsFocused();
+  const search = searchFromLink(params);
+  const link = search && searchQueryString(search);
+  const results = useSearches((state) => (link === null ? null : state.searches[link]));
+  useEffect(() => {
+    // A link may open the app before it has heard the server's time.
+    if (focused && search && !results) begin(search, refreshService());
+  });
+  return results;
 }
 
 export function refreshResults({ search, sort, hiddenModes }: Results): void {

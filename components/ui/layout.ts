@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { space } from '@/lib/theme';
+
 import { PAGE_TEXT_SCALE } from './page';
 
 const WIDE_FROM = 900;
@@ -13,11 +15,19 @@ interface Layout {
   wide: boolean;
   /** A row can hold what it was designed to. False on a small phone or with large text. */
   roomy: boolean;
+  /** The least width that a screen's content has, inside its margins. */
+  contentWidth: number;
   textScale: number;
 }
 
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
   const textScale = fontScale * PAGE_TEXT_SCALE;
-  return { wide: width >= WIDE_FROM, roomy: Math.min(width, PANEL_WIDTH) / textScale >= ROOMY_FROM, textScale };
+  const panelWidth = Math.min(width, PANEL_WIDTH * textScale);
+  return {
+    wide: width >= WIDE_FROM,
+    roomy: panelWidth / textScale >= ROOMY_FROM,
+    contentWidth: panelWidth - 2 * space.md,
+    textScale,
+  };
 }

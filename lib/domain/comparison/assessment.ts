@@ -51,3 +51,7 @@ export function assess(journey: JourneyOption, outlook: Outlook | null = null): 
     outlook,
   };
 }
+
+export function canBeBooked({ journey, disruption }: Assessment): boolean {
+  return disruption === null && journey.legs.some((leg) => leg.bookable);
+}

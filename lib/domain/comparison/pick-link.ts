@@ -1,5 +1,5 @@
 import type { JourneyOption } from '../journey';
-import type { LinkParams } from '../search-link';
+import { searchQueryString, type LinkParams, type Search } from '../search-link';
 import { MAX_COMPARED } from './table';
 
 /** How a link names an option: by its way and when it leaves, which mean the same to whoever opens it. */
@@ -14,8 +14,9 @@ export function pickOf(journey: JourneyOption): LinkedOption {
   return { wayId: journey.wayId, departMs: Date.parse(journey.departAt) };
 }
 
-export function picksText(picks: readonly LinkedOption[]): string {
-  return picks.map(({ wayId, departMs }) => `${wayId}~${Math.floor(departMs / 1000)}`).join(',');
+export function picksQueryString(search: Search, picks: readonly LinkedOption[]): string {
+  const pick = picks.map(({ wayId, departMs }) => `${wayId}~${Math.floor(departMs / 1000)}`).join(',');
+  return searchQueryString(search, { pick });
 }
 
 /** Empty when the link is damaged. */

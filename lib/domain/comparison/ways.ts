@@ -2,7 +2,9 @@ import type { JourneyOption } from '../journey';
 import { MODES, type Mode } from '../mode';
 import type { JourneyQuery } from '../query';
 import type { Assessment } from './assessment';
+import { awardBadges, type Badge } from './badges';
 import { orderBy, timelinessFor } from './order';
+import { weighUp, type TradeOff } from './trade-off';
 
 /** One way of going: a card, with its departures folded in. */
 export interface Way {
@@ -10,6 +12,12 @@ export interface Way {
   shown: Assessment;
   /** Its other departures, in order. */
   others: Assessment[];
+}
+
+/** A way with what it wins and gives up against the others on show. */
+export interface ComparedWay extends Way {
+  badges: Badge[];
+  tradeOff: TradeOff | null;
 }
 
 /** A departure at another price is a choice of its own, so it is never folded out of sight. */
@@ -32,6 +40,16 @@ export function foldWays(
     const shown = all.find((option) => option.journey.id === chosen[key]) ?? all[0];
     const others = all.filter((option) => option !== shown && option.disruption === null);
     return { key, shown, others: others.sort((a, b) => a.departMs - b.departMs) };
+  });
+}
+
+export function compareWays(ways: readonly Way[], timeType: JourneyQuery['timeType']): ComparedWay[] {
+  const shown = ways.map((way) => way.shown);
+  const badges = awardBadges(shown, timeType);
+  const tradeOffs = weighUp(shown);
+  return ways.map((way) => {
+    const { id } = way.shown.journey;
+    return { ...way, badges: badges.get(id) ?? [], tradeOff: tradeOffs.get(id) ?? null };
   });
 }
 

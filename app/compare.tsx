@@ -1,0 +1,130 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CompareActions } from '@/components/compare/CompareActions';
+import { ComparisonTable } from '@/components/compare/ComparisonTable';
+import { MapKey } from '@/components/compare/MapKey';
+import { Summary } from '@/components/compare/Summary';
+import { Cautions } from '@/components/journey/Cautions';
+import { drawComparison, ROUTE_STYLES } from '@/components/journey/drawing';
+import { Unopened } from '@/components/journey/Unopened';
+import { WorkingSheet } from '@/components/journey/WorkingSheet';
+import { RegionMap } from '@/components/map/RegionMap';
+import { ShareButton } from '@/components/results/ShareButton';
+import { SampleNotice } from '@/components/ui/SampleNotice';
+import { Screen } from '@/components/ui/Screen';
+import { useTheme } from '@/components/ui/theme';
+import { canBeBooked, type Assessment } from '@/lib/domain/comparison/assessment';
+import { MINUTE_MS } from '@/lib/domain/instant';
+import { optionLetter, summarySentences } from '@/lib/format/comparison';
+import { endsTitle, joinFacts } from '@/lib/format/journey';
+import { optionLine } from '@/lib/format/share-text';
+import { formatDay } from '@/lib/format/time';
+import { formatParty } from '@/lib/format/words';
+import { useWatched } from '@/providers/comparison';
+import { useOnline } from '@/providers/connection';
+import { useGoBack } from '@/providers/go-back';
+import { bookOption, openOptions, optionsPath, useOpened, type Opened } from '@/providers/opened';
+import { useMapBase } from '@/providers/region-store';
+import { resultsPath, type Found } from '@/providers/results';
+import { useNow } from '@/providers/service';
+import { messageAbout, useSampleTimetables } from '@/providers/sharing';
+
+export default function CompareRoute(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const opened = useOpened(useLocalSearchParams());
+  const results = opened ? resultsPath(opened.search) : '/';
+  const goBack = useGoBack(results);
+  if (opened?.found && opened.found.length > 1)
+    return <CompareScreen {...opened} found={opened.found} onBack={goBack} />;
+  return (
+    <Screen title={t('compare.title')} onBack={goBack}>
+      <Unopened opened={opened} onPlan={() => router.dismissTo('/')} onSeeOptions={() => router.replace(results)} />
+    </Screen>
+  );
+}
+
+function CompareScreen({
+  search,
+  found,
+  changed,
+  onBack,
+}: Opened & { found: Found[]; onBack: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const theme = useTheme();
+  const base = useMapBase();
+  const online = useOnline();
+  const nowMs = useNow(MINUTE_MS);
+  const sample = useSampleTimetables();
+  const [working, setWorking] = useState<Assessment | null>(null);
+
+  const { options, retryOutlook } = useWatched(found);
+  const drawing = useMemo(
+    () =>
+      drawComparison(
+        found.map(({ journey }) => journey),
+        theme,
+      ),
+    [found, theme],
+  );
+  const letters = options.map((_, index) => optionLetter(index));
+  const routes = letters.map((letter, index) =>
+    t('compare.route', { letter, pattern: t(`compare.patterns.${ROUTE_STYLES[index].pattern}`) }),
+  );
+  const sentences = summarySentences(options, search.timeType);
+  const startMs = Math.min(...options.map(({ departMs }) => departMs));
+
+  function message(): string {
+    const lines = options.map((option, index) => `${letters[index]}: ${optionLine(option)}`);
+    return messageAbout(search, optionsPath(search, found), startMs, [...lines, sentences.join(' ')]);
+  }
+
+  const opens = letters.map((letter, index) => ({
+    label: t('compare.open', { letter }),
+    onPress: () => router.push(openOptions(search, [found[index]])),
+  }));
+  const books = letters.map((letter, index) =>
+    canBeBooked(options[index])
+      ? {
+          label: t('compare.book', { letter }),
+          disabled: !online,
+          onPress: () => router.push(bookOption(search, found[index])),
+        }
+      : null,
+  );
+
+  return (
+    <Screen
+      title={t('compare.title')}
+      subtitle={joinFacts(endsTitle(search), formatDay(startMs, nowMs), formatParty(search.party))}
+      onBack={onBack}
+      actions={<ShareButton message={message} />}
+      banner={sample && <SampleNotice />}
+      map={
+        <RegionMap
+          base={base}
+          accessibilityLabel={t('compare.mapLabel', { routes: routes.join(' ') })}
+          fit="content"
+          style={{ flex: 1 }}
+          {...drawing}
+        />
+      }
+      footer={<CompareActions kind="secondary" actions={opens} />}
+    >
+      <MapKey count={options.length} drawing={drawing} />
+      <Cautions online={online} changed={changed} retryOutlook={retryOutlook} />
+      <Summary sentences={sentences} />
+      <ComparisonTable
+        options={options}
+        timeType={search.timeType}
+        outlookFailed={retryOutlook !== null}
+        onShowWorking={setWorking}
+      />
+      {books.some(Boolean) && <CompareActions kind="primary" actions={books} />}
+      <WorkingSheet option={working} onClose={() => setWorking(null)} />
+    </Screen>
+  );
+}

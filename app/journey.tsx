@@ -1,0 +1,123 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Cautions } from '@/components/journey/Cautions';
+import { drawJourney } from '@/components/journey/drawing';
+import { JourneyFacts } from '@/components/journey/JourneyFacts';
+import { Timeline } from '@/components/journey/Timeline';
+import { Unopened } from '@/components/journey/Unopened';
+import { WorkingSheet } from '@/components/journey/WorkingSheet';
+import { RegionMap } from '@/components/map/RegionMap';
+import { ShareButton } from '@/components/results/ShareButton';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { SampleNotice } from '@/components/ui/SampleNotice';
+import { Screen } from '@/components/ui/Screen';
+import { useTheme } from '@/components/ui/theme';
+import { canBeBooked } from '@/lib/domain/comparison/assessment';
+import { pointOfFailure, replanSearch } from '@/lib/domain/comparison/replan';
+import { MINUTE_MS } from '@/lib/domain/instant';
+import { formatPrice } from '@/lib/format/amounts';
+import { co2Text, joinFacts, placeName, troubleText } from '@/lib/format/journey';
+import { optionLine } from '@/lib/format/share-text';
+import { daysLater, formatDay, formatDuration, formatTimeRange } from '@/lib/format/time';
+import { useWatched } from '@/providers/comparison';
+import { useOnline } from '@/providers/connection';
+import { useGoBack } from '@/providers/go-back';
+import { useAlerts } from '@/providers/live';
+import { bookOption, optionsPath, useOpened, type Opened } from '@/providers/opened';
+import { useMapBase } from '@/providers/region-store';
+import { resultsPath, startSearch, type Found } from '@/providers/results';
+import { useNow } from '@/providers/service';
+import { messageAbout, useSampleTimetables } from '@/providers/sharing';
+
+export default function JourneyRoute(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const opened = useOpened(useLocalSearchParams());
+  const results = opened ? resultsPath(opened.search) : '/';
+  const goBack = useGoBack(results);
+  if (opened?.found?.length) return <JourneyScreen {...opened} found={opened.found} onBack={goBack} />;
+  return (
+    <Screen title={t('journey.untitled')} onBack={goBack}>
+      <Unopened opened={opened} onPlan={() => router.dismissTo('/')} onSeeOptions={() => router.replace(results)} />
+    </Screen>
+  );
+}
+
+function JourneyScreen({
+  search,
+  found,
+  changed,
+  onBack,
+}: Opened & { found: Found[]; onBack: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const theme = useTheme();
+  const base = useMapBase();
+  const online = useOnline();
+  const nowMs = useNow(MINUTE_MS);
+  const sample = useSampleTimetables();
+  const alertsFor = useAlerts();
+  const [working, setWorking] = useState(false);
+
+  const { options, retryOutlook } = useWatched(found);
+  const [option] = options;
+  const signed = found[0].journey;
+  const drawing = useMemo(() => drawJourney(signed, theme), [signed, theme]);
+  const names = { from: placeName(search.from), to: placeName(search.to) };
+  const failure = pointOfFailure(option);
+
+  function replan(): void {
+    if (failure) router.push(startSearch(replanSearch(search, signed, failure)));
+  }
+
+  return (
+    <Screen
+      title={formatTimeRange(option.departMs, option.arriveMs)}
+      subtitle={joinFacts(
+        daysLater(nowMs, option.departMs) !== 0 && formatDay(option.departMs, nowMs),
+        formatDuration(option.durationMin),
+        formatPrice(option.price),
+        co2Text(signed),
+      )}
+      onBack={onBack}
+      actions={
+        <ShareButton
+          message={() => messageAbout(search, optionsPath(search, found), option.departMs, [optionLine(option)])}
+        />
+      }
+      banner={sample && <SampleNotice />}
+      map={
+        <RegionMap
+          base={base}
+          accessibilityLabel={t('journey.mapLabel', names)}
+          fit="content"
+          style={{ flex: 1 }}
+          {...drawing}
+        />
+      }
+      footer={
+        failure ? (
+          <Button label={t('journey.replan')} onPress={replan} />
+        ) : (
+          canBeBooked(option) && (
+            <Button
+              label={t('journey.book')}
+              disabled={!online}
+              onPress={() => router.push(bookOption(search, found[0]))}
+            />
+          )
+        )
+      }
+    >
+      <Cautions online={online} changed={changed} retryOutlook={retryOutlook} />
+      {failure && <Banner tone="danger" message={troubleText(failure.leg)} />}
+      {signed.needs && <Banner message={t(`results.needs.${signed.needs}`)} />}
+      <Timeline option={option} fromName={names.from} toName={names.to} nowMs={nowMs} alertsFor={alertsFor} />
+      <JourneyFacts option={option} outlookFailed={retryOutlook !== null} onShowWorking={() => setWorking(true)} />
+      <WorkingSheet option={working ? option : null} onClose={() => setWorking(false)} />
+    </Screen>
+  );
+}

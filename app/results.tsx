@@ -1,0 +1,178 @@
+import { mdiSwapHorizontal } from '@mdi/js';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { drawWays } from '@/components/journey/drawing';
+import { WorkingSheet } from '@/components/journey/WorkingSheet';
+import { RegionMap } from '@/components/map/RegionMap';
+import { DamagedLink } from '@/components/results/DamagedLink';
+import { FailureState } from '@/components/results/FailureState';
+import { PickBar } from '@/components/results/PickBar';
+import { ResultsBody } from '@/components/results/ResultsBody';
+import { ShareButton } from '@/components/results/ShareButton';
+import type { WayActions } from '@/components/results/WayCard';
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/IconButton';
+import { useLayout } from '@/components/ui/layout';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { SampleNotice } from '@/components/ui/SampleNotice';
+import { Screen } from '@/components/ui/Screen';
+import { useTheme } from '@/components/ui/theme';
+import { failureMessage } from '@/lib/api/failure';
+import type { Assessment } from '@/lib/domain/comparison/assessment';
+import { MINUTE_MS } from '@/lib/domain/instant';
+import type { JourneyOption } from '@/lib/domain/journey';
+import type { Search } from '@/lib/domain/search-link';
+import { endsTitle, placeName, searchSubtitle } from '@/lib/format/journey';
+import { optionLine } from '@/lib/format/share-text';
+import { useComparedWays } from '@/providers/comparison';
+import { useGoBack } from '@/providers/go-back';
+import { openOptions } from '@/providers/opened';
+import { useMapBase } from '@/providers/region-store';
+import * as store from '@/providers/results';
+import { useNow } from '@/providers/service';
+import { messageAbout, useSampleTimetables } from '@/providers/sharing';
+
+const OPTIONS_SHARED = 5;
+
+export default function ResultsRoute(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const results = store.useResults(useLocalSearchParams());
+  if (results) return <ResultsScreen results={results} />;
+  return (
+    <Screen title={t('results.untitled')} onBack={goBack}>
+      {results === null ? (
+        <DamagedLink onPlan={() => router.dismissTo('/')} />
+      ) : (
+        <LoadingState label={t('results.searching')} />
+      )}
+    </Screen>
+  );
+}
+
+function WaysMap({
+  search,
+  journeys,
+  boldIds,
+}: {
+  search: Search;
+  journeys: JourneyOption[];
+  boldIds: string[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const label = t('results.mapLabel', { from: placeName(search.from), to: placeName(search.to) });
+  return (
+    <RegionMap
+      base={useMapBase()}
+      accessibilityLabel={label}
+      fit="content"
+      style={{ flex: 1 }}
+      {...drawWays(journeys, boldIds, useTheme())}
+    />
+  );
+}
+
+function ResultsScreen({ results }: { results: store.Results }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { wide } = useLayout();
+  const nowMs = useNow(MINUTE_MS);
+  const sample = useSampleTimetables();
+  const [working, setWorking] = useState<Assessment | null>(null);
+
+  const { search, picked, failure } = results;
+  const page = results.pages[results.step];
+  const { all, shown } = useComparedWays(results, page);
+  const journeys = shown.map((way) => way.shown.journey);
+  const pickedIds = picked.map(({ journey }) => journey.id);
+
+  const actions = useMemo((): WayActions => {
+    const signed = ({ journey: { id } }: Assessment): store.Found[] =>
+      page
+        ? page.options.filter((journey) => journey.id === id).map((journey) => ({ journey, query: page.query }))
+        : [];
+    return {
+      onOpen: (option) => {
+        store.chooseDeparture(search, signed(option)[0]);
+        router.push(openOptions(search, signed(option)));
+      },
+      onTogglePick: (option) => store.togglePick(search, signed(option)[0]),
+      onChoose: (option, insteadOf) => store.chooseDeparture(search, signed(option)[0], insteadOf.journey.id),
+      onShowWorking: setWorking,
+    };
+  }, [search, page, router]);
+
+  const searchInstead = (change: Partial<Search>): void =>
+    router.replace(store.startSearch({ ...search, replanOf: undefined, ...change }));
+  const changeSearch = (): void => router.dismissTo('/');
+
+  function message(time: string): string {
+    const path = store.resultsPath({ ...search, time });
+    return messageAbout(
+      search,
+      path,
+      time,
+      shown.slice(0, OPTIONS_SHARED).map((way) => optionLine(way.shown)),
+    );
+  }
+
+  return (
+    <Screen
+      title={endsTitle(search)}
+      subtitle={searchSubtitle(page?.query ?? search, nowMs)}
+      onBack={goBack}
+      actions={
+        <>
+          <IconButton
+            icon={mdiSwapHorizontal}
+            label={t('results.swap')}
+            onPress={() => searchInstead({ from: search.to, to: search.from })}
+          />
+          {page && <ShareButton message={() => message(page.query.time)} />}
+        </>
+      }
+      banner={sample && <SampleNotice />}
+      map={wide && <WaysMap search={search} journeys={journeys} boldIds={pickedIds} />}
+      footer={
+        picked.length > 0 && (
+          <PickBar
+            count={picked.length}
+            elsewhere={pickedIds.filter((id) => !journeys.some((journey) => journey.id === id)).length}
+            onCompare={() => router.push(openOptions(search, picked))}
+            onClear={() => store.clearPicks(search)}
+          />
+        )
+      }
+    >
+      {page && failure && (
+        <Banner
+          tone="danger"
+          message={failureMessage(failure.error)}
+          action={{ label: t('common.retry'), onPress: failure.retry }}
+        />
+      )}
+      {page ? (
+        <ResultsBody
+          {...{ page, all, shown, pickedIds, nowMs, actions }}
+          sort={results.sort}
+          hiddenModes={results.hiddenModes}
+          loading={results.loading}
+          onSort={(sort) => store.setSort(search, sort)}
+          onHideModes={(modes) => store.setHiddenModes(search, modes)}
+          onTurn={(direction) => store.turnPage(search, direction)}
+          onRefresh={() => store.refreshResults(results)}
+          onChangeSearch={changeSearch}
+        />
+      ) : failure ? (
+        <FailureState {...failure} onChangeSearch={changeSearch} />
+      ) : (
+        <LoadingState label={t('results.searching')} />
+      )}
+      <WorkingSheet option={working} onClose={() => setWorking(null)} />
+    </Screen>
+  );
+}

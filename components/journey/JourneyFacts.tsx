@@ -1,0 +1,59 @@
+import { mdiMapMarkerDistance, mdiMapOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Assessment } from '@/lib/domain/comparison/assessment';
+import { CELLS } from '@/lib/format/table-cells';
+import { formatList } from '@/lib/format/words';
+import { space } from '@/lib/theme';
+
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+import { Note } from './Note';
+
+interface Props {
+  option: Assessment;
+  outlookFailed: boolean;
+  onShowWorking: () => void;
+}
+
+const ROWS = ['price', 'payNow', 'payOnTheDay', 'co2', 'walking', 'stepFree', 'runs', 'lastBack'] as const;
+
+export function JourneyFacts({ option, outlookFailed, onShowWorking }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { legs, areas } = option.journey;
+  const paidTwoWays = legs.some((leg) => leg.bookable) && legs.some((leg) => !leg.bookable && leg.pricePence !== 0);
+  const areaNames = [...new Set(areas.map(({ name }) => name))];
+  return (
+    <>
+      {areaNames.length > 0 && (
+        <Note icon={mdiMapOutline} text={t('journey.through', { areas: formatList(areaNames) })} />
+      )}
+      {legs.some((leg) => leg.estimated) && <Note icon={mdiMapMarkerDistance} text={t('journey.estimated')} />}
+      <Card style={styles.card}>
+        {ROWS.filter((row) => paidTwoWays || !row.startsWith('pay')).map((row) => (
+          <View key={row} accessible style={styles.row}>
+            <Text variant="label" tone="muted">
+              {t(`compare.rows.${row}`)}
+            </Text>
+            <Text variant="label" bold>
+              {CELLS[row](option, option.departMs) ??
+                t(outlookFailed ? 'compare.cells.notKnown' : 'compare.cells.pending')}
+            </Text>
+          </View>
+        ))}
+        <View style={styles.link}>
+          <TextLink label={t('journey.working.show')} onPress={onShowWorking} />
+        </View>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  link: { marginVertical: -10 },
+});

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { LegStop } from '@/lib/domain/journey';
+import { formatClock } from '@/lib/format/time';
+import { space } from '@/lib/theme';
+
+import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
+
+/** The calls after boarding, at their scheduled times, folded away until asked for. */
+export function StopList({ stops }: { stops: readonly LegStop[] }): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const calls = stops.slice(1);
+  return (
+    <View>
+      <View style={styles.link}>
+        <TextLink
+          label={t('journey.stops', { count: calls.length })}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+        />
+      </View>
+      {open &&
+        calls.map((stop, index) => (
+          <View key={index} accessible style={styles.call}>
+            <Text variant="label" tone="muted">
+              {formatClock(stop.arriveAt)}
+            </Text>
+            <Text variant="label" style={styles.name}>
+              {stop.name}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -space.sm },
+  call: { flexDirection: 'row', gap: space.sm, paddingBottom: space.xs },
+  name: { flex: 1 },
+});

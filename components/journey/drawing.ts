@@ -1,0 +1,89 @@
+import { findOverlap } from '@/lib/domain/comparison/overlap';
+import { pathOf } from '@/lib/domain/comparison/path';
+import type { JourneyOption } from '@/lib/domain/journey';
+import { optionLetter } from '@/lib/format/comparison';
+import type { Theme } from '@/lib/theme';
+
+import type { MapLine, MapMarker } from '../map/map-props';
+
+export interface Drawing {
+  lines: MapLine[];
+  markers: MapMarker[];
+}
+
+/** Each route is narrower than the one beneath it, so that all can be seen where they run together. */
+export const ROUTE_STYLES = [
+  { pattern: 'solid', width: 6 },
+  { pattern: 'dashed', width: 4 },
+  { pattern: 'dotted', width: 4 },
+] as const;
+
+const SHARED_WIDTH = 16;
+
+function endsOf({ legs }: JourneyOption): MapMarker[] {
+  return [
+    { id: 'from', kind: 'from', at: legs[0].from },
+    { id: 'to', kind: 'to', at: legs[legs.length - 1].to },
+  ];
+}
+
+function linesOf(journey: JourneyOption, { modes }: Theme, style?: Partial<MapLine>): MapLine[] {
+  return journey.legs.map((leg) => ({
+    id: `${journey.id} ${leg.id}`,
+    points: pathOf(leg),
+    color: modes[leg.mode],
+    pattern: leg.mode === 'walk' ? 'dotted' : leg.estimated ? 'dashed' : 'solid',
+    ...style,
+  }));
+}
+
+/** Each leg in its mode's colour, with a ring wherever a vehicle is boarded. */
+export function drawJourney(journey: JourneyOption, theme: Theme): Drawing {
+  const boardings = journey.legs.filter((leg, index) => index > 0 && leg.mode !== 'walk' && !leg.staysAboard);
+  return {
+    lines: linesOf(journey, theme),
+    markers: [
+      ...boardings.map((leg): MapMarker => ({ id: leg.id, kind: 'waypoint', at: leg.from })),
+      ...endsOf(journey),
+    ],
+  };
+}
+
+/** Every way thinly, with the ticked ones bold on top. */
+export function drawWays(journeys: readonly JourneyOption[], boldIds: readonly string[], theme: Theme): Drawing {
+  const isBold = ({ id }: JourneyOption): boolean => boldIds.includes(id);
+  return {
+    lines: [
+      ...journeys.filter((journey) => !isBold(journey)).flatMap((journey) => linesOf(journey, theme, { width: 2.5 })),
+      ...journeys.filter(isBold).flatMap((journey) => linesOf(journey, theme, { width: 6 })),
+    ],
+    markers: journeys.length > 0 ? endsOf(journeys[0]) : [],
+  };
+}
+
+/** Routes told apart by letter and pattern, on a band where they run together, with a ring where they part. */
+export function drawComparison(journeys: readonly JourneyOption[], theme: Theme): Drawing {
+  const { shared, partings, labels } = findOverlap(journeys.map(({ legs }) => legs.flatMap(pathOf)));
+  return {
+    lines: [
+      ...shared.map((points, index): MapLine => ({
+        id: `shared ${index}`,
+        points,
+        color: theme.colors.mapShared,
+        pattern: 'solid',
+        width: SHARED_WIDTH,
+      })),
+      ...journeys.flatMap((journey, index) => linesOf(journey, theme, ROUTE_STYLES[index])),
+    ],
+    markers: [
+      ...partings.map((at, index): MapMarker => ({ id: `parting ${index}`, kind: 'waypoint', at })),
+      ...endsOf(journeys[0]),
+      ...labels.map((at, index): MapMarker => ({
+        id: optionLetter(index),
+        kind: 'letter',
+        label: optionLetter(index),
+        at,
+      })),
+    ],
+  };
+}

@@ -1,0 +1,95 @@
+import { mdiFilterOffOutline, mdiMapSearchOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SORTS, type Sort } from '@/lib/domain/comparison/order';
+import { adjoiningQuery, looksBeyondWindow, type Direction, type Page } from '@/lib/domain/comparison/paging';
+import type { ComparedWay, Way } from '@/lib/domain/comparison/ways';
+import { MINUTE_MS } from '@/lib/domain/instant';
+import type { Mode } from '@/lib/domain/mode';
+import { formatClock } from '@/lib/format/time';
+import { space } from '@/lib/theme';
+
+import { Banner } from '../ui/Banner';
+import { EmptyState } from '../ui/EmptyState';
+import { Segmented } from '../ui/Segmented';
+import { ModeChips } from './ModeChips';
+import { Pager } from './Pager';
+import type { WayActions } from './WayCard';
+import { WayList } from './WayList';
+
+interface Props {
+  page: Page;
+  all: readonly Way[];
+  shown: readonly ComparedWay[];
+  sort: Sort;
+  hiddenModes: readonly Mode[];
+  pickedIds: readonly string[];
+  loading: boolean;
+  nowMs: number;
+  actions: WayActions;
+  onSort: (sort: Sort) => void;
+  onHideModes: (modes: Mode[]) => void;
+  onTurn: (direction: Direction) => void;
+  onRefresh: () => void;
+  onChangeSearch: () => void;
+}
+
+const STALE_AFTER_MS = 10 * MINUTE_MS;
+
+export function ResultsBody(props: Props): ReactElement {
+  const { page, all, shown, sort, hiddenModes, pickedIds, loading, nowMs, actions } = props;
+  const { t } = useTranslation();
+  const { query, options } = page;
+  const fetchedAt = options.at(0)?.fetchedAt;
+  const overtaken =
+    fetchedAt && nowMs - Date.parse(fetchedAt) > STALE_AFTER_MS && shown.some((way) => way.shown.departMs < nowMs);
+
+  return (
+    <>
+      {overtaken && (
+        <Banner
+          message={t('results.stale', { time: formatClock(fetchedAt) })}
+          action={{ label: t('results.update'), onPress: props.onRefresh }}
+        />
+      )}
+      {looksBeyondWindow(page) && <Banner tone="warning" message={t(`results.beyondWindow.${query.timeType}`)} />}
+      <View style={{ marginBottom: -space.lg }}>
+        {all.length > 0 && (
+          <View style={{ gap: space.xs, marginBottom: -6 }}>
+            <Segmented
+              label={t('results.sortLabel')}
+              options={SORTS.map((value) => ({ value, label: t(`results.measures.${value}`) }))}
+              value={sort}
+              onChange={props.onSort}
+            />
+            <ModeChips ways={all} hidden={hiddenModes} onChange={props.onHideModes} />
+          </View>
+        )}
+        <Pager
+          shownCount={shown.length}
+          hiddenCount={all.length - shown.length}
+          hasEarlier={adjoiningQuery(page, 'earlier', nowMs) !== null}
+          loading={loading}
+          onTurn={props.onTurn}
+        />
+      </View>
+      {shown.length > 0 ? (
+        <WayList ways={shown} pickedIds={pickedIds} searchedAt={query.time} nowMs={nowMs} actions={actions} />
+      ) : all.length > 0 ? (
+        <EmptyState
+          icon={mdiFilterOffOutline}
+          title={t('results.allHidden')}
+          action={{ label: t('results.showAll'), onPress: () => props.onHideModes([]) }}
+        />
+      ) : (
+        <EmptyState
+          icon={mdiMapSearchOutline}
+          title={t('results.empty')}
+          action={{ label: t('results.changeSearch'), onPress: props.onChangeSearch }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { TimedLeg } from '@/lib/domain/comparison/timing';
+
+import { makeStyles, useTheme } from '../ui/theme';
+import { shareOf, type TimeAxis } from './time-axis';
+
+/** A journey drawn on the axis that all the cards share. Gaps are waits. */
+export function TimeBar({ legs, axis }: { legs: readonly TimedLeg[]; axis: TimeAxis }): ReactElement {
+  const styles = useStyles();
+  const { modes } = useTheme();
+  return (
+    <View style={styles.track}>
+      {legs.map(({ leg, departMs, arriveMs }) => (
+        <View
+          key={leg.id}
+          style={[
+            styles.leg,
+            leg.mode === 'walk' && legs.length > 1 && styles.walk,
+            leg.cancelled && styles.cancelled,
+            {
+              left: shareOf(axis, departMs - axis.startMs),
+              width: shareOf(axis, arriveMs - departMs),
+              backgroundColor: modes[leg.mode],
+            },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const HEIGHT = 7;
+
+const useStyles = makeStyles(({ colors }) => ({
+  track: { height: HEIGHT, borderRadius: HEIGHT, overflow: 'hidden', backgroundColor: colors.sunken },
+  leg: { position: 'absolute', height: HEIGHT, minWidth: 3, borderRadius: HEIGHT },
+  walk: { top: 2, height: HEIGHT - 4 },
+  cancelled: { opacity: 0.3 },
+}));

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { space } from '@/lib/theme';
+
+import { Text } from './Text';
+import { makeStyles } from './theme';
+
+export function SampleNotice(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={useStyles().strip}>
+      <Text variant="caption" tone="warning" center>
+        {t('common.sampleNotice')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  strip: { paddingHorizontal: space.md, paddingVertical: 2, backgroundColor: colors.warningTint },
+}));

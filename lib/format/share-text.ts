@@ -1,0 +1,32 @@
+import type { Assessment } from '../domain/comparison/assessment';
+import { publicEnd, type Search } from '../domain/search-link';
+import { t } from '../i18n';
+import { formatPrice } from './amounts';
+import { endsTitle, wayName } from './journey';
+import { formatDate, formatDuration, formatTimeRange } from './time';
+import { formatParty } from './words';
+
+export function optionLine(option: Assessment): string {
+  return t('results.share.option', {
+    times: formatTimeRange(option.departMs, option.arriveMs),
+    way: wayName(option.journey),
+    duration: formatDuration(option.durationMin),
+    price: formatPrice(option.price),
+  });
+}
+
+interface Message {
+  search: Search;
+  /** Any moment on the day of travel. */
+  on: string | number;
+  lines: string[];
+  url: string;
+  sample: boolean;
+}
+
+/** A message for someone else, so its ends have their public names, and its day a date. */
+export function shareMessage({ search, on, lines, url, sample }: Message): string {
+  const title = endsTitle({ from: publicEnd(search.from), to: publicEnd(search.to) });
+  const heading = t('results.share.heading', { title, date: formatDate(on), party: formatParty(search.party) });
+  return [heading, ...lines, ...(sample ? [t('common.sampleNotice')] : []), url].join('\n');
+}

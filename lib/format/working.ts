@@ -1,0 +1,73 @@
+import type { JourneyOption, Leg, PriceLine } from '../domain/journey';
+import { CO2_GRAMS_PER_KM } from '../domain/journey-totals';
+import { priceOf } from '../domain/price';
+import { t } from '../i18n';
+import { formatCo2, formatPence, formatPrice } from './amounts';
+import { serviceName } from './journey';
+
+/** One line of a sum. A `step` explains the line above it. */
+export interface WorkingLine {
+  label: string;
+  detail?: string;
+  amount?: string;
+  step?: boolean;
+}
+
+function toHundredths(value: number): number {
+  return Number(value.toFixed(2));
+}
+
+export function legPriceText(leg: Leg): string {
+  if (leg.priceKind === 'included') return t('journey.included');
+  if (leg.pricePence === null) return t(leg.bookable ? 'journey.onBooking' : 'journey.onTheDay');
+  return formatPrice(priceOf([leg]));
+}
+
+function legName(leg: Leg): string {
+  const service = serviceName(leg);
+  return leg.toName ? t('journey.working.legTo', { service, place: leg.toName }) : service;
+}
+
+function priceStep({ kind, name, quantity, unitPence, pence }: PriceLine): WorkingLine {
+  const label = t(`journey.working.lines.${kind}`);
+  const rate = kind === 'per_km' || kind === 'per_minute' || kind === 'per_hour' ? kind : null;
+  // A rate can hold a fraction of a penny, which pounds would round away.
+  const unit = Number.isInteger(unitPence)
+    ? formatPence(unitPence)
+    : t('journey.working.pence', { value: toHundredths(unitPence) });
+  const sum = t(`journey.working.sums.${rate ?? 'each'}`, { quantity: toHundredths(quantity), unit });
+  return {
+    label: name ? t('journey.working.named', { kind: label, name }) : label,
+    detail: rate || quantity !== 1 ? sum : undefined,
+    amount: formatPence(pence),
+    step: true,
+  };
+}
+
+function priceNote({ priceKind, mode }: Leg): string | undefined {
+  if (priceKind === 'included' || priceKind === 'unknown') return t(`journey.working.${priceKind}`);
+  const explained = mode === 'taxi' || mode === 'car' || mode === 'car_club';
+  return explained ? t(`journey.working.estimates.${mode}`) : undefined;
+}
+
+export function priceWorking({ legs }: JourneyOption): WorkingLine[] {
+  const charged = legs.filter((leg) => leg.mode !== 'walk' && leg.mode !== 'cycle');
+  if (charged.length === 0) return [{ label: t('journey.working.free'), step: true }];
+  return charged.flatMap((leg) => [
+    { label: legName(leg), detail: priceNote(leg), amount: legPriceText(leg) },
+    ...leg.priceLines.map(priceStep),
+  ]);
+}
+
+export function co2Working({ legs }: JourneyOption): WorkingLine[] {
+  const emitting = legs.filter((leg) => CO2_GRAMS_PER_KM[leg.mode] > 0);
+  return (emitting.length > 0 ? emitting : legs).map((leg) => {
+    const km = leg.distanceM / 1000;
+    const factor = CO2_GRAMS_PER_KM[leg.mode];
+    return {
+      label: legName(leg),
+      detail: t('journey.working.sums.co2', { km: toHundredths(km), factor }),
+      amount: formatCo2(Math.round(km * factor)),
+    };
+  });
+}
