@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { at, journeyOf } from '@/testing/journeys';
+
+import { ONE_ADULT } from '../party';
+import { SEARCH_WINDOW_MS, type JourneyQuery } from '../query';
+import { adjoiningQuery, looksBeyondWindow, withoutOverlap, type Direction, type Page } from './paging';
+
+const NOW = Date.parse(at('06:00'));
+const point = { lat: 55.9, lon: -3.2 };
+const queryAt = (clock: string, timeType: JourneyQuery['timeType'] = 'depart'): JourneyQuery => ({
+  from: point,
+  to: point,
+  time: at(clock),
+  timeType,
+  modes: ['bus'],
+  party: ONE_ADULT,
+});
+const clock = (minutes: number) => `${Math.floor(minutes / 60)}:${minutes % 60}`;
+
+/** A server over a list of half-hour buses. When a window is empty, it answers with the next that is not. */
+function serverOf(departuresMin: number[]) {
+  const buses = departuresMin.map((minutes) => journeyOf(`bus 1 ${clock(minutes)}-${clock(minutes + 30)}`));
+  return (query: JourneyQuery) => {
+    const sinceMs = (bus: (typeof buses)[number]) =>
+      query.timeType === 'depart'
+        ? Date.parse(bus.departAt) - Date.parse(query.time)
+        : Date.parse(query.time) - Date.parse(bus.arriveAt);
+    const ahead = buses.filter((bus) => sinceMs(bus) >= 0);
+    const firstMs = Math.min(...ahead.map(sinceMs));
+    return ahead.filter((bus) => sinceMs(bus) < (firstMs < SEARCH_WINDOW_MS ? 0 : firstMs) + SEARCH_WINDOW_MS);
+  };
+}
+
+test('paging both ways shows every departure once', () => {
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(
+        fc.integer({ min: 37, max: 130 }).map((tens) => tens * 10),
+        { maxLength: 12 },
+      ),
+      fc.constantFrom('depart', 'arrive'),
+      (departuresMin, timeType) => {
+        const search = serverOf(departuresMin);
+        const query = queryAt('13:00', timeType);
+        const first: Page = { query, options: search(query) };
+        const seen = [...first.options];
+        for (const direction of ['earlier', 'later'] as Direction[]) {
+          let page = first;
+          for (let step = 0; step < 8; step++) {
+            const next = adjoiningQuery(page, direction, NOW);
+            if (!next) break;
+            page = { query: next, options: withoutOverlap(search(next), page, direction) };
+            seen.push(...page.options);
+          }
+        }
+        expect(seen.map(({ departAt }) => departAt).sort()).toEqual(
+          departuresMin.map((minutes) => at(clock(minutes))).sort(),
+        );
+      },
+    ),
+    { seed: 2027, numRuns: 300 },
+  );
+});
+
+test('Earlier stops at the present', () => {
+  const page = { query: queryAt('07:00'), options: [] };
+  expect(adjoiningQuery(page, 'earlier', NOW)?.time).toBe(at('06:00'));
+  expect(adjoiningQuery({ ...page, query: queryAt('06:00') }, 'earlier', NOW)).toBeNull();
+});
+
+test('a car that can leave now does not hide that the next bus is tomorrow', () => {
+  const options = [journeyOf('car 21:30-22:00'), journeyOf('bus 60 30:40-31:30')];
+  expect(looksBeyondWindow({ query: queryAt('21:30'), options })).toBe(true);
+  expect(looksBeyondWindow({ query: queryAt('21:30'), options: options.slice(0, 1) })).toBe(false);
+});
