@@ -11,6 +11,8 @@ import type { StreetMode } from './street-route';
 export const ROADSIDE_M = 150;
 /** Further than this from any street, a point is taken to be where none are loaded. */
 const OPEN_COUNTRY_M = 1500;
+/** Of latitude: about 700 m. */
+const EDGE_DEGREES = 0.006;
 
 /** A point, with where it stands on the land and joins the streets. Each is worked out once, when first wanted. */
 export class Spot implements LatLon {
@@ -31,6 +33,14 @@ export class Spot implements LatLon {
   get footing(): Footing | null {
     if (this.knownFooting === undefined) this.knownFooting = Footing.at(this.data.land, this);
     return this.knownFooting;
+  }
+
+  get isAtExtractEdge(): boolean {
+    const { graph } = this.data;
+    if (!graph) return false;
+    const { west, south, east, north } = graph.bounds;
+    const { lat, lon } = this;
+    return Math.min(lat - south, north - lat, (lon - west) / 2, (east - lon) / 2) < EDGE_DEGREES;
   }
 
   /** Null where the mode has no streets loaded. */

@@ -16,6 +16,14 @@ export interface SiteTrip extends Travel {
 /** Enough for the points of one search, which asks about each of them many times. */
 const RECENT_SPOTS = 256;
 
+/** A drive at an extract's edge that takes longer than this is going round a road that the extract lacks. */
+const DETOUR_FACTOR = 3;
+const DETOUR_ALLOWANCE_SEC = 300;
+
+function mayBeCutOff(mode: StreetMode, from: Spot, to: Spot): boolean {
+  return mode === 'drive' && from.isAtExtractEdge && to.isAtExtractEdge;
+}
+
 /** Routes on the loaded streets where they join two points, and by estimate over land elsewhere. Keep one a thread. */
 export class StreetRouter {
   private readonly streets: Record<StreetMode, ModeRouter> | null;
@@ -35,11 +43,8 @@ export class StreetRouter {
 
   /** The quickest way, or null if there is none within `maxSeconds`. */
   route(mode: StreetMode, fromPoint: LatLon, toPoint: LatLon, maxSeconds = Infinity): StreetRoute | null {
-    const [from, to] = [this.spotAt(fromPoint), this.spotAt(toPoint)];
-    const streets = this.streets?.[mode];
-    const ends = streets?.endsOf(from, to);
-    const route =
-      streets && ends ? streets.route(ends, maxSeconds) : estimateRoute(this.data.land, mode, from, to, from);
+    const from = this.spotAt(fromPoint);
+    const route = this.routeBetween(mode, from, this.spotAt(toPoint), from, maxSeconds);
     return route && route.seconds <= maxSeconds ? route : null;
   }
 
@@ -54,6 +59,15 @@ export class StreetRouter {
 
   toPoint(mode: StreetMode, sites: Sites, point: LatLon, limit: TravelLimit): SiteTrip[] {
     return this.trips(mode, this.spotAt(point), sites, false, limit);
+  }
+
+  private routeBetween(mode: StreetMode, from: Spot, to: Spot, hub: Spot, maxSeconds: number): StreetRoute | null {
+    const streets = this.streets?.[mode];
+    const ends = streets?.endsOf(from, to);
+    if (streets && ends && !mayBeCutOff(mode, from, to)) return streets.route(ends, maxSeconds);
+    const estimate = estimateRoute(this.data.land, mode, from, to, hub);
+    const plausibleSeconds = estimate ? DETOUR_FACTOR * estimate.seconds + DETOUR_ALLOWANCE_SEC : maxSeconds;
+    return (ends && streets?.route(ends, plausibleSeconds)) ?? estimate;
   }
 
   private trips(mode: StreetMode, hub: Spot, sites: Sites, leaving: boolean, limit: TravelLimit): SiteTrip[] {
@@ -74,11 +88,11 @@ export class StreetRouter {
       const from = leaving ? hub : spot;
       const to = leaving ? spot : hub;
       const ends = streets?.endsOf(from, to);
-      if (ends) {
+      if (ends && !mayBeCutOff(mode, from, to)) {
         joinedSites.push(site);
         joinedEnds.push(ends);
       } else {
-        offer(site, estimateRoute(this.data.land, mode, from, to, hub));
+        offer(site, this.routeBetween(mode, from, to, hub, maxSeconds));
       }
     }
     streets?.travelsOf(joinedEnds, leaving, maxSeconds).forEach((travel, at) => offer(joinedSites[at], travel));

@@ -9,7 +9,7 @@ const WINDING: Record<StreetMode, { firstM: number; first: number; after: number
 };
 
 const CYCLE_KMH = 15;
-const TOWN_DRIVE_KMH = 23;
+const TOWN_DRIVE_KMH = 21;
 
 /** The further a drive goes, the better the roads that it finds. */
 const DRIVE_STAGES = [
