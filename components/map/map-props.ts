@@ -1,7 +1,8 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { LatLon } from '@/lib/domain/geo';
-import type { MapBase } from '@/lib/domain/region-boundaries';
+import type { Fix } from '@/lib/domain/position';
+import type { MapBase } from '@/lib/domain/region-atlas';
 
 export interface MapLine {
   id: string;
@@ -27,10 +28,12 @@ export interface MapProps {
   /** Drawn in order, so the last is on top. */
   lines?: readonly MapLine[];
   markers?: readonly MapMarker[];
-  position?: (LatLon & { accuracyM: number }) | null;
+  position?: Fix | null;
   /** `content` fits the lines and markers. `region` shows all eight areas as well, and names them. */
   fit?: 'content' | 'region';
   onPress?: (point: LatLon) => void;
-  /** Gives the map its size. */
+  /** Points at the top and bottom that something else covers. */
+  covered?: { top: number; bottom: number };
+  /** Without one, the map fills its parent. */
   style?: StyleProp<ViewStyle>;
 }

@@ -34,3 +34,17 @@ export function segmentDistanceM(startX: number, startY: number, endX: number, e
 export function between(from: LatLon, to: LatLon, share: number): LatLon {
   return { lat: from.lat + (to.lat - from.lat) * share, lon: from.lon + (to.lon - from.lon) * share };
 }
+
+const CIRCLE_CORNERS = 48;
+
+/** A closed ring of points, for radii far smaller than the Earth's. */
+export function circleAround({ lat, lon }: LatLon, radiusM: number): LatLon[] {
+  const degrees = radiusM / METRES_PER_DEGREE;
+  return Array.from({ length: CIRCLE_CORNERS + 1 }, (_, corner) => {
+    const angle = (2 * Math.PI * (corner % CIRCLE_CORNERS)) / CIRCLE_CORNERS;
+    return {
+      lat: lat + degrees * Math.sin(angle),
+      lon: lon + (degrees * Math.cos(angle)) / Math.cos(lat * RADIANS_PER_DEGREE),
+    };
+  });
+}

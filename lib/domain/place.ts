@@ -29,3 +29,18 @@ export interface Place extends NamedPoint {
   alsoKnownAs?: string;
   population?: number;
 }
+
+export function isSettlement({ kind }: Place): boolean {
+  return kind === 'town' || kind === 'suburb';
+}
+
+/** A search for places as it is typed. */
+export interface PlaceSearch {
+  text: string;
+  setText: (text: string) => void;
+  /** `idle`: too little has been typed. */
+  status: 'idle' | 'loading' | 'done';
+  matches: PlaceMatch[];
+  error: string | null;
+  retry: () => void;
+}

@@ -30,6 +30,10 @@ function refusal(code: QueryRefusal['code'], field?: QueryRefusal['field']): Que
   return { code, message: QUERY_MESSAGES[code], field };
 }
 
+export function isTimeInRange(timeMs: number, nowMs: number): boolean {
+  return timeMs >= nowMs - GRACE_MS && timeMs <= nowMs + MAX_DAYS_AHEAD * DAY_MS;
+}
+
 /**
  * The first thing wrong with a search, or null. A re-plan is the rest of a journey that has passed
  * the region rule, so the server must verify the signature of `replanOf` before it trusts a pass.
@@ -40,8 +44,7 @@ export function checkQuery(query: DraftQuery, { region, now }: { region: Region;
   if (!to) return refusal('missing_to', 'to');
   if (!query.replanOf && !region.locate(from) && !region.locate(to)) return refusal('outside_region');
   if (distanceM(from, to) < MIN_DISTANCE_M - ROUNDING_M) return refusal('too_close', 'to');
-  const aheadMs = Date.parse(query.time) - now.getTime();
-  if (!(aheadMs >= -GRACE_MS && aheadMs <= MAX_DAYS_AHEAD * DAY_MS)) return refusal('time_out_of_range', 'time');
+  if (!isTimeInRange(Date.parse(query.time), now.getTime())) return refusal('time_out_of_range', 'time');
   if (query.modes.length === 0) return refusal('no_modes', 'modes');
   return null;
 }

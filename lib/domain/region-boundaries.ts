@@ -21,9 +21,3 @@ export interface Boundaries {
   /** Where a point just off the areas can only be on water: the sea, and tidal rivers far from a land border. */
   waters: Shape;
 }
-
-/** What a map draws underneath. `boundaries` is null until they have loaded. */
-export interface MapBase {
-  boundaries: Boundaries | null;
-  styleUrl: string | null;
-}

@@ -60,8 +60,8 @@ export class Outline {
     return 31 - Math.clz32(oddCrossings & -oddCrossings);
   }
 
-  /** The shape with the nearest edge, if one is within `limitM`. `except` leaves one shape out. */
-  nearestEdge({ lat, lon }: LatLon, limitM: number, except = -1): { index: number; distanceM: number } | null {
+  /** The shape with the nearest edge, if one is within `limitM`. */
+  nearestEdge({ lat, lon }: LatLon, limitM: number): { index: number; distanceM: number } | null {
     const { edges } = this;
     const metresPerLon = METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
     const lastBand = this.bandAt(lat + limitM / METRES_PER_DEGREE);
@@ -75,7 +75,7 @@ export class Outline {
         const southY = (edges[at + SOUTH_LAT] - lat) * METRES_PER_DEGREE;
         const northY = (edges[at + NORTH_LAT] - lat) * METRES_PER_DEGREE;
         const distanceM = segmentDistanceM(southX, southY, northX, northY);
-        if (distanceM >= nearestM || this.shapeOfEdge[edge] === except) continue;
+        if (distanceM >= nearestM) continue;
         index = this.shapeOfEdge[edge];
         nearestM = distanceM;
       }

@@ -1,5 +1,5 @@
 import type { CouncilArea } from './council-area';
-import { between, distanceM, type LatLon } from './geo';
+import { between, circleAround, distanceM, type LatLon } from './geo';
 import type { Boundaries } from './region-boundaries';
 import { BRIDGES } from './region-bridges';
 import { Outline } from './region-outline';
@@ -52,6 +52,13 @@ export class Region {
       for (let step = 1; step <= steps; step++) areas.add(this.locate(between(previous, point, step / steps)));
     });
     return [...areas].filter((area) => area !== null);
+  }
+
+  /** The areas that a circle reaches, starting with its centre's. Null among them is land outside the region. */
+  areasWithin(centre: LatLon, radiusM: number): (CouncilArea | null)[] {
+    const round = [radiusM / 2, radiusM].flatMap((sampleM) => circleAround(centre, sampleM));
+    const ashore = round.filter((point) => this.locate(point) || this.waters.indexAt(point) < 0);
+    return [...new Set([centre, ...ashore].map((point) => this.locate(point)))];
   }
 
   private toleranceM(point: LatLon): number {

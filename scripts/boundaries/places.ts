@@ -15,6 +15,12 @@ const SIGNED_AS: Record<string, string> = {
   'Cardrona Mains': 'Cardrona',
   Queensferry: 'South Queensferry',
 };
+/** Model-labelled centres for towns that GeoNames rounds to a minute of arc, into a field or the firth. */
+const CENTRES: Record<string, number[]> = {
+  'Armadale 55.88333': [55.898, -3.7],
+  'Blackburn 55.86667': [55.874, -3.623],
+  'Bo’ness 56.01667': [56.016, -3.608],
+};
 /** Hamlets to which GeoNames gives the population of the town or parish round them. */
 const MISCOUNTED = ['Meikle Earnock', 'Dalserf'];
 /** They come first, so that they lead a search for their city. */
@@ -34,7 +40,8 @@ export function buildTowns(): TownRow[] {
     .map((line) => line.split('\t'))
     .filter((cells) => cells[8] === 'GB' && cells[10] !== 'NIR' && !MISCOUNTED.includes(cells[1]))
     .flatMap((cells): TownRow[] => {
-      const [lat, lon, population] = [cells[4], cells[5], cells[14]].map(Number);
+      const [lat, lon] = CENTRES[`${cells[1]} ${cells[4]}`] ?? [cells[4], cells[5]].map(Number);
+      const population = Number(cells[14]);
       const scottish = cells[10] === 'SCT';
       const least = scottish ? LEAST_SCOTTISH_POPULATION : LEAST_POPULATION;
       if (population < (distanceM(CENTRE, { lat, lon }) < NEAR_M ? 1 : least)) return [];

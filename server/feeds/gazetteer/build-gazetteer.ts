@@ -1,4 +1,4 @@
-import { type NamedPoint, type Place, PLACE_KINDS } from '@/lib/domain/place';
+import { isSettlement, type NamedPoint, type Place, PLACE_KINDS } from '@/lib/domain/place';
 import { BUNDLED_PLACES } from '@/lib/domain/place-bundled';
 import { keyOf, spellingsOf, wordsOf } from '@/lib/domain/place-name';
 import { NearestPlace } from '@/lib/domain/place-nearest';
@@ -7,7 +7,7 @@ import type { Region } from '@/lib/domain/region';
 import type { Stops } from '../../routing/transit/schedule';
 import { emptyReport, type ImportReport } from '../import-report';
 import type { TableFile } from '../table-file';
-import { distinctPlaces, isSettlement } from './distinct-places';
+import { distinctPlaces } from './distinct-places';
 import { readNaptan } from './read-naptan';
 import { NO_POSTCODES, type Postcodes, readPostcodes } from './read-postcodes';
 import { buildWordIndex, type WordIndex } from './word-index';

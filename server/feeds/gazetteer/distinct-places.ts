@@ -1,5 +1,5 @@
 import { distanceM } from '@/lib/domain/geo';
-import type { Place, PlaceKind } from '@/lib/domain/place';
+import { isSettlement, type Place, type PlaceKind } from '@/lib/domain/place';
 import { keyOf, wordsOf } from '@/lib/domain/place-name';
 import { NearestPlace } from '@/lib/domain/place-nearest';
 
@@ -15,10 +15,6 @@ const SAME_WITHIN_M: Record<PlaceKind, number> = {
 };
 const SAME_STATION_M = 300;
 const STATION_SUFFIX = /( \(.*\))?( rail| railway| train)? station$/i;
-
-export function isSettlement({ kind }: Pick<Place, 'kind'>): boolean {
-  return kind === 'town' || kind === 'suburb';
-}
 
 /** Sources overlap, and a stop comes once for each side of the road. The first of each place stays. */
 export function distinctPlaces(trusted: readonly Place[], loaded: readonly Place[]): Place[] {

@@ -1,0 +1,102 @@
+import { mdiWifiOff } from '@mdi/js';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EndFields, type ShownEnd } from '@/components/plan/EndFields';
+import { LocationNotice } from '@/components/plan/LocationNotice';
+import { PlaceRefusalCard } from '@/components/plan/PlaceRefusalCard';
+import { PlanLayout } from '@/components/plan/PlanLayout';
+import { PlanMap } from '@/components/plan/PlanMap';
+import { TripOptions } from '@/components/plan/TripOptions';
+import { whereaboutsOf, whereaboutsOfFix } from '@/components/plan/whereabouts';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { EndField } from '@/lib/domain/place-refusal-help';
+import { locate, useLocating, useLocation } from '@/providers/location';
+import * as actions from '@/providers/plan';
+import { useMapBase } from '@/providers/region-store';
+import { useNow, useService } from '@/providers/service';
+
+export default function PlanScreen(): ReactElement {
+  useLocating();
+  const { t } = useTranslation();
+  const router = useRouter();
+  const plan = actions.usePlan();
+  const location = useLocation((state) => state.location);
+  const sample = useService((state) => state.info?.sampleTimetables);
+  const nowMs = useNow(30_000);
+  const base = useMapBase();
+  const { atlas } = base;
+  const { refusal } = plan;
+  const fix = location.status === 'found' ? location.fix : null;
+  const [from, to] = [plan.from, plan.to].map((end) => actions.resolveEnd(end, location, atlas));
+  const tapped = actions.tappedField(plan, location);
+
+  function shown(end: actions.PlanEnd): ShownEnd | null {
+    if (!end || actions.isBlank(end, location)) return null;
+    if (end !== 'here') return { name: end.name, detail: atlas ? whereaboutsOf(end, atlas.region) : '', isHere: false };
+    const detail = fix && atlas ? whereaboutsOfFix(fix, atlas.region) : t('plan.location.finding');
+    return { name: t('plan.currentLocation'), detail, isHere: true };
+  }
+
+  function open(field: EndField, typed?: string): void {
+    actions.focusEnd(field);
+    router.navigate({ pathname: '/place-search', params: { field, ...(typed && { q: typed }) } });
+  }
+
+  async function search(): Promise<void> {
+    const link = await actions.submitPlan();
+    if (link) router.push(link);
+  }
+
+  const refusalCard = refusal?.code === 'outside_region' && from && to && (
+    <PlaceRefusalCard
+      refusal={{ code: refusal.code, message: refusal.message }}
+      ends={{ from, to }}
+      atlas={atlas}
+      onReplace={(field, place) => {
+        actions.setEnd(field, place);
+        void search();
+      }}
+    />
+  );
+
+  return (
+    <PlanLayout
+      alert={refusalCard}
+      map={(covered) => (
+        <PlanMap
+          base={base}
+          covered={covered}
+          position={fix}
+          pins={{ from: plan.from === 'here' ? null : from, to: plan.to === 'here' ? null : to }}
+          inviting={plan.focused || actions.isBlank(plan[tapped], location) ? tapped : null}
+          onPress={(point) => actions.dropPin(point, atlas)}
+          onCredits={() => router.push('/credits')}
+        />
+      )}
+      footer={
+        <>
+          {refusal && !refusalCard && <Banner tone="danger" message={t(`plan.errors.${refusal.code}`)} />}
+          <Button label={t('plan.search')} busy={plan.submitting} onPress={() => void search()} />
+          {sample && (
+            <Text variant="caption" tone="warning" center>
+              {t('common.sampleNotice')}
+            </Text>
+          )}
+        </>
+      }
+    >
+      {!base.online && (
+        <Banner tone="warning" icon={mdiWifiOff} title={t('common.noConnection')} message={t('plan.offline')} />
+      )}
+      {!refusalCard && (plan.from === 'here' || plan.to === 'here') && (
+        <LocationNotice location={location} region={atlas?.region} onRetry={() => void locate()} />
+      )}
+      <EndFields ends={{ from: shown(plan.from), to: shown(plan.to) }} onOpen={open} onSwap={actions.swapEnds} />
+      <TripOptions value={plan} nowMs={nowMs} onChange={actions.setOptions} />
+    </PlanLayout>
+  );
+}

@@ -1,0 +1,53 @@
+import { mdiCrosshairsGps, mdiMapOutline } from '@mdi/js';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlacePicker } from '@/components/plan/PlacePicker';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import type { PlaceMatch } from '@/lib/domain/place';
+import { useGoBack } from '@/providers/go-back';
+import { usePlaceSearch } from '@/providers/place-search';
+import { endOfSaved, focusEnd, setEnd, type PlanEnd } from '@/providers/plan';
+import { forgetPlaces, rememberPlace, useRecentPlaces } from '@/providers/recent-places';
+import { useSavedPlaces } from '@/providers/saved-places';
+
+export default function PlaceSearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const field = params.field === 'from' ? 'from' : 'to';
+  const search = usePlaceSearch(typeof params.q === 'string' ? params.q : '');
+  const saved = useSavedPlaces((state) => state.places);
+  const recent = useRecentPlaces((state) => state.places);
+  const goBack = useGoBack();
+
+  function choose(end: PlanEnd): void {
+    setEnd(field, end);
+    goBack();
+  }
+
+  function chooseMatch(place: PlaceMatch): void {
+    rememberPlace(place);
+    choose({ name: place.name, lat: place.lat, lon: place.lon });
+  }
+
+  function chooseOnMap(): void {
+    focusEnd(field);
+    goBack();
+  }
+
+  return (
+    <Screen title={t(`plan.${field}.title`)} onBack={goBack}>
+      <PlacePicker
+        search={search}
+        onPick={chooseMatch}
+        saved={{ places: saved, onPick: (place) => choose(endOfSaved(place)) }}
+        recent={{ places: recent, onForget: forgetPlaces }}
+      >
+        <ListRow icon={mdiCrosshairsGps} title={t('plan.currentLocation')} onPress={() => choose('here')} />
+        <ListRow icon={mdiMapOutline} title={t('plan.places.onMap')} onPress={chooseOnMap} />
+      </PlacePicker>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { mdiCrosshairsOff, mdiCrosshairsQuestion } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openLocationSettings } from '@/lib/device/location';
+import { standingOf, type LocationState } from '@/lib/domain/position';
+import type { Region } from '@/lib/domain/region';
+import { formatDistance } from '@/lib/format/amounts';
+
+import { Banner } from '../ui/Banner';
+
+interface Props {
+  location: LocationState;
+  region: Region | undefined;
+  onRetry: () => void;
+}
+
+/** Says what is amiss with the device's position, and nothing when all is well. */
+export function LocationNotice({ location, region, onRetry }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const retry = { label: t('common.retry'), onPress: onRetry };
+  const settings = openLocationSettings && { label: t('plan.location.settings'), onPress: openLocationSettings };
+
+  if (location.status === 'locating') return null;
+  if (location.status !== 'found') {
+    const { status } = location;
+    const help = { denied: settings ? 'deniedOnPhone' : 'deniedOnWeb', off: 'offHelp', no_fix: 'noFixHelp' } as const;
+    return (
+      <Banner
+        icon={mdiCrosshairsOff}
+        title={t(`plan.location.${status}`)}
+        message={t(`plan.location.${help[status]}`)}
+        action={status === 'denied' ? (settings ?? undefined) : retry}
+      />
+    );
+  }
+
+  const kind = region && standingOf(location.fix, region).kind;
+  if (!kind || kind === 'inside') return null;
+  const help = { approximate: 'approximateHelp', on_edge: 'edgeHelp', outside: 'outsideHelp' } as const;
+  return (
+    <Banner
+      tone={kind === 'outside' ? 'info' : 'warning'}
+      icon={kind === 'outside' ? undefined : mdiCrosshairsQuestion}
+      title={t(`plan.location.${kind}`)}
+      message={t(`plan.location.${help[kind]}`, { distance: formatDistance(location.fix.accuracyM) })}
+    />
+  );
+}

@@ -1,0 +1,156 @@
+import {
+  mdiBusStop,
+  mdiCityVariantOutline,
+  mdiClose,
+  mdiHistory,
+  mdiHomeGroup,
+  mdiMailboxOutline,
+  mdiMapMarkerOutline,
+  mdiMapSearchOutline,
+  mdiRoadVariant,
+  mdiStarOutline,
+  mdiTrain,
+} from '@mdi/js';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { MAX_SEARCH_LENGTH, type PlaceKind, type PlaceMatch, type PlaceSearch } from '@/lib/domain/place';
+import { matchesSearch } from '@/lib/domain/place-name';
+import type { SavedPlace } from '@/lib/domain/saved-place';
+import { t as translate } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { LoadingState } from '../ui/LoadingState';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+interface Props {
+  search: PlaceSearch;
+  onPick: (place: PlaceMatch) => void;
+  saved?: { places: readonly SavedPlace[]; onPick: (place: SavedPlace) => void };
+  recent?: { places: readonly PlaceMatch[]; onForget: () => void };
+  /** Rows to offer before anything is typed. */
+  children?: ReactNode;
+}
+
+const ICONS: Record<PlaceKind, string> = {
+  town: mdiCityVariantOutline,
+  suburb: mdiHomeGroup,
+  station: mdiTrain,
+  landmark: mdiMapMarkerOutline,
+  postcode: mdiMailboxOutline,
+  stop: mdiBusStop,
+  street: mdiRoadVariant,
+};
+
+function detailOf({ name, kind, locality, area }: PlaceMatch): string {
+  const where = area?.name ?? translate('plan.outside');
+  const adds = locality && !name.includes(locality) && !where.includes(locality);
+  const what = kind === 'stop' || kind === 'street' ? `${translate(`plan.places.kinds.${kind}`)} · ` : '';
+  return `${what}${adds ? `${locality}, ` : ''}${where}`;
+}
+
+/** A search field and its matches: saved places first, and recent ones before anything is typed. */
+export function PlacePicker({ search, onPick, saved, recent, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { text, status, matches, error } = search;
+  const field = useRef<TextInput>(null);
+  const idle = status === 'idle';
+  const savedShown = (saved?.places ?? []).filter(({ label, name }) => idle || matchesSearch(`${label} ${name}`, text));
+  const count = savedShown.length + matches.length;
+
+  // The return key takes the best match, waiting for it if the fingers were quicker than the server.
+  const submitted = useRef<string | null>(null);
+  function pickBest(): void {
+    if (savedShown[0] && !idle) saved?.onPick(savedShown[0]);
+    else if (status === 'done' && matches[0]) onPick(matches[0]);
+    else if (status === 'loading') submitted.current = text;
+  }
+  const onReply = useEffectEvent(() => {
+    const awaited = submitted.current === text;
+    submitted.current = null;
+    if (awaited) pickBest();
+  });
+  useEffect(() => (status === 'done' ? onReply() : undefined), [status]);
+
+  const row = (place: PlaceMatch, icon: string): ReactElement => (
+    <ListRow
+      key={`${place.name} ${place.lat} ${place.lon}`}
+      icon={icon}
+      title={place.name}
+      detail={detailOf(place)}
+      onPress={() => onPick(place)}
+    />
+  );
+  const clear = (): void => {
+    search.setText('');
+    field.current?.focus();
+  };
+
+  return (
+    <>
+      <TextField
+        ref={field}
+        label={t('plan.places.label')}
+        placeholder={t('plan.places.placeholder')}
+        value={text}
+        onChangeText={search.setText}
+        onSubmitEditing={pickBest}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoFocus
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+        trailing={text ? <IconButton icon={mdiClose} size={20} label={t('plan.places.clear')} onPress={clear} /> : null}
+      />
+      {error && <Banner tone="warning" message={error} action={{ label: t('common.retry'), onPress: search.retry }} />}
+      <View>
+        {idle && children}
+        {savedShown.map((place) => (
+          <ListRow
+            key={place.id}
+            icon={mdiStarOutline}
+            title={place.label}
+            detail={`${place.name} · ${place.area?.name ?? t('plan.outside')}`}
+            onPress={() => saved?.onPick(place)}
+          />
+        ))}
+        {matches.map((place) => row(place, ICONS[place.kind]))}
+      </View>
+      {idle && recent && recent.places.length > 0 && (
+        <View>
+          <View style={styles.heading}>
+            <Text variant="label" bold heading tone="muted">
+              {t('plan.places.recent')}
+            </Text>
+            <Button
+              kind="quiet"
+              label={t('plan.places.forget')}
+              spokenLabel={t('plan.places.spokenForget')}
+              onPress={recent.onForget}
+            />
+          </View>
+          {recent.places.map((place) => row(place, mdiHistory))}
+        </View>
+      )}
+      {status === 'loading' && count === 0 && <LoadingState label={t('plan.places.searching')} />}
+      {status === 'done' && count === 0 && !error && (
+        <EmptyState icon={mdiMapSearchOutline} title={t('plan.places.none')} message={t('plan.places.noneHelp')} />
+      )}
+      <Text variant="caption" tone="muted" role="status" aria-live="polite" style={styles.count}>
+        {status === 'done' && count > 0 ? t('plan.places.found', { count }) : ''}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  count: { paddingBottom: space.sm },
+});

@@ -1,0 +1,69 @@
+import { mdiInformationOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { LatLon } from '@/lib/domain/geo';
+import type { EndField } from '@/lib/domain/place-refusal-help';
+import { radius, space } from '@/lib/theme';
+
+import type { MapProps } from '../map/map-props';
+import { RegionMap } from '../map/RegionMap';
+import { IconButton } from '../ui/IconButton';
+import { MAX_TEXT_SCALE, Text } from '../ui/Text';
+import { makeStyles, useTheme } from '../ui/theme';
+
+interface Props extends Pick<MapProps, 'base' | 'position' | 'onPress'>, Required<Pick<MapProps, 'covered'>> {
+  /** Null where the end is blank or is the device's position. */
+  pins: Record<EndField, LatLon | null>;
+  /** The field to invite a tap for. */
+  inviting: EndField | null;
+  onCredits: () => void;
+}
+
+export function PlanMap({ pins, inviting, onCredits, ...map }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const markers = (['from', 'to'] as const).flatMap((field) => {
+    const pin = pins[field];
+    return pin ? [{ id: field, kind: field, at: { lat: pin.lat, lon: pin.lon } }] : [];
+  });
+  return (
+    <>
+      <RegionMap {...map} fit="region" markers={markers} accessibilityLabel={t('plan.mapLabel')} />
+      <View style={[styles.credits, { top: map.covered.top }]}>
+        <IconButton
+          icon={mdiInformationOutline}
+          size={20}
+          color={colors.muted}
+          label={t('plan.credits')}
+          onPress={onCredits}
+        />
+      </View>
+      {inviting && (
+        <View style={[styles.invitation, { bottom: map.covered.bottom + space.sm }]}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE * 0.7}>
+            {t(`plan.${inviting}.tap`)}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  credits: { position: 'absolute', right: 0 },
+  invitation: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '94%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+}));

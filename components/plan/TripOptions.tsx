@@ -1,0 +1,70 @@
+import { mdiAccountMultipleOutline, mdiClockOutline } from '@mdi/js';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Search } from '@/lib/domain/search-link';
+import { formatClock, formatDay } from '@/lib/format/time';
+import { formatParty } from '@/lib/format/words';
+import { space } from '@/lib/theme';
+
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { ModeToggles } from '../ui/ModeToggles';
+import { PartyPicker } from '../ui/PartyPicker';
+import { Sheet } from '../ui/Sheet';
+import { TimeSheet } from './TimeSheet';
+
+type Options = Pick<Search, 'time' | 'timeType' | 'modes' | 'party'>;
+
+interface Props {
+  value: Options;
+  nowMs: number;
+  onChange: (change: Partial<Options>) => void;
+}
+
+/** When, who and how. */
+export function TripOptions({ value, nowMs, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<'time' | 'party' | null>(null);
+  const close = (): void => setOpen(null);
+  const { time, timeType, modes } = value;
+  const when = time
+    ? t(`plan.time.${timeType}At`, { day: formatDay(time, nowMs), time: formatClock(time) })
+    : t('plan.time.now');
+  const party = formatParty(value.party);
+
+  return (
+    <View style={styles.options}>
+      <View style={styles.chips}>
+        <Chip
+          icon={mdiClockOutline}
+          label={when}
+          spokenLabel={t('plan.time.spoken', { time: when })}
+          onPress={() => setOpen('time')}
+        />
+        <Chip
+          icon={mdiAccountMultipleOutline}
+          label={party}
+          spokenLabel={t('plan.spokenTravellers', { party })}
+          onPress={() => setOpen('party')}
+        />
+      </View>
+      <ModeToggles value={modes} onChange={(changed) => onChange({ modes: changed })} />
+      {open === 'time' && <TimeSheet value={value} nowMs={nowMs} onChange={onChange} onClose={close} />}
+      <Sheet
+        visible={open === 'party'}
+        title={t('plan.travellers')}
+        onClose={close}
+        footer={<Button label={t('common.done')} onPress={close} />}
+      >
+        <PartyPicker value={value.party} onChange={(changed) => onChange({ party: changed })} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -1,0 +1,8 @@
+export interface DateTimeProps {
+  /** Epoch milliseconds, shown in the network's zone. */
+  initialMs: number;
+  minMs: number;
+  maxMs: number;
+  /** NaN while what is typed is incomplete. */
+  onChange: (ms: number) => void;
+}

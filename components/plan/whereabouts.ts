@@ -1,0 +1,21 @@
+import type { LatLon } from '@/lib/domain/geo';
+import { standingOf, type Fix } from '@/lib/domain/position';
+import type { Region } from '@/lib/domain/region';
+import { formatDistance } from '@/lib/format/amounts';
+import { t } from '@/lib/i18n';
+
+/** A point's council area, or how far outside the region it is. */
+export function whereaboutsOf(point: LatLon, region: Region): string {
+  const area = region.locate(point);
+  return (
+    area?.name ?? t('plan.distanceOutside', { distance: formatDistance(Math.max(10, region.distanceOutsideM(point))) })
+  );
+}
+
+/** The same for the device's position, which may be too rough to give one answer. */
+export function whereaboutsOfFix(fix: Fix, region: Region): string {
+  const { kind, areas } = standingOf(fix, region);
+  const [first, second] = areas.map((area) => area.name);
+  if (kind === 'on_edge') return t('plan.location.edgeOf', { area: first });
+  return second ? t('plan.either', { first, second }) : whereaboutsOf(fix, region);
+}

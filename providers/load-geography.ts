@@ -1,0 +1,5 @@
+import * as geography from '@/lib/domain/region-geography';
+
+export async function loadGeography(): Promise<typeof geography> {
+  return geography;
+}

@@ -1,0 +1,136 @@
+import type { Href } from 'expo-router';
+import { create } from 'zustand';
+
+import type { LatLon } from '@/lib/domain/geo';
+import { MODES } from '@/lib/domain/mode';
+import { ONE_ADULT } from '@/lib/domain/party';
+import type { EndField } from '@/lib/domain/place-refusal-help';
+import type { LocationState } from '@/lib/domain/position';
+import { checkQuery, type QueryRefusal } from '@/lib/domain/query-check';
+import type { Atlas } from '@/lib/domain/region-atlas';
+import type { SavedPlace } from '@/lib/domain/saved-place';
+import type { Search, SearchEnd } from '@/lib/domain/search-link';
+import { t } from '@/lib/i18n';
+
+import { useConnection } from './connection';
+import { freshenLocation, locate, useLocation } from './location';
+import { loadAtlas, settledAtlas } from './region-store';
+import { startSearch } from './results';
+import { serverNow } from './service';
+import { travellerLeft, useSession } from './session';
+
+/** `here` follows the device's position. */
+export type PlanEnd = SearchEnd | 'here' | null;
+type PlanOptions = Pick<Search, 'time' | 'timeType' | 'modes' | 'party'>;
+
+interface Plan extends PlanOptions, Record<EndField, PlanEnd> {
+  /** The field that the traveller last opened and has yet to fill, which a tap on the map sets. */
+  focused: EndField | null;
+  refusal: QueryRefusal | null;
+  submitting: boolean;
+}
+
+function freshPlan(): Plan {
+  return {
+    from: 'here',
+    to: null,
+    time: null,
+    timeType: 'depart',
+    modes: useSession.getState().profile?.defaultModes ?? [...MODES],
+    party: ONE_ADULT,
+    focused: null,
+    refusal: null,
+    submitting: false,
+  };
+}
+
+export const usePlan = create<Plan>(freshPlan);
+
+function edit(change: Partial<Plan>): void {
+  usePlan.setState({ ...change, refusal: null });
+}
+
+travellerLeft.listen(() => usePlan.setState(freshPlan()));
+useSession.subscribe(({ profile }, before) => {
+  const modes = profile?.defaultModes;
+  if (modes && modes.join() !== before.profile?.defaultModes.join()) edit({ modes });
+});
+
+export const setOptions: (options: Partial<PlanOptions>) => void = edit;
+
+export function setEnd(field: EndField, end: PlanEnd): void {
+  edit({ [field]: end, focused: null });
+  if (end === 'here') void locate();
+}
+
+export function focusEnd(field: EndField): void {
+  usePlan.setState({ focused: field });
+}
+
+export function swapEnds(): void {
+  const { from, to } = usePlan.getState();
+  edit({ from: to, to: from, focused: null });
+}
+
+/** An end that only the traveller should know exactly, with the public place that stands for it in links. */
+function personalEnd(name: string, { lat, lon }: LatLon, atlas: Atlas | null): SearchEnd {
+  return { name, lat, lon, personal: true, near: atlas?.settlementNear({ lat, lon }) ?? undefined };
+}
+
+export function endOfSaved({ label, lat, lon }: SavedPlace): SearchEnd {
+  return { name: label, lat, lon, personal: true };
+}
+
+/** Where an end is now. Null when it is blank, or follows a position that isn't known. */
+export function resolveEnd(end: PlanEnd, location: LocationState, atlas: Atlas | null): SearchEnd | null {
+  if (end !== 'here') return end?.personal ? personalEnd(end.name, end, atlas) : end;
+  return location.status === 'found' ? personalEnd(t('plan.currentLocation'), location.fix, atlas) : null;
+}
+
+export function isBlank(end: PlanEnd, { status }: LocationState): boolean {
+  return end === 'here' ? status !== 'found' && status !== 'locating' : end === null;
+}
+
+/** The field that a tap on the map sets. */
+export function tappedField({ focused, from }: Plan, location: LocationState): EndField {
+  return focused ?? (isBlank(from, location) ? 'from' : 'to');
+}
+
+export function dropPin(point: LatLon, atlas: Atlas | null): void {
+  const near = atlas?.settlementNear(point);
+  const name = near ? t('plan.near', { place: near.name }) : t('plan.pin');
+  const plan = usePlan.getState();
+  const { location } = useLocation.getState();
+  const field = tappedField(plan, location);
+  // Another tap moves the same pin, once there is no other field to fill.
+  const otherIsBlank = isBlank(plan[field === 'from' ? 'to' : 'from'], location);
+  edit({ [field]: { name, ...point, personal: true }, focused: otherIsBlank ? null : field });
+}
+
+function judge(atlas: Atlas): Search | QueryRefusal {
+  const { time, timeType, modes, party, ...plan } = usePlan.getState();
+  const { location } = useLocation.getState();
+  const [from, to] = [plan.from, plan.to].map((end) => resolveEnd(end, location, atlas));
+  const now = new Date(serverNow());
+  const refusal = checkQuery({ from, to, modes, time: time ?? now.toISOString() }, { region: atlas.region, now });
+  return refusal ?? ({ from, to, time, timeType, modes, party } as Search);
+}
+
+async function verdict(): Promise<Search | QueryRefusal | null> {
+  const { from, to } = usePlan.getState();
+  const [atlas] = await Promise.all([loadAtlas(), from === 'here' || to === 'here' ? freshenLocation() : null]);
+  if (!atlas) return null;
+  const first = judge(atlas);
+  return 'code' in first && first.code === 'outside_region' ? judge((await settledAtlas()) ?? atlas) : first;
+}
+
+/** Starts the search and gives the link to its results, or records why not and sends nothing. */
+export async function submitPlan(): Promise<Href | null> {
+  if (usePlan.getState().submitting) return null;
+  edit({ submitting: true });
+  const outcome = await verdict();
+  const refusal = outcome && 'code' in outcome ? outcome : null;
+  usePlan.setState({ submitting: false, refusal });
+  if (!outcome) useConnection.setState({ online: false });
+  return outcome && !('code' in outcome) ? startSearch(outcome) : null;
+}
