@@ -88,7 +88,7 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
   const footer = (
     <>
       {online ? <PricingNotice pricing={pricing} /> : <OfflineNotice message={t('booking.checkout.offline')} />}
-      {online && quote && <FailureNotice message={passenger.failure} />}
+      {online && quote && <FailureNotice title={t('booking.checkout.notCharged')} message={passenger.failure} />}
       <CheckoutAction
         pricing={pricing}
         online={online}

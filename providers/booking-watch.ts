@@ -1,9 +1,13 @@
-import { useCallback, useState } from 'react';
+import type { Href } from 'expo-router';
+import { useState } from 'react';
 
 import { failureMessage } from '@/lib/api/failure';
 import type { Booking } from '@/lib/domain/booking';
-import { pollEveryMs } from '@/lib/domain/trips';
+import { replanSearch } from '@/lib/domain/comparison/replan';
+import type { Leg } from '@/lib/domain/journey';
+import { pollEveryMs, searchBehind } from '@/lib/domain/trips';
 
+import { startSearch } from './results';
 import { refreshBooking, useTrips } from './trips';
 import { useRefreshWhileShown } from './while-shown';
 
@@ -18,13 +22,15 @@ interface WatchedBooking {
 export function useBooking(id: string, now: number): WatchedBooking {
   const booking = useTrips((state) => state.bookings.find((each) => each.id === id));
   const [failure, setFailure] = useState<string | null>(null);
-  const refresh = useCallback(
-    () =>
-      refreshBooking(id)
-        .then(() => null, failureMessage)
-        .then(setFailure),
-    [id],
-  );
+  const refresh = (): Promise<void> =>
+    refreshBooking(id)
+      .then(() => null, failureMessage)
+      .then(setFailure);
   useRefreshWhileShown(refresh, booking && pollEveryMs([booking], now));
   return { booking, failure, refresh };
+}
+
+/** Searches for the rest of a booked journey, from the leg that will not be caught. */
+export function replanTrip(booking: Booking, failure: { leg: Leg; atMs: number }): Href {
+  return startSearch(replanSearch(searchBehind(booking), booking.journeySnapshot, failure));
 }

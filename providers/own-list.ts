@@ -1,4 +1,4 @@
-import { failureMessage } from '@/lib/api/failure';
+import { failureMessage, isNotFound } from '@/lib/api/failure';
 import { Replica } from '@/lib/api/replica';
 import type { Kept } from '@/lib/device/kept';
 
@@ -20,14 +20,15 @@ interface Source<T> {
   copy?: Kept<{ uid: string; items: T[] }>;
 }
 
-export interface OwnList<T> {
+interface OwnList<T> {
   /** Never rejects: a failure is reported, and what was known stands. */
   refresh(): Promise<void>;
   change(call: (items: T[]) => Promise<T[]>, guess?: (items: T[]) => T[]): Promise<void>;
+  remove(id: string, call: (id: string) => Promise<void>): Promise<void>;
 }
 
 /** A list that belongs to the signed-in traveller. It empties when they leave, and nobody else sees its copy. */
-export function ownList<T>({ fetch, publish, report, copy }: Source<T>): OwnList<T> {
+export function ownList<T extends { id: string }>({ fetch, publish, report, copy }: Source<T>): OwnList<T> {
   const replica = new Replica<T[]>([], publish);
 
   function restore(uid: string | null): void {
@@ -46,6 +47,17 @@ export function ownList<T>({ fetch, publish, report, copy }: Source<T>): OwnList
     }, guess);
   }
 
+  function remove(id: string, call: (id: string) => Promise<void>): Promise<void> {
+    const remaining = (items: T[]): T[] => items.filter((item) => item.id !== id);
+    return change(async (items) => {
+      await call(id).catch((error: unknown) => {
+        // It has gone already: from another device, or by a try whose reply was lost.
+        if (!isNotFound(error)) throw error;
+      });
+      return remaining(items);
+    }, remaining);
+  }
+
   async function refresh(): Promise<void> {
     const uid = currentUid();
     if (uid === null) return;
@@ -59,5 +71,5 @@ export function ownList<T>({ fetch, publish, report, copy }: Source<T>): OwnList
   restore(currentUid());
   onTravellerChange(restore);
   travellerLeft.listen(() => copy?.clear());
-  return { refresh, change };
+  return { refresh, change, remove };
 }

@@ -26,6 +26,5 @@ export function savePassenger(passenger: NewPassenger): Promise<void> {
 }
 
 export function removePassenger(id: string): Promise<void> {
-  const remaining = (passengers: SavedPassenger[]): SavedPassenger[] => passengers.filter((other) => other.id !== id);
-  return list.change((passengers) => deletePassenger(id).then(() => remaining(passengers)), remaining);
+  return list.remove(id, deletePassenger);
 }

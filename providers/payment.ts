@@ -8,7 +8,7 @@ import { isStale } from '@/lib/domain/recheck';
 
 import { holdDraft, useCheckout, type CheckoutDraft } from './checkout';
 import { savePassenger } from './passengers';
-import { priceOrder, showQuote, usePricing } from './pricing';
+import { priceOrder, showFailure, showQuote, usePricing } from './pricing';
 import { serverNow } from './service';
 import { updateProfile } from './session';
 import { refreshBooking } from './trips';
@@ -44,7 +44,7 @@ async function rememberNumber({
   if (remember && phone) await (forSomeoneElse ? savePassenger({ name, phone }) : updateProfile({ phone, reachBy }));
 }
 
-/** Books at the price on show. Resolves to the booking's id, or to null when there is first a change to agree to. */
+/** Books at the price on show. Resolves to the booking's id, or to null when `usePricing` has something to say first. */
 export async function pay(passenger: Passenger): Promise<string | null> {
   const agreedPence = quotedPence();
   let draft = useCheckout.getState().draft;
@@ -65,10 +65,13 @@ export async function pay(passenger: Passenger): Promise<string | null> {
     unanswered = null;
     return created.id;
   } catch (error) {
-    if (failureKind(error) === 'refusal') unanswered = null;
-    const changed = priceChangedSchema.safeParse(refusalOf(error)).data;
-    if (!changed) throw error;
-    showQuote(changed.quote, agreedPence);
+    if (failureKind(error) !== 'refusal') throw error;
+    unanswered = null;
+    const refusal = refusalOf(error);
+    if (refusal?.field?.startsWith('contact.')) throw error;
+    const changed = priceChangedSchema.safeParse(refusal).data;
+    if (changed) showQuote(changed.quote, agreedPence);
+    else showFailure(error);
     return null;
   }
 }

@@ -29,6 +29,11 @@ export function showQuote(quote: Quote, seenPence: number | null): void {
   });
 }
 
+export function showFailure(error: unknown): void {
+  const refused = failureKind(error) === 'refusal';
+  usePricing.setState({ pricing: { is: 'failed', message: failureMessage(error), refused } });
+}
+
 interface PriceOptions {
   /** Search again even though the journey is fresh, as when the server has refused it. */
   again?: boolean;
@@ -55,8 +60,7 @@ export async function priceOrder({ again, seenPence }: PriceOptions = {}): Promi
     const quote = await fetchQuote(quoteRequestOf(draft));
     if (turn === latest) showQuote(quote, seenPence ?? advertisedPence(draft));
   } catch (error) {
-    const refused = failureKind(error) === 'refusal';
-    if (turn === latest) usePricing.setState({ pricing: { is: 'failed', message: failureMessage(error), refused } });
+    if (turn === latest) showFailure(error);
   }
 }
 

@@ -11,23 +11,31 @@ import { Cancellation } from '@/components/booking/Cancellation';
 import { StatusCard } from '@/components/booking/StatusCard';
 import { TravelPapers } from '@/components/booking/TravelPapers';
 import { between, dayAndTime } from '@/components/booking/words';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { fetchCancellationTerms } from '@/lib/api/bookings';
 import type { Booking } from '@/lib/domain/booking';
+import { assess } from '@/lib/domain/comparison/assessment';
+import { pointOfFailure } from '@/lib/domain/comparison/replan';
 import { canCancel, isUpcoming } from '@/lib/domain/trips';
-import { useBooking } from '@/providers/booking-watch';
+import { troubleText } from '@/lib/format/journey';
+import { replanTrip, useBooking } from '@/providers/booking-watch';
 import { retryCheckout } from '@/providers/checkout';
 import { useGoBack } from '@/providers/go-back';
-import { useLiveJourney } from '@/providers/live';
+import { useLiveJourney, useWithDelays } from '@/providers/live';
 import { usePageAccess } from '@/providers/page-access';
 import { openPayment, takePaymentPage } from '@/providers/payment';
 import { useNow } from '@/providers/service';
 import { cancelBooking, changeContact } from '@/providers/trips';
 
-export default function BookingScreen(): ReactElement {
+export default function BookingRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <BookingScreen key={id} id={id} />;
+}
+
+function BookingScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const access = usePageAccess('trips', t('booking.result.offline'));
   const online = access.offline === null;
   const now = useNow(15_000);
@@ -43,7 +51,7 @@ export default function BookingScreen(): ReactElement {
     // After the navigation that led here has reached the browser's history.
     const timer = setTimeout(payIfNew);
     return () => clearTimeout(timer);
-  }, [id]);
+  }, []);
 
   function mainAction(shown: Booking): ReactElement {
     if (shown.status === 'pending') {
@@ -59,6 +67,7 @@ export default function BookingScreen(): ReactElement {
     return <Button kind="secondary" label={t('booking.result.trips')} onPress={() => router.dismissTo('/trips')} />;
   }
 
+  const travelling = booking !== undefined && isUpcoming(booking, now);
   const checkoutUrl = online && booking?.checkoutUrl;
   return (
     <AccountPage
@@ -72,6 +81,7 @@ export default function BookingScreen(): ReactElement {
         {booking && (
           <>
             <StatusCard booking={booking} now={now} />
+            {travelling && <Trouble booking={booking} />}
             <FailureNotice message={payment.failure} />
             {checkoutUrl && (
               <Button kind="quiet" label={t('booking.result.openPayment')} onPress={() => payment.run(checkoutUrl)} />
@@ -82,7 +92,7 @@ export default function BookingScreen(): ReactElement {
               online={online}
               onChangeContact={(contact) => changeContact(id, contact)}
             />
-            {isUpcoming(booking, now) ? <LiveSummary booking={booking} /> : <BookingSummary booking={booking} />}
+            {travelling ? <LiveSummary booking={booking} /> : <BookingSummary booking={booking} />}
             <Cancellation
               offered={online && canCancel(booking, now)}
               onAskTerms={() => fetchCancellationTerms(id)}
@@ -96,5 +106,15 @@ export default function BookingScreen(): ReactElement {
 }
 
 function LiveSummary({ booking }: { booking: Booking }): ReactElement {
-  return <BookingSummary booking={booking} live={useLiveJourney(booking.journeySnapshot)} />;
+  return <BookingSummary booking={booking} live={useWithDelays([booking.journeySnapshot])[0]} />;
+}
+
+/** Watches the journey's services, and says when one is cancelled or a change can no longer be made. */
+function Trouble({ booking }: { booking: Booking }): ReactElement | null {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const failure = pointOfFailure(assess(useLiveJourney(booking.journeySnapshot)));
+  if (!failure) return null;
+  const action = { label: t('journey.replan'), onPress: (): void => router.push(replanTrip(booking, failure)) };
+  return <Banner tone="danger" message={troubleText(failure.leg)} action={action} />;
 }

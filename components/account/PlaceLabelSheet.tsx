@@ -24,21 +24,24 @@ export function labelIcon(label: string): string {
 
 interface Props {
   title: string;
-  placeName: string;
-  label: string;
-  /** Labels in use, which are not suggested again. */
-  taken: readonly string[];
+  place: { name: string; label: string };
+  /** Their labels are not suggested again. */
+  others: readonly { label: string }[];
   onSave: (label: string) => void;
   onClose: () => void;
 }
 
-export function PlaceLabelSheet({ title, placeName, label, taken, onSave, onClose }: Props): ReactElement {
+export function PlaceLabelSheet({ title, place, others, onSave, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { form, run } = useSchemaForm(labelSchema, { label }, (values) => Promise.resolve(onSave(values.label)));
-  const suggestions = [t('account.saved.home'), t('account.saved.work')].filter((each) => !taken.includes(each));
+  const { form, run } = useSchemaForm(labelSchema, { label: place.label }, (values) =>
+    Promise.resolve(onSave(values.label)),
+  );
+  const suggestions = [t('account.saved.home'), t('account.saved.work')].filter(
+    (each) => !others.some(({ label }) => label === each),
+  );
   return (
     <Sheet visible title={title} onClose={onClose} footer={<Button label={t('common.save')} onPress={run} />}>
-      <Text tone="muted">{placeName}</Text>
+      <Text tone="muted">{place.name}</Text>
       <FormProvider {...form}>
         <Field
           name="label"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SavedPlace } from '@/lib/domain/saved-place';
+import { joinFacts } from '@/lib/format/journey';
 
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -26,7 +27,7 @@ export function SavedPlaceList({ places, canChange, onPlan, onRename, onDelete }
           key={place.id}
           icon={labelIcon(place.label)}
           title={place.label}
-          detail={[place.name, place.area?.name].filter(Boolean).join(' · ')}
+          detail={joinFacts(place.name, place.area?.name)}
           onPress={() => onPlan(place)}
           trailing={
             <>

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Leg } from '@/lib/domain/journey';
+import { joinFacts, serviceName } from '@/lib/format/journey';
 import { formatTimeRange } from '@/lib/format/time';
-import { modeName } from '@/lib/format/words';
 import { space } from '@/lib/theme';
 
 import { LiveBadge } from '../journey/LiveBadge';
@@ -26,7 +26,6 @@ interface Props {
 
 export function LegRow({ leg, ends, price, aside, detail, outdated, trailing }: Props): ReactElement {
   const { roomy } = useLayout();
-  const service = [modeName(leg.mode, leg.vehicle), leg.mode === 'bus' && leg.line].filter(Boolean).join(' ');
   const amount = price ? (
     <Text variant={aside ? 'label' : 'body'} bold={!aside} tone={aside ? 'muted' : 'ink'}>
       {price}
@@ -38,7 +37,7 @@ export function LegRow({ leg, ends, price, aside, detail, outdated, trailing }: 
       <View accessible style={styles.words}>
         <Text>{rideName([leg], ends)}</Text>
         <Text variant="caption" tone="muted">
-          {[formatTimeRange(leg.departAt, leg.arriveAt), service, detail].filter(Boolean).join(' · ')}
+          {joinFacts(formatTimeRange(leg.departAt, leg.arriveAt), serviceName(leg), detail)}
         </Text>
         {!outdated && <LiveBadge leg={leg} />}
         {!roomy && amount}

@@ -49,7 +49,13 @@ export function JourneyChange({ held, offered, ends, now }: ChangeProps): ReactE
 export function PricingNotice({ pricing }: { pricing: Pricing }): ReactElement | null {
   const { t } = useTranslation();
   if (pricing.is === 'failed') {
-    return <Banner tone="danger" title={t('booking.checkout.noPrice')} message={pricing.message} />;
+    return (
+      <Banner
+        tone="danger"
+        title={t(pricing.refused ? 'booking.checkout.refused' : 'booking.checkout.noPrice')}
+        message={pricing.message}
+      />
+    );
   }
   if (pricing.is !== 'quoted' || pricing.wasPence === null) return null;
   const amounts = { was: formatPence(pricing.wasPence), now: formatPence(pricing.quote.totalPence) };

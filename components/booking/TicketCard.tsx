@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Booking, BookingPart, Ticket } from '@/lib/domain/booking';
+import { joinFacts } from '@/lib/format/journey';
 import { formatParty } from '@/lib/format/words';
 import { radius, space } from '@/lib/theme';
 
@@ -28,10 +29,7 @@ export function TicketCard({ booking, part, ticket, now }: Props): ReactElement 
   const legs = booking.journeySnapshot.legs.filter((leg) => ticket.legIds.includes(leg.id));
   const leaves = part.pickups.find(({ legId }) => legId === legs[0]?.id)?.at ?? legs[0]?.departAt;
   return (
-    <Section
-      title={rideName(legs, booking)}
-      hint={[leaves && dayAndTime(leaves, now), part.operatorName].filter(Boolean).join(' · ')}
-    >
+    <Section title={rideName(legs, booking)} hint={joinFacts(leaves && dayAndTime(leaves, now), part.operatorName)}>
       <View style={styles.middle}>
         {part.standIn && (
           <View>

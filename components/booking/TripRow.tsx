@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@/lib/domain/booking';
 import type { JourneyOption } from '@/lib/domain/journey';
 import { formatPence } from '@/lib/format/amounts';
+import { legLabel } from '@/lib/format/journey';
 import { formatDay, formatTimeRange } from '@/lib/format/time';
-import { modeName } from '@/lib/format/words';
 import { radius, space } from '@/lib/theme';
 
 import { LiveBadge } from '../journey/LiveBadge';
@@ -47,11 +47,7 @@ export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
           <View style={styles.line}>
             {ridesOf(live ?? journeySnapshot).map((leg) => (
               <Fragment key={leg.id}>
-                <ModePill
-                  mode={leg.mode}
-                  vehicle={leg.vehicle}
-                  label={(leg.mode === 'bus' && leg.line) || modeName(leg.mode, leg.vehicle)}
-                />
+                <ModePill mode={leg.mode} vehicle={leg.vehicle} label={legLabel(leg)} />
                 {live && <LiveBadge leg={leg} />}
               </Fragment>
             ))}

@@ -23,6 +23,10 @@ export function refusalOf(error: unknown): RefusalBody | null {
   return error instanceof ApiFailure ? error.refusal : null;
 }
 
+export function isNotFound(error: unknown): boolean {
+  return error instanceof ApiFailure && error.kind === 'refusal' && error.status === 404;
+}
+
 /** Fit to show a traveller: the server's own words where it gave any. */
 export function failureMessage(error: unknown): string {
   const kind = failureKind(error);

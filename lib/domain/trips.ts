@@ -1,6 +1,9 @@
 import type { Booking, Pickup } from './booking';
 import { HOUR_MS } from './instant';
+import { MODES } from './mode';
 import type { UserProfile } from './profile';
+import { queryFinding } from './recheck';
+import type { Search } from './search-link';
 
 /** A late bus must not move its ticket out of reach. */
 const UPCOMING_AFTER_ARRIVAL_MS = 3 * HOUR_MS;
@@ -62,4 +65,15 @@ export function ownPickups(bookings: readonly Booking[], nowMs: number): Booking
 
 export function differsFromProfile({ contact }: Booking, { displayName, phone, reachBy }: UserProfile): boolean {
   return contact?.name !== displayName || contact.phone !== phone || contact.reachBy !== reachBy;
+}
+
+/** The search that a booking answers, by any mode. Its ends may be someone's door, so they stay out of links. */
+export function searchBehind({ journeySnapshot, fromName, toName }: Booking): Search {
+  const { from, to, ...query } = queryFinding(journeySnapshot);
+  return {
+    ...query,
+    from: { ...from, name: fromName, personal: true },
+    to: { ...to, name: toName, personal: true },
+    modes: [...MODES],
+  };
 }

@@ -182,10 +182,11 @@ export const account = {
     icons: 'Material Design Icons, by Pictogrammers. Apache License 2.0.',
   },
   saved: {
-    title: 'Saved',
     empty: 'Save places for quicker planning.',
+    emptyMessage: 'They come first when you search, and a tap plans a journey there.',
     offline: 'Places can be changed once you are back online.',
     add: 'Add a place',
+    noPosition: 'We couldn’t find where you are. Type the place instead.',
     label: 'Label',
     home: 'Home',
     work: 'Work',

@@ -1,0 +1,96 @@
+import { mdiBookmarkOutline, mdiPlus } from '@mdi/js';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountPage } from '@/components/account/AccountPage';
+import { ListState } from '@/components/account/ListState';
+import { FailureNotice } from '@/components/account/Notice';
+import { PlaceLabelSheet } from '@/components/account/PlaceLabelSheet';
+import { SavedPlaceList } from '@/components/account/SavedPlaceList';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { SavedPlace } from '@/lib/domain/saved-place';
+import { usePageAccess } from '@/providers/page-access';
+import { endOfSaved, setEnd } from '@/providers/plan';
+import { isUnsaved, refreshPlaces, removePlace, renamePlace, useSavedPlaces } from '@/providers/saved-places';
+import { useRefreshWhileShown } from '@/providers/while-shown';
+
+export default function SavedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const access = usePageAccess('saved', t('account.saved.offline'));
+  const offline = access.offline !== null;
+  const { places, setbacks, ...status } = useSavedPlaces();
+  const [renaming, setRenaming] = useState<SavedPlace | null>(null);
+  const [deleting, setDeleting] = useState<SavedPlace | null>(null);
+  useRefreshWhileShown(refreshPlaces);
+
+  function planTo(place: SavedPlace): void {
+    setEnd('to', endOfSaved(place));
+    router.navigate('/');
+  }
+  return (
+    <AccountPage
+      inTabs
+      title={t('common.tabs.saved')}
+      footer={
+        <Button
+          icon={mdiPlus}
+          label={t('account.saved.add')}
+          disabled={offline}
+          onPress={() => router.push('/add-place')}
+        />
+      }
+      {...access}
+    >
+      {setbacks.map(({ what, label, message, retry }) => (
+        <FailureNotice key={label} title={t(`account.saved.${what}`, { label })} message={message} onRetry={retry} />
+      ))}
+      <ListState {...status} offline={offline} onRetry={refreshPlaces}>
+        {places.length === 0 ? (
+          <EmptyState
+            icon={mdiBookmarkOutline}
+            title={t('account.saved.empty')}
+            message={t('account.saved.emptyMessage')}
+          />
+        ) : (
+          <SavedPlaceList
+            places={places}
+            canChange={(place) => !offline && !isUnsaved(place)}
+            onPlan={planTo}
+            onRename={setRenaming}
+            onDelete={setDeleting}
+          />
+        )}
+      </ListState>
+      {renaming && (
+        <PlaceLabelSheet
+          title={t('account.saved.renameTitle')}
+          place={renaming}
+          others={places}
+          onClose={() => setRenaming(null)}
+          onSave={(label) => {
+            setRenaming(null);
+            renamePlace(renaming, label);
+          }}
+        />
+      )}
+      {deleting && (
+        <ConfirmDialog
+          visible
+          destructive
+          title={t('account.saved.deleteTitle', { label: deleting.label })}
+          message={deleting.name}
+          confirmLabel={t('account.saved.deleteConfirm')}
+          onCancel={() => setDeleting(null)}
+          onConfirm={() => {
+            setDeleting(null);
+            removePlace(deleting);
+          }}
+        />
+      )}
+    </AccountPage>
+  );
+}
