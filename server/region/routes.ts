@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
 
 import { z } from 'zod';
 
@@ -10,18 +9,17 @@ import type { Api } from '../http/api';
 
 interface Published {
   json: Buffer;
-  gzipped: Buffer;
   etag: string;
 }
 
-/** Official boundaries run to megabytes, so each set is written and compressed once. */
+/** Official boundaries run to megabytes, so each set is written out once. */
 const published = new WeakMap<Region, Published>();
 
 function publish(region: Region): Published {
   const known = published.get(region);
   if (known) return known;
   const json = Buffer.from(JSON.stringify(region.boundaries));
-  const made = { json, gzipped: gzipSync(json), etag: `"${createHash('sha256').update(json).digest('base64url')}"` };
+  const made = { json, etag: `"${createHash('sha256').update(json).digest('base64url')}"` };
   published.set(region, made);
   return made;
 }
@@ -38,12 +36,10 @@ function degrees(name: string, limit: number): z.ZodType<number, string> {
 
 export function registerRegionRoutes(api: Api, { region }: { region: () => Region }): void {
   api.get('/region', { schema: { summary: 'The boundaries in force, as GeoJSON' } }, (request, reply) => {
-    const { json, gzipped, etag } = publish(region());
-    reply.headers({ etag, 'cache-control': 'no-cache', vary: 'Accept-Encoding' });
+    const { json, etag } = publish(region());
+    reply.headers({ etag, 'cache-control': 'no-cache' });
     if (request.headers['if-none-match']?.includes(etag)) return reply.status(304).send();
-    reply.type('application/json');
-    if (!request.headers['accept-encoding']?.includes('gzip')) return reply.send(json);
-    return reply.header('content-encoding', 'gzip').send(gzipped);
+    return reply.type('application/json').send(json);
   });
 
   api.get(

@@ -7,6 +7,7 @@ import type { Region } from '@/lib/domain/region';
 import type { Stops } from '../../routing/transit/schedule';
 import { emptyReport, type ImportReport } from '../import-report';
 import type { TableFile } from '../table-file';
+import type { Reading } from './columns';
 import { distinctPlaces } from './distinct-places';
 import { readNaptan } from './read-naptan';
 import { NO_POSTCODES, type Postcodes, readPostcodes } from './read-postcodes';
@@ -41,6 +42,7 @@ export interface GazetteerSources {
   named?: readonly Place[];
   naptan?: TableFile;
   postcodes?: TableFile;
+  covers?: Reading['covers'];
 }
 
 function stopPlaces(stops: Stops): Place[] {
@@ -52,10 +54,10 @@ function stopPlaces(stops: Stops): Place[] {
 export async function buildGazetteer(
   sources: GazetteerSources,
 ): Promise<{ data: GazetteerData; report: ImportReport }> {
-  const { region, stops, named = [] } = sources;
+  const { region, stops, named = [], covers = () => true } = sources;
   const report = emptyReport();
-  const naptan = sources.naptan ? await readNaptan(sources.naptan, report) : [];
-  const postcodes = sources.postcodes ? await readPostcodes(sources.postcodes, report) : NO_POSTCODES;
+  const naptan = sources.naptan ? await readNaptan(sources.naptan, { report, covers }) : [];
+  const postcodes = sources.postcodes ? await readPostcodes(sources.postcodes, { report, covers }) : NO_POSTCODES;
 
   const byKind = (a: Place, b: Place): number => PLACE_KINDS.indexOf(a.kind) - PLACE_KINDS.indexOf(b.kind);
   const loaded = [...named, ...naptan, ...(stops ? stopPlaces(stops) : [])].sort(byKind);

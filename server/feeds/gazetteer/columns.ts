@@ -1,7 +1,14 @@
 import type { LatLon } from '@/lib/domain/geo';
 
 import type { Column } from '../column';
+import type { ImportReport } from '../import-report';
 import type { Table } from '../table';
+
+export interface Reading {
+  report: ImportReport;
+  /** Whether a position is wanted. National files are clipped as they stream. */
+  covers: (lat: number, lon: number) => boolean;
+}
 
 /** The column that goes by any of these names. The first name is the one that an error asks for. */
 export function columnNamed(table: Table, ...names: string[]): Column {

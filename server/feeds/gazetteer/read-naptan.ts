@@ -2,10 +2,10 @@ import { distanceM, type LatLon } from '@/lib/domain/geo';
 import type { Place } from '@/lib/domain/place';
 
 import { FeedError } from '../feed-error';
-import { type ImportReport, note, tally } from '../import-report';
+import { note, tally } from '../import-report';
 import { readTable } from '../table';
 import type { TableFile } from '../table-file';
-import { positionReader } from './columns';
+import { positionReader, type Reading } from './columns';
 
 const STATION_TYPES = ['RLY', 'RSE', 'RPL'];
 const TAXI_RANK_TYPES = ['TXR', 'STR'];
@@ -23,7 +23,7 @@ function centralOf(stops: readonly LatLon[]): LatLon {
 }
 
 /** NaPTAN's stops, and the streets, villages and suburbs that they are said to be in. */
-export async function readNaptan(file: TableFile, report: ImportReport): Promise<Place[]> {
+export async function readNaptan(file: TableFile, { report, covers }: Reading): Promise<Place[]> {
   const [stops, streets]: Place[][] = [[], []];
   const localities = new Map<string, { name: string; parent: string; stops: LatLon[] }>();
   await readTable(file, (table) => {
@@ -44,6 +44,7 @@ export async function readNaptan(file: TableFile, report: ImportReport): Promise
       if (!at || name.isBlank()) {
         return note(report.skipped, file.name, 'stops with no name or usable position', atcoCode.text());
       }
+      if (!covers(at.lat, at.lon)) return note(report.skipped, file.name, 'stops beyond the coverage');
       const site = { ...at, locality: locality.text() || undefined };
       stops.push({ ...site, kind: STATION_TYPES.includes(type.text()) ? 'station' : 'stop', name: name.text() });
       if (STREET_NAME.test(street.text())) streets.push({ ...site, kind: 'street', name: street.text() });
@@ -55,7 +56,8 @@ export async function readNaptan(file: TableFile, report: ImportReport): Promise
       known.stops.push(at);
     };
   });
-  if (stops.length === 0) throw new FeedError(file.name, null, 'no row has a name, a latitude and a longitude');
+  if (stops.length === 0)
+    throw new FeedError(file.name, null, "no row has a name with a latitude and longitude in the network's coverage");
   tally(report.read, file.name, 'stops', stops.length);
 
   const settlements = [...localities.values()].map(({ name, parent, stops }): Place => ({

@@ -1,8 +1,8 @@
 import { FeedError } from '../feed-error';
-import { type ImportReport, note, tally } from '../import-report';
+import { note, tally } from '../import-report';
 import { readTable } from '../table';
 import type { TableFile } from '../table-file';
-import { columnNamed, positionReader } from './columns';
+import { columnNamed, positionReader, type Reading } from './columns';
 import { isWhole, numbersOf, readingsOf } from './postcode';
 
 /** In order of number, at 16 bytes each, so that all of Britain's fit in 30 MB. */
@@ -19,7 +19,7 @@ export const NO_POSTCODES: Postcodes = {
 };
 
 /** Reads the ONS Postcode Directory, or any CSV with a postcode, a latitude and a longitude. */
-export async function readPostcodes(file: TableFile, report: ImportReport): Promise<Postcodes> {
+export async function readPostcodes(file: TableFile, { report, covers }: Reading): Promise<Postcodes> {
   const [numbers, lats, lons]: number[][] = [[], [], []];
   await readTable(file, (table) => {
     const code = columnNamed(table, 'postcode', 'pcds', 'pcd', 'pcd7', 'pcd8');
@@ -31,13 +31,18 @@ export async function readPostcodes(file: TableFile, report: ImportReport): Prom
       if (!postcode) return note(report.skipped, file.name, 'rows without a whole postcode', code.text());
       const at = position();
       if (!at) return note(report.skipped, file.name, 'postcodes with no usable position', code.text());
+      if (!covers(at.lat, at.lon)) return note(report.skipped, file.name, 'postcodes beyond the coverage');
       numbers.push(numbersOf(postcode)[0]);
       lats.push(at.lat);
       lons.push(at.lon);
     };
   });
   if (numbers.length === 0) {
-    throw new FeedError(file.name, null, 'no row has a postcode with a latitude and longitude in degrees');
+    throw new FeedError(
+      file.name,
+      null,
+      "no row has a postcode with a latitude and longitude in the network's coverage",
+    );
   }
 
   const order = Array.from(numbers.keys())
