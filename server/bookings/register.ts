@@ -3,6 +3,7 @@ import { DAY_MS } from '@/lib/domain/instant';
 import type { Api } from '../http/api';
 import { OperatorDirectory } from '../operators/directory';
 import type { OperatorSettings } from '../operators/settings';
+import { fetchFromOwnServer } from '../operators/stand-in/own-server';
 import { registerStandIns, type StandIns } from '../operators/stand-in/stand-ins';
 import { registerBookingRoutes } from './booking-routes';
 import { registerCancelRoutes } from './cancel-routes';
@@ -28,8 +29,9 @@ export async function registerBookings(
   deps: BookingDeps & OperatorDeps,
 ): Promise<{ privacy: BookingPrivacy; standIns: StandIns | undefined }> {
   const { db, jobs, secret } = deps.storage;
-  const standIns = deps.standIns ? await registerStandIns(api, deps) : undefined;
-  const operators = new OperatorDirectory(deps.operators, standIns?.address, deps.send);
+  const send = deps.send ?? (deps.standIns ? fetchFromOwnServer(api, deps.publicUrl) : fetch);
+  const standIns = deps.standIns ? await registerStandIns(api, { ...deps, send }) : undefined;
+  const operators = new OperatorDirectory(deps.operators, standIns?.address, send);
   const links = new Links(deps.publicUrl, await secret('checkout'));
 
   const settleLater = jobs.define('settle-booking', async (id: string): Promise<void> => {
