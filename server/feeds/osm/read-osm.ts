@@ -152,7 +152,8 @@ export async function readOsm(path: string, options: OsmOptions = {}): Promise<O
   const report = emptyReport();
   const file = basename(path);
   for (const mode of STREET_MODES) {
-    const metres = graph.modes[mode].edges.lengthM.reduce((sum, lengthM) => sum + lengthM, 0);
+    const { edges, component } = graph.modes[mode];
+    const metres = component.reduce((sum, id, edge) => sum + (id > 0 ? edges.lengthM[edge] : 0), 0);
     tally(report.read, file, `kilometres of connected streets to ${mode} on`, Math.round(metres / 1000));
   }
   tally(

@@ -65,7 +65,7 @@ export class ModeRouter {
     private readonly geometry: Geometry,
   ) {
     this.aStar = new AStar(graph);
-    this.sweep = new Sweep(graph.nextCopy.length);
+    this.sweep = new Sweep(graph);
   }
 
   /** Null unless the loaded streets join the two. */
@@ -101,11 +101,8 @@ export class ModeRouter {
   travelsOf(pairs: readonly Ends[], leaving: boolean, maxSeconds: number): (Travel | null)[] {
     if (pairs.length === 0) return [];
     const { graph, sweep } = this;
-    const arcs = leaving ? graph.outgoing : graph.incoming;
-    sweep.clear();
-    for (const ramp of leaving ? rampsOn(graph, pairs[0].start) : rampsOff(graph, pairs[0].end)) {
-      sweep.seed(ramp.node, ramp.cost, ramp.distanceM);
-    }
+    if (leaving) sweep.start(rampsOn(graph, pairs[0].start), 'forward');
+    else sweep.start(rampsOff(graph, pairs[0].end), 'backward');
     return pairs.map((ends) => {
       const straight = shortcut(ends);
       if (straight) return straight;
@@ -114,10 +111,10 @@ export class ModeRouter {
       let cost = direct ? direct.cost : UNREACHED;
       let streetM = direct ? direct.distanceM : 0;
       for (const ramp of leaving ? rampsOff(graph, ends.end) : rampsOn(graph, ends.start)) {
-        sweep.settle(arcs, ramp.node, Math.min(limit, cost) - ramp.cost);
-        if (sweep.cost[ramp.node] + ramp.cost >= cost) continue;
-        cost = sweep.cost[ramp.node] + ramp.cost;
-        streetM = sweep.distanceM[ramp.node] + ramp.distanceM;
+        const total = sweep.costOf(ramp.junction, Math.min(limit, cost) - ramp.cost) + ramp.cost;
+        if (total >= cost) continue;
+        cost = total;
+        streetM = sweep.distanceM[ramp.junction] + ramp.distanceM;
       }
       return cost <= limit ? travelOf(ends, cost, streetM) : null;
     });

@@ -1,8 +1,8 @@
 import { MinHeap } from '../min-heap';
-import { LANDMARKS, leastCost } from './landmarks';
+import { LANDMARKS } from './landmarks';
 import { type Ramp, rampBetween, rampsOff, rampsOn } from './ramps';
 import type { Snap } from './snap';
-import { type ModeGraph, NONE, UNREACHED } from './street-graph';
+import { BARRED, type ModeGraph, NONE, UNREACHED } from './street-graph';
 
 /** A way from one snapped point to another. Its first and last steps are taken in part. */
 export interface Trail {
@@ -11,111 +11,126 @@ export interface Trail {
   steps: number[];
 }
 
-/** Each ramp's cost is rounded, and so is the target's distance from a landmark. */
-const ROUNDING_SLACK = 2;
-
 /** The quickest way between two points of one component, by A* with landmarks. */
 export class AStar {
   private readonly cost: Int32Array;
+  /** No way from the junction to the target costs less. */
   private readonly bound: Int32Array;
-  private readonly previous: Int32Array;
+  /** The step that reached the junction, or its complement where that was a ramp. */
   private readonly stepIn: Int32Array;
   private readonly reached: Int32Array;
   private reachedCount = 0;
-  private readonly targetCosts = new Int32Array(LANDMARKS);
+  /** The least and the most that the target can be from each landmark, in the table's units. */
+  private readonly nearest = new Int32Array(LANDMARKS);
+  private readonly furthest = new Int32Array(LANDMARKS);
   private readonly queue = new MinHeap();
 
   constructor(private readonly graph: ModeGraph) {
-    const nodeCount = graph.nextCopy.length;
-    this.cost = new Int32Array(nodeCount).fill(UNREACHED);
-    this.bound = new Int32Array(nodeCount);
-    this.previous = new Int32Array(nodeCount);
-    this.stepIn = new Int32Array(nodeCount);
-    this.reached = new Int32Array(nodeCount);
+    const { junctionCount } = graph.edges;
+    this.cost = new Int32Array(junctionCount).fill(UNREACHED);
+    this.bound = new Int32Array(junctionCount);
+    this.stepIn = new Int32Array(junctionCount);
+    this.reached = new Int32Array(junctionCount);
   }
 
   /** Null if it would cost more than `maxCost`. */
   search(from: Snap, to: Snap, maxCost: number): Trail | null {
     const { graph, cost, bound, queue } = this;
-    const { first, node: head, cost: arcCost, step } = graph.outgoing;
-    this.aimAt(to);
+    const { first, steps } = graph.exits;
+    const { tail } = graph.edges;
+    const stepCost = graph.cost;
     const starts = rampsOn(graph, from);
-    for (const ramp of starts) this.reach(ramp.node, ramp.cost, NONE, ramp.step);
-
     const ends = rampsOff(graph, to);
+    this.aimAt(ends);
+    for (const ramp of starts) if (ramp.cost < cost[ramp.junction]) this.reach(ramp.junction, ramp.cost, ~ramp.step);
+
     const direct = rampBetween(graph, from, to);
     let best = direct && direct.cost <= maxCost ? direct : null;
     let bestCost = best ? best.cost : maxCost + 1;
-    const nearEnd = Math.max(...ends.map((ramp) => ramp.cost));
+    const longestRamp = ends.reduce((most, ramp) => Math.max(most, ramp.cost), 0);
     while (queue.size > 0 && queue.leastKey < bestCost) {
       const key = queue.leastKey;
-      const node = queue.pop();
-      const soFar = cost[node];
-      if (key > soFar + bound[node]) continue;
-      if (bound[node] <= nearEnd) {
+      const junction = queue.pop();
+      const soFar = cost[junction];
+      if (key > soFar + bound[junction]) continue;
+      if (bound[junction] <= longestRamp) {
         for (const ramp of ends) {
-          if (ramp.node !== node || soFar + ramp.cost >= bestCost) continue;
+          if (ramp.junction !== junction || soFar + ramp.cost >= bestCost) continue;
           best = ramp;
           bestCost = soFar + ramp.cost;
         }
       }
-      for (let arc = first[node], end = first[node + 1]; arc < end; arc++) {
-        const total = soFar + arcCost[arc];
-        if (total < cost[head[arc]]) this.reach(head[arc], total, node, step[arc]);
+      for (let exit = first[junction], end = first[junction + 1]; exit < end; exit++) {
+        const step = steps[exit];
+        const next = tail[step ^ 1];
+        const further = stepCost[step];
+        // A dead end leads nowhere. If the target is down one, a ramp gets there first.
+        if (soFar + further < cost[next] && further !== BARRED && first[next + 1] - first[next] > 1) {
+          this.reach(next, soFar + further, step);
+        }
       }
     }
     return best && this.trailTo(best, bestCost, starts);
   }
 
-  private aimAt({ edge, share }: Snap): void {
+  private aimAt(ends: readonly Ramp[]): void {
     for (let at = 0; at < this.reachedCount; at++) this.cost[this.reached[at]] = UNREACHED;
     this.reachedCount = 0;
     this.queue.clear();
-    const { edges, landmarkCosts } = this.graph;
-    const whole = leastCost(edges, edge);
-    for (let landmark = 0; landmark < LANDMARKS; landmark++) {
-      const tail = landmarkCosts[edges.tail[2 * edge] * LANDMARKS + landmark];
-      const head = landmarkCosts[edges.tail[2 * edge + 1] * LANDMARKS + landmark];
-      // Both ends are at 0 only in a component without landmarks, where nothing can be bounded.
-      this.targetCosts[landmark] = tail + head === 0 ? 0 : Math.min(tail + whole * share, head + whole * (1 - share));
+    const { costs, unit } = this.graph.landmarks;
+    const { nearest, furthest } = this;
+    nearest.fill(UNREACHED);
+    furthest.fill(-UNREACHED);
+    for (const ramp of ends) {
+      // One less, because the table is rounded down.
+      const rampUnits = Math.floor(ramp.cost / unit) - 1;
+      for (let landmark = 0; landmark < LANDMARKS; landmark++) {
+        const units = costs[ramp.junction * LANDMARKS + landmark];
+        nearest[landmark] = Math.min(nearest[landmark], units + rampUnits);
+        furthest[landmark] = Math.max(furthest[landmark], units - rampUnits);
+      }
     }
   }
 
-  private reach(node: number, cost: number, previous: number, step: number): void {
-    if (cost >= this.cost[node]) return;
-    if (this.cost[node] === UNREACHED) {
-      this.reached[this.reachedCount++] = node;
-      this.bound[node] = this.boundFrom(node);
+  private reach(junction: number, cost: number, step: number): void {
+    if (this.cost[junction] === UNREACHED) {
+      this.reached[this.reachedCount++] = junction;
+      this.bound[junction] = this.boundFrom(junction);
     }
-    this.cost[node] = cost;
-    this.previous[node] = previous;
-    this.stepIn[node] = step;
-    this.queue.push(cost + this.bound[node], node);
+    this.cost[junction] = cost;
+    this.stepIn[junction] = step;
+    this.queue.push(cost + this.bound[junction], junction);
   }
 
-  /** By the triangle inequality, no way to the target is quicker. */
-  private boundFrom(node: number): number {
-    const { targetCosts } = this;
-    const { landmarkCosts } = this.graph;
-    let bound = ROUNDING_SLACK;
-    for (let landmark = 0, at = node * LANDMARKS; landmark < LANDMARKS; landmark++, at++) {
-      const difference = (landmarkCosts[at] - targetCosts[landmark]) | 0;
-      const sign = difference >> 31;
-      const gain = ((difference ^ sign) - sign - bound) | 0;
-      bound = (bound + (gain & ~(gain >> 31))) | 0;
+  /** By the triangle inequality: the target is at least as far as the difference in their distances from a landmark. */
+  private boundFrom(junction: number): number {
+    const { nearest, furthest } = this;
+    const { costs, unit } = this.graph.landmarks;
+    let bound = 0;
+    for (let landmark = 0, at = junction * LANDMARKS; landmark < LANDMARKS; landmark++, at++) {
+      bound = greater(bound, greater(nearest[landmark] - costs[at], costs[at] - furthest[landmark]));
     }
-    return bound - ROUNDING_SLACK;
+    return bound * unit;
   }
 
-  private trailTo(end: Ramp, cost: number, starts: Ramp[]): Trail {
+  private trailTo(end: Ramp, cost: number, starts: readonly Ramp[]): Trail {
+    const { tail, lengthM } = this.graph.edges;
     const steps = [end.step];
     let distanceM = end.distanceM;
-    for (let node = end.node; node !== NONE; node = this.previous[node]) {
-      const step = this.stepIn[node];
-      const start = this.previous[node] === NONE ? starts.find((ramp) => ramp.step === step) : undefined;
-      distanceM += start ? start.distanceM : this.graph.edges.lengthM[step >> 1];
+    if (end.junction === NONE) return { cost, distanceM, steps };
+    let step = this.stepIn[end.junction];
+    for (; step >= 0; step = this.stepIn[tail[step]]) {
+      distanceM += lengthM[step >> 1];
       steps.push(step);
     }
-    return { cost, distanceM, steps: steps.reverse() };
+    const [start] = starts.filter((ramp) => ramp.step === ~step);
+    steps.push(start.step);
+    return { cost, distanceM: distanceM + start.distanceM, steps: steps.reverse() };
   }
+}
+
+/** `Math.max` without the branch, which the processor would often mispredict here. */
+function greater(a: number, b: number): number {
+  const shortfall = (a - b) | 0;
+  return (a - (shortfall & (shortfall >> 31))) | 0;
 }

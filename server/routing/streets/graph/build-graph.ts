@@ -1,52 +1,85 @@
 import { type Box, buildGrid, stretchBox } from '../grid';
-import { type StreetMode, byMode } from '../street-route';
-import { buildArcs, reversed } from './arcs';
-import { connectedNetworks } from './components';
-import { cutEdges, selectEdges } from './edges';
+import type { StreetMode } from '../street-route';
+import { barIslands } from './components';
+import { cutEdges } from './edges';
+import { buildExits } from './exits';
+import { type Variant, copyJunctions } from './junction-copies';
 import { measureLandmarks } from './landmarks';
-import { E7, type Edges, type Geometry, type ModeGraph, NONE, type StreetGraph } from './street-graph';
+import { BARRED, E7, type Edges, type Geometry, type ModeGraph, type StreetGraph } from './street-graph';
 import type { StreetWays } from './street-ways';
-import { applyTurnRestrictions } from './turns';
+import { turnBans } from './turn-bans';
 
-const GRID_CELL_E7 = 0.001 * E7;
-const NEIGHBOURHOOD_E7 = 0.01 * E7;
+const GRID_CELL_E7 = 0.0015 * E7;
 
 /** The share of points, on each side, that are taken to trail past the extract's edge. */
 const TRAILING_SHARE = 0.002;
 const BOUNDS_SAMPLE = 20_000;
 
-/** Neighbours on the ground become neighbours in memory, which is most of a large search's speed. */
-function inMapOrder(edges: Edges, kept: Int32Array, { latE7, lonE7 }: Geometry): Int32Array {
-  const { items } = buildGrid(kept.length, NEIGHBOURHOOD_E7, (box, at) => {
-    const point = edges.point[2 * kept[at]];
-    stretchBox(box, lonE7[point], latE7[point]);
-  });
-  return items.map((at) => kept[at]);
+function lengthened<Column extends Int32Array | Float32Array | Uint8Array>(column: Column, extra: number): Column {
+  if (extra === 0) return column;
+  const longer = new (column.constructor as new (length: number) => Column)(column.length + extra);
+  longer.set(column);
+  return longer;
 }
 
-function buildModeGraph(ways: StreetWays, geometry: Geometry, mode: StreetMode): ModeGraph {
-  const all = cutEdges(ways, geometry, mode);
-  const networks = connectedNetworks(all.edges, all.junctions);
-  const connected = networks.component.map((_, edge) => edge).filter((edge) => networks.component[edge] !== NONE);
-  const kept = inMapOrder(all.edges, connected, geometry);
-  const { edges, junctions } = selectEdges(all.edges, all.junctions, kept);
-  const component = kept.map((edge) => networks.component[edge]);
+/** Appends an edge for each variant, in order, with the shape of the edge that it stands for. */
+function appendVariants(edges: Edges, variants: Variant[]): void {
+  const count = edges.lengthM.length;
+  edges.tail = lengthened(edges.tail, 2 * variants.length);
+  edges.point = lengthened(edges.point, 2 * variants.length);
+  edges.lengthM = lengthened(edges.lengthM, variants.length);
+  edges.traits = lengthened(edges.traits, variants.length);
+  variants.forEach(({ step, from, to }, at) => {
+    const [edge, source] = [count + at, step >> 1];
+    edges.tail.set(step & 1 ? [to, from] : [from, to], 2 * edge);
+    edges.point.copyWithin(2 * edge, 2 * source, 2 * source + 2);
+    edges.lengthM[edge] = edges.lengthM[source];
+    edges.traits[edge] = edges.traits[source];
+  });
+}
 
-  const { junctionOf, nextCopy, forEachArc } = applyTurnRestrictions(ways, edges, junctions, mode);
-  const inLargest = edges.tail[2 * component.indexOf(networks.largest)];
-  return {
-    edges,
-    component,
-    outgoing: buildArcs(junctionOf.length, edges, forEachArc),
-    incoming: buildArcs(junctionOf.length, edges, reversed(forEachArc)),
-    nextCopy,
-    landmarkCosts: measureLandmarks(edges, junctions, junctionOf, inLargest),
-    grid: buildGrid(edges.count, GRID_CELL_E7, (box, edge) => {
-      for (let point = edges.point[2 * edge]; point <= edges.point[2 * edge + 1]; point++) {
-        stretchBox(box, geometry.lonE7[point], geometry.latE7[point]);
-      }
-    }),
-  };
+/** Opens one mode's variants, which are the edges from `firstEdge` on, and bars the steps that they replace. */
+function openVariants(
+  { tail }: Edges,
+  plainCost: Int32Array,
+  variants: Variant[],
+  firstEdge: number,
+): Pick<ModeGraph, 'cost' | 'variants'> {
+  const cost = lengthened(plainCost, tail.length - plainCost.length).fill(BARRED, plainCost.length);
+  const byStep = new Map<number, number[]>();
+  variants.forEach(({ step, from }, at) => {
+    const variant = 2 * (firstEdge + at) + (step & 1);
+    cost[variant] = plainCost[step];
+    if (from === tail[step]) cost[step] = BARRED;
+    byStep.set(step, [...(byStep.get(step) ?? []), variant]);
+  });
+  return { cost, variants: byStep };
+}
+
+/** A graph for each of `modes`, over one set of edges. */
+function buildModeGraphs(ways: StreetWays, geometry: Geometry, modes: readonly StreetMode[]): ModeGraph[] {
+  const { edges, costs } = cutEdges(ways, geometry, modes);
+  const grid = buildGrid(edges.lengthM.length, GRID_CELL_E7, (box, edge) => {
+    for (let point = edges.point[2 * edge]; point <= edges.point[2 * edge + 1]; point++) {
+      stretchBox(box, geometry.lonE7[point], geometry.latE7[point]);
+    }
+  });
+
+  let exits = buildExits(edges);
+  const components = costs.map((cost) => barIslands(edges, exits, cost));
+  const variants = modes.map((mode, at) => {
+    const streets = { edges, exits, cost: costs[at] };
+    return copyJunctions(turnBans(ways, streets, mode), streets, () => edges.junctionCount++);
+  });
+  const plainEdges = edges.lengthM.length;
+  appendVariants(edges, variants.flat());
+  if (edges.lengthM.length > plainEdges) exits = buildExits(edges);
+
+  return components.map((component, at) => {
+    const firstEdge = plainEdges + variants.slice(0, at).flat().length;
+    const graph = { edges, exits, grid, component, ...openVariants(edges, costs[at], variants[at], firstEdge) };
+    return { ...graph, landmarks: measureLandmarks(graph) };
+  });
 }
 
 function boundsOf({ latE7, lonE7 }: Geometry): Box {
@@ -65,5 +98,8 @@ export function buildStreetGraph(ways: StreetWays): StreetGraph {
     latE7: ways.nodes.map((node) => ways.latE7[node]),
     lonE7: ways.nodes.map((node) => ways.lonE7[node]),
   };
-  return { geometry, bounds: boundsOf(geometry), modes: byMode((mode) => buildModeGraph(ways, geometry, mode)) };
+  // A bike can be wheeled wherever one can walk. Cars have far fewer junctions, and are quicker with their own.
+  const [walk, cycle] = buildModeGraphs(ways, geometry, ['walk', 'cycle']);
+  const [drive] = buildModeGraphs(ways, geometry, ['drive']);
+  return { geometry, bounds: boundsOf(geometry), modes: { walk, cycle, drive } };
 }

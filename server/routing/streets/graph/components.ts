@@ -1,5 +1,4 @@
-import { buildArcs, openSteps } from './arcs';
-import { type Arcs, type Edges, NONE } from './street-graph';
+import { BARRED, type Edges, type Exits, NONE } from './street-graph';
 
 /** A network of its own, such as a large island's. Less is a mapping slip, a private estate or the stub of a cut road. */
 const SMALLEST_NETWORK_M = 30_000;
@@ -7,11 +6,11 @@ const SMALLEST_NETWORK_M = 30_000;
 const SMALLEST_SHARE = 0.2;
 
 /** Tarjan's strongly connected components, without recursion. */
-function strongComponents({ first, node: head }: Arcs): Int32Array {
+function strongComponents({ tail }: Edges, { first, steps }: Exits, cost: Int32Array): Int32Array {
   const count = first.length - 1;
   const component = new Int32Array(count).fill(NONE);
   const [order, lowest, unassigned, trail] = [0, 1, 2, 3].map(() => new Int32Array(count));
-  const nextArc = first.slice();
+  const nextExit = first.slice();
   let [visited, waiting, depth] = [0, 0, 0];
   const enter = (node: number): void => {
     order[node] = lowest[node] = ++visited;
@@ -21,8 +20,10 @@ function strongComponents({ first, node: head }: Arcs): Int32Array {
     if (order[root] === 0) enter(root);
     while (depth > 0) {
       const node = trail[depth - 1];
-      if (nextArc[node] < first[node + 1]) {
-        const next = head[nextArc[node]++];
+      if (nextExit[node] < first[node + 1]) {
+        const step = steps[nextExit[node]++];
+        if (cost[step] === BARRED) continue;
+        const next = tail[step ^ 1];
         if (order[next] === 0) enter(next);
         else if (component[next] === NONE) lowest[node] = Math.min(lowest[node], order[next]);
         continue;
@@ -34,18 +35,31 @@ function strongComponents({ first, node: head }: Arcs): Int32Array {
   return component;
 }
 
-/** By edge: its component, or `NONE` if a journey that started there would be stranded. Names the largest too. */
-export function connectedNetworks(edges: Edges, junctions: number): { component: Int32Array; largest: number } {
-  const ofJunction = strongComponents(buildArcs(junctions, edges, openSteps(edges)));
-  const lengthM = new Float64Array(junctions);
-  let largest = 0;
-  const component = new Int32Array(edges.count).map((_, edge) => {
+/**
+ * Bars every edge on which a journey would be stranded, so that points snap to the connected streets. Returns each
+ * edge's component, counting from 1 for the largest, or 0 if it is barred.
+ */
+export function barIslands(edges: Edges, exits: Exits, cost: Int32Array): Uint16Array {
+  const ofJunction = strongComponents(edges, exits, cost);
+  const strongComponentOf = (edge: number): number => {
     const id = ofJunction[edges.tail[2 * edge]];
-    if (id !== ofJunction[edges.tail[2 * edge + 1]]) return NONE;
-    lengthM[id] += edges.lengthM[edge];
-    if (lengthM[id] > lengthM[largest]) largest = id;
-    return id;
+    const isOpen = cost[2 * edge] !== BARRED || cost[2 * edge + 1] !== BARRED;
+    return isOpen && id === ofJunction[edges.tail[2 * edge + 1]] ? id : NONE;
+  };
+  const lengthsM = new Float32Array(edges.junctionCount);
+  edges.lengthM.forEach((lengthM, edge) => {
+    const id = strongComponentOf(edge);
+    if (id !== NONE) lengthsM[id] += lengthM;
   });
-  const leastM = Math.min(SMALLEST_NETWORK_M, SMALLEST_SHARE * lengthM[largest]);
-  return { component: component.map((id) => (id !== NONE && lengthM[id] >= leastM ? id : NONE)), largest };
+  const leastM = Math.min(SMALLEST_NETWORK_M, SMALLEST_SHARE * lengthsM.reduce((a, b) => Math.max(a, b), 0));
+  const kept: number[] = [];
+  lengthsM.forEach((lengthM, id) => lengthM > 0 && lengthM >= leastM && kept.push(id));
+  const numbers = new Map(kept.sort((a, b) => lengthsM[b] - lengthsM[a]).map((id, rank) => [id, rank + 1]));
+
+  const component = new Uint16Array(edges.lengthM.length);
+  for (let edge = 0; edge < component.length; edge++) {
+    component[edge] = numbers.get(strongComponentOf(edge)) ?? 0;
+    if (component[edge] === 0) cost.fill(BARRED, 2 * edge, 2 * edge + 2);
+  }
+  return component;
 }

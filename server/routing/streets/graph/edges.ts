@@ -1,5 +1,6 @@
 import { haversineM } from '@/lib/domain/geo';
 
+import { buildGrid, stretchBox } from '../grid';
 import { secondsAt } from '../speeds';
 import type { StreetMode } from '../street-route';
 import { BARRED, COST_PER_SECOND, E7, type Edges, type Geometry, NONE } from './street-graph';
@@ -7,93 +8,104 @@ import { Obstacle, type StreetWays, Trait } from './street-ways';
 
 /** The mean wait at traffic lights, counting the times that they are green. */
 const SIGNAL_WAIT_SEC: Record<StreetMode, number> = { walk: 0, cycle: 8, drive: 10 };
+const NEIGHBOURHOOD_E7 = 0.01 * E7;
+const JUNCTION = 2;
 
 export function segmentM({ latE7, lonE7 }: Geometry, point: number): number {
   return haversineM(latE7[point] / E7, lonE7[point] / E7, latE7[point + 1] / E7, lonE7[point + 1] / E7);
 }
 
-function emptyEdges(count: number): Edges {
-  const [tail, cost, point] = [0, 1, 2].map(() => new Int32Array(2 * count));
-  return { count, tail, cost, point, lengthM: new Float32Array(count), traits: new Uint8Array(count) };
+/** Neighbours on the ground become neighbours in memory, which is much of a large search's speed. */
+function openWaysInMapOrder(ways: StreetWays, geometry: Geometry, modes: readonly StreetMode[]): Int32Array {
+  const isOpen = ways.rules.map(({ kmh }) => modes.some((mode) => kmh[mode][0] + kmh[mode][1] > 0));
+  const { items } = buildGrid(ways.rulesOfWay.length, NEIGHBOURHOOD_E7, (box, way) =>
+    stretchBox(box, geometry.lonE7[ways.firstPoint[way]], geometry.latE7[ways.firstPoint[way]]),
+  );
+  let count = 0;
+  for (const way of items) if (isOpen[ways.rulesOfWay[way]]) items[count++] = way;
+  return items.subarray(0, count);
 }
 
-/** Cuts the ways that a mode can use at its junctions. A barrier that stops the mode is a dead end on each side. */
-export function cutEdges(ways: StreetWays, geometry: Geometry, mode: StreetMode): { edges: Edges; junctions: number } {
+/**
+ * Cuts the ways that any of `modes` can use at their junctions, and gives each mode's costs. Streets meet a barrier
+ * through edges of no length, barred to the modes that it stops, so that each side can still be reached.
+ */
+export function cutEdges(
+  ways: StreetWays,
+  geometry: Geometry,
+  modes: readonly StreetMode[],
+): { edges: Edges; costs: Int32Array[] } {
   const { firstPoint, nodes, obstacles, rules, rulesOfWay } = ways;
-  const open = rules.map(({ kmh }) => kmh[mode][0] > 0 || kmh[mode][1] > 0);
-  const forEachOpenWay = (visit: (way: number, first: number, last: number) => void): void => {
-    for (let way = 0; way < rulesOfWay.length; way++) {
-      if (open[rulesOfWay[way]]) visit(way, firstPoint[way], firstPoint[way + 1] - 1);
-    }
-  };
+  const openWays = openWaysInMapOrder(ways, geometry, modes);
+  const barriers = modes.reduce((bits, mode) => bits | Obstacle[mode], 0);
+  const isBarrier = (point: number): boolean => (obstacles[nodes[point]] & barriers) !== 0;
 
   const uses = new Uint8Array(obstacles.length);
-  forEachOpenWay((_, first, last) => {
+  for (const way of openWays) {
+    const [first, last] = [firstPoint[way], firstPoint[way + 1] - 1];
     for (let point = first; point <= last; point++) {
-      const node = nodes[point];
-      uses[node] = point === first || point === last || uses[node] > 0 || obstacles[node] & Obstacle[mode] ? 2 : 1;
+      const isCut = point === first || point === last || uses[nodes[point]] > 0 || isBarrier(point);
+      uses[nodes[point]] = isCut ? JUNCTION : 1;
     }
-  });
-  let count = 0;
-  forEachOpenWay((_, first, last) => {
-    for (let point = first + 1; point <= last; point++) if (uses[nodes[point]] === 2) count++;
-  });
-
-  const junctionOfNode = new Int32Array(obstacles.length).fill(NONE);
-  let junctions = 0;
-  const junctionAt = (node: number): number => {
-    if (junctionOfNode[node] === NONE || obstacles[node] & Obstacle[mode]) junctionOfNode[node] = junctions++;
-    return junctionOfNode[node];
+  }
+  const forEachStretch = (visit: (way: number, start: number, end: number) => void): void => {
+    for (const way of openWays) {
+      for (let start = firstPoint[way], point = start + 1; point < firstPoint[way + 1]; point++) {
+        if (uses[nodes[point]] !== JUNCTION) continue;
+        visit(way, start, point);
+        start = point;
+      }
+    }
   };
+  let count = 0;
+  forEachStretch((_, start, end) => (count += 1 + Number(isBarrier(start)) + Number(isBarrier(end))));
 
-  const edges = emptyEdges(count);
+  const edges: Edges = {
+    junctionCount: 0,
+    tail: new Int32Array(2 * count),
+    point: new Int32Array(2 * count),
+    lengthM: new Float32Array(count),
+    traits: new Uint8Array(count),
+  };
+  const costs = modes.map(() => new Int32Array(2 * count));
   let edge = 0;
-  const addEdge = (way: number, start: number, end: number): void => {
+  const addEdge = (way: number, start: number, end: number, from: number, to: number): void => {
     const { kmh, traits } = rules[rulesOfWay[way]];
     let lengthM = 0;
-    let waitSec = 0;
-    edges.traits[edge] = traits;
+    let signals = 0;
+    edges.traits[edge] = traits | (start === end ? Trait.noJoining : 0);
     for (let point = start; point <= end; point++) {
       if (point < end) lengthM += segmentM(geometry, point);
       const obstacle = obstacles[nodes[point]];
       if (obstacle & Obstacle.steps) edges.traits[edge] |= Trait.steps;
-      if (obstacle & Obstacle.signals) waitSec += SIGNAL_WAIT_SEC[mode] / (point === start || point === end ? 2 : 1);
+      if (obstacle & Obstacle.signals) signals += point === start || point === end ? 0.5 : 1;
     }
     edges.lengthM[edge] = lengthM;
     for (let against = 0; against <= 1; against++) {
       const step = 2 * edge + against;
-      const speed = kmh[mode][against];
       edges.point[step] = against ? end : start;
-      edges.tail[step] = junctionAt(nodes[edges.point[step]]);
-      edges.cost[step] = speed > 0 ? Math.ceil((secondsAt(speed, lengthM) + waitSec) * COST_PER_SECOND) || 1 : BARRED;
+      edges.tail[step] = against ? to : from;
+      for (let at = 0; at < modes.length; at++) {
+        const mode = modes[at];
+        const speed = start === end && obstacles[nodes[start]] & Obstacle[mode] ? 0 : kmh[mode][against];
+        const seconds = secondsAt(speed, lengthM) + signals * SIGNAL_WAIT_SEC[mode];
+        costs[at][step] = speed > 0 ? Math.max(1, Math.ceil(seconds * COST_PER_SECOND)) : BARRED;
+      }
     }
     edge++;
   };
-  forEachOpenWay((way, first, last) => {
-    for (let start = first, point = first + 1; point <= last; point++) {
-      if (uses[nodes[point]] < 2) continue;
-      addEdge(way, start, point);
-      start = point;
-    }
-  });
-  return { edges, junctions };
-}
 
-/** The edges listed in `kept`, in that order, with their junctions numbered afresh as they are met. */
-export function selectEdges(all: Edges, allJunctions: number, kept: Int32Array): { edges: Edges; junctions: number } {
-  const edges = emptyEdges(kept.length);
-  const renumbered = new Int32Array(allJunctions).fill(NONE);
-  let junctions = 0;
-  kept.forEach((source, edge) => {
-    edges.lengthM[edge] = all.lengthM[source];
-    edges.traits[edge] = all.traits[source];
-    for (let against = 0; against <= 1; against++) {
-      const tail = all.tail[2 * source + against];
-      if (renumbered[tail] === NONE) renumbered[tail] = junctions++;
-      edges.tail[2 * edge + against] = renumbered[tail];
-      edges.cost[2 * edge + against] = all.cost[2 * source + against];
-      edges.point[2 * edge + against] = all.point[2 * source + against];
-    }
+  const junctionOfNode = new Int32Array(obstacles.length).fill(NONE);
+  const junctionAt = (point: number): number => {
+    if (junctionOfNode[nodes[point]] === NONE) junctionOfNode[nodes[point]] = edges.junctionCount++;
+    return junctionOfNode[nodes[point]];
+  };
+  forEachStretch((way, start, end) => {
+    const from = isBarrier(start) ? edges.junctionCount++ : junctionAt(start);
+    const to = isBarrier(end) ? edges.junctionCount++ : junctionAt(end);
+    if (isBarrier(start)) addEdge(way, start, start, junctionAt(start), from);
+    addEdge(way, start, end, from, to);
+    if (isBarrier(end)) addEdge(way, end, end, to, junctionAt(end));
   });
-  return { edges, junctions };
+  return { edges, costs };
 }

@@ -1,47 +1,40 @@
-import { buildArcs } from './arcs';
-import { BARRED, type Edges, UNREACHED } from './street-graph';
+import { BARRED, type Landmarks, type ModeGraph, UNREACHED } from './street-graph';
 import { Sweep } from './sweep';
 
-export const LANDMARKS = 12;
-
-/** The cost of an edge in its quicker direction. */
-export function leastCost({ cost }: Edges, edge: number): number {
-  const [along, against] = [cost[2 * edge], cost[2 * edge + 1]];
-  return along === BARRED || against === BARRED ? Math.max(along, against) : Math.min(along, against);
-}
+export const LANDMARKS = 16;
+const MAX_UNITS = 2 ** 16 - 1;
 
 /**
  * The table for A* with landmarks (Goldberg and Harrelson's ALT), each as far as can be from those before it. Every
- * edge counts as two-way at its quicker speed, so one table bounds both directions. Other components than `start`'s
- * get zeros.
+ * edge counts as two-way at its quicker speed, so one table bounds both directions. Only the largest component has
+ * landmarks: the others get zeros.
  */
-export function measureLandmarks(edges: Edges, junctions: number, junctionOf: number[], start: number): Int32Array {
-  const table = new Int32Array(junctionOf.length * LANDMARKS);
-  if (junctions === 0) return table;
-  const arcs = buildArcs(junctions, edges, (visit) =>
-    edges.tail.forEach((tail, step) => visit(tail, edges.tail[step ^ 1], step, leastCost(edges, step >> 1))),
+export function measureLandmarks({ edges, exits, cost, component }: Omit<ModeGraph, 'landmarks'>): Landmarks {
+  const { junctionCount } = edges;
+  const landmarks = { costs: new Uint16Array(junctionCount * LANDMARKS), unit: 1 };
+  const inLargest = component.findIndex((id, edge) => id === 1 && cost[2 * edge] + cost[2 * edge + 1] > 2 * BARRED);
+  if (inLargest < 0) return landmarks;
+
+  const eitherWay = cost.map((along, step) =>
+    along === BARRED || cost[step ^ 1] === BARRED ? Math.max(along, cost[step ^ 1]) : Math.min(along, cost[step ^ 1]),
   );
-  const sweep = new Sweep(junctions);
-  const nearestLandmark = new Int32Array(junctions).fill(UNREACHED);
-  let from = start;
-  // The first sweep only finds the edge of the map.
+  const sweep = new Sweep({ edges, exits, cost: eitherWay });
+  const toNearestLandmark = new Int32Array(junctionCount).fill(UNREACHED);
+  let from = edges.tail[2 * inLargest];
+  // The first sweep only finds the edge of the map, and its size.
   for (let landmark = -1; landmark < LANDMARKS; landmark++) {
-    sweep.clear();
-    sweep.seed(from, 0, 0);
+    sweep.start([{ junction: from, cost: 0, distanceM: 0 }], 'forward');
     let furthest = -1;
-    for (let junction = 0; junction < junctions; junction++) {
-      sweep.settle(arcs, junction, UNREACHED);
-      const cost = sweep.cost[junction];
-      if (cost === UNREACHED) continue;
-      if (landmark >= 0) table[junction * LANDMARKS + landmark] = cost;
-      nearestLandmark[junction] = landmark === 0 ? cost : Math.min(nearestLandmark[junction], cost);
-      if (nearestLandmark[junction] <= furthest) continue;
-      furthest = nearestLandmark[junction];
+    for (let junction = 0; junction < junctionCount; junction++) {
+      const measured = sweep.costOf(junction, UNREACHED);
+      if (measured === UNREACHED) continue;
+      if (landmark >= 0) landmarks.costs[junction * LANDMARKS + landmark] = measured / landmarks.unit;
+      toNearestLandmark[junction] = landmark === 0 ? measured : Math.min(toNearestLandmark[junction], measured);
+      if (toNearestLandmark[junction] <= furthest) continue;
+      furthest = toNearestLandmark[junction];
       from = junction;
     }
+    if (landmark < 0) landmarks.unit = Math.floor((2 * furthest) / MAX_UNITS) + 1;
   }
-  for (let copy = junctions; copy < junctionOf.length; copy++) {
-    table.copyWithin(copy * LANDMARKS, junctionOf[copy] * LANDMARKS, (junctionOf[copy] + 1) * LANDMARKS);
-  }
-  return table;
+  return landmarks;
 }

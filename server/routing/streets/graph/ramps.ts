@@ -1,53 +1,46 @@
 import type { Snap } from './snap';
 import { BARRED, type ModeGraph, NONE } from './street-graph';
 
-/** The part of an edge between a snapped point and one of the graph's nodes. */
+/** The part of an edge between a snapped point and a junction. */
 export interface Ramp {
-  node: number;
+  junction: number;
   step: number;
   cost: number;
   distanceM: number;
 }
 
-/** How far along a step a snapped point is, from 0 to 1. */
-function shareAlong(snap: Snap, step: number): number {
-  return step & 1 ? 1 - snap.share : snap.share;
+function ramp({ edges, cost }: ModeGraph, junction: number, step: number, share: number): Ramp {
+  return { junction, step, cost: Math.round(cost[step] * share), distanceM: edges.lengthM[step >> 1] * share };
 }
 
-function ramp({ edges }: ModeGraph, node: number, step: number, share: number): Ramp {
-  return { node, step, cost: Math.round(edges.cost[step] * share), distanceM: edges.lengthM[step >> 1] * share };
+/** `ahead` is 1 for the ramps that leave the point, and 0 for those that arrive at it. */
+function rampsAt(graph: ModeGraph, { edge, share }: Snap, ahead: 0 | 1): Ramp[] {
+  const ramps: Ramp[] = [];
+  const add = (step: number): void => {
+    const end = step ^ ahead;
+    if (graph.cost[step] !== BARRED) ramps.push(ramp(graph, graph.edges.tail[end], step, end & 1 ? 1 - share : share));
+  };
+  for (let step = 2 * edge; step <= 2 * edge + 1; step++) {
+    add(step);
+    graph.variants.get(step)?.forEach(add);
+  }
+  return ramps;
 }
 
-/** From a point to the nodes ahead of it. */
+/** From a point to the junctions ahead of it. */
 export function rampsOn(graph: ModeGraph, snap: Snap): Ramp[] {
-  const { outgoing, edges } = graph;
-  const ramps: Ramp[] = [];
-  for (let step = 2 * snap.edge; step <= 2 * snap.edge + 1; step++) {
-    if (edges.cost[step] === BARRED) continue;
-    const arc = outgoing.step.indexOf(step, outgoing.first[edges.tail[step]]);
-    ramps.push(ramp(graph, outgoing.node[arc], step, 1 - shareAlong(snap, step)));
-  }
-  return ramps;
+  return rampsAt(graph, snap, 1);
 }
 
-/** To a point from each node that may turn into its edge. */
+/** To a point from each junction that may turn into its edge. */
 export function rampsOff(graph: ModeGraph, snap: Snap): Ramp[] {
-  const { outgoing, edges, nextCopy } = graph;
-  const ramps: Ramp[] = [];
-  for (let step = 2 * snap.edge; step <= 2 * snap.edge + 1; step++) {
-    for (let node = edges.tail[step]; node !== NONE; node = nextCopy[node]) {
-      for (let arc = outgoing.first[node]; arc < outgoing.first[node + 1]; arc++) {
-        if (outgoing.step[arc] === step) ramps.push(ramp(graph, node, step, shareAlong(snap, step)));
-      }
-    }
-  }
-  return ramps;
+  return rampsAt(graph, snap, 0);
 }
 
 /** Straight along one edge from a point to another, where its direction allows. */
 export function rampBetween(graph: ModeGraph, from: Snap, to: Snap): Ramp | null {
   if (from.edge !== to.edge) return null;
-  const step = 2 * from.edge + (to.share < from.share ? 1 : 0);
-  const share = Math.abs(to.share - from.share);
-  return graph.edges.cost[step] === BARRED && share > 0 ? null : ramp(graph, NONE, step, share);
+  const share = to.share - from.share;
+  const along = rampsOn(graph, from).find(({ step }) => (step & 1 ? share <= 0 : share >= 0));
+  return along ? ramp(graph, NONE, along.step, Math.abs(share)) : null;
 }

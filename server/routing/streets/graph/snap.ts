@@ -20,7 +20,7 @@ const ORIGIN = { x: 0, y: 0 };
 
 /** The nearest place on a street within `maxGapM`, or null. */
 export function snapToStreet(graph: ModeGraph, geometry: Geometry, point: LatLon, maxGapM: number): Snap | null {
-  const { edges, grid } = graph;
+  const { edges, grid, component } = graph;
   const [x, y] = [point.lon * E7, point.lat * E7];
   const [xScale, yScale] = [metresPerDegreeOfLongitude(point.lat) / E7, METRES_PER_DEGREE / E7];
   const eastM = (at: number): number => (geometry.lonE7[at] - x) * xScale;
@@ -30,7 +30,7 @@ export function snapToStreet(graph: ModeGraph, geometry: Geometry, point: LatLon
   let segment = NONE;
   let gapM = Infinity;
   const consider = (candidate: number): void => {
-    if (edges.traits[candidate] & Trait.noJoining) return;
+    if (component[candidate] === 0 || edges.traits[candidate] & Trait.noJoining) return;
     for (let at = edges.point[2 * candidate]; at < edges.point[2 * candidate + 1]; at++) {
       const awayM = segmentDistanceM(eastM(at), northM(at), eastM(at + 1), northM(at + 1));
       if (awayM >= gapM) continue;

@@ -18,46 +18,47 @@ export interface Geometry {
 
 /**
  * Stretches of street between junctions. A *step* is an edge in one direction: `2 * edge` along it, and `2 * edge + 1`
- * against it. So `step ^ 1` is the way back.
+ * against it. So `step ^ 1` is the way back, and `tail[step ^ 1]` is where a step leads.
  */
 export interface Edges {
-  count: number;
+  junctionCount: number;
   /** By step: the junction that it leaves. */
   tail: Int32Array;
-  /** By step, or `BARRED`. */
-  cost: Int32Array;
   /** By step: the point of the `Geometry` that it starts at. */
   point: Int32Array;
   lengthM: Float32Array;
+  /** `Trait` bits. */
   traits: Uint8Array;
 }
 
-/** A node's arcs are `first[node]` up to `first[node + 1]`. */
-export interface Arcs {
+/** The steps that leave a junction are `steps[first[junction]]` up to `steps[first[junction + 1]]`, barred or not. */
+export interface Exits {
   first: Int32Array;
-  /** The node at the other end. */
-  node: Int32Array;
-  cost: Int32Array;
-  lengthM: Float32Array;
-  step: Int32Array;
+  steps: Int32Array;
 }
 
-/**
- * The streets that one mode can use. The first nodes are the junctions. A junction with turn restrictions has further
- * nodes, one for each restricted way of arriving, which lack the banned arcs. So searches need know nothing of turns.
- */
+export interface Landmarks {
+  /** At `junction * LANDMARKS + landmark`: the cost between them in `unit`s, rounded down. */
+  costs: Uint16Array;
+  unit: number;
+}
+
+/** The streets as one mode sees them. Modes that use much the same streets share `edges`, `exits` and `grid`. */
 export interface ModeGraph {
   edges: Edges;
-  /** By edge. Any two edges of one component can reach each other. */
-  component: Int32Array;
-  outgoing: Arcs;
-  incoming: Arcs;
-  /** By node: another node of the same junction, or `NONE` at the end of the chain. */
-  nextCopy: Int32Array;
-  /** At `node * LANDMARKS + landmark`: a lower bound on the cost between them, either way. */
-  landmarkCosts: Int32Array;
-  /** The edges that a journey can start on, in ten-millionths of a degree. */
+  exits: Exits;
+  /** The edges by position, in ten-millionths of a degree. */
   grid: Grid;
+  /** By step, or `BARRED`. */
+  cost: Int32Array;
+  /** By edge, or 0 where the mode can't go. Any two edges of one component can reach each other. */
+  component: Uint16Array;
+  /**
+   * A junction with turn restrictions has a copy for each restricted way of arriving, which lacks the banned exits, so
+   * searches need know nothing of turns. These are the further steps, to and from such copies, that stand for a step.
+   */
+  variants: Map<number, number[]>;
+  landmarks: Landmarks;
 }
 
 export interface StreetGraph {
