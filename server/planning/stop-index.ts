@@ -59,9 +59,11 @@ export class StopIndex {
     return found;
   }
 
-  /** The routes that can be boarded at a stop. */
-  routesFrom(stop: number): number[] {
-    return [...new Set(this.patternsAt(stop, 'access').map((pattern) => this.routeIndexOf(pattern)))];
+  /** The routes that pick up at one stop and set down at another, in either order. */
+  routesBetween(fromStop: number, toStop: number): number[] {
+    const settingDown = this.patternsAt(toStop, 'egress');
+    const patterns = this.patternsAt(fromStop, 'access').filter((pattern) => settingDown.includes(pattern));
+    return [...new Set(patterns.map((pattern) => this.routeIndexOf(pattern)))];
   }
 
   routeOf(pattern: number): Route {

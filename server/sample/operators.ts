@@ -20,7 +20,7 @@ const COACH = 200;
 const CITY_FARES = { single: { basePence: 240, pencePerKm: 0 }, dayTicketPence: 600, network: 'city' };
 const COUNTRY_BUS = {
   routeType: BUS,
-  kmh: [23, 50],
+  kmh: [20, 52],
   single: { basePence: 170, pencePerKm: 8 },
 } satisfies Partial<TimetableOperator>;
 
@@ -39,13 +39,13 @@ export const OPERATORS = {
     kmh: [35, 140],
     single: { basePence: 450, pencePerKm: 22 },
   },
-  tram: { name: 'Capital Trams', phone: '0131 496 0102', routeType: TRAM, kmh: [24, 45], ...CITY_FARES },
-  city: { name: 'Auld Reekie Buses', phone: '0131 496 0103', routeType: BUS, kmh: [20, 36], ...CITY_FARES },
+  tram: { name: 'Capital Trams', phone: '0131 496 0102', routeType: TRAM, kmh: [21, 45], ...CITY_FARES },
+  city: { name: 'Auld Reekie Buses', phone: '0131 496 0103', routeType: BUS, kmh: [16, 32], ...CITY_FARES },
   airport: {
     name: 'Runway Express',
     phone: '0131 496 0104',
     routeType: BUS,
-    kmh: [22, 40],
+    kmh: [19, 40],
     single: { basePence: 550, pencePerKm: 0 },
   },
   night: {
@@ -63,7 +63,7 @@ export const OPERATORS = {
     name: 'Thistle Coaches',
     phone: '0131 496 0110',
     routeType: COACH,
-    kmh: [22, 75],
+    kmh: [19, 75],
     single: { basePence: 280, pencePerKm: 8 },
   },
 } satisfies Record<string, TimetableOperator>;

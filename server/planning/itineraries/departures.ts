@@ -5,33 +5,22 @@ import { NEEDS } from '../links/stop-link';
 import type { Network } from '../network';
 import type { Search } from '../search';
 import { HOUR_SEC, MINUTE_SEC, type Span } from '../time';
-import {
-  durationSec,
-  isInWindow,
-  type Itinerary,
-  lineOf,
-  liveArrival,
-  liveDeparture,
-  transitItinerary,
-} from './itinerary';
+import { durationSec, isInWindow, type Itinerary, liveArrival, liveDeparture, transitItinerary } from './itinerary';
+import { courseOf, lineOf } from './likeness';
 
 /** A later departure that takes this much longer is no longer the same way of going. */
 const MOST_EXTRA_SEC = 45 * MINUTE_SEC;
 /** Other trips than those that the router chose may not share their timed connection. */
 const LEAST_CHANGE_SEC = 2 * MINUTE_SEC;
 
-/** Every run of the same line between the same two stops, in order of live departure. */
-export function runsLike(
-  { schedule, stops, transit }: Network,
-  { trip, fromStop, toStop }: Pick<Ride, 'trip' | 'fromStop' | 'toStop'>,
-  span: Span,
-  live?: LiveRuns,
-): Ride[] {
-  const line = lineOf(schedule, schedule.trips.route[trip]);
+/** Every run between the same two stops that a traveller would take for the same, in order of live departure. */
+export function runsLike({ schedule, stops, transit }: Network, ride: Ride, span: Span, live?: LiveRuns): Ride[] {
+  const { fromStop, toStop } = ride;
+  const [line, course] = [lineOf(schedule, ride), courseOf(schedule, ride)];
   return stops
-    .routesFrom(fromStop)
-    .filter((route) => lineOf(schedule, route) === line)
+    .routesBetween(fromStop, toStop)
     .flatMap((route) => transit.ridesBetween({ route, fromStop, toStop, ...span, live }))
+    .filter((run) => lineOf(schedule, run) === line || courseOf(schedule, run) === course)
     .sort((a, b) => liveDeparture(a) - liveDeparture(b));
 }
 

@@ -3,21 +3,21 @@ import { co2Grams } from '@/lib/domain/journey-totals';
 
 import { rideDistanceM } from '../../feeds/gtfs/ride-path';
 import type { JourneyRide, Ride } from '../../routing/transit/request';
-import type { Schedule } from '../../routing/transit/schedule';
 import { priceRides } from '../fares/price-rides';
 import { NEEDS, type StopLink } from '../links/stop-link';
 import { type Passage, passagePence, vehicleOf, walkSecOf } from '../passages/passage';
 import type { Search } from '../search';
-import { isTrain } from '../stop-index';
 import { firstOpen, lastOpen } from '../time';
+import { courseOf, lineOf } from './likeness';
 
 /** A journey as bare numbers. Only those that make the list are turned into legs. */
 export interface Itinerary {
   /** The way to the first ride, or the whole journey where there is none. */
   first: Passage;
   transit: Transit | null;
-  /** Shared by the departures of one way of going. */
-  way: string;
+  /** Two itineraries that share either of these are departures of one way of going. */
+  lines: string;
+  course: string;
   /** The `NEEDS` of its vehicles besides buses and trains. */
   needs: number;
   /** Both with live delays counted. */
@@ -53,21 +53,22 @@ export function liveArrival(ride: Ride): number {
   return ride.arriveAt + (ride.arriveDelaySec ?? 0);
 }
 
-/** A bus is known by its number. One operator's trains are all "the train". */
-export function lineOf({ routes, agencies }: Schedule, routeIndex: number): string {
-  const route = routes[routeIndex];
-  return `${agencies[route.agency].operatorId}/${isTrain(route) ? '' : route.name}`;
-}
-
 function priceOf(parts: readonly (number | null)[]): Pick<Itinerary, 'pence' | 'isPriced'> {
   return { pence: parts.reduce<number>((sum, pence) => sum + (pence ?? 0), 0), isPriced: !parts.includes(null) };
 }
 
+/** Another stop at the end of a walk makes no other way of going. At the end of a drive or ride, it does. */
+function keyOf({ passage, stop, needs }: StopLink): string {
+  return needs === 0 ? passage.mode : `${passage.mode}/${stop}`;
+}
+
 export function directItinerary(first: Passage, departAt: number): Itinerary {
+  const key = `${first.mode}/${vehicleOf(first)?.service?.operator?.id ?? ''}`;
   return {
     first,
     transit: null,
-    way: `${first.mode}/${vehicleOf(first)?.service?.operator?.id ?? ''}`,
+    lines: key,
+    course: key,
     needs: NEEDS[first.mode],
     departAt,
     arriveAt: departAt + first.seconds,
@@ -104,9 +105,8 @@ export function transitItinerary(search: Search, access: StopLink, rides: Journe
   return {
     first: access.passage,
     transit: { access, rides, egress, fares, egressAt },
-    way: [access.passage.mode, ...boarded.map((ride) => lineOf(schedule, routeOf(ride))), egress.passage.mode].join(
-      ' ',
-    ),
+    lines: [keyOf(access), ...boarded.map((ride) => lineOf(schedule, ride)), keyOf(egress)].join(' '),
+    course: [keyOf(access), ...boarded.map((ride) => courseOf(schedule, ride)), keyOf(egress)].join(' '),
     needs: access.needs | egress.needs,
     departAt,
     arriveAt: liveEgressAt + egress.seconds,

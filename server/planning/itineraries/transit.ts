@@ -2,17 +2,15 @@ import { SEARCH_WINDOW_MS } from '@/lib/domain/query';
 
 import type { RideFilter, TransitRequest } from '../../routing/transit/request';
 import { pricingFor } from '../fares/search-pricing';
-import { NEEDS, type StopLink } from '../links/stop-link';
+import { isShortWalk, NEEDS, type StopLink } from '../links/stop-link';
 import { vehicleLinks } from '../links/vehicle-links';
 import { walkLinks } from '../links/walk-links';
-import { SHORT_WALK_M } from '../passages/passage';
 import type { Search } from '../search';
 import { HOUR_SEC, LOOK_AHEAD_SEC } from '../time';
 import { type Itinerary, transitItinerary } from './itinerary';
+import { LONGEST_WAIT_SEC, makesSense } from './sense';
 
 export const MOST_VEHICLES = 5;
-/** A longer wait is a night on a bench. */
-export const LONGEST_WAIT_SEC = 3 * HOUR_SEC;
 /** A shorter journey never has a vehicle at both ends, unless it is the traveller's own bike. */
 const TWO_VEHICLES_FROM_M = 15_000;
 const SLOWEST_METRES_PER_SEC = 8;
@@ -55,8 +53,8 @@ function journeysFrom(search: Search, ends: Ends, time: number, windowSec: numbe
     );
 }
 
-function isBearable(itinerary: Itinerary): boolean {
-  return itinerary.longestWaitSec <= LONGEST_WAIT_SEC;
+function sensible(search: Search, ends: Ends, itineraries: readonly Itinerary[]): Itinerary[] {
+  return itineraries.filter((itinerary) => makesSense(search, itinerary, ends));
 }
 
 function timeAsked({ timeType, window }: Search): number {
@@ -65,7 +63,7 @@ function timeAsked({ timeType, window }: Search): number {
 
 function inWindow(search: Search, ends: Ends): Itinerary[] {
   const { window } = search;
-  return journeysFrom(search, ends, timeAsked(search), window.until - window.from + 1).filter(isBearable);
+  return sensible(search, ends, journeysFrom(search, ends, timeAsked(search), window.until - window.from + 1));
 }
 
 /** What leaves next, within a day, and whatever follows it for `windowSec`. For arrive-by, what arrives before. */
@@ -77,7 +75,8 @@ function beyondWindow(search: Search, ends: Ends, windowSec: number): Itinerary[
     const next = search.network.transit.nextDeparture(requestOf(search, ends, time, LOOK_AHEAD_SEC));
     if (next === null || Math.abs(next - timeAsked(search)) > LOOK_AHEAD_SEC) break;
     const found = journeysFrom(search, ends, next, windowSec);
-    if (found.some(isBearable)) return found.filter(isBearable);
+    const fit = sensible(search, ends, found);
+    if (fit.length > 0) return fit;
     if (lastResort.length === 0) lastResort = found.slice(0, 1);
     time = next + sign * windowSec;
   }
@@ -89,7 +88,7 @@ function overtakers(search: Search, ends: Ends, found: readonly Itinerary[]): It
   const best = search.network.transit.bestTime(requestOf(search, ends, timeAsked(search), SEARCH_WINDOW_MS / 1000));
   const matches = (itinerary: Itinerary): boolean =>
     best === null || (search.timeType === 'depart' ? itinerary.arriveAt <= best : itinerary.departAt >= best);
-  return found.some(matches) ? [] : beyondWindow(search, ends, 1).filter(isBearable);
+  return found.some(matches) ? [] : sensible(search, ends, beyondWindow(search, ends, 1));
 }
 
 /** Every journey with a bus or train in it that is worth a second look. */
@@ -107,10 +106,7 @@ export function transitItineraries(search: Search): Itinerary[] {
   const withBike: Ends = {
     modes,
     withBike: true,
-    access: [
-      ...onFoot.access.filter(({ passage }) => (passage.hops[0]?.distanceM ?? 0) <= SHORT_WALK_M),
-      ...first.filter(isCycle),
-    ],
+    access: [...onFoot.access.filter(isShortWalk), ...first.filter(isCycle)],
     egress: last.filter(isCycle),
   };
 

@@ -1,6 +1,13 @@
 import type { Link } from '../../routing/transit/request';
 import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
-import { type Passage, type PassageMode, passagePence, type Stretch, walkSecOf } from '../passages/passage';
+import {
+  type Passage,
+  type PassageMode,
+  passagePence,
+  SHORT_WALK_M,
+  type Stretch,
+  walkSecOf,
+} from '../passages/passage';
 import type { Search } from '../search';
 import type { End } from '../stop-index';
 import { MINUTE_SEC } from '../time';
@@ -23,6 +30,10 @@ export const NEEDS: Record<PassageMode, number> = {
 };
 
 const CHANGE_SEC = 2 * MINUTE_SEC;
+
+export function isShortWalk({ needs, passage }: StopLink): boolean {
+  return needs === 0 && (passage.hops[0]?.distanceM ?? 0) <= SHORT_WALK_M;
+}
 
 export function stretchAt(search: Search, end: End, stop: number): Stretch {
   const point = search.network.stops.point(stop);

@@ -9,8 +9,8 @@ import { type StopLink, stopLink, stretchAt } from './stop-link';
 type VehicleMode = Exclude<PassageMode, 'walk'>;
 
 const REACH: Record<VehicleMode, Reach> = {
-  cycle: { leastM: 500, mostM: 12_000, mostShare: 0.5 },
-  bike_hire: { leastM: 800, mostM: 7000, mostShare: 0.5 },
+  cycle: { leastM: 500, mostM: 9000, mostShare: 0.5 },
+  bike_hire: { leastM: 800, mostM: 6000, mostShare: 0.5 },
   taxi: { leastM: 800, mostM: 40_000, mostShare: 0.5 },
   drt: { leastM: 400, mostM: 50_000, mostShare: 0.8 },
   car: { leastM: 1000, mostM: 80_000, mostShare: 0.85 },

@@ -11,6 +11,7 @@ import type { Itinerary } from '../itineraries/itinerary';
 import { NEEDS } from '../links/stop-link';
 import type { Hop, Passage } from '../passages/passage';
 import type { Search } from '../search';
+import type { ListedWay } from '../shortlist/shortlist';
 import { hopLeg, rideLeg } from './legs';
 import { type Track, Tracks } from './tracks';
 
@@ -21,7 +22,7 @@ function digest(text: string): string {
 }
 
 /** Leaves out what live delays, the party and the time of asking can change. */
-function identityOf({ from, to }: Search, { way, transit }: Itinerary, legs: readonly Leg[]): string {
+function identityOf({ from, to }: Search, { lines, transit }: Itinerary, legs: readonly Leg[]): string {
   const rides = legs.filter((leg) => leg.tripId !== null);
   const parts = rides.map((leg) => [
     leg.tripId,
@@ -30,7 +31,7 @@ function identityOf({ from, to }: Search, { way, transit }: Itinerary, legs: rea
     leg.arriveAt,
     leg.stops.at(-1)?.stopId,
   ]);
-  return [from.lat, from.lon, to.lat, to.lon, way, transit ? parts : legs[0].departAt].join();
+  return [from.lat, from.lon, to.lat, to.lon, lines, transit ? parts : legs[0].departAt].join();
 }
 
 function needsOf({ needs, transit }: Itinerary): UnsignedOption['needs'] {
@@ -46,7 +47,7 @@ function walkBetween(search: Search, before: JourneyRide, ride: JourneyRide): Ho
   return { mode: 'walk', from, to, seconds: ride.walkSec, distanceM: metres };
 }
 
-function optionOf(search: Search, tracks: Tracks, itinerary: Itinerary): UnsignedOption {
+function optionOf(search: Search, tracks: Tracks, wayId: string, itinerary: Itinerary): UnsignedOption {
   const legs: Leg[] = [];
   const areas = new Set<CouncilArea>();
   const add = (leg: Leg, track: Track): void => {
@@ -75,7 +76,7 @@ function optionOf(search: Search, tracks: Tracks, itinerary: Itinerary): Unsigne
   const { arriveAt } = legs[legs.length - 1];
   return {
     id: digest(identityOf(search, itinerary, legs)),
-    wayId: digest(itinerary.way),
+    wayId,
     legs,
     departAt,
     arriveAt,
@@ -90,7 +91,10 @@ function optionOf(search: Search, tracks: Tracks, itinerary: Itinerary): Unsigne
   };
 }
 
-export function optionsOf(search: Search, itineraries: readonly Itinerary[]): UnsignedOption[] {
+export function optionsOf(search: Search, ways: readonly ListedWay[]): UnsignedOption[] {
   const tracks = new Tracks(search);
-  return itineraries.map((itinerary) => optionOf(search, tracks, itinerary));
+  return ways.flatMap(({ key, departures }) => {
+    const wayId = digest(key);
+    return departures.map((itinerary) => optionOf(search, tracks, wayId, itinerary));
+  });
 }

@@ -7,10 +7,11 @@ const SAME_TIME_SEC = 3 * MINUTE_SEC;
 const SAME_DEPARTURE_SEC = 15 * MINUTE_SEC;
 const SAME_WALK_SEC = 10 * MINUTE_SEC;
 const SAME_PRICE_PENCE = 30;
-const SAME_CO2_RATIO = 1.3;
-const SAME_CO2_GRAMS = 150;
+const SAME_CO2_RATIO = 1.4;
+const SAME_CO2_GRAMS = 300;
 /** What a taxi, car or bike must save to be worth arranging. */
-const WORTH_A_VEHICLE_SEC = 8 * MINUTE_SEC;
+const WORTH_A_VEHICLE_SEC = 5 * MINUTE_SEC;
+const WORTH_A_CHANGE_SEC = 4 * MINUTE_SEC;
 
 /** Whoever can take `other` can take this. DRT stands alone, as it is for those who can't walk to the stop. */
 export function needsNoMore(itinerary: Itinerary, other: Itinerary): boolean {
@@ -19,7 +20,8 @@ export function needsNoMore(itinerary: Itinerary, other: Itinerary): boolean {
 }
 
 function isAsSoon(a: Itinerary, b: Itinerary): boolean {
-  const marginSec = a.needs === b.needs ? SAME_TIME_SEC : WORTH_A_VEHICLE_SEC;
+  const marginSec =
+    (a.needs === b.needs ? SAME_TIME_SEC : WORTH_A_VEHICLE_SEC) + WORTH_A_CHANGE_SEC * (b.changes - a.changes);
   if (durationSec(a) > durationSec(b) + marginSec) return false;
   const leavesAnyTime = !a.transit && a.needs !== NEEDS.drt;
   if (leavesAnyTime || !b.transit) return leavesAnyTime || a.arriveAt <= b.arriveAt + marginSec;

@@ -5,6 +5,9 @@ import type { Search } from '../search';
 import { roughlyBeats } from './beats';
 import { reachSec, type Way } from './way';
 
+/** Ever more taxis and trains can shave off grams. Such a chain has to earn its place on the list some other way. */
+const MOTORS = NEEDS.taxi | NEEDS.drt | NEEDS.car | NEEDS.car_club;
+
 type Measure = (itinerary: Itinerary) => number;
 
 const price: Measure = ({ pence, isPriced }) => pence + (isPriced ? 0 : UNKNOWN_PENCE);
@@ -35,8 +38,12 @@ export function markChampions(search: Search, ways: readonly Way[]): void {
   const plain = all.filter(isPlain);
 
   const champions = new Set([
-    ...[soonest, durationSec, price, changes, co2].flatMap((measure) => bestBy(measure, all)),
-    ...[soonest, durationSec, price].flatMap((measure) => bestBy(measure, unowned)),
+    ...[soonest, durationSec, price, changes].flatMap((measure) => bestBy(measure, all)),
+    ...bestBy(
+      co2,
+      all.filter(({ transit, needs }) => !transit || !(needs & MOTORS)),
+    ),
+    ...[soonest, durationSec].flatMap((measure) => bestBy(measure, unowned)),
     ...[durationSec, price, changes].flatMap((measure) => bestBy(measure, plain)),
     ...bestBy(soonest, everything),
     ...bestBy(soonest, everything.filter(isPlain)),

@@ -17,6 +17,10 @@ function isPlain({ model }: Way): boolean {
   return model.needs === 0 && model.transit !== null;
 }
 
+function isFedLike({ model: a }: Way, { model: b }: Way): boolean {
+  return a.transit !== null && b.transit !== null && (a.needs & b.needs) !== 0;
+}
+
 /** A service that is closed now is worth knowing of only when no bus or train runs either. */
 const notSoon: Filter = (ways) =>
   ways.some((way) => way.inWindow && isPlain(way)) ? ways.filter((way) => !way.inWindow) : [];
@@ -41,7 +45,7 @@ const tooMuchEffort: Filter = (ways) =>
 
 function modesOf({ network: { schedule } }: Search, { model: { first, transit } }: Way): string[] {
   const rides = transit?.rides.map(({ trip }) => schedule.routes[schedule.trips.route[trip]].mode) ?? [];
-  return [first.mode, ...new Set(rides), transit?.egress.passage.mode ?? 'walk'];
+  return transit ? [first.mode, ...new Set(rides), transit.egress.passage.mode] : [first.mode];
 }
 
 /** Room goes first to public transport, then to each mode not yet shown, then to new combinations, then to the rest. */
@@ -59,7 +63,8 @@ const listFull: Filter = (ways, search) => {
   admit(MOST_WAYS, (way) => isPlain(way) && listed.filter(isPlain).length < PLAIN_WAYS - 1);
   admit(MOST_WAYS, (way) => showsNewMode(way) || (!way.model.transit && way.model.needs === 0));
   admit(MOST_WAYS, (way) => isPlain(way) && listed.filter(isPlain).length < PLAIN_WAYS);
-  admit(USUAL_LENGTH, (way) => alike(way) === 0);
+  admit(USUAL_LENGTH, (way) => !way.model.transit);
+  admit(USUAL_LENGTH, (way) => (isPlain(way) ? alike(way) === 0 : !listed.some((other) => isFedLike(other, way))));
   admit(USUAL_LENGTH, (way) => isPlain(way) && alike(way) < MOST_ALIKE);
   return ways.filter((way) => !listed.includes(way));
 };

@@ -6,6 +6,11 @@ import { markChampions } from './champions';
 import { FILTERS } from './filters';
 import { type Way, waysOf } from './way';
 
+export interface ListedWay {
+  key: string;
+  departures: Itinerary[];
+}
+
 /** Every way, each flagged with the reason for dropping it, if there is one. */
 export function judgeWays(search: Search, itineraries: readonly Itinerary[]): Way[] {
   const ways = waysOf(search, itineraries);
@@ -44,8 +49,8 @@ function departuresOf(search: Search, way: Way): Itinerary[] {
 }
 
 /** The one step that drops what the filters flagged. */
-export function shortlist(search: Search, itineraries: readonly Itinerary[]): Itinerary[] {
+export function shortlist(search: Search, itineraries: readonly Itinerary[]): ListedWay[] {
   return judgeWays(search, itineraries)
     .filter((way) => !way.dropped)
-    .flatMap((way) => departuresOf(search, way));
+    .map((way) => ({ key: way.model.course, departures: departuresOf(search, way) }));
 }

@@ -1,6 +1,7 @@
 import { partySize } from '@/lib/domain/party';
 
 import { durationSec, isInWindow, type Itinerary } from '../itineraries/itinerary';
+import { NEEDS } from '../links/stop-link';
 import type { Search } from '../search';
 import { MINUTE_SEC } from '../time';
 
@@ -24,12 +25,16 @@ const CHANGE_SEC = 6 * MINUTE_SEC;
 /** Values a traveller's time at £12 an hour. */
 const SECONDS_PER_PENNY = 3;
 const UNKNOWN_PRICE_SEC = 30 * MINUTE_SEC;
+/** A club car that is left at a station has to be fetched. */
+const LEFT_CLUB_CAR_SEC = 60 * MINUTE_SEC;
 
 /** Time, walking, changes and money as one number of seconds. It orders the filters' work, and is never shown. */
 export function effortOf({ party }: Search, itinerary: Itinerary): number {
   const moneySec =
     (SECONDS_PER_PENNY * itinerary.pence) / partySize(party) + (itinerary.isPriced ? 0 : UNKNOWN_PRICE_SEC);
-  return durationSec(itinerary) + WALK_RELUCTANCE * itinerary.walkSec + CHANGE_SEC * itinerary.changes + moneySec;
+  const botherSec =
+    CHANGE_SEC * itinerary.changes + (itinerary.transit?.access.needs === NEEDS.car_club ? LEFT_CLUB_CAR_SEC : 0);
+  return durationSec(itinerary) + WALK_RELUCTANCE * itinerary.walkSec + botherSec + moneySec;
 }
 
 /** How long after the time asked for it arrives. For arrive-by, how long before that time it leaves. */
@@ -44,13 +49,11 @@ export function waysOf(search: Search, itineraries: readonly Itinerary[]): Way[]
     .sort((a, b) => a.effort - b.effort || reachSec(search, a.itinerary) - reachSec(search, b.itinerary));
   const ways = new Map<string, Way>();
   for (const { itinerary, effort } of ranked) {
-    let way = ways.get(itinerary.way);
-    if (!way) {
-      way = { itineraries: [], model: itinerary, effort, inWindow: false, champions: new Set(), dropped: null };
-      ways.set(itinerary.way, way);
-    }
+    let way = ways.get(itinerary.lines) ?? ways.get(itinerary.course);
+    way ??= { itineraries: [], model: itinerary, effort, inWindow: false, champions: new Set(), dropped: null };
+    for (const key of [itinerary.lines, itinerary.course]) if (!ways.has(key)) ways.set(key, way);
     way.itineraries.push(itinerary);
     way.inWindow ||= isInWindow(search, itinerary);
   }
-  return [...ways.values()];
+  return [...new Set(ways.values())];
 }
