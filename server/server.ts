@@ -8,7 +8,6 @@ import type { Logger } from 'pino';
 import { registerAccounts } from './accounts/accounts';
 import type { Mailer } from './accounts/mailer';
 import { registerPrivacyRoutes } from './accounts/privacy-routes';
-import { readUser } from './accounts/users';
 import { registerBookings } from './bookings/register';
 import type { Clock } from './clock';
 import { createApi, type Api } from './http/api';
@@ -22,8 +21,7 @@ import { registerRealtimeRoutes } from './live/realtime-routes';
 import { registerInfoRoute } from './network/info-route';
 import type { Network } from './network/network';
 import type { NetworkFile } from './network/network-file';
-import { OperatorDirectory } from './operators/directory';
-import { registerStandIns, type StandIns } from './operators/stand-in/stand-ins';
+import type { StandIns } from './operators/stand-in/stand-ins';
 import { registerSavedPlaces } from './places/saved-place-routes';
 import { SavedPlaces } from './places/saved-places';
 import { registerPlaceSearch } from './places/search-routes';
@@ -47,7 +45,7 @@ export interface ServerParts {
 export interface Server {
   url: string;
   api: Api;
-  standIns: StandIns | null;
+  standIns: StandIns | undefined;
   /** Answers the requests in hand first. */
   close(): Promise<void>;
 }
@@ -87,18 +85,18 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const { authenticate } = accounts;
   const places = new SavedPlaces(db, clock, (point) => network().region.locate(point));
   registerSavedPlaces(api, places, authenticate);
-  const standIns = file.standIns ? await registerStandIns(api, { storage, clock, publicUrl }) : null;
-  const bookings = await registerBookings(api, {
+  const { privacy, standIns } = await registerBookings(api, {
     storage,
     clock,
     publicUrl,
     authenticate,
-    readUser,
-    operators: new OperatorDirectory(file.operators, standIns?.address ?? null),
+    log,
+    operators: file.operators,
+    standIns: file.standIns,
     verifyJourney: (journey) => isAuthentic(journey, signingKey),
     reprice: async (journey, legIds, party) => network().reprice(journey, legIds, party),
   });
-  registerPrivacyRoutes(api, accounts, { places, bookings });
+  registerPrivacyRoutes(api, accounts, { places, bookings: privacy });
   await registerWebApp(api, parts.webFolder);
 
   await api.ready();

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { proofSchema } from '@/lib/domain/account';
 
-import type { Bookings } from '../bookings/register';
+import type { BookingPrivacy } from '../bookings/privacy';
 import { NO_CONTENT, type Api } from '../http/api';
 import type { SavedPlaces } from '../places/saved-places';
 import { Refusal } from '../refusal';
@@ -16,7 +16,7 @@ import { profileOf, readUser } from './users';
 export function registerPrivacyRoutes(
   api: Api,
   context: AccountsContext,
-  { places, bookings }: { places: SavedPlaces; bookings: Bookings },
+  { places, bookings }: { places: SavedPlaces; bookings: BookingPrivacy },
 ): void {
   const { db, clock, sessions } = context;
 
@@ -44,7 +44,7 @@ export function registerPrivacyRoutes(
     await db.transaction(async (tx) => {
       // Making a booking takes the same lock, so none slips in between the check and the deletion.
       await readUser(tx, user.id);
-      const bookingIds = await bookings.upcomingIds(tx, user.id);
+      const bookingIds = await bookings.blockingDeletion(tx, user.id);
       if (bookingIds.length > 0) {
         const message = 'You have upcoming bookings. Cancel them, or wait until you have travelled.';
         throw new Refusal(409, { code: 'upcoming_bookings', message, bookingIds });

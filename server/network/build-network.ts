@@ -2,12 +2,12 @@ import { Region } from '@/lib/domain/region';
 import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
 
 import { buildGazetteer, type GazetteerData } from '../feeds/gazetteer/build-gazetteer';
+import { csvAt } from '../feeds/gazetteer/csv-file';
 import { readGtfs, type GtfsSource } from '../feeds/gtfs/read-gtfs';
 import { mergeReports, type ImportReport } from '../feeds/import-report';
 import { BUNDLED_GEOGRAPHY } from '../feeds/land/bundled-geography';
 import { readOsm } from '../feeds/osm/read-osm';
 import type { Source } from '../feeds/source';
-import { fileAt } from '../feeds/table-file';
 import { buildPlanningData, type PlanningData } from '../planning/planning-data';
 import { readBoundaries } from '../region/read-boundaries';
 import { buildStreetData } from '../routing/streets/street-data';
@@ -66,9 +66,7 @@ export async function buildNetwork(job: ImportJob, onProgress: OnProgress): Prom
   const planning = buildPlanningData({ ...gtfs, streets, boundaries, services: servicesOf(file) });
 
   onProgress({ step: 'Indexing places' });
-  const [naptan, postcodes] = [file.naptan, file.postcodes]
-    .map(pathOf)
-    .map((path) => (path ? fileAt(path) : undefined));
+  const [naptan, postcodes] = [file.naptan, file.postcodes].map(pathOf).map((path) => (path ? csvAt(path) : undefined));
   const { stops } = gtfs.schedule;
   const places = await buildGazetteer({
     region: new Region(boundaries),

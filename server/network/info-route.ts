@@ -1,3 +1,4 @@
+import { REGION_CREDITS } from '@/lib/domain/region-credits';
 import { serviceInfoSchema } from '@/lib/domain/service-info';
 
 import type { Clock } from '../clock';
@@ -18,7 +19,12 @@ export function registerInfoRoute(api: Api, deps: { file: NetworkFile; network()
       sampleTimetables: file.sample,
       standIns: file.standIns,
       mapStyleUrl: file.mapStyle ?? null,
-      credits: [...file.credits, ...(file.streets ? [STREETS_CREDIT] : []), ...(file.standIns ? SAMPLE_CREDITS : [])],
+      credits: [
+        ...REGION_CREDITS,
+        ...file.credits,
+        ...(file.streets ? [STREETS_CREDIT] : []),
+        ...(file.standIns ? SAMPLE_CREDITS : []),
+      ],
     };
   });
 }
