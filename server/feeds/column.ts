@@ -1,13 +1,13 @@
 import { isUtf8 } from 'node:buffer';
 
 import { dateOfDay, dayOfDate } from '../routing/transit/schedule';
+import { CellCache } from './cell-cache';
 import type { CsvRows } from './csv-rows';
 import type { FeedError } from './feed-error';
 
 const ZERO = 48;
 const COLON = 58;
 const MAX_INTEGER = 2 ** 31 - 1;
-const CACHE_SLOTS = 1 << 14;
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 /** One column of a table, read at the current row. A cell of the wrong form throws a `FeedError`. */
@@ -69,16 +69,14 @@ export class Column {
       const { bytes, starts, ends } = this.rows;
       const start = starts[this.index];
       const end = ends[this.index];
-      let colon = start + 1;
-      while (colon < end && bytes[colon] !== COLON) colon++;
-      const hasSeconds = end === colon + 6 && bytes[colon + 3] === COLON;
-      if (colon - start <= 3 && (hasSeconds || end === colon + 3)) {
-        const hours = digits(bytes, start, colon);
-        const minutes = digits(bytes, colon + 1, colon + 3);
-        const seconds = hasSeconds ? digits(bytes, colon + 4, end) : 0;
-        if ((hours | minutes | seconds) >= 0 && minutes < 60 && seconds < 60) {
+      const hasSeconds = end - start > 6 && bytes[end - 6] === COLON;
+      const colon = hasSeconds ? end - 6 : end - 3;
+      if (bytes[end - 3] === COLON && colon > start && colon - start <= 3) {
+        const hours = colon - start === 2 ? twoDigits(bytes, start) : digits(bytes, start, colon);
+        const minutes = twoDigits(bytes, colon + 1);
+        const seconds = hasSeconds ? twoDigits(bytes, colon + 4) : 0;
+        if ((hours | minutes | seconds) >= 0 && minutes < 60 && seconds < 60)
           return hours * 3600 + minutes * 60 + seconds;
-        }
       }
     }
     throw this.invalid('a time such as 09:30:00');
@@ -108,22 +106,12 @@ export class Column {
 
   /** Wraps a reading of this column so that a cell seen lately gives its last result, and no string is made. */
   cached<T>(read: () => T): () => T {
-    const texts = new Array<string | undefined>(CACHE_SLOTS);
-    const values = new Array<T>(CACHE_SLOTS);
     const { rows, index } = this;
+    let cache: CellCache<T> | undefined;
     return () => {
       if (this.isBlank()) return read();
-      const { bytes } = rows;
-      const start = rows.starts[index];
-      const end = rows.ends[index];
-      let hash = 0;
-      for (let at = start; at < end; at++) hash = Math.imul(hash ^ bytes[at], 0x9e3779b1);
-      const slot = hash >>> Math.clz32(CACHE_SLOTS - 1);
-      if (!spells(texts[slot], bytes, start, end)) {
-        values[slot] = read();
-        texts[slot] = bytes.toString('latin1', start, end);
-      }
-      return values[slot];
+      cache ??= new CellCache(read);
+      return cache.get(rows.bytes, rows.starts[index], rows.ends[index]);
     };
   }
 
@@ -146,8 +134,8 @@ function digits(bytes: Buffer, start: number, end: number): number {
   return value;
 }
 
-function spells(text: string | undefined, bytes: Buffer, start: number, end: number): boolean {
-  if (text === undefined || text.length !== end - start) return false;
-  for (let at = start; at < end; at++) if (text.charCodeAt(at - start) !== bytes[at]) return false;
-  return true;
+function twoDigits(bytes: Buffer, at: number): number {
+  const tens = bytes[at] - ZERO;
+  const units = bytes[at + 1] - ZERO;
+  return tens >>> 0 > 9 || units >>> 0 > 9 ? -1 : tens * 10 + units;
 }

@@ -28,14 +28,23 @@ export class CsvRows {
   line = 1;
   private nextLine = 1;
   private offset = 0;
+  /** Of the data in `bytes`, which is reused. */
+  private length = 0;
   private separator = 0;
   private ended = false;
 
   constructor(private readonly fileName: string) {}
 
   push(chunk: Buffer): void {
-    const rest = this.bytes.subarray(this.offset);
-    this.bytes = rest.length === 0 ? chunk : Buffer.concat([rest, chunk]);
+    const restLength = this.length - this.offset;
+    const length = restLength + chunk.length;
+    const bytes = length < this.bytes.length ? this.bytes : Buffer.allocUnsafe(length + MAX_ROW_BYTES);
+    this.bytes.copy(bytes, 0, this.offset, this.length);
+    chunk.copy(bytes, restLength);
+    // Stops a scan at the end of the data, with no test of its own.
+    bytes[length] = QUOTE;
+    this.bytes = bytes;
+    this.length = length;
     this.offset = 0;
   }
 
@@ -47,10 +56,11 @@ export class CsvRows {
   /** Moves to the next row that is not blank. False when more bytes are needed. */
   next(): boolean {
     if (this.separator === 0 && !this.readStart()) return false;
-    while (this.offset < this.bytes.length) {
+    while (this.offset < this.length) {
       this.line = this.nextLine;
-      const rowEnd = this.splitRow();
-      const length = (rowEnd === INCOMPLETE ? this.bytes.length : rowEnd) - this.offset;
+      let rowEnd = this.splitPlainRow();
+      if (rowEnd === INCOMPLETE) rowEnd = this.splitRow();
+      const length = (rowEnd === INCOMPLETE ? this.length : rowEnd) - this.offset;
       if (length > MAX_ROW_BYTES) throw this.error('the row is longer than 256 KB, or a quote in it is never closed');
       if (rowEnd === INCOMPLETE) {
         if (this.ended) throw this.error('a quote is never closed');
@@ -68,7 +78,7 @@ export class CsvRows {
 
   /** Steps over a byte-order mark, and takes the header's first comma, semicolon or tab as the separator. */
   private readStart(): boolean {
-    const { bytes } = this;
+    const bytes = this.bytes.subarray(0, this.length);
     if (bytes.length < 1024 && !this.ended) return false;
     if (bytes.subarray(0, 3).equals(BYTE_ORDER_MARK)) this.offset = 3;
     const header = /\S[^\r\n]*/.exec(bytes.toString('latin1', this.offset, 1024))?.[0] ?? '';
@@ -77,10 +87,32 @@ export class CsvRows {
     return true;
   }
 
+  /** As `splitRow`, but twice as fast, for the usual row with no quotes or spaces. It gives up on any other. */
+  private splitPlainRow(): number {
+    const { bytes, starts, ends, quoted, separator } = this;
+    let at = this.offset;
+    let cellCount = 0;
+    for (let cell = 0; cell < MAX_CELLS; cell++, at++) {
+      const start = at;
+      let byte = bytes[at];
+      while (byte !== separator && byte > QUOTE) byte = bytes[++at];
+      starts[cell] = start;
+      ends[cell] = at;
+      quoted[cell] = 0;
+      if (at > start) cellCount = cell + 1;
+      if (byte === separator) continue;
+      if (byte === CR) byte = bytes[++at];
+      if (byte !== LF) break;
+      this.cellCount = cellCount;
+      this.nextLine++;
+      return at + 1;
+    }
+    return INCOMPLETE;
+  }
+
   /** Fills in the cells of the row at `offset`, and returns where the next row starts. */
   private splitRow(): number {
-    const { bytes, starts, ends, quoted, separator } = this;
-    const length = bytes.length;
+    const { bytes, starts, ends, quoted, separator, length } = this;
     let at = this.offset;
     let cellCount = 0;
     let lines = 1;

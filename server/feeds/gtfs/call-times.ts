@@ -6,7 +6,7 @@ const DAY_SEC = 86_400;
 /** Rounding and hand-editing put a time this far back. Any further, and there is no telling which one is wrong. */
 const MAX_SLIP_SEC = 300;
 
-type Settled = { startSec: number; mended: string[] } | { skipped: string };
+type Settled = { startSec: number; mended: string[] } | { fault: string };
 
 /** Makes a trip's times complete, ascending and relative to its first departure, in place. */
 export function settleTimes(calls: Int32Array): Settled {
@@ -22,7 +22,7 @@ export function settleTimes(calls: Int32Array): Settled {
     if (at === 0 || calls[at + Call.arriveSec] === BLANK) calls[at + Call.arriveSec] = calls[at + Call.departSec];
     if (at === last) calls[at + Call.departSec] = calls[at + Call.arriveSec];
     if (calls[at + Call.arriveSec] === BLANK) {
-      if (at === 0 || at === last) return { skipped: 'trips with no time at their first or last stop' };
+      if (at === 0 || at === last) return { fault: 'trips with no time at their first or last stop' };
       hasBlanks = true;
       continue;
     }
@@ -32,7 +32,7 @@ export function settleTimes(calls: Int32Array): Settled {
         wrapped = true;
         time += DAY_SEC;
       }
-      if (latest - time > MAX_SLIP_SEC) return { skipped: 'trips whose times go backwards' };
+      if (latest - time > MAX_SLIP_SEC) return { fault: 'trips whose times go backwards' };
       if (time < latest) slipped = true;
       else latest = time;
       calls[field] = latest;

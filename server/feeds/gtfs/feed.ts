@@ -79,6 +79,8 @@ export interface FeedTrip {
   bikes: number;
   /** Why it is left out of the timetable, as the report says it. */
   skipped: string | null;
+  /** What was put right in its times, as the report says it. */
+  mended: string[];
   run: Run | null;
   /** More than one where `frequencies.txt` repeats the trip. */
   startsSec: number[];

@@ -29,7 +29,9 @@ function mergeStops(feeds: readonly Feed[]): Stops {
   const feedOfStop: number[] = [];
   feeds.forEach((feed, feedIndex) => {
     const wanted = new Set(feed.stops.filter((stop) => stop.isStopOrStation && stop.covered));
-    for (const run of feed.runs) for (const stop of stopsOf(run, feed.stops)) wanted.add(stop);
+    if (wanted.size < feed.stops.length) {
+      for (const run of feed.runs) for (const stop of stopsOf(run, feed.stops)) wanted.add(stop);
+    }
     for (const { parent } of wanted) if (parent) wanted.add(parent);
     for (const stop of feed.stops) {
       if (!wanted.has(stop)) continue;

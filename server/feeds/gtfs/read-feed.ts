@@ -6,7 +6,7 @@ import type { Feed, Reading } from './feed';
 import { readRoutes } from './routes';
 import { readShapes } from './shapes';
 import { placeAlongRuns } from './stop-positions';
-import { readStopTimes, skipTripsOutsideCoverage } from './stop-times';
+import { readStopTimes } from './stop-times';
 import { readStops } from './stops';
 import { readFrequencies, readTrips } from './trips';
 
@@ -18,7 +18,6 @@ export async function readFeed(reading: Reading, hasFares: boolean): Promise<Fee
   const stops = [...stopsById.values()];
   const services = await readCalendar(reading);
   const trips = await readTrips(reading, routes, services);
-  await skipTripsOutsideCoverage(reading, trips, stopsById);
   const { runs, onDemandTrips } = await readStopTimes(reading, trips, stopsById);
   await readFrequencies(reading, trips);
   placeAlongRuns(stops, runs, reading);
@@ -35,6 +34,7 @@ function reportTrips({ archive, report }: Reading, { trips, onDemandTrips }: Fee
   let count = 0;
   for (const trip of trips.values()) {
     count += trip.startsSec.length;
+    for (const what of trip.mended) note(report.mended, archive.nameOf('stop_times.txt'), what, trip.id);
     if (trip.skipped !== null && !onDemandTrips.has(trip)) note(report.skipped, file, trip.skipped, trip.id);
   }
   tally(report.read, file, 'timetabled trips', count);

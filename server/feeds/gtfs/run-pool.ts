@@ -18,10 +18,6 @@ export class RunPool {
     addTo(this.byHash, hash, run);
     return run;
   }
-
-  runs(): Run[] {
-    return [...this.byHash.values()].flat();
-  }
 }
 
 function areEqual(one: Int32Array, other: Int32Array): boolean {

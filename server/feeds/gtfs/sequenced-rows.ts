@@ -1,7 +1,7 @@
 import { NONE } from '../../routing/transit/schedule';
 import { FeedError } from '../feed-error';
 
-const MAX_ROWS = 60_000_000;
+const MAX_ROWS = 40_000_000;
 const ROWS_PER_BLOCK = 1 << 14;
 const SEQUENCE = 0;
 const LINE = 1;
@@ -13,7 +13,7 @@ const FIRST_VALUE = 3;
  * be put in sequence. Rows lie in blocks, so growing copies nothing, and each points to the last of its group.
  */
 export class SequencedRows {
-  count = 0;
+  private count = 0;
   private readonly blocks: Int32Array[] = [];
   private readonly lastRows: Int32Array;
   private readonly rowSize: number;
@@ -22,66 +22,47 @@ export class SequencedRows {
     private readonly file: string,
     private readonly sequenceName: string,
     groupCount: number,
-    valueCount: number,
+    private readonly valueCount: number,
   ) {
     this.lastRows = new Int32Array(groupCount).fill(NONE);
     this.rowSize = FIRST_VALUE + valueCount;
   }
 
-  /** Returns the new row, for `set`. */
-  add(group: number, sequence: number, line: number): number {
-    const row = this.count++;
-    if (row % ROWS_PER_BLOCK === 0) {
-      if (row >= MAX_ROWS) throw new FeedError(this.file, line, `there are more than ${MAX_ROWS} rows`);
+  add(group: number, sequence: number, line: number, values: Int32Array): void {
+    const at = (this.count % ROWS_PER_BLOCK) * this.rowSize;
+    if (at === 0) {
+      if (this.count >= MAX_ROWS) throw new FeedError(this.file, line, `there are more than ${MAX_ROWS} rows`);
       this.blocks.push(new Int32Array(ROWS_PER_BLOCK * this.rowSize));
     }
-    this.write(row, SEQUENCE, sequence);
-    this.write(row, LINE, line);
-    this.write(row, PREVIOUS, this.lastRows[group]);
-    this.lastRows[group] = row;
-    return row;
+    const block = this.blocks[this.blocks.length - 1];
+    block[at + SEQUENCE] = sequence;
+    block[at + LINE] = line;
+    block[at + PREVIOUS] = this.lastRows[group];
+    for (let value = 0; value < values.length; value++) block[at + FIRST_VALUE + value] = values[value];
+    this.lastRows[group] = this.count++;
   }
 
-  set(row: number, value: number, to: number): void {
-    this.write(row, FIRST_VALUE + value, to);
-  }
-
-  get(row: number, value: number): number {
-    return this.read(row, FIRST_VALUE + value);
-  }
-
-  sequence(row: number): number {
-    return this.read(row, SEQUENCE);
-  }
-
-  /** A group's rows, in sequence. */
-  rowsOf(group: number): number[] {
+  /** The values of a group's rows, end to end and in sequence. */
+  valuesOf(group: number): Int32Array {
     const rows: number[] = [];
-    let inOrder = true;
-    let later = Infinity;
-    for (let row = this.lastRows[group]; row !== NONE; row = this.read(row, PREVIOUS)) {
-      const sequence = this.sequence(row);
-      if (sequence >= later) inOrder = false;
-      later = sequence;
-      rows.push(row);
-    }
-    rows.reverse();
-    if (inOrder) return rows;
+    for (let row = this.lastRows[group]; row !== NONE; row = this.read(row, PREVIOUS)) rows.push(row);
+    rows.reverse().sort((a, b) => this.read(a, SEQUENCE) - this.read(b, SEQUENCE));
 
-    rows.sort((a, b) => this.sequence(a) - this.sequence(b));
-    for (let at = 1; at < rows.length; at++) {
-      if (this.sequence(rows[at]) !== this.sequence(rows[at - 1])) continue;
-      const cause = `${this.sequenceName} ${this.sequence(rows[at])} repeats line ${this.read(rows[at - 1], LINE)}`;
-      throw new FeedError(this.file, this.read(rows[at], LINE), cause);
-    }
-    return rows;
+    const values = new Int32Array(rows.length * this.valueCount);
+    rows.forEach((row, at) => {
+      const sequence = this.read(row, SEQUENCE);
+      if (at > 0 && sequence === this.read(rows[at - 1], SEQUENCE)) {
+        const cause = `${this.sequenceName} ${sequence} repeats line ${this.read(rows[at - 1], LINE)}`;
+        throw new FeedError(this.file, this.read(row, LINE), cause);
+      }
+      for (let value = 0; value < this.valueCount; value++) {
+        values[at * this.valueCount + value] = this.read(row, FIRST_VALUE + value);
+      }
+    });
+    return values;
   }
 
   private read(row: number, field: number): number {
     return this.blocks[(row / ROWS_PER_BLOCK) | 0][(row % ROWS_PER_BLOCK) * this.rowSize + field];
-  }
-
-  private write(row: number, field: number, value: number): void {
-    this.blocks[(row / ROWS_PER_BLOCK) | 0][(row % ROWS_PER_BLOCK) * this.rowSize + field] = value;
   }
 }

@@ -23,16 +23,16 @@ interface Foot {
   alongM: number;
 }
 
-/** Finds where each stop lies along a shape. Hops with an end off the shape, or with no shape, are straight lines. */
-export function fitToShape(stops: readonly LatLon[], shape: Shape | undefined): ShapeFit {
-  const usable = shape && (shape.length / 2) * stops.length <= MAX_CELLS;
-  const feet: (Foot | null)[] = usable ? feetOnShape(stops, shape) : stops.map(() => null);
+/** Finds where each stop lies along a shape, or null if it is unusable. A hop with an end off it is a straight line. */
+export function fitToShape(stops: readonly LatLon[], shape: Shape): ShapeFit | null {
+  if ((shape.length / 2) * stops.length > MAX_CELLS) return null;
+  const feet = feetOnShape(stops, shape);
   const distancesM = [0];
   for (let position = 1; position < stops.length; position++) {
     const [from, to] = [feet[position - 1], feet[position]];
     const straightM = distanceM(stops[position - 1], stops[position]);
     const alongM = from && to ? Math.max(0, to.alongM - from.alongM) : straightM;
-    if (alongM > straightM * MAX_DETOUR.times + MAX_DETOUR.plusM) return fitToShape(stops, undefined);
+    if (alongM > straightM * MAX_DETOUR.times + MAX_DETOUR.plusM) return null;
     distancesM.push(distancesM[position - 1] + alongM);
   }
   return { nextPoints: feet.map((foot) => (foot ? foot.segment + 1 : NONE)), distancesM };

@@ -3,9 +3,6 @@ import type { Reading, Run, Shape } from './feed';
 import { SequencedRows } from './sequenced-rows';
 import { isRealPosition } from './stop-positions';
 
-const LAT = 0;
-const LON = 1;
-
 /** Reads the shapes that the runs follow, and no others. */
 export async function readShapes({ archive, report }: Reading, runs: readonly Run[]): Promise<Map<string, Shape>> {
   const file = archive.nameOf('shapes.txt');
@@ -14,7 +11,8 @@ export async function readShapes({ archive, report }: Reading, runs: readonly Ru
   if (ids.length === 0) return shapes;
 
   const groups = new Map(ids.map((id, group) => [id, group]));
-  const rows = new SequencedRows(file, 'shape_pt_sequence', ids.length, 2);
+  const point = new Int32Array(2);
+  const rows = new SequencedRows(file, 'shape_pt_sequence', ids.length, point.length);
   await archive.read('shapes.txt', (table) => {
     const id = table.column('shape_id');
     const latColumn = table.column('shape_pt_lat');
@@ -27,21 +25,16 @@ export async function readShapes({ archive, report }: Reading, runs: readonly Ru
       const lat = latColumn.number();
       const lon = lonColumn.number();
       if (!isRealPosition(lat, lon)) return note(report.skipped, file, 'points with no usable position', id.text());
-      const row = rows.add(group, sequence.integer(), table.line);
-      rows.set(row, LAT, Math.round(lat * 1e6));
-      rows.set(row, LON, Math.round(lon * 1e6));
+      point[0] = Math.round(lat * 1e6);
+      point[1] = Math.round(lon * 1e6);
+      rows.add(group, sequence.integer(), table.line, point);
     };
   });
 
   ids.forEach((id, group) => {
-    const points = rows.rowsOf(group);
-    if (points.length < 2) return note(report.mended, file, 'missing shapes, by drawing from stop to stop', id);
-    const shape = new Int32Array(points.length * 2);
-    points.forEach((row, point) => {
-      shape[point * 2] = rows.get(row, LAT);
-      shape[point * 2 + 1] = rows.get(row, LON);
-    });
-    shapes.set(id, shape);
+    const shape = rows.valuesOf(group);
+    if (shape.length > point.length) shapes.set(id, shape);
+    else note(report.mended, file, 'missing shapes, by drawing from stop to stop', id);
   });
   tally(report.read, file, 'shapes', shapes.size);
   return shapes;

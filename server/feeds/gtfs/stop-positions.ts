@@ -1,4 +1,4 @@
-import { distanceM, type LatLon } from '@/lib/domain/geo';
+import { distanceM, type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
 
 import { note } from '../import-report';
 import { Call, type FeedStop, type Reading, type Run, stopsOf } from './feed';
@@ -15,9 +15,11 @@ const LEEWAY_M = 30_000;
 const TOP_SPEED_M_PER_SEC = 100;
 
 export function isRealPosition(lat: number, lon: number): boolean {
-  const isNear = (place: LatLon): boolean =>
-    Math.abs(lat - place.lat) < PLACEHOLDER_DEGREES && Math.abs(lon - place.lon) < PLACEHOLDER_DEGREES;
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !PLACEHOLDERS.some(isNear);
+  for (const place of PLACEHOLDERS) {
+    if (Math.abs(lat - place.lat) < PLACEHOLDER_DEGREES && Math.abs(lon - place.lon) < PLACEHOLDER_DEGREES)
+      return false;
+  }
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
 
 function centreOf(stops: readonly FeedStop[]): LatLon {
@@ -70,7 +72,7 @@ export function mendPositions(stops: readonly FeedStop[], { archive, options, re
 
 /** Finds the stops that their trips could not reach in time, and puts every misplaced stop between its neighbours. */
 export function placeAlongRuns(stops: readonly FeedStop[], runs: readonly Run[], { archive, report }: Reading): void {
-  for (const run of runs) markOutliers(run, stopsOf(run, stops));
+  for (const run of runs) if (hasLongHop(run, stops)) markOutliers(run, stopsOf(run, stops));
   const misplaced = stops.filter((stop) => stop.isStopOrStation && !stop.located);
   if (misplaced.length === 0) return;
 
@@ -93,6 +95,16 @@ export function placeAlongRuns(stops: readonly FeedStop[], runs: readonly Run[],
   }
   const what = 'stops with no usable position, by drawing them along their route; nobody is sent to walk to them';
   for (const stop of misplaced) note(report.mended, archive.nameOf('stops.txt'), what, nameOf(stop));
+}
+
+/** Spares nearly every run the trigonometry. Degrees of longitude are taken at their widest. */
+function hasLongHop({ calls }: Run, stops: readonly FeedStop[]): boolean {
+  for (let at = Call.size; at < calls.length; at += Call.size) {
+    const from = stops[calls[at - Call.size + Call.stop]];
+    const to = stops[calls[at + Call.stop]];
+    if (Math.abs(from.lat - to.lat) + Math.abs(from.lon - to.lon) > LEEWAY_M / METRES_PER_DEGREE) return true;
+  }
+  return false;
 }
 
 /** A stop is the odd one out when it is impossibly far from two others that are near enough to each other. */

@@ -1,8 +1,8 @@
 import { CallRule } from '../../routing/transit/schedule';
-import { note, tally } from '../import-report';
+import { tally } from '../import-report';
 import type { Table } from '../table';
 import { BLANK, settleTimes } from './call-times';
-import { Call, type Feed, type FeedStop, type FeedTrip, type Reading, type Run } from './feed';
+import { Call, type Feed, type FeedStop, type FeedTrip, type Reading } from './feed';
 import { RunPool } from './run-pool';
 import { SequencedRows } from './sequenced-rows';
 
@@ -12,109 +12,168 @@ const ON_DEMAND_COLUMNS = ['location_id', 'location_group_id', 'start_pickup_dro
 const NOT_AVAILABLE = 1;
 const MAX_CALLS_PER_TRIP = 2000;
 
-const Value = { stop: 0, arriveSec: 1, departSec: 2, rules: 3 } as const;
+const Seen = { never: 0, inOrder: 1, scattered: 2 } as const;
 
-/** The columns that say which trip a row belongs to, and where it calls. */
-function keyColumns(
-  table: Table,
-  trips: ReadonlyMap<string, FeedTrip>,
-  stops: ReadonlyMap<string, FeedStop>,
-): { trip: () => FeedTrip; stop: () => FeedStop; isOnDemand: (() => boolean) | null } {
-  const onDemand = ON_DEMAND_COLUMNS.filter((name) => table.has(name)).map((name) => table.column(name));
-  const tripId = table.column('trip_id');
-  const stopId = onDemand.length > 0 ? table.optionalColumn('stop_id') : table.column('stop_id');
-  return {
-    trip: tripId.cached(() => tripId.reference(trips, 'trips.txt')),
-    stop: stopId.cached(() => {
-      const stop = stopId.reference(stops, 'stops.txt');
-      if (!stop.isStopOrStation) throw stopId.invalid('a stop, by its location_type');
-      return stop;
-    }),
-    isOnDemand: onDemand.length > 0 ? () => onDemand.some((column) => !column.isBlank()) : null,
-  };
+interface StopTimeColumns {
+  trip(): FeedTrip;
+  isOnDemand(): boolean;
+  /** Writes the row's `Call` fields, and returns its stop. */
+  readCall(into: Int32Array, at: number): FeedStop;
 }
 
-/** A pass of its own, so that the rows of trips far away are never held, in whatever order they come. */
-export async function skipTripsOutsideCoverage(
-  { archive }: Reading,
-  trips: ReadonlyMap<string, FeedTrip>,
-  stops: ReadonlyMap<string, FeedStop>,
-): Promise<void> {
-  if ([...stops.values()].every((stop) => stop.covered)) return;
-  const touches = new Uint8Array(trips.size);
-  await archive.readRequired(FILE, (table) => {
-    const { trip, stop, isOnDemand } = keyColumns(table, trips, stops);
-    return () => {
-      if (!isOnDemand?.() && stop().covered && stop().located) touches[trip().ordinal] = 1;
-    };
-  });
-  for (const trip of trips.values()) if (!touches[trip.ordinal]) trip.skipped ??= 'trips outside the coverage area';
-}
-
-/** Gives each trip its run and departure, or a reason to skip it. */
+/**
+ * Gives each trip its run and departure, or a reason to skip it. Nearly every feed lists a trip's calls together and
+ * in order, so each trip is finished as its rows go by and none are held. A second pass gathers any that were not.
+ */
 export async function readStopTimes(
   reading: Reading,
   trips: ReadonlyMap<string, FeedTrip>,
   stops: ReadonlyMap<string, FeedStop>,
 ): Promise<Pick<Feed, 'runs' | 'onDemandTrips'>> {
-  const { archive, report } = reading;
-  const rows = new SequencedRows(archive.nameOf(FILE), 'stop_sequence', trips.size, Object.keys(Value).length);
-  const onDemandTrips = new Set<FeedTrip>();
-
-  const count = await archive.readRequired(FILE, (table) => {
-    const { trip: tripOfRow, stop: stopOfRow, isOnDemand } = keyColumns(table, trips, stops);
-    const sequence = table.column('stop_sequence');
-    const timeColumn = isOnDemand ? 'optionalColumn' : 'column';
-    const arrival = table[timeColumn]('arrival_time');
-    const departure = table[timeColumn]('departure_time');
-    const pickup = table.optionalColumn('pickup_type');
-    const dropOff = table.optionalColumn('drop_off_type');
-    return () => {
-      const trip = tripOfRow();
-      if (isOnDemand?.()) {
-        onDemandTrips.add(trip);
-      } else if (trip.skipped === null) {
-        const row = rows.add(trip.ordinal, sequence.integer(), table.line);
-        const noPickup = pickup.code(3) === NOT_AVAILABLE ? CallRule.noPickup : 0;
-        const noDropOff = dropOff.code(3) === NOT_AVAILABLE ? CallRule.noDropOff : 0;
-        rows.set(row, Value.stop, stopOfRow().ordinal);
-        rows.set(row, Value.arriveSec, arrival.isBlank() ? BLANK : arrival.time());
-        rows.set(row, Value.departSec, departure.isBlank() ? BLANK : departure.time());
-        rows.set(row, Value.rules, noPickup | noDropOff);
-      }
-    };
-  });
-  tally(report.read, archive.nameOf(FILE), 'stop times', count);
-  return { runs: makeRuns(reading, trips, rows), onDemandTrips };
+  const reader = new StopTimesReader(reading, trips, stops);
+  await reader.readInOrder();
+  await reader.readScattered();
+  return reader.finish();
 }
 
-function makeRuns({ archive, report }: Reading, trips: ReadonlyMap<string, FeedTrip>, rows: SequencedRows): Run[] {
-  const pool = new RunPool();
-  const scratch = new Int32Array(MAX_CALLS_PER_TRIP * Call.size);
-  for (const trip of trips.values()) {
-    if (trip.skipped !== null) continue;
-    const tripRows = rows.rowsOf(trip.ordinal);
-    if (tripRows.length < 2 || tripRows.length > MAX_CALLS_PER_TRIP) {
-      trip.skipped = `trips with ${tripRows.length < 2 ? 'fewer than two' : `over ${MAX_CALLS_PER_TRIP}`} calls`;
-      continue;
-    }
-    const calls = scratch.subarray(0, tripRows.length * Call.size);
-    for (let position = 0, at = 0; position < tripRows.length; position++, at += Call.size) {
-      const row = tripRows[position];
-      calls[at + Call.stop] = rows.get(row, Value.stop);
-      calls[at + Call.arriveSec] = rows.get(row, Value.arriveSec);
-      calls[at + Call.departSec] = rows.get(row, Value.departSec);
-      calls[at + Call.rules] = rows.get(row, Value.rules);
-      calls[at + Call.sequence] = rows.sequence(row);
-    }
-    const settled = settleTimes(calls);
-    if ('skipped' in settled) {
-      trip.skipped = settled.skipped;
-      continue;
-    }
-    for (const what of settled.mended) note(report.mended, archive.nameOf(FILE), what, trip.id);
-    trip.startsSec = [settled.startSec];
-    trip.run = pool.intern(calls, trip.shapeId);
+class StopTimesReader {
+  private readonly onDemandTrips = new Set<FeedTrip>();
+  private readonly pool = new RunPool();
+  /** The calls of the trip in hand. One more than fit stands for any number too many. */
+  private readonly calls = new Int32Array((MAX_CALLS_PER_TRIP + 1) * Call.size);
+  /** By trip. */
+  private readonly seen: Uint8Array;
+  private readonly touchesCoverage: Uint8Array;
+  private readonly faults = new Map<FeedTrip, string>();
+
+  constructor(
+    private readonly reading: Reading,
+    private readonly trips: ReadonlyMap<string, FeedTrip>,
+    private readonly stops: ReadonlyMap<string, FeedStop>,
+  ) {
+    this.seen = new Uint8Array(trips.size);
+    this.touchesCoverage = new Uint8Array(trips.size);
   }
-  return pool.runs();
+
+  async readInOrder(): Promise<void> {
+    const { archive, report } = this.reading;
+    const { calls, seen, touchesCoverage } = this;
+    let inHand: FeedTrip | null = null;
+    let count = 0;
+    const finishInHand = (): void => {
+      if (inHand && seen[inHand.ordinal] === Seen.inOrder) this.setRun(inHand, count);
+    };
+
+    const rowCount = await archive.readRequired(FILE, (table) => {
+      const columns = stopTimeColumns(table, this.trips, this.stops);
+      return () => {
+        const trip = columns.trip();
+        if (columns.isOnDemand()) return void this.onDemandTrips.add(trip);
+        if (trip !== inHand) {
+          finishInHand();
+          seen[trip.ordinal] = seen[trip.ordinal] === Seen.never ? Seen.inOrder : Seen.scattered;
+          inHand = trip;
+          count = 0;
+        }
+        const at = Math.min(count++, MAX_CALLS_PER_TRIP) * Call.size;
+        const stop = columns.readCall(calls, at);
+        if (stop.covered) touchesCoverage[trip.ordinal] = 1;
+        if (at > 0 && calls[at + Call.sequence] <= calls[at - Call.size + Call.sequence]) {
+          seen[trip.ordinal] = Seen.scattered;
+        }
+      };
+    });
+    finishInHand();
+    tally(report.read, archive.nameOf(FILE), 'stop times', rowCount);
+  }
+
+  async readScattered(): Promise<void> {
+    const { archive } = this.reading;
+    const isWanted = (trip: FeedTrip): boolean => this.seen[trip.ordinal] === Seen.scattered && this.isKept(trip);
+    const scattered = [...this.trips.values()].filter(isWanted);
+    if (scattered.length === 0) return;
+
+    const rows = new SequencedRows(archive.nameOf(FILE), 'stop_sequence', this.trips.size, Call.size);
+    const call = new Int32Array(Call.size);
+    await archive.readRequired(FILE, (table) => {
+      const columns = stopTimeColumns(table, this.trips, this.stops);
+      return () => {
+        const trip = columns.trip();
+        if (!isWanted(trip) || columns.isOnDemand()) return;
+        columns.readCall(call, 0);
+        rows.add(trip.ordinal, call[Call.sequence], table.line, call);
+      };
+    });
+    for (const trip of scattered) {
+      const values = rows.valuesOf(trip.ordinal);
+      this.calls.set(values.subarray(0, this.calls.length));
+      this.setRun(trip, values.length / Call.size);
+    }
+  }
+
+  finish(): Pick<Feed, 'runs' | 'onDemandTrips'> {
+    for (const trip of this.trips.values()) {
+      if (trip.run !== null || trip.skipped !== null) continue;
+      if (this.seen[trip.ordinal] === Seen.never) trip.skipped = 'trips with no calls';
+      else trip.skipped = this.faults.get(trip) ?? 'trips outside the coverage area';
+    }
+    const runs = new Set([...this.trips.values()].map((trip) => trip.run).filter((run) => run !== null));
+    return { runs: [...runs], onDemandTrips: this.onDemandTrips };
+  }
+
+  private isKept(trip: FeedTrip): boolean {
+    return trip.skipped === null && this.touchesCoverage[trip.ordinal] === 1;
+  }
+
+  /** From the calls in hand. It replaces whatever part of a scattered trip came to before. */
+  private setRun(trip: FeedTrip, count: number): void {
+    if (!this.isKept(trip)) return;
+    const calls = this.calls.subarray(0, count * Call.size);
+    const fits = count >= 2 && count <= MAX_CALLS_PER_TRIP;
+    const settled = fits ? settleTimes(calls) : { fault: `trips with one call, or over ${MAX_CALLS_PER_TRIP}` };
+    if ('fault' in settled) {
+      this.faults.set(trip, settled.fault);
+      Object.assign(trip, { run: null, startsSec: [], mended: [] });
+    } else {
+      trip.run = this.pool.intern(calls, trip.shapeId);
+      trip.startsSec = [settled.startSec];
+      trip.mended = settled.mended;
+    }
+  }
+}
+
+function stopTimeColumns(
+  table: Table,
+  trips: ReadonlyMap<string, FeedTrip>,
+  stops: ReadonlyMap<string, FeedStop>,
+): StopTimeColumns {
+  const onDemand = ON_DEMAND_COLUMNS.filter((name) => table.has(name)).map((name) => table.column(name));
+  const unlessOnDemand = onDemand.length > 0 ? 'optionalColumn' : 'column';
+  const tripId = table.column('trip_id');
+  const sequence = table.column('stop_sequence');
+  const stopId = table[unlessOnDemand]('stop_id');
+  const arrival = table[unlessOnDemand]('arrival_time');
+  const departure = table[unlessOnDemand]('departure_time');
+  const pickup = table.optionalColumn('pickup_type');
+  const dropOff = table.optionalColumn('drop_off_type');
+  const stopOfRow = stopId.cached(() => {
+    const stop = stopId.reference(stops, 'stops.txt');
+    if (!stop.isStopOrStation) throw stopId.invalid('a stop, by its location_type');
+    return stop;
+  });
+  return {
+    trip: tripId.cached(() => tripId.reference(trips, 'trips.txt')),
+    isOnDemand: () => onDemand.length > 0 && onDemand.some((column) => !column.isBlank()),
+    readCall(into, at) {
+      const stop = stopOfRow();
+      const noPickup = pickup.code(3) === NOT_AVAILABLE ? CallRule.noPickup : 0;
+      const noDropOff = dropOff.code(3) === NOT_AVAILABLE ? CallRule.noDropOff : 0;
+      into[at + Call.stop] = stop.ordinal;
+      into[at + Call.arriveSec] = arrival.isBlank() ? BLANK : arrival.time();
+      into[at + Call.departSec] = departure.isBlank() ? BLANK : departure.time();
+      into[at + Call.rules] = noPickup | noDropOff;
+      into[at + Call.sequence] = sequence.integer();
+      return stop;
+    },
+  };
 }

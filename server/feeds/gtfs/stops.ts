@@ -50,7 +50,7 @@ export async function readStops(reading: Reading): Promise<Map<string, FeedStop>
   const places = [...stops.values()].filter((stop) => stop.isStopOrStation);
   for (const stop of places) stop.name ||= stop.id;
   mendPositions(places, reading);
-  for (const stop of places) stop.covered = options.covers?.(stop.lat, stop.lon) ?? true;
+  for (const stop of places) stop.covered = !options.covers || (stop.located && options.covers(stop.lat, stop.lon));
   tally(report.read, file, 'stops', places.length);
   return stops;
 }

@@ -39,6 +39,7 @@ export async function readTrips(
         wheelchair: wheelchair.code(Allowed.no),
         bikes: bikes.code(Allowed.no),
         skipped: reasonToSkip(route, service),
+        mended: [],
         run: null,
         startsSec: [],
         index: NONE,
