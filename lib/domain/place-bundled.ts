@@ -1,6 +1,6 @@
-import local from '../../assets/region/local-places.json';
-import stations from '../../assets/region/stations.json';
-import towns from '../../assets/region/towns.json';
+import local from '../../assets/region/local-places.json' with { type: 'json' };
+import stations from '../../assets/region/stations.json' with { type: 'json' };
+import towns from '../../assets/region/towns.json' with { type: 'json' };
 import type { Place, PlaceKind } from './place';
 
 /** A row is a name and a position, then one more value whose meaning depends on the list. */

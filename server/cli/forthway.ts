@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 
-import { version } from '@/package.json';
+import manifest from '@/package.json' with { type: 'json' };
 
 import { FeedError } from '../feeds/feed-error';
 import { Refusal } from '../refusal';
@@ -11,7 +11,7 @@ import type { PlanOptions } from './plan';
 
 const program = new Command('forthway')
   .description('Plan, compare and book journeys in south-east Scotland. NETWORK names the timetables to use.')
-  .version(version);
+  .version(manifest.version);
 
 // Each command is loaded when it is run, so that `plan` doesn't wait for a database driver.
 program

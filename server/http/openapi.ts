@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import { refusalSchema } from '@/lib/domain/refusal';
-import { version } from '@/package.json';
+import manifest from '@/package.json' with { type: 'json' };
 
 import type { Api } from './api';
 
@@ -11,7 +11,7 @@ export async function registerOpenApi(api: Api): Promise<void> {
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Forthway', version },
+      info: { title: 'Forthway', version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
       security: [{}, { bearer: [] }],
     },

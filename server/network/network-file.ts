@@ -2,7 +2,7 @@ import { dirname, resolve } from 'node:path';
 
 import { z } from 'zod';
 
-import scotland from '@/networks/scotland.json';
+import scotland from '@/networks/scotland.json' with { type: 'json' };
 
 import { FeedError } from '../feeds/feed-error';
 import { readSource, sourceSchema, type Source } from '../feeds/source';
