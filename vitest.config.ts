@@ -5,6 +5,7 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     include: ['server/**/*.test.ts', 'lib/**/*.test.ts'],
+    globalSetup: 'server/testing/real-data-notice.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },
