@@ -1,4 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { strToU8, type ZipOptions, zipSync } from 'fflate';
@@ -18,11 +17,8 @@ function zipOf(files: Record<string, string>, options?: ZipOptions): Buffer {
 const agencyAt = (path: string, onProgress?: (progress: Progress) => void) =>
   withArchive({ path }, { label: 'bus', onProgress }, (archive) => archive.text('agency.txt'));
 
-async function agencyIn(zip: Buffer, onProgress?: (progress: Progress) => void): Promise<string> {
-  const path = join(await scratchFolder(), 'feed.zip');
-  await writeFile(path, zip);
-  return agencyAt(path, onProgress);
-}
+const agencyIn = (zip: Buffer, onProgress?: (progress: Progress) => void) =>
+  agencyAt(join(scratchFolder({ 'feed.zip': zip }), 'feed.zip'), onProgress);
 
 it.each([
   ['its files', zipOf({ 'agency.txt': AGENCY })],
@@ -37,9 +33,7 @@ it.each([
 });
 
 it('reads a folder, and reports progress', async () => {
-  const folder = join(await scratchFolder(), 'feed');
-  await mkdir(folder);
-  await writeFile(join(folder, 'agency.txt'), AGENCY);
+  const folder = scratchFolder({ 'agency.txt': AGENCY });
   const progress: Progress[] = [];
   expect(await agencyAt(folder, (step) => progress.push(step))).toBe(AGENCY);
   expect(progress).toEqual([{ file: 'bus/agency.txt', bytesRead: AGENCY.length, totalBytes: AGENCY.length }]);
