@@ -18,15 +18,24 @@ export class Standing {
     readonly vehicles: number,
     readonly linkPence: number,
     readonly basket: number,
+    /** The price if the rides ended here. */
+    readonly pence: number,
     /** Shared by those that differ only in `vehicles` and `basket`. */
     readonly family: Map<number, Standing>,
   ) {}
 }
 
 const MAX_VEHICLES = 64;
+const FEW_BASKETS = 256;
 
 export class Standings {
   readonly all: Standing[] = [];
+  /**
+   * A label that is behind on every count may still win later, with a through ticket or a transfer that has time left.
+   * Such hopes multiply with every change. So once a search has met many baskets, it gives a label up when this many
+   * others are ahead of it in one place.
+   */
+  crowd = Infinity;
   private readonly families = new Map<string, Map<number, Standing>>();
   private readonly gaps: number[][] = [];
 
@@ -57,11 +66,20 @@ export class Standings {
     const key = basket * MAX_VEHICLES + vehicles;
     let standing = family.get(key);
     if (!standing) {
-      standing = new Standing(this.all.length, needs, vehicles, linkPence, basket, family);
-      standing.floorPence.push(linkPence + this.pricing.pence(basket));
+      standing = new Standing(
+        this.all.length,
+        needs,
+        vehicles,
+        linkPence,
+        basket,
+        linkPence + this.pricing.pence(basket),
+        family,
+      );
+      standing.floorPence.push(standing.pence);
       for (let rides = 1; rides <= LEVELS; rides++)
         standing.floorPence.push(linkPence + this.pricing.floor(basket, rides));
       family.set(key, standing);
+      if (basket >= FEW_BASKETS) this.crowd = 1;
       this.all.push(standing);
     }
     return standing;
@@ -72,12 +90,20 @@ export class Standings {
     return ((a & ~b) | ((a ^ b) & this.keepBeside)) === 0;
   }
 
-  /** True if, however the journey goes on, `a` ends no worse than `b`. */
-  covers(a: Standing, b: Standing): boolean {
-    if (a === b) return true;
-    if (a.vehicles > b.vehicles || !this.mayDisplace(a.needs, b.needs)) return false;
-    if (a.basket === b.basket) return a.linkPence <= b.linkPence;
+  /** True if `a` is no worse than `b` as things stand, though a ticket that `b` holds may yet turn that round. */
+  leads(a: Standing, b: Standing): boolean {
+    return a.vehicles <= b.vehicles && a.pence <= b.pence && this.mayDisplace(a.needs, b.needs);
+  }
+
+  /** Where `a` leads `b`: true if it stays ahead however the journey goes on. */
+  keepsLead(a: Standing, b: Standing): boolean {
+    if (a.basket === b.basket) return true;
+    if (this.crowd === 1) return true;
     const row = (this.gaps[a.basket] ??= []);
     return (row[b.basket] ??= this.pricing.worstGap(a.basket, b.basket)) <= b.linkPence - a.linkPence;
+  }
+
+  covers(a: Standing, b: Standing): boolean {
+    return a === b || (this.leads(a, b) && this.keepsLead(a, b));
   }
 }

@@ -55,7 +55,7 @@ export class Sweep {
       this.departure = departures[index].time;
       while (rival < rivals.length && rivals[rival].departure >= this.departure) front.add(rivals[rival++]);
 
-      let first = labels.count;
+      let first = (labels.firstOfDeparture = labels.count);
       for (; index < departures.length && departures[index].time === this.departure; index++) {
         const { entry, lane, run, call } = departures[index];
         const standing = standingAt[entry];
@@ -136,7 +136,7 @@ export class Sweep {
         departure: this.departure,
         arrival: firstOpen(exit, time) + exit.seconds,
         vehicles: standing.vehicles + exit.vehicles,
-        pence: standing.floorPence[0] + exit.pence,
+        pence: standing.pence + exit.pence,
         needs: standing.needs | exit.needs,
         walkSec: problem.entries[~label].walkSec + exit.walkSec,
         label: arrival,
