@@ -1,16 +1,18 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAppBuildGradle, type ConfigPlugin } from 'expo/config-plugins.js';
 
 const BRAND = '#0B5563';
 const APP_ID = process.env.APP_ID ?? 'scot.forthway.app';
 
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
-const buildsAndroid =
-  process.env.EAS_BUILD_PLATFORM === 'android' ||
-  process.argv.includes('run:android') ||
-  (process.argv.includes('prebuild') && !process.argv.includes('ios') && process.env.EAS_BUILD_PLATFORM !== 'ios');
-if (buildsAndroid && !googleMapsKey) {
-  throw new Error('Set GOOGLE_MAPS_API_KEY to build for Android. Without a key, the map crashes the app.');
-}
+
+/** Without a key the map crashes the app, so Gradle is made to stop. The other platforms need none. */
+const requireMapsKey: ConfigPlugin = (expo) =>
+  withAppBuildGradle(expo, (gradle) => {
+    const stop = "\nthrow new GradleException('Set GOOGLE_MAPS_API_KEY and run expo prebuild again.')\n";
+    gradle.modResults.contents = gradle.modResults.contents.replace(stop, '') + (googleMapsKey ? '' : stop);
+    return gradle;
+  });
 
 const config: ExpoConfig = {
   name: 'Forthway',
@@ -57,4 +59,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default requireMapsKey(config);
