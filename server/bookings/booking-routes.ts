@@ -32,7 +32,9 @@ export function registerBookingRoutes(api: Api, context: BookingContext): void {
   );
 
   const response = { 200: createdBookingSchema, 409: z.union([priceChangedSchema, refusalSchema]) };
-  api.post('/bookings', { schema: { headers, body: bookingRequestSchema, response } }, async (request) => {
+  const schema = { headers, body: bookingRequestSchema, response };
+  // A guest is told to sign in before being told what else is wrong.
+  api.post('/bookings', { schema, onRequest: authenticate }, async (request) => {
     const uid = await authenticate(request);
     const { 'idempotency-key': idempotencyKey, origin } = request.headers;
     const id = await createBooking(context, { uid, idempotencyKey, origin }, request.body);

@@ -35,7 +35,7 @@ function refundOffers(context: BookingContext, booking: OwnedBooking): Promise<O
   return Promise.all(
     openParts(booking).map(async (part) => {
       if (booking.status === 'pending') return { part, refundPence: part.paidPence };
-      const { refundPence } = await askOperator(part.operatorName, 'cancel_refused', () =>
+      const { refundPence } = await askOperator(context.log, part.operatorName, 'cancel_refused', () =>
         context.operators.seller(part.sellerId).refundOffer(part.id),
       );
       return { part, refundPence };

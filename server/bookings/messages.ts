@@ -15,7 +15,7 @@ function roughly({ lat, lon }: LatLon): LatLon {
 }
 
 export function orderLeg(leg: Leg, price: Pick<OrderLeg, 'pricePence' | 'included'>): OrderLeg {
-  const { id, mode, departAt, arriveAt, distanceM, tripId, serviceDate, vehicleRef, stationId } = leg;
+  const { id, mode, departAt, arriveAt, delayMin, distanceM, tripId, serviceDate, vehicleRef, stationId } = leg;
   return {
     id,
     mode,
@@ -23,6 +23,7 @@ export function orderLeg(leg: Leg, price: Pick<OrderLeg, 'pricePence' | 'include
     to: { ...roughly(leg.to), name: leg.toName, stopId: leg.stops.at(-1)?.stopId ?? null },
     departAt,
     arriveAt,
+    delayMin,
     distanceM,
     tripId,
     serviceDate,

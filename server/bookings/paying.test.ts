@@ -38,6 +38,16 @@ describe('a quote', () => {
     expect(await ailsa.call('POST /bookings/quote', order)).toMatchObject({ status: 422, body: { code } });
   });
 
+  it.each([
+    ['rail 1410', 0, 200],
+    ['rail 1410', 1, 409],
+    ['bike_hire 150', 15, 200],
+    ['taxi 860', 16, 409],
+  ])('for “%s”, %i minutes after its time, is a %i', async (line, minutes, status) => {
+    const order = await ailsa.order(line, {}, -minutes * MINUTE_MS);
+    expect((await ailsa.call('POST /bookings/quote', order)).status).toBe(status);
+  });
+
   it('names an operator that is down', async () => {
     const order = await ailsa.order('rail 1410, taxi 860');
     standIns().faults.set('down', 'taxi');

@@ -1,17 +1,21 @@
 import type { Quote, QuotedLeg, QuoteRequest } from '@/lib/domain/booking';
+import { MINUTE_MS } from '@/lib/domain/instant';
 import type { Leg } from '@/lib/domain/journey';
 import { knownPricePence } from '@/lib/domain/journey-totals';
-import { hasPickup } from '@/lib/domain/mode';
+import { hasPickup, isTimetabled } from '@/lib/domain/mode';
 import { type Party, partySize } from '@/lib/domain/party';
 
 import { type OperatorClient, OperatorSilence } from '../operators/client';
+import { leavesAtMs } from '../operators/protocol';
 import { STAND_IN_ID } from '../operators/settings';
 import { Refusal } from '../refusal';
 import { askOperator } from './ask-operator';
 import type { BookingContext } from './context';
 import { orderLeg } from './messages';
 
-export interface QuotedPart {
+const ON_DEMAND_GRACE_MS = 15 * MINUTE_MS;
+
+interface QuotedPart {
   sellerId: string;
   operatorId: string;
   operatorName: string;
@@ -41,6 +45,14 @@ export function chosenLegs({ verifyJourney }: BookingContext, { journey, legIds 
   return legs;
 }
 
+/** A ride that has no timetable can start a little later than planned, and its operator will say when. */
+function checkNotGone(leg: Leg, now: Date): void {
+  const graceMs = isTimetabled(leg.mode) ? 0 : ON_DEMAND_GRACE_MS;
+  if (now.getTime() <= leavesAtMs(leg) + graceMs) return;
+  const message = `The time for ${leg.operatorName ?? 'this leg'} has passed. Search again for a later one.`;
+  throw new Refusal(409, { code: 'journey_unavailable', message, legId: leg.id, cause: 'departed' });
+}
+
 async function firmPrices(seller: OperatorClient, operatorId: string, legs: Leg[], party: Party): Promise<QuotedLeg[]> {
   const asked = legs.map((leg) => orderLeg(leg, { ...leg, included: leg.priceKind === 'included' }));
   const prices = await seller.quote({ operatorId, party, legs: asked });
@@ -67,13 +79,15 @@ export async function quoteFor(
     sellers.set(operatorId, seller);
   }
 
+  for (const leg of legs) checkNotGone(leg, context.clock.now());
+
   const legIds = legs.map(({ id }) => id);
   const repriced = await context.reprice(request.journey, legIds, party);
   const parts = await Promise.all(
     [...sellers].map(async ([operatorId, seller]): Promise<QuotedPart> => {
       const own = repriced.filter((leg) => leg.operatorId === operatorId);
       const operatorName = own[0].operatorName ?? operatorId;
-      const quoted = await askOperator(operatorName, 'operator_refused', () =>
+      const quoted = await askOperator(context.log, operatorName, 'operator_refused', () =>
         firmPrices(seller, operatorId, own, party),
       );
       return {

@@ -58,14 +58,11 @@ export class Rig {
     const old = this.instance;
     await this.boot();
     old.crash();
-    this.retired.push(old.storage);
   }
 
   async stop(): Promise<void> {
     this.instance.standIns.faults.clear();
     await this.instance.storage.close();
-    // Closing waits for running jobs, and a crashed instance's never end.
-    for (const storage of this.retired) void storage.close();
     await this.database.drop();
   }
 
@@ -86,8 +83,6 @@ export class Rig {
     const { storage, crashed } = this.instance;
     await Promise.race([storage.jobs.runDue(), crashed.catch(() => undefined)]);
   }
-
-  private readonly retired: Storage[] = [];
 
   private async boot(): Promise<void> {
     const { clock } = this;

@@ -92,8 +92,9 @@ export class Traveller {
 
   /** The operators' own records of a booking, in the order of its parts. */
   async atOperators(id: string): Promise<StandInOrder[]> {
-    const orders = await this.rig.instance.standIns.orders();
-    return (await this.read(id)).parts.flatMap((part) => orders.filter((order) => order.id === part.id));
+    const ids = (await this.read(id)).parts.map((part) => part.id);
+    const orders = await this.rig.instance.standIns.orders(ids);
+    return orders.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   }
 
   /** Each operator's ledger, like `released +1410 -1410`. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ticketSchema } from '@/lib/domain/booking';
 import { contactSchema } from '@/lib/domain/contact';
 import { latLonSchema } from '@/lib/domain/geo';
-import { instantSchema } from '@/lib/domain/instant';
+import { instantSchema, MINUTE_MS } from '@/lib/domain/instant';
 import { modeSchema } from '@/lib/domain/mode';
 import { partySchema } from '@/lib/domain/party';
 
@@ -26,6 +26,8 @@ const orderLegSchema = z.object({
   to: orderPlaceSchema,
   departAt: instantSchema,
   arriveAt: instantSchema,
+  /** How late it was running when the traveller chose it. Null without live data. */
+  delayMin: z.number().int().nullable(),
   distanceM: z.number().int().min(0),
   tripId: z.string().nullable(),
   serviceDate: z.iso.date().nullable(),
@@ -37,6 +39,11 @@ const orderLegSchema = z.object({
   included: z.boolean(),
 });
 export type OrderLeg = z.infer<typeof orderLegSchema>;
+
+/** A service that is running late can be bought until it really leaves. */
+export function leavesAtMs({ departAt, delayMin }: Pick<OrderLeg, 'departAt' | 'delayMin'>): number {
+  return Date.parse(departAt) + Math.max(0, delayMin ?? 0) * MINUTE_MS;
+}
 
 export const priceRequestSchema = z.object({
   operatorId: z.string(),

@@ -31,6 +31,7 @@ export class Jobs {
   private readonly running = new Set<Promise<void>>();
   private seeded?: Promise<unknown>;
   private polling?: Promise<void>;
+  private launching = Promise.resolve(0);
   private stopping = false;
 
   constructor(
@@ -90,7 +91,13 @@ export class Jobs {
     }
   }
 
-  private async launchDue(): Promise<number> {
+  /** One taking at a time, so that `runDue` never misses a job that the poll has taken but not yet started. */
+  private launchDue(): Promise<number> {
+    this.launching = this.launching.then(() => this.takeAndLaunch());
+    return this.launching;
+  }
+
+  private async takeAndLaunch(): Promise<number> {
     const room = MAX_RUNNING - this.running.size;
     const jobs = room > 0 ? await this.queue.take(room) : [];
     for (const job of jobs) {

@@ -124,7 +124,6 @@ CREATE TABLE "stand_in_orders" (
 	"hold" jsonb,
 	"ledger" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"reference" text,
-	"tickets" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"moved_pickups" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"notice" text,
 	"traveller" jsonb,
