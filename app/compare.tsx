@@ -20,7 +20,7 @@ import { MINUTE_MS } from '@/lib/domain/instant';
 import { optionLetter, summarySentences } from '@/lib/format/comparison';
 import { endsTitle, joinFacts } from '@/lib/format/journey';
 import { optionLine } from '@/lib/format/share-text';
-import { formatDay } from '@/lib/format/time';
+import { daysLater, formatDay } from '@/lib/format/time';
 import { formatParty } from '@/lib/format/words';
 import { useWatched } from '@/providers/comparison';
 import { useOnline } from '@/providers/connection';
@@ -99,7 +99,11 @@ function CompareScreen({
   return (
     <Screen
       title={t('compare.title')}
-      subtitle={joinFacts(endsTitle(search), formatDay(startMs, nowMs), formatParty(search.party))}
+      subtitle={joinFacts(
+        endsTitle(search),
+        daysLater(nowMs, startMs) !== 0 && formatDay(startMs, nowMs),
+        formatParty(search.party),
+      )}
       onBack={onBack}
       actions={<ShareButton message={message} />}
       banner={sample && <SampleNotice />}
@@ -108,7 +112,7 @@ function CompareScreen({
           base={base}
           accessibilityLabel={t('compare.mapLabel', { routes: routes.join(' ') })}
           fit="content"
-          style={{ flex: 1 }}
+
           {...drawing}
         />
       }

@@ -94,7 +94,7 @@ function JourneyScreen({
           base={base}
           accessibilityLabel={t('journey.mapLabel', names)}
           fit="content"
-          style={{ flex: 1 }}
+
           {...drawing}
         />
       }

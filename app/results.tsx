@@ -1,11 +1,12 @@
 import { mdiSwapHorizontal } from '@mdi/js';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { drawWays } from '@/components/journey/drawing';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
 import { RegionMap } from '@/components/map/RegionMap';
+import { PlaceRefusalCard } from '@/components/plan/PlaceRefusalCard';
 import { DamagedLink } from '@/components/results/DamagedLink';
 import { FailureState } from '@/components/results/FailureState';
 import { PickBar } from '@/components/results/PickBar';
@@ -19,17 +20,18 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { SampleNotice } from '@/components/ui/SampleNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/components/ui/theme';
-import { failureMessage } from '@/lib/api/failure';
+import { failureMessage, refusalOf } from '@/lib/api/failure';
 import type { Assessment } from '@/lib/domain/comparison/assessment';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import type { JourneyOption } from '@/lib/domain/journey';
+import { placeRefusalSchema } from '@/lib/domain/place-refusal';
 import type { Search } from '@/lib/domain/search-link';
 import { endsTitle, placeName, searchSubtitle } from '@/lib/format/journey';
 import { optionLine } from '@/lib/format/share-text';
 import { useComparedWays } from '@/providers/comparison';
 import { useGoBack } from '@/providers/go-back';
 import { openOptions } from '@/providers/opened';
-import { useMapBase } from '@/providers/region-store';
+import { useAtlas, useMapBase } from '@/providers/region-store';
 import * as store from '@/providers/results';
 import { useNow } from '@/providers/service';
 import { messageAbout, useSampleTimetables } from '@/providers/sharing';
@@ -69,10 +71,14 @@ function WaysMap({
       base={useMapBase()}
       accessibilityLabel={label}
       fit="content"
-      style={{ flex: 1 }}
+
       {...drawWays(journeys, boldIds, useTheme())}
     />
   );
+}
+
+function Remedies(props: Omit<ComponentProps<typeof PlaceRefusalCard>, 'atlas'>): ReactElement {
+  return <PlaceRefusalCard {...props} atlas={useAtlas()} />;
 }
 
 function ResultsScreen({ results }: { results: store.Results }): ReactElement {
@@ -88,6 +94,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   const page = results.pages[results.step];
   const { all, shown } = useComparedWays(results, page);
   const journeys = shown.map((way) => way.shown.journey);
+  const placeRefusal = failure && placeRefusalSchema.safeParse(refusalOf(failure.error)).data;
   const pickedIds = picked.map(({ journey }) => journey.id);
 
   const actions = useMemo((): WayActions => {
@@ -166,6 +173,12 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
           onTurn={(direction) => store.turnPage(search, direction)}
           onRefresh={() => store.refreshResults(results)}
           onChangeSearch={changeSearch}
+        />
+      ) : placeRefusal ? (
+        <Remedies
+          refusal={placeRefusal}
+          ends={search}
+          onReplace={(field, place) => searchInstead({ [field]: place })}
         />
       ) : failure ? (
         <FailureState {...failure} onChangeSearch={changeSearch} />

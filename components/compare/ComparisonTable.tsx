@@ -1,4 +1,3 @@
-import { mdiCheckBold } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
@@ -11,10 +10,9 @@ import { wayName } from '@/lib/format/journey';
 import { CELLS } from '@/lib/format/table-cells';
 import { space } from '@/lib/theme';
 
-import { Icon } from '../ui/Icon';
 import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { makeStyles, useTheme } from '../ui/theme';
+import { makeStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { OptionHeading } from './OptionHeading';
 
@@ -41,7 +39,6 @@ function useArrangement(count: number): 'columns' | 'nameAbove' | 'stacked' {
 export function ComparisonTable({ options, timeType, outlookFailed, onShowWorking }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const { textScale } = useLayout();
   const arrangement = useArrangement(options.length);
   const startMs = Math.min(...options.map(({ departMs }) => departMs));
@@ -69,9 +66,8 @@ export function ComparisonTable({ options, timeType, outlookFailed, onShowWorkin
           tone={best ? 'brand' : text ? 'ink' : 'muted'}
           style={[styles.words, working && styles.link]}
         >
-          {value}
+          {best ? t('compare.best', { value }) : value}
         </Text>
-        {best && <Icon path={mdiCheckBold} size={14 * textScale} color={colors.brand} />}
       </View>
     );
     return (
@@ -80,7 +76,7 @@ export function ComparisonTable({ options, timeType, outlookFailed, onShowWorkin
           <Touchable
             aria-label={`${spoken}. ${t('journey.working.show')}`}
             onPress={() => onShowWorking(option)}
-            style={styles.target}
+            style={arrangement !== 'stacked' && styles.target}
           >
             {content}
           </Touchable>
@@ -132,8 +128,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   spaced: { rowGap: space.xs },
   whole: { width: '100%' },
-  cell: { flex: 1, paddingRight: space.xs },
-  value: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  cell: { flex: 1, paddingRight: 6 },
+  value: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   words: { flexShrink: 1 },
   link: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
   target: { marginVertical: -7 },

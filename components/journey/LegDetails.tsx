@@ -47,6 +47,7 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, alerts, no
         </View>
         <Text tone={leg.pricePence === 0 ? 'muted' : 'ink'}>{legPriceText(leg)}</Text>
       </View>
+      {change && !leg.cancelled && <RiskNote change={change} text={changeText(change, { withTime: true })} />}
       <Text variant="label">
         {joinFacts(
           leg.staysAboard && t('journey.stayAboard'),
@@ -66,7 +67,6 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, alerts, no
         </Text>
       )}
       {leg.stops.length > 2 && <StopList stops={leg.stops} />}
-      {change && !leg.cancelled && <RiskNote change={change} text={changeText(change, { withTime: true })} />}
       {alerts.map((alert) => (
         <Note key={alert} icon={mdiAlertOutline} tone="warning" text={alert} />
       ))}

@@ -25,8 +25,8 @@ const TIME_WIDTH = 48;
 /** One row of a journey's timeline. With large text, the time moves above the words. */
 export function Step({ startMs, expectedMs, plannedAt, icon, line, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { textScale } = useLayout();
-  const beside = textScale <= 1.3;
+  const { textScale, largeText } = useLayout();
+  const beside = !largeText;
   const planned = formatClock(plannedAt);
   const time = (
     <View style={beside ? { width: TIME_WIDTH * textScale } : styles.inline}>

@@ -1,5 +1,5 @@
 import { findOverlap } from '@/lib/domain/comparison/overlap';
-import { pathOf } from '@/lib/domain/comparison/path';
+import { isSketched, pathOf } from '@/lib/domain/comparison/path';
 import type { JourneyOption } from '@/lib/domain/journey';
 import { optionLetter } from '@/lib/format/comparison';
 import type { Theme } from '@/lib/theme';
@@ -18,7 +18,7 @@ export const ROUTE_STYLES = [
   { pattern: 'dotted', width: 4 },
 ] as const;
 
-const SHARED_WIDTH = 16;
+const SHARED_WIDTH = 18;
 
 function endsOf({ legs }: JourneyOption): MapMarker[] {
   return [
@@ -63,7 +63,10 @@ export function drawWays(journeys: readonly JourneyOption[], boldIds: readonly s
 
 /** Routes told apart by letter and pattern, on a band where they run together, with a ring where they part. */
 export function drawComparison(journeys: readonly JourneyOption[], theme: Theme): Drawing {
-  const { shared, partings, labels } = findOverlap(journeys.map(({ legs }) => legs.flatMap(pathOf)));
+  const { shared, partings, labels } = findOverlap(
+    journeys.map(({ legs }) => legs.flatMap(pathOf)),
+    journeys.map(isSketched),
+  );
   return {
     lines: [
       ...shared.map((points, index): MapLine => ({

@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
+import { isSketched } from '@/lib/domain/comparison/path';
 import { hasTimetable } from '@/lib/domain/comparison/table';
 import type { Way } from '@/lib/domain/comparison/ways';
+import { joinFacts } from '@/lib/format/journey';
 import { formatClockAfter } from '@/lib/format/time';
 import { space } from '@/lib/theme';
 
+import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { TextLink } from '../ui/TextLink';
 
@@ -16,6 +19,7 @@ const FIRST_FEW = 3;
 /** The other departures of a way. Choosing one puts it on the card. */
 export function Departures({ way, onChoose }: { way: Way; onChoose: (option: Assessment) => void }): ReactElement {
   const { t } = useTranslation();
+  const { largeText } = useLayout();
   const [expanded, setExpanded] = useState(false);
   const { shown, others } = way;
   const gapMs = (option: Assessment): number => Math.abs(option.departMs - shown.departMs);
@@ -23,13 +27,15 @@ export function Departures({ way, onChoose }: { way: Way; onChoose: (option: Ass
   const listed =
     expanded || others.length <= FIRST_FEW + 1 ? others : others.filter((option) => nearest.includes(option));
   const unlisted = others.length - listed.length;
+  const alone = hasTimetable(shown)
+    ? t('results.onlyDeparture')
+    : joinFacts(t('results.noTimetable'), isSketched(shown.journey) && t('results.estimated'));
+  const lead = others.length > 0 ? t('results.alsoAt') : alone;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, largeText && styles.loose]}>
       <Text variant="caption" tone="muted" style={styles.lead}>
-        {t(
-          others.length > 0 ? 'results.alsoAt' : hasTimetable(shown) ? 'results.onlyDeparture' : 'results.noTimetable',
-        )}
+        {lead}
       </Text>
       {listed.map((option) => {
         const time = formatClockAfter(shown.departMs, option.departMs);
@@ -55,5 +61,6 @@ export function Departures({ way, onChoose }: { way: Way; onChoose: (option: Ass
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  loose: { columnGap: space.md },
   lead: { flexShrink: 1, marginRight: space.xs },
 });

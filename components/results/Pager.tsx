@@ -4,25 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Direction } from '@/lib/domain/comparison/paging';
-import { joinFacts } from '@/lib/format/journey';
-import { radius } from '@/lib/theme';
+import { radius, space } from '@/lib/theme';
 
 import { Icon } from '../ui/Icon';
+import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
 interface Props {
-  shownCount: number;
-  hiddenCount: number;
+  /** What is on the page, in a few words. */
+  summary: string;
   hasEarlier: boolean;
   loading: boolean;
   onTurn: (direction: Direction) => void;
 }
 
-export function Pager({ shownCount, hiddenCount, hasEarlier, loading, onTurn }: Props): ReactElement {
+export function Pager({ summary, hasEarlier, loading, onTurn }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { largeText } = useLayout();
 
   const button = (direction: Direction, icon: string, enabled: boolean): ReactElement => (
     <Touchable
@@ -37,31 +38,34 @@ export function Pager({ shownCount, hiddenCount, hasEarlier, loading, onTurn }: 
     </Touchable>
   );
 
+  const status = (
+    <View role="status" aria-live="polite" style={largeText ? styles.below : styles.between}>
+      {loading ? (
+        <ActivityIndicator aria-label={t('results.searching')} color={colors.brand} />
+      ) : (
+        <Text variant="caption" tone="muted" center>
+          {summary}
+        </Text>
+      )}
+    </View>
+  );
+
   return (
     <View style={styles.pager}>
       {button('earlier', mdiChevronLeft, hasEarlier)}
-      <View role="status" aria-live="polite" style={styles.middle}>
-        {loading ? (
-          <ActivityIndicator aria-label={t('results.searching')} color={colors.brand} />
-        ) : (
-          <Text variant="caption" tone="muted" center>
-            {joinFacts(
-              t('results.ways', { count: shownCount }),
-              hiddenCount > 0 && t('results.hiddenWays', { count: hiddenCount }),
-            )}
-          </Text>
-        )}
-      </View>
+      {!largeText && status}
       {button('later', mdiChevronRight, true)}
+      {largeText && status}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center' },
+  pager: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   button: { alignItems: 'center', borderRadius: radius.sm },
   earlier: { flexDirection: 'row' },
   later: { flexDirection: 'row-reverse' },
   off: { opacity: 0.5 },
-  middle: { flex: 1 },
+  between: { flex: 1, paddingHorizontal: space.sm },
+  below: { width: '100%', marginBottom: space.md },
 });

@@ -1,13 +1,15 @@
 import { mdiFilterOffOutline, mdiMapSearchOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SORTS, type Sort } from '@/lib/domain/comparison/order';
 import { adjoiningQuery, looksBeyondWindow, type Direction, type Page } from '@/lib/domain/comparison/paging';
 import type { ComparedWay, Way } from '@/lib/domain/comparison/ways';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import type { Mode } from '@/lib/domain/mode';
+import { lastBackText } from '@/lib/format/comparison';
+import { joinFacts } from '@/lib/format/journey';
 import { formatClock } from '@/lib/format/time';
 import { space } from '@/lib/theme';
 
@@ -45,6 +47,11 @@ export function ResultsBody(props: Props): ReactElement {
   const fetchedAt = options.at(0)?.fetchedAt;
   const overtaken =
     fetchedAt && nowMs - Date.parse(fetchedAt) > STALE_AFTER_MS && shown.some((way) => way.shown.departMs < nowMs);
+  const summary = joinFacts(
+    t('results.ways', { count: shown.length }),
+    all.length > shown.length && t('results.hiddenWays', { count: all.length - shown.length }),
+    lastBackText(all.map((way) => way.shown)),
+  );
 
   return (
     <>
@@ -55,9 +62,9 @@ export function ResultsBody(props: Props): ReactElement {
         />
       )}
       {looksBeyondWindow(page) && <Banner tone="warning" message={t(`results.beyondWindow.${query.timeType}`)} />}
-      <View style={{ marginBottom: -space.lg }}>
+      <View style={styles.controls}>
         {all.length > 0 && (
-          <View style={{ gap: space.xs, marginBottom: -6 }}>
+          <View style={styles.filters}>
             <Segmented
               label={t('results.sortLabel')}
               options={SORTS.map((value) => ({ value, label: t(`results.measures.${value}`) }))}
@@ -68,8 +75,7 @@ export function ResultsBody(props: Props): ReactElement {
           </View>
         )}
         <Pager
-          shownCount={shown.length}
-          hiddenCount={all.length - shown.length}
+          summary={summary}
           hasEarlier={adjoiningQuery(page, 'earlier', nowMs) !== null}
           loading={loading}
           onTurn={props.onTurn}
@@ -93,3 +99,9 @@ export function ResultsBody(props: Props): ReactElement {
     </>
   );
 }
+
+// The targets are taller than what is drawn in them, so they need no gap of their own.
+const styles = StyleSheet.create({
+  controls: { marginBottom: -space.lg },
+  filters: { gap: space.xs, marginBottom: -space.xs },
+});

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { Assessment } from '@/lib/domain/comparison/assessment';
 import { worstChange } from '@/lib/domain/comparison/timing';
 import type { ComparedWay } from '@/lib/domain/comparison/ways';
-import { formatPrice } from '@/lib/format/amounts';
 import { badgeLabels, provisoText, riskText, spokenWay, tradeOffText } from '@/lib/format/comparison';
 import { changesText, co2Text, joinFacts, optionName } from '@/lib/format/journey';
 import { daysLater, formatDay, formatDuration, formatTimeRange } from '@/lib/format/time';
@@ -22,6 +21,7 @@ import { makeStyles, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { Departures } from './Departures';
 import { LegStrip } from './LegStrip';
+import { PriceTag } from './PriceTag';
 import type { TimeAxis } from './time-axis';
 import { TimeBar } from './TimeBar';
 
@@ -39,12 +39,14 @@ interface Props extends TimeAxis {
   nowMs: number;
   picked: boolean;
   canPick: boolean;
+  /** Says in a word what the tick box is for. */
+  captioned: boolean;
   actions: WayActions;
 }
 
 /** Memoised, so that a sort moves cards without drawing them again. */
 export const WayCard = memo(function WayCard(props: Props): ReactElement {
-  const { way, searchedAt, nowMs, picked, canPick, actions, ...axis } = props;
+  const { way, searchedAt, nowMs, picked, canPick, captioned, actions, ...axis } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -61,7 +63,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
   return (
     <View role="listitem" style={[styles.card, picked && styles.picked]}>
       <Touchable aria-label={spokenWay(way, nowMs)} onPress={() => actions.onOpen(shown)} style={styles.body}>
-        <View style={styles.top}>
+        <View style={[styles.top, captioned && styles.beforeCaption]}>
           {daysLater(searchedAt, shown.departMs) !== 0 && (
             <Badge tone="warning" label={formatDay(shown.departMs, nowMs)} />
           )}
@@ -86,9 +88,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
               {formatDuration(shown.durationMin)}
             </Text>
           </View>
-          <Text variant={shown.price.kind === 'unknown' ? 'label' : 'title'} bold>
-            {formatPrice(shown.price)}
-          </Text>
+          <PriceTag price={shown.price} />
         </View>
         <View style={styles.spread}>
           <LegStrip legs={journey.legs} />
@@ -107,6 +107,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
       <View style={styles.pick}>
         <Checkbox
           hideLabel
+          caption={captioned ? t('results.pickCaption') : undefined}
           label={t('results.pick', { option: name })}
           checked={picked}
           disabled={!picked && !canPick}
@@ -140,6 +141,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: 20,
     paddingRight: TARGET - space.md,
   },
+  beforeCaption: { paddingRight: 92 },
   spread: {
     flexDirection: 'row',
     flexWrap: 'wrap',

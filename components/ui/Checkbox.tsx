@@ -15,10 +15,12 @@ interface Props {
   onChange: (checked: boolean) => void;
   /** Keeps the label for screen readers alone. */
   hideLabel?: boolean;
+  /** A word before the box, in place of a hidden label that starts with it. */
+  caption?: string;
   disabled?: boolean;
 }
 
-export function Checkbox({ label, checked, onChange, hideLabel, disabled }: Props): ReactElement {
+export function Checkbox({ label, checked, onChange, hideLabel, caption, disabled }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -27,8 +29,13 @@ export function Checkbox({ label, checked, onChange, hideLabel, disabled }: Prop
       aria-label={label}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={[styles.row, disabled && styles.off]}
+      style={[styles.row, Boolean(caption) && styles.captioned, disabled && styles.off]}
     >
+      {caption && (
+        <Text variant="caption" tone="muted">
+          {caption}
+        </Text>
+      )}
       <Icon
         path={checked ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
         size={24}
@@ -41,6 +48,7 @@ export function Checkbox({ label, checked, onChange, hideLabel, disabled }: Prop
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.sm },
+  captioned: { gap: space.xs, paddingHorizontal: 10 },
   label: { flex: 1 },
   off: { opacity: 0.4 },
 });

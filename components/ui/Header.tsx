@@ -2,11 +2,11 @@ import { mdiChevronLeft } from '@mdi/js';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
+import { useLayout } from './layout';
 import { Text } from './Text';
 import { makeStyles, useTheme } from './theme';
 
@@ -22,14 +22,14 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { roomy } = useLayout();
   return (
-    <View style={[styles.header, { paddingTop: top + space.sm }, !onBack && styles.inset]}>
+    <View style={[styles.header, !onBack && styles.inset]}>
       {onBack && (
         <IconButton icon={mdiChevronLeft} size={30} color={colors.ink} label={t('common.back')} onPress={onBack} />
       )}
       <View style={styles.words}>
-        <Text variant="title" heading={1} numberOfLines={2}>
+        <Text variant={roomy ? 'title' : 'heading'} heading={1} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
@@ -48,7 +48,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.xs,
-    paddingBottom: space.sm,
+    paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
     backgroundColor: colors.surface,

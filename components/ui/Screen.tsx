@@ -26,6 +26,8 @@ interface Props extends HeaderProps {
 
 const MAP_SHARE_OF_HEIGHT = 0.3;
 const COLUMN_WIDTH = 640;
+/** With large text, or on a phone held sideways, a fixed header would leave little room for anything else. */
+const LEAST_HEIGHT_FOR_FIXED_HEAD = 520;
 
 export function Screen({ children, banner, footer, map, scroll = true, inTabs, ...header }: Props): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +37,13 @@ export function Screen({ children, banner, footer, map, scroll = true, inTabs, .
   const insets = useSafeAreaInsets();
   const bottom = inTabs ? 0 : insets.bottom;
   const beside = wide && Boolean(map);
+  const headScrolls = scroll && height / textScale < LEAST_HEIGHT_FOR_FIXED_HEAD;
+  const head = (
+    <>
+      <Header {...header} />
+      {banner}
+    </>
+  );
   usePageTitle(t('common.pageTitle', { title: header.title }));
 
   return (
@@ -43,13 +52,14 @@ export function Screen({ children, banner, footer, map, scroll = true, inTabs, .
         behavior="padding"
         style={beside ? [styles.panel, { width: PANEL_WIDTH * textScale }] : styles.fill}
       >
-        <Header {...header} />
-        {banner}
+        <View style={[styles.statusBar, { height: insets.top }]} />
+        {!headScrolls && head}
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.grow, !footer && { paddingBottom: bottom }]}
           >
+            {headScrolls && head}
             {map && !beside ? <View style={{ height: height * MAP_SHARE_OF_HEIGHT }}>{map}</View> : null}
             <View style={[styles.column, styles.content]}>{children}</View>
           </ScrollView>
@@ -70,6 +80,7 @@ export function Screen({ children, banner, footer, map, scroll = true, inTabs, .
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
   fill: { flex: 1 },
+  statusBar: { backgroundColor: colors.surface },
   grow: { flexGrow: 1 },
   panel: { maxWidth: '60%', borderRightWidth: 1, borderRightColor: colors.line },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },

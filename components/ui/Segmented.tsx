@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { radius, space } from '@/lib/theme';
 
+import { useLayout } from './layout';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { Touchable } from './Touchable';
@@ -17,8 +18,9 @@ interface Props<Value> {
 
 export function Segmented<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const { largeText } = useLayout();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, largeText && styles.wrapped]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -27,7 +29,7 @@ export function Segmented<Value extends string>({ label, options, value, onChang
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, option.label.includes(' ') && styles.breakable]}
           >
             <View style={[styles.face, chosen && styles.chosen]}>
               <Text variant="label" center bold={chosen} tone={chosen ? 'ink' : 'muted'}>
@@ -42,13 +44,14 @@ export function Segmented<Value extends string>({ label, options, value, onChang
 }
 
 const useStyles = makeStyles(({ colors, dark }) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md, backgroundColor: colors.sunken },
+  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.sunken },
+  wrapped: { flexWrap: 'wrap' },
   segment: { flexGrow: 1, maxWidth: '100%', padding: 3, borderRadius: radius.md },
+  breakable: { flexShrink: 1 },
   face: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
-    paddingVertical: space.xs,
     borderRadius: radius.md - 3,
   },
   chosen: { backgroundColor: dark ? colors.ground : colors.surface, boxShadow: '0 1px 2px rgba(0, 0, 0, 0.14)' },

@@ -41,7 +41,7 @@ export function TabBar({ tabs, current, onSelect }: Props): ReactElement {
               style={styles.tab}
             >
               <View style={[styles.marker, selected && styles.selected]}>
-                <Icon path={icon} size={labelled ? 24 : 34} color={colors[tone]} />
+                <Icon path={icon} size={24} color={colors[tone]} />
               </View>
               {labelled && (
                 <Text variant="caption" bold={selected} tone={tone}>

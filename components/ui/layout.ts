@@ -6,6 +6,7 @@ import { PAGE_TEXT_SCALE } from './page';
 
 const WIDE_FROM = 900;
 const ROOMY_FROM = 350;
+const LARGE_TEXT_FROM = 1.3;
 
 /** The width of the column beside a map, at normal text size. */
 export const PANEL_WIDTH = 460;
@@ -18,6 +19,8 @@ interface Layout {
   /** The least width that a screen's content has, inside its margins. */
   contentWidth: number;
   textScale: number;
+  /** Text is large enough that what sat side by side must go one under another. */
+  largeText: boolean;
 }
 
 export function useLayout(): Layout {
@@ -29,5 +32,6 @@ export function useLayout(): Layout {
     roomy: panelWidth / textScale >= ROOMY_FROM,
     contentWidth: panelWidth - 2 * space.md,
     textScale,
+    largeText: textScale > LARGE_TEXT_FROM,
   };
 }

@@ -1,6 +1,8 @@
 import type { Assessment } from '../domain/comparison/assessment';
 import type { Badge } from '../domain/comparison/badges';
+import { bestOn } from '../domain/comparison/order';
 import { summarise, type Claim } from '../domain/comparison/summary';
+import { hasTimetable } from '../domain/comparison/table';
 import { notableDelayMin, worstChange } from '../domain/comparison/timing';
 import type { TradeOff } from '../domain/comparison/trade-off';
 import type { ComparedWay } from '../domain/comparison/ways';
@@ -9,7 +11,7 @@ import type { JourneyQuery } from '../domain/query';
 import { t } from '../i18n';
 import { formatDistance, formatPence, formatPrice } from './amounts';
 import { changesText, changeText, co2Text, legMinutes, mainLegs, serviceName, troubleText, wayName } from './journey';
-import { daysLater, formatClock, formatDay, formatDuration, spokenDuration } from './time';
+import { daysLater, formatClock, formatClockAfter, formatDay, formatDuration, spokenDuration } from './time';
 import { formatList, modeName } from './words';
 
 export function optionLetter(index: number): string {
@@ -70,6 +72,17 @@ export function riskText({ journey, changes }: Assessment, duration = formatDura
   return change && changeText(change, { duration });
 }
 
+/** Null until it is known, and where no bus or train comes into it. */
+export function lastBackText(options: readonly Assessment[]): string | null {
+  // The first to arrive has the most of the day left, so its way back is the last of them all.
+  const first = bestOn('arrivesFirst', options);
+  if (!first?.outlook || !options.some(hasTimetable)) return null;
+  const { lastBackAt } = first.outlook;
+  return lastBackAt
+    ? t('results.lastBack', { time: formatClockAfter(first.arriveMs, lastBackAt) })
+    : t('results.noneBack');
+}
+
 function spokenTime(ms: number, nowMs: number): string {
   const time = formatClock(ms);
   return daysLater(nowMs, ms) === 0 ? time : t('results.spoken.onDay', { time, day: formatDay(ms, nowMs) });
@@ -99,7 +112,7 @@ export function spokenWay({ shown, badges, tradeOff }: ComparedWay, nowMs: numbe
   return `${clauses.filter(Boolean).join('; ')}.`;
 }
 
-function claimText({ about, by, precision }: Claim, { journey }: Assessment): string {
+function claimText({ about, by, precision }: Claim, { journey }: Assessment, ofThree: boolean): string {
   if (about === 'changes') return t(journey.changes === 0 ? 'compare.claims.noChange' : 'compare.claims.changes');
   if (about === 'co2' && journey.co2Grams === 0) return t('compare.claims.noCo2');
   const amounts = {
@@ -110,7 +123,9 @@ function claimText({ about, by, precision }: Claim, { journey }: Assessment): st
     co2: (value: number) => t('compare.percent', { value }),
     walking: formatDistance,
   };
-  return t(`compare.claims.${about}`, { amount: t(`results.precision.${precision}`, { amount: amounts[about](by) }) });
+  return t(`compare.${ofThree ? 'claimsOfThree' : 'claims'}.${about}`, {
+    amount: t(`results.precision.${precision}`, { amount: amounts[about](by) }),
+  });
 }
 
 /** The comparison in one or two sentences. */
@@ -119,7 +134,7 @@ export function summarySentences(options: readonly Assessment[], timeType: Journ
   const verdicts = summarise(options, timeType).map(({ index, claims }) =>
     t('compare.verdict', {
       letter: optionLetter(index),
-      claims: formatList(claims.map((claim) => claimText(claim, options[index]))),
+      claims: formatList(claims.map((claim) => claimText(claim, options[index], options.length - letters.length > 2))),
     }),
   );
   if (letters.length > 0) {

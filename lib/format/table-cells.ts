@@ -1,5 +1,5 @@
 import type { Assessment } from '../domain/comparison/assessment';
-import { hasTimetable, worstLossMin, type RowName } from '../domain/comparison/table';
+import { hasTimetable, isIndependent, worstLossMin, type RowName } from '../domain/comparison/table';
 import type { Leg } from '../domain/journey';
 import { priceOf } from '../domain/price';
 import { t } from '../i18n';
@@ -21,13 +21,18 @@ function ifMissed(option: Assessment): string | null {
 }
 
 function runs(option: Assessment): string | null {
-  if (!hasTimetable(option)) {
-    return t(option.journey.legs.some((leg) => leg.operatorId) ? 'compare.cells.onRequest' : 'compare.cells.anyTime');
-  }
+  if (!hasTimetable(option)) return t(isIndependent(option) ? 'compare.cells.anyTime' : 'compare.cells.onRequest');
   if (!option.outlook) return null;
   const { everyMin } = option.outlook;
   if (everyMin === null) return t('compare.cells.irregular');
   return everyMin === 60 ? t('compare.cells.hourly') : t('compare.cells.every', { duration: formatDuration(everyMin) });
+}
+
+function lastBack(option: Assessment, startMs: number): string | null {
+  if (isIndependent(option)) return t('compare.cells.anyTime');
+  if (!option.outlook) return null;
+  const { lastBackAt } = option.outlook;
+  return lastBackAt === null ? t('compare.cells.noneBack') : formatClockAfter(startMs, lastBackAt);
 }
 
 /** Null while the figure is still to come. Later days are marked from `startMs`. */
@@ -47,6 +52,5 @@ export const CELLS: Record<RowName, (option: Assessment, startMs: number) => str
   stepFree: ({ stepFree }) => t(`compare.cells.stepFree.${stepFree}`),
   co2: ({ journey }) => formatCo2(journey.co2Grams),
   runs,
-  lastBack: ({ outlook }, startMs) =>
-    outlook && (outlook.lastBackAt ? formatClockAfter(startMs, outlook.lastBackAt) : t('compare.cells.noneBack')),
+  lastBack,
 };

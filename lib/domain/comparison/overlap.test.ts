@@ -26,6 +26,10 @@ test('routes that only cross share nothing', () => {
   expect(findOverlap([straight, [km(15, -15), km(15, 15)]])).toMatchObject({ shared: [], partings: [] });
 });
 
+test('a sketched route shares nothing, however close it runs', () => {
+  expect(findOverlap([straight, straight], [false, true]).shared).toEqual([]);
+});
+
 test('routes on one road never part, and their letters do not collide', () => {
   const { shared, partings, labels } = findOverlap([straight, straight]);
   expect(shared).toHaveLength(1);

@@ -63,8 +63,8 @@ function runsOf(flags: readonly boolean[]): [number, number][] {
   return runs.filter(([first, last]) => last - first >= LEAST_SHARED_SAMPLES);
 }
 
-/** Each path needs at least one point. */
-export function findOverlap(paths: readonly (readonly LatLon[])[]): Overlap {
+/** Each path needs at least one point. A `sketched` path is only a guide, so it shares no stretch with any other. */
+export function findOverlap(paths: readonly (readonly LatLon[])[], sketched: readonly boolean[] = []): Overlap {
   const togetherM = Math.max(LEAST_TOGETHER_M, Math.max(...paths.map(lengthM)) * TOGETHER_SHARE);
   const routes = paths.map(resample);
   const overlap: Overlap = { shared: [], partings: [], labels: [] };
@@ -74,7 +74,7 @@ export function findOverlap(paths: readonly (readonly LatLon[])[]): Overlap {
       route.map((point) => (other === route ? Infinity : distanceToPathM(point, other))),
     );
 
-    for (const gapsToLaterM of gapsM.slice(index + 1)) {
+    for (const gapsToLaterM of gapsM.filter((_, other) => other > index && !sketched[other] && !sketched[index])) {
       for (const [first, last] of runsOf(gapsToLaterM.map((gapM) => gapM <= togetherM))) {
         overlap.shared.push(route.slice(first, last + 1));
         for (const end of [first, last].filter((sample) => sample > 0 && sample < route.length - 1)) {

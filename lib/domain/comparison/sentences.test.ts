@@ -77,7 +77,7 @@ describe('the summary of a comparison', () => {
   test('gives the lead over the nearest of two rivals', () => {
     expect(
       summarySentences(assessed('bus 09:00-10:00 £2', 'bus 09:00-10:00 £3', 'bus 09:00-10:00 £9'), 'depart'),
-    ).toEqual(['A costs at least £1.00 less.']);
+    ).toEqual(['A is the cheapest by £1.00.']);
   });
 
   test('says when there is nothing in it, and when an option is off', () => {
@@ -104,13 +104,10 @@ describe('the summary of a comparison', () => {
         expect(summarySentences(options, timeType).length).toBeOneOf([1, 2]);
         for (const { index, claims } of summarise(options, timeType)) {
           expect(options[index].disruption).toBeNull();
-          for (const rival of options.filter((other) => other !== options[index] && !other.disruption)) {
-            for (const { about, by, precision } of claims) {
-              const lead = leads[about](options[index], rival);
-              expect(by).toBeGreaterThan(0);
-              expect(lead).toBeGreaterThanOrEqual(by);
-              if (precision !== 'atLeast') expect(Math.floor(lead)).toBe(by);
-            }
+          const rivals = options.filter((other) => other !== options[index] && !other.disruption);
+          for (const { about, by } of claims) {
+            expect(by).toBeGreaterThan(0);
+            expect(Math.floor(Math.min(...rivals.map((rival) => leads[about](options[index], rival))))).toBe(by);
           }
         }
       }),

@@ -41,9 +41,9 @@ function claimsOf(ours: Assessment, rivals: readonly Assessment[], timeType: Jou
     const leads = rivals.map((rival) => over(ours, rival));
     const by = Math.min(...leads);
     if (by < least || about === (timeType === 'depart' ? 'departure' : 'arrival')) return [];
-    const gaps = about === 'price' ? rivals.map((rival) => priceGap(rival.price, ours.price)?.precision) : [];
-    const atLeast = gaps.includes('atLeast') || leads.some((lead) => lead > by);
-    return [{ about, by, precision: atLeast ? 'atLeast' : gaps.includes('about') ? 'about' : 'exact' }];
+    const nearest = rivals[leads.indexOf(by)];
+    const gap = about === 'price' ? priceGap(nearest.price, ours.price) : null;
+    return [{ about, by, precision: gap?.precision ?? 'exact' }];
   });
   // Of an option that gets there sooner, "takes less time" says nothing new.
   const timely = claims.some(({ about }) => about === 'arrival' || about === 'departure');

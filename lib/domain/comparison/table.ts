@@ -11,6 +11,11 @@ export function hasTimetable({ journey }: Pick<Assessment, 'journey'>): boolean 
   return journey.legs.some((leg) => isTimetabled(leg.mode));
 }
 
+/** By the traveller's own car, bike or feet, which can set off, and come back, at any time. */
+export function isIndependent({ journey }: Assessment): boolean {
+  return journey.legs.every(({ mode }) => mode === 'car' || mode === 'cycle' || mode === 'walk');
+}
+
 /** The most that missing any one change would cost. Null until that is known of every change. */
 export function worstLossMin({ changes }: Assessment): number | null {
   const losses = changes.map(costOfMissingMin).filter((loss) => loss !== null);
@@ -38,8 +43,11 @@ const SCORES = {
   stepFree: ({ stepFree }) => ({ yes: 0, unknown: null, no: 1 })[stepFree],
   co2: ({ journey }) => journey.co2Grams,
   runs: (option) => (hasTimetable(option) ? (option.outlook?.everyMin ?? null) : null),
-  lastBack: ({ outlook }) =>
-    outlook && (outlook.lastBackAt === null ? Infinity : -minute(Date.parse(outlook.lastBackAt))),
+  lastBack: (option) => {
+    if (!option.outlook || isIndependent(option)) return null;
+    const { lastBackAt } = option.outlook;
+    return lastBackAt === null ? Infinity : -minute(Date.parse(lastBackAt));
+  },
 } satisfies Record<string, Score>;
 
 export type RowName = keyof typeof SCORES;

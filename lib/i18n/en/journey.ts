@@ -17,8 +17,7 @@ export const journey = {
   onBooking: 'On booking',
   onTheDay: 'Pay on the day',
   included: 'Included',
-  estimated:
-    'Times marked “about” are estimates, as no streets are mapped there. Their lines on the map are only a guide.',
+  estimated: 'Steps marked “about” are estimated, not measured along streets.',
   needsPhone: 'The driver will need your phone number',
   bookBy: 'Book by {{time}}, {{day}}',
   call: 'Call {{phone}}',

@@ -1,0 +1,174 @@
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { router, Stack } from 'expo-router';
+import { Share, View } from 'react-native';
+
+import CompareRoute from '@/app/compare';
+import JourneyRoute from '@/app/journey';
+import ResultsRoute from '@/app/results';
+import { ApiFailure } from '@/lib/api/failure';
+import { fetchOutlooks, fetchRealtime, searchJourneys } from '@/lib/api/journeys';
+import type { Leg } from '@/lib/domain/journey';
+import { MODES } from '@/lib/domain/mode';
+import { ONE_ADULT } from '@/lib/domain/party';
+import { useCheckout } from '@/providers/checkout';
+import { startSearch } from '@/providers/results';
+
+import { at, journeyOf } from './journeys';
+
+jest.mock('@/lib/api/journeys');
+jest.mock('@/lib/device/files', () => ({ readFile: () => null, writeFile: jest.fn(), removeFile: jest.fn() }));
+jest.mock('@/components/map/RegionMap', () => ({ RegionMap: () => null }));
+
+const TRAIN = journeyOf('walk 09:06-09:11 | rail 09:11-10:08 £14.10 56km | bus 67 10:14-10:27 £2.10 3km');
+const OPTIONS = [
+  TRAIN,
+  journeyOf('walk 09:10-09:14 | bus X62 09:14-11:34 £5.80 69km'),
+  journeyOf('walk 09:40-09:44 | bus X62 09:44-12:04 £5.80 69km'),
+  journeyOf('car 09:00-10:08 ~£9.50 60km'),
+];
+
+function updatesFor(leg: Leg, delayMin: number) {
+  return leg.stops.map(({ stopId, departAt }) => ({
+    ...{ tripId: leg.tripId!, operatorId: leg.operatorId!, serviceDate: leg.serviceDate!, stopId, departAt },
+    ...{ delaySec: delayMin * 60, arrivalDelaySec: delayMin * 60, cancelled: false, skipped: false },
+    ...{ alertText: null, receivedAt: new Date().toISOString() },
+  }));
+}
+
+const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const prices = () =>
+  screen
+    .getAllByRole('button', { name: /; leaves / })
+    .map((card) => within(card).getByText(/^(about )?£[\d.]+$/).props.children);
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass(0);
+}
+
+async function search() {
+  renderRouter({
+    _layout: () => <Stack />,
+    index: () => <View />,
+    'sign-in': () => <View />,
+    results: ResultsRoute,
+    compare: CompareRoute,
+    journey: JourneyRoute,
+  });
+  jest.setSystemTime(Date.parse(at('09:00')));
+  const near = { name: 'Leith', lat: 55.98, lon: -3.17 };
+  const from = { name: 'Home', lat: 55.971234, lon: -3.171234, personal: true, near };
+  const to = { name: 'Melrose', lat: 55.6, lon: -2.72 };
+  act(() =>
+    router.push(startSearch({ from, to, time: null, timeType: 'depart', modes: [...MODES], party: ONE_ADULT })),
+  );
+  await pass(0);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(searchJourneys).mockImplementation(async () => OPTIONS.map((option) => ({ ...option })));
+  jest.mocked(fetchRealtime).mockResolvedValue([]);
+  jest
+    .mocked(fetchOutlooks)
+    .mockImplementation(async ({ journeys }) =>
+      journeys.map(({ id }) => ({
+        journeyId: id,
+        missedChanges: [{ legId: 'leg-2', arriveAt: at('11:27') }],
+        everyMin: 60,
+        lastBackAt: at('22:48'),
+      })),
+    );
+});
+
+test('a card is heard as one sentence', async () => {
+  await search();
+  expect(screen.getByRole('button', { name: /Train 57/ }).props.accessibilityLabel).toBe(
+    'Greenest and Fastest without your car; Walk 5 minutes, then Train 57 minutes, then Bus 67 13 minutes; ' +
+      'leaves 09:06, arrives 10:27, takes 1 hour 21 minutes; £16.20, 1 change, 2.3 kg CO₂; ' +
+      '£10.40 more, 1 hour 3 minutes quicker than bus X62; 6 minutes to change, Miss it and you arrive 1 hour later.',
+  );
+});
+
+test('sorts and chips act without a request', async () => {
+  await search();
+  expect(prices()).toEqual(['about £9.50', '£16.20', '£5.80']);
+  await press('radio', 'Cheapest');
+  expect(prices()).toEqual(['£5.80', 'about £9.50', '£16.20']);
+  await press('checkbox', 'Bus');
+  expect(prices()).toEqual(['about £9.50']);
+  expect(screen.getByRole('checkbox', { name: 'Bus (2 hidden)' })).not.toBeChecked();
+  expect([searchJourneys, fetchOutlooks, fetchRealtime].map((call) => jest.mocked(call).mock.calls.length)).toEqual([
+    1, 1, 0,
+  ]);
+});
+
+test('two options are compared, and the one booked is exactly as it was signed', async () => {
+  await search();
+  await press('checkbox', 'Compare Train + Bus 67 at 09:06');
+  await press('checkbox', 'Compare Bus X62 at 09:10');
+  await press('button', 'Show the 09:40 instead');
+  jest.mocked(fetchRealtime).mockResolvedValue(updatesFor(TRAIN.legs[1], 3));
+  await press('button', 'Compare 2 options');
+
+  expect(screen.getByText('B costs £10.40 less and has no change.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Leaves, B: 09:40')).toBeOnTheScreen();
+  expect(screen.getByText('3 min late')).toBeOnTheScreen();
+
+  await press('button', 'Book A');
+  expect(screen).toHavePathname('/sign-in');
+  expect(useCheckout.getState().draft).toMatchObject({
+    journey: TRAIN,
+    fromName: 'Leith',
+    query: { from: { lat: 55.971234 } },
+  });
+});
+
+test('a delay is polled for, breaks the change, and is still known after Back', async () => {
+  await search();
+  await press('button', /Train 57/);
+  expect(screen.getByRole('button', { name: 'Book' })).toBeEnabled();
+
+  jest.mocked(fetchRealtime).mockResolvedValue(updatesFor(TRAIN.legs[1], 12));
+  await pass(30_000);
+  expect(screen.getByText('12 min late')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Re-plan from here' })).toBeOnTheScreen();
+  expect(jest.mocked(fetchOutlooks).mock.lastCall?.[0].journeys).toEqual([TRAIN]);
+
+  await press('button', 'Back');
+  expect(prices()).toEqual(['about £9.50', '£5.80', '£16.20']);
+  expect(
+    screen.getByRole('button', { name: /^Walk.*12 min late.*can no longer be made.*11:27 instead/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Fastest without your car.*Bus X62/ })).toBeOnTheScreen();
+});
+
+test('a delay that cannot be confirmed for five minutes is dropped', async () => {
+  await search();
+  jest
+    .mocked(fetchRealtime)
+    .mockResolvedValueOnce(updatesFor(TRAIN.legs[1], 4))
+    .mockRejectedValue(new ApiFailure('timeout'));
+  await press('button', /Train 57/);
+  await pass(4 * 60_000);
+  expect(screen.getByText('4 min late')).toBeOnTheScreen();
+  await pass(2 * 60_000);
+  expect(screen.queryByText('4 min late')).toBeNull();
+});
+
+test('a search that times out can be tried again', async () => {
+  jest.mocked(searchJourneys).mockRejectedValueOnce(new ApiFailure('timeout'));
+  await search();
+  await press('button', 'Try again');
+  expect(prices()).toHaveLength(3);
+});
+
+test('what is shared names a public place, and not the traveller’s own', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await search();
+  await press('button', 'Share');
+  const { message } = share.mock.calls[0][0];
+  expect(message).toMatch(/^Leith to Melrose, Tue 1 Jun, 1 adult\n09:00–10:08, Car, 1 h 8, about £9.50\n/);
+  expect(message).toMatch(/\/results\?from=Leith&fromAt=55.98,-3.17&/);
+  expect(message).not.toMatch(/Home|55\.971/);
+});
