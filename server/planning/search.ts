@@ -2,14 +2,14 @@ import { distanceM, type LatLon } from '@/lib/domain/geo';
 import type { Mode } from '@/lib/domain/mode';
 import type { Party } from '@/lib/domain/party';
 import type { NamedPoint } from '@/lib/domain/place';
-import { type JourneyQuery, SEARCH_WINDOW_MS } from '@/lib/domain/query';
+import type { JourneyQuery } from '@/lib/domain/query';
 
 import type { StreetMode, StreetRoute } from '../routing/streets/street-route';
 import type { Route } from '../routing/transit/schedule';
 import type { PlanningContext } from './context';
 import type { Network } from './network';
 import type { End } from './stop-index';
-import { downToMinute, secondsOf, type Span } from './time';
+import { downToMinute, secondsOf, type Span, WINDOW_SEC } from './time';
 
 const TRANSIT_MODES = ['bus', 'rail'] as const;
 
@@ -43,11 +43,10 @@ export class Search {
     this.timeType = query.timeType;
     this.now = downToMinute(context.now / 1000);
     const time = secondsOf(query.time);
-    const windowSec = SEARCH_WINDOW_MS / 1000;
     this.window =
       query.timeType === 'depart'
-        ? { from: Math.max(this.now, Math.ceil(time)), until: Math.ceil(time) + windowSec - 1 }
-        : { from: Math.floor(time) - windowSec + 1, until: Math.floor(time) };
+        ? { from: Math.max(this.now, Math.ceil(time)), until: Math.ceil(time) + WINDOW_SEC - 1 }
+        : { from: Math.floor(time) - WINDOW_SEC + 1, until: Math.floor(time) };
   }
 
   pointAt(end: End): NamedPoint {

@@ -1,7 +1,10 @@
+import { SEARCH_WINDOW_MS } from '@/lib/domain/query';
+
 // Inside the planner, as in the routers, every instant is in seconds since the epoch.
 
 export const MINUTE_SEC = 60;
 export const HOUR_SEC = 3600;
+export const WINDOW_SEC = SEARCH_WINDOW_MS / 1000;
 
 /** With nothing in the window, the nearest departure within this time is offered. */
 export const LOOK_AHEAD_SEC = 24 * HOUR_SEC;

@@ -1,4 +1,4 @@
-import { type LatLon } from '@/lib/domain/geo';
+import type { LatLon } from '@/lib/domain/geo';
 import type { UnsignedOption } from '@/lib/domain/journey';
 import { type Mode, MODES } from '@/lib/domain/mode';
 import { ONE_ADULT } from '@/lib/domain/party';
@@ -15,6 +15,7 @@ import { buildPlanningData, type PlanningData } from '../planning/planning-data'
 import type { HireData } from '../planning/services/hire';
 import { type ServiceSettings, serviceSettingsSchema } from '../planning/services/settings';
 import type { StreetGraph } from '../routing/streets/graph/street-graph';
+import type { Geography } from '../routing/streets/land/geography';
 import { buildStreetData } from '../routing/streets/street-data';
 import { NO_LIVE_RUNS } from '../routing/transit/live';
 import { SampleHireFeeds } from '../sample/hire-feeds';
@@ -39,6 +40,8 @@ export interface TestPlanner {
 
 interface Parts {
   services?: ServiceSettings;
+  /** Without one, everywhere is land. */
+  geography?: Geography;
   graph?: StreetGraph;
   hire?: HireData;
 }
@@ -47,14 +50,14 @@ const A_DAY_MS = 86_400_000;
 
 export async function plannerOf(
   sources: GtfsSource[],
-  { services, graph, hire = [] }: Parts = {},
+  { services, geography, graph, hire = [] }: Parts = {},
 ): Promise<TestPlanner> {
   const { schedule, fares, flex } = await readGtfs(sources);
   const data = buildPlanningData({
     schedule,
     fares,
     flex,
-    streets: buildStreetData(BUNDLED_GEOGRAPHY, graph ?? null),
+    streets: buildStreetData(geography ?? null, graph ?? null),
     boundaries: BUNDLED_BOUNDARIES,
     services: services ?? serviceSettingsSchema.parse({}),
   });
@@ -86,10 +89,28 @@ export function sampleHire(feeds = new SampleHireFeeds(runningClock())): Promise
 
 /** The sample's taxis, DRT, bikes and club cars, over its own timetables or others. */
 export async function samplePlanner(timetables = sampleTimetables(), graph?: StreetGraph): Promise<TestPlanner> {
-  return plannerOf([timetables, sampleOnDemand()], { services: SAMPLE_SERVICES, graph, hire: await sampleHire() });
+  return plannerOf([timetables, sampleOnDemand()], {
+    services: SAMPLE_SERVICES,
+    geography: BUNDLED_GEOGRAPHY,
+    graph,
+    hire: await sampleHire(),
+  });
 }
 
 /** The vehicles of an option in order, such as `taxi rail bus`. A walk all the way is `walk`. */
 export function modesOf({ legs }: UnsignedOption): string {
   return legs.flatMap((leg): Mode[] => (leg.mode === 'walk' ? [] : [leg.mode])).join(' ') || 'walk';
+}
+
+/** An option on one line, such as `10:00 X62 Galashiels 67 11:05`: its lines or modes, and where they change. */
+export function told({ legs, departAt, arriveAt }: UnsignedOption): string {
+  const vehicles = legs.filter((leg) => leg.mode !== 'walk');
+  const parts = vehicles.flatMap((leg, i) => [...(i > 0 ? [leg.fromName] : []), leg.tripId ? leg.line : leg.mode]);
+  return [departAt.slice(11, 16), parts.join(' ') || 'walk', arriveAt.slice(11, 16)].join(' ');
+}
+
+/** The options as the app folds them: one list of departures for each card. */
+export function cardsOf(options: readonly UnsignedOption[]): UnsignedOption[][] {
+  const wayIds = new Set(options.map(({ wayId }) => wayId));
+  return [...wayIds].map((wayId) => options.filter((option) => option.wayId === wayId));
 }

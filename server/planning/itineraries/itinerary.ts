@@ -45,6 +45,16 @@ export function durationSec({ departAt, arriveAt }: Itinerary): number {
   return arriveAt - departAt;
 }
 
+/** By public transport and on foot. */
+export function isPlain({ needs, transit }: Itinerary): boolean {
+  return needs === 0 && transit !== null;
+}
+
+/** How long after the time asked for it arrives. For arrive-by, how long before that time it leaves. */
+export function reachSec({ timeType, window }: Search, itinerary: Itinerary): number {
+  return timeType === 'depart' ? itinerary.arriveAt - window.from : window.until - itinerary.departAt;
+}
+
 export function liveDeparture(ride: Ride): number {
   return ride.departAt + (ride.departDelaySec ?? 0);
 }

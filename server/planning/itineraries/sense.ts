@@ -5,7 +5,7 @@ import { isShortWalk, NEEDS, type StopLink } from '../links/stop-link';
 import type { Search } from '../search';
 import type { End } from '../stop-index';
 import { HOUR_SEC, MINUTE_SEC } from '../time';
-import type { Itinerary } from './itinerary';
+import { isPlain, type Itinerary, reachSec } from './itinerary';
 
 /** A longer wait is a night on a bench. */
 export const LONGEST_WAIT_SEC = 3 * HOUR_SEC;
@@ -51,14 +51,25 @@ function isMostlyWalking({ network }: Search, { transit, walkSec }: Itinerary): 
   return walkM > rideM;
 }
 
-/** What no traveller would call a journey, whatever else is on offer. */
-export function makesSense(search: Search, itinerary: Itinerary, links: Record<End, StopLink[]>): boolean {
-  if (!itinerary.transit) return true;
-  const { access, rides, egress } = itinerary.transit;
-  return (
-    itinerary.longestWaitSec <= LONGEST_WAIT_SEC &&
-    !isMostlyWalking(search, itinerary) &&
-    !overshoots(search, 'access', access, rides[0], links.access) &&
-    !overshoots(search, 'egress', egress, rides[rides.length - 1], links.egress)
+/**
+ * Leaves out what no traveller would call a journey, whatever else is on offer. One that is mostly walking stays if
+ * nothing gets there as soon on foot and by public transport.
+ */
+export function sensible(
+  search: Search,
+  itineraries: readonly Itinerary[],
+  links: Record<End, StopLink[]>,
+): Itinerary[] {
+  const bearable = itineraries.filter(({ transit, longestWaitSec }) => {
+    if (!transit || longestWaitSec > LONGEST_WAIT_SEC) return false;
+    const { access, rides, egress } = transit;
+    return (
+      !overshoots(search, 'access', access, rides[0], links.access) &&
+      !overshoots(search, 'egress', egress, rides[rides.length - 1], links.egress)
+    );
+  });
+  const soonestSec = Math.min(...bearable.filter(isPlain).map((itinerary) => reachSec(search, itinerary)));
+  return bearable.filter(
+    (itinerary) => reachSec(search, itinerary) <= soonestSec || !isMostlyWalking(search, itinerary),
   );
 }

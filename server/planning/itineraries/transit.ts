@@ -1,14 +1,12 @@
-import { SEARCH_WINDOW_MS } from '@/lib/domain/query';
-
 import type { RideFilter, TransitRequest } from '../../routing/transit/request';
 import { pricingFor } from '../fares/search-pricing';
 import { isShortWalk, NEEDS, type StopLink } from '../links/stop-link';
 import { vehicleLinks } from '../links/vehicle-links';
 import { walkLinks } from '../links/walk-links';
 import type { Search } from '../search';
-import { HOUR_SEC, LOOK_AHEAD_SEC } from '../time';
-import { type Itinerary, transitItinerary } from './itinerary';
-import { LONGEST_WAIT_SEC, makesSense } from './sense';
+import { HOUR_SEC, LOOK_AHEAD_SEC, WINDOW_SEC } from '../time';
+import { isPlain, type Itinerary, transitItinerary } from './itinerary';
+import { LONGEST_WAIT_SEC, sensible } from './sense';
 
 export const MOST_VEHICLES = 5;
 /** A shorter journey never has a vehicle at both ends, unless it is the traveller's own bike. */
@@ -53,17 +51,13 @@ function journeysFrom(search: Search, ends: Ends, time: number, windowSec: numbe
     );
 }
 
-function sensible(search: Search, ends: Ends, itineraries: readonly Itinerary[]): Itinerary[] {
-  return itineraries.filter((itinerary) => makesSense(search, itinerary, ends));
-}
-
 function timeAsked({ timeType, window }: Search): number {
   return timeType === 'depart' ? window.from : window.until;
 }
 
 function inWindow(search: Search, ends: Ends): Itinerary[] {
   const { window } = search;
-  return sensible(search, ends, journeysFrom(search, ends, timeAsked(search), window.until - window.from + 1));
+  return sensible(search, journeysFrom(search, ends, timeAsked(search), window.until - window.from + 1), ends);
 }
 
 /** What leaves next, within a day, and whatever follows it for `windowSec`. For arrive-by, what arrives before. */
@@ -75,7 +69,7 @@ function beyondWindow(search: Search, ends: Ends, windowSec: number): Itinerary[
     const next = search.network.transit.nextDeparture(requestOf(search, ends, time, LOOK_AHEAD_SEC));
     if (next === null || Math.abs(next - timeAsked(search)) > LOOK_AHEAD_SEC) break;
     const found = journeysFrom(search, ends, next, windowSec);
-    const fit = sensible(search, ends, found);
+    const fit = sensible(search, found, ends);
     if (fit.length > 0) return fit;
     if (lastResort.length === 0) lastResort = found.slice(0, 1);
     time = next + sign * windowSec;
@@ -85,10 +79,10 @@ function beyondWindow(search: Search, ends: Ends, windowSec: number): Itinerary[
 
 /** The window's last departures may be overtaken by one just after it, which is then the one to catch. */
 function overtakers(search: Search, ends: Ends, found: readonly Itinerary[]): Itinerary[] {
-  const best = search.network.transit.bestTime(requestOf(search, ends, timeAsked(search), SEARCH_WINDOW_MS / 1000));
+  const best = search.network.transit.bestTime(requestOf(search, ends, timeAsked(search), WINDOW_SEC));
   const matches = (itinerary: Itinerary): boolean =>
     best === null || (search.timeType === 'depart' ? itinerary.arriveAt <= best : itinerary.departAt >= best);
-  return found.some(matches) ? [] : sensible(search, ends, beyondWindow(search, ends, 1));
+  return found.some(matches) ? [] : sensible(search, beyondWindow(search, ends, 1), ends);
 }
 
 /** Every journey with a bus or train in it that is worth a second look. */
@@ -114,9 +108,7 @@ export function transitItineraries(search: Search): Itinerary[] {
   // The router knows nothing of CO₂, so a bus that is as quick and as cheap would hide the greener train.
   if (modes.length > 1) found.push(...inWindow(search, { ...onFoot, modes: ['rail'] }));
 
-  const plain = found.filter(({ needs }) => needs === 0);
-  found.push(
-    ...(plain.length > 0 ? overtakers(search, onFoot, plain) : beyondWindow(search, onFoot, SEARCH_WINDOW_MS / 1000)),
-  );
-  return found.length > 0 ? found : beyondWindow(search, anyhow, SEARCH_WINDOW_MS / 1000);
+  const plain = found.filter(isPlain);
+  found.push(...(plain.length > 0 ? overtakers(search, onFoot, plain) : beyondWindow(search, onFoot, WINDOW_SEC)));
+  return found.length > 0 ? found : [anyhow, withBike].flatMap((ends) => beyondWindow(search, ends, WINDOW_SEC));
 }

@@ -13,6 +13,8 @@ export interface Reach {
 
 const NEAREST_STATIONS = 3;
 const PROMISING_STOPS = 3;
+/** Where no more stops than this are in reach, there is no need to choose. */
+const FEW_STOPS = 6;
 /** A kilometre to the stop counts as this many left to go at the other end of the line. */
 const FEEDER_WEIGHT = 2;
 /** How far out of the way a hub may lie, as a share of the whole journey. */
@@ -85,6 +87,8 @@ export class Hubs {
   }
 
   within(reach: Reach): number[] {
+    const inReach = this.firstWithin(reach, this.hereM.keys(), FEW_STOPS + 1);
+    if (inReach.size <= FEW_STOPS) return [...inReach];
     const [buses, trams] = [this.promising.bus, this.promising.tram].map((list) => list.map(({ stop }) => stop));
     return [
       ...new Set([
@@ -95,7 +99,7 @@ export class Hubs {
     ];
   }
 
-  private firstWithin(reach: Reach, stops: readonly number[], count: number): Set<number> {
+  private firstWithin(reach: Reach, stops: Iterable<number>, count: number): Set<number> {
     const found = new Set<number>();
     for (const stop of stops) {
       if (isInReach(this.search, reach, this.hereM[stop], this.beyondM[stop])) found.add(stop);

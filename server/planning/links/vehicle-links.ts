@@ -17,6 +17,9 @@ const REACH: Record<VehicleMode, Reach> = {
   car_club: { leastM: 1500, mostM: 60_000, mostShare: 0.6 },
 };
 
+/** Nobody leaves a car at a park-and-ride site that is almost at their door. */
+const PARKED_CAR_REACH: Reach = { ...REACH.car, leastM: 5000 };
+
 const VEHICLE_MODES = Object.keys(REACH) as VehicleMode[];
 
 /** The crow's distance can mislead, as round a firth: a vehicle must also do less than it would going all the way. */
@@ -36,8 +39,8 @@ export function vehicleLinks(search: Search, end: End): StopLink[] {
     );
   const linksBy = (mode: VehicleMode): StopLink[] => {
     if (mode !== 'car') return linksTo(hubs.within(REACH[mode]), mode);
-    const stations = end === 'access' ? hubs.stationsWithin(REACH.car) : [];
-    return [...linksTo(stations, mode), ...parkAndRideLinks(search, end, REACH.car)];
+    if (end === 'egress') return parkAndRideLinks(search, end, PARKED_CAR_REACH);
+    return [...linksTo(hubs.stationsWithin(REACH.car), mode), ...parkAndRideLinks(search, end, REACH.car)];
   };
   return modes.flatMap(linksBy).filter((link) => savesTheVehicle(search, link));
 }

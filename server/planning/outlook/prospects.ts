@@ -15,7 +15,7 @@ import type { PassageMode } from '../passages/passage';
 import { PASSAGES } from '../passages/passages';
 import { Search } from '../search';
 import type { End } from '../stop-index';
-import { downToMinute, HOUR_SEC, MINUTE_SEC, secondsOf } from '../time';
+import { downToMinute, HOUR_SEC, MINUTE_SEC, secondsOf, upToMinute } from '../time';
 
 /** For a traveller, "today" runs on until this long after midnight. */
 const SMALL_HOURS_SEC = 4 * HOUR_SEC;
@@ -40,7 +40,7 @@ export class Prospects {
    * foot, or with the vehicle that was to end the journey. Null if there is none today.
    */
   ifMissed(journey: UnsignedOption, leg: Leg): number | null {
-    const time = downToMinute(this.liveDeparture(leg)) + MINUTE_SEC;
+    const time = Math.max(downToMinute(this.liveTimes(leg).departAt) + MINUTE_SEC, this.atStopFor(journey, leg));
     const search = this.searchOf(journey, leg.from, journey.legs[journey.legs.length - 1].to, time);
     const lastVehicle = this.lastVehicleLinks(search, journey);
     const byTransit = this.network.transit.bestTime({
@@ -108,13 +108,22 @@ export class Prospects {
     return passages.map((passage) => stopLink(search, 'egress', stop, passage));
   }
 
+  /** When the traveller reaches a leg's stop, which is after it has gone if the ride before is late enough. */
+  private atStopFor({ legs }: UnsignedOption, leg: Leg): number {
+    const before = legs.slice(0, legs.indexOf(leg));
+    const ride = before.findLast(({ tripId }) => tripId !== null);
+    const lateSec = ride ? this.liveTimes(ride).arriveAt - secondsOf(ride.arriveAt) : 0;
+    return upToMinute(secondsOf(before[before.length - 1].arriveAt) + lateSec);
+  }
+
   /** By the latest live data, which may be newer than the leg's own. */
-  private liveDeparture(leg: Leg): number {
+  private liveTimes(leg: Leg): { departAt: number; arriveAt: number } {
     const ride = this.network.trips.rideOf(leg);
-    const delaySec = ride
-      ? this.context.live.get(runKey(ride.trip, ride.day))?.departDelaySec[ride.fromPosition]
-      : undefined;
-    return secondsOf(leg.departAt) + (knownDelay(delaySec) ?? 0);
+    const run = ride && this.context.live.get(runKey(ride.trip, ride.day));
+    return {
+      departAt: secondsOf(leg.departAt) + (run ? (knownDelay(run.departDelaySec[ride.fromPosition]) ?? 0) : 0),
+      arriveAt: secondsOf(leg.arriveAt) + (run ? (knownDelay(run.arriveDelaySec[ride.toPosition]) ?? 0) : 0),
+    };
   }
 
   private endOfDay(time: number): number {

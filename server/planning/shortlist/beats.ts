@@ -33,13 +33,19 @@ function isAsCheap(a: Itinerary, b: Itinerary): boolean {
   return (a.isPriced || !b.isPriced) && (a.pence <= b.pence + SAME_PRICE_PENCE || (!b.isPriced && a.needs !== b.needs));
 }
 
+/** Park and ride is there to keep a car out of town, where its parking is not in the price. Any saving counts. */
+function isAsGreen(a: Itinerary, b: Itinerary): boolean {
+  const drivesAllTheWay = !a.transit && a.needs === NEEDS.car;
+  return a.co2Grams <= (drivesAllTheWay ? b.co2Grams : b.co2Grams * SAME_CO2_RATIO + SAME_CO2_GRAMS);
+}
+
 /** Whether `b` offers nothing over `a` that a traveller would notice. */
 export function roughlyBeats(a: Itinerary, b: Itinerary): boolean {
   return (
     needsNoMore(a, b) &&
     a.changes <= b.changes &&
     a.walkSec <= b.walkSec + SAME_WALK_SEC &&
-    a.co2Grams <= b.co2Grams * SAME_CO2_RATIO + SAME_CO2_GRAMS &&
+    isAsGreen(a, b) &&
     isAsCheap(a, b) &&
     isAsSoon(a, b)
   );

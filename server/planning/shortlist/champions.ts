@@ -1,9 +1,9 @@
 import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
-import { durationSec, isInWindow, type Itinerary } from '../itineraries/itinerary';
+import { durationSec, isInWindow, isPlain, type Itinerary, reachSec } from '../itineraries/itinerary';
 import { NEEDS } from '../links/stop-link';
 import type { Search } from '../search';
 import { roughlyBeats } from './beats';
-import { reachSec, type Way } from './way';
+import type { Way } from './way';
 
 /** Ever more taxis and trains can shave off grams. Such a chain has to earn its place on the list some other way. */
 const MOTORS = NEEDS.taxi | NEEDS.drt | NEEDS.car | NEEDS.car_club;
@@ -33,9 +33,8 @@ export function markChampions(search: Search, ways: readonly Way[]): void {
   const walk = all.find(({ transit, needs }) => !transit && needs === 0);
   const beatsWalking = (itinerary: Itinerary): boolean => !walk || itinerary === walk || !roughlyBeats(walk, itinerary);
   const unowned = all.filter((itinerary) => !(itinerary.needs & (NEEDS.car | NEEDS.cycle)) && beatsWalking(itinerary));
-  const isPlain = (itinerary: Itinerary): boolean =>
-    itinerary.needs === 0 && itinerary.transit !== null && beatsWalking(itinerary);
-  const plain = all.filter(isPlain);
+  const isWorthyPlain = (itinerary: Itinerary): boolean => isPlain(itinerary) && beatsWalking(itinerary);
+  const plain = all.filter(isWorthyPlain);
 
   const champions = new Set([
     ...[soonest, durationSec, price, changes].flatMap((measure) => bestBy(measure, all)),
@@ -46,7 +45,7 @@ export function markChampions(search: Search, ways: readonly Way[]): void {
     ...[soonest, durationSec].flatMap((measure) => bestBy(measure, unowned)),
     ...[durationSec, price, changes].flatMap((measure) => bestBy(measure, plain)),
     ...bestBy(soonest, everything),
-    ...bestBy(soonest, everything.filter(isPlain)),
+    ...bestBy(soonest, everything.filter(isWorthyPlain)),
   ]);
   for (const way of ways) way.champions = new Set(way.itineraries.filter((itinerary) => champions.has(itinerary)));
 }

@@ -50,7 +50,12 @@ function departuresOf(search: Search, way: Way): Itinerary[] {
 
 /** The one step that drops what the filters flagged. */
 export function shortlist(search: Search, itineraries: readonly Itinerary[]): ListedWay[] {
-  return judgeWays(search, itineraries)
-    .filter((way) => !way.dropped)
-    .map((way) => ({ key: way.model.course, departures: departuresOf(search, way) }));
+  const listed: ListedWay[] = [];
+  for (const way of judgeWays(search, itineraries).filter(({ dropped }) => !dropped)) {
+    const departures = departuresOf(search, way);
+    // Its lines name a way alike in every search, wherever the traveller joins them.
+    const [lines] = departures.map((itinerary) => itinerary.lines).sort();
+    listed.push({ key: listed.some(({ key }) => key === lines) ? way.model.course : lines, departures });
+  }
+  return listed;
 }

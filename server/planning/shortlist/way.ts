@@ -1,6 +1,6 @@
 import { partySize } from '@/lib/domain/party';
 
-import { durationSec, isInWindow, type Itinerary } from '../itineraries/itinerary';
+import { durationSec, isInWindow, type Itinerary, reachSec } from '../itineraries/itinerary';
 import { NEEDS } from '../links/stop-link';
 import type { Search } from '../search';
 import { MINUTE_SEC } from '../time';
@@ -35,11 +35,6 @@ export function effortOf({ party }: Search, itinerary: Itinerary): number {
   const botherSec =
     CHANGE_SEC * itinerary.changes + (itinerary.transit?.access.needs === NEEDS.car_club ? LEFT_CLUB_CAR_SEC : 0);
   return durationSec(itinerary) + WALK_RELUCTANCE * itinerary.walkSec + botherSec + moneySec;
-}
-
-/** How long after the time asked for it arrives. For arrive-by, how long before that time it leaves. */
-export function reachSec({ timeType, window }: Search, itinerary: Itinerary): number {
-  return timeType === 'depart' ? itinerary.arriveAt - window.from : window.until - itinerary.departAt;
 }
 
 /** Least effort first, and within each way too. */
