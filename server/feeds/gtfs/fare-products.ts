@@ -1,6 +1,6 @@
 import { type Product, type Rider, RIDERS } from '../../planning/fares/fares';
+import { append } from '../../routing/transit/groups';
 import { note, tally } from '../import-report';
-import { addTo } from '../multimap';
 import { NOT_IN_POUNDS, penceOf, riderNamed } from './fare-amounts';
 import type { FaresBuilder } from './fares-builder';
 import type { Reading } from './feed';
@@ -38,7 +38,7 @@ export async function readProducts(reading: Reading, builder: FaresBuilder): Pro
       const pence = penceOf(amount, currency, { mayBeNegative: true });
       if (pence === null) note(report.skipped, file, NOT_IN_POUNDS, id.text());
       else if (rider === 'other') note(report.skipped, file, 'fares for other kinds of rider', category || id.text());
-      addTo(variants, id.required(), {
+      append(variants, id.required(), {
         name: name.text(),
         rider,
         category,
@@ -57,7 +57,7 @@ function productOf(variants: readonly Variant[]): Product {
     const byCategory = new Map<string, { pence: number; needsCard: boolean }[]>();
     for (const variant of variants) {
       if (variant.rider !== rider || variant.pence === null) continue;
-      addTo(byCategory, variant.category, { pence: variant.pence, needsCard: variant.needsCard });
+      append(byCategory, variant.category, { pence: variant.pence, needsCard: variant.needsCard });
     }
     // The least that anyone can pay without first getting the operator's card.
     const prices = [...byCategory.values()].map(

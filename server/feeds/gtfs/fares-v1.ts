@@ -1,7 +1,7 @@
 import { ANY_AREA, ANYWHERE, areaPair, type TimeLimit } from '../../planning/fares/fares';
+import { append } from '../../routing/transit/groups';
 import { NONE } from '../../routing/transit/schedule';
 import { note, tally } from '../import-report';
-import { addTo } from '../multimap';
 import { MAX_FARE_RULES, NOT_IN_POUNDS, penceOf, riderNamed } from './fare-amounts';
 import type { FaresBuilder, RouteTickets } from './fares-builder';
 import type { Feed, FeedRoute, Reading } from './feed';
@@ -45,10 +45,10 @@ export async function readFaresV1(reading: Reading, feed: Feed, builder: FaresBu
           : builder.addTicket({ maxRides: maxTransfers + 1, limit, through });
         tickets.set(key, ticket);
         for (const route of routes ?? feed.routes.values()) {
-          if (routes || agencyId === '' || route.agency.id === agencyId) addTo(routeTickets, route, ticket);
+          if (routes || agencyId === '' || route.agency.id === agencyId) append(routeTickets, route, ticket);
         }
       }
-      addTo(builder.fares.tickets[ticket].prices, pair, fare.product);
+      append(builder.fares.tickets[ticket].prices, pair, fare.product);
     }
   }
   return routeTickets;
@@ -128,7 +128,7 @@ async function readRules(
       const pair = areaPair(zoneNamed(origin.text()), zoneNamed(destination.text()));
       if (!contains.isBlank()) fare.through.add(zoneNamed(contains.text()));
       // A row with only a zone to pass through narrows the fare's other rows, and does not widen them.
-      if (contains.isBlank() || route !== null || pair !== ANYWHERE) addTo(fare.routes, pair, route);
+      if (contains.isBlank() || route !== null || pair !== ANYWHERE) append(fare.routes, pair, route);
     };
   });
   named.delete('');

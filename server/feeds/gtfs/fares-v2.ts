@@ -1,9 +1,9 @@
 import { ANY_AREA, areaPair, areasOfPair, RIDERS } from '../../planning/fares/fares';
+import { append } from '../../routing/transit/groups';
 import { NONE } from '../../routing/transit/schedule';
 import { DAY_SEC } from '../../routing/transit/service-day';
 import type { Column } from '../column';
 import { note } from '../import-report';
-import { addTo } from '../multimap';
 import { MAX_FARE_RULES } from './fare-amounts';
 import { readProducts } from './fare-products';
 import { readFareTransfers } from './fare-transfers';
@@ -62,9 +62,9 @@ export async function readFaresV2(
       if (ticket === undefined) {
         ticket = builder.addTicket({ ...conditions, maxRides: joinedNetworks.has(network) ? Infinity : 1 });
         tickets.set(key, ticket);
-        addTo(ticketsOfNetwork, network, ticket);
+        append(ticketsOfNetwork, network, ticket);
       }
-      addTo(builder.fares.tickets[ticket].prices, areaPair(areaIn(fromArea), areaIn(toArea)), product);
+      append(builder.fares.tickets[ticket].prices, areaPair(areaIn(fromArea), areaIn(toArea)), product);
     };
   });
   if (!blankMatchesAll) for (const tickets of ticketsOfNetwork.values()) excludeNamedAreas(builder, tickets);

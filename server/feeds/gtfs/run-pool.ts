@@ -1,4 +1,4 @@
-import { addTo } from '../multimap';
+import { append } from '../../routing/transit/groups';
 import type { Run } from './feed';
 
 /** Keeps one copy of each distinct run. */
@@ -15,7 +15,7 @@ export class RunPool {
     const known = this.byHash.get(hash)?.find((run) => run.shapeId === shapeId && areEqual(run.calls, calls));
     if (known) return known;
     const run = { calls: calls.slice(), shapeId };
-    addTo(this.byHash, hash, run);
+    append(this.byHash, hash, run);
     return run;
   }
 }

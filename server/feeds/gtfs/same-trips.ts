@@ -1,8 +1,8 @@
 import { haversineM } from '@/lib/domain/geo';
 
+import { append } from '../../routing/transit/groups';
 import { NONE } from '../../routing/transit/schedule';
 import { type ImportReport, note } from '../import-report';
-import { addTo } from '../multimap';
 import type { Feed } from './feed';
 import type { MergedFeeds } from './merge-feeds';
 import type { ServiceDays } from './service-days';
@@ -25,7 +25,7 @@ export function foldSameTrips(
   if (feeds.length < 2) return;
   const { trips, routes } = merged;
   const tripsOfFeed = new Map<Feed, number[]>();
-  trips.route.forEach((route, trip) => addTo(tripsOfFeed, feeds[routes[route].feed], trip));
+  trips.route.forEach((route, trip) => append(tripsOfFeed, feeds[routes[route].feed], trip));
 
   const keyOf = (trip: number, minutes: number): number =>
     (Math.floor(trips.startSec[trip] / 60) + minutes) * 4096 + trips.callCount[trip];
@@ -42,7 +42,7 @@ export function foldSameTrips(
         note(report.mended, `${feed.id}/trips.txt`, 'trips that another feed has too, by keeping one', trips.id[trip]);
       }
     }
-    for (const trip of own) addTo(preferred, keyOf(trip, 0), trip);
+    for (const trip of own) append(preferred, keyOf(trip, 0), trip);
   }
 }
 

@@ -1,6 +1,6 @@
+import { append } from '../../routing/transit/groups';
 import { NONE, type Transfer } from '../../routing/transit/schedule';
 import type { Column } from '../column';
-import { addTo } from '../multimap';
 import { note, tally } from '../import-report';
 import type { Feed, Reading } from './feed';
 
@@ -12,7 +12,7 @@ const MAX_TRANSFER_SEC = 86_400;
 export async function readTransfers({ archive, report }: Reading, feed: Feed): Promise<Transfer[]> {
   const file = archive.nameOf('transfers.txt');
   const stopsWithin = new Map<number, number[]>();
-  for (const { parent, index } of feed.stops) if (parent && index !== NONE) addTo(stopsWithin, parent.index, index);
+  for (const { parent, index } of feed.stops) if (parent && index !== NONE) append(stopsWithin, parent.index, index);
   const ofStops: Transfer[] = [];
   const ofStations: Transfer[] = [];
   const count = await archive.read('transfers.txt', (table) => {

@@ -37,7 +37,8 @@ export class BestWallets {
   /** Cheapest first. */
   after(wallets: readonly Wallet[], ride: FareRide, index: number): Wallet[] {
     const candidates: Wallet[] = [];
-    for (const wallet of wallets) candidates.push(...walletsAfter(this.book, wallet, ride, index));
+    for (const wallet of wallets)
+      for (const next of walletsAfter(this.book, wallet, ride, index)) candidates.push(next);
     candidates.sort((a, b) => a.pence - b.pence || a.estimates - b.estimates);
     const best: Wallet[] = [];
     for (const wallet of candidates) if (!best.some((kept) => this.worstGap(kept, wallet) <= 0)) best.push(wallet);

@@ -32,6 +32,7 @@ export const FREE: Price = { name: null, pence: 0, isEstimate: false };
 /** The fares as one kind of rider sees them. */
 export class FareBook {
   private readonly prices: (Price | null)[];
+  private readonly areasOrAny: number[][];
   private readonly entitlements = new Map<number, Entitlement>();
 
   constructor(
@@ -40,6 +41,7 @@ export class FareBook {
     /** The fares are those of `mirrored`, and rides come last to first. */
     readonly isMirrored = false,
   ) {
+    this.areasOrAny = fares.places.map((areas) => [...areas, ANY_AREA]);
     this.prices = fares.products.map((product) => priceOf(product, rider));
     for (const group of new Set(fares.transfers.map((transfer) => transfer.fromGroup))) {
       const transfers = fares.transfers.filter((transfer) => transfer.fromGroup === group);
@@ -74,18 +76,21 @@ export class FareBook {
     return offers;
   }
 
-  private productsBetween(ticket: Ticket, fromPlace: number, toPlace: number): number[] {
-    const products: number[] = [];
+  private productsBetween(ticket: Ticket, fromPlace: number, toPlace: number): readonly number[] {
+    let products: readonly number[] = [];
     const toAreas = this.areasOf(toPlace, ticket.anyToExcludes);
     for (const fromArea of this.areasOf(fromPlace, ticket.anyFromExcludes)) {
-      for (const toArea of toAreas) products.push(...(ticket.prices.get(areaPair(fromArea, toArea)) ?? []));
+      for (const toArea of toAreas) {
+        const found = ticket.prices.get(areaPair(fromArea, toArea));
+        if (found) products = products.length === 0 ? found : products.concat(found);
+      }
     }
     return products;
   }
 
   private areasOf(place: number, anyExcludes: readonly number[]): number[] {
     const areas = this.fares.places[place];
-    return areas.some((area) => anyExcludes.includes(area)) ? areas : [...areas, ANY_AREA];
+    return areas.some((area) => anyExcludes.includes(area)) ? areas : this.areasOrAny[place];
   }
 }
 

@@ -2,61 +2,9 @@ import type { Party } from '@/lib/domain/party';
 
 import type { Pricing, RideOrder } from '../../routing/transit/pricing';
 import type { Schedule } from '../../routing/transit/schedule';
-import { BestWallets, settled } from './best-wallets';
-import { FareBook } from './fare-book';
-import type { FareRide } from './fare-ride';
-import { type Fares, type Rider, RIDERS } from './fares';
-import { RideKinds } from './ride-kinds';
-import { mirrored, mirroredRide, withoutLongLimits } from './search-fares';
-import type { Wallet } from './wallet';
-
-/** Past this many steps, a memo is dropped before the next search. */
-const MAX_REMEMBERED = 50_000;
-
-/** The best wallets of each kind of rider in the party, after some rides. */
-interface Basket {
-  wallets: (readonly Wallet[])[];
-  next: Map<FareRide, Basket>;
-}
-
-/** Baskets and the steps between them, kept from one search to the next. They hold for any numbers of these riders. */
-class BasketMemo {
-  readonly best: BestWallets[];
-  readonly kinds: RideKinds;
-  readonly empty: Basket;
-  private readonly baskets = new Map<string, Basket>();
-  private steps = 0;
-
-  constructor(published: Fares, schedule: Schedule, riders: readonly Rider[], order: RideOrder) {
-    const isMirrored = order === 'last_to_first';
-    const fares = withoutLongLimits(published);
-    const seen = isMirrored ? mirrored(fares) : fares;
-    this.best = riders.map((rider) => new BestWallets(new FareBook(seen, rider, isMirrored)));
-    this.kinds = new RideKinds(fares, schedule, isMirrored ? mirroredRide : (ride) => ride);
-    this.empty = this.intern(riders.map(() => BestWallets.AT_START));
-  }
-
-  get isFull(): boolean {
-    return this.steps + this.kinds.count > MAX_REMEMBERED;
-  }
-
-  after(basket: Basket, ride: FareRide): Basket {
-    let next = basket.next.get(ride);
-    if (!next) {
-      next = this.intern(this.best.map((best, rider) => best.after(basket.wallets[rider], ride, 0)));
-      basket.next.set(ride, next);
-      this.steps++;
-    }
-    return next;
-  }
-
-  private intern(wallets: Basket['wallets']): Basket {
-    const key = JSON.stringify(wallets.map((own) => own.map(({ pence, held, open }) => [pence, held, open])));
-    const basket = this.baskets.get(key) ?? { wallets, next: new Map<FareRide, Basket>() };
-    this.baskets.set(key, basket);
-    return basket;
-  }
-}
+import { type Basket, BasketMemo } from './basket-memo';
+import { settled } from './best-wallets';
+import { type Fares, RIDERS } from './fares';
 
 /** One search's view of a memo, which numbers just the baskets that it meets. */
 class SearchPricing implements Pricing {

@@ -3,7 +3,7 @@ import { NONE } from '../../routing/transit/schedule';
 import { serviceDayAt } from '../../routing/transit/service-day';
 import { type FareBook, FREE, type Offer, type Price } from './fare-book';
 import { type FareRide, type RideEnd, unionOf } from './fare-ride';
-import type { FareTransfer, Ticket, TimeLimit } from './fares';
+import type { FareTransfer, TimeLimit } from './fares';
 
 /** Day tickets run on through the small hours. */
 const TRAVEL_DAY_STARTS_SEC = 4 * 3600;
@@ -76,7 +76,7 @@ export function walletsAfter(book: FareBook, wallet: Wallet, ride: FareRide, ind
   }
 
   const roomy = leg.tickets.filter((ticket) => ride.goesOn || leg.rides < tickets[ticket].maxRides);
-  if (roomy.length > 0) wallets.push({ ...wallet, open: trimmed(book, { ...leg, tickets: roomy }) });
+  if (roomy.length > 0) wallets.push(unpaid(wallet, wallet.held, keptOpen(book, leg, roomy)));
   return wallets;
 }
 
@@ -85,16 +85,24 @@ function extended({ fares }: FareBook, leg: OpenLeg, ride: FareRide): OpenLeg {
   const isValid = (ticket: number): boolean =>
     taken.includes(ticket) && (ride.staysAboard || isWithin(fares.tickets[ticket].limit, leg, ride));
   const rides = leg.rides + (ride.staysAboard ? 0 : 1);
-  return { ...leg, tickets: leg.tickets.filter(isValid), through: unionOf(leg.through, ride.through), rides };
+  const { from, firstRide, departAt, arriveAt } = leg;
+  const through = unionOf(leg.through, ride.through);
+  return { tickets: leg.tickets.filter(isValid), from, through, rides, firstRide, departAt, arriveAt };
 }
 
-/** Forgets what none of its tickets asks about, so that more legs compare equal. */
-function trimmed(book: FareBook, leg: OpenLeg): OpenLeg {
-  const some = (asks: (ticket: Ticket) => unknown): boolean =>
-    leg.tickets.some((ticket) => asks(book.fares.tickets[ticket]));
-  if (!some((ticket) => ticket.maxRides !== Infinity)) leg.rides = 1;
-  if (!some((ticket) => ticket.limit !== null || ticket.group !== NONE)) leg.departAt = leg.arriveAt = 0;
-  return leg;
+/** Forgets what none of the tickets asks about, so that more legs compare equal. */
+function keptOpen({ fares }: FareBook, leg: OpenLeg, tickets: number[]): OpenLeg {
+  const isCounted = tickets.some((ticket) => fares.tickets[ticket].maxRides !== Infinity);
+  const isTimed = tickets.some((ticket) => fares.tickets[ticket].limit || fares.tickets[ticket].group !== NONE);
+  return {
+    tickets,
+    from: leg.from,
+    through: leg.through,
+    rides: isCounted ? leg.rides : 1,
+    firstRide: leg.firstRide,
+    departAt: isTimed ? leg.departAt : 0,
+    arriveAt: isTimed ? leg.arriveAt : 0,
+  };
 }
 
 function isWithin(limit: TimeLimit | null, earlier: Times, later: Times): boolean {
@@ -140,7 +148,7 @@ function transferring(
     const refunded = { ...wallet, pence: wallet.pence - held.refundPence, paid: wallet.paid.before };
     return paying(refunded, nowHeld, wallet.paid.ride, price);
   }
-  return pence === 0 ? { ...wallet, held: nowHeld, open: null } : paying(wallet, nowHeld, ride, price);
+  return pence === 0 ? unpaid(wallet, nowHeld, null) : paying(wallet, nowHeld, ride, price);
 }
 
 function holding(
@@ -162,6 +170,10 @@ function holding(
     refundPence: isRefundable ? pence : 0,
   };
   return [...lasting.filter((other) => other.group !== group), held].sort((a, b) => a.group - b.group);
+}
+
+function unpaid({ pence, paid, estimates }: Wallet, held: Held[], open: OpenLeg | null): Wallet {
+  return { pence, held, open, paid, estimates };
 }
 
 function paying(wallet: Wallet, held: Held[], ride: number, price: Price | null): Wallet {
