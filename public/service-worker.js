@@ -43,7 +43,8 @@ self.addEventListener('activate', (event) => {
 
 self.addEventListener('fetch', (event) => {
   const { request } = event;
-  const { origin, pathname } = new URL(request.url);
+  const { origin, pathname: encoded } = new URL(request.url);
+  const pathname = decodeURIComponent(encoded);
   if (request.method !== 'GET' || origin !== self.location.origin) return;
 
   if (request.mode === 'navigate' && OFFLINE.screens.includes(pathname.split('/')[1])) {
