@@ -138,7 +138,7 @@ export const bookingSchema = z.object({
   currency: z.literal('GBP'),
   paidPence: penceSchema,
   refundedPence: penceSchema,
-  /** Paid for a booking that fell through, and not yet confirmed as refunded. */
+  /** Owed for a booking that fell through or was cancelled, and not yet confirmed as refunded. */
   refundDuePence: penceSchema,
   /** The first confirmed part's. `parts` has them all. */
   operatorRef: z.string().nullable(),

@@ -10,7 +10,7 @@ import { recordParams as params } from '../http/records';
 import { Refusal } from '../refusal';
 import { askOperator } from './ask-operator';
 import type { BookingContext } from './context';
-import { cancelBy, isOpen, openParts, type OwnedBooking, type Part, partOf } from './record';
+import { cancelBy, isCancelling, isOpen, openParts, type OwnedBooking, type Part, partOf } from './record';
 import { bookingView, sumOf } from './view';
 
 interface Offer {
@@ -20,6 +20,10 @@ interface Offer {
 
 function conflict(code: string, message: string): Refusal {
   return new Refusal(409, { code, message });
+}
+
+function isAlreadyAsked(booking: OwnedBooking): boolean {
+  return booking.status === 'cancelled' || isCancelling(booking);
 }
 
 function checkCancellable(booking: OwnedBooking, now: Date): void {
@@ -67,7 +71,7 @@ async function requestCancellation(context: BookingContext, seen: OwnedBooking, 
 
   let wasConfirmedMeanwhile = false;
   await context.store.changeOwned(seen.uid, seen.id, (booking, now) => {
-    if (booking.status === 'cancelled') return;
+    if (isAlreadyAsked(booking)) return;
     checkCancellable(booking, now);
     if (booking.status === 'pending') booking.status = 'cancelled';
     else if (seen.status === 'pending') wasConfirmedMeanwhile = true;
@@ -103,8 +107,12 @@ export function registerCancelRoutes(api: Api, context: BookingContext): void {
   const schema = { params, body: cancelRequestSchema.nullish(), response: { 200: bookingSchema } };
   api.post('/bookings/:id/cancel', { schema }, async (request) => {
     const seen = await store.owned(await authenticate(request), request.params.id);
-    const isRepeat = seen.status === 'cancelled' || openParts(seen).some((part) => part.cancelRequest);
-    if (!isRepeat) await requestCancellation(context, seen, request.body?.refundPence);
+    try {
+      if (!isAlreadyAsked(seen)) await requestCancellation(context, seen, request.body?.refundPence);
+    } catch (error) {
+      // A second tap finds no refund on offer if the first has just been granted.
+      if (!isAlreadyAsked(await store.owned(seen.uid, seen.id))) throw error;
+    }
     await settler.settle(seen.id);
     const booking = await store.owned(seen.uid, seen.id);
     checkNoneRefused(booking);

@@ -2,6 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
+import type { Message } from './test-rig';
 import { sharedRig, timeOut } from './test-setup';
 import { Traveller } from './test-traveller';
 
@@ -82,6 +83,28 @@ it.each(['request', 'reply'] as const)('is carried through when its %s is lost',
   await rig.pass(MINUTE_MS);
   expect(await ailsa.read(id)).toMatchObject({ status: 'cancelled', cancelling: false });
   expect(await ailsa.ledgers(id)).toEqual(['cancelled +1410 -1410']);
+});
+
+it('answers a second tap that the first has overtaken with the same outcome', async () => {
+  const { id } = await ailsa.book('rail 1410');
+  rig.wire = async (message) => {
+    rig.wire = rig.deliver;
+    await cancel(id, { refundPence: 1410 });
+    return rig.deliver(message);
+  };
+  expect((await cancel(id, { refundPence: 1410 })).body).toMatchObject({ status: 'cancelled', refundedPence: 1410 });
+});
+
+it('keeps asking for a refund that was agreed and is slow to come', async () => {
+  const { id, parts } = await ailsa.book('rail 1410');
+  const unrefunded = { id: parts[0].id, version: 4, status: 'cancelled', paidPence: 1410, refundedPence: 0 };
+  const answer = (order: object) => (message: Message) =>
+    message.url.endsWith('/cancel') ? Promise.resolve(Response.json(order)) : rig.deliver(message);
+  rig.wire = answer(unrefunded);
+  expect((await cancel(id)).body).toMatchObject({ status: 'cancelled', ticketCode: null, refundDuePence: 1410 });
+  rig.wire = answer({ ...unrefunded, version: 5, refundedPence: 1410 });
+  await rig.pass(MINUTE_MS);
+  expect(await ailsa.read(id)).toMatchObject({ refundDuePence: 0, refundedPence: 1410 });
 });
 
 it('refunds a pending booking in full, though its commit is on the way', async () => {

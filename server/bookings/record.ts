@@ -29,6 +29,16 @@ export function fellThrough(booking: BookingRecord): boolean {
   return booking.status !== 'pending' && booking.confirmedAt === null;
 }
 
+/** What an operator is bound to give back, and has not yet said that it has. */
+export function refundDuePence(booking: BookingRecord, part: Part): number {
+  const agreedPence = isClosed(part.status) ? (part.cancelRequest?.refundPence ?? 0) : 0;
+  return Math.max(0, (fellThrough(booking) ? part.paidPence : agreedPence) - part.refundedPence);
+}
+
+export function isCancelling(booking: BookingRecord): boolean {
+  return openParts(booking).some((part) => part.cancelRequest);
+}
+
 export function isOpen(booking: BookingRecord): boolean {
   return booking.status === 'pending' || booking.status === 'confirmed';
 }

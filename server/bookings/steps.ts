@@ -1,6 +1,6 @@
 import { isClosed } from '../operators/protocol';
 import { wantsPickupDetails } from './sendings';
-import { type BookingRecord, fellThrough, type Part } from './record';
+import { type BookingRecord, fellThrough, type Part, refundDuePence } from './record';
 import { isPaid } from './states';
 
 /** A call that is owed to an operator. */
@@ -18,21 +18,26 @@ function stepsWhilePending({ parts }: BookingRecord): Step[] {
 }
 
 function kindOwed(booking: BookingRecord, part: Part): Step['kind'] | null {
+  const isRefundDue = refundDuePence(booking, part) > 0;
   if (fellThrough(booking)) {
-    if (!isClosed(part.status) || part.refundedPence < part.paidPence) return 'release';
-  } else if (part.status === 'committed') {
+    if (!isClosed(part.status) || isRefundDue) return 'release';
+  } else if (isClosed(part.status)) {
+    if (isRefundDue) return 'cancel';
+  } else {
     if (part.cancelRequest) return 'cancel';
     if (booking.contact && !part.sendings.at(-1)?.deliveredAt) return 'update_traveller';
   }
-  return !booking.contact && !part.erasedByOperator ? 'erase_traveller' : null;
+  return null;
 }
 
 /** What is owed follows from the record alone, so any instance can take up a booking after any fault. */
 export function stepsOwed(booking: BookingRecord): Step[] {
   if (booking.status === 'pending') return stepsWhilePending(booking);
   return booking.parts.flatMap((part) => {
-    const kind = kindOwed(booking, part);
-    return kind ? [{ kind, part }] : [];
+    // Erasure waits only for the operator to know of the order, so that no late hold can undo it.
+    const owesErasure = !booking.contact && part.status !== null && !part.erasedByOperator;
+    const kinds = [kindOwed(booking, part), owesErasure ? ('erase_traveller' as const) : null];
+    return kinds.flatMap((kind) => (kind ? { kind, part } : []));
   });
 }
 

@@ -7,12 +7,13 @@ import type { BookingContext } from './context';
 import {
   cancelBy,
   expiresAt,
-  fellThrough,
+  isCancelling,
   legsOf,
   openParts,
   type OwnedBooking,
   type Part,
   pickupsOf,
+  refundDuePence,
   upcomingPickup,
 } from './record';
 
@@ -56,7 +57,7 @@ export function bookingView({ links, clock }: BookingContext, booking: OwnedBook
   const leading = parts.find((part) => part.status === 'confirmed') ?? parts[0];
   const booked = new Set(parts.flatMap((part) => part.legs.map(({ legId }) => legId)));
   const open = openParts(booking);
-  const cancelling = open.some((part) => part.cancelRequest);
+  const cancelling = isCancelling(booking);
   const pickupTimesMs = open
     .flatMap((part) => upcomingPickup(booking, part, now) ?? [])
     .map(({ at }) => Date.parse(at));
@@ -74,7 +75,7 @@ export function bookingView({ links, clock }: BookingContext, booking: OwnedBook
     currency: 'GBP',
     paidPence: sumOf(parts, (part) => part.paidPence),
     refundedPence: sumOf(parts, (part) => part.refundedPence),
-    refundDuePence: fellThrough(booking) ? sumOf(parts, (part) => Math.max(0, part.paidPence - part.refundedPence)) : 0,
+    refundDuePence: sumOf(booking.parts, (part) => refundDuePence(booking, part)),
     operatorRef: leading.reference,
     ticketCode: leading.tickets[0]?.code ?? null,
     failureReason,

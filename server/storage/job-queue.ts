@@ -10,7 +10,10 @@ const QUEUE = 'forthway';
 /** A job that has run for this long is taken to have died with its instance, and is given out again. */
 const ABANDONED_AFTER_SEC = 60;
 
-export interface QueuedJob {
+/** Priorities. An operator's outage fills the queue with retries and polls, which must not hold up fresh work. */
+const [REPEATED, FRESH] = [0, 1];
+
+interface QueuedJob {
   name: string;
   data: unknown;
   failures: number;
@@ -45,14 +48,13 @@ export class JobQueue {
     this.installed = true;
   }
 
-  async add(db: Database, job: QueuedJob, runAt: Date): Promise<void> {
+  async add(db: Database, job: QueuedJob, runAt: Date, priority = FRESH): Promise<void> {
     await this.boss.send(QUEUE, job, {
       db: this.executor(db),
       // pg-boss starts a job strictly after its time.
       startAfter: new Date(runAt.getTime() - 1),
       singletonKey: job.key ?? randomUUID(),
-      // An operator's outage fills the queue with retries, which must not hold up fresh work.
-      priority: job.failures === 0 ? 1 : 0,
+      priority,
     });
   }
 
@@ -68,7 +70,7 @@ export class JobQueue {
   async putBack({ id, ...job }: TakenJob, runAt: Date): Promise<void> {
     await this.connection.db.transaction(async (tx) => {
       await this.boss.deleteJob(QUEUE, id, { db: this.executor(tx) });
-      await this.add(tx, job, runAt);
+      await this.add(tx, job, runAt, REPEATED);
     });
   }
 

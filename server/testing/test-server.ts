@@ -19,6 +19,8 @@ interface TestServerOptions {
   settings?: Record<string, string>;
   start?: string;
   webFolder?: string;
+  /** SQL that the database starts from. */
+  dump?: string;
 }
 
 export interface TestServer extends Server {
@@ -51,7 +53,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   imports.set(settings.NETWORK, imported);
   const network = await Network.start(await imported, { file, clock, log, workers: settings.SEARCH_WORKERS });
 
-  const storage = await testStorage(clock, log);
+  const storage = await testStorage(clock, log, options.dump);
   const mailbox = new Mailbox(() => storage.jobs.runDue());
   const { webFolder } = options;
   const { mailer } = mailbox;
