@@ -44,16 +44,19 @@ function openVariants(
   plainCost: Int32Array,
   variants: Variant[],
   firstEdge: number,
-): Pick<ModeGraph, 'cost' | 'variants'> {
+): Pick<ModeGraph, 'cost' | 'copies' | 'variants'> {
   const cost = lengthened(plainCost, tail.length - plainCost.length).fill(BARRED, plainCost.length);
   const byStep = new Map<number, number[]>();
-  variants.forEach(({ step, from }, at) => {
+  const copies = new Map<number, number[]>();
+  variants.forEach(({ step, from, to }, at) => {
     const variant = 2 * (firstEdge + at) + (step & 1);
     cost[variant] = plainCost[step];
     if (from === tail[step]) cost[step] = BARRED;
     byStep.set(step, [...(byStep.get(step) ?? []), variant]);
+    const head = tail[step ^ 1];
+    if (to !== head) copies.set(head, [...new Set(copies.get(head)).add(to)]);
   });
-  return { cost, variants: byStep };
+  return { cost, copies, variants: byStep };
 }
 
 /** A graph for each of `modes`, over one set of edges. */
@@ -65,19 +68,24 @@ function buildModeGraphs(ways: StreetWays, geometry: Geometry, modes: readonly S
     }
   });
 
-  let exits = buildExits(edges);
-  const components = costs.map((cost) => barIslands(edges, exits, cost));
+  const plainExits = buildExits(edges, costs);
+  const components = costs.map((cost) => barIslands(edges, plainExits, cost));
   const variants = modes.map((mode, at) => {
-    const streets = { edges, exits, cost: costs[at] };
+    const streets = { edges, exits: plainExits, cost: costs[at] };
     return copyJunctions(turnBans(ways, streets, mode), streets, () => edges.junctionCount++);
   });
   const plainEdges = edges.lengthM.length;
   appendVariants(edges, variants.flat());
-  if (edges.lengthM.length > plainEdges) exits = buildExits(edges);
+  const opened = costs.map((cost, at) =>
+    openVariants(edges, cost, variants[at], plainEdges + variants.slice(0, at).flat().length),
+  );
+  const exits = buildExits(
+    edges,
+    opened.map(({ cost }) => cost),
+  );
 
   return components.map((component, at) => {
-    const firstEdge = plainEdges + variants.slice(0, at).flat().length;
-    const graph = { edges, exits, grid, component, ...openVariants(edges, costs[at], variants[at], firstEdge) };
+    const graph = { edges, exits, grid, component, ...opened[at] };
     return { ...graph, landmarks: measureLandmarks(graph) };
   });
 }

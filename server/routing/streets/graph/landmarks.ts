@@ -30,7 +30,7 @@ export function measureLandmarks({ edges, exits, cost, component }: Omit<ModeGra
       if (measured === UNREACHED) continue;
       if (landmark >= 0) landmarks.costs[junction * LANDMARKS + landmark] = measured / landmarks.unit;
       toNearestLandmark[junction] = landmark === 0 ? measured : Math.min(toNearestLandmark[junction], measured);
-      if (toNearestLandmark[junction] <= furthest) continue;
+      if (toNearestLandmark[junction] <= furthest || (landmark >= 0 && exits.onward[junction] === 1)) continue;
       furthest = toNearestLandmark[junction];
       from = junction;
     }

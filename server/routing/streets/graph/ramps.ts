@@ -1,4 +1,4 @@
-import type { Snap } from './snap';
+import { type Snap, isAtJunction } from './snap';
 import { BARRED, type ModeGraph, NONE } from './street-graph';
 
 /** The part of an edge between a snapped point and a junction. */
@@ -27,19 +27,25 @@ function rampsAt(graph: ModeGraph, { edge, share }: Snap, ahead: 0 | 1): Ramp[] 
   return ramps;
 }
 
+function atJunction({ edges, copies }: ModeGraph, { edge, share }: Snap): Ramp[] {
+  const step = (2 * edge + share) | 0;
+  const original = edges.tail[step];
+  return [original, ...(copies.get(original) ?? [])].map((junction) => ({ junction, step, cost: 0, distanceM: 0 }));
+}
+
 /** From a point to the junctions ahead of it. */
 export function rampsOn(graph: ModeGraph, snap: Snap): Ramp[] {
-  return rampsAt(graph, snap, 1);
+  return isAtJunction(snap) ? atJunction(graph, snap) : rampsAt(graph, snap, 1);
 }
 
 /** To a point from each junction that may turn into its edge. */
 export function rampsOff(graph: ModeGraph, snap: Snap): Ramp[] {
-  return rampsAt(graph, snap, 0);
+  return isAtJunction(snap) ? atJunction(graph, snap) : rampsAt(graph, snap, 0);
 }
 
 /** Straight along one edge from a point to another, where its direction allows. */
 export function rampBetween(graph: ModeGraph, from: Snap, to: Snap): Ramp | null {
-  if (from.edge !== to.edge) return null;
+  if (from.edge !== to.edge || isAtJunction(from) || isAtJunction(to)) return null;
   const share = to.share - from.share;
   const along = rampsOn(graph, from).find(({ step }) => (step & 1 ? share <= 0 : share >= 0));
   return along ? ramp(graph, NONE, along.step, Math.abs(share)) : null;

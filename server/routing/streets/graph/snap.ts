@@ -1,7 +1,7 @@
-import { type LatLon, METRES_PER_DEGREE, segmentDistanceM } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE, nearestShare } from '@/lib/domain/geo';
 
-import { forEachNear } from '../grid';
-import { apartM, metresPerDegreeOfLongitude, nearestOnSegment } from '../land/plane';
+import { type Grid, forEachNear } from '../grid';
+import { metresPerDegreeOfLongitude } from '../land/plane';
 import { segmentM } from './edges';
 import { E7, type Geometry, type ModeGraph, NONE } from './street-graph';
 import { Trait } from './street-ways';
@@ -15,45 +15,53 @@ export interface Snap {
   gapM: number;
 }
 
-const FIRST_REACH_M = 40;
-const ORIGIN = { x: 0, y: 0 };
+const FIRST_REACH_M = 15;
+const AT_JUNCTION_M = 0.5;
+
+function isOffGrid({ west, south, columns, rows, cellSize }: Grid, x: number, y: number, reachX: number): boolean {
+  return Math.max(west - x, x - west - columns * cellSize, south - y, y - south - rows * cellSize) > reachX;
+}
 
 /** The nearest place on a street within `maxGapM`, or null. */
 export function snapToStreet(graph: ModeGraph, geometry: Geometry, point: LatLon, maxGapM: number): Snap | null {
   const { edges, grid, component } = graph;
+  const { latE7, lonE7 } = geometry;
   const [x, y] = [point.lon * E7, point.lat * E7];
   const [xScale, yScale] = [metresPerDegreeOfLongitude(point.lat) / E7, METRES_PER_DEGREE / E7];
-  const eastM = (at: number): number => (geometry.lonE7[at] - x) * xScale;
-  const northM = (at: number): number => (geometry.latE7[at] - y) * yScale;
+  if (isOffGrid(grid, x, y, maxGapM / xScale)) return null;
 
-  let edge = NONE;
-  let segment = NONE;
-  let gapM = Infinity;
-  const consider = (candidate: number): void => {
-    if (component[candidate] === 0 || edges.traits[candidate] & Trait.noJoining) return;
-    for (let at = edges.point[2 * candidate]; at < edges.point[2 * candidate + 1]; at++) {
-      const awayM = segmentDistanceM(eastM(at), northM(at), eastM(at + 1), northM(at + 1));
-      if (awayM >= gapM) continue;
-      edge = candidate;
-      segment = at;
-      gapM = awayM;
-    }
-  };
-  const offGridM = Math.max(
-    (grid.west - x) * xScale,
-    (x - grid.west - grid.columns * grid.cellSize) * xScale,
-    (grid.south - y) * yScale,
-    (y - grid.south - grid.rows * grid.cellSize) * yScale,
-  );
-  if (offGridM > maxGapM) return null;
-  for (let reachM = 0; gapM > reachM && reachM < maxGapM;) {
-    reachM = Math.min(maxGapM, gapM, Math.max(FIRST_REACH_M, 4 * reachM));
-    forEachNear(grid, x, y, reachM / xScale, reachM / yScale, consider);
+  const nearest = { edge: NONE, segment: NONE, share: 0, gapM: maxGapM };
+  for (let reachM = 0; reachM < nearest.gapM;) {
+    reachM = Math.min(nearest.gapM, Math.max(FIRST_REACH_M, 4 * reachM));
+    forEachNear(grid, x, y, reachM / xScale, reachM / yScale, (edge) => {
+      if (component[edge] === 0 || edges.traits[edge] & Trait.noJoining) return;
+      for (let at = edges.point[2 * edge], end = edges.point[2 * edge + 1]; at < end; at++) {
+        const fromY = (latE7[at] - y) * yScale;
+        const toY = (latE7[at + 1] - y) * yScale;
+        if ((fromY > nearest.gapM && toY > nearest.gapM) || (fromY < -nearest.gapM && toY < -nearest.gapM)) continue;
+        const fromX = (lonE7[at] - x) * xScale;
+        const toX = (lonE7[at + 1] - x) * xScale;
+        const share = nearestShare(fromX, fromY, toX, toY);
+        const gapM = Math.sqrt((fromX + share * (toX - fromX)) ** 2 + (fromY + share * (toY - fromY)) ** 2);
+        if (gapM >= nearest.gapM) continue;
+        nearest.edge = edge;
+        nearest.segment = at;
+        nearest.share = share;
+        nearest.gapM = gapM;
+      }
+    });
   }
-  if (gapM > maxGapM) return null;
+  const { edge, segment, share, gapM } = nearest;
+  if (edge === NONE) return null;
 
-  const start = { x: eastM(segment), y: northM(segment) };
-  let alongM = apartM(start, nearestOnSegment(ORIGIN, start, { x: eastM(segment + 1), y: northM(segment + 1) }));
+  let alongM = share * segmentM(geometry, segment);
   for (let at = edges.point[2 * edge]; at < segment; at++) alongM += segmentM(geometry, at);
-  return { edge, share: Math.min(1, alongM / edges.lengthM[edge] || 0), gapM };
+  const lengthM = edges.lengthM[edge];
+  const along = alongM / lengthM || 0;
+  return { edge, share: Math.min(alongM, lengthM - alongM) < AT_JUNCTION_M ? Math.round(along) : along, gapM };
+}
+
+/** Then any of the junction's streets will do, whichever way the snapped edge runs. */
+export function isAtJunction({ share }: Snap): boolean {
+  return share === 0 || share === 1;
 }

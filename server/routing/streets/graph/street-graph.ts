@@ -35,6 +35,11 @@ export interface Edges {
 export interface Exits {
   first: Int32Array;
   steps: Int32Array;
+  /**
+   * By junction: how many of its steps, which come first, lead on to the rest of the streets. The others lead only to
+   * dead ends. In a dead end's branches it is 1: the way out.
+   */
+  onward: Uint16Array;
 }
 
 export interface Landmarks {
@@ -55,8 +60,10 @@ export interface ModeGraph {
   component: Uint16Array;
   /**
    * A junction with turn restrictions has a copy for each restricted way of arriving, which lacks the banned exits, so
-   * searches need know nothing of turns. These are the further steps, to and from such copies, that stand for a step.
+   * searches need know nothing of turns.
    */
+  copies: Map<number, number[]>;
+  /** The further steps, to and from such copies, that stand for a step. */
   variants: Map<number, number[]>;
   landmarks: Landmarks;
 }

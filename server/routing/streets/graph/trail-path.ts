@@ -1,6 +1,6 @@
 import type { PathPoint } from '../street-route';
 import { segmentM } from './edges';
-import type { Snap } from './snap';
+import { type Snap, isAtJunction } from './snap';
 import { E7, type Edges, type Geometry } from './street-graph';
 
 /** A place in the geometry is a point's index, with a fraction for the way on to the next. */
@@ -30,8 +30,8 @@ export function trailPath(edges: Edges, geometry: Geometry, steps: number[], fro
   const path = [pointAt(geometry, start)];
   steps.forEach((step, at) => {
     const onward = step & 1 ? -1 : 1;
-    const enters = at === 0 ? start : edges.point[step];
-    const leaves = at === steps.length - 1 ? end : edges.point[step ^ 1];
+    const enters = at === 0 && !isAtJunction(from) ? start : edges.point[step];
+    const leaves = at === steps.length - 1 && !isAtJunction(to) ? end : edges.point[step ^ 1];
     const next = onward > 0 ? Math.floor(enters) + 1 : Math.ceil(enters) - 1;
     for (let point = next; (leaves - point) * onward > 0; point += onward) path.push(pointAt(geometry, point));
     if (leaves !== enters) path.push(pointAt(geometry, leaves));

@@ -1,4 +1,4 @@
-import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE, nearestShare } from '@/lib/domain/geo';
 
 /** Metres east and north on a flat plan, which is true to scale along one latitude. */
 export interface Position {
@@ -28,11 +28,8 @@ export function leftOf(a: Position, b: Position, c: Position): number {
 }
 
 export function nearestOnSegment(point: Position, a: Position, b: Position): Position {
-  const alongX = b.x - a.x;
-  const alongY = b.y - a.y;
-  const along = ((point.x - a.x) * alongX + (point.y - a.y) * alongY) / (alongX ** 2 + alongY ** 2) || 0;
-  const share = Math.max(0, Math.min(1, along));
-  return { x: a.x + share * alongX, y: a.y + share * alongY };
+  const share = nearestShare(a.x - point.x, a.y - point.y, b.x - point.x, b.y - point.y);
+  return { x: a.x + share * (b.x - a.x), y: a.y + share * (b.y - a.y) };
 }
 
 /** Positive for a ring that runs anticlockwise. */
