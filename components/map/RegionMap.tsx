@@ -2,14 +2,17 @@ import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Polygon, type LatLng, type Region as MapRegion } from 'react-native-maps';
 
-import { circleAround } from '@/lib/domain/geo';
+import { circleAround, type LatLon } from '@/lib/domain/geo';
 import type { Place } from '@/lib/domain/place';
 
 import { useTheme } from '../ui/theme';
+import { coordinateOf } from './coordinate';
 import { type Frame, frameOf, holds, paddingOf } from './framing';
+import { Ground } from './Ground';
 import { areaLabels } from './labels';
+import { Line } from './Line';
 import type { MapProps } from './map-props';
-import { coordinateOf, Ground, Line, Name, Spot } from './native-parts';
+import { Name, Spot } from './Marks';
 import { useFraming, type Camera } from './use-framing';
 
 /** Towns are named at least this share of the view apart, since the platform lets markers overlap. */
@@ -26,10 +29,10 @@ function regionOf({ south, west, north, east }: Frame): MapRegion {
 }
 
 /** The largest towns in view that have room for a name. */
-function townsToName(places: readonly Place[], view: Frame, taken: readonly Pick<Place, 'lat' | 'lon'>[]): Place[] {
+function townsToName(places: readonly Place[], view: Frame, taken: readonly LatLon[]): Place[] {
   const named: Place[] = [];
   for (const place of places.filter((each) => each.kind === 'town' && holds(view, each))) {
-    const crowds = ({ lat, lon }: Pick<Place, 'lat' | 'lon'>): boolean =>
+    const crowds = ({ lat, lon }: LatLon): boolean =>
       Math.abs(lat - place.lat) < NAME_SPACING.lat * (view.north - view.south) &&
       Math.abs(lon - place.lon) < NAME_SPACING.lon * (view.east - view.west);
     if (!named.some(crowds) && !taken.some(crowds)) named.push(place);

@@ -1,6 +1,6 @@
 import { mdiMinus, mdiPlus } from '@mdi/js';
-import type { Map as MapLibreMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import type { Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,39 +12,16 @@ import { Text } from '../ui/Text';
 import { makeStyles, useTheme } from '../ui/theme';
 import { paddingOf } from './framing';
 import type { MapProps } from './map-props';
-import { loadMapLibre, useTileStyle } from './maplibre';
+import { useMapLibre, useTileStyle } from './maplibre';
 import { useFraming, type Camera } from './use-framing';
-import { atlasSources, styleOf } from './web-style';
+import { atlasSources } from './web-sources';
+import { styleOf } from './web-style';
 
 const FILL = { position: 'absolute', inset: 0 } as const;
 
-/** Null while MapLibre loads. `failed` without WebGL, or with no connection and no kept copy. */
-function useMapLibre(container: React.RefObject<HTMLDivElement | null>, label: string): MapLibreMap | 'failed' | null {
-  const [map, setMap] = useState<MapLibreMap | 'failed' | null>(null);
-  const labelNow = useEffectEvent(() => label);
-  useEffect(() => {
-    let made: MapLibreMap | undefined;
-    loadMapLibre()
-      .then(({ Map }) => {
-        if (!container.current) return;
-        made = new Map({
-          container: container.current,
-          locale: { 'Map.Title': labelNow() },
-          attributionControl: { compact: true },
-          minZoom: 3,
-          maxZoom: 17,
-          dragRotate: false,
-          touchPitch: false,
-          renderWorldCopies: false,
-        });
-        made.touchZoomRotate.disableRotation();
-        made.keyboard.disableRotation();
-        setMap(made);
-      })
-      .catch(() => setMap('failed'));
-    return () => made?.remove();
-  }, [container]);
-  return map;
+/** MapLibre doesn't always say whether a move was the traveller's, so a pose other than the framed one is theirs. */
+function poseOf(map: MapLibreMap): string {
+  return `${map.getCenter()} ${map.getZoom()}`;
 }
 
 export function RegionMap(props: MapProps): ReactElement {
@@ -63,30 +40,38 @@ export function RegionMap(props: MapProps): ReactElement {
   const content = JSON.stringify([props.lines, props.markers, props.position, props.fit]);
   useEffect(() => void draw(), [map, atlas, tiles, theme, content]);
 
-  const padding = JSON.stringify(paddingOf(props));
+  const { top, right, bottom, left } = paddingOf(props);
+  const framedPose = useRef('');
   const camera = useMemo<Camera | null>(
     () =>
       map && {
-        show: ({ west, south, east, north }) =>
-          map.fitBounds([west, south, east, north], { padding: JSON.parse(padding), animate: false }),
+        show: ({ west, south, east, north }) => {
+          framedPose.current = '';
+          map.fitBounds([west, south, east, north], { padding: { top, right, bottom, left }, animate: false });
+          framedPose.current = poseOf(map);
+        },
       },
-    [map, padding],
+    [map, top, right, bottom, left],
   );
   const { onMoved, onResized } = useFraming(props, camera);
-  const onEvent = useEffectEvent(
-    (event: { type: string; lngLat?: { lat: number; lng: number }; originalEvent?: unknown }) => {
-      if (event.type === 'resize') return onResized();
-      if (event.lngLat) return onPress?.({ lat: event.lngLat.lat, lon: event.lngLat.lng });
-      const view = event.originalEvent ? map?.getBounds() : null;
-      if (view) onMoved({ south: view.getSouth(), west: view.getWest(), north: view.getNorth(), east: view.getEast() });
-    },
-  );
+
+  const onClick = useEffectEvent(({ lngLat }: MapMouseEvent) => onPress?.({ lat: lngLat.lat, lon: lngLat.lng }));
+  const onResize = useEffectEvent(onResized);
+  const onMoveEnd = useEffectEvent((moved: MapLibreMap) => {
+    if (!framedPose.current || framedPose.current === poseOf(moved)) return;
+    const [[west, south], [east, north]] = moved.getBounds().toArray();
+    onMoved({ south, west, north, east });
+  });
   useEffect(() => {
-    const listeners = (['click', 'moveend', 'resize'] as const).map((type) => map?.on(type, (event) => onEvent(event)));
-    return () => listeners.forEach((listener) => listener?.unsubscribe());
+    if (!map) return;
+    const listeners = [
+      map.on('click', (event) => onClick(event)),
+      map.on('resize', () => onResize()),
+      map.on('moveend', () => onMoveEnd(map)),
+    ];
+    return () => listeners.forEach((listener) => listener.unsubscribe());
   }, [map]);
 
-  const zoomBy = (step: number): void => void map?.zoomTo(map.getZoom() + step, {}, { originalEvent: true });
   return (
     <View style={[styles.map, style ?? styles.fill]}>
       <div ref={container} style={FILL} />
@@ -99,8 +84,8 @@ export function RegionMap(props: MapProps): ReactElement {
       )}
       {map && wide && (
         <View style={styles.zoom}>
-          <IconButton icon={mdiPlus} label={t('map.zoomIn')} onPress={() => zoomBy(1)} />
-          <IconButton icon={mdiMinus} label={t('map.zoomOut')} onPress={() => zoomBy(-1)} />
+          <IconButton icon={mdiPlus} label={t('map.zoomIn')} onPress={() => map.zoomIn()} />
+          <IconButton icon={mdiMinus} label={t('map.zoomOut')} onPress={() => map.zoomOut()} />
         </View>
       )}
     </View>

@@ -9,7 +9,16 @@ export interface Frame {
   east: number;
 }
 
-export const REGION_FRAME: Frame = { south: 55.11, west: -4.05, north: 56.46, east: -2.03 };
+/** A ring of `[lon, lat]` round all that a traveller will pan to. */
+export const SURROUNDS = [
+  [-30, 40],
+  [25, 40],
+  [25, 68],
+  [-30, 68],
+  [-30, 40],
+];
+
+const REGION_FRAME: Frame = { south: 55.11, west: -4.05, north: 56.46, east: -2.03 };
 const REGION_CENTRE = { lat: 55.8, lon: -3.05 };
 /** A marker further off than this would shrink the region to a speck. */
 const FURTHEST_FRAMED_M = 200_000;

@@ -1,5 +1,5 @@
 import type * as MapLibre from 'maplibre-gl';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
 /** The web build serves MapLibre's files as they are published, since its worker fails under Metro. */
 const FOLDER = '/maplibre';
@@ -12,12 +12,44 @@ function loadStyleSheet(): Promise<unknown> {
   return new Promise((resolve) => (link.onload = link.onerror = resolve));
 }
 
-export async function loadMapLibre(): Promise<typeof MapLibre> {
+async function loadMapLibre(): Promise<typeof MapLibre> {
   styleSheet ??= loadStyleSheet();
   const address = `${FOLDER}/maplibre-gl.mjs`;
   const [library] = await Promise.all([import(/* @metro-ignore */ address) as Promise<typeof MapLibre>, styleSheet]);
   library.setWorkerUrl(`${FOLDER}/maplibre-gl-worker.mjs`);
   return library;
+}
+
+/** Null while MapLibre loads. `failed` without WebGL, or with no connection and no kept copy. */
+export function useMapLibre(
+  container: RefObject<HTMLDivElement | null>,
+  label: string,
+): MapLibre.Map | 'failed' | null {
+  const [map, setMap] = useState<MapLibre.Map | 'failed' | null>(null);
+  const labelNow = useEffectEvent(() => label);
+  useEffect(() => {
+    let made: MapLibre.Map | undefined;
+    loadMapLibre()
+      .then(({ Map }) => {
+        if (!container.current) return;
+        made = new Map({
+          container: container.current,
+          locale: { 'Map.Title': labelNow() },
+          attributionControl: { compact: true },
+          minZoom: 3,
+          maxZoom: 17,
+          dragRotate: false,
+          touchPitch: false,
+          renderWorldCopies: false,
+        });
+        made.touchZoomRotate.disableRotation();
+        made.keyboard.disableRotation();
+        setMap(made);
+      })
+      .catch(() => setMap('failed'));
+    return () => made?.remove();
+  }, [container]);
+  return map;
 }
 
 /** The tile server's style. Null until it has loaded, or if it fails: the map is whole without it. */

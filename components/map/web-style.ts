@@ -1,69 +1,12 @@
-import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import type { LayerSpecification, StyleSpecification, SymbolLayerSpecification } from 'maplibre-gl';
 
-import { circleAround, type LatLon } from '@/lib/domain/geo';
-import { isSettlement } from '@/lib/domain/place';
-import type { Atlas } from '@/lib/domain/region-atlas';
 import { fonts, type Theme } from '@/lib/theme';
 
-import { areaLabels } from './labels';
 import type { MapProps } from './map-props';
-import { CASING_WIDTH, discOf, LINE_WIDTH } from './marker-looks';
+import { CASING_WIDTH, LINE_WIDTH } from './marker-looks';
+import { contentSources } from './web-sources';
 
 const DASHES = { solid: undefined, dashed: [1.2, 1.8], dotted: [0.01, 1.8] };
-const WORLD = [
-  [-180, -85],
-  [180, -85],
-  [180, 85],
-  [-180, 85],
-  [-180, -85],
-];
-
-const positionOf = ({ lat, lon }: LatLon): number[] => [lon, lat];
-const feature = (geometry: Geometry, properties: object = {}): Feature => ({ type: 'Feature', geometry, properties });
-const pointAt = (at: LatLon, properties: object): Feature =>
-  feature({ type: 'Point', coordinates: positionOf(at) }, properties);
-const sourceOf = (features: Feature[]): { type: 'geojson'; data: FeatureCollection } => ({
-  type: 'geojson',
-  data: { type: 'FeatureCollection', features },
-});
-
-/** The zoom from which a place is named, so that the map fills in as it is enlarged. */
-function zoomOf({ kind, population = 0 }: Atlas['places'][number]): number {
-  if (kind !== 'town') return kind === 'suburb' ? 11 : 12;
-  return population > 100_000 ? 4 : population > 8000 ? 6 : population > 1500 ? 8 : 9;
-}
-
-export function atlasSources({ land, places, region }: Atlas): StyleSpecification['sources'] {
-  const { features } = region.boundaries;
-  const coasts = features.flatMap(({ geometry }) => geometry.coordinates.map(([outer]) => outer));
-  return {
-    'forthway-land': sourceOf([feature(land)]),
-    'forthway-areas': sourceOf(features),
-    'forthway-beyond': sourceOf([feature({ type: 'Polygon', coordinates: [WORLD, ...coasts] })]),
-    'forthway-area-names': sourceOf(areaLabels().map((label) => pointAt(label, { name: label.name }))),
-    'forthway-places': sourceOf(
-      places.map((place, rank) =>
-        pointAt(place, { name: place.name, rank, zoom: zoomOf(place), town: isSettlement(place) }),
-      ),
-    ),
-  };
-}
-
-function contentSources({ lines = [], markers = [], position }: MapProps, theme: Theme): StyleSpecification['sources'] {
-  const path = (points: readonly LatLon[]): Geometry => ({ type: 'LineString', coordinates: points.map(positionOf) });
-  const circle = position ? [circleAround(position, position.accuracyM).map(positionOf)] : [];
-  return {
-    'forthway-lines': sourceOf(lines.map((line, index) => feature(path(line.points), { index }))),
-    'forthway-accuracy': sourceOf(position ? [feature({ type: 'Polygon', coordinates: circle })] : []),
-    'forthway-markers': sourceOf([
-      ...(position ? [pointAt(position, discOf('position', theme))] : []),
-      ...markers.map(({ at, kind, label = '' }) =>
-        pointAt(at, { ...discOf(kind, theme), letter: kind === 'letter' ? label : '' }),
-      ),
-    ]),
-  };
-}
 
 type TextLook = Pick<SymbolLayerSpecification, 'layout' | 'paint' | 'filter' | 'maxzoom'>;
 
@@ -114,6 +57,12 @@ function placeLayer({ colors }: Theme): LayerSpecification {
   });
 }
 
+/** Names keep clear of text but not of circles, so each marker has a little unseen text. */
+const CLEARANCE_LAYER = textLayer('forthway-clearance', 'forthway-markers', {
+  layout: { 'text-field': 'O', 'text-size': 14, 'text-allow-overlap': true },
+  paint: { 'text-opacity': 0 },
+});
+
 function areaNameLayer({ colors }: Theme): LayerSpecification {
   return textLayer('forthway-area-names', 'forthway-area-names', {
     maxzoom: 10,
@@ -126,7 +75,7 @@ function areaNameLayer({ colors }: Theme): LayerSpecification {
   });
 }
 
-function contentLayers({ lines = [] }: MapProps, { colors }: Theme): LayerSpecification[] {
+function lineLayers({ lines = [] }: MapProps, { colors }: Theme): LayerSpecification[] {
   const strokes = lines.flatMap(({ color, pattern, width = LINE_WIDTH }, index) => {
     const stroke = (id: string, paint: object): LayerSpecification => ({
       id: `forthway-${id}-${index}`,
@@ -150,6 +99,11 @@ function contentLayers({ lines = [] }: MapProps, { colors }: Theme): LayerSpecif
       paint: { 'fill-color': colors.position, 'fill-opacity': 0.16 },
     },
     ...strokes,
+  ];
+}
+
+function markerLayers({ colors }: Theme): LayerSpecification[] {
+  return [
     {
       id: 'forthway-discs',
       source: 'forthway-markers',
@@ -162,7 +116,7 @@ function contentLayers({ lines = [] }: MapProps, { colors }: Theme): LayerSpecif
       },
     },
     textLayer('forthway-letters', 'forthway-markers', {
-      layout: { 'text-field': ['coalesce', ['get', 'letter'], ''], 'text-size': 13, 'text-allow-overlap': true },
+      layout: { 'text-field': ['get', 'letter'], 'text-size': 13, 'text-allow-overlap': true },
       paint: { 'text-color': colors.surface },
     }),
   ];
@@ -175,8 +129,6 @@ export function styleOf(
   atlas: StyleSpecification['sources'],
   tiles: StyleSpecification | null,
 ): StyleSpecification {
-  const content = contentLayers(props, theme);
-  const names = [...(tiles ? [] : [placeLayer(theme)]), ...(props.fit === 'region' ? [areaNameLayer(theme)] : [])];
   return {
     ...tiles,
     version: 8,
@@ -184,9 +136,11 @@ export function styleOf(
     layers: [
       ...(tiles?.layers ?? []),
       ...groundLayers(theme, tiles !== null),
-      ...content.slice(0, -2),
-      ...names,
-      ...content.slice(-2),
+      ...lineLayers(props, theme),
+      ...(tiles ? [] : [placeLayer(theme)]),
+      CLEARANCE_LAYER,
+      ...(props.fit === 'region' ? [areaNameLayer(theme)] : []),
+      ...markerLayers(theme),
     ],
   };
 }

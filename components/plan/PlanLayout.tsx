@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/lib/theme';
@@ -21,6 +21,7 @@ interface Props {
 }
 
 const CORNER = 20;
+const LEAST_MAP_SHARE = 0.28;
 
 /** On a phone, the form is a sheet over the foot of the map. On a wide screen, they sit side by side. */
 export function PlanLayout({ map, children, footer, alert }: Props): ReactElement {
@@ -28,6 +29,7 @@ export function PlanLayout({ map, children, footer, alert }: Props): ReactElemen
   const styles = useStyles();
   const { wide, textScale } = useLayout();
   const { top, left, right } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
   const alerting = Boolean(alert);
   usePageTitle(t('common.pageTitle', { title: t('plan.title') }));
@@ -52,7 +54,9 @@ export function PlanLayout({ map, children, footer, alert }: Props): ReactElemen
         </ScrollView>
         <View style={styles.footer}>{footer}</View>
       </View>
-      <View style={[styles.map, !wide && { minHeight: top + 110 }]}>{map({ top, bottom: wide ? 0 : CORNER })}</View>
+      <View style={[styles.map, !wide && { minHeight: top + height * LEAST_MAP_SHARE }]}>
+        {map({ top, bottom: wide ? 0 : CORNER })}
+      </View>
     </View>
   );
 }

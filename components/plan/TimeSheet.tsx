@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DAY_MS, MINUTE_MS } from '@/lib/domain/instant';
 import { isTimeInRange, MAX_DAYS_AHEAD } from '@/lib/domain/query-check';
 import type { Search } from '@/lib/domain/search-link';
+import { formatClock, formatDate } from '@/lib/format/time';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -72,7 +73,7 @@ export function TimeSheet({ value, nowMs, onChange, onClose }: Props): ReactElem
         }}
       />
       <Text variant="label" tone="muted">
-        {t('plan.time.zone')}
+        {Number.isNaN(ms) ? '' : t('plan.time.chosen', { date: formatDate(ms), time: formatClock(ms) })}
       </Text>
       {refused && <Banner tone="danger" message={t('plan.errors.time_out_of_range')} />}
     </Sheet>

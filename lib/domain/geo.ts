@@ -22,14 +22,6 @@ export function distanceM(from: LatLon, to: LatLon): number {
   return haversineM(from.lat, from.lon, to.lat, to.lon);
 }
 
-/** From the origin to a segment, on a flat plan in metres. */
-export function segmentDistanceM(startX: number, startY: number, endX: number, endY: number): number {
-  const alongX = endX - startX;
-  const alongY = endY - startY;
-  const share = Math.max(0, Math.min(1, -(startX * alongX + startY * alongY) / (alongX ** 2 + alongY ** 2) || 0));
-  return Math.sqrt((startX + share * alongX) ** 2 + (startY + share * alongY) ** 2);
-}
-
 /** The point `share` of the way along a short straight line. */
 export function between(from: LatLon, to: LatLon, share: number): LatLon {
   return { lat: from.lat + (to.lat - from.lat) * share, lon: from.lon + (to.lon - from.lon) * share };
@@ -47,4 +39,17 @@ export function circleAround({ lat, lon }: LatLon, radiusM: number): LatLon[] {
       lon: lon + (degrees * Math.cos(angle)) / Math.cos(lat * RADIANS_PER_DEGREE),
     };
   });
+}
+
+/** How far along a segment its nearest point to the origin is, from 0 to 1, on a flat plan. */
+export function nearestShare(startX: number, startY: number, endX: number, endY: number): number {
+  const alongX = endX - startX;
+  const alongY = endY - startY;
+  return Math.max(0, Math.min(1, -(startX * alongX + startY * alongY) / (alongX ** 2 + alongY ** 2) || 0));
+}
+
+/** From the origin to a segment, on a flat plan in metres. */
+export function segmentDistanceM(startX: number, startY: number, endX: number, endY: number): number {
+  const share = nearestShare(startX, startY, endX, endY);
+  return Math.sqrt((startX + share * (endX - startX)) ** 2 + (startY + share * (endY - startY)) ** 2);
 }

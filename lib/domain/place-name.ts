@@ -34,9 +34,13 @@ export function spellingsOf(words: readonly string[]): string[] {
   });
 }
 
+/** Shorter words are one slip from too many others, and no name is longer. */
+const SLIP_LENGTHS = { min: 4, max: 50 };
+
 /** Everything that is one slip from a word: a letter missed, added, wrong, or swapped with the next. */
 export function slipsOf(word: string): Set<string> {
   const slips = new Set<string>();
+  if (word.length < SLIP_LENGTHS.min || word.length > SLIP_LENGTHS.max) return slips;
   for (let at = 0; at <= word.length; at++) {
     const [before, after] = [word.slice(0, at), word.slice(at)];
     slips.add(before + after.slice(1));
@@ -49,9 +53,6 @@ export function slipsOf(word: string): Set<string> {
   return slips;
 }
 
-/** Shorter words are one slip from too many others. */
-export const MIN_SLIP_LENGTH = 4;
-
 /** Whether every word typed starts a word of the text, but for one slip. For short lists, such as saved places. */
 export function matchesSearch(text: string, search: string): boolean {
   const words = wordsOf(text);
@@ -60,5 +61,5 @@ export function matchesSearch(text: string, search: string): boolean {
   const typed = wordsOf(search);
   const [missed, ...alsoMissed] = typed.filter((word) => !startsAWord(word));
   if (missed === undefined) return typed.length > 0;
-  return alsoMissed.length === 0 && missed.length >= MIN_SLIP_LENGTH && [...slipsOf(missed)].some(startsAWord);
+  return alsoMissed.length === 0 && [...slipsOf(missed)].some(startsAWord);
 }

@@ -6,7 +6,7 @@ import type { Boundaries, Shape } from './region-boundaries';
 
 const NEAR_M = 15_000;
 /** A station is the better way into the region, so it wins over a town that is only a little nearer. */
-const STATION_PREFERENCE = 1.3;
+const STATION_PREFERENCE = 1.5;
 const LEAST_OFFERED_POPULATION = 1000;
 
 /** What the app knows of the country without asking the server: the region, the coast and the main places. */

@@ -1,4 +1,4 @@
-import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE, segmentDistanceM } from './geo';
+import { between, type LatLon, METRES_PER_DEGREE, nearestShare, RADIANS_PER_DEGREE, segmentDistanceM } from './geo';
 import type { Polygons } from './region-boundaries';
 
 /** Edges are stored as four numbers, with the southern end first. */
@@ -60,12 +60,13 @@ export class Outline {
     return 31 - Math.clz32(oddCrossings & -oddCrossings);
   }
 
-  /** The shape with the nearest edge, if one is within `limitM`. */
-  nearestEdge({ lat, lon }: LatLon, limitM: number): { index: number; distanceM: number } | null {
+  /** The nearest point on any edge, and its shape, if one is within `limitM` on a flat plan centred on the point. */
+  nearestEdge({ lat, lon }: LatLon, limitM: number): { index: number; at: LatLon } | null {
     const { edges } = this;
     const metresPerLon = METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
     const lastBand = this.bandAt(lat + limitM / METRES_PER_DEGREE);
-    let [index, nearestM] = [-1, limitM];
+    let nearest = null;
+    let nearestM = limitM;
     for (let band = this.bandAt(lat - limitM / METRES_PER_DEGREE); band <= lastBand; band++) {
       for (const edge of this.bands[band]) {
         const at = edge * STRIDE;
@@ -76,11 +77,14 @@ export class Outline {
         const northY = (edges[at + NORTH_LAT] - lat) * METRES_PER_DEGREE;
         const distanceM = segmentDistanceM(southX, southY, northX, northY);
         if (distanceM >= nearestM) continue;
-        index = this.shapeOfEdge[edge];
+        const south = { lat: edges[at + SOUTH_LAT], lon: edges[at + SOUTH_LON] };
+        const north = { lat: edges[at + NORTH_LAT], lon: edges[at + NORTH_LON] };
+        const share = nearestShare(southX, southY, northX, northY);
+        nearest = { index: this.shapeOfEdge[edge], at: between(south, north, share) };
         nearestM = distanceM;
       }
     }
-    return index < 0 ? null : { index, distanceM: nearestM };
+    return nearest;
   }
 
   private bandAt(lat: number): number {

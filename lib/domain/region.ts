@@ -40,7 +40,8 @@ export class Region {
   /** To the nearest part of the region, or 0 inside it. */
   distanceOutsideM(point: LatLon): number {
     if (this.locate(point)) return 0;
-    return this.areas.nearestEdge(point, Infinity)?.distanceM ?? Infinity;
+    const nearest = this.areas.nearestEdge(point, Infinity);
+    return nearest ? distanceM(point, nearest.at) : Infinity;
   }
 
   /** The areas that a path crosses, each once, in the order that it enters them. */

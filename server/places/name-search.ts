@@ -1,82 +1,82 @@
 import { PLACE_KINDS } from '@/lib/domain/place';
-import { keyOf, MIN_SLIP_LENGTH, slipsOf } from '@/lib/domain/place-name';
+import { keyOf, slipsOf } from '@/lib/domain/place-name';
 
 import type { GazetteerData } from '../feeds/gazetteer/build-gazetteer';
 import { placesStarting } from '../feeds/gazetteer/word-index';
 
-const MAX_WORDS = 10;
+const MAX_WORDS = 8;
+const TRIMMINGS = new Set(['the', 'of', 'flat', 'city', 'town', 'centre', 'scotland', 'england', 'uk']);
 /** Stops and streets come after this kind. Thousands of them borrow the names of the places before it. */
 const LAST_MAJOR_KIND = PLACE_KINDS.indexOf('landmark');
 
-/** How well a place answers a search, best first. Within each, places inside the region lead. */
-const Fit = { named: 0, major: 1, minorNamed: 2, majorMisspelt: 3, minor: 4, misspelt: 5 } as const;
+/** How well a place answers a search, best first. */
+const Fit = { named: 0, major: 1, minorNamed: 2, majorMisspelt: 3, minor: 4, misspelt: 5, none: 6 } as const;
 
-/** The places in which each term, by one of its spellings, starts a word. One term at least must be in the name. */
-function placesWith(data: GazetteerData, terms: readonly Iterable<string>[]): number[] {
+/** The ways in which one typed word may be meant. */
+type Term = Iterable<string>;
+
+/** Visits each place in which every term starts a word, one at least of them in the name itself. */
+function visitPlaces(data: GazetteerData, terms: readonly Term[], visit: (place: number) => void): void {
+  const inNames = terms.map((term) => [...term].map((start) => placesStarting(data.byName, start)));
   const termsMet = new Uint8Array(data.names.length);
-  const named = new Set<number>();
-  terms.forEach((spellings, term) => {
-    for (const spelling of spellings) {
-      for (const index of [data.byName, data.byContext]) {
-        for (const place of placesStarting(index, spelling)) if (termsMet[place] === term) termsMet[place]++;
-      }
+  terms.forEach((term, met) => {
+    const inContext = terms.length > 1 ? [...term].map((start) => placesStarting(data.byContext, start)) : [];
+    for (const places of [...inNames[met], ...inContext]) {
+      for (const place of places) if (termsMet[place] === met) termsMet[place]++;
     }
   });
-  for (const spellings of terms) {
-    for (const spelling of spellings) {
-      for (const place of placesStarting(data.byName, spelling)) if (termsMet[place] === terms.length) named.add(place);
-    }
+  for (const places of inNames.flat()) {
+    for (const place of places) if (termsMet[place] === terms.length) visit(place);
   }
-  return [...named];
 }
 
-function directFits(data: GazetteerData, words: readonly string[]): Map<number, number> {
-  const key = keyOf(words);
+/** The fit of every place, or null if none fits. */
+function fitsOf(data: GazetteerData, words: readonly string[]): Uint8Array | null {
+  const fits = new Uint8Array(data.names.length).fill(Fit.none);
+  let best: number = Fit.none;
+  const grade = (terms: readonly Term[], fitOf: (major: boolean, key: string) => number): void =>
+    visitPlaces(data, terms, (place) => {
+      fits[place] = Math.min(fits[place], fitOf(data.kinds[place] <= LAST_MAJOR_KIND, data.keys[place]));
+      best = Math.min(best, fits[place]);
+    });
+
+  const typed = keyOf(words);
   const terms = words.map((word) => [word]);
-  const found = [...placesWith(data, terms), ...placesStarting(data.byName, key)];
-  return new Map(
-    found.map((place) => {
-      const major = data.kinds[place] <= LAST_MAJOR_KIND;
-      if (data.keys[place] !== key) return [place, major ? Fit.major : Fit.minor];
-      return [place, major || words.length > 1 ? Fit.named : Fit.minorNamed];
-    }),
-  );
+  const asTyped = (major: boolean, key: string): number => {
+    if (key !== typed) return major ? Fit.major : Fit.minor;
+    return major || words.length > 1 ? Fit.named : Fit.minorNamed;
+  };
+  grade(terms, asTyped);
+  if (words.length > 1 || typed !== words[0]) grade([[typed]], asTyped);
+  if (best <= Fit.major) return fits;
+
+  // Where stops or streets fit as typed, only a well-known name that is one slip away is worth adding.
+  const otherwise = best === Fit.none ? Fit.misspelt : Fit.none;
+  const slips = slipsOf(typed);
+  grade([slips], (major, key) => (major && slips.has(key) ? Fit.majorMisspelt : otherwise));
+  if (otherwise === Fit.misspelt && words.length > 1) {
+    words.forEach((word, at) => grade([slipsOf(word), ...terms.toSpliced(at, 1)], () => Fit.misspelt));
+  }
+  return best === Fit.none ? null : fits;
 }
 
-function misspeltFits(data: GazetteerData, words: readonly string[]): Map<number, number> {
-  const key = keyOf(words);
-  const keySlips = key.length < MIN_SLIP_LENGTH ? new Set<string>() : slipsOf(key);
-  const found = words.flatMap((misspelt, at) => {
-    if (words.length === 1 || misspelt.length < MIN_SLIP_LENGTH) return [];
-    const terms = words.map((word, i) => (i === at ? slipsOf(word) : [word]));
-    return placesWith(data, terms);
-  });
-  return new Map(
-    [...found, ...[...keySlips].flatMap((slip) => [...placesStarting(data.byName, slip)])].map((place) => {
-      const whole = data.kinds[place] <= LAST_MAJOR_KIND && keySlips.has(data.keys[place]);
-      return [place, whole ? Fit.majorMisspelt : Fit.misspelt];
-    }),
-  );
-}
-
-function fitsOf(data: GazetteerData, words: readonly string[]): Map<number, number> {
-  const fits = directFits(data, words);
-  if ([...fits.values()].some((fit) => fit <= Fit.major)) return fits;
-  const worstWanted = fits.size > 0 ? Fit.majorMisspelt : Fit.misspelt;
-  for (const [place, fit] of misspeltFits(data, words))
-    if (fit <= worstWanted && !fits.has(place)) fits.set(place, fit);
-  // The gazetteer has no house numbers, so "12 High Street" is High Street.
-  return fits.size === 0 && words.length > 1 && /^\d/.test(words[0]) ? fitsOf(data, words.slice(1)) : fits;
+/** By fit, then inside the region, then by a name that starts as typed, then in the gazetteer's own order. */
+function bestPlaces(data: GazetteerData, fits: Uint8Array, typed: string, limit: number): number[] {
+  const byGrade: number[][] = Array.from({ length: Fit.none * 4 }, () => []);
+  for (let place = 0; place < fits.length; place++) {
+    if (fits[place] === Fit.none) continue;
+    const grade = fits[place] * 4 + (data.inside[place] ? 0 : 2);
+    if (byGrade[grade].length < limit) byGrade[data.keys[place].startsWith(typed) ? grade : grade + 1].push(place);
+  }
+  return byGrade.flat().slice(0, limit);
 }
 
 /** The best places for a search's words, as rows of the gazetteer. */
 export function searchNames(data: GazetteerData, words: readonly string[], limit: number): number[] {
   if (words.length === 0) return [];
-  const count = data.names.length;
-  const key = keyOf(words);
-  const ranks = Float64Array.from(fitsOf(data, words.slice(0, MAX_WORDS)), ([place, fit]) => {
-    const grade = fit * 4 + (data.inside[place] ? 0 : 2) + (data.keys[place].startsWith(key) ? 0 : 1);
-    return grade * count + place;
-  });
-  return Array.from(ranks.sort().subarray(0, limit), (rank) => rank % count);
+  const fits = fitsOf(data, words.slice(0, MAX_WORDS));
+  if (fits) return bestPlaces(data, fits, keyOf(words), limit);
+  // An address adds to a place's name what the gazetteer lacks: a house number, a postcode, the country.
+  const bare = words.filter((word) => !/\d/.test(word) && !TRIMMINGS.has(word));
+  return bare.length < words.length ? searchNames(data, bare, limit) : [];
 }

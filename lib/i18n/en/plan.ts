@@ -30,7 +30,7 @@ export const plan = {
     arriveAt: 'Arrive by {{time}} · {{day}}',
     date: 'Date',
     clock: 'Time',
-    zone: 'Times are UK time.',
+    chosen: '{{date}} at {{time}}, UK time',
   },
   location: {
     finding: 'Finding where you are…',

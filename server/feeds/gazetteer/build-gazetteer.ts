@@ -86,7 +86,12 @@ export async function buildGazetteer(
     lon: Float64Array.from(places, (place) => place.lon),
     byName: buildWordIndex(places, (place, i) => [keys[i], ...spellingsOf(words[i]), ...spell(place.alsoKnownAs)]),
     byContext: buildWordIndex(places, (place, i) =>
-      spell(localities[i], nameNear(wellKnown, place), areas[i]?.name, place.kind === 'station' ? STATION_WORDS : ''),
+      spell(
+        localities[i],
+        nameNear(wellKnown, place),
+        areas[i]?.name.replace('City of', ''),
+        place.kind === 'station' ? STATION_WORDS : '',
+      ),
     ),
     postcodes,
   };

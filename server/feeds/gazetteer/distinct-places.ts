@@ -23,7 +23,7 @@ export function distinctPlaces(trusted: readonly Place[], loaded: readonly Place
   const stations = new NearestPlace(trusted.filter(({ kind }) => kind === 'station'));
   const others = loaded.filter((place) => place.kind !== 'station' || !stations.to(place, SAME_STATION_M));
   return [...trusted, ...others].filter((place) => {
-    const key = keyOf(wordsOf(place.name.replace(STATION_SUFFIX, '')));
+    const key = keyOf(wordsOf(isSettlement(place) ? place.name : place.name.replace(STATION_SUFFIX, '')));
     const kept = keptByName.get(key) ?? [];
     const isSame = (other: Place): boolean =>
       // A station shares its name with its town, and is another place to go to.
