@@ -113,12 +113,16 @@ export function everyJourney(network: SmallNetwork, request: RangeRequest): Foun
   const alight = (access: Link, departAt: number, vehicles: number, rides: PricedRide[], time: number): void => {
     const last = rides[rides.length - 1];
     for (const egress of request.egress) {
-      if (egress.stop !== last.toStop || request.combines?.(access.needs, egress.needs) === false) continue;
+      const mostVehicles = Math.min(
+        request.maxVehicles,
+        request.mostVehicles?.(access.needs, egress.needs) ?? Infinity,
+      );
+      if (egress.stop !== last.toStop) continue;
       const startAt = Math.min(
         ...hoursOf(egress).map(({ from, until }) => (time <= until ? Math.max(from, time) : Infinity)),
       );
       const arriveAt = startAt + egress.seconds;
-      if (arriveAt > latest || vehicles + egress.vehicles > request.maxVehicles) continue;
+      if (arriveAt > latest || vehicles + egress.vehicles > mostVehicles) continue;
       const pence = access.pence + network.fare(rides) + egress.pence;
       found.push({
         departAt,

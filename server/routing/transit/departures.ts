@@ -1,4 +1,4 @@
-import { firstOpen, lastOpen, type Problem } from './problem';
+import { firstOpen, lastOpen, type RangeProblem } from './problem';
 import { departureAt, firstLeaving } from './runs';
 import { NEVER } from './timing';
 
@@ -15,11 +15,7 @@ export interface Departure {
  * Every departure before `windowEnd`, latest first. Ahead of them, at `windowEnd` itself, comes the first of each lane
  * after it: without those, the last journeys of the window would ride the wrong way to meet a bus that passes the door.
  */
-export function departuresOf(
-  { runs, entries, time, limit }: Problem,
-  windowEnd: number,
-  usable: Uint8Array,
-): Departure[] {
+export function departuresOf({ runs, entries, time, limit, windowEnd }: RangeProblem, usable: Uint8Array): Departure[] {
   const { firstLane, firstRun } = runs;
   const { first, member } = runs.side.boardings;
   const departures: Departure[] = [];

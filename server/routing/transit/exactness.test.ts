@@ -66,7 +66,7 @@ function zoneTariff(dice: Dice, { routes, trips, calls, stops }: Schedule): Tari
       isFlat: (route) => routes[route].mode === 'bus',
       pence: (basket) => fare(baskets[basket]),
       worstGap: (a, b) => (a === b ? 0 : Infinity),
-      floor: () => 50,
+      floor: (basket, buses) => 200 * Math.floor(buses / 2) + (basket === 0 ? 0 : 50),
     };
   };
   return { fare, pricing };
@@ -105,7 +105,7 @@ function randomRequest(dice: Dice, schedule: Schedule, timeType: RangeRequest['t
     modes: dice.pick([['bus', 'rail'], ['bus', 'rail'], ['bus', 'rail'], ['bus'], ['rail']] as const),
     withBike: dice.chance(0.1),
     live: dice.chance(0.4) ? randomLiveRuns(dice, schedule, [saturday, saturday + 1]) : undefined,
-    combines: (access, egress) => !(access & egress & 4),
+    mostVehicles: (access, egress) => (access & egress & 4 ? 0 : (access | egress) & 1 ? 3 : 5),
     keepBeside: dice.pick([0, 2]),
   };
 }
@@ -172,7 +172,7 @@ describe.each(['depart', 'arrive'] as const)('on small random networks, %s', (ti
 
       for (let query = 0; query < 4; query++) {
         const request = { ...randomRequest(dice, schedule, timeType), pricing: tariff.pricing };
-        const all = everyJourney({ schedule, walkSec, fare: tariff.fare }, { ...request, combines: undefined });
+        const all = everyJourney({ schedule, walkSec, fare: tariff.fare }, { ...request, mostVehicles: undefined });
         const times = all.map((found) => (timeType === 'depart' ? found.arriveAt : -found.departAt));
         const best = times.length > 0 ? Math.abs(times.reduce((a, b) => Math.min(a, b))) : null;
         expect(router.bestTime(request), `seed ${seed}, query ${query}`).toBe(best);

@@ -1,6 +1,6 @@
 import { possibleArrivals } from './possible-arrivals';
 import { LEVELS } from './lower-bounds';
-import type { End, Problem } from './problem';
+import type { End, RangeProblem } from './problem';
 import type { Standing, Standings } from './standings';
 import { NEVER } from './timing';
 
@@ -17,9 +17,6 @@ export interface Outcome {
   exit: End;
 }
 
-/** Deadlines after a ride whose fare is not known yet look one level further. */
-const DEADLINES = LEVELS + 1;
-
 /** The best journeys that leave no earlier than the one being built, which it must beat in some way. */
 export class Front {
   /** `beatBy` is the last moment before the outcome's arrival at which anything can arrive. */
@@ -29,7 +26,7 @@ export class Front {
   private possible: Uint8Array = new Uint8Array();
 
   constructor(
-    private readonly problem: Problem,
+    private readonly problem: RangeProblem,
     private readonly standings: Standings,
   ) {}
 
@@ -74,22 +71,28 @@ export class Front {
     return true;
   }
 
-  /** By further rides: the latest arrival at the destination that would still be worth having. */
+  /** By level: the latest arrival at the destination that would still be worth having. */
   deadlines(standing: Standing): readonly number[] {
     if (standing.deadlinesVersion !== this.version) this.renew(standing);
     return standing.deadlines;
   }
 
+  ridesLeft(standing: Standing): number {
+    if (standing.deadlinesVersion !== this.version) this.renew(standing);
+    return standing.ridesLeft;
+  }
+
   private renew(standing: Standing): void {
     const { deadlines, floorPence } = standing;
     const { least } = this;
-    const { maxVehicles, limit } = this.problem;
     const vehicles = standing.vehicles + least.vehicles;
-    for (let rides = 0; rides < DEADLINES; rides++) deadlines[rides] = vehicles + rides <= maxVehicles ? limit : -NEVER;
+    standing.ridesLeft = this.problem.mostVehicles(standing.needs, least.needs) - vehicles;
+    for (let rides = 0; rides < LEVELS; rides++)
+      deadlines[rides] = rides <= standing.ridesLeft ? this.problem.limit : -NEVER;
 
     for (const { outcome: other, beatBy } of this.members) {
       if (!this.standings.mayDisplace(other.needs, standing.needs | least.needs)) continue;
-      for (let rides = Math.max(0, other.vehicles - vehicles); rides < DEADLINES; rides++) {
+      for (let rides = Math.max(0, other.vehicles - vehicles); rides < LEVELS; rides++) {
         if (beatBy < deadlines[rides] && other.pence <= floorPence[rides] + least.pence) deadlines[rides] = beatBy;
       }
     }

@@ -25,11 +25,17 @@ export class Labels {
   lastCall = new Int32Array(FIRST_CAPACITY);
   private next = new Int32Array(FIRST_CAPACITY);
   count = 0;
-  /** Labels before this one have been followed to their ends. */
-  firstOfDeparture = 0;
 
   isBeaten(label: number): boolean {
     return this.next[label] === BEATEN;
+  }
+
+  /** Whether a bag holds a label that is as good as being there at this time. */
+  isCovered(standings: Standings, head: number, time: number, standing: Standing): boolean {
+    for (let other = head; other !== NONE; other = this.next[other]) {
+      if (this.time[other] <= time && standings.covers(standings.all[this.standing[other]], standing)) return true;
+    }
+    return false;
   }
 
   /** Adds a label for being somewhere at a time, unless one in the bag is as good. Those that it beats go. */
@@ -44,13 +50,10 @@ export class Labels {
   ): void {
     const { next, time: times, standing: ids } = this;
     const { all } = standings;
-    for (let other = heads[bag], ahead = 0; other !== NONE; other = next[other]) {
-      if (times[other] > time || !standings.leads(all[ids[other]], standing)) continue;
-      if (standings.keepsLead(all[ids[other]], standing) || ++ahead >= standings.crowd) return;
-    }
+    if (this.isCovered(standings, heads[bag], time, standing)) return;
     for (let other = heads[bag], before = NONE; other !== NONE;) {
       const after = next[other];
-      if (time <= times[other] && this.ousts(standings, standing, other)) this.remove(heads, bag, before, other);
+      if (time <= times[other] && standings.covers(standing, all[ids[other]])) this.remove(heads, bag, before, other);
       else before = other;
       other = after;
     }
@@ -83,7 +86,7 @@ export class Labels {
     for (let other = heads[lane], before = NONE; other !== NONE;) {
       const after = next[other];
       const competes = isFlat ? call <= calls[other] : call === calls[other];
-      if (competes && run <= runs[other] && this.ousts(standings, standing, other)) {
+      if (competes && run <= runs[other] && standings.covers(standing, all[ids[other]])) {
         // What it had still to ride is now this label's to ride.
         lastCall = Math.max(lastCall, this.lastCall[other]);
         this.remove(heads, lane, before, other);
@@ -96,13 +99,6 @@ export class Labels {
 
   markRidden(label: number): void {
     this.lastCall[label] = NONE;
-  }
-
-  /** A label that has been followed serves only to prune, so it can go as soon as it is behind. */
-  private ousts(standings: Standings, standing: Standing, label: number): boolean {
-    const theirs = standings.all[this.standing[label]];
-    if (!standings.leads(standing, theirs)) return false;
-    return standings.keepsLead(standing, theirs) || (label < this.firstOfDeparture && standings.crowd < Infinity);
   }
 
   private remove(heads: Int32Array, bag: number, before: number, label: number): void {

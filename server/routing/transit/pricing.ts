@@ -21,8 +21,8 @@ export interface Pricing {
    * It must be 0 where `a` is `b`, and should be at most 0 wherever `a` can never end up dearer.
    */
   worstGap(a: number, b: number): number;
-  /** A lower bound on `pence` after `rides` or more further rides, where `rides` is at least 1. */
-  floor(basket: number, rides: number): number;
+  /** A lower bound on `pence` after `flatRides` or more further rides on flat routes, which may be 0, and any others. */
+  floor(basket: number, flatRides: number): number;
 }
 
 /** An arrive-by search meets the rides last to first, so there `add` puts its ride before those in the basket. */

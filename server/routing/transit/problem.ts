@@ -1,3 +1,4 @@
+import type { Pricing } from './pricing';
 import type { Link, RideFilter, TransitRequest } from './request';
 import { type Runs, timeOf } from './runs';
 import { PatternKind } from './timetable';
@@ -26,6 +27,13 @@ export interface Problem {
   barredKinds: number;
   entries: End[];
   exits: End[];
+}
+
+export interface RangeProblem extends Problem {
+  windowEnd: number;
+  pricing: Pricing;
+  keepBeside: number;
+  mostVehicles(entryNeeds: number, exitNeeds: number): number;
 }
 
 function endsOf(runs: Runs, links: readonly Link[], isAccess: boolean): End[] {

@@ -4,20 +4,13 @@ import { Front, type Outcome } from './front';
 import { append } from './groups';
 import { type Hop, hopOf } from './hops';
 import { Labels } from './labels';
-import { LowerBounds, usablePatterns } from './lower-bounds';
-import type { Pricing } from './pricing';
-import type { End, Problem } from './problem';
+import { LowerBounds } from './lower-bounds';
+import { choosePatterns } from './pattern-choice';
+import type { End, Problem, RangeProblem } from './problem';
 import { NONE } from './schedule';
 import { Standings } from './standings';
 import { Sweep } from './sweep';
 import type { Timetable } from './timetable';
-
-export interface RangeProblem extends Problem {
-  windowEnd: number;
-  pricing: Pricing;
-  keepBeside: number;
-  combines(entry: End, exit: End): boolean;
-}
 
 /** `hops` are in the order in which they are travelled. */
 export interface Solution extends Outcome {
@@ -52,7 +45,7 @@ export class RangeSearch {
   private readonly arrivalBags: Int32Array;
   private readonly readyBags: Int32Array;
 
-  constructor(private readonly timetable: Timetable) {
+  constructor(timetable: Timetable) {
     this.bounds = new LowerBounds(timetable);
     this.arrivalBags = new Int32Array(timetable.berths.count);
     this.readyBags = new Int32Array(timetable.berths.count);
@@ -60,33 +53,27 @@ export class RangeSearch {
 
   solve(problem: RangeProblem): Solution[] {
     const { labels, catches, bounds, arrivalBags, readyBags } = this;
-    const { route } = this.timetable.patterns;
-    const usable = usablePatterns(problem);
-    const isFlat = usable.map((_, pattern) =>
-      Number(route[pattern] !== NONE && problem.pricing.isFlat(route[pattern])),
-    );
-    const departures = departuresOf(problem, problem.windowEnd, usable);
+    const choice = choosePatterns(problem);
+    const departures = departuresOf(problem, choice.usable);
     if (departures.length === 0) return [];
 
-    const standings = new Standings(problem.pricing, problem.keepBeside);
+    const standings = new Standings(problem.pricing, problem.keepBeside, choice.countsFlatRides);
     const front = new Front(problem, standings);
-    const tools = { problem, standings, front, labels, catches, bounds, usable, isFlat, arrivalBags, readyBags };
+    const tools = { problem, standings, front, labels, catches, bounds, isFlat: choice.isFlat, arrivalBags, readyBags };
     const standingAt = problem.entries.map((entry) => standings.atEntry(entry));
     let outcomes: Outcome[] = [];
     labels.count = 0;
 
     for (const exits of byNeeds(problem.exits)) {
-      const allowed = problem.entries.map((entry, index) =>
-        problem.combines(entry, exits[0]) ? standingAt[index] : null,
-      );
-      if (!allowed.some(Boolean)) continue;
-      bounds.measure(problem, exits, usable);
       front.aimAt(exits);
+      const mostRides = standingAt.reduce((most, standing) => Math.max(most, front.ridesLeft(standing)), 0);
+      if (mostRides === 0) continue;
+      bounds.measure(problem.runs, exits, choice, mostRides);
       catches.clear(problem.runs);
       arrivalBags.fill(NONE);
       readyBags.fill(NONE);
       const sweep = new Sweep(tools, exits);
-      sweep.run(departures, allowed, outcomes);
+      sweep.run(departures, standingAt, outcomes);
       outcomes = outcomes.concat(sweep.outcomes).sort(bestFirst);
     }
 

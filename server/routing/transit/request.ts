@@ -50,6 +50,11 @@ export interface RangeRequest extends TransitRequest {
   pricing?: (order: RideOrder) => Pricing;
   /** Whether links with these `needs` may be the two ends of one journey. All may, if absent. */
   combines?: (accessNeeds: number, egressNeeds: number) => boolean;
+  /**
+   * Lowers `maxVehicles` for journeys between links with these `needs`: to 0 if the two may not be combined.
+   * It must never allow more to a journey that needs more.
+   */
+  mostVehicles?: (accessNeeds: number, egressNeeds: number) => number;
   /** Bits of `needs` whose journeys are kept even beside better ones that do without them. */
   keepBeside?: number;
 }

@@ -2,84 +2,73 @@ import { LEVELS } from './lower-bounds';
 import { EMPTY_BASKET, type Pricing } from './pricing';
 import type { End } from './problem';
 
+/** Those who set out by links with the same needs and price. */
+interface Family {
+  needs: number;
+  linkPence: number;
+  standings: Map<number, Standing>;
+}
+
 /** All that a part-made journey is judged on, apart from where and when it is. There is one object for each. */
 export class Standing {
-  /** By route, where its fare is flat. */
-  readonly afterRoute: (Standing | undefined)[] = [];
-  /** By further rides: the least that the journey so far and those rides can cost. */
+  readonly needs: number;
+  /** The price if the rides ended here. */
+  readonly pence: number;
+  /** By level: the least that it can come to. */
   readonly floorPence: number[] = [];
+  /** On boarding, by route. */
+  readonly aboard: (Standing | undefined)[] = [];
   /** Kept by `Front`. */
   readonly deadlines: number[] = [];
+  ridesLeft = 0;
   deadlinesVersion = -1;
 
   constructor(
     readonly id: number,
-    readonly needs: number,
+    readonly family: Family,
     readonly vehicles: number,
-    readonly linkPence: number,
     readonly basket: number,
-    /** The price if the rides ended here. */
-    readonly pence: number,
-    /** Shared by those that differ only in `vehicles` and `basket`. */
-    readonly family: Map<number, Standing>,
-  ) {}
+    /** Its last ride was priced by distance or time, so it may hold a ticket that goes further. */
+    readonly isOpen: boolean,
+    pricing: Pricing,
+  ) {
+    this.needs = family.needs;
+    this.pence = family.linkPence + pricing.pence(basket);
+  }
 }
 
 const MAX_VEHICLES = 64;
-const FEW_BASKETS = 256;
+const MAX_BASKETS = 2 ** 15;
 
 export class Standings {
   readonly all: Standing[] = [];
-  /**
-   * A label that is behind on every count may still win later, with a through ticket or a transfer that has time left.
-   * Such hopes multiply with every change. So once a search has met many baskets, it gives a label up when this many
-   * others are ahead of it in one place.
-   */
-  crowd = Infinity;
-  private readonly families = new Map<string, Map<number, Standing>>();
-  private readonly gaps: number[][] = [];
+  /** Once false, two journeys with open tickets are compared by their price so far, and not by all that they might save. */
+  weighsOpenTickets = true;
+  private readonly families = new Map<string, Family>();
+  private readonly gaps = new Map<number, number>();
 
   constructor(
     readonly pricing: Pricing,
     private readonly keepBeside: number,
+    private readonly levelsAreFlatRides: boolean,
   ) {}
 
   atEntry({ needs, pence, vehicles }: End): Standing {
     const key = `${needs} ${pence}`;
-    const family = this.families.get(key) ?? new Map<number, Standing>();
+    const family = this.families.get(key) ?? { needs, linkPence: pence, standings: new Map<number, Standing>() };
     this.families.set(key, family);
-    return this.inFamily(family, needs, pence, vehicles, EMPTY_BASKET);
+    return this.of(family, vehicles, EMPTY_BASKET, false);
   }
 
-  /** After one more vehicle, which leaves the fares at `basket`. */
-  after({ family, needs, linkPence, vehicles }: Standing, basket: number): Standing {
-    return this.inFamily(family, needs, linkPence, vehicles + 1, basket);
-  }
-
-  private inFamily(
-    family: Map<number, Standing>,
-    needs: number,
-    linkPence: number,
-    vehicles: number,
-    basket: number,
-  ): Standing {
-    const key = basket * MAX_VEHICLES + vehicles;
-    let standing = family.get(key);
+  of(family: Family, vehicles: number, basket: number, isOpen: boolean): Standing {
+    const key = (basket * MAX_VEHICLES + vehicles) * 2 + Number(isOpen);
+    let standing = family.standings.get(key);
     if (!standing) {
-      standing = new Standing(
-        this.all.length,
-        needs,
-        vehicles,
-        linkPence,
-        basket,
-        linkPence + this.pricing.pence(basket),
-        family,
-      );
-      standing.floorPence.push(standing.pence);
-      for (let rides = 1; rides <= LEVELS; rides++)
-        standing.floorPence.push(linkPence + this.pricing.floor(basket, rides));
-      family.set(key, standing);
-      if (basket >= FEW_BASKETS) this.crowd = 1;
+      standing = new Standing(this.all.length, family, vehicles, basket, isOpen, this.pricing);
+      for (let level = 0; level < LEVELS; level++) {
+        standing.floorPence.push(family.linkPence + this.pricing.floor(basket, this.levelsAreFlatRides ? level : 0));
+      }
+      family.standings.set(key, standing);
       this.all.push(standing);
     }
     return standing;
@@ -90,20 +79,18 @@ export class Standings {
     return ((a & ~b) | ((a ^ b) & this.keepBeside)) === 0;
   }
 
-  /** True if `a` is no worse than `b` as things stand, though a ticket that `b` holds may yet turn that round. */
-  leads(a: Standing, b: Standing): boolean {
-    return a.vehicles <= b.vehicles && a.pence <= b.pence && this.mayDisplace(a.needs, b.needs);
-  }
-
-  /** Where `a` leads `b`: true if it stays ahead however the journey goes on. */
-  keepsLead(a: Standing, b: Standing): boolean {
-    if (a.basket === b.basket) return true;
-    if (this.crowd === 1) return true;
-    const row = (this.gaps[a.basket] ??= []);
-    return (row[b.basket] ??= this.pricing.worstGap(a.basket, b.basket)) <= b.linkPence - a.linkPence;
-  }
-
+  /** True if, however the journey goes on, `a` ends no worse than `b`. */
   covers(a: Standing, b: Standing): boolean {
-    return a === b || (this.leads(a, b) && this.keepsLead(a, b));
+    if (a === b) return true;
+    if (a.vehicles > b.vehicles || a.pence > b.pence || !this.mayDisplace(a.needs, b.needs)) return false;
+    if (a.basket === b.basket || (a.isOpen && b.isOpen && !this.weighsOpenTickets)) return true;
+    return this.worstGap(a.basket, b.basket) <= b.family.linkPence - a.family.linkPence;
+  }
+
+  private worstGap(a: number, b: number): number {
+    if (b >= MAX_BASKETS) return this.pricing.worstGap(a, b);
+    let gap = this.gaps.get(a * MAX_BASKETS + b);
+    if (gap === undefined) this.gaps.set(a * MAX_BASKETS + b, (gap = this.pricing.worstGap(a, b)));
+    return gap;
   }
 }

@@ -5,22 +5,27 @@ import { append } from './groups';
 import { basketAfter, hopOf } from './hops';
 import type { Labels } from './labels';
 import { isInTime, LEVELS, type LowerBounds } from './lower-bounds';
-import { type End, firstOpen, type Problem } from './problem';
+import { type End, firstOpen, type RangeProblem } from './problem';
 import { departureAt } from './runs';
 import { NONE } from './schedule';
 import type { Standing, Standings } from './standings';
 import { NEVER } from './timing';
 
+/**
+ * A journey that is behind on every count may still win later, with a through ticket or a transfer that has time left.
+ * Such hopes multiply with every change, so past this many labels two of them no longer both survive.
+ */
+const FEW_LABELS = 2000;
+
 /** What the sweeps of one search share. */
 export interface SweepTools {
-  problem: Problem;
+  problem: RangeProblem;
   standings: Standings;
   front: Front;
   labels: Labels;
   catches: Catches;
   bounds: LowerBounds;
   /** By pattern. */
-  usable: Uint8Array;
   isFlat: Uint8Array;
   /** By berth, with every bag empty. */
   arrivalBags: Int32Array;
@@ -46,8 +51,8 @@ export class Sweep {
     for (const exit of exits) append(this.exitsAt, exit.berth, exit);
   }
 
-  /** `rivals` are the journeys of earlier sweeps, latest first. `standingAt` has each entry's, or null to leave it out. */
-  run(departures: readonly Departure[], standingAt: readonly (Standing | null)[], rivals: readonly Outcome[]): void {
+  /** `rivals` are the journeys of earlier sweeps, latest first. `standingAt` has each entry's. */
+  run(departures: readonly Departure[], standingAt: readonly Standing[], rivals: readonly Outcome[]): void {
     const { labels, front, problem } = this.tools;
     const { ofCall } = problem.runs.timetable.patterns;
     let rival = 0;
@@ -55,11 +60,11 @@ export class Sweep {
       this.departure = departures[index].time;
       while (rival < rivals.length && rivals[rival].departure >= this.departure) front.add(rivals[rival++]);
 
-      let first = (labels.firstOfDeparture = labels.count);
+      let first = labels.count;
       for (; index < departures.length && departures[index].time === this.departure; index++) {
         const { entry, lane, run, call } = departures[index];
         const standing = standingAt[entry];
-        if (standing) this.board(ofCall[call], lane, run, call, standing, ~entry);
+        if (front.ridesLeft(standing) > 0) this.board(ofCall[call], lane, run, call, standing, ~entry);
       }
       while (first < labels.count) first = this.round(first);
     }
@@ -69,6 +74,7 @@ export class Sweep {
   private round(first: number): number {
     const { labels } = this.tools;
     const firstArrival = labels.count;
+    if (firstArrival > FEW_LABELS) this.tools.standings.weighsOpenTickets = false;
     for (let label = first; label < firstArrival; label++) if (!labels.isBeaten(label)) this.ride(label);
     const firstReady = labels.count;
     for (let label = firstArrival; label < firstReady; label++) if (!labels.isBeaten(label)) this.leave(label);
@@ -78,10 +84,17 @@ export class Sweep {
     return firstAboard;
   }
 
-  private afterRide(standing: Standing, run: number, fromCall: number, toCall: number): Standing {
+  private paying(
+    { family, basket }: Standing,
+    vehicles: number,
+    run: number,
+    from: number,
+    to: number,
+    isOpen: boolean,
+  ): Standing {
     const { standings, problem } = this.tools;
-    const hop = hopOf(problem.runs, run, fromCall, toCall);
-    return standings.after(standing, basketAfter(problem.runs, standings.pricing, standing.basket, hop));
+    const hop = hopOf(problem.runs, run, from, to);
+    return standings.of(family, vehicles, basketAfter(problem.runs, standings.pricing, basket, hop), isOpen);
   }
 
   /** A flat fare is paid on boarding, and any other on alighting. */
@@ -89,12 +102,12 @@ export class Sweep {
     const { labels, standings, problem, front, bounds } = this.tools;
     const { runs } = problem;
     const { route, firstCall } = runs.timetable.patterns;
-    if (!isInTime(bounds.fromBoarding, call, departureAt(runs, run, call), front.deadlines(before), 0)) return;
+    if (!isInTime(bounds.fromBoarding, call, departureAt(runs, run, call), front.deadlines(before))) return;
 
     const isFlat = this.tools.isFlat[pattern] === 1;
     const standing = isFlat
-      ? (before.afterRoute[route[pattern]] ??= this.afterRide(before, run, call, call + 1))
-      : before;
+      ? (before.aboard[route[pattern]] ??= this.paying(before, before.vehicles + 1, run, call, call + 1, false))
+      : standings.of(before.family, before.vehicles + 1, before.basket, before.isOpen);
     labels.offerAboard(standings, this.laneBags, lane, run, standing, call, firstCall[pattern + 1] - 1, isFlat, parent);
   }
 
@@ -116,8 +129,11 @@ export class Sweep {
     for (let call = boardedAt + 1; call <= lastCall; call++) {
       const berth = callBerth[call];
       const time = start + arriveSec[shift + call];
-      if (!isInTime(afterArrival, berth, time, deadlines, 1 - isFlat)) continue;
-      const paid = isFlat ? standing : this.afterRide(standing, run, boardedAt, call);
+      if (!isInTime(afterArrival, berth, time, deadlines)) continue;
+      // Pricing a ride is slow, and hardly ever makes a journey cheaper than it was before it.
+      if (!isFlat && !standings.weighsOpenTickets && labels.isCovered(standings, arrivalBags[berth], time, standing))
+        continue;
+      const paid = isFlat ? standing : this.paying(standing, standing.vehicles, run, boardedAt, call, true);
       labels.offer(standings, arrivalBags, berth, time, paid, call, aboard);
     }
   }
@@ -127,11 +143,12 @@ export class Sweep {
     const berth = problem.runs.side.callBerth[labels.place[arrival]];
     const time = labels.time[arrival];
     const standing = standings.all[labels.standing[arrival]];
-    if (bounds.afterArrival[berth * LEVELS] === NEVER) return;
+    const exits = bounds.afterArrival[berth * LEVELS] < NEVER && this.exitsAt.get(berth);
+    if (!exits) return;
 
     let label = arrival;
     while (label >= 0) label = labels.parent[label];
-    for (const exit of this.exitsAt.get(berth) ?? []) {
+    for (const exit of exits) {
       const outcome = {
         departure: this.departure,
         arrival: firstOpen(exit, time) + exit.seconds,
@@ -142,7 +159,8 @@ export class Sweep {
         label: arrival,
         exit,
       };
-      const isAllowed = outcome.arrival <= problem.limit && outcome.vehicles <= problem.maxVehicles;
+      const isAllowed =
+        outcome.arrival <= problem.limit && outcome.vehicles <= problem.mostVehicles(standing.needs, exit.needs);
       if (isAllowed && front.add(outcome)) this.outcomes.push(outcome);
     }
   }
@@ -155,13 +173,12 @@ export class Sweep {
     const arrivedAt = labels.time[arrival];
     const standing = standings.all[labels.standing[arrival]];
     const deadlines = front.deadlines(standing);
-    if (!isInTime(afterArrival, berth, arrivedAt, deadlines, 0)) return;
+    if (standing.ridesLeft <= 0 || !isInTime(afterArrival, berth, arrivedAt, deadlines)) return;
 
     for (let change = changes.first[berth], end = changes.first[berth + 1]; change < end; change++) {
       const to = changes.toBerth[change];
       const time = arrivedAt + changes.seconds[change];
-      if (isInTime(whenReady, to, time, deadlines, 0))
-        labels.offer(standings, readyBags, to, time, standing, to, arrival);
+      if (isInTime(whenReady, to, time, deadlines)) labels.offer(standings, readyBags, to, time, standing, to, arrival);
     }
   }
 
@@ -178,7 +195,7 @@ export class Sweep {
 
     for (let boarding = first[berth], end = first[berth + 1]; boarding < end; boarding++) {
       const call = member[boarding];
-      if (!isInTime(bounds.fromBoarding, call, time, deadlines, 0)) continue;
+      if (!isInTime(bounds.fromBoarding, call, time, deadlines)) continue;
       const pattern = runs.timetable.patterns.ofCall[call];
       for (let lane = firstLane[pattern]; lane < firstLane[pattern + 1]; lane++) {
         const run = catches.next(runs, standings, lane, call, time, standing);

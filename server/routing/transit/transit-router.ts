@@ -1,7 +1,7 @@
 import { EarliestArrival } from './earliest-arrival';
 import { EMPTY_BASKET, type Pricing } from './pricing';
-import { type Problem, problemOf } from './problem';
-import { type RangeProblem, RangeSearch, type Solution } from './range-search';
+import { type Problem, problemOf, type RangeProblem } from './problem';
+import { RangeSearch, type Solution } from './range-search';
 import type { RangeRequest, Ride, TransitJourney, TransitRequest } from './request';
 import { ridesBetween, type RidesRequest } from './rides-between';
 import { instantOf } from './runs';
@@ -34,15 +34,24 @@ export class TransitRouter {
    * and needs at once. One that is beaten by a journey past the window is left out. The nearest to `time` is first.
    */
   journeys(request: RangeRequest): TransitJourney[] {
-    const { windowSec, pricing, combines = () => true, keepBeside = 0 } = request;
+    const {
+      windowSec,
+      maxVehicles,
+      pricing,
+      combines = () => true,
+      mostVehicles = () => maxVehicles,
+      keepBeside = 0,
+    } = request;
     const isForward = request.timeType === 'depart';
+    const allowed = (access: number, egress: number): number =>
+      combines(access, egress) ? Math.min(maxVehicles, mostVehicles(access, egress)) : 0;
     const base = this.problemOf(request);
     const problem: RangeProblem = {
       ...base,
       windowEnd: base.time + Math.ceil(windowSec),
       pricing: pricing?.(isForward ? 'first_to_last' : 'last_to_first') ?? FREE_RIDES,
       keepBeside,
-      combines: (entry, exit) => (isForward ? combines(entry.needs, exit.needs) : combines(exit.needs, entry.needs)),
+      mostVehicles: (entry, exit) => (isForward ? allowed(entry, exit) : allowed(exit, entry)),
     };
     return this.rangeSearch
       .solve(problem)
