@@ -106,17 +106,17 @@ async function list(source: ArchiveSource, label: string): Promise<ZipListing> {
   return { files: await Promise.all(files), async close() {} };
 }
 
-/** Opens a source for as long as `use` takes. */
+/** Opens a source for as long as `read` takes. */
 export async function withArchive<T>(
   source: ArchiveSource,
   options: { label: string; onProgress?: (progress: Progress) => void },
-  use: (archive: Archive) => Promise<T>,
+  read: (archive: Archive) => Promise<T>,
 ): Promise<T> {
   const listing = await list(source, options.label).catch((error: unknown) => {
     throw unreadable('path' in source ? source.path : options.label, error);
   });
   try {
-    return await use(new Archive(options.label, listing.files, options.onProgress));
+    return await read(new Archive(options.label, listing.files, options.onProgress));
   } finally {
     await listing.close();
   }

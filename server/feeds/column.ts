@@ -52,9 +52,9 @@ export class Column {
   integer(max = MAX_INTEGER): number {
     const { rows, index } = this;
     let value = this.isBlank() ? -1 : digits(rows.bytes, rows.starts[index], rows.ends[index]);
-    // Data frames write whole numbers as 1.0 once a column has a gap in it.
-    if (value < 0 && /^\d+\.0+$/.test(this.text())) value = this.number();
-    if (value >= 0 && value <= max) return value;
+    // Data frames and spreadsheets write whole numbers as 1.0 or 1E+05. But 1.000 may be a thousand.
+    if (value < 0 && /^\d+\.00?$|^\d(\.\d+)?e\+?\d+$/i.test(this.text())) value = this.number();
+    if (value >= 0 && value <= max && Number.isInteger(value)) return value;
     throw this.invalid(max === MAX_INTEGER ? 'a whole number' : `a whole number from 0 to ${max}`);
   }
 

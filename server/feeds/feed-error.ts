@@ -1,3 +1,8 @@
+/** Outside text goes to terminals and logs, where a control character would be obeyed. */
+export function printable(text: string): string {
+  return text.replace(/[^\P{Cc}\n\t]/gu, '\uFFFD');
+}
+
 /** A fault in outside data, for whoever supplied it to mend. The message reads "file, line 12: cause". */
 export class FeedError extends Error {
   override readonly name = 'FeedError';
@@ -8,7 +13,7 @@ export class FeedError extends Error {
     readonly line: number | null,
     override readonly cause: string,
   ) {
-    super(`${file}${line === null ? '' : `, line ${line}`}: ${cause}`);
+    super(printable(`${file}${line === null ? '' : `, line ${line}`}: ${cause}`));
   }
 }
 

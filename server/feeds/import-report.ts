@@ -1,3 +1,5 @@
+import { printable } from './feed-error';
+
 const MAX_EXAMPLES = 20;
 
 /** One kind of thing that was left out of a file, or put right in it. */
@@ -56,7 +58,7 @@ export function describeReport(report: ImportReport): string[] {
     findings.map(({ file, what, count, examples }) => {
       const more = count > examples.length && examples.length === MAX_EXAMPLES ? ', …' : '';
       const named = examples.length > 0 ? ` (${examples.join(', ')}${more})` : '';
-      return `${verb} ${count.toLocaleString('en-GB')} ${what} in ${file}${named}`;
+      return printable(`${verb} ${count.toLocaleString('en-GB')} ${what} in ${file}${named}`);
     });
   return [
     ...describe('Read', report.read),

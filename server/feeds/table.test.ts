@@ -77,6 +77,7 @@ describe('splitting', () => {
     ['a,b\n"two\nlines",1\r\n\r\nHigh St, Duns,2', 'line 5: the row has 3 cells and the header 2'],
     ['a,b\n1,"never closed\n2,3', 'line 2: a quote is never closed'],
     ['a,b\n"The "Cross",1', 'line 2: there is text after a closing quote'],
+    ['\x1b[2Ja,\x1b[2Ja\n1,2', 'line 1: there are two \uFFFD[2Ja columns'],
     ['a,a\n1,2', 'line 1: there are two a columns'],
     [`a\n${','.repeat(600)}`, 'line 2: the row has more than 500 cells'],
     [Buffer.from('a,b\nCaf\xe9,1', 'latin1'), 'line 2: a "Caf\uFFFD" is not UTF-8 text'],
@@ -125,11 +126,13 @@ describe('cells', () => {
 
   it('reads decimal numbers only', async () => {
     expect(await cell('-3.25', (column) => column.number())).toBe(-3.25);
+    expect(await cell('1.2E+03', (column) => column.integer())).toBe(1200);
     expect(await cell('3.0', (column) => column.integer())).toBe(3);
     for (const text of ['0x10', 'Infinity', '1e999', '"55,9"', '']) {
       await expect(cell(text, (column) => column.number())).rejects.toThrow('line 2: value');
     }
-    await expect(cell('99999999999', (column) => column.integer())).rejects.toThrow('is not a whole number');
+    for (const text of ['99999999999', '1.000', '1.5', '-1'])
+      await expect(cell(text, (column) => column.integer())).rejects.toThrow('is not a whole number');
   });
 
   it('gives the same results with its cache, through collisions and overflows', async () => {

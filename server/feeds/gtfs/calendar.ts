@@ -19,7 +19,7 @@ export async function readCalendar({ archive }: Pick<Reading, 'archive'>): Promi
     const start = table.column('start_date');
     const end = table.column('end_date');
     return () => {
-      const weekdays = days.reduce((bits, day, index) => bits | (day.code(1) << index), 0);
+      const weekdays = days.reduce((bits, day, index) => bits | (day.integer(1) << index), 0);
       if (end.day() < start.day()) throw end.invalid(`on or after start_date ${start.text()}`);
       serviceOf(id.required()).weeks.push({ firstDay: start.day(), lastDay: end.day(), weekdays });
     };

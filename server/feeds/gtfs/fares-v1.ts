@@ -1,35 +1,22 @@
-import { ANY_AREA, ANYWHERE, areaPair, type TimeLimit } from '../../planning/fares/fares';
+import { ANYWHERE } from '../../planning/fares/fares';
 import { append } from '../../routing/transit/groups';
 import { NONE } from '../../routing/transit/schedule';
-import { note, tally } from '../import-report';
-import { MAX_FARE_RULES, NOT_IN_POUNDS, penceOf, riderNamed } from './fare-amounts';
+import { note } from '../import-report';
 import type { FaresBuilder, RouteTickets } from './fares-builder';
+import { type Fare, readAttributes, readRules } from './fares-v1-tables';
 import type { Feed, FeedRoute, Reading } from './feed';
-
-interface Fare {
-  /** `NONE` for a fare that no traveller here can use. */
-  product: number;
-  agencyId: string;
-  maxTransfers: number;
-  limit: TimeLimit | null;
-  /** By `areaPair`. Null stands for every route of the fare's agency. */
-  routes: Map<number, (FeedRoute | null)[]>;
-  through: Set<number>;
-  /** One of its rules was dropped, so having none left does not make it good everywhere. */
-  lostRules: boolean;
-}
 
 /** Reads `fare_attributes.txt` and `fare_rules.txt`. */
 export async function readFaresV1(reading: Reading, feed: Feed, builder: FaresBuilder): Promise<RouteTickets> {
   const fares = await readAttributes(reading, feed, builder);
   if (fares.size === 0) return new Map();
   await readRules(reading, feed, builder, fares);
+  placeFaresWithoutRules(reading, feed, fares);
 
   const routeTickets: RouteTickets = new Map();
   const tickets = new Map<string, number>();
   for (const [id, fare] of fares) {
     if (fare.product === NONE) continue;
-    if (fare.routes.size === 0 && !fare.lostRules) fare.routes.set(ANYWHERE, [null]);
     const { agencyId, maxTransfers, limit } = fare;
     const through = fare.through.size > 0 ? [...fare.through].sort((a, b) => a - b) : null;
     for (const [pair, named] of fare.routes) {
@@ -54,88 +41,23 @@ export async function readFaresV1(reading: Reading, feed: Feed, builder: FaresBu
   return routeTickets;
 }
 
-async function readAttributes(
-  { archive, report }: Reading,
-  feed: Feed,
-  builder: FaresBuilder,
-): Promise<Map<string, Fare>> {
-  const file = archive.nameOf('fare_attributes.txt');
-  const fares = new Map<string, Fare>();
-  await archive.read('fare_attributes.txt', (table) => {
-    const idColumn = table.column('fare_id');
-    const price = table.column('price');
-    const currency = table.column('currency_type');
-    const transfers = table.column('transfers');
-    const duration = table.optionalColumn('transfer_duration');
-    const agency = table.optionalColumn('agency_id');
-    return () => {
-      const id = idColumn.newId(fares);
-      const pence = penceOf(price, currency);
-      const rider = riderNamed(id) ?? 'adults';
-      const agencyId = feed.agencies.has('') ? '' : agency.text();
-      let product = NONE;
-      if (pence === null) note(report.skipped, file, NOT_IN_POUNDS, id);
-      else if (rider === 'other') note(report.skipped, file, 'fares for other kinds of rider', id);
-      else if (agencyId !== '' && !feed.agencies.has(agencyId))
-        note(report.skipped, file, 'fares of unknown agencies', id);
-      else product = builder.addProduct({ name: null, pence: { [rider]: pence } });
-
-      const maxTransfers = transfers.isBlank() ? Infinity : transfers.integer();
-      const isTimed = maxTransfers > 0 && !duration.isBlank();
-      const limit = isTimed ? ({ seconds: duration.integer(), from: 'departAt', to: 'departAt' } as const) : null;
-      fares.set(id, {
-        product,
-        agencyId,
-        maxTransfers,
-        limit,
-        routes: new Map(),
-        through: new Set(),
-        lostRules: false,
-      });
-    };
-  });
-  tally(report.read, file, 'fares', fares.size);
-  return fares;
-}
-
-async function readRules(
-  { archive, report }: Reading,
-  feed: Feed,
-  builder: FaresBuilder,
-  fares: ReadonlyMap<string, Fare>,
-): Promise<void> {
-  const file = archive.nameOf('fare_rules.txt');
-  const named = new Set<string>();
-  const zoneNamed = (id: string): number => {
-    named.add(id);
-    return id === '' ? ANY_AREA : builder.area('zone', id);
-  };
-  await archive.read('fare_rules.txt', (table) => {
-    const fareId = table.column('fare_id');
-    const routeId = table.optionalColumn('route_id');
-    const origin = table.optionalColumn('origin_id');
-    const destination = table.optionalColumn('destination_id');
-    const contains = table.optionalColumn('contains_id');
-    return () => {
-      if (table.line > MAX_FARE_RULES) throw table.error(`there are more than ${MAX_FARE_RULES} fare rules`);
-      const fare = fares.get(fareId.required());
-      if (!fare) return note(report.skipped, file, 'rules for fares that the feed lacks', fareId.text());
-      const route = routeId.isBlank() ? null : feed.routes.get(routeId.text());
-      if (route === undefined) {
-        fare.lostRules = true;
-        return note(report.skipped, file, 'rules for routes that the feed lacks', routeId.text());
-      }
-      const pair = areaPair(zoneNamed(origin.text()), zoneNamed(destination.text()));
-      if (!contains.isBlank()) fare.through.add(zoneNamed(contains.text()));
-      // A row with only a zone to pass through narrows the fare's other rows, and does not widen them.
-      if (contains.isBlank() || route !== null || pair !== ANYWHERE) append(fare.routes, pair, route);
-    };
-  });
-  named.delete('');
-  if (named.size === 0) return;
-  for (const { id, zoneId } of feed.stops) {
-    if (zoneId !== '') builder.putInArea(id, builder.area('zone', zoneId));
-    named.delete(zoneId);
+/**
+ * GTFS makes a fare with no rules good everywhere. But a step of a fare table that no rule uses would then undercut
+ * the rest, so it is kept to the routes that they do not reach, and several such steps leave no way to choose.
+ */
+function placeFaresWithoutRules({ archive, report }: Reading, feed: Feed, fares: ReadonlyMap<string, Fare>): void {
+  const byTerms = new Map<string, [string, Fare][]>();
+  for (const [id, fare] of fares) if (fare.product !== NONE) append(byTerms, fare.terms, [id, fare]);
+  for (const steps of byTerms.values()) {
+    const loose = steps.filter(([, fare]) => !fare.hasRules);
+    const isAmbiguous = new Set(loose.map(([, fare]) => fare.pence)).size > 1;
+    const reached = new Set(steps.flatMap(([, fare]) => [...fare.routes.values()].flat()));
+    for (const [id, { agencyId, routes }] of loose) {
+      const isLeft = (route: FeedRoute): boolean => !reached.has(route) && ['', route.agency.id].includes(agencyId);
+      const left = isAmbiguous || reached.has(null) ? [] : [...feed.routes.values()].filter(isLeft);
+      if (left.length > 0) routes.set(ANYWHERE, left);
+      else
+        note(report.skipped, archive.nameOf('fare_attributes.txt'), 'fares with no rule to say where they apply', id);
+    }
   }
-  for (const id of named) note(report.skipped, file, 'zones that no stop is in', id);
 }

@@ -69,6 +69,21 @@ describe('a stop in the wrong place', () => {
     expect([path(0, 2), km(0, 2), schedule.stops.located[1]]).toEqual(['0,0 0,2 0,4', 4, located]);
   });
 
+  it('is put at its station, and a station at one of its stops', async () => {
+    const stops = `stop_id,stop_name,stop_lat,stop_lon,location_type,parent_station
+      A,A,0,0,0,S
+      S,S,55.6,-2.7,1,
+      B,B,55.7,-2.7,0,T
+      T,T,,,1,`;
+    const { schedule } = await readGtfs([
+      { id: 'bus', files: gtfsOf('1  A 10:00  B 10:10', { files: { 'stops.txt': stops } }) },
+    ]);
+    expect([[...schedule.stops.lat], [...schedule.stops.located]]).toEqual([
+      [55.6, 55.6, 55.7, 55.7],
+      [1, 1, 1, 1],
+    ]);
+  });
+
   it('is put by its neighbour at the end of a trip', async () => {
     expect((await tripThrough({ A, B, C: { lat: 0, lon: 0 } }, 'ABC')).km(0, 2)).toBe(2);
   });

@@ -59,7 +59,12 @@ export function mendPositions(stops: readonly FeedStop[], { archive, options, re
 
   const lost = stops.filter((stop) => !isRealPosition(stop.lat, stop.lon));
   for (const stop of lost) stop.located = false;
-  for (const stop of lost) {
+  for (const { parent, located, lat, lon } of stops) {
+    if (!located || !parent || parent.located) continue;
+    Object.assign(parent, { lat, lon, located });
+    note(report.mended, file, "stations with no usable position, by taking a stop's", nameOf(parent));
+  }
+  for (const stop of lost.filter(({ located }) => !located)) {
     if (stop.parent?.located) {
       moveTo(stop, stop.parent);
       stop.located = true;

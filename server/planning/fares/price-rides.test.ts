@@ -160,6 +160,24 @@ describe('Fares v1', () => {
     ]);
   });
 
+  it('does not let a fare with no rules undercut like fares that have them', async () => {
+    const network = await v1(['usual,2,GBP,0', 'express,3,GBP,0'], ['express,X62']);
+    expect(network.describe(THREE_BUSES)).toEqual([300, 200, 200]);
+    const leftOver = await v1(['old,1,GBP', 'a,12,GBP'], ['a,,Galashiels,Edinburgh']);
+    expect(leftOver.describe(TWO_TRAINS)).toEqual([1200, 'unknown']);
+  });
+
+  it('takes a day ticket with no rules, but does not choose among fare stages with none', async () => {
+    expect((await v1(['single,2.20,GBP,0', 'day,5.50,GBP,,86400'])).describe(THREE_BUSES)).toEqual([
+      550,
+      'included',
+      'included',
+    ]);
+    const stages = await v1(['short,2,GBP,0', 'long,5,GBP,0']);
+    expect(stages.describe([THREE_BUSES[0]])).toEqual(['unknown']);
+    expect(stages.report.skipped).toMatchObject([{ examples: ['short', 'long'] }]);
+  });
+
   it("never sells an adult a child's or a student's fare", async () => {
     const network = await v1(['AdultSingle,2.40,GBP,0', 'child_single,1.20,GBP,0', 'student-single,1.50,GBP,0']);
     expect(network.describe([THREE_BUSES[0]], { adults: 1, children: 1, busPass: 0 })).toEqual([360]);
