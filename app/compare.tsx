@@ -29,7 +29,7 @@ import { bookOption, openOptions, optionsPath, useOpened, type Opened } from '@/
 import { useMapBase } from '@/providers/region-store';
 import { resultsPath, type Found } from '@/providers/results';
 import { useNow } from '@/providers/service';
-import { messageAbout, useSampleTimetables } from '@/providers/sharing';
+import { messageAbout, useSampleNotice } from '@/providers/sharing';
 
 export default function CompareRoute(): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ function CompareScreen({
   const base = useMapBase();
   const online = useOnline();
   const nowMs = useNow(MINUTE_MS);
-  const sample = useSampleTimetables();
+  const sample = useSampleNotice();
   const [working, setWorking] = useState<Assessment | null>(null);
 
   const { options, retryOutlook } = useWatched(found);
@@ -106,7 +106,7 @@ function CompareScreen({
       )}
       onBack={onBack}
       actions={<ShareButton message={message} />}
-      banner={sample && <SampleNotice />}
+      banner={sample && <SampleNotice text={sample} />}
       map={
         <RegionMap
           base={base}

@@ -30,7 +30,7 @@ import { bookOption, optionsPath, useOpened, type Opened } from '@/providers/ope
 import { useMapBase } from '@/providers/region-store';
 import { resultsPath, startSearch, type Found } from '@/providers/results';
 import { useNow } from '@/providers/service';
-import { messageAbout, useSampleTimetables } from '@/providers/sharing';
+import { messageAbout, useSampleNotice } from '@/providers/sharing';
 
 export default function JourneyRoute(): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ function JourneyScreen({
   const base = useMapBase();
   const online = useOnline();
   const nowMs = useNow(MINUTE_MS);
-  const sample = useSampleTimetables();
+  const sample = useSampleNotice();
   const alertsFor = useAlerts();
   const [working, setWorking] = useState(false);
 
@@ -88,7 +88,7 @@ function JourneyScreen({
           message={() => messageAbout(search, optionsPath(search, found), option.departMs, [optionLine(option)])}
         />
       }
-      banner={sample && <SampleNotice />}
+      banner={sample && <SampleNotice text={sample} />}
       map={
         <RegionMap
           base={base}

@@ -34,7 +34,7 @@ import { openOptions } from '@/providers/opened';
 import { useAtlas, useMapBase } from '@/providers/region-store';
 import * as store from '@/providers/results';
 import { useNow } from '@/providers/service';
-import { messageAbout, useSampleTimetables } from '@/providers/sharing';
+import { messageAbout, useSampleNotice } from '@/providers/sharing';
 
 const OPTIONS_SHARED = 5;
 
@@ -87,7 +87,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   const goBack = useGoBack();
   const { wide } = useLayout();
   const nowMs = useNow(MINUTE_MS);
-  const sample = useSampleTimetables();
+  const sample = useSampleNotice();
   const [working, setWorking] = useState<Assessment | null>(null);
 
   const { search, picked, failure } = results;
@@ -142,7 +142,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
           {page && <ShareButton message={() => message(page.query.time)} />}
         </>
       }
-      banner={sample && <SampleNotice />}
+      banner={sample && <SampleNotice text={sample} />}
       map={wide && <WaysMap search={search} journeys={journeys} boldIds={pickedIds} />}
       footer={
         picked.length > 0 && (

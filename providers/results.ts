@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { searchJourneys } from '@/lib/api/journeys';
 import type { Sort } from '@/lib/domain/comparison/order';
-import { adjoiningQuery, withoutOverlap, type Direction, type Page } from '@/lib/domain/comparison/paging';
+import { adjoiningPage, type Direction, type Page } from '@/lib/domain/comparison/paging';
 import { MAX_COMPARED } from '@/lib/domain/comparison/table';
 import { wayKey } from '@/lib/domain/comparison/ways';
 import type { JourneyOption } from '@/lib/domain/journey';
@@ -63,10 +63,11 @@ function update(search: Search, change: (results: Results) => Partial<Results>):
   useSearches.setState(({ searches }) => ({ searches: { ...searches, ...changed } }));
 }
 
-async function loadPage(search: Search, step: number, fetchPage: () => Promise<Page>): Promise<void> {
+async function loadPage(search: Search, step: number, fetchPage: () => Promise<Page | null>): Promise<void> {
   update(search, () => ({ loading: true, failure: null }));
   try {
     const page = await fetchPage();
+    if (!page) return update(search, () => ({ loading: false }));
     supersedeLive(page.options);
     update(search, ({ pages }) => ({ pages: { ...pages, [step]: page }, step, loading: false }));
   } catch (error) {
@@ -131,12 +132,10 @@ export function turnPage(search: Search, direction: Direction): void {
   if (!results || !from || results.loading) return;
   const step = results.step + (direction === 'later' ? 1 : -1);
   if (results.pages[step]) return update(search, () => ({ step, failure: null }));
-  const query = adjoiningQuery(from, direction, serverNow());
-  if (!query) return;
-  void loadPage(search, step, async () => ({
-    query,
-    options: withoutOverlap(await searchJourneys(query), from, direction),
-  }));
+  const shown = Object.values(results.pages).filter((page) => page !== undefined);
+  void loadPage(search, step, () =>
+    adjoiningPage({ from, direction, shown, search: searchJourneys, nowMs: serverNow() }),
+  );
 }
 
 export function setSort(search: Search, sort: Sort): void {

@@ -8,7 +8,7 @@ import type { Change, TimedLeg } from '@/lib/domain/comparison/timing';
 import { hasPickup, isTimetabled } from '@/lib/domain/mode';
 import { formatDistance } from '@/lib/format/amounts';
 import { changeText, joinFacts, legMinutes, serviceName } from '@/lib/format/journey';
-import { formatClock, formatDay, formatDuration } from '@/lib/format/time';
+import { formatClock, formatDuration, formatWhen } from '@/lib/format/time';
 import { legPriceText } from '@/lib/format/working';
 import { space } from '@/lib/theme';
 
@@ -74,7 +74,7 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, alerts, no
         <Note
           icon={mdiClockAlertOutline}
           tone="warning"
-          text={t('journey.bookBy', { time: formatClock(leg.bookBy), day: formatDay(leg.bookBy, nowMs) })}
+          text={t('journey.bookBy', { time: formatWhen(leg.bookBy, nowMs) })}
         />
       )}
       {hasPickup(leg.mode) && <Note icon={mdiPhoneOutline} text={t('journey.needsPhone')} />}

@@ -7,6 +7,7 @@ import { isSketched } from '@/lib/domain/comparison/path';
 import { hasTimetable } from '@/lib/domain/comparison/table';
 import type { Way } from '@/lib/domain/comparison/ways';
 import { joinFacts } from '@/lib/format/journey';
+import { CELLS } from '@/lib/format/table-cells';
 import { formatClockAfter } from '@/lib/format/time';
 import { space } from '@/lib/theme';
 
@@ -27,8 +28,9 @@ export function Departures({ way, onChoose }: { way: Way; onChoose: (option: Ass
   const listed =
     expanded || others.length <= FIRST_FEW + 1 ? others : others.filter((option) => nearest.includes(option));
   const unlisted = others.length - listed.length;
+  const howOften = CELLS.runs(shown, shown.departMs);
   const alone = hasTimetable(shown)
-    ? t('results.onlyDeparture')
+    ? howOften && t('results.runs', { howOften })
     : joinFacts(t('results.noTimetable'), isSketched(shown.journey) && t('results.estimated'));
   const lead = others.length > 0 ? t('results.alsoAt') : alone;
 

@@ -11,7 +11,7 @@ import type { JourneyQuery } from '../domain/query';
 import { t } from '../i18n';
 import { formatDistance, formatPence, formatPrice } from './amounts';
 import { changesText, changeText, co2Text, legMinutes, mainLegs, serviceName, troubleText, wayName } from './journey';
-import { daysLater, formatClock, formatClockAfter, formatDay, formatDuration, spokenDuration } from './time';
+import { formatClockAfter, formatDuration, formatWhen, spokenDuration } from './time';
 import { formatList, modeName } from './words';
 
 export function optionLetter(index: number): string {
@@ -40,12 +40,13 @@ export function provisoText({ journey, price }: Assessment): string | null {
   return t('results.unpriced', { modes: capitalise(formatList([...new Set(modes)]).toLowerCase()) });
 }
 
-/** A way as the object of "than": "the train", "bus X62", "Train + Bus 67". */
+/** A way as the object of "than": "the train", "bus X62", "train + bus 67". */
 function yardstickName(journey: JourneyOption): string {
-  const [{ mode, line, vehicle }, ...rest] = mainLegs(journey);
-  const plain = rest.length === 0 && vehicle === null && (mode !== 'bus' || line !== null);
-  if (!plain || mode === 'drt' || mode === 'bike_hire' || mode === 'car_club') return wayName(journey);
-  return t(`results.tradeOff.ways.${mode}`, { line: line ?? '' });
+  const [{ mode, vehicle }, ...rest] = mainLegs(journey);
+  const hasOwnWord = mode === 'car' || mode === 'cycle' || mode === 'walk' || mode === 'taxi' || mode === 'rail';
+  if (hasOwnWord && vehicle === null && rest.length === 0) return t(`results.tradeOff.ways.${mode}`);
+  // Words lose their capitals, and line numbers such as "X62" keep theirs.
+  return wayName(journey).replace(/\b[A-Z](?=[a-z])/g, (initial) => initial.toLowerCase());
 }
 
 /** "£10.40 less, 1 h 3 longer than the train". */
@@ -83,11 +84,6 @@ export function lastBackText(options: readonly Assessment[]): string | null {
     : t('results.noneBack');
 }
 
-function spokenTime(ms: number, nowMs: number): string {
-  const time = formatClock(ms);
-  return daysLater(nowMs, ms) === 0 ? time : t('results.spoken.onDay', { time, day: formatDay(ms, nowMs) });
-}
-
 /** A whole card as one sentence, for a screen reader. */
 export function spokenWay({ shown, badges, tradeOff }: ComparedWay, nowMs: number): string {
   const { journey } = shown;
@@ -100,8 +96,8 @@ export function spokenWay({ shown, badges, tradeOff }: ComparedWay, nowMs: numbe
     formatList(badgeLabels(badges)),
     legs.join(t('results.spoken.then')),
     t('results.spoken.times', {
-      leaves: spokenTime(shown.departMs, nowMs),
-      arrives: spokenTime(shown.arriveMs, nowMs),
+      leaves: formatWhen(shown.departMs, nowMs),
+      arrives: formatWhen(shown.arriveMs, nowMs),
       duration: spokenDuration(shown.durationMin),
     }),
     [formatPrice(shown.price), changesText(journey), co2Text(journey)].join(', '),

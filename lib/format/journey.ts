@@ -53,9 +53,13 @@ export function mainLegs({ legs }: JourneyOption): Leg[] {
   return vehicles.length > 0 ? vehicles : legs.slice(0, 1);
 }
 
-/** "Train + Bus 67". */
+/** "Train + Bus 67", or "Bus X95 + 67". */
 export function wayName(journey: JourneyOption): string {
-  return mainLegs(journey).map(serviceName).join(' + ');
+  return mainLegs(journey)
+    .map((leg, index, legs) =>
+      leg.mode === 'bus' && legs[index - 1]?.mode === 'bus' ? legLabel(leg) : serviceName(leg),
+    )
+    .join(' + ');
 }
 
 export function optionName({ journey, departMs }: Assessment): string {

@@ -21,12 +21,13 @@ interface Message {
   on: string | number;
   lines: string[];
   url: string;
-  sample: boolean;
+  /** A warning that the data is invented. */
+  notice: string | null;
 }
 
 /** A message for someone else, so its ends have their public names, and its day a date. */
-export function shareMessage({ search, on, lines, url, sample }: Message): string {
+export function shareMessage({ search, on, lines, url, notice }: Message): string {
   const title = endsTitle({ from: publicEnd(search.from), to: publicEnd(search.to) });
   const heading = t('results.share.heading', { title, date: formatDate(on), party: formatParty(search.party) });
-  return [heading, ...lines, ...(sample ? [t('common.sampleNotice')] : []), url].join('\n');
+  return [heading, ...lines, notice, url].filter(Boolean).join('\n');
 }

@@ -42,6 +42,16 @@ export function formatDay(moment: Moment, nowMs: number): string {
   return days === -1 ? t('common.time.yesterday') : formatDate(moment);
 }
 
+/** "09:38", "16:00 tomorrow" or "16:00 on Sat 9 Jan". */
+export function formatWhen(moment: Moment, nowMs: number): string {
+  const days = daysLater(nowMs, moment);
+  const time = formatClock(moment);
+  if (days === 0) return time;
+  return days === 1
+    ? t('common.time.atTomorrow', { time })
+    : t('common.time.atOnDate', { time, date: formatDate(moment) });
+}
+
 /** The clock time, with "+1" when it falls on the day after `start`. */
 export function formatClockAfter(start: Moment, moment: Moment): string {
   const days = daysLater(start, moment);

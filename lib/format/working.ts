@@ -47,7 +47,8 @@ function priceStep({ kind, name, quantity, unitPence, pence }: PriceLine): Worki
 function priceNote({ priceKind, mode }: Leg): string | undefined {
   if (priceKind === 'included' || priceKind === 'unknown') return t(`journey.working.${priceKind}`);
   const explained = mode === 'taxi' || mode === 'car' || mode === 'car_club';
-  return explained ? t(`journey.working.estimates.${mode}`) : undefined;
+  if (explained) return t(`journey.working.estimates.${mode}`);
+  return priceKind === 'estimate' ? t('journey.working.estimates.fare') : undefined;
 }
 
 export function priceWorking({ legs }: JourneyOption): WorkingLine[] {

@@ -36,8 +36,8 @@ export function awardBadges(options: readonly Assessment[], timeType: JourneyQue
     const without = needsOf(eligible.filter((other) => compareOn(measure, other, winner) < 0));
     const worn = badges.get(winner.journey.id) ?? [];
     // The fastest is expected to be the timeliest too, so only the exception is worth a badge.
-    if (measure === timeliness && worn.some((badge) => badge.measure === 'fastest' && badge.without === without))
-      return;
+    const implied = worn.some((badge) => badge.measure === 'fastest' && (badge.without === null || without !== null));
+    if (measure === timeliness && implied) return;
     worn.push({ measure, without });
   };
 

@@ -5,7 +5,7 @@ import { at, journeyOf } from '@/testing/journeys';
 
 import { ONE_ADULT } from '../party';
 import { SEARCH_WINDOW_MS, type JourneyQuery } from '../query';
-import { adjoiningQuery, looksBeyondWindow, withoutOverlap, type Direction, type Page } from './paging';
+import { adjoiningPage, adjoiningQuery, looksBeyondWindow, type Direction, type Page } from './paging';
 
 const NOW = Date.parse(at('06:00'));
 const point = { lat: 55.9, lon: -3.2 };
@@ -22,7 +22,7 @@ const clock = (minutes: number) => `${Math.floor(minutes / 60)}:${minutes % 60}`
 /** A server over a list of half-hour buses. When a window is empty, it answers with the next that is not. */
 function serverOf(departuresMin: number[]) {
   const buses = departuresMin.map((minutes) => journeyOf(`bus 1 ${clock(minutes)}-${clock(minutes + 30)}`));
-  return (query: JourneyQuery) => {
+  return async (query: JourneyQuery) => {
     const sinceMs = (bus: (typeof buses)[number]) =>
       query.timeType === 'depart'
         ? Date.parse(bus.departAt) - Date.parse(query.time)
@@ -33,35 +33,45 @@ function serverOf(departuresMin: number[]) {
   };
 }
 
-test('paging both ways shows every departure once', () => {
-  fc.assert(
-    fc.property(
+test('paging both ways shows every departure once', async () => {
+  await fc.assert(
+    fc.asyncProperty(
       fc.uniqueArray(
         fc.integer({ min: 37, max: 130 }).map((tens) => tens * 10),
         { maxLength: 12 },
       ),
       fc.constantFrom('depart', 'arrive'),
-      (departuresMin, timeType) => {
+      async (departuresMin, timeType) => {
         const search = serverOf(departuresMin);
         const query = queryAt('13:00', timeType);
-        const first: Page = { query, options: search(query) };
-        const seen = [...first.options];
+        const first: Page = { query, options: await search(query) };
+        const shown = [first];
         for (const direction of ['earlier', 'later'] as Direction[]) {
           let page = first;
           for (let step = 0; step < 8; step++) {
-            const next = adjoiningQuery(page, direction, NOW);
+            const next = await adjoiningPage({ from: page, direction, shown, search, nowMs: NOW });
             if (!next) break;
-            page = { query: next, options: withoutOverlap(search(next), page, direction) };
-            seen.push(...page.options);
+            shown.push((page = next));
           }
         }
-        expect(seen.map(({ departAt }) => departAt).sort()).toEqual(
-          departuresMin.map((minutes) => at(clock(minutes))).sort(),
-        );
+        expect(
+          shown
+            .flatMap(({ options }) => options)
+            .map(({ departAt }) => departAt)
+            .sort(),
+        ).toEqual(departuresMin.map((minutes) => at(clock(minutes))).sort());
       },
     ),
     { seed: 2027, numRuns: 300 },
   );
+});
+
+test('Later goes on past the morning buses that tonight’s page has already offered', async () => {
+  const search = serverOf([1840, 1900, 1960, 2020]);
+  const taxiAndBus = journeyOf('taxi 22:48-23:30 | bus X7 23:32-24:40');
+  const tonight = { query: queryAt('22:30'), options: [taxiAndBus, ...(await search(queryAt('22:30')))] };
+  const later = await adjoiningPage({ from: tonight, direction: 'later', shown: [tonight], search, nowMs: NOW });
+  expect(later?.options.map(({ departAt }) => departAt)).toEqual([at('32:40'), at('33:40')]);
 });
 
 test('Earlier stops at the present', () => {

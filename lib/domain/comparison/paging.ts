@@ -47,9 +47,30 @@ export function adjoiningQuery(page: Page, direction: Direction, nowMs: number):
   return { ...query, time: new Date(Math.max(nextMs, nowMs)).toISOString() };
 }
 
-/** A reply may run into the page that it was reached from. This keeps each option to one page. */
-export function withoutOverlap(options: readonly JourneyOption[], from: Page, direction: Direction): JourneyOption[] {
-  const seen = new Set(from.options.map(({ id }) => id));
-  const onward = isOnward(from.query, direction);
-  return options.filter((option) => !seen.has(option.id) && (onward || depthMs(from.query, option) < 0));
+interface Turn {
+  from: Page;
+  direction: Direction;
+  /** Every page shown so far. */
+  shown: readonly Page[];
+  search: (query: JourneyQuery) => Promise<JourneyOption[]>;
+  nowMs: number;
+}
+
+/**
+ * The page beside another, or null when it is already past. A reply may run beyond its window, into what another page
+ * has shown, so each option is kept to one page. If that leaves no bus or train, the turn goes on past them.
+ */
+export async function adjoiningPage(turn: Turn): Promise<Page | null> {
+  const { from, direction, shown, search, nowMs } = turn;
+  const query = adjoiningQuery(from, direction, nowMs);
+  if (!query) return null;
+  const reply = { query, options: await search(query) };
+  const seen = new Set(shown.flatMap(({ options }) => options.map(({ id }) => id)));
+  const onward = isOnward(query, direction);
+  const page = {
+    query,
+    options: reply.options.filter((option) => !seen.has(option.id) && (onward || depthMs(from.query, option) < 0)),
+  };
+  const spent = onward && looksBeyondWindow(reply) && timetabledDepthsMs(page).length === 0;
+  return (spent && (await adjoiningPage({ ...turn, from: reply }))) || page;
 }

@@ -19,9 +19,9 @@ const tradeOffs = (...texts: string[]) => [...weighUp(assessed(...texts)).values
 describe('the trade-off on a card', () => {
   test('is against the fastest bus or train, which is itself against the cheapest of the rest', () => {
     expect(tradeOffs('car 09:00-10:08 ~£9.50', TRAIN_AND_BUS, X62)).toEqual([
-      'About £6.70 less, 13 min quicker than Train + Bus 67',
+      'About £6.70 less, 13 min quicker than train + bus 67',
       '£10.40 more, 1 h 3 quicker than bus X62',
-      '£10.40 less, 1 h 3 longer than Train + Bus 67',
+      '£10.40 less, 1 h 3 longer than train + bus 67',
     ]);
   });
 

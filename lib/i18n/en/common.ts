@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   noConnection: 'No connection',
   sampleNotice: 'Sample timetables: not for real travel',
+  standInNotice: 'Taxis, hire vehicles and tickets are samples',
   tabs: { plan: 'Plan', trips: 'Trips', saved: 'Saved', account: 'Account' },
   crash: {
     title: 'Something went wrong',
@@ -48,6 +49,8 @@ export const common = {
     today: 'Today',
     tomorrow: 'Tomorrow',
     yesterday: 'Yesterday',
+    atTomorrow: '{{time}} tomorrow',
+    atOnDate: '{{time}} on {{date}}',
     range: '{{from}}–{{to}}',
     laterDay: '{{time}} +{{days}}',
     minutes: '{{minutes}} min',

@@ -19,7 +19,7 @@ export const journey = {
   included: 'Included',
   estimated: 'Steps marked “about” are estimated, not measured along streets.',
   needsPhone: 'The driver will need your phone number',
-  bookBy: 'Book by {{time}}, {{day}}',
+  bookBy: 'Book by {{time}}',
   call: 'Call {{phone}}',
   planned: 'planned for {{time}}',
   live: { late: '{{count}} min late', cancelled: 'Cancelled' },
@@ -50,6 +50,7 @@ export const journey = {
     included: 'Covered by an earlier ticket.',
     unknown: 'The operator has published no price, so it is left out of the total.',
     estimates: {
+      fare: 'The fare for this party is not published in full.',
       taxi: 'From the tariff. The meter decides.',
       car: 'Running cost only. Parking is extra.',
       car_club: 'Includes the drive back to its bay.',

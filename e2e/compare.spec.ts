@@ -1,0 +1,240 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+
+import type { JourneyOption } from '../lib/domain/journey';
+import type { TestServer } from '../server/testing/test-server';
+import { expectAccessible, test } from './fixtures';
+
+const TO_MELROSE = '/results?from=Edinburgh&fromAt=55.9521,-3.1965&to=Melrose&toAt=55.59907,-2.72768';
+const AT_TEN = `${TO_MELROSE}&depart=2027-06-01T09:00:00Z`;
+const TRAIN_AND_BUS = /Train [^;]*then Bus/;
+
+const cards = (page: Page) => page.getByRole('button', { name: /; leaves / });
+const card = (page: Page, name: RegExp) => cards(page).and(page.getByRole('button', { name })).first();
+const tick = (page: Page, name: RegExp) => page.getByRole('checkbox', { name }).first();
+const sentences = (list: Locator) =>
+  list.evaluateAll((all) => all.map((each) => each.getAttribute('aria-label') ?? ''));
+
+async function open(page: Page, link: string): Promise<JourneyOption[]> {
+  const reply = page.waitForResponse('**/journeys/search');
+  await page.goto(link);
+  const options = await (await reply).json();
+  await expect(page.getByRole('status').getByText(/^\d+ ways?/)).toBeVisible();
+  return options;
+}
+
+/** The train of the first option that changes from a train to a bus. */
+function connectingTrain(options: JourneyOption[]): string {
+  const modes = ({ legs }: JourneyOption) => legs.flatMap(({ mode }) => (mode === 'walk' ? [] : mode)).join();
+  const [first] = options
+    .filter((option) => modes(option) === 'rail,bus')
+    .sort((a, b) => Date.parse(a.arriveAt) - Date.parse(b.arriveAt));
+  return first.legs.find(({ mode }) => mode === 'rail')!.tripId!;
+}
+
+async function stage(server: TestServer, change: (live: NonNullable<TestServer['network']['sampleLive']>) => void) {
+  change(server.network.sampleLive!);
+  await server.network.live.poll();
+}
+
+async function compareTwo(page: Page): Promise<void> {
+  await tick(page, /^Compare Train \+ Bus/).click();
+  await tick(page, /^Compare Bus X62 at/).click();
+  await page.getByRole('button', { name: 'Compare 2 options' }).click();
+  await expect(page.getByRole('cell', { name: /^Last one back, A: \d\d:\d\d/ })).toBeAttached();
+}
+
+test('Cheapest orders the list by ascending price, with no request', async ({ page }) => {
+  await open(page, AT_TEN);
+  await expect(page.getByText(/Last one back \d/)).toBeAttached();
+  const requests: string[] = [];
+  page.on('request', (request) => requests.push(request.url()));
+
+  await page.getByRole('radio', { name: 'Cheapest' }).click();
+  await expect(cards(page).first()).toHaveAccessibleName(/Cheapest/);
+  const pounds = (await sentences(cards(page)))
+    .flatMap((text) => /; (?:about )?£([\d.]+), /.exec(text)?.[1] ?? [])
+    .map(Number);
+  expect(pounds.length).toBeGreaterThanOrEqual(3);
+  expect(pounds).toEqual([...pounds].sort((a, b) => a - b));
+
+  await page.getByRole('checkbox', { name: 'Rail', exact: true }).click();
+  await expect(page.getByRole('checkbox', { name: /^Rail \(\d+ hidden\)/ })).not.toBeChecked();
+  await expect(card(page, /Train \d/)).toHaveCount(0);
+  expect(requests.filter((url) => url.includes('/journeys/'))).toEqual([]);
+});
+
+test('a bike station with no bikes is not offered', async ({ page, server }) => {
+  const link = '/results?from=Edinburgh&fromAt=55.9521,-3.1965&to=Leith&toAt=55.9756,-3.1703&modes=bike_hire,walk';
+  const hires = (options: JourneyOption[]) =>
+    options.flatMap(({ legs }) => legs.filter(({ mode }) => mode === 'bike_hire'));
+  const [{ stationId, fromName }] = hires(await open(page, link));
+  await card(page, /Bike hire/).click();
+  await expect(page.getByText(fromName, { exact: true })).toBeVisible();
+
+  server.network.sampleHire.setAvailable(stationId!, 0);
+  await server.network.hire.refresh();
+  expect(hires(await open(page, link)).map((leg) => leg.stationId)).not.toContain(stationId);
+
+  server.network.sampleHire.setAvailable('all', 0);
+  await server.network.hire.refresh();
+  expect(hires(await open(page, link))).toEqual([]);
+  await expect(card(page, /Bike hire/)).toHaveCount(0);
+});
+
+test('Later then Earlier repeats nothing and keeps the selection', async ({ page }) => {
+  await open(page, AT_TEN);
+  const bus = page
+    .getByRole('listitem')
+    .filter({ has: card(page, /Bus X62/) })
+    .first();
+  const departures = async () => [
+    /leaves (\S+),/.exec((await sentences(card(page, /Bus X62/)))[0])![1],
+    ...(await bus.getByRole('button', { name: /^Show the \d/ }).allInnerTexts()),
+  ];
+  const first = await departures();
+  await tick(page, /^Compare Bus X62 at/).click();
+
+  await page.getByRole('button', { name: 'Later', exact: true }).click();
+  await expect(page.getByText('Today from 12:00')).toBeVisible();
+  await expect(page.getByText('1 ticked option is not in this list')).toBeVisible();
+  const minutes = [...first, ...(await departures())].map(
+    (clock) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3)),
+  );
+  expect(new Set(minutes.slice(1).map((each, index) => each - minutes[index]))).toEqual(new Set([30]));
+
+  await page.getByRole('button', { name: 'Earlier', exact: true }).click();
+  expect(await departures()).toEqual(first);
+  await expect(tick(page, /^Compare Bus X62 at/)).toBeChecked();
+});
+
+test('Back keeps the scroll position and sort, and agrees with a delay that Detail learned of', async ({
+  page,
+  server,
+}) => {
+  const train = connectingTrain(await open(page, AT_TEN));
+  await page.getByRole('radio', { name: 'Cheapest' }).click();
+  await expect(card(page, TRAIN_AND_BUS)).toHaveAccessibleName(/to change, miss it and you arrive .* later/i);
+  const dearest = cards(page).last();
+  await dearest.scrollIntoViewIfNeeded();
+  const place = await dearest.boundingBox();
+  await dearest.click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByRole('radio', { name: 'Cheapest' })).toBeChecked();
+  expect(await dearest.boundingBox()).toEqual(place);
+
+  await stage(server, (live) => live.delay(train, 12));
+  await card(page, TRAIN_AND_BUS).click();
+  await expect(page.getByRole('list', { name: 'Steps of the journey' }).getByText('12 min late')).toBeVisible();
+  await page.goBack();
+  await expect(cards(page).last()).toHaveAccessibleName(
+    /^Walk.*Train [^;]*12 min late.*can no longer be made, you would arrive at/i,
+  );
+});
+
+test('a cancelled train offers a re-plan from its station', async ({ page, server }) => {
+  const train = connectingTrain(await open(page, AT_TEN));
+  await stage(server, (live) => live.cancel(train));
+  await card(page, TRAIN_AND_BUS).click();
+  await expect(
+    page.getByRole('list', { name: 'Steps of the journey' }).getByText('Cancelled', { exact: true }),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Book', exact: true })).toHaveCount(0);
+
+  const reply = page.waitForResponse('**/journeys/search');
+  await page.getByRole('button', { name: 'Re-plan from here' }).click();
+  await expect(page.getByRole('heading', { name: /Waverley to Melrose/ })).toBeVisible();
+  const options: JourneyOption[] = await (await reply).json();
+  expect(options.length).toBeGreaterThan(0);
+  expect(options.flatMap(({ legs }) => legs.map(({ tripId }) => tripId))).not.toContain(train);
+});
+
+test('a comparison reopens from its link, shows its working and leads to booking', async ({ page }) => {
+  await open(page, AT_TEN);
+  await compareTwo(page);
+  const table = await page.getByRole('table').innerText();
+
+  await page.reload();
+  await expect.poll(() => page.getByRole('table').innerText()).toBe(table);
+  await expect(page.getByText(/^B costs £[\d.]+ less and has no change\.$/)).toBeVisible();
+
+  await page.getByRole('button', { name: /^CO₂, A/ }).click();
+  await expect(page.getByRole('dialog').getByText(/km × 35 g\/km/)).toBeVisible();
+  await expectAccessible(page);
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Book B' }).click();
+  await expect(page).toHaveURL(/\/sign-in/);
+});
+
+test('the keyboard alone can swap the ends, tick an option and open it', async ({ page }) => {
+  await open(page, AT_TEN);
+  await page.getByRole('button', { name: 'Swap From and To' }).press('Enter');
+  await expect(page.getByRole('heading', { name: 'Melrose to Edinburgh' })).toBeVisible();
+
+  await cards(page).first().focus();
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Space');
+  await expect(tick(page, /^Compare /)).toBeChecked();
+  await page.keyboard.press('Shift+Tab');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('list', { name: 'Steps of the journey' })).toBeVisible();
+});
+
+test('a search that fails offers a retry, and a damaged link says so', async ({ page }) => {
+  await page.route('**/journeys/search', (route) => route.abort(), { times: 1 });
+  await page.goto(TO_MELROSE);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(cards(page).first()).toBeVisible();
+
+  await page.goto('/journey?from=Edinburgh&fromAt=55.95');
+  await expect(page.getByText('This link is incomplete')).toBeVisible();
+  await expectAccessible(page);
+});
+
+const DISPLAYS = {
+  'on a small phone, in the dark': { viewport: { width: 320, height: 568 }, colorScheme: 'dark', textSize: '100%' },
+  'with text at 200%': { viewport: { width: 390, height: 844 }, colorScheme: 'light', textSize: '200%' },
+  'on a desktop': { viewport: { width: 1280, height: 800 }, colorScheme: 'light', textSize: '100%' },
+} as const;
+
+/** Text that runs off the side of the screen, other than in the row of chips, which slides. */
+function overflowing(page: Page): Promise<(string | null)[]> {
+  return page
+    .locator('[dir=auto]:visible')
+    .evaluateAll((texts) =>
+      texts
+        .filter((text) => !text.closest('[role=group]') && text.getBoundingClientRect().right > window.innerWidth + 1)
+        .map((text) => text.textContent),
+    );
+}
+
+for (const [name, { textSize, ...display }] of Object.entries(DISPLAYS)) {
+  test.describe(name, () => {
+    test.use(display);
+
+    test('Results, Compare and Journey Detail fit, and are accessible', async ({ page }) => {
+      await page.route('**/results?*', async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({
+          response,
+          body: (await response.text()).replace('<html', `<html style="font-size:${textSize}"`),
+        });
+      });
+      const check = async () => {
+        expect(await overflowing(page)).toEqual([]);
+        await expectAccessible(page);
+      };
+      await open(page, AT_TEN);
+      await check();
+      await compareTwo(page);
+      await check();
+      await page.getByRole('button', { name: 'Open A' }).click();
+      await page
+        .getByRole('button', { name: /^\d+ stops$/ })
+        .first()
+        .click();
+      await check();
+    });
+  });
+}
