@@ -15,8 +15,8 @@ interface Options {
 interface Watch {
   feed: GbfsFeed;
   fleet: HireFleet | null;
-  /** The last one logged, so that a long outage is one line. */
-  problem: string | null;
+  /** An outage is logged once, however long it lasts. */
+  isFailing: boolean;
   /** Counts the polls begun. Only the latest one's answer is used. */
   polls: number;
   timer?: NodeJS.Timeout;
@@ -37,7 +37,7 @@ export class HirePoller {
     this.watches = schemes.map((scheme) => ({
       feed: new GbfsFeed(scheme, load),
       fleet: null,
-      problem: null,
+      isFailing: false,
       polls: 0,
     }));
   }
@@ -72,11 +72,10 @@ export class HirePoller {
     if (poll !== watch.polls) return;
 
     const scheme = watch.feed.scheme.id;
-    if (problem !== watch.problem) {
-      if (problem) log.warn({ scheme, problem }, 'hire feed is not usable');
-      else log.info({ scheme }, 'hire feed is back');
-    }
-    Object.assign(watch, { fleet, problem });
+    if (problem && !watch.isFailing) log.warn({ scheme, problem }, 'hire feed is not usable');
+    if (!problem && watch.isFailing) log.info({ scheme }, 'hire feed is back');
+    watch.isFailing = problem !== null;
+    watch.fleet = fleet;
     this.hire = this.watches.flatMap((each) => each.fleet ?? []);
     if (this.running) watch.timer = setTimeout(() => void this.poll(watch), watch.feed.waitMs).unref();
     onChange?.(this.hire);

@@ -25,6 +25,7 @@ export function sumPence(lines: readonly PriceLine[]): number {
 
 /** The real time and distance will differ from the planned ones, so a metered price is always an estimate. */
 export function estimatedPrice(lines: readonly PriceLine[]): LegPrice {
+  if (sumPence(lines) < 0) return unknownPrice();
   const priceLines = lines.filter((line) => line.pence !== 0);
   return { pricePence: sumPence(priceLines), priceKind: 'estimate', priceLines };
 }

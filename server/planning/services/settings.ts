@@ -8,9 +8,14 @@ const nameSchema = z.string().trim().min(1).max(200);
 const phoneSchema = z.string().trim().min(1).max(40).nullable().default(null);
 const seatsSchema = z.number().int().min(1).max(99);
 
-/** Fixed charges are whole pence, so that a sum typed in pounds (3.60) is refused and not read as under 4p. */
+// A sum typed in pounds must be refused, and not read as a hundredth of itself.
 const chargeSchema = z.number().int('Give this in whole pence, such as 360 for £3.60.').min(0).max(100_000).default(0);
-const rateSchema = z.number().min(0).max(100_000).default(0);
+
+function rateSchema(leastPence: number): z.ZodNumber {
+  const isInPence = (pence: number): boolean => pence === 0 || pence >= leastPence;
+  return z.number().max(100_000).refine(isInPence, `Give this in pence, not pounds: 0, or ${leastPence} or more.`);
+}
+
 const clockTimeSchema = z.string().regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'Give a time of day such as 18:00.');
 
 const CODES_BY_NAME = new Map(COUNCIL_AREAS.map(({ code, name }) => [name.toLowerCase(), code]));
@@ -32,8 +37,8 @@ const chargesSomething = [
 const taxiTariffSchema = z
   .strictObject({
     basePence: chargeSchema,
-    perKmPence: rateSchema,
-    perMinutePence: rateSchema,
+    perKmPence: rateSchema(10).default(0),
+    perMinutePence: rateSchema(1).default(0),
     minimumPence: chargeSchema,
     /** Added to the metered fare for pickups from `from` up to `to`, by the network's clock. */
     night: z
@@ -59,10 +64,10 @@ export type TaxiOperator = z.output<typeof taxiOperatorSchema>;
 const hireTariffSchema = z
   .strictObject({
     basePence: chargeSchema,
-    perMinutePence: rateSchema,
+    perMinutePence: rateSchema(1).default(0),
     /** Charged for each quarter of an hour begun. */
-    perHourPence: rateSchema,
-    perKmPence: rateSchema,
+    perHourPence: rateSchema(30).default(0),
+    perKmPence: rateSchema(1).default(0),
   })
   .refine(...chargesSomething);
 
@@ -91,7 +96,7 @@ export type ParkAndRideSite = z.output<typeof parkAndRideSiteSchema>;
 
 const ownCarSchema = z.strictObject({
   /** Fuel, tyres and servicing. Parking is not included. */
-  runningCostPerKmPence: z.number().min(1).max(1000).default(16),
+  runningCostPerKmPence: rateSchema(1).positive().default(16),
   seats: seatsSchema.default(5),
 });
 export type OwnCar = z.output<typeof ownCarSchema>;
