@@ -45,10 +45,11 @@ export function checkEnds(search: Search): void {
   const { region, streets } = search.network;
   for (const named of ENDS) {
     const point = search.pointAt(named.end);
+    if (!streets.reaches(point)) {
+      const message = `No road or path reaches the ${named.label} point. Choose somewhere on land nearby.`;
+      throw new Refusal(422, { code: 'unreachable', field: named.field, message } satisfies PlaceRefusal);
+    }
     if (!isCovered(search, named.end) && !region.locate(point)) throw outsideCoverage(search, named);
-    if (streets.reaches(point)) continue;
-    const message = `No road or path reaches the ${named.label} point. Choose somewhere on land nearby.`;
-    throw new Refusal(422, { code: 'unreachable', field: named.field, message } satisfies PlaceRefusal);
   }
 }
 

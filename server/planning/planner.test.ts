@@ -155,12 +155,16 @@ describe('options that differ', () => {
 describe('park and ride', () => {
   const viaSite = async (site, to, modes = ['car', 'rail', 'walk']) => {
     const text = every(20, 10, 6, (time) => `T [rail]  Site ${time(0)}  Town ${time(8)}`);
-    const network = await networkOf(text, { Site: site, Town: to }, { parkAndRide: [{ name: 'Car park', ...site }] });
-    return { out: network.search(A, to, on('10:00'), { modes }), back: network.search(to, A, on('10:00'), { modes }) };
+    const network = await networkOf(
+      text,
+      { Site: site, Town: to },
+      { parkAndRide: [{ name: 'Car park', ...site }], fares: [{ adultPence: 200 }] },
+    );
+    return network.search(A, to, on('10:00'), { modes });
   };
 
   test('is offered when the drive is a real part of the way', async () => {
-    const { out } = await viaSite(at(7), at(12));
+    const out = await viaSite(at(7), at(12));
     const option = out.find((each) => modesOf(each) === 'car rail');
     expect(option).toMatchObject({ needs: 'own_car', changes: 1 });
     expect(option.co2Grams).toBe(Math.round((option.legs[0].distanceM * 170 + option.legs[1].distanceM * 35) / 1000));
@@ -170,7 +174,7 @@ describe('park and ride', () => {
     ['longer than going all the way', at(14), at(12)],
     ['300 m', at(0.3), at(12)],
   ])('is not offered when the drive is %s', async (_, site, to) => {
-    expect((await viaSite(site, to)).out.map(modesOf)).not.toContain('car rail');
+    expect((await viaSite(site, to)).map(modesOf)).not.toContain('car rail');
   });
 
   test('a car comes last only from a park-and-ride site, and says so', async () => {

@@ -192,15 +192,15 @@ export const LINES: Record<OperatorKey, string> = {
     Livingston Bus Terminal, St John's Hospital, Livingston, Bathgate
 
     72 | 30 | 06:15-22:15
-    Fauldhouse, Whitburn, Blackburn, West Calder, Livingston Bus Terminal, St John's Hospital, Livingston, Broxburn,
-    Winchburgh, Kirkliston, Queensferry
+    Fauldhouse, Whitburn, Blackburn Cross, Blackburn, West Calder, Livingston Bus Terminal, St John's Hospital,
+    Livingston, Broxburn, Winchburgh, Kirkliston, Queensferry
 
     X38 | 30 | 05:53-22:53
     Princes Street, West End, Haymarket Terrace, Corstorphine, Maybury, Newbridge, Kirkliston, Winchburgh, Linlithgow,
     Polmont, Laurieston, Falkirk, Larbert, Forth Valley Royal Hospital, (Bannockburn), Stirling
 
     2 | 30 | 06:05-22:35
-    Linlithgow, Bo'ness, (Inveravon), Grangemouth, Falkirk, Falkirk Wheel, Bonnybridge, Denny
+    Linlithgow, Bo'ness Bus Station, Bo'ness, (Inveravon), Grangemouth, Falkirk, Falkirk Wheel, Bonnybridge, Denny
 
     15 | 60 | 06:30-21:30
     Falkirk, Larbert, Stenhousemuir, Airth, (Kincardine Bridge south), Kincardine, Clackmannan, Alloa

@@ -9,6 +9,8 @@ import { isPlain, type Itinerary, reachSec } from './itinerary';
 
 /** A longer wait is a night on a bench. */
 export const LONGEST_WAIT_SEC = 3 * HOUR_SEC;
+/** DRT is for those who can't walk far, so only a walk this short makes it needless. */
+const FEW_STEPS_SEC = 6 * MINUTE_SEC;
 const LONG_WALK_SEC = 20 * MINUTE_SEC;
 
 /**
@@ -20,7 +22,9 @@ function overshoots({ network }: Search, end: End, link: StopLink, ride: Ride, l
   const { trips, calls } = network.schedule;
   const first = trips.firstCall[ride.trip];
   const isShorter = (other: StopLink): boolean =>
-    other.seconds < link.seconds && (other.needs === link.needs || (isShortWalk(other) && link.needs !== NEEDS.drt));
+    other.seconds < link.seconds &&
+    (other.needs === link.needs ||
+      (isShortWalk(other) && (link.needs !== NEEDS.drt || other.seconds <= FEW_STEPS_SEC)));
   const shorter = links.filter(isShorter);
   const [from, until, barred] =
     end === 'access'

@@ -9,16 +9,18 @@ import { type StopLink, stopLink, stretchAt } from './stop-link';
 type VehicleMode = Exclude<PassageMode, 'walk'>;
 
 const REACH: Record<VehicleMode, Reach> = {
-  cycle: { leastM: 500, mostM: 9000, mostShare: 0.5 },
-  bike_hire: { leastM: 800, mostM: 6000, mostShare: 0.5 },
-  taxi: { leastM: 800, mostM: 40_000, mostShare: 0.5 },
-  drt: { leastM: 400, mostM: 50_000, mostShare: 0.8 },
-  car: { leastM: 1000, mostM: 80_000, mostShare: 0.85 },
-  car_club: { leastM: 1500, mostM: 60_000, mostShare: 0.6 },
+  cycle: { leastM: 500, mostM: 9000, mostShare: 0.5, leastJourneyM: 4000 },
+  bike_hire: { leastM: 800, mostM: 6000, mostShare: 0.5, leastJourneyM: 4000 },
+  taxi: { leastM: 800, mostM: 40_000, mostShare: 0.5, leastJourneyM: 8000 },
+  drt: { leastM: 400, mostM: 50_000, mostShare: 0.8, leastJourneyM: 0, meetsTownBuses: true },
+  car: { leastM: 1000, mostM: 80_000, mostShare: 0.6, leastJourneyM: 8000 },
+  car_club: { leastM: 1500, mostM: 60_000, mostShare: 0.6, leastJourneyM: 15_000 },
 };
 
+/** These sites lie at the edge of town, so most of the way may be driven. */
+const PARK_AND_RIDE_REACH: Reach = { ...REACH.car, mostShare: 0.85 };
 /** Nobody leaves a car at a park-and-ride site that is almost at their door. */
-const PARKED_CAR_REACH: Reach = { ...REACH.car, leastM: 5000 };
+const PARKED_CAR_REACH: Reach = { ...PARK_AND_RIDE_REACH, leastM: 5000 };
 
 const VEHICLE_MODES = Object.keys(REACH) as VehicleMode[];
 
@@ -40,7 +42,7 @@ export function vehicleLinks(search: Search, end: End): StopLink[] {
   const linksBy = (mode: VehicleMode): StopLink[] => {
     if (mode !== 'car') return linksTo(hubs.within(REACH[mode]), mode);
     if (end === 'egress') return parkAndRideLinks(search, end, PARKED_CAR_REACH);
-    return [...linksTo(hubs.stationsWithin(REACH.car), mode), ...parkAndRideLinks(search, end, REACH.car)];
+    return [...linksTo(hubs.stationsWithin(REACH.car), mode), ...parkAndRideLinks(search, end, PARK_AND_RIDE_REACH)];
   };
   return modes.flatMap(linksBy).filter((link) => savesTheVehicle(search, link));
 }

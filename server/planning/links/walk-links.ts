@@ -7,11 +7,20 @@ import type { Search } from '../search';
 import type { End } from '../stop-index';
 import { type StopLink, stopLink, stretchAt } from './stop-link';
 
-/** Where this many stops lie within the town walk, nobody needs to walk further, except to a station. */
-const WELL_SERVED_STOPS = 20;
+const WELL_SERVED_STOPS = 12;
+const WELL_SERVED_M = 800;
+/** Where a place is well served, nobody needs to walk further, except to a station. */
 const TOWN_WALK_M = 1200;
+/** With fewer in reach, the stops that looked near are across a river or a railway. */
+const FEWEST_TOWN_STOPS = 6;
 const STATION_WALK_M = 2000;
 const MOST_STATIONS = 3;
+
+export function isWellServed(search: Search, end: End): boolean {
+  let count = 0;
+  for (const metres of search.stopDistancesM(end)) if (metres <= WELL_SERVED_M) count++;
+  return count >= WELL_SERVED_STOPS;
+}
 
 function stopsWithin(search: Search, end: End, limit: TravelLimit): SiteTrip[] {
   const { streets, data } = search.network;
@@ -34,8 +43,8 @@ function stationsWithin(search: Search, end: End, limitM: number): SiteTrip[] {
 
 function walkableStops(search: Search, end: End): SiteTrip[] {
   if (!search.modes.has('walk')) return stopsWithin(search, end, walkLimit(SHORT_WALK_M));
-  const inTown = stopsWithin(search, end, walkLimit(TOWN_WALK_M));
-  if (inTown.length < WELL_SERVED_STOPS) return stopsWithin(search, end, { maxSeconds: LONGEST_WALK_SEC });
+  const inTown = isWellServed(search, end) ? stopsWithin(search, end, walkLimit(TOWN_WALK_M)) : [];
+  if (inTown.length < FEWEST_TOWN_STOPS) return stopsWithin(search, end, { maxSeconds: LONGEST_WALK_SEC });
   return [...inTown, ...stationsWithin(search, end, STATION_WALK_M).filter(({ distanceM }) => distanceM > TOWN_WALK_M)];
 }
 

@@ -14,13 +14,6 @@ const price: Measure = ({ pence, isPriced }) => pence + (isPriced ? 0 : UNKNOWN_
 const changes: Measure = (itinerary) => itinerary.changes;
 const co2: Measure = (itinerary) => itinerary.co2Grams;
 
-/** Ties go to the first, which is the way of least effort. */
-function bestBy(measure: Measure, itineraries: readonly Itinerary[]): Itinerary[] {
-  return itineraries.length > 0
-    ? [itineraries.reduce((best, other) => (measure(other) < measure(best) ? other : best))]
-    : [];
-}
-
 /**
  * Marks the best on each measure: of all, of those that need no car or bike of the traveller's own, and of those by
  * public transport and on foot. The next departure is marked too, however far off.
@@ -36,16 +29,23 @@ export function markChampions(search: Search, ways: readonly Way[]): void {
   const isWorthyPlain = (itinerary: Itinerary): boolean => isPlain(itinerary) && beatsWalking(itinerary);
   const plain = all.filter(isWorthyPlain);
 
-  const champions = new Set([
-    ...[soonest, durationSec, price, changes].flatMap((measure) => bestBy(measure, all)),
-    ...bestBy(
-      co2,
-      all.filter(({ transit, needs }) => !transit || !(needs & MOTORS)),
-    ),
-    ...[soonest, durationSec].flatMap((measure) => bestBy(measure, unowned)),
-    ...[durationSec, price, changes].flatMap((measure) => bestBy(measure, plain)),
-    ...bestBy(soonest, everything),
-    ...bestBy(soonest, everything.filter(isWorthyPlain)),
-  ]);
+  const champions = new Set<Itinerary>();
+  /** A tie goes to one that is a champion already, and then to the least effort. */
+  const crown = (pool: readonly Itinerary[], ...measures: Measure[]): void => {
+    for (const measure of measures) {
+      const best = Math.min(...pool.map(measure));
+      const tied = pool.filter((itinerary) => measure(itinerary) === best);
+      if (tied.length > 0 && !tied.some((itinerary) => champions.has(itinerary))) champions.add(tied[0]);
+    }
+  };
+  crown(plain, price, durationSec, changes);
+  crown(everything.filter(isWorthyPlain), soonest);
+  crown(all, price, durationSec, soonest, changes);
+  crown(
+    all.filter(({ transit, needs }) => !transit || !(needs & MOTORS)),
+    co2,
+  );
+  crown(unowned, durationSec, soonest);
+  crown(everything, soonest);
   for (const way of ways) way.champions = new Set(way.itineraries.filter((itinerary) => champions.has(itinerary)));
 }

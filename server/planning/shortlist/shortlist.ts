@@ -34,7 +34,8 @@ function isNoWorse(a: Itinerary, b: Itinerary): boolean {
 function departuresOf(search: Search, way: Way): Itinerary[] {
   const kept = [...way.champions];
   const taken = new Set(kept.flatMap(runsOf));
-  for (const itinerary of [...(way.inWindow ? otherDepartures(search, way.model) : []), ...way.itineraries]) {
+  const samePrice = way.itineraries.filter(({ pence }) => pence === way.model.pence);
+  for (const itinerary of [...(way.inWindow ? otherDepartures(search, way.model) : []), ...samePrice]) {
     const runs = runsOf(itinerary);
     if (runs.some((run) => taken.has(run)) || kept.some((other) => isNoWorse(other, itinerary))) continue;
     kept.push(itinerary);
