@@ -5,27 +5,16 @@ import { vehicleLinks } from '../links/vehicle-links';
 import { walkLinks } from '../links/walk-links';
 import type { Search } from '../search';
 import { HOUR_SEC, LOOK_AHEAD_SEC, WINDOW_SEC } from '../time';
+import { MOST_VEHICLES, vehicleLimits } from './combinations';
 import { isPlain, type Itinerary, transitItinerary } from './itinerary';
 import { LONGEST_WAIT_SEC, sensible } from './sense';
 
-export const MOST_VEHICLES = 5;
-/** A shorter journey never has a vehicle at both ends, unless it is the traveller's own bike. */
-const TWO_VEHICLES_FROM_M = 15_000;
 const SLOWEST_METRES_PER_SEC = 8;
 const MOST_LOOKS_AHEAD = 4;
 
 interface Ends extends RideFilter {
   access: StopLink[];
   egress: StopLink[];
-}
-
-const PAIRS_FIRST = NEEDS.cycle | NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt | NEEDS.car;
-const PAIRS_LAST = NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt | NEEDS.car_club;
-
-function combines(search: Search, access: number, egress: number): boolean {
-  if (access === 0 || egress === 0 || egress === NEEDS.cycle) return true;
-  if (access === NEEDS.car && egress === NEEDS.car_club) return false;
-  return search.crowM >= TWO_VEHICLES_FROM_M && (access & PAIRS_FIRST) !== 0 && (egress & PAIRS_LAST) !== 0;
 }
 
 /** Looks from `time` for `reachSec`, onwards or backwards, and then for as long as a journey could take. */
@@ -43,7 +32,7 @@ function journeysFrom(search: Search, ends: Ends, time: number, windowSec: numbe
       ...requestOf(search, ends, time, windowSec),
       windowSec,
       pricing: pricingFor(search.network.data.fares, search.network.schedule, search.party),
-      combines: (access, egress) => combines(search, access, egress),
+      mostVehicles: vehicleLimits(search),
       keepBeside: NEEDS.drt,
     })
     .map((journey) =>

@@ -25,7 +25,7 @@ const FEEDER_WEIGHT = 2;
 /** How far out of the way a hub may lie, as a share of the whole journey. */
 const MOST_DETOUR = 0.6;
 /** A journey is in town if it is shorter than this, and its end is well served. */
-const TOWN_JOURNEY_M = 20_000;
+export const TOWN_JOURNEY_M = 20_000;
 
 export function isInReach(search: Search, reach: Reach, hereM: number, beyondM: number): boolean {
   const { crowM } = search;
