@@ -132,6 +132,15 @@ function summary({ departAt, arriveAt, vehicles, pence, needs }: Found): string 
   return `${departAt} to ${arriveAt}, ${vehicles} vehicles, ${pence}p, needs ${needs}`;
 }
 
+function champions(journeys: TransitJourney[], timeType: RangeRequest['timeType']): number[] {
+  const measures = journeys.map((each) => [
+    timeType === 'depart' ? each.arriveAt : -each.departAt,
+    each.pence,
+    each.vehicles,
+  ]);
+  return [0, 1, 2].map((measure) => Math.min(...measures.map((all) => all[measure])));
+}
+
 function expectToJoinUp(journey: TransitJourney, request: RangeRequest, schedule: Schedule, tariff: Tariff): void {
   const rides = journey.rides();
   const [access, egress] = [request.access[journey.access], request.egress[journey.egress]];
@@ -186,6 +195,10 @@ describe.each(['depart', 'arrive'] as const)('on small random networks, %s', (ti
         expect(found.map(summary).sort(), `seed ${seed}, query ${query}`).toEqual(expected);
         for (const journey of journeys) expectToJoinUp(journey, request, schedule, tariff);
         journeyCount += journeys.length;
+
+        const hurried = router.journeys({ ...request, labelBudget: 0 });
+        expect(champions(hurried, timeType), `seed ${seed}, query ${query}`).toEqual(champions(journeys, timeType));
+        for (const journey of hurried) expectToJoinUp(journey, request, schedule, tariff);
       }
     }
     expect(journeyCount).toBeGreaterThan(NETWORKS * 4);

@@ -14,6 +14,7 @@ export interface Outcome {
   walkSec: number;
   /** The label of its last arrival by a ride. */
   label: number;
+  entry: End;
   exit: End;
 }
 

@@ -12,7 +12,7 @@ const BEATEN = -2;
  *
  * | Label   | `time`   | `place` | `parent`                    |
  * | ------- | -------- | ------- | --------------------------- |
- * | aboard  | the run  | call    | an arrival, or `~entry`     |
+ * | aboard  | the run  | call    | an arrival, or `~departure` |
  * | arrival | the time | call    | an aboard label             |
  * | ready   | the time | berth   | an arrival                  |
  */

@@ -33,6 +33,7 @@ export interface RangeProblem extends Problem {
   windowEnd: number;
   pricing: Pricing;
   keepBeside: number;
+  labelBudget: number;
   mostVehicles(entryNeeds: number, exitNeeds: number): number;
 }
 

@@ -14,7 +14,6 @@ import type { Timetable } from './timetable';
 
 /** `hops` are in the order in which they are travelled. */
 export interface Solution extends Outcome {
-  entry: End;
   hops: Hop[];
 }
 
@@ -59,7 +58,18 @@ export class RangeSearch {
 
     const standings = new Standings(problem.pricing, problem.keepBeside, choice.countsFlatRides);
     const front = new Front(problem, standings);
-    const tools = { problem, standings, front, labels, catches, bounds, isFlat: choice.isFlat, arrivalBags, readyBags };
+    const tools = {
+      problem,
+      departures,
+      standings,
+      front,
+      labels,
+      catches,
+      bounds,
+      isFlat: choice.isFlat,
+      arrivalBags,
+      readyBags,
+    };
     const standingAt = problem.entries.map((entry) => standings.atEntry(entry));
     let outcomes: Outcome[] = [];
     labels.count = 0;
@@ -73,7 +83,7 @@ export class RangeSearch {
       arrivalBags.fill(NONE);
       readyBags.fill(NONE);
       const sweep = new Sweep(tools, exits);
-      sweep.run(departures, standingAt, outcomes);
+      sweep.run(standingAt, outcomes);
       outcomes = outcomes.concat(sweep.outcomes).sort(bestFirst);
     }
 
@@ -83,13 +93,12 @@ export class RangeSearch {
       .map((outcome) => this.trace(problem, outcome));
   }
 
-  private trace({ runs, entries }: Problem, outcome: Outcome): Solution {
+  private trace({ runs }: Problem, outcome: Outcome): Solution {
     const { parent, place, time } = this.labels;
     const hops: Hop[] = [];
-    let arrival = outcome.label;
-    for (; arrival >= 0; arrival = parent[parent[arrival]]) {
+    for (let arrival = outcome.label; arrival >= 0; arrival = parent[parent[arrival]]) {
       hops.push(hopOf(runs, time[parent[arrival]], place[parent[arrival]], place[arrival]));
     }
-    return { ...outcome, entry: entries[~arrival], hops: runs.sign > 0 ? hops.reverse() : hops };
+    return { ...outcome, hops: runs.sign > 0 ? hops.reverse() : hops };
   }
 }

@@ -48,8 +48,6 @@ export interface RangeRequest extends TransitRequest {
   windowSec: number;
   /** Without it, rides are free. */
   pricing?: (order: RideOrder) => Pricing;
-  /** Whether links with these `needs` may be the two ends of one journey. All may, if absent. */
-  combines?: (accessNeeds: number, egressNeeds: number) => boolean;
   /**
    * Lowers `maxVehicles` for journeys between links with these `needs`: to 0 if the two may not be combined.
    * It must never allow more to a journey that needs more.
@@ -57,6 +55,11 @@ export interface RangeRequest extends TransitRequest {
   mostVehicles?: (accessNeeds: number, egressNeeds: number) => number;
   /** Bits of `needs` whose journeys are kept even beside better ones that do without them. */
   keepBeside?: number;
+  /**
+   * Bounds the work. Past this many labels, the rest of the window is searched in one pass, which still finds the
+   * soonest, the cheapest and the one with fewest vehicles, but not every departure.
+   */
+  labelBudget?: number;
 }
 
 /** A stretch of one trip. Positions count from 0 within the trip. */

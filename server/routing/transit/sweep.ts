@@ -20,6 +20,7 @@ const FEW_LABELS = 2000;
 /** What the sweeps of one search share. */
 export interface SweepTools {
   problem: RangeProblem;
+  departures: readonly Departure[];
   standings: Standings;
   front: Front;
   labels: Labels;
@@ -41,7 +42,6 @@ export class Sweep {
   readonly outcomes: Outcome[] = [];
   private readonly laneBags: Int32Array;
   private readonly exitsAt = new Map<number, End[]>();
-  private departure = 0;
 
   constructor(
     private readonly tools: SweepTools,
@@ -52,21 +52,22 @@ export class Sweep {
   }
 
   /** `rivals` are the journeys of earlier sweeps, latest first. `standingAt` has each entry's. */
-  run(departures: readonly Departure[], standingAt: readonly Standing[], rivals: readonly Outcome[]): void {
-    const { labels, front, problem } = this.tools;
+  run(standingAt: readonly Standing[], rivals: readonly Outcome[]): void {
+    const { labels, front, problem, departures } = this.tools;
     const { ofCall } = problem.runs.timetable.patterns;
     let rival = 0;
     for (let index = 0; index < departures.length;) {
-      this.departure = departures[index].time;
-      while (rival < rivals.length && rivals[rival].departure >= this.departure) front.add(rivals[rival++]);
+      const { time } = departures[index];
+      while (rival < rivals.length && rivals[rival].departure >= time) front.add(rivals[rival++]);
 
-      let first = labels.count;
-      for (; index < departures.length && departures[index].time === this.departure; index++) {
+      const first = labels.count;
+      const earliest = first > problem.labelBudget && time < problem.windowEnd ? problem.time : time;
+      for (; index < departures.length && departures[index].time >= earliest; index++) {
         const { entry, lane, run, call } = departures[index];
         const standing = standingAt[entry];
-        if (front.ridesLeft(standing) > 0) this.board(ofCall[call], lane, run, call, standing, ~entry);
+        if (front.ridesLeft(standing) > 0) this.board(ofCall[call], lane, run, call, standing, ~index);
       }
-      while (first < labels.count) first = this.round(first);
+      for (let next = first; next < labels.count;) next = this.round(next);
     }
   }
 
@@ -124,15 +125,15 @@ export class Sweep {
     const deadlines = front.deadlines(standing);
     const start = runs.start[run];
     const shift = runs.timingShift[run];
+    // Pricing a ride is slow, and hardly ever makes a journey cheaper than it was before it.
+    const checksBeforePaying = !isFlat && !standings.weighsOpenTickets;
     labels.markRidden(aboard);
 
     for (let call = boardedAt + 1; call <= lastCall; call++) {
       const berth = callBerth[call];
       const time = start + arriveSec[shift + call];
       if (!isInTime(afterArrival, berth, time, deadlines)) continue;
-      // Pricing a ride is slow, and hardly ever makes a journey cheaper than it was before it.
-      if (!isFlat && !standings.weighsOpenTickets && labels.isCovered(standings, arrivalBags[berth], time, standing))
-        continue;
+      if (checksBeforePaying && labels.isCovered(standings, arrivalBags[berth], time, standing)) continue;
       const paid = isFlat ? standing : this.paying(standing, standing.vehicles, run, boardedAt, call, true);
       labels.offer(standings, arrivalBags, berth, time, paid, call, aboard);
     }
@@ -148,15 +149,18 @@ export class Sweep {
 
     let label = arrival;
     while (label >= 0) label = labels.parent[label];
+    const departure = this.tools.departures[~label];
+    const entry = problem.entries[departure.entry];
     for (const exit of exits) {
       const outcome = {
-        departure: this.departure,
+        departure: departure.time,
         arrival: firstOpen(exit, time) + exit.seconds,
         vehicles: standing.vehicles + exit.vehicles,
         pence: standing.pence + exit.pence,
         needs: standing.needs | exit.needs,
-        walkSec: problem.entries[~label].walkSec + exit.walkSec,
+        walkSec: entry.walkSec + exit.walkSec,
         label: arrival,
+        entry,
         exit,
       };
       const isAllowed =
@@ -183,10 +187,9 @@ export class Sweep {
   }
 
   private catchRuns(ready: number): void {
-    const { labels, standings, problem, front, bounds } = this.tools;
+    const { labels, standings, problem, front, bounds, catches } = this.tools;
     const { runs } = problem;
     const { firstLane } = runs;
-    const { catches } = this.tools;
     const { first, member } = runs.side.boardings;
     const berth = labels.place[ready];
     const time = labels.time[ready];

@@ -17,6 +17,9 @@ const FREE_RIDES: Pricing = {
   floor: () => 0,
 };
 
+/** About ten times what a search across a city takes. */
+const LABEL_BUDGET = 1_000_000;
+
 /** Searches one timetable. It holds scratch space, so each thread keeps its own. */
 export class TransitRouter {
   private readonly runs: RunsCache;
@@ -34,23 +37,17 @@ export class TransitRouter {
    * and needs at once. One that is beaten by a journey past the window is left out. The nearest to `time` is first.
    */
   journeys(request: RangeRequest): TransitJourney[] {
-    const {
-      windowSec,
-      maxVehicles,
-      pricing,
-      combines = () => true,
-      mostVehicles = () => maxVehicles,
-      keepBeside = 0,
-    } = request;
+    const { windowSec, maxVehicles, pricing, keepBeside = 0, labelBudget = LABEL_BUDGET } = request;
     const isForward = request.timeType === 'depart';
     const allowed = (access: number, egress: number): number =>
-      combines(access, egress) ? Math.min(maxVehicles, mostVehicles(access, egress)) : 0;
+      Math.min(maxVehicles, request.mostVehicles?.(access, egress) ?? maxVehicles);
     const base = this.problemOf(request);
     const problem: RangeProblem = {
       ...base,
       windowEnd: base.time + Math.ceil(windowSec),
       pricing: pricing?.(isForward ? 'first_to_last' : 'last_to_first') ?? FREE_RIDES,
       keepBeside,
+      labelBudget,
       mostVehicles: (entry, exit) => (isForward ? allowed(entry, exit) : allowed(exit, entry)),
     };
     return this.rangeSearch
