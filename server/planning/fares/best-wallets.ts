@@ -1,6 +1,7 @@
 import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
 import type { FareBook } from './fare-book';
 import type { FareRide } from './fare-ride';
+import { ANYWHERE } from './fares';
 import { EMPTY_WALLET, type Held, type OpenLeg, type Wallet, walletsAfter } from './wallet';
 
 /** Keeps, ride by ride, the wallets that may yet turn out cheapest, and bounds what each can come to. */
@@ -10,7 +11,9 @@ export class BestWallets {
   /** By ticket. */
   private readonly leastPence: number[] = [];
   private readonly groupPence = new Map<number, { least: number; most: number }>();
-  /** The cheapest fare that covers one ride only, and the cheapest that may cover more. */
+  /** By ticket: whether it can pay for a ride on a flat route, itself or by a transfer. */
+  private readonly paysFlat: boolean[] = [];
+  /** Of those, the cheapest fare that covers one ride only, and the cheapest that may cover more. */
   private leastForOne = UNKNOWN_PENCE;
   private leastForMany = Infinity;
 
@@ -28,6 +31,9 @@ export class BestWallets {
       // A transfer can replace a fare with a lower one.
       if (entitlement && !entitlement.isPass) least = 0;
       this.leastPence.push(least);
+      const paysFlat = Boolean(entitlement) || prices.has(ANYWHERE);
+      this.paysFlat.push(paysFlat);
+      if (!paysFlat) continue;
       if (entitlement || maxRides > 1) this.leastForMany = Math.min(this.leastForMany, least);
       else this.leastForOne = Math.min(this.leastForOne, least);
     }
@@ -58,11 +64,13 @@ export class BestWallets {
     return gap;
   }
 
-  /** The least that a wallet can come to, after at least this many further rides. */
-  floor({ pence, held, open }: Wallet, rides: number): number {
+  /** The least that a wallet can come to, after at least this many further rides on flat routes, and any others. */
+  floor({ pence, held, open }: Wallet, flatRides: number): number {
     if (held.length === 0) {
-      if (open) return pence + Math.min(...open.tickets.map((ticket) => this.leastPence[ticket]));
-      return pence + Math.min(rides * this.leastForOne, this.leastForMany);
+      const forRides = Math.min(flatRides * this.leastForOne, this.leastForMany);
+      if (!open) return pence + forRides;
+      const forOpen = Math.min(...open.tickets.map((ticket) => this.leastPence[ticket]));
+      return pence + forOpen + (open.tickets.some((ticket) => this.paysFlat[ticket]) ? 0 : forRides);
     }
     let floor = pence;
     for (const { group, refundPence } of held) {

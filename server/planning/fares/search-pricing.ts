@@ -64,12 +64,12 @@ class SearchPricing implements Pricing {
     return total;
   }
 
-  floor(basket: number, rides: number): number {
+  floor(basket: number, flatRides: number): number {
     let total = 0;
     for (let rider = 0; rider < this.headcounts.length; rider++) {
       let least = Infinity;
       for (const wallet of this.baskets[basket].wallets[rider]) {
-        least = Math.min(least, this.memo.best[rider].floor(wallet, rides));
+        least = Math.min(least, this.memo.best[rider].floor(wallet, flatRides));
       }
       total += this.headcounts[rider] * least;
     }
