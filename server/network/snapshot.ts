@@ -41,7 +41,9 @@ function bytesOf(array: ArrayBufferView): Uint8Array {
   return new Uint8Array(array.buffer, array.byteOffset, array.byteLength);
 }
 
-function sharedCopy(array: ArrayBufferView): SharedArrayBuffer {
+/** The largest arrays are made in shared memory to begin with, so that they are never held twice. */
+function shared(array: ArrayBufferView): SharedArrayBuffer {
+  if (array.buffer instanceof SharedArrayBuffer && array.byteLength === array.buffer.byteLength) return array.buffer;
   const buffer = new SharedArrayBuffer(array.byteLength);
   new Uint8Array(buffer).set(bytesOf(array));
   return buffer;
@@ -55,12 +57,12 @@ export function takeSnapshot<Data>(data: Data): Snapshot<Data> {
   const arrays: Snapshot<Data>['arrays'] = [];
   const writer: DefaultSerializer = Object.assign(new DefaultSerializer(), {
     _writeHostObject: (array: ArrayBufferView): void => {
-      writer.writeUint32(arrays.push(arrayOver(typeOf(array), sharedCopy(array))) - 1);
+      writer.writeUint32(arrays.push(arrayOver(typeOf(array), shared(array))) - 1);
     },
   });
   writer.writeHeader();
   writer.writeValue(data);
-  return { structure: sharedCopy(writer.releaseBuffer()), arrays };
+  return { structure: shared(writer.releaseBuffer()), arrays };
 }
 
 export function openSnapshot<Data>({ structure, arrays }: Snapshot<Data>): Data {
