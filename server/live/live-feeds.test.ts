@@ -1,6 +1,3 @@
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -9,6 +6,7 @@ import { realtimeUpdateSchema } from '@/lib/domain/realtime';
 import { readGtfs } from '../feeds/gtfs/read-gtfs';
 import { FeedMessage, TripDescriptor, TripUpdate } from '../feeds/realtime/message';
 import { createApi } from '../http/api';
+import { serveOnLoopback } from '../testing/loopback-server';
 import { realData, withoutRealData } from '../testing/real-data';
 import { SettableClock } from '../testing/settable-clock';
 import { TextRouter } from '../testing/text-router';
@@ -258,16 +256,15 @@ describe('polling', () => {
 
   it('reads a URL with its key, every 30 seconds until stopped', async () => {
     const { network, clock, log } = await liveOn(BUS, '09:55');
-    const server = createServer((request, response) => {
+    const url = await serveOnLoopback((request, response) => {
       response
         .writeHead(request.headers['x-key'] === 'secret' ? 200 : 401)
         .end(encode([late(180)], network.instant('09:55')));
     });
-    await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-    onTestFinished(() => void (vi.useRealTimers(), server.close()));
+    onTestFinished(() => void vi.useRealTimers());
     const source = liveSourceAt('test', {
-      url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+      url,
       headers: { 'x-key': 'secret' },
     });
     const read = vi.spyOn(source, 'read');
