@@ -22,7 +22,7 @@ export const quoteRequestSchema = z.object({
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
 
 /** A firm price, from the leg's operator. */
-export const quotedLegSchema = z.object({
+const quotedLegSchema = z.object({
   legId: z.string(),
   pricePence: penceSchema,
   /** A ticket priced on an earlier leg covers this one. */
@@ -71,7 +71,7 @@ export const newBookingSchema = quoteRequestSchema.extend({
 });
 export type NewBooking = z.input<typeof newBookingSchema>;
 
-export const bookingStatusSchema = z.enum(['pending', 'confirmed', 'failed', 'cancelled', 'expired']);
+const bookingStatusSchema = z.enum(['pending', 'confirmed', 'failed', 'cancelled', 'expired']);
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
 /** The status is `pending` unless an operator has already refused, or there was nothing to pay. */
@@ -81,7 +81,7 @@ export type CreatedBooking = z.infer<typeof createdBookingSchema>;
 export const ticketSchema = z.object({ code: z.string(), legIds: z.array(z.string()) });
 export type Ticket = z.infer<typeof ticketSchema>;
 
-export const pickupSchema = z.object({
+const pickupSchema = z.object({
   legId: z.string(),
   mode: modeSchema,
   at: instantSchema,
@@ -94,7 +94,7 @@ export const pickupSchema = z.object({
 export type Pickup = z.infer<typeof pickupSchema>;
 
 /** One operator's share of a booking. */
-export const bookingPartSchema = z.object({
+const bookingPartSchema = z.object({
   id: z.uuid(),
   operatorId: z.string(),
   operatorName: z.string(),

@@ -172,6 +172,17 @@ describe('callbacks', () => {
     expect(await ailsa.read(id)).toEqual(booking);
   });
 
+  it('that are out of date undo nothing', async () => {
+    const { id, checkoutUrl } = await ailsa.start('rail 1410, taxi 860');
+    const taken = divert(rig, isCallback);
+    await ailsa.checkOut(checkoutUrl, 'succeed', 'silent');
+    await rig.pass();
+    await rig.pass(20 * MINUTE_MS);
+    expect(JSON.parse(taken[0].body!).data.status).toBe('paid');
+    await rig.deliver(taken[0]);
+    expect(await ailsa.read(id)).toMatchObject({ status: 'expired', refundedPence: 1410, refundDuePence: 0 });
+  });
+
   it('are made up for when lost', async () => {
     const { id } = await ailsa.start('rail 1410');
     await standIns().pay((await ailsa.read(id)).parts[0].id, { callback: false });

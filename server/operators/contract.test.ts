@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { env } from 'node:process';
 import { text } from 'node:stream/consumers';
 
 import { afterAll, describe, expect, it } from 'vitest';
@@ -11,25 +12,17 @@ import { ONE_ADULT } from '@/lib/domain/party';
 
 import { orderLeg } from '../bookings/messages';
 import { journeyOf } from '../bookings/test-journeys';
-import { runningClock } from '../clock';
-import { createApi } from '../http/api';
-import { testStorage } from '../storage/test-storage';
 import { type OperatorAddress, OperatorClient, OperatorRefusal } from './client';
 import { type Hold, type Order, orderEventSchema, priceRequestSchema, type Traveller } from './protocol';
-import { registerStandIns } from './stand-in/stand-ins';
+import { startStandaloneOperator } from './stand-in/test-standalone';
 
 // The contract that docs/operators.md describes. It runs against OPERATOR_URL, or else a stand-in on its own server.
-const { OPERATOR_URL, OPERATOR_SECRET = '', OPERATOR_QUOTE, CALLBACK_PORT, CALLBACK_URL } = process.env;
+const { OPERATOR_URL, OPERATOR_SECRET = '', OPERATOR_QUOTE, CALLBACK_PORT, CALLBACK_URL } = env;
 const PATIENCE = { timeout: 30_000, interval: 100 };
 
 async function startStandIn(): Promise<OperatorAddress> {
-  const api = createApi();
-  const clock = runningClock();
-  const storage = await testStorage(clock);
-  const { address } = await registerStandIns(api, { storage, clock, publicUrl: () => api.listeningOrigin });
-  await api.listen({ host: '127.0.0.1', port: 0 });
-  await storage.jobs.start();
-  afterAll(() => api.close().then(storage.close));
+  const { address, close } = await startStandaloneOperator();
+  afterAll(close);
   return address;
 }
 

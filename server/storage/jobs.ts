@@ -19,7 +19,7 @@ type Handler<Data> = (data: Data) => Promise<Date | void>;
 export type Enqueue<Data> = (db: Database, data: Data, runAt?: Date) => Promise<void>;
 
 /** A failed query's own message lists its parameters, which may be personal. */
-export function failureReason(error: unknown): string {
+function failureReason(error: unknown): string {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   return cause instanceof Error ? cause.message : String(cause);
 }
