@@ -42,13 +42,18 @@ export function rowOf(grid: Grid, y: number): number {
   return Math.max(0, Math.min(grid.rows - 1, Math.floor((y - grid.south) / grid.cellSize)));
 }
 
-/** About as many cells as items, and none smaller than `minCellSize`. `stretch` grows a box to hold one item. */
-export function buildGrid(count: number, minCellSize: number, stretch: (box: Box, item: number) => void): Grid {
+/** About `cellsPerItem` cells an item, and none smaller than `minCellSize`. `stretch` grows a box to hold one item. */
+export function buildGrid(
+  count: number,
+  minCellSize: number,
+  stretch: (box: Box, item: number) => void,
+  cellsPerItem = 1,
+): Grid {
   const all = count > 0 ? emptyBox() : { west: 0, south: 0, east: 0, north: 0 };
   for (let item = 0; item < count; item++) stretch(all, item);
   const width = all.east - all.west;
   const height = all.north - all.south;
-  const cellSize = Math.max(minCellSize, Math.sqrt((width * height) / (count + 1)));
+  const cellSize = Math.max(minCellSize, Math.sqrt((width * height) / (cellsPerItem * count + 1)));
   const columns = Math.floor(width / cellSize) + 1;
   const rows = Math.floor(height / cellSize) + 1;
   const first = new Int32Array(columns * rows + 1);

@@ -116,16 +116,22 @@ describe.skipIf(withoutRealData).each(['newport', 'edinburgh-centre'])('the stre
       expect(new Map(found.map((other, at) => [other, seconds[first[stop] + at]]))).toEqual(new Map(expected));
     });
   });
+});
 
+describe.skipIf(withoutRealData)('known journeys', () => {
+  const routerOn = async (name: string) =>
+    new StreetRouter(buildStreetData(BUNDLED_GEOGRAPHY, (await readOsm(realData(`osm/${name}.osm.pbf`))).graph));
   const at = (lat: number, lon: number): LatLon => ({ lat, lon });
 
-  it.runIf(name === 'newport')('crosses the Usk by a bridge', () => {
+  it('crosses the Usk by a bridge', async () => {
+    const router = await routerOn('newport');
     const [westBank, eastBank] = [at(51.5705, -2.9895), at(51.5715, -2.9825)];
     expect(distanceM(westBank, eastBank)).toBeLessThan(500);
     expect(router.route('drive', westBank, eastBank)?.distanceM).toBeGreaterThan(1500);
   });
 
-  it.runIf(name === 'edinburgh-centre')('goes from Waverley to Haymarket as a local would', () => {
+  it('goes from Waverley to Haymarket as a local would', async () => {
+    const router = await routerOn('edinburgh-centre');
     const [waverley, haymarket] = [at(55.9521, -3.1915), at(55.9458, -3.2183)];
     const [walk, cycle, drive] = STREET_MODES.map((mode) => router.route(mode, waverley, haymarket)!);
     expect([walk.estimated, cycle.estimated, drive.estimated]).toEqual([false, false, false]);

@@ -16,6 +16,8 @@ const EDGE_DEGREES = 0.006;
 
 /** A point, with where it stands on the land and joins the streets. Each is worked out once, when first wanted. */
 export class Spot implements LatLon {
+  /** A spot that has been asked about often will be again, so it is the better end to work from. */
+  timesAsked = 0;
   private knownFooting: Footing | null | undefined;
 
   constructor(

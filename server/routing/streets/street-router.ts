@@ -43,8 +43,8 @@ export class StreetRouter {
 
   /** The quickest way, or null if there is none within `maxSeconds`. */
   route(mode: StreetMode, fromPoint: LatLon, toPoint: LatLon, maxSeconds = Infinity): StreetRoute | null {
-    const from = this.spotAt(fromPoint);
-    const route = this.routeBetween(mode, from, this.spotAt(toPoint), from, maxSeconds);
+    const [from, to] = [this.spotAt(fromPoint), this.spotAt(toPoint)];
+    const route = this.routeBetween(mode, from, to, from.timesAsked >= to.timesAsked ? from : to, maxSeconds);
     return route && route.seconds <= maxSeconds ? route : null;
   }
 
@@ -112,6 +112,7 @@ export class StreetRouter {
       if (this.recentSpots.size >= RECENT_SPOTS) this.recentSpots.clear();
       this.recentSpots.set(key, (spot = new Spot(this.data, lat, lon)));
     }
+    spot.timesAsked++;
     return spot;
   }
 }

@@ -1,4 +1,5 @@
 import { type Box, buildGrid, stretchBox } from '../grid';
+import { type ArrayType, sharedArray } from '../shared-array';
 import type { StreetMode } from '../street-route';
 import { barIslands } from './components';
 import { cutEdges } from './edges';
@@ -17,7 +18,7 @@ const BOUNDS_SAMPLE = 20_000;
 
 function lengthened<Column extends Int32Array | Float32Array | Uint8Array>(column: Column, extra: number): Column {
   if (extra === 0) return column;
-  const longer = new (column.constructor as new (length: number) => Column)(column.length + extra);
+  const longer = sharedArray(column.constructor as ArrayType<Column>, column.length + extra);
   longer.set(column);
   return longer;
 }

@@ -1,6 +1,7 @@
 import { haversineM } from '@/lib/domain/geo';
 
 import { buildGrid, stretchBox } from '../grid';
+import { sharedArray } from '../shared-array';
 import { secondsAt } from '../speeds';
 import type { StreetMode } from '../street-route';
 import { BARRED, COST_PER_SECOND, E7, type Edges, type Geometry, NONE } from './street-graph';
@@ -62,12 +63,12 @@ export function cutEdges(
 
   const edges: Edges = {
     junctionCount: 0,
-    tail: new Int32Array(2 * count),
-    point: new Int32Array(2 * count),
-    lengthM: new Float32Array(count),
+    tail: sharedArray(Int32Array, 2 * count),
+    point: sharedArray(Int32Array, 2 * count),
+    lengthM: sharedArray(Float32Array, count),
     traits: new Uint8Array(count),
   };
-  const costs = modes.map(() => new Int32Array(2 * count));
+  const costs = modes.map(() => sharedArray(Int32Array, 2 * count));
   let edge = 0;
   const addEdge = (way: number, start: number, end: number, from: number, to: number): void => {
     const { kmh, traits } = rules[rulesOfWay[way]];

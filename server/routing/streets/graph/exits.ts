@@ -1,13 +1,14 @@
+import { sharedArray } from '../shared-array';
 import { BARRED, type Edges, type Exits } from './street-graph';
 
 /** `costs` are those of each mode that shares the edges. */
 export function buildExits({ junctionCount, tail }: Edges, costs: readonly Int32Array[]): Exits {
   const isUsed = (step: number): boolean => costs.some((cost) => cost[step] !== BARRED || cost[step ^ 1] !== BARRED);
   const used = new Uint8Array(tail.length / 2).map((_, edge) => Number(isUsed(2 * edge)));
-  const first = new Int32Array(junctionCount + 1);
+  const first = sharedArray(Int32Array, junctionCount + 1);
   for (let step = 0; step < tail.length; step++) first[tail[step]] += used[step >> 1];
   for (let junction = 1; junction <= junctionCount; junction++) first[junction] += first[junction - 1];
-  const steps = new Int32Array(first[junctionCount]);
+  const steps = sharedArray(Int32Array, first[junctionCount]);
   for (let step = tail.length - 1; step >= 0; step--) if (used[step >> 1]) steps[--first[tail[step]]] = step;
 
   const onward = new Uint16Array(junctionCount).map((_, junction) => first[junction + 1] - first[junction]);

@@ -1,3 +1,4 @@
+import { sharedArray } from '../shared-array';
 import { BARRED, type Landmarks, type ModeGraph, UNREACHED } from './street-graph';
 import { Sweep } from './sweep';
 
@@ -11,7 +12,7 @@ const MAX_UNITS = 2 ** 16 - 1;
  */
 export function measureLandmarks({ edges, exits, cost, component }: Omit<ModeGraph, 'landmarks'>): Landmarks {
   const { junctionCount } = edges;
-  const landmarks = { costs: new Uint16Array(junctionCount * LANDMARKS), unit: 1 };
+  const landmarks = { costs: sharedArray(Uint16Array, junctionCount * LANDMARKS), unit: 1 };
   const inLargest = component.findIndex((id, edge) => id === 1 && cost[2 * edge] + cost[2 * edge + 1] > 2 * BARRED);
   if (inLargest < 0) return landmarks;
 

@@ -16,6 +16,8 @@ export interface Coast {
 }
 
 const GRID_CELL_M = 1000;
+/** A coast is a line, so most cells are empty. */
+const CELLS_PER_SEGMENT = 8;
 
 /** How far inland a point is put, so that no rounding leaves it on the shoreline itself. */
 export const STEP_INLAND_M = 0.5;
@@ -31,11 +33,11 @@ export function buildCoast(rings: readonly Position[][], bounds: Box): Coast {
       return { from, to, isShore: !followsBounds(from, to) };
     }),
   );
-  const grid = buildGrid(segments.length, GRID_CELL_M, (box, at) => {
+  const stretch = (box: Box, at: number): void => {
     stretchBox(box, segments[at].from.x, segments[at].from.y);
     stretchBox(box, segments[at].to.x, segments[at].to.y);
-  });
-  return { bounds, segments, grid };
+  };
+  return { bounds, segments, grid: buildGrid(segments.length, GRID_CELL_M, stretch, CELLS_PER_SEGMENT) };
 }
 
 /** By the crossings of a ray to the east. A segment counts in the one cell where the ray meets it. */
