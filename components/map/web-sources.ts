@@ -22,7 +22,7 @@ const sourceOf = (features: Feature[]): { type: 'geojson'; data: FeatureCollecti
 
 /** The zoom from which a place is named, so that the map fills in as it is enlarged. */
 function zoomOf({ kind, population = 0 }: Place): number {
-  if (kind !== 'town') return kind === 'suburb' ? 11 : 12;
+  if (kind !== 'town') return kind === 'suburb' ? 9 : 11;
   return population > 100_000 ? 4 : population > 8000 ? 6 : population > 1500 ? 8 : 9;
 }
 

@@ -70,6 +70,8 @@ function areaNameLayer({ colors }: Theme): LayerSpecification {
       'text-size': ['interpolate', ['linear'], ['zoom'], 5.5, 9, 6.5, 11.5, 8, 15],
       'text-variable-anchor': ['center', 'top', 'bottom', 'right', 'left'],
       'text-padding': 0,
+      'text-max-width': 4,
+      'text-line-height': 1,
     },
     paint: { 'text-color': colors.brand, 'text-halo-color': colors.mapRegion, 'text-halo-width': 1.5 },
   });
@@ -136,10 +138,10 @@ export function styleOf(
     layers: [
       ...(tiles?.layers ?? []),
       ...groundLayers(theme, tiles !== null),
-      ...lineLayers(props, theme),
       ...(tiles ? [] : [placeLayer(theme)]),
       CLEARANCE_LAYER,
       ...(props.fit === 'region' ? [areaNameLayer(theme)] : []),
+      ...lineLayers(props, theme),
       ...markerLayers(theme),
     ],
   };

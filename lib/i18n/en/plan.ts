@@ -53,7 +53,7 @@ export const plan = {
   },
   refusal: {
     outside_coverage: 'Beyond our timetables',
-    unreachable: 'No road or path reaches this point',
+    unreachable: 'Out of reach',
     where: {
       from: 'Your start ({{place}}) is {{distance}} outside it.',
       to: 'Your destination ({{place}}) is {{distance}} outside it.',

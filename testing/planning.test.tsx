@@ -1,0 +1,222 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import * as Location from 'expo-location';
+import { Stack } from 'expo-router';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Linking, Platform, View } from 'react-native';
+
+import PlanRoute from '@/app/(tabs)/index';
+import PlaceSearchRoute from '@/app/place-search';
+import { searchJourneys } from '@/lib/api/journeys';
+import { fetchBoundaries, searchPlaces } from '@/lib/api/region';
+import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
+import { useConnection } from '@/providers/connection';
+import { useLocation } from '@/providers/location';
+import { useSavedPlaces } from '@/providers/saved-places';
+import { travellerLeft, useSession } from '@/providers/session';
+
+jest.mock('@/lib/api/journeys');
+jest.mock('@/lib/api/region');
+jest.mock('@/lib/device/files', () => ({ readFile: () => null, writeFile: jest.fn(), removeFile: jest.fn() }));
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(async () => null),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+const NOW = Date.parse('2027-06-01T08:00:00Z');
+const fife = { code: 'S12000047', name: 'Fife' };
+const town = (name: string, lat: number, lon: number, area = null) => ({
+  name,
+  lat,
+  lon,
+  area,
+  kind: 'town',
+  locality: null,
+});
+const [KIRKCALDY, KINROSS] = [town('Kirkcaldy', 56.11, -3.16, fife), town('Kinross', 56.205, -3.421)];
+
+const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const button = (name: string | RegExp) => screen.getByRole('button', { name });
+const lastQuery = () => jest.mocked(searchJourneys).mock.lastCall?.[0];
+
+async function press(name: string | RegExp) {
+  fireEvent.press(button(name));
+  await pass(10);
+}
+
+async function type(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Place, stop or postcode'), text);
+  await pass(200);
+}
+
+async function tapMap(latitude: number, longitude: number) {
+  fireEvent(screen.getByTestId('map'), 'press', { nativeEvent: { coordinate: { latitude, longitude } } });
+  await pass(0);
+}
+
+function deviceAt(latitude: number, longitude: number, accuracy = 10) {
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: { latitude, longitude, accuracy } });
+}
+
+async function open() {
+  renderRouter({
+    _layout: () => <Stack />,
+    index: PlanRoute,
+    'place-search': PlaceSearchRoute,
+    results: () => <View />,
+  });
+  jest.setSystemTime(NOW);
+  await pass(0);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  useSession.setState({ profile: null });
+  travellerLeft.emit('signed_out');
+  useLocation.setState(useLocation.getInitialState());
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted: true });
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true);
+  jest.mocked(searchJourneys).mockResolvedValue([]);
+  jest.mocked(searchPlaces).mockResolvedValue([KIRKCALDY]);
+  deviceAt(55.953, -3.188);
+});
+
+describe('location', () => {
+  it('starts from where the traveller is at the search, by the time then, after a night left open', async () => {
+    await open();
+    expect(button('From: Current location, City of Edinburgh')).toBeTruthy();
+    await tapMap(55.72, -2.77);
+    expect(button('To: Near Lauder, Scottish Borders')).toBeTruthy();
+
+    jest.setSystemTime(Date.parse('2027-06-02T06:30:00Z'));
+    deviceAt(56.11, -3.16);
+    await press('Search');
+    expect(lastQuery()).toMatchObject({ from: { lat: 56.11 }, time: expect.stringContaining('2027-06-02T06:30') });
+    expect(screen.getSearchParams()).toMatchObject({ from: 'Kirkcaldy', to: 'Lauder' });
+  });
+
+  it('leaves From blank when denied, and offers the settings', async () => {
+    jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted: false });
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    await open();
+    expect(button('From: Choose a start')).toBeTruthy();
+    await press('Open Settings');
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  it('says when location is off for the whole device', async () => {
+    jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false);
+    await open();
+    expect(screen.getByText('Location is off on this device')).toBeTruthy();
+  });
+
+  it('gives up on a fix after ten seconds, and a late one leaves a typed start alone', async () => {
+    let answer;
+    jest.mocked(Location.getCurrentPositionAsync).mockReturnValue(new Promise((resolve) => (answer = resolve)));
+    await open();
+    await pass(9900);
+    expect(button(/^From: Current location, Finding/)).toBeTruthy();
+    await pass(200);
+    expect(screen.getByText('We couldn’t find where you are')).toBeTruthy();
+
+    await press('From: Choose a start');
+    await type('kirk');
+    await press(/Kirkcaldy/);
+    answer({ coords: { latitude: 55.953, longitude: -3.188, accuracy: 10 } });
+    await pass(0);
+    expect(button('From: Kirkcaldy, Fife')).toBeTruthy();
+  });
+
+  it.each([
+    [55.953, -3.188, 3000, 'Your location is approximate', 'City of Edinburgh'],
+    [55.861, -3.752, 400, 'You are at the edge of the region', 'At the edge of West Lothian'],
+    [55.865, -4.258, 10, 'You are outside the region', '21 km outside the region'],
+  ])('at %d, %d to within %d m says "%s"', async (lat, lon, accuracy, notice, detail) => {
+    deviceAt(lat, lon, accuracy);
+    await open();
+    expect(screen.getByText(notice)).toBeTruthy();
+    expect(button(`From: Current location, ${detail}`)).toBeTruthy();
+  });
+});
+
+describe('place search', () => {
+  it('stays on the latest text when replies cross', async () => {
+    let answerKi;
+    jest.mocked(searchPlaces).mockReturnValueOnce(new Promise((resolve) => (answerKi = resolve)));
+    await open();
+    await press(/^To:/);
+    await type('ki');
+    await type('kirkc');
+    answerKi([KINROSS]);
+    await pass(0);
+    expect(screen.queryByText('Kinross')).toBeNull();
+    expect(screen.getByText('Kirkcaldy')).toBeTruthy();
+  });
+
+  it('puts saved places first, keeps their labels out of the link, and offers recent places before typing', async () => {
+    await open();
+    const saved = { id: 'a', label: 'Gran', name: 'Kirkcaldy Esplanade', lat: 56.107, lon: -3.158, area: fife };
+    act(() => useSavedPlaces.setState({ places: [saved] }));
+    await press(/^From:/);
+    await type('kirk');
+    expect(screen.getAllByText(/^(Gran|Kirkcaldy)$/).map(({ props }) => props.children)).toEqual(['Gran', 'Kirkcaldy']);
+    fireEvent.press(screen.getByText('Kirkcaldy'));
+    await pass(10);
+
+    await press(/^To:/);
+    expect(screen.getByText('Recent')).toBeTruthy();
+    await press(/^Gran/);
+    await press('Search');
+    expect(lastQuery()?.to).toEqual({ lat: 56.107, lon: -3.158 });
+    expect(JSON.stringify(screen.getSearchParams())).not.toMatch(/Gran|56\.107/);
+  });
+});
+
+describe('the form', () => {
+  it("takes a signed-in traveller's modes", async () => {
+    await open();
+    act(() => useSession.setState({ profile: { uid: 'u', defaultModes: ['bus', 'walk'] } }));
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  });
+
+  it("picks a time in the network's zone", async () => {
+    await open();
+    await tapMap(55.72, -2.77);
+    await press('When: Leave now');
+    fireEvent.press(screen.getByRole('radio', { name: 'Arrive by' }));
+    if (Platform.OS === 'android') await press(/Time$/);
+    const picker =
+      jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0] ?? screen.getByTestId('date-time-picker').props;
+    expect(picker.timeZoneName).toBe('Europe/London');
+    act(() => picker.onValueChange({}, new Date('2027-06-02T08:00:00Z')));
+    await press('Done');
+    expect(button('When: Arrive by 09:00 · Tomorrow')).toBeTruthy();
+    await press('Search');
+    expect(lastQuery()).toMatchObject({ time: '2027-06-02T08:00:00.000Z', timeType: 'arrive' });
+  });
+
+  it("refuses two ends outside without a request, until the server's own boundaries take one in", async () => {
+    deviceAt(55.865, -4.258);
+    await open();
+    await tapMap(KINROSS.lat, KINROSS.lon);
+    await press('Search');
+    expect(screen.getByText('Journeys must start or end in the region')).toBeTruthy();
+    expect(searchJourneys).not.toHaveBeenCalled();
+
+    const boundaries = JSON.parse(JSON.stringify(BUNDLED_BOUNDARIES));
+    boundaries.features[4].geometry.coordinates.push([
+      [
+        [-3.43, 56.2],
+        [-3.41, 56.2],
+        [-3.42, 56.21],
+        [-3.43, 56.2],
+      ],
+    ]);
+    jest.mocked(fetchBoundaries).mockResolvedValue({ boundaries, etag: '"2"' });
+    for (const online of [false, true]) act(() => useConnection.setState({ online }));
+    await press('Search');
+    expect(lastQuery()?.to).toEqual({ lat: KINROSS.lat, lon: KINROSS.lon });
+  });
+});
