@@ -43,6 +43,7 @@ export const stationSchema = z.object({
   name: text.pipe(z.string().min(1).max(200)),
   lat: numeric.pipe(z.number().min(-90).max(90)),
   lon: numeric.pipe(z.number().min(-180).max(180)),
+  capacity: count.nullish().catch(null),
   is_virtual_station: flag.nullish(),
   is_valet_station: flag.nullish(),
 });

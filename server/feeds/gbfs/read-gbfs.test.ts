@@ -89,7 +89,13 @@ describe('hire stations', () => {
     ['not installed, as text', { status: { is_installed: 'false' } }, 0, 0],
     ['version 3 counts', { status: { num_bikes_available: undefined, num_vehicles_available: 4 } }, 4, 3],
     ['a virtual bay', { station: { is_virtual_station: true }, status: { num_docks_available: undefined } }, 2, 6],
-    ['a full virtual bay', { station: { is_virtual_station: true }, status: { num_docks_available: 0 } }, 2, 0],
+    ['a virtual bay of no docks', { station: { is_virtual_station: true }, status: { num_docks_available: 0 } }, 2, 6],
+    [
+      'a full virtual bay',
+      { station: { is_virtual_station: true, capacity: 8 }, status: { num_docks_available: 0 } },
+      2,
+      0,
+    ],
     ['docks that are not counted', { status: { num_docks_available: undefined } }, 2, 0],
     ['scooters among the bikes', { types: TYPES, status: { num_bikes_available: 6, ...available(0, 1, 5) } }, 1, 3],
     [

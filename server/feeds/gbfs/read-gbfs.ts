@@ -94,7 +94,8 @@ class Vehicles {
 
 function docksAt(station: Station, status: Status, vehicles: Vehicles): number | null {
   if (!status.is_installed || !status.is_returning) return 0;
-  if (station.is_valet_station) return null;
+  const hasNoDocks = station.is_virtual_station && !station.capacity && !status.num_docks_available;
+  if (hasNoDocks || station.is_valet_station) return null;
   if (status.vehicle_docks_available?.length) {
     const fitting = status.vehicle_docks_available.filter((docks) =>
       docks.vehicle_type_ids.some((typeId) => vehicles.suits(typeId)),

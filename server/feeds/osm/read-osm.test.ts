@@ -71,13 +71,13 @@ describe('readOsm', () => {
     expect(map.route('drive', 'TA')?.distanceM).toBe(1000);
   });
 
-  it('estimates a drive that the edge of the extract makes absurd or impossible', async () => {
+  it('estimates a route that the edge of the extract makes absurd or impossible', async () => {
     const drawing = `A   B${'\n'.repeat(20)}C   D${' '.repeat(60)}E${' '.repeat(60)}F`;
     const map = await new StreetMap(drawing, { ACDB: STREET, EF: STREET }).load();
     expect(map.route('drive', 'AB')).toMatchObject({ estimated: true, distanceM: 284 });
     expect(map.via('drive', 'AF')).toBe('estimate');
     expect(map.via('drive', 'AD')).toBe('ACD');
-    expect(map.via('walk', 'AB')).toBe('ACDB');
+    expect(map.via('walk', 'AB')).toBe('estimate');
   });
 
   it('works where there is nothing to drive on', async () => {

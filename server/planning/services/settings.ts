@@ -122,4 +122,3 @@ export const serviceSettingsSchema = z.object({
   car: ownCarSchema.prefault({}),
 });
 export type ServiceSettings = z.output<typeof serviceSettingsSchema>;
-export type ServiceSettingsInput = z.input<typeof serviceSettingsSchema>;

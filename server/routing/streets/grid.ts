@@ -19,7 +19,7 @@ export interface Grid {
   items: Int32Array;
 }
 
-export function emptyBox(): Box {
+function emptyBox(): Box {
   return { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
 }
 

@@ -1,9 +1,10 @@
-import type { LatLon } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
 
 import { type Snap, snapToStreet } from './graph/snap';
 import { snappedPoint } from './graph/trail-path';
 import { boxHolds } from './grid';
 import { Footing } from './land/footing';
+import { metresPerDegreeOfLongitude } from './land/plane';
 import type { StreetData } from './street-data';
 import type { StreetMode } from './street-route';
 
@@ -11,8 +12,8 @@ import type { StreetMode } from './street-route';
 export const ROADSIDE_M = 150;
 /** Further than this from any street, a point is taken to be where none are loaded. */
 const OPEN_COUNTRY_M = 1500;
-/** Of latitude: about 700 m. */
-const EDGE_DEGREES = 0.006;
+/** This near the edge of an extract, the best way may well leave it. */
+const EDGE_M: Record<StreetMode, number> = { walk: 200, cycle: 200, drive: 700 };
 
 /** A point, with where it stands on the land and joins the streets. Each is worked out once, when first wanted. */
 export class Spot implements LatLon {
@@ -37,12 +38,15 @@ export class Spot implements LatLon {
     return this.knownFooting;
   }
 
-  get isAtExtractEdge(): boolean {
+  isAtExtractEdge(mode: StreetMode): boolean {
     const { graph } = this.data;
     if (!graph) return false;
     const { west, south, east, north } = graph.bounds;
     const { lat, lon } = this;
-    return Math.min(lat - south, north - lat, (lon - west) / 2, (east - lon) / 2) < EDGE_DEGREES;
+    return (
+      Math.min(lat - south, north - lat) * METRES_PER_DEGREE < EDGE_M[mode] ||
+      Math.min(lon - west, east - lon) * metresPerDegreeOfLongitude(lat) < EDGE_M[mode]
+    );
   }
 
   /** Null where the mode has no streets loaded. */

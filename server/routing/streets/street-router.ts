@@ -16,12 +16,12 @@ export interface SiteTrip extends Travel {
 /** Enough for the points of one search, which asks about each of them many times. */
 const RECENT_SPOTS = 256;
 
-/** A drive at an extract's edge that takes longer than this is going round a road that the extract lacks. */
+/** A route at an extract's edge that takes longer than this is going round a street that the extract lacks. */
 const DETOUR_FACTOR = 3;
 const DETOUR_ALLOWANCE_SEC = 300;
 
 function mayBeCutOff(mode: StreetMode, from: Spot, to: Spot): boolean {
-  return mode === 'drive' && from.isAtExtractEdge && to.isAtExtractEdge;
+  return from.isAtExtractEdge(mode) && to.isAtExtractEdge(mode);
 }
 
 /** Routes on the loaded streets where they join two points, and by estimate over land elsewhere. Keep one a thread. */
