@@ -15,6 +15,7 @@ import { dayAndTime } from '@/components/booking/words';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
+import { SampleNotice } from '@/components/ui/SampleNotice';
 import { Screen } from '@/components/ui/Screen';
 import { hasPickup } from '@/lib/domain/mode';
 import { orderedLegs } from '@/lib/domain/order';
@@ -26,7 +27,7 @@ import { usePageAccess } from '@/providers/page-access';
 import { refreshPassengers, usePassengers } from '@/providers/passengers';
 import { pay } from '@/providers/payment';
 import { changeOrder, ensurePriced, priceOrder, usePricing } from '@/providers/pricing';
-import { useNow } from '@/providers/service';
+import { useNow, useService } from '@/providers/service';
 import { useSession } from '@/providers/session';
 import { useRefreshWhileShown } from '@/providers/while-shown';
 
@@ -69,6 +70,7 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const online = useOnline();
+  const sample = useService((state) => state.info?.sampleTimetables);
   const now = useNow(60_000);
   const { pricing } = usePricing();
   const { passengers } = usePassengers();
@@ -106,6 +108,7 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
       title={t('booking.checkout.title')}
       subtitle={draft.toName ? t('booking.between', { from: when, to: draft.toName }) : when}
       onBack={onBack}
+      banner={sample && <SampleNotice />}
       footer={footer}
     >
       {pricing.is === 'gone' && (
@@ -120,7 +123,7 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
       )}
       {pricing.is !== 'gone' && pricing.is !== 'changed' && (
         <>
-          <OrderCard order={draft} quote={quote} onChange={(change) => !passenger.busy && changeOrder(change)} />
+          <OrderCard order={draft} pricing={pricing} onChange={(change) => !passenger.busy && changeOrder(change)} />
           <PassengerCard
             passenger={passenger}
             rules={rules}

@@ -239,11 +239,11 @@ test.describe('with no network', () => {
     await expect(button(page, 'Cancel booking')).toBeHidden();
     await button(page, 'Back').click();
     await openTab(page, 'Plan');
-    await expect(shown(page, 'No connection')).toBeVisible();
+    await expect(page.getByRole('status').filter({ hasText: 'No connection' })).toContainText('Searching needs');
 
     await context.unrouteAll();
     await context.setOffline(false);
-    await expect(shown(page, 'No connection')).toBeHidden();
+    await expect(shown(page, 'No connection')).toHaveCount(0);
 
     const other = { ...SEONAID, displayName: 'Łucja', email: 'lucja@example.com' };
     await register(server, other);

@@ -44,7 +44,7 @@ export function useSchemaForm<Typed extends FieldValues, Checked>(
       await onSubmit(values);
     } catch (error) {
       const field = refusalOf(error)?.field?.split('.').pop();
-      if (!field || !(field in form.getValues())) throw error;
+      if (!field || form.getValues(field as Path<Typed>) === undefined) throw error;
       form.setError(field as Path<Typed>, { message: failureMessage(error) }, { shouldFocus: true });
     }
   }

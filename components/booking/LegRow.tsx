@@ -51,5 +51,5 @@ export function LegRow({ leg, ends, price, aside, detail, outdated, trailing }: 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   words: { flex: 1 },
-  trailing: { marginTop: -10, marginRight: -space.xl + space.xs },
+  trailing: { marginTop: -10, marginHorizontal: -space.sm },
 });

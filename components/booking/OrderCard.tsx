@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Quote, QuotedLeg } from '@/lib/domain/booking';
-import type { Leg } from '@/lib/domain/journey';
-import { isSearchedParty, orderedLegs, type Order } from '@/lib/domain/order';
+import type { Leg, PriceLine } from '@/lib/domain/journey';
+import { isSearchedParty, orderedLegs, type Order, type Pricing } from '@/lib/domain/order';
 import type { Party } from '@/lib/domain/party';
 import { priceOf } from '@/lib/domain/price';
 import { formatPence, formatPrice } from '@/lib/format/amounts';
+import { joinFacts } from '@/lib/format/journey';
+import { formatParty } from '@/lib/format/words';
 import { t } from '@/lib/i18n';
 
 import { Card } from '../ui/Card';
@@ -20,24 +22,28 @@ import { quotedPrice, rideName, ridesOf, type Ends } from './words';
 
 interface Props {
   order: Order & Ends;
-  /** Null while there is no firm price. */
-  quote: Quote | null;
+  pricing: Pricing;
   onChange: (change: { party?: Party; skippedLegIds?: string[] }) => void;
 }
 
+/** "Single: 2 adults, 1 child". */
 function fareTypes({ priceLines }: QuotedLeg): string {
-  return priceLines
-    .flatMap(({ kind, name, quantity }) => {
-      if (kind !== 'adult' && kind !== 'child' && kind !== 'bus_pass') return [];
-      const rider = t(`booking.checkout.fares.${kind}`);
-      const named = name && !name.toLowerCase().includes(rider.toLowerCase()) ? `${rider}, ${name}` : (name ?? rider);
-      return t('booking.checkout.fareLine', { quantity, name: named });
-    })
-    .join(' · ');
+  const fares = [...new Set(priceLines.map((line) => line.name))].map((name) => {
+    const count = (kind: PriceLine['kind']): number =>
+      priceLines.reduce((sum, line) => sum + (line.name === name && line.kind === kind ? line.quantity : 0), 0);
+    const party = formatParty({ adults: count('adult'), children: count('child'), busPass: count('bus_pass') });
+    return party && name ? t('booking.checkout.fareLine', { name, party }) : party;
+  });
+  return joinFacts(...fares);
 }
 
-export function OrderCard({ order, quote, onChange }: Props): ReactElement {
+export function OrderCard({ order, pricing, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  // The last fares stay until the next arrive, so that the steppers don't jump under the thumb.
+  const [quote, setQuote] = useState<Quote | null>(null);
+  const firm = pricing.is === 'quoted' ? pricing.quote : null;
+  if (pricing.is !== 'pricing' && firm !== quote) setQuote(firm);
+
   const ordered = orderedLegs(order);
   const rides = ridesOf(order.journey);
   const canSkip = rides.filter((leg) => leg.bookable).length > 1;
@@ -84,7 +90,7 @@ export function OrderCard({ order, quote, onChange }: Props): ReactElement {
       <Divider />
       <View accessible role="status" aria-live="polite" style={styles.total}>
         <Text variant="heading">{t('booking.checkout.total')}</Text>
-        <Text variant="heading">{quote ? formatPence(quote.totalPence) : '…'}</Text>
+        <Text variant="heading">{firm ? formatPence(firm.totalPence) : '…'}</Text>
       </View>
     </Card>
   );

@@ -48,7 +48,7 @@ export function StatusCard({ booking, now }: { booking: Booking; now: number }):
         </Text>
       </View>
       <Text>{explanation(booking, now)}</Text>
-      {aboutMoney && <Text bold>{aboutMoney}</Text>}
+      {aboutMoney && <Text>{aboutMoney}</Text>}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/lib/domain/booking';
 import type { Contact } from '@/lib/domain/contact';
-import { canEditContact } from '@/lib/domain/trips';
+import { canEditContact, partsToHand } from '@/lib/domain/trips';
 
 import { usePhoneRules } from '../account/phone-rules';
 import { Banner } from '../ui/Banner';
@@ -18,7 +18,7 @@ interface Props {
   onChangeContact: (contact: Contact) => Promise<void>;
 }
 
-/** What the traveller needs on the day, in the order of travel. All of it comes from the copy on the device. */
+/** What the traveller needs on the day. All of it comes from the copy on the device. */
 export function TravelPapers({ booking, now, online, onChangeContact }: Props): ReactElement | null {
   const { t } = useTranslation();
   const rules = usePhoneRules();
@@ -26,12 +26,9 @@ export function TravelPapers({ booking, now, online, onChangeContact }: Props): 
   if (booking.status !== 'confirmed') return null;
 
   const onEdit = online && canEditContact(booking, now) ? (): void => setEditing(true) : undefined;
-  const cancelledFirst = [...booking.parts].sort(
-    (a, b) => Number(b.status === 'cancelled') - Number(a.status === 'cancelled'),
-  );
   return (
     <>
-      {cancelledFirst.map((part) => {
+      {partsToHand(booking, now).map((part) => {
         const { operatorName: operator, notice } = part;
         if (part.status === 'cancelled') {
           return (

@@ -1,5 +1,5 @@
-import type { Booking, Pickup } from './booking';
-import { HOUR_MS } from './instant';
+import type { Booking, BookingPart, Pickup } from './booking';
+import { HOUR_MS, MINUTE_MS } from './instant';
 import { MODES } from './mode';
 import type { UserProfile } from './profile';
 import { queryFinding } from './recheck';
@@ -7,10 +7,16 @@ import type { Search } from './search-link';
 
 /** A late bus must not move its ticket out of reach. */
 const UPCOMING_AFTER_ARRIVAL_MS = 3 * HOUR_MS;
+/** A ticket is still wanted first for this long after its ride. */
+const TO_THE_BARRIER_MS = 15 * MINUTE_MS;
 
 export function isUpcoming({ status, journeySnapshot }: Booking, nowMs: number): boolean {
   const live = status === 'confirmed' || status === 'pending';
   return live && nowMs < Date.parse(journeySnapshot.arriveAt) + UPCOMING_AFTER_ARRIVAL_MS;
+}
+
+function isBehind({ arriveAt }: { arriveAt: string }, nowMs: number): boolean {
+  return nowMs > Date.parse(arriveAt) + TO_THE_BARRIER_MS;
 }
 
 function departMs(booking: Booking): number {
@@ -29,18 +35,24 @@ export function sortTrips(bookings: readonly Booking[], nowMs: number): { upcomi
 /** The trip whose tickets are wanted: the one under way or next to leave, or else the one that has just ended. */
 export function currentTrip(upcoming: readonly Booking[], nowMs: number): Booking | undefined {
   const confirmed = upcoming.filter((booking) => booking.status === 'confirmed');
-  const stillToArrive = (booking: Booking): boolean =>
-    Date.parse(booking.journeySnapshot.arriveAt) + HOUR_MS / 4 > nowMs;
-  return confirmed.find(stillToArrive) ?? confirmed.at(-1);
+  return confirmed.find(({ journeySnapshot }) => !isBehind(journeySnapshot, nowMs)) ?? confirmed.at(-1);
 }
 
-function awaitsOperator({ status, cancelling, refundDuePence, parts }: Booking): boolean {
-  return status === 'pending' || cancelling || refundDuePence > 0 || parts.some((part) => part.contactUndelivered);
+/** Bad news first, then the order of travel, with the rides that are over at the end. */
+export function partsToHand({ parts, journeySnapshot }: Booking, nowMs: number): BookingPart[] {
+  const rank = ({ status, legs }: BookingPart): number => {
+    if (status === 'cancelled') return 0;
+    const rides = journeySnapshot.legs.filter(({ id }) => legs.some(({ legId }) => legId === id));
+    return rides.every((ride) => isBehind(ride, nowMs)) ? 2 : 1;
+  };
+  return [...parts].sort((a, b) => rank(a) - rank(b));
 }
 
 /** How often to ask after these bookings. An operator can cancel or move a trip until it is over. */
 export function pollEveryMs(bookings: readonly Booking[], nowMs: number): number | undefined {
-  if (bookings.some(awaitsOperator)) return 3000;
+  if (bookings.some(({ status, cancelling }) => status === 'pending' || cancelling)) return 3000;
+  const undelivered = bookings.flatMap(({ parts }) => parts).some((part) => part.contactUndelivered);
+  if (undelivered || bookings.some(({ refundDuePence }) => refundDuePence > 0)) return 10_000;
   return bookings.some((booking) => isUpcoming(booking, nowMs)) ? 30_000 : undefined;
 }
 

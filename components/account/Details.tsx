@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/lib/theme';
+
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { NeedsField, ReachByField } from './choices';
+import type { DetailsForm } from './details-form';
+import { NameField, PhoneField } from './fields';
+import { FailureNotice } from './Notice';
+import type { PhoneRules } from './phone-rules';
+import { Section } from './Section';
+
+export function DetailsFields({ details, rules }: { details: DetailsForm; rules: PhoneRules }): ReactElement {
+  const { t } = useTranslation();
+  const { form, run, busy, edited } = details;
+  const typing = { readOnly: busy, onSubmitEditing: (): void => (edited ? run() : undefined) };
+  return (
+    <FormProvider {...form}>
+      <Section title={t('account.details.title')}>
+        <NameField name="displayName" {...typing} />
+        <PhoneField rules={rules} hint={t('account.details.phoneHint')} {...typing} />
+      </Section>
+      <Section title={t('account.details.reach')}>
+        <ReachByField />
+        <NeedsField label={t('account.details.needs')} hint={t('account.details.needsHint')} />
+      </Section>
+    </FormProvider>
+  );
+}
+
+/** Stays in view while there is something to save, and for a moment after. */
+export function SaveBar({ details }: { details: DetailsForm }): ReactElement {
+  const { t } = useTranslation();
+  const { run, busy, edited, failure, discard } = details;
+  if (!edited) return <Banner tone="success" message={t('account.details.saved')} />;
+  return (
+    <>
+      <FailureNotice title={t('account.details.notSaved')} message={failure} />
+      <View style={styles.buttons}>
+        <Button label={t('account.details.save')} busy={busy} onPress={run} style={styles.save} />
+        <Button
+          kind="quiet"
+          label={t('account.details.discard')}
+          disabled={busy}
+          onPress={discard}
+          style={styles.discard}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  save: { flexGrow: 3, maxWidth: '100%' },
+  discard: { flexGrow: 1, maxWidth: '100%' },
+});
