@@ -84,14 +84,14 @@ function CompareScreen({
 
   const opens = letters.map((letter, index) => ({
     label: t('compare.open', { letter }),
-    onPress: () => router.push(openOptions(search, [found[index]])),
+    onPress: () => router.navigate(openOptions(search, [found[index]])),
   }));
   const books = letters.map((letter, index) =>
     canBeBooked(options[index])
       ? {
           label: t('compare.book', { letter }),
           disabled: !online,
-          onPress: () => router.push(bookOption(search, found[index])),
+          onPress: () => router.navigate(bookOption(search, found[index])),
         }
       : null,
   );

@@ -70,7 +70,7 @@ function JourneyScreen({
   const failure = pointOfFailure(option);
 
   function replan(): void {
-    if (failure) router.push(startSearch(replanSearch(search, signed, failure)));
+    if (failure) router.navigate(startSearch(replanSearch(search, signed, failure)));
   }
 
   return (
@@ -106,7 +106,7 @@ function JourneyScreen({
             <Button
               label={t('journey.book')}
               disabled={!online}
-              onPress={() => router.push(bookOption(search, found[0]))}
+              onPress={() => router.navigate(bookOption(search, found[0]))}
             />
           )
         )

@@ -1,4 +1,4 @@
-import { mdiSwapHorizontal } from '@mdi/js';
+import { mdiSwapHorizontal, mdiWifiOff } from '@mdi/js';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +29,7 @@ import type { Search } from '@/lib/domain/search-link';
 import { endsTitle, placeName, searchSubtitle } from '@/lib/format/journey';
 import { optionLine } from '@/lib/format/share-text';
 import { useComparedWays } from '@/providers/comparison';
+import { useOnline } from '@/providers/connection';
 import { useGoBack } from '@/providers/go-back';
 import { openOptions } from '@/providers/opened';
 import { useAtlas, useMapBase } from '@/providers/region-store';
@@ -87,6 +88,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   const goBack = useGoBack();
   const { wide } = useLayout();
   const nowMs = useNow(MINUTE_MS);
+  const online = useOnline();
   const sample = useSampleNotice();
   const [working, setWorking] = useState<Assessment | null>(null);
 
@@ -105,7 +107,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
     return {
       onOpen: (option) => {
         store.chooseDeparture(search, signed(option)[0]);
-        router.push(openOptions(search, signed(option)));
+        router.navigate(openOptions(search, signed(option)));
       },
       onTogglePick: (option) => store.togglePick(search, signed(option)[0]),
       onChoose: (option, insteadOf) => store.chooseDeparture(search, signed(option)[0], insteadOf.journey.id),
@@ -149,12 +151,13 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
           <PickBar
             count={picked.length}
             elsewhere={pickedIds.filter((id) => !journeys.some((journey) => journey.id === id)).length}
-            onCompare={() => router.push(openOptions(search, picked))}
+            onCompare={() => router.navigate(openOptions(search, picked))}
             onClear={() => store.clearPicks(search)}
           />
         )
       }
     >
+      {page && !failure && !online && <Banner tone="warning" icon={mdiWifiOff} message={t('journey.offline')} />}
       {page && failure && (
         <Banner
           tone="danger"

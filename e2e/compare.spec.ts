@@ -178,13 +178,16 @@ test('the keyboard alone can swap the ends, tick an option and open it', async (
   await expect(tick(page, /^Compare /)).toBeChecked();
   await page.keyboard.press('Shift+Tab');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('list', { name: 'Steps of the journey' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^\d\d:\d\d–/ })).toBeFocused();
+  await page.goBack();
+  await expect(cards(page).first()).toBeFocused();
 });
 
-test('a search that fails offers a retry, and a damaged link says so', async ({ page }) => {
-  await page.route('**/journeys/search', (route) => route.abort(), { times: 1 });
+test('a search without a connection recovers by itself, and a damaged link says so', async ({ page }) => {
+  await page.route('**/journeys/search', (route) => route.abort());
   await page.goto(TO_MELROSE);
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await page.unroute('**/journeys/search');
   await expect(cards(page).first()).toBeVisible();
 
   await page.goto('/journey?from=Edinburgh&fromAt=55.95');

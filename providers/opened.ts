@@ -13,8 +13,9 @@ import {
 import { publicEnd, queryFor, searchFromLink, type LinkParams, type Search } from '@/lib/domain/search-link';
 
 import { beginCheckout } from './checkout';
+import { useRecovery, type Failure } from './failure';
 import { supersedeLive } from './live';
-import type { Failure, Found } from './results';
+import type { Found } from './results';
 import { refreshService, serverNow } from './service';
 import { travellerLeft } from './session';
 
@@ -96,5 +97,6 @@ export function useOpened(params: LinkParams): Opened | null | undefined {
   useEffect(() => {
     if (focused && link && search && !opened) void reopen(link, search, picks);
   });
+  useRecovery(opened?.failure);
   return opened;
 }

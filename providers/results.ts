@@ -12,6 +12,7 @@ import type { Mode } from '@/lib/domain/mode';
 import type { JourneyQuery } from '@/lib/domain/query';
 import { queryFor, searchFromLink, searchQueryString, type LinkParams, type Search } from '@/lib/domain/search-link';
 
+import { useRecovery, type Failure } from './failure';
 import { supersedeLive } from './live';
 import { refreshService, serverNow } from './service';
 import { travellerLeft } from './session';
@@ -20,12 +21,6 @@ import { travellerLeft } from './session';
 export interface Found {
   journey: JourneyOption;
   query: JourneyQuery;
-}
-
-/** Why a request failed, and how to make it again. */
-export interface Failure {
-  error: unknown;
-  retry: () => void;
 }
 
 /** One search, and everything that the traveller has done with its results. */
@@ -119,6 +114,7 @@ export function useResults(params: LinkParams): Results | null | undefined {
     // A link may open the app before it has heard the server's time.
     if (focused && search && !results) begin(search, refreshService());
   });
+  useRecovery(results?.failure);
   return results;
 }
 

@@ -43,6 +43,9 @@
         outline: 2px solid var(--brand);
         outline-offset: 1px;
       }
+      h1:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,4 @@
-// Loaded before anything replaces the global Date, or it silently gives UTC.
-import '@date-fns/tz';
-
+import type { ReactElement } from 'react';
 import { setI18n } from 'react-i18next';
 
 import { i18n } from '@/lib/i18n';
@@ -19,11 +17,14 @@ jest.mock('react-native-maps', () => {
     fitToCoordinates = jest.fn();
     animateToRegion = jest.fn();
     animateCamera = jest.fn();
-    render() {
+    render(): ReactElement {
       return <View testID="map" {...this.props} />;
     }
   }
-  const overlay = (testID: string) => (props: object) => <View testID={testID} {...props} />;
+  const overlay = (testID: string): ((props: object) => ReactElement) =>
+    function Overlay(props) {
+      return <View testID={testID} {...props} />;
+    };
   return {
     __esModule: true,
     default: MapView,

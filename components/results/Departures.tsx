@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,6 @@ import type { Assessment } from '@/lib/domain/comparison/assessment';
 import { isSketched } from '@/lib/domain/comparison/path';
 import { hasTimetable } from '@/lib/domain/comparison/table';
 import type { Way } from '@/lib/domain/comparison/ways';
-import { joinFacts } from '@/lib/format/journey';
 import { CELLS } from '@/lib/format/table-cells';
 import { formatClockAfter } from '@/lib/format/time';
 import { space } from '@/lib/theme';
@@ -17,8 +16,13 @@ import { TextLink } from '../ui/TextLink';
 
 const FIRST_FEW = 3;
 
+interface Props {
+  way: Way;
+  onChoose: (option: Assessment, insteadOf: Assessment) => void;
+}
+
 /** The other departures of a way. Choosing one puts it on the card. */
-export function Departures({ way, onChoose }: { way: Way; onChoose: (option: Assessment) => void }): ReactElement {
+export const Departures = memo(function Departures({ way, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const { largeText } = useLayout();
   const [expanded, setExpanded] = useState(false);
@@ -31,7 +35,7 @@ export function Departures({ way, onChoose }: { way: Way; onChoose: (option: Ass
   const howOften = CELLS.runs(shown, shown.departMs);
   const alone = hasTimetable(shown)
     ? howOften && t('results.runs', { howOften })
-    : joinFacts(t('results.noTimetable'), isSketched(shown.journey) && t('results.estimated'));
+    : t(isSketched(shown.journey) ? 'results.estimated' : 'results.noTimetable');
   const lead = others.length > 0 ? t('results.alsoAt') : alone;
 
   return (
@@ -46,7 +50,7 @@ export function Departures({ way, onChoose }: { way: Way; onChoose: (option: Ass
             key={option.journey.id}
             label={time}
             aria-label={t('results.showDeparture', { time })}
-            onPress={() => onChoose(option)}
+            onPress={() => onChoose(option, shown)}
           />
         );
       })}
@@ -59,10 +63,10 @@ export function Departures({ way, onChoose }: { way: Way; onChoose: (option: Ass
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   loose: { columnGap: space.md },
-  lead: { flexShrink: 1, marginRight: space.xs },
+  lead: { flexShrink: 1, marginRight: space.xs, paddingVertical: space.sm },
 });

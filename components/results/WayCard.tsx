@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
-import { worstChange } from '@/lib/domain/comparison/timing';
 import type { ComparedWay } from '@/lib/domain/comparison/ways';
-import { badgeLabels, provisoText, riskText, spokenWay, tradeOffText } from '@/lib/format/comparison';
-import { changesText, co2Text, joinFacts, optionName } from '@/lib/format/journey';
-import { daysLater, formatDay, formatDuration, formatTimeRange } from '@/lib/format/time';
+import { badgeLabels, provisoText, spokenWay, tradeOffText } from '@/lib/format/comparison';
+import { optionName } from '@/lib/format/journey';
+import { daysLater, formatDay } from '@/lib/format/time';
 import { radius, space, TARGET } from '@/lib/theme';
 
 import { LiveBadge } from '../journey/LiveBadge';
-import { RiskNote } from '../journey/RiskNote';
 import { Badge } from '../ui/Badge';
 import { Checkbox } from '../ui/Checkbox';
 import { IconButton } from '../ui/IconButton';
@@ -20,10 +18,8 @@ import { Text } from '../ui/Text';
 import { makeStyles, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { Departures } from './Departures';
-import { LegStrip } from './LegStrip';
-import { PriceTag } from './PriceTag';
 import type { TimeAxis } from './time-axis';
-import { TimeBar } from './TimeBar';
+import { WayFacts } from './WayFacts';
 
 export interface WayActions {
   onOpen: (option: Assessment) => void;
@@ -58,7 +54,6 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
   const weighed = tradeOff && tradeOffText(tradeOff);
   // With nothing else to head the card, the trade-off moves up, which saves a line.
   const headline = proviso ?? (labels.length === 0 ? weighed : null);
-  const risk = riskText(shown);
 
   return (
     <View role="listitem" style={[styles.card, picked && styles.picked]}>
@@ -79,30 +74,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
             </Text>
           )}
         </View>
-        <View style={styles.spread}>
-          <View style={styles.times}>
-            <Text variant="title" style={shown.disruption === 'cancelled' && styles.struck}>
-              {formatTimeRange(shown.departMs, shown.arriveMs)}
-            </Text>
-            <Text variant="label" tone="muted">
-              {formatDuration(shown.durationMin)}
-            </Text>
-          </View>
-          <PriceTag price={shown.price} />
-        </View>
-        <View style={styles.spread}>
-          <LegStrip legs={journey.legs} />
-          <Text variant="caption" tone="muted">
-            {joinFacts(changesText(journey), co2Text(journey))}
-          </Text>
-        </View>
-        <TimeBar legs={shown.legs} axis={axis} />
-        {weighed && weighed !== headline && (
-          <Text variant="caption" tone="muted">
-            {weighed}
-          </Text>
-        )}
-        {risk && <RiskNote change={shown.disruption === 'cancelled' ? null : worstChange(shown.changes)} text={risk} />}
+        <WayFacts option={shown} tradeOff={weighed === headline ? null : weighed} {...axis} />
       </Touchable>
       <View style={styles.pick}>
         <Checkbox
@@ -115,7 +87,7 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
         />
       </View>
       <View style={styles.foot}>
-        <Departures way={way} onChoose={(option) => actions.onChoose(option, shown)} />
+        <Departures way={way} onChoose={actions.onChoose} />
         <IconButton
           icon={mdiCalculatorVariantOutline}
           size={20}
@@ -142,17 +114,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingRight: TARGET - space.md,
   },
   beforeCaption: { paddingRight: 92 },
-  spread: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-    rowGap: space.xs,
-  },
-  times: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   shrink: { flexShrink: 1 },
-  struck: { textDecorationLine: 'line-through' },
   pick: { position: 'absolute', top: 0, right: 0 },
   foot: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs, marginBottom: -2, paddingLeft: space.md },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_COMPARED } from '@/lib/domain/comparison/table';
@@ -18,15 +18,19 @@ interface Props {
   actions: WayActions;
 }
 
+const FIRST_CARDS = 4;
+
 export function WayList({ ways, pickedIds, ...shared }: Props): ReactElement {
   const { textScale } = useLayout();
+  // The cards that fill the screen are drawn first, and the rest a moment later.
+  const count = useDeferredValue(Infinity, FIRST_CARDS);
   const axis = axisOf(ways.map(({ shown }) => shown));
 
   return (
     <View>
       <TimeRuler axis={axis} />
       <View role="list" style={styles.list}>
-        {ways.map((way, index) => (
+        {ways.slice(0, count).map((way, index) => (
           <WayCard
             key={way.key}
             way={way}

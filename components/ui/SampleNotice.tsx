@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { space } from '@/lib/theme';
@@ -6,11 +7,12 @@ import { space } from '@/lib/theme';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 
-export function SampleNotice({ text }: { text: string }): ReactElement {
+export function SampleNotice({ text }: { text?: string }): ReactElement {
+  const { t } = useTranslation();
   return (
     <View style={useStyles().strip}>
       <Text variant="caption" tone="warning" center>
-        {text}
+        {text ?? t('common.sampleNotice')}
       </Text>
     </View>
   );

@@ -11,7 +11,7 @@ import type { JourneyQuery } from '../domain/query';
 import { t } from '../i18n';
 import { formatDistance, formatPence, formatPrice } from './amounts';
 import { changesText, changeText, co2Text, legMinutes, mainLegs, serviceName, troubleText, wayName } from './journey';
-import { formatClockAfter, formatDuration, formatWhen, spokenDuration } from './time';
+import { formatClock, formatClockAfter, formatDuration, formatWhen, spokenDuration } from './time';
 import { formatList, modeName } from './words';
 
 export function optionLetter(index: number): string {
@@ -50,8 +50,9 @@ function yardstickName(journey: JourneyOption): string {
 }
 
 /** "£10.40 less, 1 h 3 longer than the train". */
-export function tradeOffText({ against, price, minutes }: TradeOff, duration = formatDuration): string {
-  const way = yardstickName(against.journey);
+export function tradeOffText({ against, hasLookalike, price, minutes }: TradeOff, duration = formatDuration): string {
+  const name = yardstickName(against.journey);
+  const way = hasLookalike ? t('results.optionName', { way: name, time: formatClock(against.departMs) }) : name;
   const amount = price && t(`results.precision.${price.precision}`, { amount: formatPence(Math.abs(price.pence)) });
   const differences = [
     amount && price.pence !== 0 && t(`results.tradeOff.${price.pence < 0 ? 'less' : 'more'}`, { amount }),

@@ -1,38 +1,61 @@
 import { TZDate } from '@date-fns/tz';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
+import { DAY_MS } from '../domain/instant';
 import { t } from '../i18n';
 
 /** An ISO 8601 string, or milliseconds since the epoch. */
 type Moment = string | number;
 
+function clockFaceIn(timeZone: string): Intl.DateTimeFormat {
+  const two = '2-digit';
+  return new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    day: two,
+    month: two,
+    year: 'numeric',
+    hour: two,
+    minute: two,
+    hour12: false,
+  });
+}
+
 let timeZone = 'Europe/London';
+let clockFace = clockFaceIn(timeZone);
 
 /** Every time on every screen is in the network's zone, whatever the device's. The server names it. */
 export function setNetworkTimeZone(zone: string): void {
   timeZone = zone;
+  clockFace = clockFaceIn(zone);
 }
 
 export function networkTimeZone(): string {
   return timeZone;
 }
 
+/** For the web alone: `TZDate` asks `Intl` for offsets in a form that Hermes does not give. */
 export function inNetworkZone(moment: Moment): TZDate {
   return new TZDate(new Date(moment).getTime(), timeZone);
 }
 
+/** The minute, moved so that it reads in UTC as it does on the network's clocks. */
+function wallMs(moment: Moment): number {
+  const [day, month, year, hours, minutes] = clockFace.format(new Date(moment)).split(/\D+/).map(Number);
+  return Date.UTC(year, month - 1, day, hours % 24, minutes);
+}
+
 export function formatClock(moment: Moment): string {
-  return format(inNetworkZone(moment), 'HH:mm');
+  return new Date(wallMs(moment)).toISOString().slice(11, 16);
 }
 
 export function formatDate(moment: Moment): string {
-  return format(inNetworkZone(moment), 'EEE d MMM');
+  const wall = new Date(wallMs(moment));
+  return format(new Date(wall.getUTCFullYear(), wall.getUTCMonth(), wall.getUTCDate()), 'EEE d MMM');
 }
 
 /** Calendar days from one moment to another. */
 export function daysLater(from: Moment, to: Moment): number {
-  return differenceInCalendarDays(inNetworkZone(to), inNetworkZone(from));
+  return Math.floor(wallMs(to) / DAY_MS) - Math.floor(wallMs(from) / DAY_MS);
 }
 
 export function formatDay(moment: Moment, nowMs: number): string {

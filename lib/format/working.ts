@@ -46,7 +46,7 @@ function priceStep({ kind, name, quantity, unitPence, pence }: PriceLine): Worki
 
 function priceNote({ priceKind, mode }: Leg): string | undefined {
   if (priceKind === 'included' || priceKind === 'unknown') return t(`journey.working.${priceKind}`);
-  const explained = mode === 'taxi' || mode === 'car' || mode === 'car_club';
+  const explained = mode === 'taxi' || mode === 'car' || mode === 'car_club' || mode === 'bike_hire';
   if (explained) return t(`journey.working.estimates.${mode}`);
   return priceKind === 'estimate' ? t('journey.working.estimates.fare') : undefined;
 }

@@ -34,6 +34,12 @@ describe('the trade-off on a card', () => {
     );
   });
 
+  test('gives the yardstick’s time when its name fits two cards', () => {
+    expect(tradeOffs('rail 09:00-09:30 £12', 'rail 09:30-10:05 £7')[1]).toBe(
+      '£5.00 less, 5 min longer than the train at 09:00',
+    );
+  });
+
   test('says so when the price is the same', () => {
     expect(tradeOffs('bus 44 09:00-09:30 £2.40', 'bus 26 09:00-09:38 £2.40')[1]).toBe(
       '8 min longer than bus 44, at the same price',

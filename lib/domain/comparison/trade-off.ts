@@ -12,6 +12,8 @@ export interface PriceGap {
 /** What one option gains and gives up against another. */
 export interface TradeOff {
   against: Assessment;
+  /** Another option uses the same vehicles as `against`, so their names alone would not say which is meant. */
+  hasLookalike: boolean;
   price: PriceGap | null;
   /** Positive when it takes longer. */
   minutes: number;
@@ -31,6 +33,12 @@ function isPublicTransport({ journey: { legs } }: Assessment): boolean {
   return (
     legs.some((leg) => isTimetabled(leg.mode)) && legs.every((leg) => leg.mode === 'walk' || isTimetabled(leg.mode))
   );
+}
+
+function vehiclesOf({ journey }: Assessment): string {
+  return journey.legs
+    .flatMap(({ mode, line, vehicle }) => (mode === 'walk' ? [] : mode === 'bus' ? line : (vehicle ?? mode)))
+    .join();
 }
 
 /** The options that most people would measure against, the likeliest group first. */
@@ -53,6 +61,7 @@ export function weighUp(options: readonly Assessment[]): Map<string, TradeOff> {
     if (!against || option.disruption) continue;
     tradeOffs.set(option.journey.id, {
       against,
+      hasLookalike: options.some((other) => other !== against && vehiclesOf(other) === vehiclesOf(against)),
       price: priceGap(option.price, against.price),
       minutes: option.durationMin - against.durationMin,
     });

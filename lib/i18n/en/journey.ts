@@ -50,7 +50,8 @@ export const journey = {
     included: 'Covered by an earlier ticket.',
     unknown: 'The operator has published no price, so it is left out of the total.',
     estimates: {
-      fare: 'The fare for this party is not published in full.',
+      fare: 'No child fare is published, so children are counted as adults.',
+      bike_hire: 'Depends on how long you take.',
       taxi: 'From the tariff. The meter decides.',
       car: 'Running cost only. Parking is extra.',
       car_club: 'Includes the drive back to its bay.',

@@ -52,7 +52,7 @@ export const results = {
   moreDepartures: '+{{count}}',
   showMoreDepartures_one: 'Show {{count}} more departure',
   showMoreDepartures_other: 'Show {{count}} more departures',
-  noTimetable: 'No timetable',
+  noTimetable: 'No timetable to keep to',
   estimated: 'Time and distance estimated',
   runs: 'Runs: {{howOften}}',
   lastBack: 'Last one back {{time}}',
