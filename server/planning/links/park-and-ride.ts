@@ -8,6 +8,7 @@ import type { ParkAndRideSite } from '../services/settings';
 import type { End } from '../stop-index';
 import { isInReach, type Reach } from './hubs';
 import { type StopLink, stopLink } from './stop-link';
+import { worthWalkingTo } from './walk-links';
 
 const MOST_SITES = 3;
 const CAR_PARK_WALK_M = 500;
@@ -21,7 +22,7 @@ function linksVia(search: Search, end: End, site: ParkAndRideSite): StopLink[] {
   const walks = isFirst
     ? streets.fromPoint('walk', site, data.stopSites, limit)
     : streets.toPoint('walk', data.stopSites, site, limit);
-  return walks.map((trip) => {
+  return worthWalkingTo(search, end, walks, 0).map((trip) => {
     const stop = stops.point(trip.site);
     const walk = unlessThere(hopOf('walk', isFirst ? { from: site, to: stop } : { from: stop, to: site }, trip));
     return stopLink(search, end, trip.site, passageOf('car', isFirst ? [car, ...walk] : [...walk, car]));

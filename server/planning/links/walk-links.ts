@@ -48,18 +48,22 @@ function walkableStops(search: Search, end: End): SiteTrip[] {
   return [...inTown, ...stationsWithin(search, end, STATION_WALK_M).filter(({ distanceM }) => distanceM > TOWN_WALK_M)];
 }
 
-/** Every stop within a short walk, and each further one that is the nearest for some service. */
-export function walkLinks(search: Search, end: End): StopLink[] {
+/** Every stop within `everyM`, and each further one that is the nearest for some service. Nearest first. */
+export function worthWalkingTo({ network }: Search, end: End, walks: SiteTrip[], everyM: number): SiteTrip[] {
   const served = new Set<number>();
-  const links: StopLink[] = [];
-  for (const trip of walkableStops(search, end).sort((a, b) => a.seconds - b.seconds || a.site - b.site)) {
-    const patterns = search.network.stops.patternsAt(trip.site, end);
-    const isWorthIt =
-      trip.distanceM <= SHORT_WALK_M ? patterns.length > 0 : patterns.some((pattern) => !served.has(pattern));
-    if (!isWorthIt) continue;
-    for (const pattern of patterns) served.add(pattern);
+  return walks
+    .sort((a, b) => a.seconds - b.seconds || a.site - b.site)
+    .filter(({ site, distanceM }) => {
+      const patterns = network.stops.patternsAt(site, end);
+      const isWorthIt = patterns.some((pattern) => distanceM <= everyM || !served.has(pattern));
+      for (const pattern of patterns) served.add(pattern);
+      return isWorthIt;
+    });
+}
+
+export function walkLinks(search: Search, end: End): StopLink[] {
+  return worthWalkingTo(search, end, walkableStops(search, end), SHORT_WALK_M).map((trip) => {
     const walk = unlessThere(hopOf('walk', stretchAt(search, end, trip.site), trip));
-    links.push(stopLink(search, end, trip.site, passageOf('walk', walk)));
-  }
-  return links;
+    return stopLink(search, end, trip.site, passageOf('walk', walk));
+  });
 }

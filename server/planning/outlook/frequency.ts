@@ -1,7 +1,7 @@
 import type { Leg, UnsignedOption } from '@/lib/domain/journey';
 
 import { serviceDayStart } from '../../routing/transit/service-day';
-import { runsLike } from '../itineraries/departures';
+import { runsLike } from '../itineraries/runs';
 import type { Network } from '../network';
 import { HOUR_SEC, MINUTE_SEC } from '../time';
 
