@@ -17,7 +17,8 @@ import type { EndField } from '@/lib/domain/place-refusal-help';
 import { locate, useLocating, useLocation } from '@/providers/location';
 import * as actions from '@/providers/plan';
 import { useMapBase } from '@/providers/region-store';
-import { useNow, useService } from '@/providers/service';
+import { useNow } from '@/providers/service';
+import { useSampleNotice } from '@/providers/sharing';
 
 export default function PlanScreen(): ReactElement {
   useLocating();
@@ -25,7 +26,7 @@ export default function PlanScreen(): ReactElement {
   const router = useRouter();
   const plan = actions.usePlan();
   const location = useLocation((state) => state.location);
-  const sample = useService((state) => state.info?.sampleTimetables);
+  const sample = useSampleNotice();
   const nowMs = useNow(30_000);
   const base = useMapBase();
   const { atlas } = base;
@@ -83,7 +84,7 @@ export default function PlanScreen(): ReactElement {
           <Button label={t('plan.search')} busy={plan.submitting} onPress={() => void search()} />
           {sample && (
             <Text variant="caption" tone="warning" center>
-              {t('common.sampleNotice')}
+              {sample}
             </Text>
           )}
         </>

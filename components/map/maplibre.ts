@@ -30,18 +30,19 @@ export function useMapLibre(
   useEffect(() => {
     let made: MapLibre.Map | undefined;
     loadMapLibre()
-      .then(({ Map }) => {
+      .then(({ AttributionControl, Map }) => {
         if (!container.current) return;
         made = new Map({
           container: container.current,
           locale: { 'Map.Title': labelNow() },
-          attributionControl: { compact: true },
+          attributionControl: false,
           minZoom: 3,
           maxZoom: 17,
           dragRotate: false,
           touchPitch: false,
           renderWorldCopies: false,
         });
+        made.addControl(new AttributionControl({ compact: true }), 'top-left');
         made.touchZoomRotate.disableRotation();
         made.keyboard.disableRotation();
         setMap(made);

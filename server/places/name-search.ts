@@ -34,17 +34,19 @@ function visitPlaces(data: GazetteerData, terms: readonly Term[], visit: (place:
 function fitsOf(data: GazetteerData, words: readonly string[]): Uint8Array | null {
   const fits = new Uint8Array(data.names.length).fill(Fit.none);
   let best: number = Fit.none;
-  const grade = (terms: readonly Term[], fitOf: (major: boolean, key: string) => number): void =>
+  const grade = (terms: readonly Term[], fitOf: (place: number) => number): void =>
     visitPlaces(data, terms, (place) => {
-      fits[place] = Math.min(fits[place], fitOf(data.kinds[place] <= LAST_MAJOR_KIND, data.keys[place]));
+      fits[place] = Math.min(fits[place], fitOf(place));
       best = Math.min(best, fits[place]);
     });
 
+  const isMajor = (place: number): boolean => data.kinds[place] <= LAST_MAJOR_KIND;
   const typed = keyOf(words);
   const terms = words.map((word) => [word]);
-  const asTyped = (major: boolean, key: string): number => {
-    if (key !== typed) return major ? Fit.major : Fit.minor;
-    return major || words.length > 1 ? Fit.named : Fit.minorNamed;
+  const asTyped = (place: number): number => {
+    const key = data.keys[place];
+    if (key === typed) return isMajor(place) || words.length > 1 ? Fit.named : Fit.minorNamed;
+    return isMajor(place) && (data.inside[place] || key.startsWith(typed)) ? Fit.major : Fit.minor;
   };
   grade(terms, asTyped);
   if (words.length > 1 || typed !== words[0]) grade([[typed]], asTyped);
@@ -53,7 +55,7 @@ function fitsOf(data: GazetteerData, words: readonly string[]): Uint8Array | nul
   // Where stops or streets fit as typed, only a well-known name that is one slip away is worth adding.
   const otherwise = best === Fit.none ? Fit.misspelt : Fit.none;
   const slips = slipsOf(typed);
-  grade([slips], (major, key) => (major && slips.has(key) ? Fit.majorMisspelt : otherwise));
+  grade([slips], (place) => (isMajor(place) && slips.has(data.keys[place]) ? Fit.majorMisspelt : otherwise));
   if (otherwise === Fit.misspelt && words.length > 1) {
     words.forEach((word, at) => grade([slipsOf(word), ...terms.toSpliced(at, 1)], () => Fit.misspelt));
   }
