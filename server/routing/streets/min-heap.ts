@@ -1,8 +1,8 @@
 /** A binary heap of integer values by integer key. It never lowers a key: push again, and skip the stale entry. */
 export class MinHeap {
   size = 0;
-  private keys = new Int32Array(1024);
-  private values = new Int32Array(1024);
+  private keys = new Int32Array(256);
+  private values = new Int32Array(256);
 
   get leastKey(): number {
     return this.keys[0];

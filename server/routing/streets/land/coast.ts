@@ -56,17 +56,16 @@ export function isLand({ bounds, segments, grid }: Coast, { x, y }: Position): b
   return inside;
 }
 
-/** Whether a straight line meets no shore. It looks only in the cells that the line passes through. */
+/** Whether a straight line meets no shore. It looks only in the cells that the line passes through, from `a` on. */
 export function staysOnLand({ segments, grid }: Coast, a: Position, b: Position): boolean {
-  const low = a.y < b.y ? a : b;
-  const high = a.y < b.y ? b : a;
-  const eastPerNorth = (high.x - low.x) / (high.y - low.y);
-  const firstRow = rowOf(grid, low.y);
-  const lastRow = rowOf(grid, high.y);
-  let entersAt = columnOf(grid, low.x);
-  for (let row = firstRow; row <= lastRow; row++) {
-    const rowTop = grid.south + (row + 1) * grid.cellSize;
-    const leavesAt = columnOf(grid, row === lastRow ? high.x : low.x + (rowTop - low.y) * eastPerNorth);
+  const eastPerNorth = (b.x - a.x) / (b.y - a.y);
+  const firstRow = rowOf(grid, a.y);
+  const lastRow = rowOf(grid, b.y);
+  const onward = firstRow <= lastRow ? 1 : -1;
+  let entersAt = columnOf(grid, a.x);
+  for (let row = firstRow; row !== lastRow + onward; row += onward) {
+    const rowEdge = grid.south + (row + Math.max(0, onward)) * grid.cellSize;
+    const leavesAt = columnOf(grid, row === lastRow ? b.x : a.x + (rowEdge - a.y) * eastPerNorth);
     const end = grid.first[row * grid.columns + Math.max(entersAt, leavesAt) + 1];
     for (let at = grid.first[row * grid.columns + Math.min(entersAt, leavesAt)]; at < end; at++) {
       const { from, to, isShore } = segments[grid.items[at]];

@@ -1,20 +1,13 @@
 import type { LatLon } from '@/lib/domain/geo';
 
-import { MinHeap } from '../min-heap';
 import type { StreetMode } from '../street-route';
 import { isLand, nearestLand, staysOnLand } from './coast';
 import { type LandMap, SHORE_TOLERANCE_M, grazes } from './land-map';
 import { type Position, apartM, nearestOnSegment, project } from './plane';
+import { WaysRound } from './ways-round';
 
 const BRIDGE_TOLERANCE_M = 300;
 const NONE = -1;
-const UNREACHED = 2 ** 30;
-
-/** The shortest ways from one footing to every waypoint. */
-interface WaysRound {
-  metres: Int32Array;
-  previous: Int32Array;
-}
 
 /** Where a point stands on the land map: itself, or the shore or bridge beside it. It keeps what it works out. */
 export class Footing {
@@ -55,20 +48,8 @@ export class Footing {
 
   /** The bends in the shortest way to a footing that is out of sight, or null if there is no way. */
   bendsTo(other: Footing, mode: StreetMode): Position[] | null {
-    const { waypoints } = this.map;
-    const { metres, previous } = (this.waysRound[mode] ??= this.findWaysRound(mode));
-    let last = NONE;
-    let leastM = UNREACHED;
-    for (const waypoint of other.waypointsInSight()) {
-      const totalM = metres[waypoint] + apartM(waypoints[waypoint], other.position);
-      if (totalM >= leastM) continue;
-      last = waypoint;
-      leastM = totalM;
-    }
-    if (last === NONE) return null;
-    const bends: Position[] = [];
-    for (let waypoint = last; waypoint !== NONE; waypoint = previous[waypoint]) bends.push(waypoints[waypoint]);
-    return bends.reverse();
+    const ways = (this.waysRound[mode] ??= new WaysRound(this.map, mode, this.position, this.waypointsInSight()));
+    return ways.bendsTo(other.position, other.waypointsInSight());
   }
 
   private waypointsInSight(): readonly number[] {
@@ -78,38 +59,9 @@ export class Footing {
       this.inSight = [];
       for (let at = 0; at < waypoints.length; at++) {
         const waypoint = waypoints[at];
-        if (grazes(waypoint, this.position) && staysOnLand(coast, this.position, waypoint)) this.inSight.push(at);
+        if (grazes(waypoint, this.position) && staysOnLand(coast, waypoint, this.position)) this.inSight.push(at);
       }
     }
     return this.inSight;
   }
-
-  private findWaysRound(mode: StreetMode): WaysRound {
-    const { waypoints, bridges } = this.map;
-    const metres = new Int32Array(waypoints.length).fill(UNREACHED);
-    const previous = new Int32Array(waypoints.length);
-    const relax = (waypoint: number, from: number, start: Position, soFarM: number): void => {
-      // Rounding up keeps a chain of short steps from beating the straight line past them.
-      const totalM = soFarM + Math.ceil(apartM(start, waypoints[waypoint]));
-      if (totalM >= metres[waypoint]) return;
-      metres[waypoint] = totalM;
-      previous[waypoint] = from;
-      queue.push(totalM, waypoint);
-    };
-    for (const waypoint of this.waypointsInSight()) relax(waypoint, NONE, this.position, 0);
-    while (queue.size > 0) {
-      const soFarM = queue.leastKey;
-      const from = queue.pop();
-      if (soFarM > metres[from]) continue;
-      const here = waypoints[from];
-      for (const waypoint of here.neighbours) relax(waypoint, from, here, soFarM);
-      if (here.shore) continue;
-      for (const { ends, modes } of bridges) {
-        if (ends.includes(from) && modes.includes(mode)) relax(ends[0] + ends[1] - from, from, here, soFarM);
-      }
-    }
-    return { metres, previous };
-  }
 }
-
-const queue = new MinHeap();
