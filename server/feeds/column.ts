@@ -12,16 +12,21 @@ const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 /** One column of a table, read at the current row. A cell of the wrong form throws a `FeedError`. */
 export class Column {
+  private readonly starts: Int32Array;
+  private readonly ends: Int32Array;
+
   constructor(
     private readonly rows: CsvRows,
     readonly name: string,
     /** Past the end of every row, for a column that the file lacks. */
     private readonly index: number,
-  ) {}
+  ) {
+    this.starts = rows.starts;
+    this.ends = rows.ends;
+  }
 
   isBlank(): boolean {
-    const { rows, index } = this;
-    return index >= rows.cellCount || rows.starts[index] === rows.ends[index];
+    return this.index >= this.rows.cellCount || this.starts[this.index] === this.ends[this.index];
   }
 
   /** Empty when blank. */
@@ -50,36 +55,30 @@ export class Column {
 
   /** A whole number from 0 up. */
   integer(max = MAX_INTEGER): number {
-    const { rows, index } = this;
-    let value = this.isBlank() ? -1 : digits(rows.bytes, rows.starts[index], rows.ends[index]);
-    // Data frames and spreadsheets write whole numbers as 1.0 or 1E+05. But 1.000 may be a thousand.
-    if (value < 0 && /^\d+\.00?$|^\d(\.\d+)?e\+?\d+$/i.test(this.text())) value = this.number();
-    if (value >= 0 && value <= max && Number.isInteger(value)) return value;
+    const value = this.isBlank() ? -1 : digits(this.rows.bytes, this.starts[this.index], this.ends[this.index]);
+    return value >= 0 && value <= max ? value : this.unusualInteger(max);
+  }
+
+  /** Data frames and spreadsheets write whole numbers as 1.0 or 1E+05. But 1.000 may be a thousand. */
+  private unusualInteger(max: number): number {
+    const value = /^\d+\.00?$|^\d(\.\d+)?e\+?\d+$/i.test(this.text()) ? this.number() : NaN;
+    if (Number.isInteger(value) && value <= max) return value | 0;
     throw this.invalid(max === MAX_INTEGER ? 'a whole number' : `a whole number from 0 to ${max}`);
   }
 
-  /** One of the codes 0 to `max`, where blank means 0. */
+  /** One of the codes 0 to `max` (at most 9), where blank means 0. */
   code(max: number): number {
-    return this.isBlank() ? 0 : this.integer(max);
+    if (this.isBlank()) return 0;
+    const start = this.starts[this.index];
+    const digit = this.rows.bytes[start] - ZERO;
+    return this.ends[this.index] === start + 1 && digit >>> 0 <= max ? digit : this.integer(max);
   }
 
   /** Seconds, from H:MM:SS or H:MM. Hours go past 24. */
   time(): number {
-    if (!this.isBlank()) {
-      const { bytes, starts, ends } = this.rows;
-      const start = starts[this.index];
-      const end = ends[this.index];
-      const hasSeconds = end - start > 6 && bytes[end - 6] === COLON;
-      const colon = hasSeconds ? end - 6 : end - 3;
-      if (bytes[end - 3] === COLON && colon > start && colon - start <= 3) {
-        const hours = colon - start === 2 ? twoDigits(bytes, start) : digits(bytes, start, colon);
-        const minutes = twoDigits(bytes, colon + 1);
-        const seconds = hasSeconds ? twoDigits(bytes, colon + 4) : 0;
-        if ((hours | minutes | seconds) >= 0 && minutes < 60 && seconds < 60)
-          return hours * 3600 + minutes * 60 + seconds;
-      }
-    }
-    throw this.invalid('a time such as 09:30:00');
+    const seconds = this.isBlank() ? -1 : secondsIn(this.rows.bytes, this.starts[this.index], this.ends[this.index]);
+    if (seconds < 0) throw this.invalid('a time such as 09:30:00');
+    return seconds;
   }
 
   /** Days from 1970-01-01, from YYYYMMDD or YYYY-MM-DD. */
@@ -132,6 +131,16 @@ function digits(bytes: Buffer, start: number, end: number): number {
     value = value * 10 + digit;
   }
   return value;
+}
+
+function secondsIn(bytes: Buffer, start: number, end: number): number {
+  const hasSeconds = end - start > 6 && bytes[end - 6] === COLON;
+  const colon = hasSeconds ? end - 6 : end - 3;
+  if (colon <= start || colon - start > 3 || bytes[end - 3] !== COLON) return -1;
+  const hours = colon - start === 2 ? twoDigits(bytes, start) : digits(bytes, start, colon);
+  const minutes = twoDigits(bytes, colon + 1);
+  const seconds = hasSeconds ? twoDigits(bytes, colon + 4) : 0;
+  return (hours | minutes | seconds) >= 0 && minutes < 60 && seconds < 60 ? hours * 3600 + minutes * 60 + seconds : -1;
 }
 
 function twoDigits(bytes: Buffer, at: number): number {

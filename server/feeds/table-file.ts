@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
 
 /** Large reads keep the cost of each turn of the event loop small beside the parsing. */
-export const CHUNK_BYTES = 256 * 1024;
+export const CHUNK_BYTES = 1024 * 1024;
 
 /** A file that can be streamed, as often as needed. */
 export interface TableFile {

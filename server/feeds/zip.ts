@@ -30,6 +30,16 @@ class PaddedFile extends yauzl.RandomAccessReader {
     return Readable.from(this.chunks(start, end), { objectMode: false });
   }
 
+  override read(
+    buffer: Buffer,
+    offset: number,
+    length: number,
+    position: number,
+    done: (error: Error | null) => void,
+  ): void {
+    this.file.read(buffer.fill(0, offset, offset + length), offset, length, position).then(() => done(null), done);
+  }
+
   private async *chunks(start: number, end: number): AsyncGenerator<Buffer> {
     for (let position = start; position < end; position += CHUNK_BYTES) {
       const chunk = Buffer.alloc(Math.min(CHUNK_BYTES, end - position));

@@ -1,8 +1,9 @@
+import { FeedError } from '../feed-error';
 import { tally } from '../import-report';
-import type { FeedAgency, Reading } from './feed';
+import type { Feed, FeedAgency, Reading } from './feed';
 
 /** Zones go by several names, such as GB and Europe/London. Null for a name that is no zone's. */
-export function canonicalZone(name: string): string | null {
+function canonicalZone(name: string): string | null {
   try {
     return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
   } catch {
@@ -31,4 +32,12 @@ export async function readAgencies({ feedId, archive, report }: Reading): Promis
   });
   tally(report.read, archive.nameOf('agency.txt'), 'operators', agencies.size);
   return agencies;
+}
+
+export function sharedTimeZone(feeds: readonly Feed[]): string {
+  const zones = feeds.map((feed) => [...feed.agencies.values()][0].timeZone);
+  const odd = zones.findIndex((zone) => zone !== zones[0]);
+  if (odd === -1) return zones[0];
+  const cause = `its time zone is ${zones[odd]}, but ${feeds[0].id}'s is ${zones[0]}, and a network has only one`;
+  throw new FeedError(`${feeds[odd].id}/agency.txt`, null, cause);
 }

@@ -1,11 +1,12 @@
 import { FeedError } from '../feed-error';
+import { note } from '../import-report';
 import type { FeedService, Reading } from './feed';
 
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const ADDED = 1;
 const REMOVED = 2;
 
-export async function readCalendar({ archive }: Pick<Reading, 'archive'>): Promise<Map<string, FeedService>> {
+export async function readCalendar({ archive, report }: Reading): Promise<Map<string, FeedService>> {
   const services = new Map<string, FeedService>();
   function serviceOf(id: string): FeedService {
     const service = services.get(id) ?? { weeks: [], exceptions: new Map<number, boolean>() };
@@ -20,8 +21,10 @@ export async function readCalendar({ archive }: Pick<Reading, 'archive'>): Promi
     const end = table.column('end_date');
     return () => {
       const weekdays = days.reduce((bits, day, index) => bits | (day.integer(1) << index), 0);
-      if (end.day() < start.day()) throw end.invalid(`on or after start_date ${start.text()}`);
-      serviceOf(id.required()).weeks.push({ firstDay: start.day(), lastDay: end.day(), weekdays });
+      const { weeks } = serviceOf(id.required());
+      if (end.day() < start.day())
+        note(report.skipped, table.fileName, 'services that end before they start', id.text());
+      else weeks.push({ firstDay: start.day(), lastDay: end.day(), weekdays });
     };
   });
 
@@ -34,10 +37,16 @@ export async function readCalendar({ archive }: Pick<Reading, 'archive'>): Promi
       const exception = type.integer();
       if (exception !== ADDED && exception !== REMOVED) throw type.invalid('1 (added) or 2 (removed)');
       const { exceptions } = serviceOf(id.required());
-      if (exceptions.get(dayOfRow()) === (exception === REMOVED)) {
-        throw table.error(`service "${id.text()}" is both added and removed on ${date.text()}`);
+      const isContradicted = exceptions.get(dayOfRow()) === (exception === REMOVED);
+      if (isContradicted) {
+        note(
+          report.mended,
+          table.fileName,
+          'days both added and removed, by promising no service',
+          `${id.text()} ${date.text()}`,
+        );
       }
-      exceptions.set(dayOfRow(), exception === ADDED);
+      exceptions.set(dayOfRow(), exception === ADDED && !isContradicted);
     };
   });
 

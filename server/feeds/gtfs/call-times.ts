@@ -10,6 +10,30 @@ type Settled = { startSec: number; mended: string[] } | { fault: string };
 
 /** Makes a trip's times complete, ascending and relative to its first departure, in place. */
 export function settleTimes(calls: Int32Array): Settled {
+  // Nobody arrives at the first stop or leaves the last, and feeds put anything there.
+  const last = calls.length - Call.size;
+  if (calls[Call.departSec] !== BLANK) calls[Call.arriveSec] = calls[Call.departSec];
+  if (calls[last + Call.arriveSec] !== BLANK) calls[last + Call.departSec] = calls[last + Call.arriveSec];
+
+  const mended = isAscending(calls) ? [] : mendTimes(calls);
+  if ('fault' in mended) return mended;
+  const startSec = calls[Call.departSec];
+  for (let at = 0; at <= last; at += Call.size) {
+    calls[at + Call.arriveSec] -= startSec;
+    calls[at + Call.departSec] -= startSec;
+  }
+  return { startSec, mended };
+}
+
+function isAscending(calls: Int32Array): boolean {
+  for (let at = 0, latest = 0; at < calls.length; at += Call.size) {
+    if (calls[at + Call.arriveSec] < latest || calls[at + Call.departSec] < calls[at + Call.arriveSec]) return false;
+    latest = calls[at + Call.departSec];
+  }
+  return true;
+}
+
+function mendTimes(calls: Int32Array): string[] | { fault: string } {
   const last = calls.length - Call.size;
   let hasBlanks = false;
   let wrapped = false;
@@ -18,9 +42,7 @@ export function settleTimes(calls: Int32Array): Settled {
 
   for (let at = 0; at <= last; at += Call.size) {
     if (calls[at + Call.departSec] === BLANK) calls[at + Call.departSec] = calls[at + Call.arriveSec];
-    // Nobody arrives at the first stop or leaves the last, and feeds put anything there.
-    if (at === 0 || calls[at + Call.arriveSec] === BLANK) calls[at + Call.arriveSec] = calls[at + Call.departSec];
-    if (at === last) calls[at + Call.departSec] = calls[at + Call.arriveSec];
+    if (calls[at + Call.arriveSec] === BLANK) calls[at + Call.arriveSec] = calls[at + Call.departSec];
     if (calls[at + Call.arriveSec] === BLANK) {
       if (at === 0 || at === last) return { fault: 'trips with no time at their first or last stop' };
       hasBlanks = true;
@@ -40,16 +62,11 @@ export function settleTimes(calls: Int32Array): Settled {
   }
 
   if (hasBlanks) spreadBlanks(calls);
-  const startSec = calls[Call.departSec];
-  for (let at = 0; at <= last; at += Call.size) {
-    calls[at + Call.arriveSec] -= startSec;
-    calls[at + Call.departSec] -= startSec;
-  }
   const mended: string[] = [];
   if (hasBlanks) mended.push('trips with blank times, by spreading them evenly');
   if (wrapped) mended.push('trips whose times start again at midnight, by counting on past 24:00');
   if (slipped) mended.push('trips with a time just before the one above it, by holding it back');
-  return { startSec, mended };
+  return mended;
 }
 
 /** Evenly by stop count, rounded down. */

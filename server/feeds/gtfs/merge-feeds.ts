@@ -1,5 +1,4 @@
 import { type Agency, NONE, type Route, type Schedule, type Stops, type Trips } from '../../routing/transit/schedule';
-import { FeedError } from '../feed-error';
 import { Call, type Feed, type FeedStop, type Run, stopsOf } from './feed';
 import { mergeCalls } from './merge-calls';
 import type { ServiceDays } from './service-days';
@@ -7,21 +6,13 @@ import type { ServiceDays } from './service-days';
 export type MergedFeeds = Omit<Schedule, 'services' | 'transfers'>;
 
 /** Lays the feeds' records out as columns, and gives each record that is kept its `index`. */
-export function mergeFeeds(feeds: readonly Feed[], serviceDays: ServiceDays): MergedFeeds {
+export function mergeFeeds(feeds: readonly Feed[], timeZone: string, serviceDays: ServiceDays): MergedFeeds {
   const stops = mergeStops(feeds);
   const { calls, shapes, firstCalls } = mergeCalls(feeds);
   const { agencies, routes } = mergeRoutes(feeds);
   const trips = mergeTrips(feeds, firstCalls, serviceDays);
   const feedIds = feeds.map((feed) => feed.id);
-  return { timeZone: sharedTimeZone(feeds), feedIds, agencies, routes, stops, trips, calls, shapes };
-}
-
-function sharedTimeZone(feeds: readonly Feed[]): string {
-  const zones = feeds.map((feed) => [...feed.agencies.values()][0].timeZone);
-  const odd = zones.findIndex((zone) => zone !== zones[0]);
-  if (odd === -1) return zones[0];
-  const cause = `its time zone is ${zones[odd]}, but ${feeds[0].id}'s is ${zones[0]}, and a network has only one`;
-  throw new FeedError(`${feeds[odd].id}/agency.txt`, null, cause);
+  return { timeZone, feedIds, agencies, routes, stops, trips, calls, shapes };
 }
 
 function mergeStops(feeds: readonly Feed[]): Stops {
@@ -44,11 +35,11 @@ function mergeStops(feeds: readonly Feed[]): Stops {
     feed: Uint16Array.from(feedOfStop),
     id: kept.map((stop) => stop.id),
     name: kept.map((stop) => stop.name),
-    lat: Float64Array.from(kept, (stop) => stop.lat),
-    lon: Float64Array.from(kept, (stop) => stop.lon),
-    located: Uint8Array.from(kept, (stop) => Number(stop.located)),
-    parent: Int32Array.from(kept, (stop) => stop.parent?.index ?? NONE),
-    wheelchair: Uint8Array.from(kept, (stop) => stop.wheelchair),
+    lat: new Float64Array(kept.map((stop) => stop.lat)),
+    lon: new Float64Array(kept.map((stop) => stop.lon)),
+    located: new Uint8Array(kept.map((stop) => Number(stop.located))),
+    parent: new Int32Array(kept.map((stop) => stop.parent?.index ?? NONE)),
+    wheelchair: new Uint8Array(kept.map((stop) => stop.wheelchair)),
   };
 }
 

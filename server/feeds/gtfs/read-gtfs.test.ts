@@ -74,6 +74,11 @@ describe('a plain feed', () => {
   });
 });
 
+it.each(['stops.txt', 'stop_times.txt', 'calendar.txt'])('ignores a row that %s repeats exactly', async (name) => {
+  const repeated = { ...FILES, [name]: `${FILES[name]}\n${FILES[name].split('\n')[1]}` };
+  expect((await read(repeated)).schedule).toEqual((await read(FILES)).schedule);
+});
+
 describe('times', () => {
   it.each([
     ['A 10:00  B -  C 10:10', 'A 10:00 B 10:05 C 10:10'],
@@ -135,6 +140,12 @@ describe('calendars', () => {
   it('reads calendar_dates.txt alone', async () => {
     const calendar = await withCalendar('', 'daily,20270601,1\ndaily,20270615,1');
     expect(calendar.runsOn('2027-06-01', '2027-06-08', '2027-06-15', '2027-06-22')).toEqual([true, false, true, false]);
+  });
+
+  it('promises nothing where a calendar contradicts itself', async () => {
+    const dates = 'daily,20270601,2\ndaily,20270601,1\ndaily,20270602,1';
+    const calendar = await withCalendar('daily,1,1,1,1,1,1,1,20271231,20270101', dates);
+    expect(calendar.runsOn('2027-06-01', '2027-06-02', '2027-06-03')).toEqual([false, true, false]);
   });
 
   it('starts and ends on days with a trip', async () => {
@@ -248,6 +259,12 @@ describe('several feeds', () => {
         ).schedule,
       ),
     ).toHaveLength(4);
+  });
+
+  it("lets an invented feed take the network's time zone", async () => {
+    const paris = { id: 'paris', files: gtfsOf(TIMETABLE, { timeZone: 'Europe/Paris' }) };
+    const { schedule } = await readGtfs([{ id: 'invented', files: own, takesNetworkTimeZone: true }, paris]);
+    expect(schedule.timeZone).toBe('Europe/Paris');
   });
 
   it('refuses two time zones, or two feeds of one id', async () => {

@@ -5,6 +5,7 @@ import { type ArchiveSource, withArchive } from '../archive';
 import { FeedError } from '../feed-error';
 import { emptyReport, type ImportReport } from '../import-report';
 import { FaresBuilder } from './fares-builder';
+import { sharedTimeZone } from './agencies';
 import type { Feed, GtfsOptions, Reading } from './feed';
 import { readFlex } from './flex';
 import { mergeFeeds } from './merge-feeds';
@@ -15,7 +16,12 @@ import { foldSameTrips } from './same-trips';
 import { ServiceDays } from './service-days';
 import { readTransfers } from './transfers';
 
-export type GtfsSource = ArchiveSource & { id: string; fares?: FaresSource };
+export type GtfsSource = ArchiveSource & {
+  id: string;
+  fares?: FaresSource;
+  /** Its times are local to whichever network it joins, as an invented feed's are. */
+  takesNetworkTimeZone?: boolean;
+};
 
 export interface Gtfs {
   schedule: Schedule;
@@ -40,7 +46,8 @@ export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOpti
     feeds.push(await open(source, (reading) => readFeed(reading, isPriced(reading))));
   }
   const serviceDays = new ServiceDays(feeds.flatMap((feed) => [...feed.services.values()]));
-  const merged = mergeFeeds(feeds, serviceDays);
+  const zoned = feeds.filter((_, index) => !sources[index].takesNetworkTimeZone);
+  const merged = mergeFeeds(feeds, sharedTimeZone(zoned.length > 0 ? zoned : feeds), serviceDays);
   foldSameTrips(merged, feeds, serviceDays, report);
 
   // These tables point at stops, routes and trips, so they wait until those have their places.

@@ -20,7 +20,6 @@ export class SequencedRows {
 
   constructor(
     private readonly file: string,
-    private readonly sequenceName: string,
     groupCount: number,
     private readonly valueCount: number,
   ) {
@@ -42,24 +41,28 @@ export class SequencedRows {
     this.lastRows[group] = this.count++;
   }
 
-  /** The values of a group's rows, end to end and in sequence. */
-  valuesOf(group: number): Int32Array {
+  /**
+   * The values of a group's rows, end to end and in sequence. A row that repeats the one before is left out. Where two
+   * that differ have one number, `onClash` is given their lines, and if it returns they stay in the file's order.
+   */
+  valuesOf(group: number, onClash?: (sequence: number, firstLine: number, line: number) => void): Int32Array {
     const rows: number[] = [];
     for (let row = this.lastRows[group]; row !== NONE; row = this.read(row, PREVIOUS)) rows.push(row);
     rows.reverse().sort((a, b) => this.read(a, SEQUENCE) - this.read(b, SEQUENCE));
 
-    const values = new Int32Array(rows.length * this.valueCount);
+    const { valueCount } = this;
+    const values = new Int32Array(rows.length * valueCount);
+    let end = 0;
     rows.forEach((row, at) => {
+      for (let value = 0; value < valueCount; value++) values[end + value] = this.read(row, FIRST_VALUE + value);
       const sequence = this.read(row, SEQUENCE);
       if (at > 0 && sequence === this.read(rows[at - 1], SEQUENCE)) {
-        const cause = `${this.sequenceName} ${sequence} repeats line ${this.read(rows[at - 1], LINE)}`;
-        throw new FeedError(this.file, this.read(row, LINE), cause);
+        if (values.subarray(end - valueCount, end).every((before, value) => before === values[end + value])) return;
+        onClash?.(sequence, this.read(rows[at - 1], LINE), this.read(row, LINE));
       }
-      for (let value = 0; value < this.valueCount; value++) {
-        values[at * this.valueCount + value] = this.read(row, FIRST_VALUE + value);
-      }
+      end += valueCount;
     });
-    return values;
+    return values.subarray(0, end);
   }
 
   private read(row: number, field: number): number {

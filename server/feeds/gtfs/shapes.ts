@@ -12,7 +12,7 @@ export async function readShapes({ archive, report }: Reading, runs: readonly Ru
 
   const groups = new Map(ids.map((id, group) => [id, group]));
   const point = new Int32Array(2);
-  const rows = new SequencedRows(file, 'shape_pt_sequence', ids.length, point.length);
+  const rows = new SequencedRows(file, ids.length, point.length);
   await archive.read('shapes.txt', (table) => {
     const id = table.column('shape_id');
     const latColumn = table.column('shape_pt_lat');

@@ -1,4 +1,5 @@
 import { CallRule } from '../../routing/transit/schedule';
+import { FeedError } from '../feed-error';
 import { tally } from '../import-report';
 import type { Table } from '../table';
 import { BLANK, settleTimes } from './call-times';
@@ -93,7 +94,7 @@ class StopTimesReader {
     const scattered = [...this.trips.values()].filter(isWanted);
     if (scattered.length === 0) return;
 
-    const rows = new SequencedRows(archive.nameOf(FILE), 'stop_sequence', this.trips.size, Call.size);
+    const rows = new SequencedRows(archive.nameOf(FILE), this.trips.size, Call.size);
     const call = new Int32Array(Call.size);
     await archive.readRequired(FILE, (table) => {
       const columns = stopTimeColumns(table, this.trips, this.stops);
@@ -105,7 +106,9 @@ class StopTimesReader {
       };
     });
     for (const trip of scattered) {
-      const values = rows.valuesOf(trip.ordinal);
+      const values = rows.valuesOf(trip.ordinal, (sequence, firstLine, line) => {
+        throw new FeedError(archive.nameOf(FILE), line, `stop_sequence ${sequence} repeats line ${firstLine}`);
+      });
       this.calls.set(values.subarray(0, this.calls.length));
       this.setRun(trip, values.length / Call.size);
     }

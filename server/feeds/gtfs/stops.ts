@@ -22,6 +22,9 @@ export async function readStops(reading: Reading): Promise<Map<string, FeedStop>
     const zoneId = table.optionalColumn('zone_id');
     const wheelchair = table.optionalColumn('wheelchair_boarding');
     return () => {
+      const earlier = stops.get(idColumn.text());
+      const isRepeat = earlier?.name === name.text() && earlier.lat === lat.number() && earlier.lon === lon.number();
+      if (isRepeat) return note(report.skipped, file, 'rows that repeat a stop', earlier.id);
       const id = idColumn.newId(stops);
       const stop: FeedStop = {
         id,
