@@ -20,15 +20,16 @@ import { Screen } from '@/components/ui/Screen';
 import { hasPickup } from '@/lib/domain/mode';
 import { orderedLegs } from '@/lib/domain/order';
 import type { UserProfile } from '@/lib/domain/profile';
-import { useCheckout, type CheckoutDraft } from '@/providers/checkout';
+import { keepTyped, useCheckout, type CheckoutDraft } from '@/providers/checkout';
 import { useOnline } from '@/providers/connection';
 import { useGoBack } from '@/providers/go-back';
 import { usePageAccess } from '@/providers/page-access';
 import { refreshPassengers, usePassengers } from '@/providers/passengers';
 import { pay } from '@/providers/payment';
 import { changeOrder, ensurePriced, priceOrder, usePricing } from '@/providers/pricing';
-import { useNow, useService } from '@/providers/service';
+import { useNow } from '@/providers/service';
 import { useSession } from '@/providers/session';
+import { useSampleNotice } from '@/providers/sharing';
 import { useRefreshWhileShown } from '@/providers/while-shown';
 
 export default function CheckoutScreen(): ReactElement {
@@ -42,7 +43,8 @@ export default function CheckoutScreen(): ReactElement {
   useRefreshWhileShown(ensurePriced);
   useRefreshWhileShown(refreshPassengers);
 
-  if (profile && draft && rules) return <Checkout profile={profile} draft={draft} rules={rules} onBack={goBack} />;
+  if (profile && draft && rules)
+    return <Checkout key={profile.uid} profile={profile} draft={draft} rules={rules} onBack={goBack} />;
   return (
     <AccountPage title={t('booking.checkout.title')} onBack={goBack} {...access}>
       {draft ? (
@@ -70,7 +72,7 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const online = useOnline();
-  const sample = useService((state) => state.info?.sampleTimetables);
+  const sample = useSampleNotice();
   const now = useNow(60_000);
   const { pricing } = usePricing();
   const { passengers } = usePassengers();
@@ -81,6 +83,7 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
     profile,
     earlier: draft.earlier,
     pickup: pickups.length > 0,
+    onLeave: (typed) => keepTyped(profile.uid, typed),
     async onSubmit(who) {
       const id = await pay(who);
       if (id) router.replace(`/booking/${id}`);
@@ -108,7 +111,7 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
       title={t('booking.checkout.title')}
       subtitle={draft.toName ? t('booking.between', { from: when, to: draft.toName }) : when}
       onBack={onBack}
-      banner={sample && <SampleNotice />}
+      banner={sample && <SampleNotice text={sample} />}
       footer={footer}
     >
       {pricing.is === 'gone' && (

@@ -113,6 +113,9 @@ test('a booking for someone else fails, is tried again as it was typed, and save
   await expect(field(page, 'Phone')).toHaveValue('');
   await field(page, 'Name').fill('李');
   await field(page, 'Phone').fill('+1 202 555 0123');
+  await button(page, 'Back').click();
+  await button(page, 'Book').click();
+  await expect(field(page, 'Name')).toHaveValue('李');
   await page.getByRole('checkbox', { name: 'Save this person for next time' }).click();
   await button(page, /^Pay £/).click();
   await button(page, 'Decline the payment').click();

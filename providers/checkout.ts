@@ -10,7 +10,7 @@ import { partySchema } from '@/lib/domain/party';
 import { journeyQuerySchema } from '@/lib/domain/query';
 import { queryFinding } from '@/lib/domain/recheck';
 
-import { currentUid, travellerLeft } from './session';
+import { currentUid, onTravellerChange, travellerLeft } from './session';
 
 const draftSchema = z.object({
   // Checked but not parsed: dropping a field that this release doesn't know would break the signature.
@@ -21,7 +21,7 @@ const draftSchema = z.object({
   party: partySchema,
   /** Bookable legs that the traveller will pay for some other way. */
   skippedLegIds: z.array(z.string()),
-  /** From the booking that is being tried again. */
+  /** From the booking that is being tried again, or from an earlier visit to Checkout. */
   earlier: z.object({ contact: contactSchema, forSomeoneElse: z.boolean() }).nullable(),
 });
 export type CheckoutDraft = z.infer<typeof draftSchema>;
@@ -37,15 +37,26 @@ export function holdDraft(draft: CheckoutDraft | null): void {
   useCheckout.setState({ draft });
 }
 
+// Whoever signs in is the one who chose the journey, but may not be the one who typed its contact.
 travellerLeft.listen((how) => {
   const { draft } = useCheckout.getState();
-  // Whoever signs in over an ended sign-in is the one who chose the journey.
   holdDraft(how === 'replaced' && draft ? { ...draft, earlier: null } : null);
 });
+onTravellerChange((uid) =>
+  useCheckout.setState(({ draft }) => ({ draft: uid ? draft && { ...draft, earlier: null } : keptDraft.read() })),
+);
+
+/** Going back for another look at the journey loses nothing that was typed. */
+export function keepTyped(uid: string, earlier: CheckoutDraft['earlier']): void {
+  const { draft } = useCheckout.getState();
+  if (draft && uid === currentUid()) useCheckout.setState({ draft: { ...draft, earlier } });
+}
 
 /** Takes the journey in hand, and says which screen comes next. */
 export function beginCheckout(chosen: Pick<CheckoutDraft, 'journey' | 'query' | 'fromName' | 'toName'>): Href {
-  holdDraft({ ...chosen, party: chosen.journey.party, skippedLegIds: [], earlier: null });
+  const { draft } = useCheckout.getState();
+  const earlier = draft?.journey.id === chosen.journey.id ? draft.earlier : null;
+  holdDraft({ ...chosen, party: chosen.journey.party, skippedLegIds: [], earlier });
   return currentUid() ? '/checkout' : '/sign-in?next=checkout';
 }
 

@@ -1,6 +1,6 @@
 import { mdiChevronRight } from '@mdi/js';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { space } from '@/lib/theme';
 
@@ -9,6 +9,7 @@ import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { useTheme } from '../ui/theme';
+import { Touchable } from '../ui/Touchable';
 
 interface Item {
   icon: string;
@@ -22,13 +23,10 @@ export function Menu({ items }: { items: readonly Item[] }): ReactElement {
   const { colors } = useTheme();
   return (
     <Rows>
-      {items.map((item) => (
-        <View key={item.title + item.detail} style={styles.item}>
-          <ListRow {...item} trailing={<View style={styles.clearance} />} />
-          <View style={styles.chevron}>
-            <Icon path={mdiChevronRight} color={colors.muted} />
-          </View>
-        </View>
+      {items.map(({ onPress, ...row }) => (
+        <Touchable key={row.title} onPress={onPress}>
+          <ListRow {...row} trailing={<Icon path={mdiChevronRight} color={colors.muted} />} />
+        </Touchable>
       ))}
     </Rows>
   );
@@ -48,9 +46,4 @@ export function Rows({ children }: { children: readonly ReactElement[] }): React
   );
 }
 
-const styles = StyleSheet.create({
-  rows: { gap: 2, paddingVertical: space.xs },
-  item: { justifyContent: 'center' },
-  clearance: { width: space.xs },
-  chevron: { position: 'absolute', right: -space.xs, pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ rows: { gap: 2, paddingVertical: space.xs } });

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import type { Booking } from '@/lib/domain/booking';
 import { formatPence } from '@/lib/format/amounts';
@@ -39,12 +39,17 @@ export function StatusCard({ booking, now }: { booking: Booking; now: number }):
   const { tone, icon } = STATUS_LOOKS[booking.status];
   const { text, ground } = MESSAGE_TONES[tone];
   const aboutMoney = money(booking);
+  const title = t(`booking.status.${booking.status}`);
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   return (
     <View accessible role="status" aria-live="polite" style={[styles.card, { backgroundColor: colors[ground] }]}>
       <View style={styles.head}>
         <Icon path={icon} size={28} color={colors[text]} />
         <Text variant="title" heading tone={text} style={styles.title}>
-          {t(`booking.status.${booking.status}`)}
+          {title}
         </Text>
       </View>
       <Text>{explanation(booking, now)}</Text>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Contact } from '@/lib/domain/contact';
 import type { ContactInput } from '@/lib/domain/phone';
@@ -16,10 +16,11 @@ interface Passenger {
 interface Options {
   rules: PhoneRules;
   profile: UserProfile;
-  /** From a booking that is being tried again. */
+  /** What was typed before, to start from. */
   earlier: Passenger | null;
   /** A taxi or DRT leg is being booked. */
   pickup: boolean;
+  onLeave: (typed: Passenger) => void;
   onSubmit: (passenger: Passenger & { remember: boolean }) => Promise<void>;
 }
 
@@ -34,7 +35,7 @@ export interface PassengerForm extends SchemaForm<ContactInput, Contact> {
 const NOBODY: Contact = { name: '', phone: null, reachBy: 'call', assistance: [], note: '' };
 
 /** Who is travelling. Assistance needs start unticked: an operator gets them only on the traveller's say-so. */
-export function usePassengerForm({ rules, profile, earlier, pickup, onSubmit }: Options): PassengerForm {
+export function usePassengerForm({ rules, profile, earlier, pickup, onLeave, onSubmit }: Options): PassengerForm {
   const [someoneElse, setSomeoneElse] = useState(earlier?.forSomeoneElse ?? false);
   const [keeps, setKeeps] = useState({ mine: true, theirs: false });
   const myself = { ...NOBODY, name: profile.displayName, phone: profile.phone, reachBy: profile.reachBy };
@@ -47,6 +48,14 @@ export function usePassengerForm({ rules, profile, earlier, pickup, onSubmit }: 
     contactAsTyped(earlier?.contact ?? myself, rules),
     (contact) => onSubmit({ contact, forSomeoneElse: someoneElse, remember: remember === true }),
   );
+
+  const { isDirty } = fields.form.formState;
+  const leave = useEffectEvent(() => {
+    if (isDirty || someoneElse || earlier) {
+      onLeave({ contact: { ...NOBODY, ...fields.form.getValues() }, forSomeoneElse: someoneElse });
+    }
+  });
+  useEffect(() => () => leave(), []);
 
   // What was typed for each person is kept, and the note is about the place, so it stays for both.
   function swapPerson(): void {

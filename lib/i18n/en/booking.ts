@@ -7,7 +7,7 @@ export const booking = {
     title: 'Checkout',
     empty: 'No journey to book',
     emptyMessage: 'Choose a journey, then tap Book.',
-    offline: 'Booking is off until you are back online. What you have typed is kept.',
+    offline: 'Booking is off until you are back online.',
     include: 'Book {{leg}}',
     included: 'Included',
     payOnTheDay: 'Pay on the day',
