@@ -19,9 +19,9 @@ import { canBeBooked } from '@/lib/domain/comparison/assessment';
 import { pointOfFailure, replanSearch } from '@/lib/domain/comparison/replan';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import { formatPrice } from '@/lib/format/amounts';
-import { co2Text, joinFacts, placeName, troubleText } from '@/lib/format/journey';
+import { co2Text, durationText, joinFacts, placeName, troubleText } from '@/lib/format/journey';
 import { optionLine } from '@/lib/format/share-text';
-import { daysLater, formatDay, formatDuration, formatTimeRange } from '@/lib/format/time';
+import { daysLater, formatDay, formatTimeRange } from '@/lib/format/time';
 import { useWatched } from '@/providers/comparison';
 import { useOnline } from '@/providers/connection';
 import { useGoBack } from '@/providers/go-back';
@@ -78,7 +78,7 @@ function JourneyScreen({
       title={formatTimeRange(option.departMs, option.arriveMs)}
       subtitle={joinFacts(
         daysLater(nowMs, option.departMs) !== 0 && formatDay(option.departMs, nowMs),
-        formatDuration(option.durationMin),
+        durationText(option),
         formatPrice(option.price),
         co2Text(signed),
       )}

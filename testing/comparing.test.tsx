@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { router, Stack } from 'expo-router';
 import { Share, View } from 'react-native';
 
@@ -39,7 +39,7 @@ const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const prices = () =>
   screen
     .getAllByRole('button', { name: /; leaves / })
-    .map((card) => within(card).getByText(/^(about )?£[\d.]+$/).props.children);
+    .map((card) => /; ((about )?£[\d.]+), /.exec(card.props.accessibilityLabel)?.[1]);
 
 async function press(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -69,16 +69,14 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.mocked(searchJourneys).mockImplementation(async () => OPTIONS.map((option) => ({ ...option })));
   jest.mocked(fetchRealtime).mockResolvedValue([]);
-  jest
-    .mocked(fetchOutlooks)
-    .mockImplementation(async ({ journeys }) =>
-      journeys.map(({ id }) => ({
-        journeyId: id,
-        missedChanges: [{ legId: 'leg-2', arriveAt: at('11:27') }],
-        everyMin: 60,
-        lastBackAt: at('22:48'),
-      })),
-    );
+  jest.mocked(fetchOutlooks).mockImplementation(async ({ journeys }) =>
+    journeys.map(({ id }) => ({
+      journeyId: id,
+      missedChanges: [{ legId: 'leg-2', arriveAt: at('11:27') }],
+      everyMin: 60,
+      lastBackAt: at('22:48'),
+    })),
+  );
 });
 
 test('a card is heard as one sentence', async () => {

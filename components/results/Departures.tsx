@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
-import { isSketched } from '@/lib/domain/comparison/path';
-import { hasTimetable } from '@/lib/domain/comparison/table';
 import type { Way } from '@/lib/domain/comparison/ways';
-import { CELLS } from '@/lib/format/table-cells';
 import { formatClockAfter } from '@/lib/format/time';
 import { space } from '@/lib/theme';
 
@@ -32,16 +29,11 @@ export const Departures = memo(function Departures({ way, onChoose }: Props): Re
   const listed =
     expanded || others.length <= FIRST_FEW + 1 ? others : others.filter((option) => nearest.includes(option));
   const unlisted = others.length - listed.length;
-  const howOften = CELLS.runs(shown, shown.departMs);
-  const alone = hasTimetable(shown)
-    ? howOften && t('results.runs', { howOften })
-    : t(isSketched(shown.journey) ? 'results.estimated' : 'results.noTimetable');
-  const lead = others.length > 0 ? t('results.alsoAt') : alone;
 
   return (
     <View style={[styles.row, largeText && styles.loose]}>
       <Text variant="caption" tone="muted" style={styles.lead}>
-        {lead}
+        {t('results.alsoAt')}
       </Text>
       {listed.map((option) => {
         const time = formatClockAfter(shown.departMs, option.departMs);
@@ -66,7 +58,7 @@ export const Departures = memo(function Departures({ way, onChoose }: Props): Re
 });
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   loose: { columnGap: space.md },
-  lead: { flexShrink: 1, marginRight: space.xs, paddingVertical: space.sm },
+  lead: { marginRight: space.xs },
 });

@@ -23,7 +23,7 @@ interface Props {
 export function Pager({ summary, hasEarlier, loading, onTurn }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { largeText } = useLayout();
+  const { roomy } = useLayout();
 
   const button = (direction: Direction, icon: string, enabled: boolean): ReactElement => (
     <Touchable
@@ -39,7 +39,7 @@ export function Pager({ summary, hasEarlier, loading, onTurn }: Props): ReactEle
   );
 
   const status = (
-    <View role="status" aria-live="polite" style={largeText ? styles.below : styles.between}>
+    <View role="status" aria-live="polite" style={roomy ? styles.between : styles.below}>
       {loading ? (
         <ActivityIndicator aria-label={t('results.searching')} color={colors.brand} />
       ) : (
@@ -53,9 +53,9 @@ export function Pager({ summary, hasEarlier, loading, onTurn }: Props): ReactEle
   return (
     <View style={styles.pager}>
       {button('earlier', mdiChevronLeft, hasEarlier)}
-      {!largeText && status}
+      {roomy && status}
       {button('later', mdiChevronRight, true)}
-      {largeText && status}
+      {!roomy && status}
     </View>
   );
 }
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   earlier: { flexDirection: 'row' },
   later: { flexDirection: 'row-reverse' },
   off: { opacity: 0.5 },
-  between: { flex: 1, paddingHorizontal: space.sm },
-  below: { width: '100%', marginBottom: space.md },
+  between: { flex: 1, paddingHorizontal: space.xs },
+  below: { width: '100%', marginTop: -space.sm, marginBottom: space.xs },
 });

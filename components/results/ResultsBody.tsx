@@ -8,7 +8,7 @@ import { adjoiningQuery, looksBeyondWindow, type Direction, type Page } from '@/
 import type { ComparedWay, Way } from '@/lib/domain/comparison/ways';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import type { Mode } from '@/lib/domain/mode';
-import { lastBackText } from '@/lib/format/comparison';
+import { lastBackText, yardstickText } from '@/lib/format/comparison';
 import { joinFacts } from '@/lib/format/journey';
 import { formatClock } from '@/lib/format/time';
 import { space } from '@/lib/theme';
@@ -75,7 +75,7 @@ export function ResultsBody(props: Props): ReactElement {
           </View>
         )}
         <Pager
-          summary={summary}
+          summary={[summary, yardstickText(shown)].filter(Boolean).join('\n')}
           hasEarlier={adjoiningQuery(page, 'earlier', nowMs) !== null}
           loading={loading}
           onTurn={props.onTurn}
@@ -102,6 +102,6 @@ export function ResultsBody(props: Props): ReactElement {
 
 // The targets are taller than what is drawn in them, so they need no gap of their own.
 const styles = StyleSheet.create({
-  controls: { marginBottom: -space.lg },
-  filters: { gap: space.xs, marginBottom: -space.xs },
+  controls: { marginBottom: -space.md },
+  filters: { gap: space.xs },
 });

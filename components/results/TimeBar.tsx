@@ -1,10 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import type { TimedLeg } from '@/lib/domain/comparison/timing';
 
 import { makeStyles, useTheme } from '../ui/theme';
-import { shareOf, type TimeAxis } from './time-axis';
+import { isCut, percent, placeOf, type TimeAxis } from './time-axis';
+
+function between(axis: TimeAxis, fromMs: number, toMs: number): ViewStyle {
+  const place = placeOf(axis, fromMs);
+  return { left: percent(place), width: percent(placeOf(axis, toMs) - place) };
+}
 
 /** A journey drawn on the axis that all the cards share. Gaps are waits. */
 export function TimeBar({ legs, axis }: { legs: readonly TimedLeg[]; axis: TimeAxis }): ReactElement {
@@ -12,6 +17,7 @@ export function TimeBar({ legs, axis }: { legs: readonly TimedLeg[]; axis: TimeA
   const { modes } = useTheme();
   return (
     <View style={styles.track}>
+      {isCut(axis) && <View style={[styles.cut, between(axis, axis.cutFromMs, axis.cutToMs)]} />}
       {legs.map(({ leg, departMs, arriveMs }) => (
         <View
           key={leg.id}
@@ -19,11 +25,8 @@ export function TimeBar({ legs, axis }: { legs: readonly TimedLeg[]; axis: TimeA
             styles.leg,
             leg.mode === 'walk' && legs.length > 1 && styles.walk,
             leg.cancelled && styles.cancelled,
-            {
-              left: shareOf(axis, departMs - axis.startMs),
-              width: shareOf(axis, arriveMs - departMs),
-              backgroundColor: modes[leg.mode],
-            },
+            between(axis, departMs, arriveMs),
+            { backgroundColor: modes[leg.mode] },
           ]}
         />
       ))}
@@ -35,6 +38,7 @@ const HEIGHT = 7;
 
 const useStyles = makeStyles(({ colors }) => ({
   track: { height: HEIGHT, borderRadius: HEIGHT, overflow: 'hidden', backgroundColor: colors.sunken },
+  cut: { position: 'absolute', height: HEIGHT, backgroundColor: colors.surface },
   leg: { position: 'absolute', height: HEIGHT, minWidth: 3, borderRadius: HEIGHT },
   walk: { top: 2, height: HEIGHT - 4 },
   cancelled: { opacity: 0.3 },

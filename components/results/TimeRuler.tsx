@@ -7,7 +7,7 @@ import { space, typeScale } from '@/lib/theme';
 import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { makeStyles } from '../ui/theme';
-import { shareOf, ticksOf, type TimeAxis } from './time-axis';
+import { percent, placeOf, ticksOf, type TimeAxis } from './time-axis';
 
 const MOST_TICKS = 6;
 const LABEL_WIDTH = 48;
@@ -17,13 +17,14 @@ export function TimeRuler({ axis }: { axis: TimeAxis }): ReactElement {
   const styles = useStyles();
   const { textScale } = useLayout();
   const width = LABEL_WIDTH * textScale;
-  const margin = ((axis.endMs - axis.startMs) * textScale) / 16;
+  const margin = textScale / 16;
   return (
     <View aria-hidden style={[styles.ruler, { height: typeScale.caption.leading * textScale + space.xs }]}>
       {ticksOf(axis, MOST_TICKS / textScale).map((tick) => {
-        const side = tick < axis.startMs + margin ? 0 : tick > axis.endMs - margin ? 1 : 0.5;
+        const place = placeOf(axis, tick);
+        const side = place < margin ? 0 : place > 1 - margin ? 1 : 0.5;
         return (
-          <View key={tick} style={[styles.tick, { left: shareOf(axis, tick - axis.startMs) }]}>
+          <View key={tick} style={[styles.tick, { left: percent(place) }]}>
             <Text
               variant="caption"
               tone="muted"

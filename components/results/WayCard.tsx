@@ -1,11 +1,10 @@
-import { mdiCalculatorVariantOutline } from '@mdi/js';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
 import type { ComparedWay } from '@/lib/domain/comparison/ways';
-import { badgeLabels, provisoText, spokenWay, tradeOffText } from '@/lib/format/comparison';
+import { badgeLabels, briefTradeOffText, provisoText, spokenWay } from '@/lib/format/comparison';
 import { optionName } from '@/lib/format/journey';
 import { daysLater, formatDay } from '@/lib/format/time';
 import { radius, space, TARGET } from '@/lib/theme';
@@ -13,9 +12,9 @@ import { radius, space, TARGET } from '@/lib/theme';
 import { LiveBadge } from '../journey/LiveBadge';
 import { Badge } from '../ui/Badge';
 import { Checkbox } from '../ui/Checkbox';
-import { IconButton } from '../ui/IconButton';
+import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { makeStyles, useTheme } from '../ui/theme';
+import { makeStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { Departures } from './Departures';
 import type { TimeAxis } from './time-axis';
@@ -40,41 +39,51 @@ interface Props extends TimeAxis {
   actions: WayActions;
 }
 
+const TOP_HEIGHT = 20;
+const ROW_GAP = 6;
+/** The patch that holds the price and the CO₂ under it. */
+const FIGURES = { width: 100, height: 52 };
+
 /** Memoised, so that a sort moves cards without drawing them again. */
 export const WayCard = memo(function WayCard(props: Props): ReactElement {
   const { way, searchedAt, nowMs, picked, canPick, captioned, actions, ...axis } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { textScale } = useLayout();
+  const [topHeight, setTopHeight] = useState(TOP_HEIGHT);
   const { shown, tradeOff } = way;
   const { journey } = shown;
   const name = optionName(shown);
-  const labels = badgeLabels(way.badges);
   const proviso = provisoText(shown);
-  const weighed = tradeOff && tradeOffText(tradeOff);
-  // With nothing else to head the card, the trade-off moves up, which saves a line.
-  const headline = proviso ?? (labels.length === 0 ? weighed : null);
 
   return (
     <View role="listitem" style={[styles.card, picked && styles.picked]}>
       <Touchable aria-label={spokenWay(way, nowMs)} onPress={() => actions.onOpen(shown)} style={styles.body}>
-        <View style={[styles.top, captioned && styles.beforeCaption]}>
+        <View
+          style={[styles.top, captioned && styles.beforeCaption]}
+          onLayout={({ nativeEvent }) => setTopHeight(nativeEvent.layout.height)}
+        >
           {daysLater(searchedAt, shown.departMs) !== 0 && (
             <Badge tone="warning" label={formatDay(shown.departMs, nowMs)} />
           )}
-          {labels.map((label) => (
+          {badgeLabels(way.badges).map((label) => (
             <Badge key={label} label={label} />
           ))}
           {journey.legs.map((leg) => (
             <LiveBadge key={leg.id} leg={leg} />
           ))}
-          {headline && (
+          {proviso && (
+            <Text variant="caption" style={styles.shrink}>
+              {proviso}
+            </Text>
+          )}
+          {tradeOff && (
             <Text variant="caption" tone="muted" style={styles.shrink}>
-              {headline}
+              {briefTradeOffText(tradeOff)}
             </Text>
           )}
         </View>
-        <WayFacts option={shown} tradeOff={weighed === headline ? null : weighed} {...axis} />
+        <WayFacts option={shown} {...axis} />
       </Touchable>
       <View style={styles.pick}>
         <Checkbox
@@ -86,16 +95,24 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
           onChange={() => actions.onTogglePick(shown)}
         />
       </View>
-      <View style={styles.foot}>
-        <Departures way={way} onChoose={actions.onChoose} />
-        <IconButton
-          icon={mdiCalculatorVariantOutline}
-          size={20}
-          color={colors.muted}
-          label={t('journey.working.showFor', { option: name })}
-          onPress={() => actions.onShowWorking(shown)}
-        />
-      </View>
+      {/* Laid over the price and CO₂, since one button can't hold another. */}
+      <Touchable
+        aria-label={t('journey.working.showFor', { option: name })}
+        onPress={() => actions.onShowWorking(shown)}
+        style={[
+          styles.working,
+          {
+            top: Math.max(TARGET, space.md + topHeight + ROW_GAP),
+            width: FIGURES.width * textScale,
+            height: FIGURES.height * textScale,
+          },
+        ]}
+      />
+      {way.others.length > 0 && (
+        <View style={styles.foot}>
+          <Departures way={way} onChoose={actions.onChoose} />
+        </View>
+      )}
     </View>
   );
 });
@@ -103,18 +120,19 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   card: { borderRadius: radius.lg, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
   picked: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
-  body: { gap: 6, paddingHorizontal: space.md, paddingTop: space.md, borderRadius: radius.lg },
+  body: { gap: ROW_GAP, padding: space.md, borderRadius: radius.lg },
   top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
-    rowGap: space.xs,
-    minHeight: 20,
+    rowGap: 2,
+    minHeight: TOP_HEIGHT,
     paddingRight: TARGET - space.md,
   },
   beforeCaption: { paddingRight: 92 },
   shrink: { flexShrink: 1 },
+  working: { position: 'absolute', right: 0, borderRadius: radius.sm },
   pick: { position: 'absolute', top: 0, right: 0 },
-  foot: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs, marginBottom: -2, paddingLeft: space.md },
+  foot: { marginTop: -18, marginBottom: -space.xs, paddingHorizontal: space.md },
 }));

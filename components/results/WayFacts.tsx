@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
+import { isSketched } from '@/lib/domain/comparison/path';
 import { worstChange } from '@/lib/domain/comparison/timing';
 import { riskText } from '@/lib/format/comparison';
 import { changesText, co2Text, joinFacts } from '@/lib/format/journey';
@@ -17,12 +19,13 @@ import { TimeBar } from './TimeBar';
 
 interface Props extends TimeAxis {
   option: Assessment;
-  tradeOff: string | null;
 }
 
 /** The body of a card. It is memoised, since a tick or a sort changes none of it. */
-export const WayFacts = memo(function WayFacts({ option, tradeOff, ...axis }: Props): ReactElement {
+export const WayFacts = memo(function WayFacts({ option, ...axis }: Props): ReactElement {
+  const { t } = useTranslation();
   const { journey } = option;
+  const duration = formatDuration(option.durationMin);
   const cancelled = option.disruption === 'cancelled';
   const risk = riskText(option);
   return (
@@ -33,23 +36,18 @@ export const WayFacts = memo(function WayFacts({ option, tradeOff, ...axis }: Pr
             {formatTimeRange(option.departMs, option.arriveMs)}
           </Text>
           <Text variant="label" tone="muted">
-            {formatDuration(option.durationMin)}
+            {isSketched(journey) ? t('results.roughly', { duration }) : duration}
           </Text>
         </View>
         <PriceTag price={option.price} />
       </View>
       <View style={styles.spread}>
         <LegStrip legs={journey.legs} />
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.figures}>
           {joinFacts(changesText(journey), co2Text(journey))}
         </Text>
       </View>
       <TimeBar legs={option.legs} axis={axis} />
-      {tradeOff && (
-        <Text variant="caption" tone="muted">
-          {tradeOff}
-        </Text>
-      )}
       {risk && <RiskNote change={cancelled ? null : worstChange(option.changes)} text={risk} />}
     </>
   );
@@ -61,9 +59,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: space.sm,
+    columnGap: 6,
     rowGap: space.xs,
   },
   times: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  figures: { flexShrink: 1, marginLeft: 'auto' },
   struck: { textDecorationLine: 'line-through' },
 });

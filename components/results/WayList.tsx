@@ -21,7 +21,7 @@ interface Props {
 const FIRST_CARDS = 4;
 
 export function WayList({ ways, pickedIds, ...shared }: Props): ReactElement {
-  const { textScale } = useLayout();
+  const { roomy } = useLayout();
   // The cards that fill the screen are drawn first, and the rest a moment later.
   const count = useDeferredValue(Infinity, FIRST_CARDS);
   const axis = axisOf(ways.map(({ shown }) => shown));
@@ -34,7 +34,7 @@ export function WayList({ ways, pickedIds, ...shared }: Props): ReactElement {
           <WayCard
             key={way.key}
             way={way}
-            captioned={index === 0 && textScale <= 1}
+            captioned={index === 0 && roomy}
             picked={pickedIds.includes(way.shown.journey.id)}
             canPick={pickedIds.length < MAX_COMPARED}
             {...axis}

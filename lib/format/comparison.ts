@@ -10,7 +10,17 @@ import type { JourneyOption } from '../domain/journey';
 import type { JourneyQuery } from '../domain/query';
 import { t } from '../i18n';
 import { formatDistance, formatPence, formatPrice } from './amounts';
-import { changesText, changeText, co2Text, legMinutes, mainLegs, serviceName, troubleText, wayName } from './journey';
+import {
+  changesText,
+  changeText,
+  co2Text,
+  durationText,
+  legMinutes,
+  mainLegs,
+  serviceName,
+  troubleText,
+  wayName,
+} from './journey';
 import { formatClock, formatClockAfter, formatDuration, formatWhen, spokenDuration } from './time';
 import { formatList, modeName } from './words';
 
@@ -49,21 +59,38 @@ function yardstickName(journey: JourneyOption): string {
   return wayName(journey).replace(/\b[A-Z](?=[a-z])/g, (initial) => initial.toLowerCase());
 }
 
-/** "£10.40 less, 1 h 3 longer than the train". */
-export function tradeOffText({ against, hasLookalike, price, minutes }: TradeOff, duration = formatDuration): string {
-  const name = yardstickName(against.journey);
-  const way = hasLookalike ? t('results.optionName', { way: name, time: formatClock(against.departMs) }) : name;
+function rivalName({ against, hasLookalike }: TradeOff): string {
+  const way = yardstickName(against.journey);
+  return hasLookalike ? t('results.optionName', { way, time: formatClock(against.departMs) }) : way;
+}
+
+/** "£10.40 less, 1 h 3 longer". */
+function differences({ price, minutes }: TradeOff, duration: (minutes: number) => string): string {
   const amount = price && t(`results.precision.${price.precision}`, { amount: formatPence(Math.abs(price.pence)) });
-  const differences = [
+  const parts = [
     amount && price.pence !== 0 && t(`results.tradeOff.${price.pence < 0 ? 'less' : 'more'}`, { amount }),
-    minutes !== 0 &&
-      t(`results.tradeOff.${minutes < 0 ? 'quicker' : 'longer'}`, { duration: duration(Math.abs(minutes)) }),
-  ].filter(Boolean);
-  if (differences.length === 0) return t('results.tradeOff.same', { way });
-  const samePrice = price?.pence === 0 && price.precision === 'exact';
-  return capitalise(
-    t(`results.tradeOff.${samePrice ? 'samePrice' : 'than'}`, { differences: differences.join(', '), way }),
-  );
+    price?.pence === 0 && price.precision === 'exact' && t('results.tradeOff.samePrice'),
+    minutes === 0
+      ? t('results.tradeOff.sameTime')
+      : t(`results.tradeOff.${minutes < 0 ? 'quicker' : 'longer'}`, { duration: duration(Math.abs(minutes)) }),
+  ];
+  return capitalise(parts.filter(Boolean).join(', '));
+}
+
+/** "£10.40 less, 1 h 3 longer than the train". */
+export function tradeOffText(tradeOff: TradeOff, duration = formatDuration): string {
+  const words = { differences: differences(tradeOff, duration), way: rivalName(tradeOff) };
+  return t(tradeOff.minutes === 0 ? 'results.tradeOff.as' : 'results.tradeOff.than', words);
+}
+
+/** For a card, under a line that names the yardstick. */
+export function briefTradeOffText(tradeOff: TradeOff): string {
+  return tradeOff.againstYardstick ? differences(tradeOff, formatDuration) : tradeOffText(tradeOff);
+}
+
+export function yardstickText(ways: readonly ComparedWay[]): string | null {
+  const tradeOff = ways.find((way) => way.tradeOff?.againstYardstick)?.tradeOff;
+  return tradeOff ? t('results.tradeOff.yardstick', { way: rivalName(tradeOff) }) : null;
 }
 
 /** The one thing on a card that could go wrong, or has. */
@@ -99,7 +126,7 @@ export function spokenWay({ shown, badges, tradeOff }: ComparedWay, nowMs: numbe
     t('results.spoken.times', {
       leaves: formatWhen(shown.departMs, nowMs),
       arrives: formatWhen(shown.arriveMs, nowMs),
-      duration: spokenDuration(shown.durationMin),
+      duration: durationText(shown, spokenDuration),
     }),
     [formatPrice(shown.price), changesText(journey), co2Text(journey)].join(', '),
     provisoText(shown),

@@ -1,4 +1,5 @@
 import type { Assessment } from '../domain/comparison/assessment';
+import { isSketched } from '../domain/comparison/path';
 import { minutesBetween, type Change } from '../domain/comparison/timing';
 import type { JourneyOption, Leg } from '../domain/journey';
 import type { Search } from '../domain/search-link';
@@ -64,6 +65,12 @@ export function wayName(journey: JourneyOption): string {
 
 export function optionName({ journey, departMs }: Assessment): string {
   return t('results.optionName', { way: wayName(journey), time: formatClock(departMs) });
+}
+
+export function durationText({ journey, durationMin }: Assessment, format = formatDuration): string {
+  return t(isSketched(journey) ? 'results.precision.about' : 'results.precision.exact', {
+    amount: format(durationMin),
+  });
 }
 
 export function changesText({ changes }: JourneyOption): string {

@@ -2,15 +2,15 @@ import type { Assessment } from '../domain/comparison/assessment';
 import { publicEnd, type Search } from '../domain/search-link';
 import { t } from '../i18n';
 import { formatPrice } from './amounts';
-import { endsTitle, wayName } from './journey';
-import { formatDate, formatDuration, formatTimeRange } from './time';
+import { durationText, endsTitle, wayName } from './journey';
+import { formatDate, formatTimeRange } from './time';
 import { formatParty } from './words';
 
 export function optionLine(option: Assessment): string {
   return t('results.share.option', {
     times: formatTimeRange(option.departMs, option.arriveMs),
     way: wayName(option.journey),
-    duration: formatDuration(option.durationMin),
+    duration: durationText(option),
     price: formatPrice(option.price),
   });
 }

@@ -4,6 +4,7 @@ import type { Leg } from '../domain/journey';
 import { priceOf } from '../domain/price';
 import { t } from '../i18n';
 import { formatCo2, formatDistance, formatPrice } from './amounts';
+import { durationText } from './journey';
 import { formatClockAfter, formatDuration } from './time';
 
 function share(legs: readonly Leg[]): string {
@@ -40,7 +41,7 @@ export const CELLS: Record<RowName, (option: Assessment, startMs: number) => str
   leaves: ({ departMs }, startMs) => formatClockAfter(startMs, departMs),
   arrives: ({ arriveMs, disruption }, startMs) =>
     disruption ? t(`compare.cells.${disruption}`) : formatClockAfter(startMs, arriveMs),
-  takes: ({ durationMin, disruption }) => (disruption ? t('compare.cells.notKnown') : formatDuration(durationMin)),
+  takes: (option) => (option.disruption ? t('compare.cells.notKnown') : durationText(option)),
   price: ({ price }) => formatPrice(price),
   payNow: ({ journey }) => share(journey.legs.filter((leg) => leg.bookable)),
   payOnTheDay: ({ journey }) => share(journey.legs.filter((leg) => !leg.bookable)),

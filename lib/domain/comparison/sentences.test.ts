@@ -42,7 +42,7 @@ describe('the trade-off on a card', () => {
 
   test('says so when the price is the same', () => {
     expect(tradeOffs('bus 44 09:00-09:30 £2.40', 'bus 26 09:00-09:38 £2.40')[1]).toBe(
-      '8 min longer than bus 44, at the same price',
+      'Same price, 8 min longer than bus 44',
     );
   });
 

@@ -12,6 +12,8 @@ export interface PriceGap {
 /** What one option gains and gives up against another. */
 export interface TradeOff {
   against: Assessment;
+  /** True on every card but the yardstick's own, so the list can name `against` once for them all. */
+  againstYardstick: boolean;
   /** Another option uses the same vehicles as `against`, so their names alone would not say which is meant. */
   hasLookalike: boolean;
   price: PriceGap | null;
@@ -61,6 +63,7 @@ export function weighUp(options: readonly Assessment[]): Map<string, TradeOff> {
     if (!against || option.disruption) continue;
     tradeOffs.set(option.journey.id, {
       against,
+      againstYardstick: against === yardstick,
       hasLookalike: options.some((other) => other !== against && vehiclesOf(other) === vehiclesOf(against)),
       price: priceGap(option.price, against.price),
       minutes: option.durationMin - against.durationMin,
