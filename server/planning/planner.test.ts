@@ -114,6 +114,20 @@ describe('options that differ', () => {
     expect(network.search(A, C, on('09:50'), TRANSIT).map(told)).toEqual(['10:00 1 10:30']);
   });
 
+  test.each([
+    ['10p is not worth', '2.10', ['10:00 1 10:30']],
+    ['£4 is worth', '6.00', ['09:49 1 10:30', '10:00 1 10:30']],
+  ])('%s a walk to the next stop of the same bus', async (_, fare, expected) => {
+    const files = {
+      'fare_attributes.txt': `fare_id,price,currency_type,payment_method,transfers\nshort,2.00,GBP,0,0\nlong,${fare},GBP,0,0`,
+      'fare_rules.txt': 'fare_id,origin_id,destination_id\nshort,Stage,C\nlong,A,C',
+    };
+    const network = await networkOf('1  A 10:00  Stage 10:00  C 10:30', { A, Stage: at(0.65), C }, { files });
+    const options = network.search(A, C, on('09:30'), TRANSIT);
+    expect(options.map(told)).toEqual(expected);
+    expect(cardsOf(options)).toHaveLength(1);
+  });
+
   test('a bus that passes the origin anyway is waited for, not met by riding the wrong way', async () => {
     const network = await networkOf(
       `Out  B 10:05  A 10:20
@@ -238,6 +252,12 @@ describe('bikes, taxis and walks', () => {
     const search = (modes) => network.search(at(0, 10), at(45, 10), on('10:00'), { modes }).map(modesOf);
     expect(search(['walk', 'cycle']).sort()).toEqual(['cycle', 'walk']);
     expect(search(['walk', 'cycle', 'car'])).toEqual(['car']);
+  });
+
+  test("a few minutes' walk has no rival", async () => {
+    const network = await networkOf('1  A 10:00  B 10:20', { A, B }, { taxis: TAXIS });
+    expect(network.search(A, at(0.3), on('10:00')).map(modesOf)).toEqual(['walk']);
+    expect(network.search(A, at(0.3), on('10:00'), { modes: ['taxi'] }).map(modesOf)).toEqual(['taxi']);
   });
 
   test('only connected operators are bookable', async () => {

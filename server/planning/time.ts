@@ -6,6 +6,9 @@ export const MINUTE_SEC = 60;
 export const HOUR_SEC = 3600;
 export const WINDOW_SEC = SEARCH_WINDOW_MS / 1000;
 
+/** A walk that is less trouble than any vehicle. */
+export const FEW_STEPS_SEC = 6 * MINUTE_SEC;
+
 /** With nothing in the window, the nearest departure within this time is offered. */
 export const LOOK_AHEAD_SEC = 24 * HOUR_SEC;
 

@@ -202,6 +202,9 @@ export const LINES: Record<OperatorKey, string> = {
     2 | 30 | 06:05-22:35
     Linlithgow, Bo'ness Bus Station, Bo'ness, (Inveravon), Grangemouth, Falkirk, Falkirk Wheel, Bonnybridge, Denny
 
+    31 | 60 | 06:50-21:50
+    Livingston Bus Terminal, St John's Hospital, Bathgate, Linlithgow
+
     15 | 60 | 06:30-21:30
     Falkirk, Larbert, Stenhousemuir, Airth, (Kincardine Bridge south), Kincardine, Clackmannan, Alloa
 
@@ -222,12 +225,13 @@ export const LINES: Record<OperatorKey, string> = {
 
     X60 | 60 | 06:50-21:50
     Edinburgh Bus Station, West End, Blackhall, Barnton, (Road Bridge south), (Road Bridge north),
-    Ferrytoll Park and Ride, Halbeath Park and Ride, Kirkcaldy Station, Kirkcaldy, (Dysart), East Wemyss, Leven,
-    Lundin Links, Upper Largo, (Colinsburgh), Pittenweem, Anstruther, St Andrews
+    Ferrytoll Park and Ride, Halbeath Park and Ride, Kirkcaldy Station, Kirkcaldy, (Dysart), East Wemyss,
+    Leven Bus Station, Leven, Lundin Links, Upper Largo, (Colinsburgh), Pittenweem, Anstruther, St Andrews
 
     7 | 30 | 05:50-22:50
     Dunfermline, Rosyth, Inverkeithing, (Hillend Fife), Dalgety Bay, Aberdour, (Dalachy), Burntisland, (Pettycur),
-    Kinghorn, (Linktown), Kirkcaldy Station, Kirkcaldy, (Dysart), East Wemyss, Buckhaven, Methil, Leven
+    Kinghorn, (Linktown), Kirkcaldy Station, Kirkcaldy, (Dysart), East Wemyss, Buckhaven, Methil,
+    Leven Bus Station, Leven
 
     8A | 60 | 06:20-21:20
     Dunfermline, Cairneyhill, Oakley, High Valleyfield, (Culross), Kincardine, Clackmannan, Alloa
@@ -239,14 +243,15 @@ export const LINES: Record<OperatorKey, string> = {
     Dunfermline, Kelty, Cowdenbeath, Lochgelly, Cardenden, Kinglassie, Leslie, Glenrothes
 
     39 | 20 | 05:55-23:15
-    Kirkcaldy Station, Kirkcaldy, Victoria Hospital, Thornton, Glenrothes, Markinch, Windygates, Kennoway, Leven
+    Kirkcaldy Station, Kirkcaldy, Victoria Hospital, Thornton, Glenrothes, Markinch, Windygates, Kennoway, Leven,
+    Leven Bus Station
 
     66 | 60 | 06:40-19:40
     Glenrothes, Falkland, Ladybank, Auchtermuchty, Newburgh, (Abernethy), (Hilton), Perth
 
     95 | 60 | 06:15-22:15
-    Leven, Lundin Links, Upper Largo, (Colinsburgh), Elie, St Monans, Pittenweem, Anstruther, Crail, Kingsbarns,
-    (Boarhills), St Andrews
+    Leven Bus Station, Leven, Lundin Links, Upper Largo, (Colinsburgh), Elie, St Monans, Pittenweem, Anstruther, Crail,
+    Kingsbarns, (Boarhills), St Andrews
 
     99 | 15 | 05:50-23:50
     St Andrews, Guardbridge, Leuchars Station, (St Michaels), (Forgan), (Tay Road Bridge south),

@@ -114,7 +114,7 @@ const LANDMARKS = placesOf(
   Dundee Bus Station 56.4630 -2.9660; Galashiels Interchange 55.6176 -2.8062; Tweedbank Station 55.6056 -2.7585;
   Borders General Hospital 55.5965 -2.7420; Berwick Station 55.7740 -2.0100; Carlisle Bus Station 54.8945 -2.9320;
   Livingston Bus Terminal 55.8845 -3.5170; St John's Hospital 55.8915 -3.5230; Armadale Cross 55.8985 -3.7000;
-  Forth Valley Royal Hospital 56.0265 -3.8470; Falkirk Wheel 56.0005 -3.8410;
+  Forth Valley Royal Hospital 56.0265 -3.8470; Falkirk Wheel 56.0005 -3.8410; Leven Bus Station 56.1936 -2.9985;
   Blackburn Cross 55.8740 -3.6230; Bo'ness Bus Station 56.0160 -3.6080; Glasgow Buchanan Bus Station 55.8650 -4.2510;`,
 );
 

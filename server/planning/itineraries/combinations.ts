@@ -8,7 +8,7 @@ export const MOST_VEHICLES = 5;
 const MOST_IN_TOWN = 3;
 
 const PAIRS_FIRST = NEEDS.cycle | NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt | NEEDS.car;
-const PAIRS_LAST = NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt | NEEDS.car_club;
+const PAIRS_LAST = NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt;
 
 /** How many vehicles a journey may have, by what its two links need: none if they don't go together. */
 export function vehicleLimits(search: Search): (access: number, egress: number) => number {
@@ -20,8 +20,7 @@ export function vehicleLimits(search: Search): (access: number, egress: number) 
     // A bike that goes aboard is ridden at both ends, and so counts twice.
     if (egress === NEEDS.cycle) return most + 1;
     if (access === 0 || egress === 0) return most;
-    const hasTwoCars = access === NEEDS.car && egress === NEEDS.car_club;
-    const isPair = (access & PAIRS_FIRST) !== 0 && (egress & PAIRS_LAST) !== 0 && !hasTwoCars;
+    const isPair = (access & PAIRS_FIRST) !== 0 && (egress & PAIRS_LAST) !== 0;
     return isPair && (isLong || townEnds === 0) ? most : 0;
   };
 }

@@ -5,6 +5,7 @@ import type { Search } from '../search';
 import { firstOpen, HOUR_SEC, lastOpen, LOOK_AHEAD_SEC, WINDOW_SEC } from '../time';
 import { MOST_VEHICLES, vehicleLimits } from './combinations';
 import { isInWindow, isPlain, type Itinerary, reachSec, transitItinerary } from './itinerary';
+import { atNearestStops } from './nearest-stops';
 import { LONGEST_WAIT_SEC, sensible } from './sense';
 import { tightened } from './tighten';
 
@@ -36,7 +37,7 @@ export class TransitSearch {
   /** Every journey that is best for some departure in the window. Fares multiply the work, so they can be left out. */
   throughWindow(ends: Ends, fares: 'with_fares' | 'without_fares'): Itinerary[] {
     const found = this.journeys(ends, this.time, this.windowSec, fares === 'with_fares' ? {} : { pricing: undefined });
-    return sensible(this.search, found, ends);
+    return sensible(this.search, found).filter((itinerary) => isInWindow(this.search, itinerary));
   }
 
   /**
@@ -57,7 +58,7 @@ export class TransitSearch {
         : { egress: pinned(ends.egress, ({ hours, seconds }) => lastOpen(hours, time - seconds)) };
     const found = this.journeys(ends, time, this.windowSec, pins).map((itinerary) => tightened(search, itinerary));
 
-    const fit = sensible(search, found, ends);
+    const fit = sensible(search, found);
     const [soonest, soonestPlain] = [fit, fit.filter(isPlain)].map((pool) =>
       Math.min(...pool.map((each) => reachSec(search, each))),
     );
@@ -74,7 +75,7 @@ export class TransitSearch {
       const next = this.search.network.transit.nextDeparture(this.request(ends, time, LOOK_AHEAD_SEC));
       if (next === null || Math.abs(next - this.time) > LOOK_AHEAD_SEC) break;
       const found = this.journeys(ends, next, WINDOW_SEC);
-      const fit = sensible(this.search, found, ends);
+      const fit = sensible(this.search, found);
       if (fit.length > 0) return fit;
       if (lastResort.length === 0) lastResort = found.slice(0, 1);
       time = next + this.sign * WINDOW_SEC;
@@ -96,6 +97,7 @@ export class TransitSearch {
       .journeys({ ...this.request(ends, time, windowSec), windowSec, ...this.rules, ...changes })
       .map((journey) =>
         transitItinerary(this.search, ends.access[journey.access], journey.rides(), ends.egress[journey.egress]),
-      );
+      )
+      .map((itinerary) => atNearestStops(this.search, itinerary, ends));
   }
 }

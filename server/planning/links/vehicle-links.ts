@@ -10,11 +10,11 @@ type VehicleMode = Exclude<PassageMode, 'walk'>;
 
 const REACH: Record<VehicleMode, Reach> = {
   cycle: { leastM: 500, mostM: 9000, mostShare: 0.5, leastJourneyM: 4000 },
-  bike_hire: { leastM: 800, mostM: 6000, mostShare: 0.5, leastJourneyM: 4000 },
-  taxi: { leastM: 800, mostM: 40_000, mostShare: 0.5, leastJourneyM: 8000 },
+  bike_hire: { leastM: 600, mostM: 6000, mostShare: 0.5, leastJourneyM: 4000 },
+  taxi: { leastM: 600, mostM: 40_000, mostShare: 0.5, leastJourneyM: 8000 },
   drt: { leastM: 400, mostM: 50_000, mostShare: 0.8, leastJourneyM: 0, meetsTownBuses: true },
   car: { leastM: 1000, mostM: 80_000, mostShare: 0.6, leastJourneyM: 8000 },
-  car_club: { leastM: 1500, mostM: 60_000, mostShare: 0.6, leastJourneyM: 15_000 },
+  car_club: { leastM: 1500, mostM: 40_000, mostShare: 0.5, leastJourneyM: 15_000 },
 };
 
 /** These sites lie at the edge of town, so most of the way may be driven. */
@@ -22,11 +22,13 @@ const PARK_AND_RIDE_REACH: Reach = { ...REACH.car, mostShare: 0.85 };
 /** Nobody leaves a car at a park-and-ride site that is almost at their door. */
 const PARKED_CAR_REACH: Reach = { ...PARK_AND_RIDE_REACH, leastM: 5000 };
 
+const MOST_ROAD_SHARE = 0.75;
+
 const VEHICLE_MODES = Object.keys(REACH) as VehicleMode[];
 
-/** The crow's distance can mislead, as round a firth: a vehicle must also do less than it would going all the way. */
+/** The crow's distance can mislead, as round a firth. By road too, the rides must spare the vehicle a real part. */
 function savesTheVehicle(search: Search, { passage }: StopLink): boolean {
-  const metres = vehicleOf(passage)?.distanceM ?? 0;
+  const metres = (vehicleOf(passage)?.distanceM ?? 0) / MOST_ROAD_SHARE;
   return metres < search.crowM || metres < (search.route('drive', search.from, search.to)?.distanceM ?? Infinity);
 }
 

@@ -14,10 +14,13 @@ import {
   liveFleets,
 } from '../services/hire';
 import type { MeteredTrip } from '../services/metered-price';
+import { MINUTE_SEC } from '../time';
 import { handiest, type Reached } from './nearby';
 import { afterNotice } from './notice';
-import { LONGEST_RIDE_SEC } from './own-means';
 import { type Hop, type Passage, passageOf, routedHop, secondsOfHops, type Stretch } from './passage';
+
+/** Hire bikes are heavy, and charged by the minute. */
+const LONGEST_HIRE_RIDE_SEC = 80 * MINUTE_SEC;
 
 /** A leg's time includes the handover, which the tariff adds for itself. */
 export function hireLegPrice(fleet: HireFleet, station: HireStation, leg: MeteredTrip, party: Party): LegPrice {
@@ -59,7 +62,7 @@ export function byHireBike(search: Search, stretch: Stretch): Passage[] {
     const finish = handiest(search, docks, stretch, 'egress');
     if (!finish || !savesWalking([...start.walk, ...finish.walk], stretch)) return [];
     const ride = hire(search, fleet, start.place, finish.place);
-    return ride && ride.seconds <= LONGEST_RIDE_SEC
+    return ride && ride.seconds <= LONGEST_HIRE_RIDE_SEC
       ? [passageOf('bike_hire', [...start.walk, ride, ...finish.walk])]
       : [];
   });

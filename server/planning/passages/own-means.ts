@@ -8,8 +8,9 @@ import { HOUR_SEC, MINUTE_SEC } from '../time';
 import { type Hop, type Passage, passageOf, routedHop, type Stretch } from './passage';
 
 export const LONGEST_WALK_SEC = 45 * MINUTE_SEC;
-export const LONGEST_RIDE_SEC = 2 * HOUR_SEC;
+const LONGEST_RIDE_SEC = 2 * HOUR_SEC;
 const PARKING_SEC = 3 * MINUTE_SEC;
+const LOCKING_SEC = 2 * MINUTE_SEC;
 
 /** Someone who has turned off all else means to walk or cycle, however far. */
 function isCapped({ modes }: Search): boolean {
@@ -19,7 +20,7 @@ function isCapped({ modes }: Search): boolean {
 function underOwnPower(search: Search, mode: 'walk' | 'cycle', stretch: Stretch, longestSec: number): Passage[] {
   const limitSec = isCapped(search) ? longestSec : Infinity;
   if (secondsAt(TOP_KMH[mode], distanceM(stretch.from, stretch.to)) > limitSec) return [];
-  const hop = routedHop(search, mode, stretch);
+  const hop = routedHop(search, mode, stretch, mode === 'cycle' ? LOCKING_SEC : 0);
   return hop && hop.seconds <= limitSec ? [passageOf(mode, [hop])] : [];
 }
 

@@ -11,6 +11,7 @@ const SAME_CO2_RATIO = 1.4;
 const SAME_CO2_GRAMS = 300;
 /** What a taxi, car or bike must save to be worth arranging. */
 const WORTH_A_VEHICLE_SEC = 5 * MINUTE_SEC;
+const WORTH_NOT_HIRING_SHARE = 0.7;
 const WORTH_A_CHANGE_SEC = 4 * MINUTE_SEC;
 
 /** Whoever can take `other` can take this. DRT stands alone, as it is for those who can't walk to the stop. */
@@ -28,15 +29,22 @@ function isAsSoon(a: Itinerary, b: Itinerary): boolean {
   return a.arriveAt <= b.arriveAt + marginSec && a.departAt >= b.departAt - SAME_DEPARTURE_SEC;
 }
 
-/** An unknown price beats no known one. A known one beats an unknown only by being less than its known part. */
+/** An unknown price beats no known one. It is itself beaten if the rest of it can hardly make up the difference. */
 function isAsCheap(a: Itinerary, b: Itinerary): boolean {
-  return (a.isPriced || !b.isPriced) && (a.pence <= b.pence + SAME_PRICE_PENCE || (!b.isPriced && a.needs !== b.needs));
+  if (a.isPriced === b.isPriced) return a.pence <= b.pence + SAME_PRICE_PENCE;
+  return a.isPriced && (a.needs !== b.needs || a.pence <= 2 * b.pence);
 }
 
 /** Park and ride is there to keep a car out of town, where its parking is not in the price. Any saving counts. */
 function isAsGreen(a: Itinerary, b: Itinerary): boolean {
-  const drivesAllTheWay = !a.transit && a.needs === NEEDS.car;
+  const drivesAllTheWay = !a.transit && a.needs === NEEDS.car && b.changes === 1;
   return a.co2Grams <= (drivesAllTheWay ? b.co2Grams : b.co2Grams * SAME_CO2_RATIO + SAME_CO2_GRAMS);
+}
+
+/** A journey with a taxi or club car in it must be a good deal cheaper than hiring one all the way, or quicker. */
+function isWorthHiringAllTheWay(a: Itinerary, b: Itinerary): boolean {
+  const isHired = !a.transit && (a.needs === NEEDS.taxi || a.needs === NEEDS.car_club);
+  return isHired && a.isPriced && b.pence >= WORTH_NOT_HIRING_SHARE * a.pence;
 }
 
 /** Whether `b` offers nothing over `a` that a traveller would notice. */
@@ -45,8 +53,7 @@ export function roughlyBeats(a: Itinerary, b: Itinerary): boolean {
     needsNoMore(a, b) &&
     a.changes <= b.changes &&
     a.walkSec <= b.walkSec + SAME_WALK_SEC &&
-    isAsGreen(a, b) &&
-    isAsCheap(a, b) &&
+    ((isAsGreen(a, b) && isAsCheap(a, b)) || isWorthHiringAllTheWay(a, b)) &&
     isAsSoon(a, b)
   );
 }

@@ -3,7 +3,7 @@ import type { Search } from '../search';
 import { MINUTE_SEC } from '../time';
 import { needsNoMore, roughlyBeats } from './beats';
 import { beyondTheRoom } from './room';
-import type { DropReason, Way } from './way';
+import { atUsualPrice, type DropReason, type Way } from './way';
 
 /** Picks, from the ways still standing in order of effort, those to flag. A champion is never flagged. */
 type Filter = (ways: Way[], search: Search) => Way[];
@@ -19,8 +19,8 @@ const noRealGain: Filter = (ways) => {
   const kept = ways.filter((way) => way.champions.size > 0);
   return ways.filter((way) => {
     if (way.champions.size > 0) return false;
-    const rivals = kept.flatMap((rival) => (needsNoMore(rival.model, way.model) ? rival.itineraries : []));
-    const isBeaten = way.itineraries.every((itinerary) => rivals.some((rival) => roughlyBeats(rival, itinerary)));
+    const rivals = kept.flatMap((rival) => (needsNoMore(rival.model, way.model) ? atUsualPrice(rival) : []));
+    const isBeaten = atUsualPrice(way).every((itinerary) => rivals.some((rival) => roughlyBeats(rival, itinerary)));
     if (!isBeaten) kept.push(way);
     return isBeaten;
   });

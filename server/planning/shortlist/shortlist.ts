@@ -4,7 +4,7 @@ import type { Itinerary } from '../itineraries/itinerary';
 import type { Search } from '../search';
 import { markChampions } from './champions';
 import { FILTERS } from './filters';
-import { type Way, waysOf } from './way';
+import { atUsualPrice, type Way, waysOf } from './way';
 
 export interface ListedWay {
   key: string;
@@ -30,12 +30,17 @@ function isNoWorse(a: Itinerary, b: Itinerary): boolean {
   return a.departAt >= b.departAt && a.arriveAt <= b.arriveAt && a.pence <= b.pence;
 }
 
-/** All of a way's departures, in order. No vehicle is in two of them, unless both are champions. */
+/** All of a way's departures, in order. No vehicle is in two of them, unless both are the best overall. */
 function departuresOf(search: Search, way: Way): Itinerary[] {
-  const kept = [...way.champions];
+  const champions = [...way.champions.keys()];
+  const isUnbeatable = (itinerary: Itinerary): boolean => way.champions.get(itinerary) === 'overall';
+  const kept = champions.filter(isUnbeatable);
   const taken = new Set(kept.flatMap(runsOf));
-  const samePrice = way.itineraries.filter(({ pence }) => pence === way.model.pence);
-  for (const itinerary of [...(way.inWindow ? otherDepartures(search, way.model) : []), ...samePrice]) {
+  for (const itinerary of [
+    ...champions,
+    ...(way.inWindow ? otherDepartures(search, way.model) : []),
+    ...atUsualPrice(way),
+  ]) {
     const runs = runsOf(itinerary);
     if (runs.some((run) => taken.has(run)) || kept.some((other) => isNoWorse(other, itinerary))) continue;
     kept.push(itinerary);
@@ -44,7 +49,7 @@ function departuresOf(search: Search, way: Way): Itinerary[] {
   return kept
     .filter(
       (itinerary) =>
-        way.champions.has(itinerary) || !kept.some((other) => other !== itinerary && isNoWorse(other, itinerary)),
+        isUnbeatable(itinerary) || !kept.some((other) => other !== itinerary && isNoWorse(other, itinerary)),
     )
     .sort((a, b) => a.departAt - b.departAt);
 }

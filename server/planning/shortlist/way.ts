@@ -7,6 +7,8 @@ import { MINUTE_SEC } from '../time';
 
 export type DropReason = 'not_soon' | 'no_real_gain' | 'too_much_effort' | 'list_full';
 
+export type Rank = 'overall' | 'of_its_kind';
+
 /** One card: the departures that go the same way. */
 export interface Way {
   itineraries: Itinerary[];
@@ -16,7 +18,7 @@ export interface Way {
   /** False where it is offered as the next departure. */
   inWindow: boolean;
   /** Its departures that are the best on some measure. No filter flags a way that has one. */
-  champions: Set<Itinerary>;
+  champions: Map<Itinerary, Rank>;
   dropped: DropReason | null;
 }
 
@@ -25,16 +27,22 @@ const CHANGE_SEC = 6 * MINUTE_SEC;
 /** Values a traveller's time at £12 an hour. */
 const SECONDS_PER_PENNY = 3;
 const UNKNOWN_PRICE_SEC = 30 * MINUTE_SEC;
-/** A club car that is left at a station has to be fetched. */
-const LEFT_CLUB_CAR_SEC = 60 * MINUTE_SEC;
+/** A club car left at a station has to be fetched, and few travellers have a car waiting at one. */
+const STRANDED_CAR_SEC = 60 * MINUTE_SEC;
 
 /** Time, walking, changes and money as one number of seconds. It orders the filters' work, and is never shown. */
 export function effortOf({ party }: Search, itinerary: Itinerary): number {
   const moneySec =
     (SECONDS_PER_PENNY * itinerary.pence) / partySize(party) + (itinerary.isPriced ? 0 : UNKNOWN_PRICE_SEC);
-  const botherSec =
-    CHANGE_SEC * itinerary.changes + (itinerary.transit?.access.needs === NEEDS.car_club ? LEFT_CLUB_CAR_SEC : 0);
+  const { transit } = itinerary;
+  const hasStrandedCar = transit?.access.needs === NEEDS.car_club || transit?.egress.needs === NEEDS.car;
+  const botherSec = CHANGE_SEC * itinerary.changes + (hasStrandedCar ? STRANDED_CAR_SEC : 0);
   return durationSec(itinerary) + WALK_RELUCTANCE * itinerary.walkSec + botherSec + moneySec;
+}
+
+/** A way's departures at another price are left off its card, unless they are champions. */
+export function atUsualPrice({ itineraries, model }: Way): Itinerary[] {
+  return itineraries.filter(({ pence }) => pence === model.pence);
 }
 
 /** Least effort first, and within each way too. */
@@ -45,7 +53,7 @@ export function waysOf(search: Search, itineraries: readonly Itinerary[]): Way[]
   const ways = new Map<string, Way>();
   for (const { itinerary, effort } of ranked) {
     let way = ways.get(itinerary.lines) ?? ways.get(itinerary.course);
-    way ??= { itineraries: [], model: itinerary, effort, inWindow: false, champions: new Set(), dropped: null };
+    way ??= { itineraries: [], model: itinerary, effort, inWindow: false, champions: new Map(), dropped: null };
     for (const key of [itinerary.lines, itinerary.course]) if (!ways.has(key)) ways.set(key, way);
     way.itineraries.push(itinerary);
     way.inWindow ||= isInWindow(search, itinerary);
