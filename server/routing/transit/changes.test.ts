@@ -74,6 +74,27 @@ describe('the time to change', () => {
   });
 });
 
+describe('in a town', () => {
+  // Line 1 runs past A1 to A7 and line 2 past B1 to B7. Every A is a walk from every B, and A4 and B4 are closest.
+  const NUMBERS = [1, 2, 3, 4, 5, 6, 7];
+  const walks = NUMBERS.flatMap((a) =>
+    NUMBERS.map((b): [string, string, number] => [`A${a}`, `B${b}`, 1 + Math.abs(a - 4) + Math.abs(b - 4)]),
+  );
+  const timetable = (rule: string) => `
+    1  Home 10:00  ${NUMBERS.map((n) => `A${n} 10:1${n}`).join('  ')}
+    2  ${NUMBERS.map((n) => `B${n} 10:3${n}${n > 1 ? rule : ''}`).join('  ')}  Work 11:00`;
+
+  it('changes where two lines come closest', async () => {
+    const network = await TextRouter.of(timetable(''), { walks });
+    expect(network.plan('Home', 'Work', '10:00')).toEqual(['Home 10:00 ~ 1 ~ A4 ~ walk ~ B4 ~ 2 ~ Work 11:00']);
+  });
+
+  it('walks past nearer stops at which nobody may board', async () => {
+    const network = await TextRouter.of(timetable(' (no pickup)'), { walks });
+    expect(network.plan('Home', 'Work', '10:00')).toEqual(['Home 10:00 ~ 1 ~ A4 ~ walk ~ B1 ~ 2 ~ Work 11:00']);
+  });
+});
+
 describe('where to change', () => {
   it.each([
     ['10:00', {}],

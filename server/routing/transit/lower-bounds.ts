@@ -1,4 +1,3 @@
-import { IndexSet } from './index-set';
 import type { PatternChoice } from './pattern-choice';
 import type { End } from './problem';
 import type { Runs } from './runs';
@@ -10,17 +9,23 @@ import { NEVER } from './timing';
 export const LEVELS = 4;
 
 /**
- * Whether someone at a berth or call could still make one of the deadlines, which are by level.
+ * Whether someone whose bounds begin at `at` could still make one of the deadlines, which are by level.
  * The sign bits are combined because this is asked so often, and a branch on each would be hard to predict.
  */
-export function isInTime(bounds: Int32Array, place: number, time: number, deadlines: readonly number[]): boolean {
-  const at = place * LEVELS;
+export function isInTime(bounds: Int32Array, at: number, time: number, deadlines: readonly number[]): boolean {
   const spare =
     (deadlines[0] - time - bounds[at]) &
     (deadlines[1] - time - bounds[at + 1]) &
     (deadlines[2] - time - bounds[at + 2]) &
     (deadlines[3] - time - bounds[at + 3]);
   return spare >= 0;
+}
+
+const { noPickup: NO_PICKUP, noDropOff: NO_DROP_OFF } = CallRule;
+
+/** `Math.min` without its branch. */
+function least(a: number, b: number): number {
+  return (b + ((a - b) & ((a - b) >> 31))) | 0;
 }
 
 /**
@@ -35,7 +40,7 @@ export class LowerBounds {
   readonly fromBoarding: Int32Array;
   private readonly arrived: Int32Array;
   private readonly ready: Int32Array;
-  private readonly improved: IndexSet;
+  private readonly readyBefore: Int32Array;
 
   constructor(private readonly timetable: Timetable) {
     const { count } = timetable.berths;
@@ -44,7 +49,7 @@ export class LowerBounds {
     this.fromBoarding = new Int32Array(timetable.patterns.ofCall.length * LEVELS);
     this.arrived = new Int32Array(count);
     this.ready = new Int32Array(count);
-    this.improved = new IndexSet(count);
+    this.readyBefore = new Int32Array(count);
   }
 
   measure(runs: Runs, exits: readonly End[], { counted, uncounted }: PatternChoice, mostRides: number): void {
@@ -72,35 +77,33 @@ export class LowerBounds {
 
   /** False if it improved nothing. */
   private addRide({ side, sign }: Runs, patterns: readonly number[], level: number): boolean {
-    const { arrived, ready, improved, fromBoarding } = this;
+    if (patterns.length === 0) return false;
+    const { arrived, ready, readyBefore, fromBoarding } = this;
     const { callBerth, callRules, leastHopSec } = side;
     const { firstCall } = this.timetable.patterns;
-    const { noPickup, noDropOff } = CallRule;
+    readyBefore.set(ready);
     for (const pattern of patterns) {
       let aboard = NEVER;
       for (let call = firstCall[pattern + 1] - 1, first = firstCall[pattern]; call >= first; call--) {
         const berth = callBerth[call];
+        const rules = callRules[call];
         fromBoarding[call * LEVELS + level] = aboard;
-        if (aboard < ready[berth] && !(callRules[call] & noPickup)) {
-          ready[berth] = aboard;
-          improved.add(berth);
-        }
-        if (arrived[berth] < aboard && !(callRules[call] & noDropOff)) aboard = arrived[berth];
-        aboard += leastHopSec[call];
+        ready[berth] = least(ready[berth], aboard + (rules & NO_PICKUP) * NEVER);
+        aboard = least(aboard, arrived[berth] + (rules & NO_DROP_OFF) * NEVER) + leastHopSec[call];
       }
     }
 
     const { first, toBerth, seconds } = (sign > 0 ? this.timetable.mirrored : this.timetable.forward).changes;
-    const count = improved.size;
-    for (let index = 0; index < count; index++) {
-      const berth = improved.members[index];
+    let hasImproved = false;
+    for (let berth = 0; berth < ready.length; berth++) {
       const readySec = ready[berth];
+      if (readySec === readyBefore[berth]) continue;
+      hasImproved = true;
       for (let change = first[berth], end = first[berth + 1]; change < end; change++) {
-        const total = readySec + seconds[change];
-        if (total < arrived[toBerth[change]]) arrived[toBerth[change]] = total;
+        const to = toBerth[change];
+        arrived[to] = least(arrived[to], readySec + seconds[change]);
       }
     }
-    improved.clear();
-    return count > 0;
+    return hasImproved;
   }
 }

@@ -1,4 +1,4 @@
-import { Catches } from './catches';
+import { DepartureBoards } from './departure-boards';
 import { departuresOf } from './departures';
 import { Front, type Outcome } from './front';
 import { append } from './groups';
@@ -39,19 +39,20 @@ function bestFirst(a: Outcome, b: Outcome): number {
 /** Finds every journey in a window that no other beats on departure, arrival, vehicles, price and needs at once. */
 export class RangeSearch {
   private readonly labels = new Labels();
-  private readonly catches = new Catches();
+  private readonly boards: DepartureBoards;
   private readonly bounds: LowerBounds;
   private readonly arrivalBags: Int32Array;
   private readonly readyBags: Int32Array;
 
   constructor(timetable: Timetable) {
     this.bounds = new LowerBounds(timetable);
+    this.boards = new DepartureBoards(timetable.berths.count);
     this.arrivalBags = new Int32Array(timetable.berths.count);
     this.readyBags = new Int32Array(timetable.berths.count);
   }
 
   solve(problem: RangeProblem): Solution[] {
-    const { labels, catches, bounds, arrivalBags, readyBags } = this;
+    const { labels, boards, bounds, arrivalBags, readyBags } = this;
     const choice = choosePatterns(problem);
     const departures = departuresOf(problem, choice.usable);
     if (departures.length === 0) return [];
@@ -64,7 +65,7 @@ export class RangeSearch {
       standings,
       front,
       labels,
-      catches,
+      boards,
       bounds,
       isFlat: choice.isFlat,
       arrivalBags,
@@ -79,7 +80,7 @@ export class RangeSearch {
       const mostRides = standingAt.reduce((most, standing) => Math.max(most, front.ridesLeft(standing)), 0);
       if (mostRides === 0) continue;
       bounds.measure(problem.runs, exits, choice, mostRides);
-      catches.clear(problem.runs);
+      boards.clear(problem.runs);
       arrivalBags.fill(NONE);
       readyBags.fill(NONE);
       const sweep = new Sweep(tools, exits);

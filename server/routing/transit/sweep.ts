@@ -1,4 +1,4 @@
-import type { Catches } from './catches';
+import { CALL, type DepartureBoards, LANE, ROW } from './departure-boards';
 import type { Departure } from './departures';
 import type { Front, Outcome } from './front';
 import { append } from './groups';
@@ -24,7 +24,7 @@ export interface SweepTools {
   standings: Standings;
   front: Front;
   labels: Labels;
-  catches: Catches;
+  boards: DepartureBoards;
   bounds: LowerBounds;
   /** By pattern. */
   isFlat: Uint8Array;
@@ -53,8 +53,7 @@ export class Sweep {
 
   /** `rivals` are the journeys of earlier sweeps, latest first. `standingAt` has each entry's. */
   run(standingAt: readonly Standing[], rivals: readonly Outcome[]): void {
-    const { labels, front, problem, departures } = this.tools;
-    const { ofCall } = problem.runs.timetable.patterns;
+    const { labels, front, problem, departures, bounds } = this.tools;
     let rival = 0;
     for (let index = 0; index < departures.length;) {
       const { time } = departures[index];
@@ -65,7 +64,13 @@ export class Sweep {
       for (; index < departures.length && departures[index].time >= earliest; index++) {
         const { entry, lane, run, call } = departures[index];
         const standing = standingAt[entry];
-        if (front.ridesLeft(standing) > 0) this.board(ofCall[call], lane, run, call, standing, ~index);
+        const isWorthIt = isInTime(
+          bounds.fromBoarding,
+          call * LEVELS,
+          departureAt(problem.runs, run, call),
+          front.deadlines(standing),
+        );
+        if (isWorthIt && standing.ridesLeft > 0) this.board(lane, run, call, standing, ~index);
       }
       for (let next = first; next < labels.count;) next = this.round(next);
     }
@@ -99,12 +104,10 @@ export class Sweep {
   }
 
   /** A flat fare is paid on boarding, and any other on alighting. */
-  private board(pattern: number, lane: number, run: number, call: number, before: Standing, parent: number): void {
-    const { labels, standings, problem, front, bounds } = this.tools;
-    const { runs } = problem;
-    const { route, firstCall } = runs.timetable.patterns;
-    if (!isInTime(bounds.fromBoarding, call, departureAt(runs, run, call), front.deadlines(before))) return;
-
+  private board(lane: number, run: number, call: number, before: Standing, parent: number): void {
+    const { labels, standings, problem } = this.tools;
+    const { route, firstCall, ofCall } = problem.runs.timetable.patterns;
+    const pattern = ofCall[call];
     const isFlat = this.tools.isFlat[pattern] === 1;
     const standing = isFlat
       ? (before.aboard[route[pattern]] ??= this.paying(before, before.vehicles + 1, run, call, call + 1, false))
@@ -132,7 +135,7 @@ export class Sweep {
     for (let call = boardedAt + 1; call <= lastCall; call++) {
       const berth = callBerth[call];
       const time = start + arriveSec[shift + call];
-      if (!isInTime(afterArrival, berth, time, deadlines)) continue;
+      if (!isInTime(afterArrival, berth * LEVELS, time, deadlines)) continue;
       if (checksBeforePaying && labels.isCovered(standings, arrivalBags[berth], time, standing)) continue;
       const paid = isFlat ? standing : this.paying(standing, standing.vehicles, run, boardedAt, call, true);
       labels.offer(standings, arrivalBags, berth, time, paid, call, aboard);
@@ -177,33 +180,32 @@ export class Sweep {
     const arrivedAt = labels.time[arrival];
     const standing = standings.all[labels.standing[arrival]];
     const deadlines = front.deadlines(standing);
-    if (standing.ridesLeft <= 0 || !isInTime(afterArrival, berth, arrivedAt, deadlines)) return;
+    if (standing.ridesLeft <= 0 || !isInTime(afterArrival, berth * LEVELS, arrivedAt, deadlines)) return;
 
     for (let change = changes.first[berth], end = changes.first[berth + 1]; change < end; change++) {
       const to = changes.toBerth[change];
       const time = arrivedAt + changes.seconds[change];
-      if (isInTime(whenReady, to, time, deadlines)) labels.offer(standings, readyBags, to, time, standing, to, arrival);
+      if (isInTime(whenReady, to * LEVELS, time, deadlines))
+        labels.offer(standings, readyBags, to, time, standing, to, arrival);
     }
   }
 
   private catchRuns(ready: number): void {
-    const { labels, standings, problem, front, bounds, catches } = this.tools;
-    const { runs } = problem;
-    const { firstLane } = runs;
-    const { first, member } = runs.side.boardings;
+    const { labels, standings, problem, front, bounds, boards } = this.tools;
+    const { rows } = boards;
     const berth = labels.place[ready];
     const time = labels.time[ready];
     const standing = standings.all[labels.standing[ready]];
     const deadlines = front.deadlines(standing);
+    if (boards.first[berth] === NONE) boards.putUp(problem.runs, berth, bounds.fromBoarding);
 
-    for (let boarding = first[berth], end = first[berth + 1]; boarding < end; boarding++) {
-      const call = member[boarding];
-      if (!isInTime(bounds.fromBoarding, call, time, deadlines)) continue;
-      const pattern = runs.timetable.patterns.ofCall[call];
-      for (let lane = firstLane[pattern]; lane < firstLane[pattern + 1]; lane++) {
-        const run = catches.next(runs, standings, lane, call, time, standing);
-        if (run !== NONE) this.board(pattern, lane, run, call, standing, labels.parent[ready]);
-      }
+    for (let row = boards.first[berth], end = boards.end[berth]; row < end; row += ROW) {
+      if (!isInTime(rows, row, time, deadlines)) continue;
+      const run = boards.catch(problem.runs, standings, row, time, standing);
+      if (run === NONE) continue;
+      const call = rows[row + CALL];
+      if (!isInTime(rows, row, departureAt(problem.runs, run, call), deadlines)) continue;
+      this.board(rows[row + LANE], run, call, standing, labels.parent[ready]);
     }
   }
 }
