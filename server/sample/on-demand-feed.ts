@@ -102,5 +102,5 @@ export function sampleOnDemand(): GtfsSource {
     geometry: { type: 'Polygon', coordinates: [[...corners, corners[0]]] },
   }));
   const locations = JSON.stringify({ type: 'FeatureCollection', features });
-  return { id: 'sample-drt', files: { ...tables, 'locations.geojson': locations } };
+  return { id: 'sample-drt', takesNetworkTimeZone: true, files: { ...tables, 'locations.geojson': locations } };
 }
