@@ -4,7 +4,7 @@ import type { Agency } from '../../routing/transit/schedule';
 import type { Feed } from './feed';
 import type { ServiceDays } from './service-days';
 
-export interface OnDemandTrip {
+interface OnDemandTrip {
   id: string;
   route: { id: string; name: string; agency: Agency };
   /** An index into the schedule's services. */

@@ -77,7 +77,7 @@ export interface FareTransfer {
 }
 
 /** The hours in which a peak or off-peak fare applies. */
-export type Timeframe = { service: number; startSec: number; endSec: number }[];
+type Timeframe = { service: number; startSec: number; endSec: number }[];
 
 export const ANY_AREA = 0;
 export const MAX_AREAS = 2 ** 20;

@@ -1,4 +1,5 @@
 import { NONE, type Schedule } from '../../routing/transit/schedule';
+import type { FareBook } from './fare-book';
 import { type FareRide, fareRideOf, type TripRide } from './fare-ride';
 import { ANYWHERE, type Fares, type RouteClass } from './fares';
 
@@ -9,14 +10,18 @@ const NOWHERE = { place: 0, timeframes: [] };
 
 /** Gives rides that cost alike the same `FareRide` object, so that what one adds to a basket is worked out once. */
 export class RideKinds {
+  private readonly fares: Fares;
   private readonly details: Detail[];
   private readonly kinds = new Map<number | string, FareRide>();
+  private readonly byOffers = new Map<string, FareRide>();
 
   constructor(
-    private readonly fares: Fares,
+    private readonly books: readonly FareBook[],
     private readonly schedule: Schedule,
     private readonly view: (ride: FareRide) => FareRide,
   ) {
+    const { fares } = books[0];
+    this.fares = fares;
     const timedGroups = new Set(fares.transfers.flatMap((rule) => (rule.limit ? [rule.fromGroup, rule.toGroup] : [])));
     this.details = fares.routeClasses.map((routeClass) => detailOf(fares, routeClass, timedGroups));
   }
@@ -58,9 +63,18 @@ export class RideKinds {
     return detail === 'route' ? { ...timeless, from: NOWHERE, to: NOWHERE } : timeless;
   }
 
+  /** Where no through ticket can carry its ends forward, a ride is like any other with the same fares on offer. */
   private keep(key: number | string, ride: FareRide): FareRide {
-    this.kinds.set(key, ride);
-    return ride;
+    const { isBus, tickets } = this.fares.routeClasses[ride.routeClass];
+    let kind = ride;
+    if (tickets.every((ticket) => this.fares.tickets[ticket].maxRides === 1)) {
+      const offers = this.books.map((book) => book.offers(tickets, ride.from, ride.to, ride.through));
+      const likeness = JSON.stringify([isBus, ride.departAt, ride.arriveAt, offers], ['pence', 'group']);
+      kind = this.byOffers.get(likeness) ?? ride;
+      this.byOffers.set(likeness, kind);
+    }
+    this.kinds.set(key, kind);
+    return kind;
   }
 }
 

@@ -29,7 +29,7 @@ export interface OpenLeg extends Times {
   firstRide: number;
 }
 
-export interface Payment {
+interface Payment {
   ride: number;
   /** Null where no fare is known. */
   price: Price | null;
@@ -143,10 +143,9 @@ function transferring(
   const pence = Math.max(0, fee.pence + ownPence);
   const isEstimate = fee.isEstimate || (ownPence > 0 && offer.isEstimate);
   const price = { name: ownPence > 0 ? offer.name : fee.name, pence, isEstimate };
-  const refunds = (rule.pays === 'later' || rule.pays === 'neither') && held.refundPence > 0;
-  if (refunds && wallet.paid) {
-    const refunded = { ...wallet, pence: wallet.pence - held.refundPence, paid: wallet.paid.before };
-    return paying(refunded, nowHeld, wallet.paid.ride, price);
+  if ((rule.pays === 'later' || rule.pays === 'neither') && held.refundPence > 0) {
+    const refunded = { ...wallet, pence: wallet.pence - held.refundPence, paid: wallet.paid?.before ?? null };
+    return paying(refunded, nowHeld, wallet.paid?.ride ?? ride, price);
   }
   return pence === 0 ? unpaid(wallet, nowHeld, null) : paying(wallet, nowHeld, ride, price);
 }

@@ -1,6 +1,6 @@
 import type { RideOrder } from '../../routing/transit/pricing';
 import type { Schedule } from '../../routing/transit/schedule';
-import { BestWallets } from './best-wallets';
+import { BestWallets, settled } from './best-wallets';
 import { FareBook } from './fare-book';
 import type { FareRide } from './fare-ride';
 import type { Fares, Rider } from './fares';
@@ -12,53 +12,74 @@ import type { Wallet } from './wallet';
 const MAX_REMEMBERED = 100_000;
 const MANY_PRICES = 400;
 
-/** The best wallets of each kind of rider in the party, after some rides. */
-export interface Basket {
+/**
+ * The best wallets of each kind of rider after some rides, less what the cheapest of them has paid. What comes next
+ * does not depend on that sum, so journeys of many different prices share one prospect.
+ */
+export interface Prospect {
   wallets: (readonly Wallet[])[];
-  next: Map<FareRide, Basket>;
+  steps: Map<FareRide, Step>;
 }
 
-/** Baskets and the steps between them, kept from one search to the next. They hold for any numbers of these riders. */
-export class BasketMemo {
+export interface Step {
+  prospect: Prospect;
+  /** By kind of rider: what the ride adds to the price. */
+  pence: number[];
+}
+
+/** Prospects and the steps between them, kept from one search to the next. They hold for any numbers of these riders. */
+export class ProspectMemo {
   readonly best: BestWallets[];
   readonly kinds: RideKinds;
-  readonly empty: Basket;
-  private readonly baskets = new Map<string, Basket>();
-  private steps = 0;
+  readonly empty: Prospect;
+  private readonly prospects = new Map<string, Prospect>();
+  private stepCount = 0;
 
   constructor(published: Fares, schedule: Schedule, riders: readonly Rider[], order: RideOrder) {
     const isMirrored = order === 'last_to_first';
     const fares = withoutLongLimits(published);
     const seen = isMirrored ? mirrored(fares) : fares;
     this.best = riders.map((rider) => new BestWallets(new FareBook(seen, rider, isMirrored)));
-    this.kinds = new RideKinds(fares, schedule, isMirrored ? mirroredRide : (ride) => ride);
+    this.kinds = new RideKinds(
+      this.best.map(({ book }) => book),
+      schedule,
+      isMirrored ? mirroredRide : (ride) => ride,
+    );
     this.empty = this.intern(riders.map(() => BestWallets.AT_START));
   }
 
   get isFull(): boolean {
-    return this.steps + this.kinds.count > MAX_REMEMBERED;
+    return this.stepCount + this.kinds.count > MAX_REMEMBERED;
   }
 
-  after(basket: Basket, ride: FareRide): Basket {
-    let next = basket.next.get(ride);
-    if (!next) {
-      next = this.intern(
-        this.best.map((best, rider) =>
-          withoutSplitTickets(best.book.fares, best.after(basket.wallets[rider], ride, 0)),
-        ),
-      );
-      basket.next.set(ride, next);
-      this.steps++;
-    }
-    return next;
+  step(from: Prospect, ride: FareRide): Step {
+    return from.steps.get(ride) ?? this.newStep(from, ride);
   }
 
-  private intern(wallets: Basket['wallets']): Basket {
+  private newStep(from: Prospect, ride: FareRide): Step {
+    const wallets = this.best.map((best, rider) =>
+      withoutSplitTickets(best.book.fares, best.after(from.wallets[rider], ride, 0)),
+    );
+    const pence = wallets.map((own) => settled(own).pence);
+    const step = {
+      prospect: this.intern(wallets.map((own, rider) => own.map((wallet) => less(wallet, pence[rider])))),
+      pence,
+    };
+    from.steps.set(ride, step);
+    this.stepCount++;
+    return step;
+  }
+
+  private intern(wallets: Prospect['wallets']): Prospect {
     const key = wallets.map((own) => own.map(keyOf).join(';')).join('|');
-    const basket = this.baskets.get(key) ?? { wallets, next: new Map<FareRide, Basket>() };
-    this.baskets.set(key, basket);
-    return basket;
+    const prospect = this.prospects.get(key) ?? { wallets, steps: new Map<FareRide, Step>() };
+    this.prospects.set(key, prospect);
+    return prospect;
   }
+}
+
+function less({ pence, held, open }: Wallet, paidPence: number): Wallet {
+  return { pence: pence - paidPence, held, open, paid: null, estimates: 0 };
 }
 
 function keyOf({ pence, held, open }: Wallet): string {
