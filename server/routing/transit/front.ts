@@ -1,6 +1,7 @@
 import { possibleArrivals } from './possible-arrivals';
 import { LEVELS } from './lower-bounds';
-import type { End, RangeProblem } from './problem';
+import type { Departure } from './departures';
+import { type End, firstOpen, type RangeProblem } from './problem';
 import type { Standing, Standings } from './standings';
 import { NEVER } from './timing';
 
@@ -70,6 +71,25 @@ export class Front {
     this.members.push({ outcome, beatBy });
     this.version++;
     return true;
+  }
+
+  /** Ends a journey that was set down at a time, and adds it. Null if it breaks a limit or is beaten. */
+  finish(departure: Departure, standing: Standing, label: number, time: number, exit: End): Outcome | null {
+    const { entries, limit, mostVehicles } = this.problem;
+    const entry = entries[departure.entry];
+    const outcome = {
+      departure: departure.time,
+      arrival: firstOpen(exit, time) + exit.seconds,
+      vehicles: standing.vehicles + exit.vehicles,
+      pence: standing.pence + exit.pence,
+      needs: standing.needs | exit.needs,
+      walkSec: entry.walkSec + exit.walkSec,
+      label,
+      entry,
+      exit,
+    };
+    const isAllowed = outcome.arrival <= limit && outcome.vehicles <= mostVehicles(standing.needs, exit.needs);
+    return isAllowed && this.add(outcome) ? outcome : null;
   }
 
   /** By level: the latest arrival at the destination that would still be worth having. */

@@ -34,7 +34,7 @@ export interface RangeProblem extends Problem {
   pricing: Pricing;
   keepBeside: number;
   labelBudget: number;
-  mostVehicles(entryNeeds: number, exitNeeds: number): number;
+  mostVehicles: (entryNeeds: number, exitNeeds: number) => number;
 }
 
 function endsOf(runs: Runs, links: readonly Link[], isAccess: boolean): End[] {
@@ -48,7 +48,8 @@ function endsOf(runs: Runs, links: readonly Link[], isAccess: boolean): End[] {
       ends.push({ link, berth, seconds, pence: Math.round(pence), vehicles, needs, walkSec, hours });
     }
   });
-  return ends;
+  // Walks come first, as what they find prunes the rest.
+  return ends.sort((a, b) => a.needs - b.needs);
 }
 
 /** Seen in the mirror, a link starts at the moment when it really ends. */

@@ -17,11 +17,10 @@ export interface Solution extends Outcome {
   hops: Hop[];
 }
 
-/** Walks come first, as what they find prunes the rest. */
 function byNeeds(exits: readonly End[]): End[][] {
   const kinds = new Map<number, End[]>();
   for (const exit of exits) append(kinds, exit.needs, exit);
-  return [...kinds.values()].sort((a, b) => a[0].needs - b[0].needs);
+  return [...kinds.values()];
 }
 
 /** Anything that beats a journey sorts ahead of it. */

@@ -5,17 +5,20 @@ import { append } from './groups';
 import { basketAfter, hopOf } from './hops';
 import type { Labels } from './labels';
 import { isInTime, LEVELS, type LowerBounds } from './lower-bounds';
-import { type End, firstOpen, type RangeProblem } from './problem';
-import { departureAt } from './runs';
+import type { End, RangeProblem } from './problem';
+import { departureAt, type Runs } from './runs';
 import { NONE } from './schedule';
 import type { Standing, Standings } from './standings';
 import { NEVER } from './timing';
 
 /**
  * A journey that is behind on every count may still win later, with a through ticket or a transfer that has time left.
- * Such hopes multiply with every change, so past this many labels two of them no longer both survive.
+ * Such hopes multiply with every change, so past this many labels two of them no longer both survive. On a few lines
+ * there is time to follow them much further.
  */
-const FEW_LABELS = 2000;
+function fewLabels({ laneCallCount }: Runs): number {
+  return laneCallCount < 300 ? 50_000 : 2000;
+}
 
 /** What the sweeps of one search share. */
 export interface SweepTools {
@@ -53,34 +56,36 @@ export class Sweep {
 
   /** `rivals` are the journeys of earlier sweeps, latest first. `standingAt` has each entry's. */
   run(standingAt: readonly Standing[], rivals: readonly Outcome[]): void {
-    const { labels, front, problem, departures, bounds } = this.tools;
+    const { labels, front, problem, departures } = this.tools;
     let rival = 0;
     for (let index = 0; index < departures.length;) {
-      const { time } = departures[index];
+      const { time, entry } = departures[index];
       while (rival < rivals.length && rivals[rival].departure >= time) front.add(rivals[rival++]);
 
       const first = labels.count;
-      const earliest = first > problem.labelBudget && time < problem.windowEnd ? problem.time : time;
-      for (; index < departures.length && departures[index].time >= earliest; index++) {
-        const { entry, lane, run, call } = departures[index];
-        const standing = standingAt[entry];
-        const isWorthIt = isInTime(
-          bounds.fromBoarding,
-          call * LEVELS,
-          departureAt(problem.runs, run, call),
-          front.deadlines(standing),
-        );
-        if (isWorthIt && standing.ridesLeft > 0) this.board(lane, run, call, standing, ~index);
+      const isLastPass = first > problem.labelBudget && time < problem.windowEnd;
+      for (; index < departures.length; index++) {
+        const standing = standingAt[departures[index].entry];
+        if (!isLastPass && (departures[index].time !== time || standing.needs !== standingAt[entry].needs)) break;
+        this.setOut(index, standing);
       }
       for (let next = first; next < labels.count;) next = this.round(next);
     }
+  }
+
+  private setOut(departure: number, standing: Standing): void {
+    const { front, problem, departures, bounds } = this.tools;
+    const { lane, run, call } = departures[departure];
+    const leaves = departureAt(problem.runs, run, call);
+    if (!isInTime(bounds.fromBoarding, call * LEVELS, leaves, front.deadlines(standing))) return;
+    if (standing.ridesLeft > 0) this.board(lane, run, call, standing, ~departure);
   }
 
   /** Takes the aboard labels from `first` on through one ride and one change. Returns the first of the next. */
   private round(first: number): number {
     const { labels } = this.tools;
     const firstArrival = labels.count;
-    if (firstArrival > FEW_LABELS) this.tools.standings.weighsOpenTickets = false;
+    if (firstArrival > fewLabels(this.tools.problem.runs)) this.tools.standings.weighsOpenTickets = false;
     for (let label = first; label < firstArrival; label++) if (!labels.isBeaten(label)) this.ride(label);
     const firstReady = labels.count;
     for (let label = firstArrival; label < firstReady; label++) if (!labels.isBeaten(label)) this.leave(label);
@@ -152,23 +157,9 @@ export class Sweep {
 
     let label = arrival;
     while (label >= 0) label = labels.parent[label];
-    const departure = this.tools.departures[~label];
-    const entry = problem.entries[departure.entry];
     for (const exit of exits) {
-      const outcome = {
-        departure: departure.time,
-        arrival: firstOpen(exit, time) + exit.seconds,
-        vehicles: standing.vehicles + exit.vehicles,
-        pence: standing.pence + exit.pence,
-        needs: standing.needs | exit.needs,
-        walkSec: entry.walkSec + exit.walkSec,
-        label: arrival,
-        entry,
-        exit,
-      };
-      const isAllowed =
-        outcome.arrival <= problem.limit && outcome.vehicles <= problem.mostVehicles(standing.needs, exit.needs);
-      if (isAllowed && front.add(outcome)) this.outcomes.push(outcome);
+      const outcome = front.finish(this.tools.departures[~label], standing, arrival, time, exit);
+      if (outcome) this.outcomes.push(outcome);
     }
   }
 
