@@ -95,7 +95,8 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   const { search, picked, failure } = results;
   const page = results.pages[results.step];
   const { all, shown } = useComparedWays(results, page);
-  const journeys = shown.map((way) => way.shown.journey);
+  // In an order that no sort changes, or each would redraw the map.
+  const journeys = shown.map((way) => way.shown.journey).sort((a, b) => (a.id < b.id ? -1 : 1));
   const placeRefusal = failure && placeRefusalSchema.safeParse(refusalOf(failure.error)).data;
   const pickedIds = picked.map(({ journey }) => journey.id);
 

@@ -1,6 +1,6 @@
 import { distanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, type LatLon } from '../geo';
 
-export interface Overlap {
+interface Overlap {
   /** Where two or more routes run together. */
   shared: LatLon[][];
   /** Where routes part or join. */

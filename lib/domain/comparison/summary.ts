@@ -12,7 +12,7 @@ export interface Claim {
 }
 
 /** One sentence: what speaks for the option at `index`. */
-export interface Verdict {
+interface Verdict {
   index: number;
   claims: Claim[];
 }

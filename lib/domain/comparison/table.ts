@@ -52,7 +52,7 @@ const SCORES = {
 
 export type RowName = keyof typeof SCORES;
 
-export interface Row {
+interface Row {
   name: RowName;
   /** For each option: no other is known to be better, and one is known to be worse. */
   best: boolean[];

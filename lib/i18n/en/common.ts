@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Forthway',
   pageTitle: '{{title}} · Forthway',
   back: 'Back',
   close: 'Close',
