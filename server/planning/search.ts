@@ -4,6 +4,7 @@ import type { Party } from '@/lib/domain/party';
 import type { NamedPoint } from '@/lib/domain/place';
 import type { JourneyQuery } from '@/lib/domain/query';
 
+import { LONGEST_CHANGE_WALK_M } from '../routing/streets/footpaths';
 import type { StreetMode, StreetRoute } from '../routing/streets/street-route';
 import type { Route } from '../routing/transit/schedule';
 import type { PlanningContext } from './context';
@@ -28,6 +29,7 @@ export class Search {
   readonly window: Span;
   private readonly routes = new Map<LatLon, Map<LatLon, Partial<Record<StreetMode, StreetRoute | null>>>>();
   private readonly distances: Partial<Record<End, Float32Array>> = {};
+  private readonly atHand: Partial<Record<End, number>> = {};
 
   constructor(
     readonly network: Network,
@@ -56,6 +58,14 @@ export class Search {
   /** From one end to every stop, as the crow flies. */
   stopDistancesM(end: End): Float32Array {
     return (this.distances[end] ??= this.network.stops.distancesM(this.pointAt(end)));
+  }
+
+  /** How many stops are within a short walk of one end, as the crow flies. */
+  stopsAtHand(end: End): number {
+    return (this.atHand[end] ??= this.stopDistancesM(end).reduce(
+      (count, metres) => count + Number(metres <= LONGEST_CHANGE_WALK_M),
+      0,
+    ));
   }
 
   /** Kept by the identity of the two points. */

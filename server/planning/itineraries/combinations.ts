@@ -6,6 +6,7 @@ import type { Search } from '../search';
 export const MOST_VEHICLES = 5;
 /** With a taxi, car or bike among them, where there are buses enough to do without it. */
 const MOST_IN_TOWN = 3;
+const INTERCITY_M = 60_000;
 
 const PAIRS_FIRST = NEEDS.cycle | NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt | NEEDS.car;
 const PAIRS_LAST = NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt;
@@ -14,7 +15,8 @@ const PAIRS_LAST = NEEDS.bike_hire | NEEDS.taxi | NEEDS.drt;
 export function vehicleLimits(search: Search): (access: number, egress: number) => number {
   const isLong = search.crowM >= TOWN_JOURNEY_M;
   const townEnds = Number(isWellServed(search, 'access')) + Number(isWellServed(search, 'egress'));
-  const most = townEnds > 0 && !isLong ? MOST_IN_TOWN : MOST_VEHICLES - townEnds;
+  const hasBuses = townEnds > 0 && Math.min(search.stopsAtHand('access'), search.stopsAtHand('egress')) > 0;
+  const most = hasBuses && search.crowM < INTERCITY_M ? MOST_IN_TOWN : MOST_VEHICLES - townEnds;
   return (access, egress) => {
     if (access === 0 && egress === 0) return MOST_VEHICLES;
     // A bike that goes aboard is ridden at both ends, and so counts twice.

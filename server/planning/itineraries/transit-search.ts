@@ -34,9 +34,9 @@ export class TransitSearch {
     this.rules = { pricing, mostVehicles: vehicleLimits(search), keepBeside: NEEDS.drt };
   }
 
-  /** Every journey that is best for some departure in the window. Fares multiply the work, so they can be left out. */
-  throughWindow(ends: Ends, fares: 'with_fares' | 'without_fares'): Itinerary[] {
-    const found = this.journeys(ends, this.time, this.windowSec, fares === 'with_fares' ? {} : { pricing: undefined });
+  /** Every journey that is best for some departure in the window. */
+  throughWindow(ends: Ends, changes?: Partial<RangeRequest>): Itinerary[] {
+    const found = this.journeys(ends, this.time, this.windowSec, changes);
     return sensible(this.search, found).filter((itinerary) => isInWindow(this.search, itinerary));
   }
 

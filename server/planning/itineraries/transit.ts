@@ -2,11 +2,18 @@ import { isShortWalk, NEEDS, type StopLink } from '../links/stop-link';
 import { vehicleLinks } from '../links/vehicle-links';
 import { walkLinks } from '../links/walk-links';
 import type { Search } from '../search';
+import { MOST_VEHICLES } from './combinations';
 import { isInWindow, isPlain, type Itinerary } from './itinerary';
 import { type Ends, TransitSearch } from './transit-search';
 
 function isCycle(link: StopLink): boolean {
   return link.needs === NEEDS.cycle;
+}
+
+/** A later departure may take one more vehicle than the most direct way does, or make two changes. */
+function worthwhileVehicles(known: readonly Itinerary[]): number {
+  const fewestChanges = Math.min(...known.filter(isPlain).map(({ changes }) => changes));
+  return Math.min(MOST_VEHICLES, Math.max(3, fewestChanges + 2));
 }
 
 /** Every journey with a bus or train in it that is worth a second look. The same one may be there more than once. */
@@ -28,12 +35,14 @@ export function transitItineraries(search: Search): Itinerary[] {
   };
 
   const router = new TransitSearch(search);
+  const best = router.fromTheStart(anyhow);
   const found = [
-    ...router.fromTheStart(anyhow),
-    ...router.throughWindow(onFoot, 'without_fares'),
-    ...router.throughWindow(withBike, 'with_fares'),
+    ...best,
+    // Fares multiply the work of a search across the window, and the cheap ways are known by now.
+    ...router.throughWindow(onFoot, { pricing: undefined, maxVehicles: worthwhileVehicles(best) }),
+    ...router.throughWindow(withBike),
     // Trains are few, and worth waiting for. This also keeps a bus that is as quick from hiding the greener way.
-    ...(modes.includes('rail') ? router.throughWindow({ ...anyhow, modes: ['rail'] }, 'with_fares') : []),
+    ...(modes.includes('rail') ? router.throughWindow({ ...anyhow, modes: ['rail'] }) : []),
   ];
   if (!found.some((itinerary) => isPlain(itinerary) && isInWindow(search, itinerary)))
     found.push(...router.beyondWindow(onFoot));

@@ -8,7 +8,6 @@ import type { End } from '../stop-index';
 import { type StopLink, stopLink, stretchAt } from './stop-link';
 
 const WELL_SERVED_STOPS = 12;
-const WELL_SERVED_M = 800;
 /** Where a place is well served, nobody needs to walk further, except to a station. */
 const TOWN_WALK_M = 1200;
 /** With fewer in reach, the stops that looked near are across a river or a railway. */
@@ -17,9 +16,7 @@ const STATION_WALK_M = 2000;
 const MOST_STATIONS = 3;
 
 export function isWellServed(search: Search, end: End): boolean {
-  let count = 0;
-  for (const metres of search.stopDistancesM(end)) if (metres <= WELL_SERVED_M) count++;
-  return count >= WELL_SERVED_STOPS;
+  return search.stopsAtHand(end) >= WELL_SERVED_STOPS;
 }
 
 function stopsWithin(search: Search, end: End, limit: TravelLimit): SiteTrip[] {
