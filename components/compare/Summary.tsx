@@ -6,12 +6,14 @@ import { radius, space } from '@/lib/theme';
 import { Text } from '../ui/Text';
 import { makeStyles } from '../ui/theme';
 
-export function Summary({ sentences: [first, ...rest] }: { sentences: readonly string[] }): ReactElement {
+export function Summary({ sentences }: { sentences: readonly string[] }): ReactElement {
   return (
-    <View role="status" style={useStyles().box}>
-      <Text>
-        <Text bold>{first}</Text> {rest.join(' ')}
-      </Text>
+    <View accessible role="status" style={useStyles().box}>
+      {sentences.map((sentence, index) => (
+        <Text key={sentence} bold={index === 0}>
+          {sentence}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -5,7 +5,7 @@ export const journey = {
   book: 'Book',
   offline: 'No connection. Booking is off, and delays may be out of date.',
   gone: 'That option is no longer on offer.',
-  changed: 'The link named a departure that is no longer on offer. This is the nearest.',
+  changed: 'This is not quite what the link named. It is the nearest on offer now.',
   seeOptions: 'See all options',
   through: 'Through {{areas}}',
   vehicles: { rail: 'Train', tram: 'Tram', bus: 'Bus', coach: 'Coach' },
