@@ -1,3 +1,4 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Tokens } from '@/lib/domain/account';
@@ -49,10 +50,11 @@ export function openTab(page: Page, name: string): Promise<void> {
 }
 
 export async function expectAccessibleInBothThemes(page: Page): Promise<void> {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
-  }
+  await page.emulateMedia({ colorScheme: 'dark' });
+  // Only the colours differ.
+  expect((await new AxeBuilder({ page }).withRules('color-contrast').analyze()).violations).toEqual([]);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await expectAccessible(page);
 }
 
 /** An account, and the tokens of another device that is signed in to it. */

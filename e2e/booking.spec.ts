@@ -105,7 +105,10 @@ test('a missing phone is asked for in place, and reaches the taxi alone', async 
   await expectAccessibleInBothThemes(page);
 });
 
-test('a booking for someone else fails, is tried again as it was typed, and saves them', async ({ page, server }) => {
+test('a booking for someone else fails, is tried again as it was typed, and outgrows its taxi', async ({
+  page,
+  server,
+}) => {
   const device = await register(server, SEONAID, '0131 496 0123');
   await signIn(page);
   await chooseJourney(page, 'trainAndTaxi');
@@ -129,6 +132,12 @@ test('a booking for someone else fails, is tried again as it was typed, and save
   await button(page, 'Someone else').click();
   await field(page, 'Name').fill('');
   await button(page, 'Book for 李').click();
+
+  for (let count = 0; count < 4; count += 1) await button(page, 'Children: one more').click();
+  await expect(page.getByRole('alert')).toContainText('can seat only 4');
+  await button(page, 'Search again').click();
+  await expect(shown(page, /Taxi · Reiver Minibuses/)).toBeVisible();
+  await button(page, 'Accept the change').click();
   await payEveryone(page, 2);
 
   const confirmed = (await bookingsOf(server, device)).find((booking) => booking.status === 'confirmed');
@@ -211,6 +220,32 @@ test('old results are fetched again, and a change is agreed to before paying', a
   await payEveryone(page, 1);
 });
 
+test('a booked trip follows its train, and a ticket that the operator cancels goes', async ({ page, server }) => {
+  const { parts, journeySnapshot } = await bookElsewhere(
+    server,
+    await register(server, SEONAID, '0131 496 0123'),
+    'trainAndTaxi',
+  );
+  const tripId = journeySnapshot.legs.flatMap((leg) => leg.tripId ?? [])[0];
+  const { sampleLive, live } = server.network;
+  sampleLive!.delay(tripId, 4);
+  await live.poll();
+  await signIn(page);
+  await openTab(page, 'Trips');
+  await button(page, /Edinburgh to Selkirk.*4 min late/).click();
+
+  sampleLive!.cancel(tripId);
+  await live.poll();
+  await server.standIns!.cancel(parts[0].id, 'The line is flooded.');
+  await passMinutes(page, server, 1);
+  await expect(status(page, 'Partly cancelled')).toBeVisible();
+  await expect(shown(page, 'The line is flooded.')).toBeVisible();
+  await expect(page.getByRole('img', { name: parts[0].tickets[0].code })).toHaveCount(0);
+  await expectAccessibleInBothThemes(page);
+  await button(page, 'Re-plan from here').click();
+  await expect(status(page, 'Edinburgh Waverley to Selkirk')).toBeVisible();
+});
+
 test.describe('with no network', () => {
   test.use({ serviceWorkers: 'allow' });
 
@@ -227,7 +262,8 @@ test.describe('with no network', () => {
       .toBe(true);
 
     await context.setOffline(true);
-    await context.route('**', (route) => (route.request().serviceWorker() ? route.abort() : route.fallback()));
+    // Going offline does not bind a service worker, so the server goes too.
+    server.api.server.close().closeAllConnections();
     await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
     await page.goto('/trips');
     await expect(tickets(page)).toHaveCount(2);
@@ -244,7 +280,7 @@ test.describe('with no network', () => {
     await openTab(page, 'Plan');
     await expect(page.getByRole('status').filter({ hasText: 'No connection' })).toContainText('Searching needs');
 
-    await context.unrouteAll();
+    server.api.server.listen(Number(new URL(server.url).port), '127.0.0.1');
     await context.setOffline(false);
     await expect(shown(page, 'No connection')).toHaveCount(0);
 

@@ -1,11 +1,12 @@
 import type { Href } from 'expo-router';
 import { useState } from 'react';
 
-import { failureMessage } from '@/lib/api/failure';
+import { failureMessage, isNotFound, refusalOf } from '@/lib/api/failure';
 import type { Booking } from '@/lib/domain/booking';
 import { replanSearch } from '@/lib/domain/comparison/replan';
 import type { Leg } from '@/lib/domain/journey';
 import { pollEveryMs, searchBehind } from '@/lib/domain/trips';
+import { t } from '@/lib/i18n';
 
 import { startSearch } from './results';
 import { refreshBooking, useTrips } from './trips';
@@ -18,13 +19,18 @@ interface WatchedBooking {
   refresh: () => Promise<void>;
 }
 
+function whyUnread(error: unknown): string {
+  const unknownId = isNotFound(error) || refusalOf(error)?.field === 'id';
+  return unknownId ? t('booking.result.notFound') : failureMessage(error);
+}
+
 /** One booking, from the device at once, and then from the server for as long as it may change. */
 export function useBooking(id: string, now: number): WatchedBooking {
   const booking = useTrips((state) => state.bookings.find((each) => each.id === id));
   const [failure, setFailure] = useState<string | null>(null);
   const refresh = (): Promise<void> =>
     refreshBooking(id)
-      .then(() => null, failureMessage)
+      .then(() => null, whyUnread)
       .then(setFailure);
   useRefreshWhileShown(refresh, booking && pollEveryMs([booking], now));
   return { booking, failure, refresh };

@@ -48,7 +48,9 @@ export async function priceOrder({ again, seenPence }: PriceOptions = {}): Promi
   usePricing.setState({ pricing: PRICING });
   try {
     if (again || isStale(draft.journey, serverNow())) {
-      const found = recheck(draft.journey, await searchJourneys(queryAgain(draft.query, serverNow())));
+      // A refusal may be about the party, such as one that has outgrown its taxi.
+      const query = { ...draft.query, party: again ? draft.party : draft.journey.party };
+      const found = recheck(draft.journey, await searchJourneys(queryAgain(query, serverNow())));
       if (turn !== latest) return;
       if (found.outcome === 'gone') return usePricing.setState({ pricing: { is: 'gone' } });
       if (found.outcome === 'changed')

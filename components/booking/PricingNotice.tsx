@@ -5,7 +5,9 @@ import type { JourneyOption } from '@/lib/domain/journey';
 import type { Pricing } from '@/lib/domain/order';
 import { priceOf } from '@/lib/domain/price';
 import { formatPence, formatPrice } from '@/lib/format/amounts';
+import { joinFacts } from '@/lib/format/journey';
 import { formatDay, formatTimeRange } from '@/lib/format/time';
+import { formatParty } from '@/lib/format/words';
 
 import { Facts } from '../account/Facts';
 import { Banner } from '../ui/Banner';
@@ -24,8 +26,13 @@ interface ChangeProps {
 /** The journey as it was and as it is now, to agree to before anything is booked. */
 export function JourneyChange({ held, offered, ends, now }: ChangeProps): ReactElement {
   const { t } = useTranslation();
-  const summary = ({ departAt, arriveAt, legs }: JourneyOption): string =>
-    `${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)} · ${formatPrice(priceOf(legs))}`;
+  const parties = [held, offered].map(({ party }) => formatParty(party));
+  const summary = ({ departAt, arriveAt, legs, party }: JourneyOption): string =>
+    joinFacts(
+      `${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`,
+      formatPrice(priceOf(legs)),
+      parties[0] !== parties[1] && formatParty(party),
+    );
   return (
     <>
       <Banner tone="warning" title={t('booking.checkout.changed')} message={t('booking.checkout.changedMessage')} />
@@ -38,7 +45,13 @@ export function JourneyChange({ held, offered, ends, now }: ChangeProps): ReactE
         />
         <Divider />
         {ridesOf(offered).map((leg) => (
-          <LegRow key={leg.id} leg={leg} ends={ends} price={formatPrice(priceOf([leg]))} />
+          <LegRow
+            key={leg.id}
+            leg={leg}
+            ends={ends}
+            price={formatPrice(priceOf([leg]))}
+            detail={leg.operatorName ?? undefined}
+          />
         ))}
       </Card>
     </>

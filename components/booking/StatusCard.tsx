@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import type { Booking } from '@/lib/domain/booking';
@@ -12,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { MESSAGE_TONES } from '../ui/tones';
-import { STATUS_LOOKS } from './status';
+import { statusOf } from './status';
 
 function explanation({ status, failureReason, expiresAt, cancelling, parts }: Booking, now: number): string {
   if (cancelling) return t('booking.cancel.waiting');
@@ -34,12 +33,10 @@ function money({ status, paidPence, refundedPence, refundDuePence }: Booking): s
 }
 
 export function StatusCard({ booking, now }: { booking: Booking; now: number }): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { tone, icon } = STATUS_LOOKS[booking.status];
+  const { tone, icon, label: title } = statusOf(booking);
   const { text, ground } = MESSAGE_TONES[tone];
   const aboutMoney = money(booking);
-  const title = t(`booking.status.${booking.status}`);
   // VoiceOver has no live regions.
   useEffect(() => {
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);

@@ -1,6 +1,5 @@
 import { mdiChevronRight } from '@mdi/js';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Booking } from '@/lib/domain/booking';
@@ -18,7 +17,7 @@ import { ModePill } from '../ui/ModePill';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { STATUS_LOOKS } from './status';
+import { statusOf } from './status';
 import { between, ridesOf } from './words';
 
 interface Props {
@@ -30,11 +29,9 @@ interface Props {
 }
 
 export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { status, parts, totalPence, journeySnapshot } = booking;
+  const { totalPence, journeySnapshot } = booking;
   const { departAt, arriveAt } = journeySnapshot;
-  const partly = status === 'confirmed' && parts.some((part) => part.status === 'cancelled');
   return (
     <Touchable onPress={onPress} style={styles.target}>
       <Card style={styles.card}>
@@ -52,10 +49,7 @@ export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
               </Fragment>
             ))}
             <View style={styles.status}>
-              <Badge
-                tone={partly ? 'danger' : STATUS_LOOKS[status].tone}
-                label={t(`booking.status.${partly ? 'partly' : status}`)}
-              />
+              <Badge {...statusOf(booking)} />
             </View>
           </View>
         </View>

@@ -1,13 +1,25 @@
 import { mdiAlertCircle, mdiCheckCircle, mdiClockAlert, mdiClockOutline, mdiCloseCircle } from '@mdi/js';
 
-import type { BookingStatus } from '@/lib/domain/booking';
+import type { Booking, BookingStatus } from '@/lib/domain/booking';
+import { t } from '@/lib/i18n';
 
 import type { MessageTone } from '../ui/tones';
 
-export const STATUS_LOOKS: Record<BookingStatus, { tone: MessageTone; icon: string }> = {
+interface Look {
+  tone: MessageTone;
+  icon: string;
+}
+
+const LOOKS: Record<BookingStatus | 'partly', Look> = {
+  partly: { tone: 'warning', icon: mdiAlertCircle },
   pending: { tone: 'warning', icon: mdiClockOutline },
   confirmed: { tone: 'success', icon: mdiCheckCircle },
   failed: { tone: 'danger', icon: mdiAlertCircle },
   cancelled: { tone: 'neutral', icon: mdiCloseCircle },
   expired: { tone: 'neutral', icon: mdiClockAlert },
 };
+
+export function statusOf({ status, parts }: Booking): Look & { label: string } {
+  const shown = status === 'confirmed' && parts.some((part) => part.status === 'cancelled') ? 'partly' : status;
+  return { ...LOOKS[shown], label: t(`booking.status.${shown}`) };
+}

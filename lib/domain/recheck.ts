@@ -25,7 +25,7 @@ export type Recheck = { outcome: 'same' | 'changed'; journey: JourneyOption } | 
 function timetableOf({ legs }: JourneyOption): string {
   return legs
     .filter((leg) => leg.mode !== 'walk')
-    .map((leg) => [leg.mode, leg.tripId, Date.parse(leg.departAt), Date.parse(leg.arriveAt), leg.bookable].join())
+    .map((leg) => [leg.operatorId, leg.tripId, Date.parse(leg.departAt), Date.parse(leg.arriveAt), leg.bookable].join())
     .join(';');
 }
 

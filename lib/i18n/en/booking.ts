@@ -62,6 +62,7 @@ export const booking = {
   },
   result: {
     title: 'Booking',
+    notFound: 'This account has no such booking. Look for it in Trips.',
     pending: 'Waiting for the operator. If you have paid, there is nothing more to do. Unpaid, it expires at {{time}}.',
     pendingLate: 'The time to pay has run out. We are checking what happened.',
     confirmed_one: 'Your reference is {{references}}. The ticket opens without a signal.',
