@@ -35,7 +35,7 @@ export function delayMinutes(delaySec: number | null): number | null {
   return delaySec === null ? null : Math.trunc(delaySec / 60) || 0;
 }
 
-export function updateAt(leg: Leg, stop: LegStop, updates: readonly RealtimeUpdate[]): RealtimeUpdate | undefined {
+function updateAt(leg: Leg, stop: LegStop, updates: readonly RealtimeUpdate[]): RealtimeUpdate | undefined {
   return updates.find(
     (update) =>
       update.tripId === leg.tripId &&

@@ -13,7 +13,9 @@ export function given<Message extends object>(
   message: Message | null | undefined,
   field: keyof Message,
 ): number | null {
-  return message && Object.hasOwn(message, field) ? Number(message[field]) : null;
+  if (!message || !Object.hasOwn(message, field)) return null;
+  const value = message[field] as number | { toNumber(): number };
+  return typeof value === 'number' ? value : value.toNumber();
 }
 
 /** Seconds since the epoch. Some feeds write 0 for none. */
