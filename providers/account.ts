@@ -1,4 +1,5 @@
 import { deleteAccount, fetchExport, postEmail, postPassword } from '@/lib/api/account';
+import type { Proving } from '@/lib/api/auth';
 import { discardDownload, saveDownload } from '@/lib/device/download';
 import type { EmailChange, PasswordChange, Proof } from '@/lib/domain/account';
 import type { UserProfile } from '@/lib/domain/profile';
@@ -27,12 +28,6 @@ export async function changeEmail(change: EmailChange): Promise<void> {
 export async function closeAccount(proof: Proof): Promise<void> {
   await deleteAccount(proof);
   signOut();
-}
-
-interface Proving {
-  by: 'given' | 'password' | 'link';
-  email: string;
-  sendLink: () => Promise<void>;
 }
 
 /** How the traveller can prove again that the account is theirs. A link leads back to `screen`. */

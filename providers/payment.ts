@@ -2,8 +2,7 @@ import { postBooking } from '@/lib/api/bookings';
 import { failureKind, refusalOf } from '@/lib/api/failure';
 import { openCheckoutPage, RETURN_TO } from '@/lib/device/browser';
 import { priceChangedSchema, type CreatedBooking } from '@/lib/domain/booking';
-import type { Contact } from '@/lib/domain/contact';
-import { quoteRequestOf } from '@/lib/domain/order';
+import { quoteRequestOf, type Passenger } from '@/lib/domain/order';
 import { isStale } from '@/lib/domain/recheck';
 
 import { holdDraft, useCheckout, type CheckoutDraft } from './checkout';
@@ -12,13 +11,6 @@ import { priceOrder, showFailure, showQuote, usePricing } from './pricing';
 import { serverNow } from './service';
 import { updateProfile } from './session';
 import { refreshBooking } from './trips';
-
-export interface Passenger {
-  contact: Contact;
-  forSomeoneElse: boolean;
-  /** Keep the number for next time: on the account, or as a saved passenger. */
-  remember: boolean;
-}
 
 /** A request whose outcome is unknown. Sent again with the same key, it can't book twice. */
 let unanswered: { body: string; key: string } | null = null;

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Proving } from '@/lib/api/auth';
 import {
   emailChangeSchema,
   LINK_LASTS_MINUTES,
@@ -20,7 +21,7 @@ import { Text } from '../ui/Text';
 import { EmailField, PasswordField } from './fields';
 import { useSchemaForm } from './form';
 import { FailureNotice } from './Notice';
-import { proofDefaults, ProofField, type Proving } from './ProofField';
+import { proofDefaults, ProofField } from './ProofField';
 
 interface Props<Values> {
   proving: Proving;

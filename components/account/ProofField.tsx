@@ -2,20 +2,14 @@ import { mdiEmailFastOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Proving } from '@/lib/api/auth';
+
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { PasswordField } from './fields';
 import { useTask } from './form';
 import { FailureNotice } from './Notice';
-
-/** How the traveller shows again that the account is theirs. */
-export interface Proving {
-  /** `given`: they came through an e-mail link just now. `link`: they have no password. */
-  by: 'given' | 'password' | 'link';
-  email: string;
-  sendLink: () => Promise<void>;
-}
 
 /** The form's `password` is left out of the request while it is blank and not asked for. */
 export function proofDefaults({ by }: Proving): { password?: string } {

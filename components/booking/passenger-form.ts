@@ -1,17 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Contact } from '@/lib/domain/contact';
+import type { Passenger } from '@/lib/domain/order';
 import type { ContactInput } from '@/lib/domain/phone';
 import type { UserProfile } from '@/lib/domain/profile';
 
 import { useSchemaForm, type SchemaForm } from '../account/form';
 import type { PhoneRules } from '../account/phone-rules';
 import { contactAsTyped } from './DriverFields';
-
-interface Passenger {
-  contact: Contact;
-  forSomeoneElse: boolean;
-}
 
 interface Options {
   rules: PhoneRules;
@@ -21,7 +17,7 @@ interface Options {
   /** A taxi or DRT leg is being booked. */
   pickup: boolean;
   onLeave: (typed: Passenger) => void;
-  onSubmit: (passenger: Passenger & { remember: boolean }) => Promise<void>;
+  onSubmit: (passenger: Passenger) => Promise<void>;
 }
 
 export interface PassengerForm extends SchemaForm<ContactInput, Contact> {

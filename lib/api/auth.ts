@@ -1,6 +1,14 @@
 import type { Credentials, LinkResult, Registration, Tokens } from '../domain/account';
 import { request } from './client';
 
+/** How the traveller shows again that the account is theirs. */
+export interface Proving {
+  /** `given`: they came through an e-mail link just now. `link`: they have no password. */
+  by: 'given' | 'password' | 'link';
+  email: string;
+  sendLink: () => Promise<void>;
+}
+
 export function logIn(credentials: Credentials): Promise<Tokens> {
   return request({ method: 'POST', url: '/auth/login', data: credentials });
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 140;
+const MAX_NAME_LENGTH = 80;
+const MAX_NOTE_LENGTH = 140;
 
 /** A booking's contact is erased this long after travel. */
 export const CONTACT_KEPT_DAYS = 30;

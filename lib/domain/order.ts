@@ -1,4 +1,5 @@
 import type { Quote, QuoteRequest } from './booking';
+import type { Contact } from './contact';
 import type { JourneyOption, Leg } from './journey';
 import { partySize, type Party } from './party';
 import { priceOf } from './price';
@@ -8,6 +9,14 @@ export interface Order {
   journey: JourneyOption;
   party: Party;
   skippedLegIds: readonly string[];
+}
+
+/** Who the order is for. */
+export interface Passenger {
+  contact: Contact;
+  forSomeoneElse: boolean;
+  /** Keep the number for next time: on the account, or as a saved passenger. */
+  remember?: boolean;
 }
 
 /** Where a price stands. `wasPence` is an earlier one that the traveller saw, when it differs. */
