@@ -15,7 +15,7 @@ module.exports = {
       pathNot: '^lib/domain/',
     }),
     rule('routing-knows-no-application', '^server/routing/', {
-      pathNot: '^server/routing/|^lib/domain/(geo|region-outline)\\.ts$|node_modules/(flatbush|kdbush|@date-fns/tz)/',
+      pathNot: '^server/routing/|^lib/domain/(geo|region-outline)\\.ts$|node_modules/@date-fns/tz/',
     }),
     rule('product-has-no-tests-or-peers', '^(app|components|providers|lib|server)/', {
       path: `^(bench|e2e)/|^(server|lib|components|providers)/.*(${TESTS})|node_modules/(raptor-journey-planner|ngraph)`,
