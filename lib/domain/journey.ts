@@ -9,7 +9,7 @@ import { partySchema } from './party';
 export const penceSchema = z.number().int().min(0);
 
 /** One call of a timetabled leg, from boarding to alighting. Times are scheduled. */
-export const legStopSchema = z.object({
+const legStopSchema = z.object({
   stopId: z.string(),
   name: z.string(),
   lat: z.number(),
@@ -39,7 +39,7 @@ export const legPriceSchema = z.object({
 });
 export type LegPrice = z.infer<typeof legPriceSchema>;
 
-export const legSchema = legPriceSchema.extend({
+const legSchema = legPriceSchema.extend({
   /** Unique within its journey. */
   id: z.string(),
   mode: modeSchema,

@@ -11,13 +11,12 @@ export const outlookRequestSchema = z.object({
 });
 export type OutlookRequest = z.infer<typeof outlookRequestSchema>;
 
-export const missedChangeSchema = z.object({
+const missedChangeSchema = z.object({
   /** The timetabled leg that would be missed. */
   legId: z.string(),
   /** When the traveller would then reach the destination. Null: it is the last connection today. */
   arriveAt: instantSchema.nullable(),
 });
-export type MissedChange = z.infer<typeof missedChangeSchema>;
 
 export const outlookSchema = z.object({
   journeyId: z.string(),

@@ -7,11 +7,11 @@ import { everyJourney } from '../testing/exhaustive-search';
 import { expectSoundOptions } from '../testing/option-rules';
 import { Dice } from '../testing/random-network';
 import { plannerOf } from '../testing/sample-planner';
+import { at, clock } from '../testing/text-network';
 import { gtfsOf } from '../testing/timetable-text';
 import { serviceSettingsSchema } from './services/settings';
 import { taxiPrice } from './services/taxi';
 
-const at = (eastKm, northKm) => ({ lat: 55.5 + northKm / 111.2, lon: -3.2 + eastKm / 62.8 });
 /** Five villages. Two have a second stop a short walk from the first. */
 const PLACES = {
   A: at(0, 0),
@@ -26,7 +26,6 @@ const services = serviceSettingsSchema.parse({
   taxis: [{ id: 'cab', name: 'Cab', areas: ['Scottish Borders'], tariff: { basePence: 100, perKmPence: 40 } }],
 });
 
-const clock = (minutes) => `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 const upToMinute = (seconds) => Math.ceil(seconds / 60) * 60;
 
 /** Every trip starts and ends well inside 10:00 to 12:00, so the window's edges play no part. */

@@ -1,5 +1,6 @@
 import type { LegPrice } from '@/lib/domain/journey';
 import { co2Grams } from '@/lib/domain/journey-totals';
+import { hasPickup } from '@/lib/domain/mode';
 
 import { rideDistanceM } from '../../feeds/gtfs/ride-path';
 import type { JourneyRide, Ride } from '../../routing/transit/request';
@@ -37,7 +38,7 @@ export interface Transit {
   rides: JourneyRide[];
   egress: StopLink;
   fares: LegPrice[];
-  /** When the egress passage starts, by the timetable. */
+  /** When the egress passage starts. */
   egressAt: number;
 }
 
@@ -97,6 +98,14 @@ function settingOff(search: Search, access: StopLink, ride: JourneyRide): number
   return Math.min(latestFor(liveDeparture(ride)), Math.max(earliest, latestFor(ride.departAt)));
 }
 
+/** Legs keep to the timetable, but a driver is booked for when a late ride is now expected. */
+function goingOn(egress: StopLink, ride: JourneyRide): number {
+  const expected = firstOpen(egress.hours, liveArrival(ride));
+  const timetabled = firstOpen(egress.hours, ride.arriveAt);
+  const isForExpected = hasPickup(egress.passage.mode) && (expected > timetabled || timetabled === Infinity);
+  return (isForExpected ? expected : timetabled) + egress.leadSec;
+}
+
 /** Its times are infinite where a link's hours don't allow it. */
 export function transitItinerary(search: Search, access: StopLink, rides: JourneyRide[], egress: StopLink): Itinerary {
   const { schedule } = search.network;
@@ -104,7 +113,7 @@ export function transitItinerary(search: Search, access: StopLink, rides: Journe
   const lastRide = rides[rides.length - 1];
   const boarded = rides.filter((ride) => !ride.staysAboard);
   const departAt = settingOff(search, access, rides[0]);
-  const egressAt = firstOpen(egress.hours, lastRide.arriveAt) + egress.leadSec;
+  const egressAt = goingOn(egress, lastRide);
   const liveEgressAt = firstOpen(egress.hours, liveArrival(lastRide));
   const fares = priceRides(search.network.data.fares, schedule, rides, search.party);
   const waits = rides.map(

@@ -6,7 +6,7 @@ import type { End } from '../stop-index';
 import { type Hop, SHORT_WALK_M, shortWalk, type Stretch } from './passage';
 
 /** A metre on foot takes as long as this many on wheels. */
-export const WALK_WEIGHT = 3;
+const WALK_WEIGHT = 3;
 const MOST_TRIED = 3;
 
 export interface Reached<Place> {

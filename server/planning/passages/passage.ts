@@ -20,7 +20,7 @@ export const STREET_MODE: Record<PassageMode, StreetMode> = {
 };
 
 /** Who provides a hop's vehicle, and on what terms. Its functions take the moment of departure. */
-export interface Service extends Partial<Pick<Leg, 'stationId' | 'routeId' | 'line'>> {
+interface Service extends Partial<Pick<Leg, 'stationId' | 'routeId' | 'line'>> {
   operator?: { id: string; name: string; phone: string | null };
   price(departAt: number): LegPrice;
   bookBy?(departAt: number): number;

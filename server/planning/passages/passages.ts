@@ -16,7 +16,7 @@ export const PASSAGES: Record<PassageMode, (search: Search, stretch: Stretch) =>
   car_club: byClubCar,
 };
 
-export const PASSAGE_MODES = Object.keys(PASSAGES) as PassageMode[];
+const PASSAGE_MODES = Object.keys(PASSAGES) as PassageMode[];
 
 /** The ways of going the whole distance with no bus or train. */
 export function directPassages(search: Search): Passage[] {

@@ -57,6 +57,13 @@ export function markChampions(search: Search, ways: readonly Way[]): void {
       all.filter(({ transit, needs }) => !transit || !(needs & MOTORS)),
       co2,
     );
+    crown(
+      'of_its_kind',
+      all.filter(({ transit }) => transit?.egress.needs !== NEEDS.car),
+      price,
+      durationSec,
+      soonest,
+    );
     crown('of_its_kind', unowned, durationSec, soonest);
   }
   for (const way of ways)

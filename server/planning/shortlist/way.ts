@@ -31,7 +31,7 @@ const UNKNOWN_PRICE_SEC = 30 * MINUTE_SEC;
 const STRANDED_CAR_SEC = 60 * MINUTE_SEC;
 
 /** Time, walking, changes and money as one number of seconds. It orders the filters' work, and is never shown. */
-export function effortOf({ party }: Search, itinerary: Itinerary): number {
+function effortOf({ party }: Search, itinerary: Itinerary): number {
   const moneySec =
     (SECONDS_PER_PENNY * itinerary.pence) / partySize(party) + (itinerary.isPriced ? 0 : UNKNOWN_PRICE_SEC);
   const { transit } = itinerary;
