@@ -1,7 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
-import typescript from 'typescript-eslint';
+import { configs as typescript } from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
@@ -11,7 +11,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
-      ...Object.assign({}, ...typescript.configs.recommended.map((config) => config.rules)),
+      ...Object.assign({}, ...typescript.recommended.map((config) => config.rules)),
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       // TypeScript and dependency-cruiser check imports, and faster.
@@ -23,6 +23,8 @@ export default defineConfig(
   },
   { files: TESTS, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   { files: ['**/*.{mjs,cjs}'], languageOptions: { globals: globals.node } },
+  // Only the app's variables are inlined by Metro.
+  { files: ['server/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   // Playwright calls a fixture's `use`, which is not React's.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 );
