@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { failureMessage } from '@/lib/api/failure';
 import type { Mode } from '@/lib/domain/mode';
 import { profileChangeSchema } from '@/lib/domain/profile';
+import { translateSentence } from '@/lib/i18n/sentence';
 
 import { ModeToggles } from '../ui/ModeToggles';
 import { FailureNotice } from './Notice';
@@ -21,7 +22,7 @@ export function DefaultModes({ modes, onChange }: Props): ReactElement {
 
   function change(defaultModes: Mode[]): void {
     const { error } = profileChangeSchema.safeParse({ defaultModes });
-    setFailure(error?.issues[0].message ?? null);
+    setFailure(error ? translateSentence(error.issues[0].message) : null);
     if (!error) onChange(defaultModes).catch((cause: unknown) => setFailure(failureMessage(cause)));
   }
   return (

@@ -8,6 +8,7 @@ import { ASSISTANCE_NEEDS, reachBySchema, type AssistanceNeed, type ReachBy } fr
 import { Checkbox } from '../ui/Checkbox';
 import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
+import { errorOf } from './form';
 
 export function ReachByField({ someoneElse }: { someoneElse?: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export function ReachByField({ someoneElse }: { someoneElse?: boolean }): ReactE
       />
       {fieldState.error && (
         <Text variant="label" tone="danger" role="alert">
-          {fieldState.error.message}
+          {errorOf(fieldState)}
         </Text>
       )}
     </View>

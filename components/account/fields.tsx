@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
+import { errorOf } from './form';
 import type { PhoneRules } from './phone-rules';
 
 type FieldProps = ComponentProps<typeof TextField> & { name: string };
@@ -16,7 +17,7 @@ export function Field({ name, ...props }: FieldProps): ReactElement {
     field: { ref, value, onChange },
     fieldState,
   } = useController<Record<string, string>>({ name });
-  return <TextField ref={ref} value={value} onChangeText={onChange} error={fieldState.error?.message} {...props} />;
+  return <TextField ref={ref} value={value} onChangeText={onChange} error={errorOf(fieldState)} {...props} />;
 }
 
 /** The device would fill in its owner's details, which are wrong for someone else. */

@@ -1,9 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import {
+  useForm,
+  type ControllerFieldState,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 
 import { failureMessage, refusalOf } from '@/lib/api/failure';
+import { translateSentence } from '@/lib/i18n/sentence';
 
 export interface Task<Args extends unknown[]> {
   /** Ignored while it is already running, so a double tap acts once. */
@@ -27,6 +35,11 @@ export function useTask<Args extends unknown[]>(work: (...args: Args) => Promise
   return { ...state, run: (...args) => void run(...args) };
 }
 
+/** What is wrong with a field, fit to show. */
+export function errorOf({ error }: ControllerFieldState): string | undefined {
+  return error?.message && translateSentence(error.message);
+}
+
 export interface SchemaForm<Typed extends FieldValues, Checked> extends Task<[]> {
   form: UseFormReturn<Typed, unknown, Checked>;
 }
@@ -43,9 +56,10 @@ export function useSchemaForm<Typed extends FieldValues, Checked>(
     try {
       await onSubmit(values);
     } catch (error) {
-      const field = refusalOf(error)?.field?.split('.').pop();
+      const refusal = refusalOf(error);
+      const field = refusal?.field?.split('.').pop();
       if (!field || form.getValues(field as Path<Typed>) === undefined) throw error;
-      form.setError(field as Path<Typed>, { message: failureMessage(error) }, { shouldFocus: true });
+      form.setError(field as Path<Typed>, { message: refusal?.message }, { shouldFocus: true });
     }
   }
   return { form, ...useTask(() => form.handleSubmit(submit)()) };

@@ -5,6 +5,7 @@ import type { Booking } from '@/lib/domain/booking';
 import { formatPence } from '@/lib/format/amounts';
 import { formatClock } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
+import { translateSentence } from '@/lib/i18n/sentence';
 import { radius, space } from '@/lib/theme';
 
 import { Icon } from '../ui/Icon';
@@ -20,7 +21,7 @@ function explanation({ status, failureReason, expiresAt, cancelling, parts }: Bo
       ? t('booking.result.pending', { time: formatClock(expiresAt) })
       : t('booking.result.pendingLate');
   }
-  if (status !== 'confirmed') return failureReason ?? t(`booking.result.${status}`);
+  if (status !== 'confirmed') return failureReason ? translateSentence(failureReason) : t(`booking.result.${status}`);
   const references = parts.flatMap((part) => (part.status === 'confirmed' && part.reference) || []);
   return t('booking.result.confirmed', { count: references.length, references: references.join(', ') });
 }

@@ -8,6 +8,7 @@ import type { PlaceRefusal } from '@/lib/domain/place-refusal';
 import { remediesFor, type EndField } from '@/lib/domain/place-refusal-help';
 import type { Atlas } from '@/lib/domain/region-atlas';
 import { formatDistance } from '@/lib/format/amounts';
+import { translateSentence } from '@/lib/i18n/sentence';
 import { radius, space } from '@/lib/theme';
 
 import { Icon } from '../ui/Icon';
@@ -46,7 +47,9 @@ export function PlaceRefusalCard({ refusal, ends, atlas, onReplace }: Props): Re
           <Text bold tone="warning">
             {code === 'outside_region' ? t('plan.errors.outside_region') : t(`plan.refusal.${code}`)}
           </Text>
-          <Text variant="label">{distances.join(' ') || (code === 'outside_region' ? '' : refusal.message)}</Text>
+          <Text variant="label">
+            {distances.join(' ') || (code === 'outside_region' ? '' : translateSentence(refusal.message))}
+          </Text>
         </View>
       </View>
       {remedies.map(({ field, instead }) => {

@@ -1,5 +1,6 @@
 import type { RefusalBody } from '../domain/refusal';
 import { t } from '../i18n';
+import { translateSentence } from '../i18n/sentence';
 
 /** After `offline`, `timeout` or `fault`, the server may or may not have acted. After `refusal`, it has not. */
 export type FailureKind = 'offline' | 'timeout' | 'refusal' | 'fault' | 'cancelled';
@@ -29,6 +30,8 @@ export function isNotFound(error: unknown): boolean {
 
 /** Fit to show a traveller: the server's own words where it gave any. */
 export function failureMessage(error: unknown): string {
+  const refusal = refusalOf(error);
+  if (refusal) return translateSentence(refusal.message);
   const kind = failureKind(error);
-  return refusalOf(error)?.message ?? t(`account.failure.${kind === 'offline' || kind === 'timeout' ? kind : 'fault'}`);
+  return t(`account.failure.${kind === 'offline' || kind === 'timeout' ? kind : 'fault'}`);
 }
