@@ -94,7 +94,8 @@ export class FaresBuilder {
 
     const placeOf = (id: string): number => {
       const station = feed.stopsById.get(id)?.parent;
-      return this.placeOf(this.areasById.get(id) ?? (station && this.areasById.get(station.id)) ?? []);
+      const areas = this.areasById.get(id) ?? (station && this.areasById.get(station.id));
+      return areas ? this.placeOf(areas) : 0;
     };
     for (const stop of feed.stops) if (stop.index !== NONE) fares.placeOfStop[stop.index] = placeOf(stop.id);
     if (onDemandRoutes.size > 0) {

@@ -23,7 +23,8 @@ export async function readStops(reading: Reading): Promise<Map<string, FeedStop>
     const wheelchair = table.optionalColumn('wheelchair_boarding');
     return () => {
       const earlier = stops.get(idColumn.text());
-      const isRepeat = earlier?.name === name.text() && earlier.lat === lat.number() && earlier.lon === lon.number();
+      const isRepeat =
+        earlier && earlier.name === name.text() && earlier.lat === lat.number() && earlier.lon === lon.number();
       if (isRepeat) return note(report.skipped, file, 'rows that repeat a stop', earlier.id);
       const id = idColumn.newId(stops);
       const stop: FeedStop = {
