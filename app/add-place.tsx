@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
 import { useTask } from '@/components/account/form';
-import { FailureNotice } from '@/components/account/Notice';
 import { PlaceLabelSheet } from '@/components/account/PlaceLabelSheet';
 import { PlacePicker } from '@/components/plan/PlacePicker';
 import { ListRow } from '@/components/ui/ListRow';
+import { FailureNotice } from '@/components/ui/Notice';
 import type { NamedPoint } from '@/lib/domain/place';
 import { useGoBack } from '@/providers/go-back';
 import { locate, useLocation } from '@/providers/location';
 import { usePageAccess } from '@/providers/page-access';
 import { usePlaceSearch } from '@/providers/place-search';
+import { nameOfPoint } from '@/providers/plan';
 import { loadAtlas } from '@/providers/region-store';
 import { addPlace, useSavedPlaces } from '@/providers/saved-places';
 
@@ -29,8 +30,7 @@ export default function AddPlaceScreen(): ReactElement {
     const { location } = useLocation.getState();
     setLost(location.status !== 'found');
     if (location.status !== 'found') return;
-    const near = atlas?.settlementNear(location.fix);
-    setPicked({ ...location.fix, name: near ? t('plan.near', { place: near.name }) : t('plan.pin') });
+    setPicked({ ...location.fix, name: nameOfPoint(location.fix, atlas) });
   });
 
   function save({ name, lat, lon }: NamedPoint, label: string): void {

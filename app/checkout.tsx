@@ -4,25 +4,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
-import { FailureNotice, OfflineNotice } from '@/components/account/Notice';
 import { usePhoneRules, type PhoneRules } from '@/components/account/phone-rules';
 import { CheckoutAction } from '@/components/booking/CheckoutAction';
+import { JourneyChange } from '@/components/booking/JourneyChange';
 import { OrderCard } from '@/components/booking/OrderCard';
 import { usePassengerForm } from '@/components/booking/passenger-form';
 import { PassengerCard } from '@/components/booking/PassengerCard';
-import { JourneyChange, PricingNotice } from '@/components/booking/PricingNotice';
+import { PricingNotice } from '@/components/booking/PricingNotice';
 import { dayAndTime } from '@/components/booking/words';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { SampleNotice } from '@/components/ui/SampleNotice';
+import { FailureNotice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { hasPickup } from '@/lib/domain/mode';
 import { orderedLegs } from '@/lib/domain/order';
 import type { UserProfile } from '@/lib/domain/profile';
-import { keepTyped, useCheckout, type CheckoutDraft } from '@/providers/checkout';
+import { keepTyped, useBackToJourney, useCheckout, type CheckoutDraft } from '@/providers/checkout';
 import { useOnline } from '@/providers/connection';
-import { useGoBack } from '@/providers/go-back';
 import { usePageAccess } from '@/providers/page-access';
 import { refreshPassengers, usePassengers } from '@/providers/passengers';
 import { pay } from '@/providers/payment';
@@ -35,7 +34,7 @@ import { useRefreshWhileShown } from '@/providers/while-shown';
 export default function CheckoutScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const goBack = useGoBack();
+  const goBack = useBackToJourney();
   const access = usePageAccess('checkout', t('booking.checkout.offline'));
   const profile = useSession((state) => state.profile);
   const draft = useCheckout((state) => state.draft);
@@ -111,7 +110,7 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
       title={t('booking.checkout.title')}
       subtitle={draft.toName ? t('booking.between', { from: when, to: draft.toName }) : when}
       onBack={onBack}
-      banner={sample && <SampleNotice text={sample} />}
+      sample={sample}
       footer={footer}
     >
       {pricing.is === 'gone' && (

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,6 @@ import { Unopened } from '@/components/journey/Unopened';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
 import { RegionMap } from '@/components/map/RegionMap';
 import { ShareButton } from '@/components/results/ShareButton';
-import { SampleNotice } from '@/components/ui/SampleNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/components/ui/theme';
 import { canBeBooked, type Assessment } from '@/lib/domain/comparison/assessment';
@@ -24,24 +23,21 @@ import { daysLater, formatDay } from '@/lib/format/time';
 import { formatParty } from '@/lib/format/words';
 import { useWatched } from '@/providers/comparison';
 import { useOnline } from '@/providers/connection';
-import { useGoBack } from '@/providers/go-back';
-import { bookOption, openOptions, optionsPath, useOpened, type Opened } from '@/providers/opened';
+import { bookOption, openOptions, optionsPath, useOpenedRoute, type Opened } from '@/providers/opened';
 import { useMapBase } from '@/providers/region-store';
-import { resultsPath, type Found } from '@/providers/results';
+import type { Found } from '@/providers/results';
 import { useNow } from '@/providers/service';
 import { messageAbout, useSampleNotice } from '@/providers/sharing';
 
 export default function CompareRoute(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
-  const opened = useOpened(useLocalSearchParams());
-  const results = opened ? resultsPath(opened.search) : '/';
-  const goBack = useGoBack(results);
+  const { onBack, ...route } = useOpenedRoute();
+  const { opened } = route;
   if (opened?.found && opened.found.length > 1)
-    return <CompareScreen {...opened} found={opened.found} onBack={goBack} />;
+    return <CompareScreen {...opened} found={opened.found} onBack={onBack} />;
   return (
-    <Screen title={t('compare.title')} onBack={goBack}>
-      <Unopened opened={opened} onPlan={() => router.dismissTo('/')} onSeeOptions={() => router.replace(results)} />
+    <Screen title={t('compare.title')} onBack={onBack}>
+      <Unopened {...route} />
     </Screen>
   );
 }
@@ -106,7 +102,7 @@ function CompareScreen({
       )}
       onBack={onBack}
       actions={<ShareButton message={message} />}
-      banner={sample && <SampleNotice text={sample} />}
+      sample={sample}
       map={
         <RegionMap
           base={base}

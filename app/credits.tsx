@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/account/Section';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useGoBack } from '@/providers/go-back';
 import { useService } from '@/providers/service';

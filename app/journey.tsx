@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,6 @@ import { RegionMap } from '@/components/map/RegionMap';
 import { ShareButton } from '@/components/results/ShareButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { SampleNotice } from '@/components/ui/SampleNotice';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/components/ui/theme';
 import { canBeBooked } from '@/lib/domain/comparison/assessment';
@@ -24,24 +23,21 @@ import { optionLine } from '@/lib/format/share-text';
 import { daysLater, formatDay, formatTimeRange } from '@/lib/format/time';
 import { useWatched } from '@/providers/comparison';
 import { useOnline } from '@/providers/connection';
-import { useGoBack } from '@/providers/go-back';
 import { useAlerts } from '@/providers/live';
-import { bookOption, optionsPath, useOpened, type Opened } from '@/providers/opened';
+import { bookOption, optionsPath, useOpenedRoute, type Opened } from '@/providers/opened';
 import { useMapBase } from '@/providers/region-store';
-import { resultsPath, startSearch, type Found } from '@/providers/results';
+import { startSearch, type Found } from '@/providers/results';
 import { useNow } from '@/providers/service';
 import { messageAbout, useSampleNotice } from '@/providers/sharing';
 
 export default function JourneyRoute(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
-  const opened = useOpened(useLocalSearchParams());
-  const results = opened ? resultsPath(opened.search) : '/';
-  const goBack = useGoBack(results);
-  if (opened?.found?.length) return <JourneyScreen {...opened} found={opened.found} onBack={goBack} />;
+  const { onBack, ...route } = useOpenedRoute();
+  const { opened } = route;
+  if (opened?.found?.length) return <JourneyScreen {...opened} found={opened.found} onBack={onBack} />;
   return (
-    <Screen title={t('journey.untitled')} onBack={goBack}>
-      <Unopened opened={opened} onPlan={() => router.dismissTo('/')} onSeeOptions={() => router.replace(results)} />
+    <Screen title={t('journey.untitled')} onBack={onBack}>
+      <Unopened {...route} />
     </Screen>
   );
 }
@@ -88,7 +84,7 @@ function JourneyScreen({
           message={() => messageAbout(search, optionsPath(search, found), option.departMs, [optionLine(option)])}
         />
       }
-      banner={sample && <SampleNotice text={sample} />}
+      sample={sample}
       map={
         <RegionMap
           base={base}

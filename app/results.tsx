@@ -1,4 +1,4 @@
-import { mdiSwapHorizontal, mdiWifiOff } from '@mdi/js';
+import { mdiSwapHorizontal } from '@mdi/js';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +13,10 @@ import { PickBar } from '@/components/results/PickBar';
 import { ResultsBody } from '@/components/results/ResultsBody';
 import { ShareButton } from '@/components/results/ShareButton';
 import type { WayActions } from '@/components/results/WayCard';
-import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLayout } from '@/components/ui/layout';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { SampleNotice } from '@/components/ui/SampleNotice';
+import { FailureNotice, OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/components/ui/theme';
 import { failureMessage, refusalOf } from '@/lib/api/failure';
@@ -145,7 +144,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
           {page && <ShareButton message={() => message(page.query.time)} />}
         </>
       }
-      banner={sample && <SampleNotice text={sample} />}
+      sample={sample}
       map={wide && <WaysMap search={search} journeys={journeys} boldIds={pickedIds} />}
       footer={
         picked.length > 0 && (
@@ -158,14 +157,8 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
         )
       }
     >
-      {page && !failure && !online && <Banner tone="warning" icon={mdiWifiOff} message={t('journey.offline')} />}
-      {page && failure && (
-        <Banner
-          tone="danger"
-          message={failureMessage(failure.error)}
-          action={{ label: t('common.retry'), onPress: failure.retry }}
-        />
-      )}
+      {page && !failure && !online && <OfflineNotice message={t('journey.offline')} />}
+      {page && failure && <FailureNotice message={failureMessage(failure.error)} onRetry={failure.retry} />}
       {page ? (
         <ResultsBody
           {...{ page, all, shown, pickedIds, nowMs, actions }}

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { LinkLanding } from '@/components/account/LinkLanding';
-import { OfflineNotice } from '@/components/account/Notice';
 import { LinkForm, PasswordForm, RegisterForm, type SignInWay } from '@/components/account/SignInForms';
 import { Banner } from '@/components/ui/Banner';
+import { OfflineNotice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useCheckout } from '@/providers/checkout';
+import { useBackToJourney, useCheckout } from '@/providers/checkout';
 import { useOnline } from '@/providers/connection';
 import { useGoBack } from '@/providers/go-back';
 import { createAccount, signIn, useSession } from '@/providers/session';
@@ -31,6 +31,7 @@ function SignIn({ toBook, firstWay }: { toBook: boolean; firstWay: SignInWay }):
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack('/account');
+  const backToJourney = useBackToJourney();
   const online = useOnline();
   const { profile, ended } = useSession();
   const place = useCheckout((state) => state.draft?.toName);
@@ -53,7 +54,7 @@ function SignIn({ toBook, firstWay }: { toBook: boolean; firstWay: SignInWay }):
     <Screen
       title={t(TITLES[way])}
       subtitle={toBook && place ? t('account.signIn.toBook', { place }) : undefined}
-      onBack={goBack}
+      onBack={toBook ? backToJourney : goBack}
     >
       {!online && <OfflineNotice />}
       {ended && <Banner message={t('account.signIn.ended')} />}

@@ -172,6 +172,10 @@ test('a link that scanners have opened resets the password in a new tab, with th
   await expect(shown(tab, /^Today .* to Tweedbank$/)).toBeVisible();
   await expect(button(tab, /^Pay £/)).toBeEnabled();
   await expect(status(page, 'Checkout')).toBeVisible();
+  const leaves = /\d\d:\d\d/.exec(await shown(tab, /^Today .* to Tweedbank$/).innerText())![0];
+  await button(tab, 'Back').click();
+  await expect(tab.getByRole('heading', { level: 1 })).toContainText(leaves);
+  await expect(button(tab, 'Book')).toBeEnabled();
 
   await button(scanner, 'Continue').click();
   await expect(shown(scanner, 'That link didn’t work')).toBeVisible();

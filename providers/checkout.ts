@@ -10,6 +10,7 @@ import { partySchema } from '@/lib/domain/party';
 import { journeyQuerySchema } from '@/lib/domain/query';
 import { queryFinding } from '@/lib/domain/recheck';
 
+import { useGoBack } from './go-back';
 import { currentUid, onTravellerChange, travellerLeft } from './session';
 
 const draftSchema = z.object({
@@ -18,6 +19,8 @@ const draftSchema = z.object({
   query: journeyQuerySchema,
   fromName: z.string(),
   toName: z.string(),
+  /** The query string of its Journey Detail, for a Back that has nothing behind it. */
+  link: z.string().optional(),
   party: partySchema,
   /** Bookable legs that the traveller will pay for some other way. */
   skippedLegIds: z.array(z.string()),
@@ -53,11 +56,17 @@ export function keepTyped(uid: string, earlier: CheckoutDraft['earlier']): void 
 }
 
 /** Takes the journey in hand, and says which screen comes next. */
-export function beginCheckout(chosen: Pick<CheckoutDraft, 'journey' | 'query' | 'fromName' | 'toName'>): Href {
+export function beginCheckout(chosen: Pick<CheckoutDraft, 'journey' | 'query' | 'fromName' | 'toName' | 'link'>): Href {
   const { draft } = useCheckout.getState();
   const earlier = draft?.journey.id === chosen.journey.id ? draft.earlier : null;
   holdDraft({ ...chosen, party: chosen.journey.party, skippedLegIds: [], earlier });
   return currentUid() ? '/checkout' : '/sign-in?next=checkout';
+}
+
+/** A new tab has no history, so there Back finds the journey in hand by its link. */
+export function useBackToJourney(): () => void {
+  const link = useCheckout((state) => state.draft?.link);
+  return useGoBack(link ? `/journey?${link}` : '/');
 }
 
 /** Takes a failed or expired booking in hand again, with everything that was chosen and typed for it. */

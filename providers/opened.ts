@@ -1,4 +1,4 @@
-import { useIsFocused, type Href } from 'expo-router';
+import { useIsFocused, useLocalSearchParams, useRouter, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
@@ -14,8 +14,9 @@ import { publicEnd, queryFor, searchFromLink, type LinkParams, type Search } fro
 
 import { beginCheckout } from './checkout';
 import { useRecovery, type Failure } from './failure';
+import { useGoBack } from './go-back';
 import { supersedeLive } from './live';
-import type { Found } from './results';
+import { resultsPath, type Found } from './results';
 import { refreshService, serverNow } from './service';
 import { travellerLeft } from './session';
 
@@ -61,8 +62,9 @@ export function openOptions(search: Search, found: Found[]): Href {
 }
 
 /** The ends go by their public names, as drivers see them and tickets show them. */
-export function bookOption({ from, to }: Search, found: Found): Href {
-  return beginCheckout({ ...found, fromName: publicEnd(from).name, toName: publicEnd(to).name });
+export function bookOption(search: Search, found: Found): Href {
+  const names = { fromName: publicEnd(search.from).name, toName: publicEnd(search.to).name };
+  return beginCheckout({ ...found, ...names, link: linkTo(search, [found]) });
 }
 
 async function findAgain(search: Search, pick: LinkedOption): Promise<Found[]> {
@@ -88,7 +90,7 @@ async function reopen(link: string, search: Search, picks: LinkedOption[]): Prom
 }
 
 /** The options that a link names: those in hand, or else found afresh. Undefined at first, and null for a damaged link. */
-export function useOpened(params: LinkParams): Opened | null | undefined {
+function useOpened(params: LinkParams): Opened | null | undefined {
   const focused = useIsFocused();
   const search = searchFromLink(params);
   const picks = picksFromLink(params);
@@ -99,4 +101,24 @@ export function useOpened(params: LinkParams): Opened | null | undefined {
   });
   useRecovery(opened?.failure);
   return opened;
+}
+
+interface OpenedRoute {
+  opened: Opened | null | undefined;
+  onBack: () => void;
+  onPlan: () => void;
+  onSeeOptions: () => void;
+}
+
+/** What this screen's link names, and the ways out when it names nothing that can be shown. */
+export function useOpenedRoute(): OpenedRoute {
+  const router = useRouter();
+  const opened = useOpened(useLocalSearchParams());
+  const results = opened ? resultsPath(opened.search) : '/';
+  return {
+    opened,
+    onBack: useGoBack(results),
+    onPlan: () => router.dismissTo('/'),
+    onSeeOptions: () => router.replace(results),
+  };
 }

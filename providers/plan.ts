@@ -96,9 +96,13 @@ export function tappedField({ focused, from }: Plan, location: LocationState): E
   return focused ?? (isBlank(from, location) ? 'from' : 'to');
 }
 
-export function dropPin(point: LatLon, atlas: Atlas | null): void {
+export function nameOfPoint(point: LatLon, atlas: Atlas | null): string {
   const near = atlas?.settlementNear(point);
-  const name = near ? t('plan.near', { place: near.name }) : t('plan.pin');
+  return near ? t('plan.near', { place: near.name }) : t('plan.pin');
+}
+
+export function dropPin(point: LatLon, atlas: Atlas | null): void {
+  const name = nameOfPoint(point, atlas);
   const plan = usePlan.getState();
   const { location } = useLocation.getState();
   const field = tappedField(plan, location);

@@ -1,4 +1,3 @@
-import { mdiWifiOff } from '@mdi/js';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { TripOptions } from '@/components/plan/TripOptions';
 import { whereaboutsOf, whereaboutsOfFix } from '@/components/plan/whereabouts';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { OfflineNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { EndField } from '@/lib/domain/place-refusal-help';
 import { locate, useLocating, useLocation } from '@/providers/location';
@@ -90,9 +90,7 @@ export default function PlanScreen(): ReactElement {
         </>
       }
     >
-      {!base.online && (
-        <Banner tone="warning" icon={mdiWifiOff} title={t('common.noConnection')} message={t('plan.offline')} />
-      )}
+      {!base.online && <OfflineNotice message={t('plan.offline')} />}
       {!refusalCard && (plan.from === 'here' || plan.to === 'here') && (
         <LocationNotice location={location} region={atlas?.region} onRetry={() => void locate()} />
       )}

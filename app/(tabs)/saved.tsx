@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
 import { ListState } from '@/components/account/ListState';
-import { FailureNotice } from '@/components/account/Notice';
 import { PlaceLabelSheet } from '@/components/account/PlaceLabelSheet';
 import { SavedPlaceList } from '@/components/account/SavedPlaceList';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FailureNotice } from '@/components/ui/Notice';
 import type { SavedPlace } from '@/lib/domain/saved-place';
 import { usePageAccess } from '@/providers/page-access';
 import { endOfSaved, setEnd } from '@/providers/plan';

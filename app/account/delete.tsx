@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
 import { DeletionForm } from '@/components/account/CredentialForms';
-import { Section } from '@/components/account/Section';
 import { TripRow } from '@/components/booking/TripRow';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { refusalOf } from '@/lib/api/failure';
 import type { Proof } from '@/lib/domain/account';

@@ -13,9 +13,9 @@ import type { UserProfile } from '@/lib/domain/profile';
 
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { FailureNotice } from '../ui/Notice';
 import { useTask } from './form';
 import { Menu } from './Menu';
-import { FailureNotice } from './Notice';
 
 interface Props {
   profile: UserProfile;

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { OfflineNotice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Invitation } from './Invitation';
-import { OfflineNotice } from './Notice';
 
 interface Props extends ComponentProps<typeof Screen> {
   /** For a guest, who sees an invitation in place of the content. */

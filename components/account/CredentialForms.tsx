@@ -17,10 +17,10 @@ import {
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { EmailField, PasswordField } from './fields';
 import { useSchemaForm } from './form';
-import { FailureNotice } from './Notice';
 import { proofDefaults, ProofField } from './ProofField';
 
 interface Props<Values> {

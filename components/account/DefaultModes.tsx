@@ -7,8 +7,8 @@ import { profileChangeSchema } from '@/lib/domain/profile';
 import { translateSentence } from '@/lib/i18n/sentence';
 
 import { ModeToggles } from '../ui/ModeToggles';
-import { FailureNotice } from './Notice';
-import { Section } from './Section';
+import { FailureNotice } from '../ui/Notice';
+import { Section } from '../ui/Section';
 
 interface Props {
   modes: readonly Mode[];

@@ -7,12 +7,12 @@ import { space } from '@/lib/theme';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { FailureNotice } from '../ui/Notice';
+import { Section } from '../ui/Section';
 import { NeedsField, ReachByField } from './choices';
 import type { DetailsForm } from './details-form';
 import { NameField, PhoneField } from './fields';
-import { FailureNotice } from './Notice';
 import type { PhoneRules } from './phone-rules';
-import { Section } from './Section';
 
 export function DetailsFields({ details, rules }: { details: DetailsForm; rules: PhoneRules }): ReactElement {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import { formatClock, formatDate } from '@/lib/format/time';
 import { formatList } from '@/lib/format/words';
 
 import { Button } from '../ui/Button';
+import { Facts } from '../ui/Facts';
+import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { Facts } from './Facts';
-import { Section } from './Section';
 import { useFormatPhone } from './WithPhoneRules';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { ErrorState } from '../ui/ErrorState';
 import { LoadingState } from '../ui/LoadingState';
-import { FailureNotice } from './Notice';
+import { FailureNotice } from '../ui/Notice';
 
 interface Props {
   loaded: boolean;

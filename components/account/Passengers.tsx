@@ -9,12 +9,12 @@ import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
+import { FailureNotice } from '../ui/Notice';
+import { Section } from '../ui/Section';
 import { NameField, PhoneField } from './fields';
 import { useSchemaForm, useTask } from './form';
 import { Rows } from './Menu';
-import { FailureNotice } from './Notice';
 import type { PhoneRules } from './phone-rules';
-import { Section } from './Section';
 import { useFormatPhone } from './WithPhoneRules';
 
 interface ListProps {

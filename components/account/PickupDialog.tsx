@@ -7,9 +7,9 @@ import { formatClock, formatDay } from '@/lib/format/time';
 
 import { pickupPlace } from '../booking/words';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { useTask } from './form';
-import { FailureNotice } from './Notice';
 import { useFormatPhone } from './WithPhoneRules';
 
 interface Pickups {

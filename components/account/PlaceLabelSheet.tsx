@@ -1,11 +1,9 @@
-import { mdiBriefcaseOutline, mdiHomeOutline, mdiStarOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { newPlaceSchema } from '@/lib/domain/saved-place';
-import { t } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 
 import { Button } from '../ui/Button';
@@ -14,13 +12,9 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Field } from './fields';
 import { useSchemaForm } from './form';
+import { labelIcon } from './label-icon';
 
 const labelSchema = newPlaceSchema.pick({ label: true });
-
-export function labelIcon(label: string): string {
-  if (label.toLowerCase() === t('account.saved.home').toLowerCase()) return mdiHomeOutline;
-  return label.toLowerCase() === t('account.saved.work').toLowerCase() ? mdiBriefcaseOutline : mdiStarOutline;
-}
 
 interface Props {
   title: string;

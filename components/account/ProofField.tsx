@@ -6,10 +6,10 @@ import type { Proving } from '@/lib/api/auth';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { PasswordField } from './fields';
 import { useTask } from './form';
-import { FailureNotice } from './Notice';
 
 /** The form's `password` is left out of the request while it is blank and not asked for. */
 export function proofDefaults({ by }: Proving): { password?: string } {

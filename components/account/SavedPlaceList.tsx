@@ -7,8 +7,8 @@ import { joinFacts } from '@/lib/format/journey';
 
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
+import { labelIcon } from './label-icon';
 import { Rows } from './Menu';
-import { labelIcon } from './PlaceLabelSheet';
 
 interface Props {
   places: readonly SavedPlace[];

@@ -14,10 +14,10 @@ import {
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { EmailField, NameField, PasswordField } from './fields';
 import { useSchemaForm } from './form';
-import { FailureNotice } from './Notice';
 
 export type SignInWay = 'password' | 'register' | 'link' | 'reset';
 

@@ -6,11 +6,11 @@ import type { CancellationTerms } from '@/lib/domain/booking';
 import { formatPence } from '@/lib/format/amounts';
 import { t } from '@/lib/i18n';
 
-import { Facts } from '../account/Facts';
 import { useTask } from '../account/form';
-import { FailureNotice } from '../account/Notice';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Facts } from '../ui/Facts';
+import { FailureNotice } from '../ui/Notice';
 
 interface Props {
   /** A refusal can end the offer, and its reason must outlast that. */

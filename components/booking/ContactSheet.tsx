@@ -6,10 +6,10 @@ import type { Contact } from '@/lib/domain/contact';
 
 import { NameField } from '../account/fields';
 import { useSchemaForm } from '../account/form';
-import { FailureNotice } from '../account/Notice';
 import type { PhoneRules } from '../account/phone-rules';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { FailureNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { contactAsTyped, DriverFields } from './DriverFields';
 

@@ -11,10 +11,10 @@ import { space } from '@/lib/theme';
 
 import { NameField } from '../account/fields';
 import type { PhoneRules } from '../account/phone-rules';
-import { Section } from '../account/Section';
 import { Banner } from '../ui/Banner';
 import { Checkbox } from '../ui/Checkbox';
 import { Chip } from '../ui/Chip';
+import { Section } from '../ui/Section';
 import { DriverFields } from './DriverFields';
 import type { PassengerForm } from './passenger-form';
 

@@ -7,12 +7,12 @@ import type { BookingPart, Pickup } from '@/lib/domain/booking';
 import { formatClock, formatDay } from '@/lib/format/time';
 import { formatList } from '@/lib/format/words';
 
-import { Facts } from '../account/Facts';
-import { FailureNotice } from '../account/Notice';
-import { Section } from '../account/Section';
 import { useFormatPhone } from '../account/WithPhoneRules';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Facts } from '../ui/Facts';
+import { FailureNotice } from '../ui/Notice';
+import { Section } from '../ui/Section';
 import { pickupPlace } from './words';
 
 interface Props {

@@ -1,62 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { JourneyOption } from '@/lib/domain/journey';
 import type { Pricing } from '@/lib/domain/order';
-import { priceOf } from '@/lib/domain/price';
-import { formatPence, formatPrice } from '@/lib/format/amounts';
-import { joinFacts } from '@/lib/format/journey';
-import { formatDay, formatTimeRange } from '@/lib/format/time';
-import { formatParty } from '@/lib/format/words';
+import { formatPence } from '@/lib/format/amounts';
 
-import { Facts } from '../account/Facts';
 import { Banner } from '../ui/Banner';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
-import { LegRow } from './LegRow';
-import { ridesOf, type Ends } from './words';
-
-interface ChangeProps {
-  held: JourneyOption;
-  offered: JourneyOption;
-  ends: Ends;
-  now: number;
-}
-
-/** The journey as it was and as it is now, to agree to before anything is booked. */
-export function JourneyChange({ held, offered, ends, now }: ChangeProps): ReactElement {
-  const { t } = useTranslation();
-  const parties = [held, offered].map(({ party }) => formatParty(party));
-  const summary = ({ departAt, arriveAt, legs, party }: JourneyOption): string =>
-    joinFacts(
-      `${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`,
-      formatPrice(priceOf(legs)),
-      parties[0] !== parties[1] && formatParty(party),
-    );
-  return (
-    <>
-      <Banner tone="warning" title={t('booking.checkout.changed')} message={t('booking.checkout.changedMessage')} />
-      <Card>
-        <Facts
-          facts={[
-            { label: t('booking.checkout.was'), value: summary(held) },
-            { label: t('booking.checkout.now'), value: summary(offered) },
-          ]}
-        />
-        <Divider />
-        {ridesOf(offered).map((leg) => (
-          <LegRow
-            key={leg.id}
-            leg={leg}
-            ends={ends}
-            price={formatPrice(priceOf([leg]))}
-            detail={leg.operatorName ?? undefined}
-          />
-        ))}
-      </Card>
-    </>
-  );
-}
 
 /** What the traveller must know about the price before paying. It sits by the button, where it can't be missed. */
 export function PricingNotice({ pricing }: { pricing: Pricing }): ReactElement | null {

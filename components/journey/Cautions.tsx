@@ -1,8 +1,8 @@
-import { mdiWifiOff } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../ui/Banner';
+import { OfflineNotice } from '../ui/Notice';
 
 interface Props {
   online: boolean;
@@ -17,7 +17,7 @@ export function Cautions({ online, changed, retryOutlook }: Props): ReactElement
   return (
     <>
       {changed && <Banner message={t('journey.changed')} />}
-      {!online && <Banner tone="warning" icon={mdiWifiOff} message={t('journey.offline')} />}
+      {!online && <OfflineNotice message={t('journey.offline')} />}
       {online && retryOutlook && (
         <Banner
           tone="warning"

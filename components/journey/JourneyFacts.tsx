@@ -9,7 +9,7 @@ import { formatList } from '@/lib/format/words';
 import { space } from '@/lib/theme';
 
 import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Facts } from '../ui/Facts';
 import { TextLink } from '../ui/TextLink';
 import { Note } from './Note';
 
@@ -26,6 +26,10 @@ export function JourneyFacts({ option, outlookFailed, onShowWorking }: Props): R
   const { legs, areas } = option.journey;
   const paidTwoWays = legs.some((leg) => leg.bookable) && legs.some((leg) => !leg.bookable && leg.pricePence !== 0);
   const areaNames = [...new Set(areas.map(({ name }) => name))];
+  const facts = ROWS.filter((row) => paidTwoWays || !row.startsWith('pay')).map((row) => ({
+    label: t(`compare.rows.${row}`),
+    value: CELLS[row](option, option.departMs) ?? t(outlookFailed ? 'compare.cells.notKnown' : 'compare.cells.pending'),
+  }));
   return (
     <>
       {areaNames.length > 0 && (
@@ -33,17 +37,7 @@ export function JourneyFacts({ option, outlookFailed, onShowWorking }: Props): R
       )}
       {legs.some((leg) => leg.estimated) && <Note icon={mdiMapMarkerDistance} text={t('journey.estimated')} />}
       <Card style={styles.card}>
-        {ROWS.filter((row) => paidTwoWays || !row.startsWith('pay')).map((row) => (
-          <View key={row} accessible style={styles.row}>
-            <Text variant="label" tone="muted">
-              {t(`compare.rows.${row}`)}
-            </Text>
-            <Text variant="label" bold>
-              {CELLS[row](option, option.departMs) ??
-                t(outlookFailed ? 'compare.cells.notKnown' : 'compare.cells.pending')}
-            </Text>
-          </View>
-        ))}
+        <Facts variant="label" facts={facts} />
         <View style={styles.link}>
           <TextLink label={t('journey.working.show')} onPress={onShowWorking} />
         </View>
@@ -54,6 +48,5 @@ export function JourneyFacts({ option, outlookFailed, onShowWorking }: Props): R
 
 const styles = StyleSheet.create({
   card: { gap: space.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
   link: { marginVertical: -10 },
 });

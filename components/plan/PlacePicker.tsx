@@ -8,7 +8,6 @@ import {
   mdiMapMarkerOutline,
   mdiMapSearchOutline,
   mdiRoadVariant,
-  mdiStarOutline,
   mdiTrain,
 } from '@mdi/js';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
@@ -18,9 +17,11 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_SEARCH_LENGTH, type PlaceKind, type PlaceMatch, type PlaceSearch } from '@/lib/domain/place';
 import { matchesSearch } from '@/lib/domain/place-name';
 import type { SavedPlace } from '@/lib/domain/saved-place';
+import { joinFacts } from '@/lib/format/journey';
 import { t as translate } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 
+import { labelIcon } from '../account/label-icon';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -52,8 +53,8 @@ const ICONS: Record<PlaceKind, string> = {
 function detailOf({ name, kind, locality, area }: PlaceMatch): string {
   const where = area?.name ?? translate('plan.outside');
   const adds = locality && !name.includes(locality) && !where.includes(locality);
-  const what = kind === 'stop' || kind === 'street' ? `${translate(`plan.places.kinds.${kind}`)} · ` : '';
-  return `${what}${adds ? `${locality}, ` : ''}${where}`;
+  const what = (kind === 'stop' || kind === 'street') && translate(`plan.places.kinds.${kind}`);
+  return joinFacts(what, adds ? `${locality}, ${where}` : where);
 }
 
 /** A search field and its matches: saved places first, and recent ones before anything is typed. */
@@ -115,9 +116,9 @@ export function PlacePicker({ search, onPick, saved, recent, children }: Props):
         {savedShown.map((place) => (
           <ListRow
             key={place.id}
-            icon={mdiStarOutline}
+            icon={labelIcon(place.label)}
             title={place.label}
-            detail={`${place.name} · ${place.area?.name ?? t('plan.outside')}`}
+            detail={joinFacts(place.name, place.area?.name ?? t('plan.outside'))}
             onPress={() => saved?.onPick(place)}
           />
         ))}

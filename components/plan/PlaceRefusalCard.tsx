@@ -8,6 +8,7 @@ import type { PlaceRefusal } from '@/lib/domain/place-refusal';
 import { remediesFor, type EndField } from '@/lib/domain/place-refusal-help';
 import type { Atlas } from '@/lib/domain/region-atlas';
 import { formatDistance } from '@/lib/format/amounts';
+import { joinFacts } from '@/lib/format/journey';
 import { translateSentence } from '@/lib/i18n/sentence';
 import { radius, space } from '@/lib/theme';
 
@@ -62,7 +63,7 @@ export function PlaceRefusalCard({ refusal, ends, atlas, onReplace }: Props): Re
               {t(`plan.refusal.${field}`, { place: place.name })}
             </Text>
             <Text variant="caption" tone="muted">
-              {[atlas?.region.locate(place)?.name, away].filter(Boolean).join(' · ')}
+              {joinFacts(atlas?.region.locate(place)?.name, away)}
             </Text>
           </Touchable>
         );

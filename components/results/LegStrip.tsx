@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Leg } from '@/lib/domain/journey';
+import { isOwnWay } from '@/lib/domain/mode';
 import { formatDistance } from '@/lib/format/amounts';
 import { legLabel, legMinutes } from '@/lib/format/journey';
 import { space } from '@/lib/theme';
@@ -9,10 +10,6 @@ import { space } from '@/lib/theme';
 import { ModeIcon } from '../ui/ModeIcon';
 import { ModePill } from '../ui/ModePill';
 import { Text } from '../ui/Text';
-
-function isSelfPowered({ mode }: Leg): boolean {
-  return mode === 'car' || mode === 'cycle' || mode === 'walk';
-}
 
 /** The legs in order: a pill for each vehicle, and a figure with its minutes for each walk between. */
 export function LegStrip({ legs }: { legs: readonly Leg[] }): ReactElement {
@@ -31,7 +28,7 @@ export function LegStrip({ legs }: { legs: readonly Leg[] }): ReactElement {
             key={leg.id}
             mode={leg.mode}
             vehicle={leg.vehicle}
-            label={isSelfPowered(leg) ? formatDistance(leg.distanceM) : legLabel(leg)}
+            label={isOwnWay(leg.mode) ? formatDistance(leg.distanceM) : legLabel(leg)}
           />
         ),
       )}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { space } from '@/lib/theme';
@@ -7,12 +6,11 @@ import { space } from '@/lib/theme';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 
-export function SampleNotice({ text }: { text?: string }): ReactElement {
-  const { t } = useTranslation();
+export function SampleNotice({ text }: { text: string }): ReactElement {
   return (
     <View style={useStyles().strip}>
       <Text variant="caption" tone="warning" center>
-        {text ?? t('common.sampleNotice')}
+        {text}
       </Text>
     </View>
   );

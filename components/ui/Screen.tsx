@@ -8,18 +8,17 @@ import { space } from '@/lib/theme';
 import { Header, type HeaderProps } from './Header';
 import { PANEL_WIDTH, useLayout } from './layout';
 import { usePageTitle } from './page';
+import { SampleNotice } from './SampleNotice';
 import { makeStyles } from './theme';
 
 interface Props extends HeaderProps {
   children: ReactNode;
-  /** Stays under the header while the content scrolls. */
-  banner?: ReactNode;
+  /** Says what is sample data. It stays under the header while the content scrolls. */
+  sample?: string | null;
   /** The main action, in a bar that stays above the keyboard. */
   footer?: ReactNode;
   /** Above the content on a phone, and beside it on a wide screen. */
   map?: ReactNode;
-  /** False when the content is a list that scrolls itself. */
-  scroll?: boolean;
   /** The tab bar already keeps the content clear of the home bar. */
   inTabs?: boolean;
 }
@@ -29,7 +28,7 @@ const COLUMN_WIDTH = 640;
 /** With large text, or on a phone held sideways, a fixed header would leave little room for anything else. */
 const LEAST_HEIGHT_FOR_FIXED_HEAD = 520;
 
-export function Screen({ children, banner, footer, map, scroll = true, inTabs, ...header }: Props): ReactElement {
+export function Screen({ children, sample, footer, map, inTabs, ...header }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { wide, textScale } = useLayout();
@@ -37,11 +36,11 @@ export function Screen({ children, banner, footer, map, scroll = true, inTabs, .
   const insets = useSafeAreaInsets();
   const bottom = inTabs ? 0 : insets.bottom;
   const beside = wide && Boolean(map);
-  const headScrolls = scroll && height / textScale < LEAST_HEIGHT_FOR_FIXED_HEAD;
+  const headScrolls = height / textScale < LEAST_HEIGHT_FOR_FIXED_HEAD;
   const head = (
     <>
       <Header {...header} />
-      {banner}
+      {sample && <SampleNotice text={sample} />}
     </>
   );
   usePageTitle(t('common.pageTitle', { title: header.title }));
@@ -54,18 +53,14 @@ export function Screen({ children, banner, footer, map, scroll = true, inTabs, .
       >
         <View style={[styles.statusBar, { height: insets.top }]} />
         {!headScrolls && head}
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.grow, !footer && { paddingBottom: bottom }]}
-          >
-            {headScrolls && head}
-            {map && !beside ? <View style={{ height: height * MAP_SHARE_OF_HEIGHT }}>{map}</View> : null}
-            <View style={[styles.column, styles.content]}>{children}</View>
-          </ScrollView>
-        ) : (
-          <View style={[styles.column, styles.fill, !footer && { paddingBottom: bottom }]}>{children}</View>
-        )}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.grow, !footer && { paddingBottom: bottom }]}
+        >
+          {headScrolls && head}
+          {map && !beside ? <View style={{ height: height * MAP_SHARE_OF_HEIGHT }}>{map}</View> : null}
+          <View style={[styles.column, styles.content]}>{children}</View>
+        </ScrollView>
         {footer ? (
           <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
             <View style={[styles.column, styles.actions]}>{footer}</View>

@@ -13,3 +13,8 @@ export function hasPickup(mode: Mode): boolean {
 export function isTimetabled(mode: Mode): boolean {
   return mode === 'bus' || mode === 'rail';
 }
+
+/** By the traveller's own car, bike or feet: no operator, and no timetable. */
+export function isOwnWay(mode: Mode): boolean {
+  return mode === 'car' || mode === 'cycle' || mode === 'walk';
+}

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../instant';
-import { isTimetabled } from '../mode';
+import { isOwnWay, isTimetabled } from '../mode';
 import { isComplete } from '../price';
 import type { JourneyQuery } from '../query';
 import type { Assessment } from './assessment';
@@ -13,7 +13,7 @@ export function hasTimetable({ journey }: Pick<Assessment, 'journey'>): boolean 
 
 /** By the traveller's own car, bike or feet, which can set off, and come back, at any time. */
 export function isIndependent({ journey }: Assessment): boolean {
-  return journey.legs.every(({ mode }) => mode === 'car' || mode === 'cycle' || mode === 'walk');
+  return journey.legs.every(({ mode }) => isOwnWay(mode));
 }
 
 /** The most that missing any one change would cost. Null until that is known of every change. */

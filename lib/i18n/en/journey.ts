@@ -3,7 +3,7 @@ export const journey = {
   mapLabel: 'Map of the journey from {{from}} to {{to}}',
   legsLabel: 'Steps of the journey',
   book: 'Book',
-  offline: 'No connection. Booking is off, and delays may be out of date.',
+  offline: 'Booking is off, and delays may be out of date.',
   gone: 'That option is no longer on offer.',
   changed: 'This is not quite what the link named. It is the nearest on offer now.',
   seeOptions: 'See all options',

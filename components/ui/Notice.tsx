@@ -1,8 +1,8 @@
-import { mdiCloudOffOutline } from '@mdi/js';
+import { mdiWifiOff } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../ui/Banner';
+import { Banner } from './Banner';
 
 interface FailureProps {
   title?: string;
@@ -25,5 +25,5 @@ export function FailureNotice({ title, message, onRetry }: FailureProps): ReactE
 
 export function OfflineNotice({ message }: { message?: string }): ReactElement {
   const { t } = useTranslation();
-  return <Banner tone="warning" icon={mdiCloudOffOutline} title={t('common.noConnection')} message={message} />;
+  return <Banner tone="warning" icon={mdiWifiOff} title={t('common.noConnection')} message={message} />;
 }

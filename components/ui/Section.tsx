@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, type Action } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
+import { Button, type Action } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
 
 interface Props {
   title: string;

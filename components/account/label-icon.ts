@@ -1,0 +1,8 @@
+import { mdiBriefcaseOutline, mdiHomeOutline, mdiStarOutline } from '@mdi/js';
+
+import { t } from '@/lib/i18n';
+
+export function labelIcon(label: string): string {
+  if (label.toLowerCase() === t('account.saved.home').toLowerCase()) return mdiHomeOutline;
+  return label.toLowerCase() === t('account.saved.work').toLowerCase() ? mdiBriefcaseOutline : mdiStarOutline;
+}
