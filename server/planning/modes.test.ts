@@ -91,10 +91,9 @@ describe('bikes, taxis and walks', () => {
     expect(search(['walk', 'cycle', 'car'])).toEqual(['car']);
   });
 
-  test("a few minutes' walk has no rival", async () => {
+  test("even a few minutes' walk doesn't hide what arrives sooner", async () => {
     const network = await networkOf('1  A 10:00  B 10:20', { A, B }, { taxis: TAXIS });
-    expect(network.search(A, at(0.3), on('10:00')).map(modesOf)).toEqual(['walk']);
-    expect(network.search(A, at(0.3), on('10:00'), { modes: ['taxi'] }).map(modesOf)).toEqual(['taxi']);
+    expect(network.search(A, at(0.3), on('10:00')).map(modesOf).sort()).toEqual(['cycle', 'taxi', 'walk']);
   });
 
   test('only connected operators are bookable', async () => {

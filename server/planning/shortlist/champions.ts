@@ -2,7 +2,6 @@ import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
 import { durationSec, isInWindow, isPlain, type Itinerary, reachSec } from '../itineraries/itinerary';
 import { NEEDS } from '../links/stop-link';
 import type { Search } from '../search';
-import { FEW_STEPS_SEC } from '../time';
 import { roughlyBeats } from './beats';
 import type { Rank, Way } from './way';
 
@@ -21,7 +20,7 @@ const co2: Measure = (itinerary) => itinerary.co2Grams;
 
 /**
  * Marks the best on each measure: of all, of those that need no car or bike of the traveller's own, and of those by
- * public transport and on foot. The next departure is marked too, however far off. A few minutes' walk has no rival.
+ * public transport and on foot. The next departure is marked too, however far off.
  */
 export function markChampions(search: Search, ways: readonly Way[]): void {
   const soonest: Measure = (itinerary) => reachSec(search, itinerary);
@@ -45,27 +44,23 @@ export function markChampions(search: Search, ways: readonly Way[]): void {
       if (winner && champions.get(winner) !== 'overall') champions.set(winner, rank);
     }
   };
-  if (walk && durationSec(walk) <= FEW_STEPS_SEC) {
-    champions.set(walk, 'overall');
-  } else {
-    crown('of_its_kind', plain, priceWithLegwork, durationSec, changes);
-    crown('of_its_kind', everything.filter(isWorthyPlain), soonest);
-    crown('overall', all, price, durationSec, soonest, changes);
-    crown('overall', everything, soonest);
-    crown(
-      'of_its_kind',
-      all.filter(({ transit, needs }) => !transit || !(needs & MOTORS)),
-      co2,
-    );
-    crown(
-      'of_its_kind',
-      all.filter(({ transit }) => transit?.egress.needs !== NEEDS.car),
-      price,
-      durationSec,
-      soonest,
-    );
-    crown('of_its_kind', unowned, durationSec, soonest);
-  }
+  crown('of_its_kind', plain, priceWithLegwork, durationSec, changes);
+  crown('of_its_kind', everything.filter(isWorthyPlain), soonest);
+  crown('overall', all, price, durationSec, soonest, changes);
+  crown('overall', everything, soonest);
+  crown(
+    'of_its_kind',
+    all.filter(({ transit, needs }) => !transit || !(needs & MOTORS)),
+    co2,
+  );
+  crown(
+    'of_its_kind',
+    all.filter(({ transit }) => transit?.egress.needs !== NEEDS.car),
+    price,
+    durationSec,
+    soonest,
+  );
+  crown('of_its_kind', unowned, durationSec, soonest);
   for (const way of ways)
     way.champions = new Map([...champions].filter(([itinerary]) => way.itineraries.includes(itinerary)));
 }

@@ -5,7 +5,6 @@ import { findPatterns, type Pattern } from './patterns';
 import { CallRule, NONE, type Schedule } from './schedule';
 import type { Changes, ChangeTimes, Footpaths, Patterns, Side, Timetable, Workings } from './timetable';
 import { endToEnd, lastSec, lowerHops, mirroredTiming, NEVER, rulesAt, type Timing } from './timing';
-import { usefulFootpaths } from './useful-footpaths';
 
 const USUAL_CHANGE_TIMES: ChangeTimes = { changeSec: 2 * 60, ontoTrainSec: 5 * 60 };
 
@@ -93,12 +92,7 @@ export function buildTimetable(schedule: Schedule, footpaths?: Footpaths, change
   }));
   const berths = berthList.columns(changeTimes);
   const patterns = patternColumns(found);
-  const changes = listChanges(
-    schedule,
-    berthList.all,
-    berths,
-    footpaths && usefulFootpaths(footpaths, found, berths.stop),
-  );
+  const changes = listChanges(schedule, berthList.all, berths, footpaths);
   const changesBack = { ...changes, from: changes.to, to: changes.from };
   return {
     schedule,
