@@ -90,6 +90,22 @@ test('the published API has the calls that outside programs rely on', () => {
   );
 });
 
+test.each(['PATCH /me', 'POST /me/password', 'POST /places', 'DELETE /places/home', 'POST /bookings'])(
+  '%s asks a guest to sign in, whatever else is wrong',
+  async (route) => {
+    expect(await call(route, { phone: 5 })).toMatchObject({ status: 401, body: { code: 'signed_out' } });
+  },
+);
+
+test.each(['GET /bookings/first', 'DELETE /places/home'])('%s names no record, so it is not found', async (route) => {
+  expect(await call(route, undefined, device)).toMatchObject({ status: 404, body: { code: 'not_found' } });
+});
+
+test('JSON that is sent as text is refused for its type', async () => {
+  const reply = await call('POST /journeys/search', JSON.stringify(query), undefined, { 'content-type': 'text/plain' });
+  expect(reply).toMatchObject({ status: 415, body: { code: 'not_json' } });
+});
+
 test.each(operations)(
   '%s %s never fails, whatever it is sent',
   async (method, path, operation) => {

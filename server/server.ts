@@ -84,7 +84,6 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const accounts = await registerAccounts(api, { storage, clock, mailer, publicUrl, limitsRate });
   const { authenticate } = accounts;
   const places = new SavedPlaces(db, clock, (point) => network().region.locate(point));
-  registerSavedPlaces(api, places, authenticate);
   const { privacy, standIns } = await registerBookings(api, {
     storage,
     clock,
@@ -96,7 +95,10 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     verifyJourney: (journey) => isAuthentic(journey, signingKey),
     reprice: async (journey, legIds, party) => network().reprice(journey, legIds, party),
   });
-  registerPrivacyRoutes(api, accounts, { places, bookings: privacy });
+  await accounts.registerSignedIn((scope) => {
+    registerSavedPlaces(scope, places, authenticate);
+    registerPrivacyRoutes(scope, accounts, { places, bookings: privacy });
+  });
   await registerWebApp(api, parts.webFolder);
 
   await api.ready();

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os';
 
 import { z } from 'zod';
 
-import { instantSchema } from '@/lib/domain/instant';
+import { typedInstantSchema } from '@/lib/domain/instant';
 
 import { SetupError } from './setup-error';
 
@@ -37,7 +37,7 @@ const settingsSchema = z
     CLOCK_START: z
       .string()
       .refine(
-        (text) => instantSchema.safeParse(text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')).success,
+        (text) => typedInstantSchema.safeParse(text).success,
         'must be an instant with its offset, like 2026-06-02T09:00:00+01:00',
       )
       .transform((text) => new Date(text))

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { latLonSchema } from './geo';
-import { HOUR_MS, instantSchema } from './instant';
+import { HOUR_MS, typedInstantSchema } from './instant';
 import { journeyOptionSchema } from './journey';
 import { modeSchema } from './mode';
 import { ONE_ADULT, partySchema } from './party';
@@ -12,7 +12,7 @@ export const SEARCH_WINDOW_MS = 2 * HOUR_MS;
 export const journeyQuerySchema = z.object({
   from: latLonSchema,
   to: latLonSchema,
-  time: instantSchema,
+  time: typedInstantSchema,
   timeType: z.enum(['depart', 'arrive']),
   modes: z.array(modeSchema).max(50),
   party: partySchema.default(ONE_ADULT),

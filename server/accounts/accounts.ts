@@ -27,6 +27,8 @@ interface AccountsDeps {
 export interface Accounts extends AccountsContext {
   /** The signed-in user's id, or a 401. */
   authenticate(request: FastifyRequest): Promise<string>;
+  /** Adds routes that tell a guest to sign in, before telling them what else is wrong. */
+  registerSignedIn(register: (api: Api) => void): Promise<void>;
 }
 
 export async function registerAccounts(api: Api, deps: AccountsDeps): Promise<Accounts> {
@@ -37,13 +39,20 @@ export async function registerAccounts(api: Api, deps: AccountsDeps): Promise<Ac
   const outbox = new Outbox(storage, clock, deps.mailer, deps.publicUrl);
   const context = { db, clock, sessions, attempts, outbox };
 
+  const authenticate: Accounts['authenticate'] = async (request) => (await sessions.of(request)).uid;
+  const registerSignedIn: Accounts['registerSignedIn'] = async (register) => {
+    await api.register(async (scope: Api) => register(scope.addHook('preValidation', authenticate)));
+  };
+
   registerSignInRoutes(api, context);
-  registerCredentialRoutes(api, context);
-  registerProfileRoutes(api, context);
-  registerPassengerRoutes(api, context);
+  await registerSignedIn((scope) => {
+    registerCredentialRoutes(scope, context);
+    registerProfileRoutes(scope, context);
+    registerPassengerRoutes(scope, context);
+  });
   storage.jobs.every('sweep-accounts', HOUR_MS, async () => {
     await Promise.all([sessions.sweep(), attempts.sweep(), outbox.sweep(), sweepLinks(context)]);
   });
 
-  return { ...context, authenticate: async (request) => (await sessions.of(request)).uid };
+  return { ...context, authenticate, registerSignedIn };
 }

@@ -25,6 +25,8 @@ function refreshesWith(refreshToken: string): SQL | undefined {
 }
 
 export class Sessions {
+  private readonly ofRequest = new WeakMap<FastifyRequest, Session>();
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -38,6 +40,8 @@ export class Sessions {
 
   /** The session whose access token the request bears, or a 401. */
   async of(request: FastifyRequest): Promise<Session> {
+    const known = this.ofRequest.get(request);
+    if (known) return known;
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw signedOut();
     const fresh = gt(sessions.refreshedAt, agoBy(this.clock, ACCESS_LASTS_MS));
@@ -46,6 +50,7 @@ export class Sessions {
       .from(sessions)
       .where(and(eq(sessions.accessHash, hashToken(token)), fresh));
     if (!session) throw signedOut();
+    this.ofRequest.set(request, session);
     return session;
   }
 

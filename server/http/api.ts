@@ -62,16 +62,18 @@ export function createApi(options: FastifyServerOptions = {}): Api {
     ...options,
   }).withTypeProvider<ZodTypeProvider>();
 
+  // `fetch` sends text when it is given no type, and must be told so.
+  api.removeContentTypeParser('text/plain');
   // A call with nothing to say, such as DELETE, may still announce JSON.
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
-  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
+  api.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: unknown) => {
     try {
       return { value: parseInput(schema, input) };
     } catch (error) {
-      return { error: error as Error };
+      return { error: httpPart === 'params' ? httpRefusal(404) : (error as Error) };
     }
   });
   api.setSerializerCompiler(() => JSON.stringify);

@@ -30,6 +30,10 @@ test('a search answers in the published form', async () => {
   expect(body.map((option) => journeyOptionSchema.parse(option))).toEqual(body);
 });
 
+test('a time may leave out its seconds', async () => {
+  expect(await search({ time: '2027-06-01T09:00+01:00' })).toEqual(await search());
+});
+
 test.each([
   [{ from: GLASGOW, to: STIRLING, modes: [] }, 'outside_region'],
   [{ to: WAVERLEY, modes: [] }, 'too_close'],
