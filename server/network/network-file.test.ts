@@ -16,7 +16,7 @@ test('paths start at the file, which may have a byte-order mark', async () => {
 
 test('a key comes from the environment', async () => {
   const text = '{ "timetables": [{ "id": "bus", "gtfs": "https://example.org/bus.zip?key=${BUS_KEY}" }] }';
-  await expect(read(text)).rejects.toThrow('needs the environment variable BUS_KEY');
+  await expect(read(text)).rejects.toThrow('network.json: it needs the environment variable BUS_KEY');
   vi.stubEnv('BUS_KEY', 'secret');
   expect((await read(text)).timetables[0].gtfs.url).toBe('https://example.org/bus.zip?key=secret');
 });
@@ -25,9 +25,14 @@ test.each([
   [`{ ${BUS}, }`, /network.json: .*JSON/],
   [`{ ${BUS}, "standins": true }`, /Unrecognized key: "standins"/],
   ['{ "timetables": [{ "id": "bus" }] }', /timetables\[0\].gtfs: Give a path/],
+  [`{ ${BUS}, "parkAndRide": [{ "name": "Ferrytoll\\u0000", "lat": 56, "lon": -3.4 }] }`, /name: .*control characters/],
   ['{}', /timetables: List the timetables/],
 ])('%s is refused with its cause', async (text, message) => {
   await expect(read(text)).rejects.toThrow(message);
+});
+
+test('a file that is not there is named as missing', async () => {
+  await expect(readNetworkFile('lothain.json')).rejects.toThrow('lothain.json: there is no such file');
 });
 
 test('the ready file for Scotland is valid, and clipped', async () => {

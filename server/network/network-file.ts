@@ -4,10 +4,11 @@ import { z } from 'zod';
 
 import scotland from '@/networks/scotland.json' with { type: 'json' };
 
-import { FeedError } from '../feeds/feed-error';
+import { FeedError, unreadable } from '../feeds/feed-error';
+import { inlineFaresSchema } from '../feeds/gtfs/inline-fares';
+import { parseJson } from '../feeds/json-document';
 import { readSource, sourceSchema, type Source } from '../feeds/source';
 import { operatorsSchema } from '../operators/settings';
-import { inlineFaresSchema } from '../feeds/gtfs/inline-fares';
 import { serviceSettingsSchema } from '../planning/services/settings';
 
 const MAX_FILE_BYTES = 5e6;
@@ -56,20 +57,21 @@ function parse(name: string, json: unknown, folder: string): NetworkFile {
 }
 
 /** Keys stay out of the file: `${NAME}` in any text stands for that environment variable. */
-function withVariables(text: string): string {
-  return text.replace(/\$\{(\w+)\}/g, (_, name: string) => {
+function withVariables(path: string, json: string): string {
+  return json.replace(/\$\{(\w+)\}/g, (_, name: string) => {
     const value = process.env[name];
-    if (!value) throw new Error(`it needs the environment variable ${name}`);
-    return value;
+    if (!value) throw new FeedError(path, null, `it needs the environment variable ${name}`);
+    return JSON.stringify(value).slice(1, -1);
   });
 }
 
-async function readJson(path: string): Promise<unknown> {
+/** Variables go in once the text is known to be JSON, since a syntax error quotes the text around it. */
+async function readWithVariables(path: string): Promise<unknown> {
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(await readSource({ path }, MAX_FILE_BYTES));
-    return JSON.parse(text, (_, value: unknown) => (typeof value === 'string' ? withVariables(value) : value));
+    return JSON.parse(withVariables(path, JSON.stringify(parseJson(path, text))));
   } catch (error) {
-    throw new FeedError(path, null, `can't be read as UTF-8 JSON: ${(error as Error).message}`);
+    throw unreadable(path, error);
   }
 }
 
@@ -80,7 +82,7 @@ export async function readNetworkFile(setting: string | undefined): Promise<Netw
     return { ...defaults, timetables: [], sample: true, folder: '.' };
   }
   if (setting === 'scotland') return parse(setting, scotland, '.');
-  return parse(setting, await readJson(setting), dirname(resolve(setting)));
+  return parse(setting, await readWithVariables(setting), dirname(resolve(setting)));
 }
 
 export function locate(file: NetworkFile, source: Source): Source {

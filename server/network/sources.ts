@@ -1,7 +1,7 @@
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { FeedError } from '../feeds/feed-error';
+import { unreadable } from '../feeds/feed-error';
 import type { Source } from '../feeds/source';
 import { download } from './download';
 import { locate, type NetworkFile } from './network-file';
@@ -34,9 +34,7 @@ export async function fetchSources(file: NetworkFile, folder: string, onProgress
 /** Text that changes whenever one of these files, or a file in one of these folders, does. */
 export async function stampOf(paths: Iterable<string>): Promise<string> {
   const stamps = [...paths].map(async (path) => {
-    const entry = await stat(path).catch((error: NodeJS.ErrnoException) => {
-      throw new FeedError(path, null, error.code === 'ENOENT' ? 'there is no such file' : error.message);
-    });
+    const entry = await stat(path).catch((error: unknown) => Promise.reject(unreadable(path, error)));
     if (entry.isDirectory()) return stampOf((await readdir(path)).map((name) => join(path, name)));
     return `${path} ${entry.size} ${entry.mtimeMs}`;
   });

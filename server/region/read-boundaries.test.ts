@@ -65,8 +65,8 @@ describe('reading a boundary file', () => {
 
   it.each([
     ['{"type":"Topology"}', 'c.geojson: it is not a GeoJSON FeatureCollection'],
-    ['<html>Sign in</html>', 'c.geojson: it is not GeoJSON'],
-    ['', 'c.geojson: it is not GeoJSON'],
+    ['<html>Sign in</html>', 'c.geojson: it is not JSON'],
+    ['', 'c.geojson: it is not JSON'],
   ])('refuses %j', async (text, message) => {
     await expect(readText(text)).rejects.toThrow(message);
   });

@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 
 import { z } from 'zod';
@@ -8,7 +7,8 @@ import { keyOf, wordsOf } from '@/lib/domain/place-name';
 import type { AreaFeature, Boundaries, Polygons } from '@/lib/domain/region-boundaries';
 import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
 
-import { FeedError, unreadable } from '../feeds/feed-error';
+import { FeedError } from '../feeds/feed-error';
+import { readJson } from '../feeds/json-document';
 
 /** Fife's code changed with a small change of boundary in 2018. */
 const FORMER_CODES: Record<string, AreaCode> = { S12000015: 'S12000047' };
@@ -18,6 +18,8 @@ const ONS_CODE = /^[ENSW]\d{8}$/i;
 const EXTENT = { west: -5, east: -1, south: 54.5, north: 57 };
 /** About 10 cm. The ONS writes fifteen digits, which the app would have to download. */
 const STEPS_PER_DEGREE = 1e6;
+/** Near the longest text that Node can hold. */
+const MAX_FILE_BYTES = 500e6;
 
 const collectionSchema = z.object({
   type: z.literal('FeatureCollection'),
@@ -92,13 +94,5 @@ export function boundariesFrom(geoJson: unknown, file: string): Boundaries {
 
 export async function readBoundaries(path: string): Promise<Boundaries> {
   const file = basename(path);
-  let geoJson: unknown;
-  try {
-    geoJson = JSON.parse(new TextDecoder().decode(await readFile(path)));
-  } catch (error) {
-    throw error instanceof SyntaxError
-      ? new FeedError(file, null, `it is not GeoJSON (${error.message})`)
-      : unreadable(file, error);
-  }
-  return boundariesFrom(geoJson, file);
+  return boundariesFrom(await readJson({ path }, MAX_FILE_BYTES, file), file);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { FeedError } from '../feed-error';
+import { parseDocument } from '../json-document';
 
 // GBFS 1.x to 3.x. Feeds in service mix the versions' forms, so each field takes any of them and no version is read.
 
@@ -88,13 +88,6 @@ export const plansSchema = z
   .object({ data: z.object({ plans: z.array(planSchema.nullable().catch(null)) }) })
   .transform(({ data }) => data.plans)
   .catch([]);
-
-export function parseDocument<Value>(file: string, schema: z.ZodType<Value>, json: unknown): Value {
-  const { data, error } = schema.safeParse(json);
-  if (!error) return data;
-  const [{ path, message }] = error.issues;
-  throw new FeedError(file, null, `at ${z.core.toDotPath(path) || 'the top'}: ${message}`);
-}
 
 /** The records under `data[key]`. A broken one is left out, and only a file with no sound one is refused. */
 export function parseRecords<Value>(file: string, key: string, schema: z.ZodType<Value>, json: unknown): Value[] {

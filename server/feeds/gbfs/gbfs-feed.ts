@@ -3,8 +3,9 @@ import { dirname, resolve } from 'node:path';
 import type { HireFleet } from '../../planning/services/hire';
 import type { HireScheme } from '../../planning/services/settings';
 import { FeedError, unreadable } from '../feed-error';
-import { describeSource, readSource, sourceSchema } from '../source';
-import { discoverySchema, headerSchema, parseDocument } from './documents';
+import { parseDocument, readJson } from '../json-document';
+import { describeSource, sourceSchema } from '../source';
+import { discoverySchema, headerSchema } from './documents';
 import { type GbfsDocuments, LONGEST_TTL_MS, readGbfs } from './read-gbfs';
 
 /** Gives the document at a URL or path, as parsed JSON. */
@@ -23,9 +24,8 @@ function nameOf(location: string): string {
   return describeSource(sourceSchema.parse(location));
 }
 
-export async function loadJson(location: string, headers: Record<string, string> = {}): Promise<unknown> {
-  const source = isUrl(location) ? { url: location, headers } : { path: location };
-  return JSON.parse(new TextDecoder().decode(await readSource(source, MAX_DOCUMENT_BYTES)));
+export function loadJson(location: string, headers: Record<string, string> = {}): Promise<unknown> {
+  return readJson(isUrl(location) ? { url: location, headers } : { path: location }, MAX_DOCUMENT_BYTES);
 }
 
 /** A link in a feed on the web is always a URL, so it can never name a file on this server. */

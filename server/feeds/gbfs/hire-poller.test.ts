@@ -57,7 +57,7 @@ describe('HirePoller', () => {
     await poller.refresh();
     await poller.refresh();
     expect(ids()).toEqual(['a']);
-    expect(problems()).toEqual([expect.stringContaining('/b/station_status.json: it cannot be read')]);
+    expect(problems()).toEqual([expect.stringContaining('/b/station_status.json: it is not JSON')]);
     isDown = false;
     await poller.refresh();
     expect([ids(), log.info.mock.calls.length]).toEqual([['a', 'b'], 1]);

@@ -8,7 +8,6 @@ import { GbfsFeed, type LoadDocument, loadJson } from './gbfs-feed';
 interface Options {
   clock: Clock;
   log: Pick<BaseLogger, 'warn' | 'info'>;
-  onChange?: (hire: HireData) => void;
   load?: LoadDocument;
 }
 
@@ -61,7 +60,7 @@ export class HirePoller {
   }
 
   private async poll(watch: Watch): Promise<void> {
-    const { clock, log, onChange } = this.options;
+    const { clock, log } = this.options;
     clearTimeout(watch.timer);
     const poll = ++watch.polls;
     const now = clock.now().getTime();
@@ -78,6 +77,5 @@ export class HirePoller {
     watch.fleet = fleet;
     this.hire = this.watches.flatMap((each) => each.fleet ?? []);
     if (this.running) watch.timer = setTimeout(() => void this.poll(watch), watch.feed.waitMs).unref();
-    onChange?.(this.hire);
   }
 }

@@ -3,13 +3,13 @@ import { MINUTE_MS } from '@/lib/domain/instant';
 import type { HireFleet, HireMode, HireStation, HireStock } from '../../planning/services/hire';
 import { type HireTariff, type TariffBand, configuredTariff } from '../../planning/services/hire-tariff';
 import type { HireScheme } from '../../planning/services/settings';
+import { parseDocument } from '../json-document';
 import {
   type Plan,
   type Station,
   type Status,
   type VehicleType,
   headerSchema,
-  parseDocument,
   parseRecords,
   plansSchema,
   stationSchema,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { DrtPlace, DrtStop } from '../../planning/services/drt-service';
 import type { Archive } from '../archive';
 import { FeedError } from '../feed-error';
+import { parseDocument, parseJson } from '../json-document';
 import type { OnDemandTables } from './on-demand';
 
 const ZONES = 'locations.geojson';
@@ -29,19 +30,9 @@ const zonesSchema = z.object({
 
 async function readZones(archive: Archive): Promise<DrtPlace[]> {
   if (!archive.has(ZONES)) return [];
-  const text = await archive.text(ZONES);
-  let json: unknown;
-  try {
-    json = JSON.parse(text);
-  } catch (error) {
-    throw new FeedError(archive.nameOf(ZONES), null, `it is not JSON (${(error as Error).message})`);
-  }
-  const { data, error } = zonesSchema.safeParse(json);
-  if (error) {
-    const [{ path, message }] = error.issues;
-    throw new FeedError(archive.nameOf(ZONES), null, `at ${z.core.toDotPath(path) || 'the top'}, ${message}`);
-  }
-  return data.features.map(({ id, geometry }) => ({
+  const file = archive.nameOf(ZONES);
+  const { features } = parseDocument(file, zonesSchema, parseJson(file, await archive.text(ZONES)));
+  return features.map(({ id, geometry }) => ({
     id: String(id),
     zone: geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates,
     stops: [],

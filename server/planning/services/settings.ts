@@ -3,9 +3,18 @@ import { z } from 'zod';
 import { COUNCIL_AREAS, areaCodeSchema } from '@/lib/domain/council-area';
 import { latLonSchema } from '@/lib/domain/geo';
 
-const idSchema = z.string().trim().min(1).max(100);
-const nameSchema = z.string().trim().min(1).max(200);
-const phoneSchema = z.string().trim().min(1).max(40).nullable().default(null);
+function lineOfText(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .max(maxLength)
+    .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Leave out line breaks and control characters.');
+}
+
+const idSchema = lineOfText(100);
+const nameSchema = lineOfText(200);
+const phoneSchema = lineOfText(40).nullable().default(null);
 const seatsSchema = z.number().int().min(1).max(99);
 
 // A sum typed in pounds must be refused, and not read as a hundredth of itself.
