@@ -16,7 +16,7 @@ export const emailSchema = z
   .max(254, { message: 'That e-mail address is too long.', abort: true })
   .regex(z.regexes.email, 'Enter an e-mail address like name@example.com.');
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string('Enter a password.')
   .refine((password) => [...password].length >= 8, 'Use at least 8 characters.')
   .refine((password) => [...password].length <= 128, 'Use at most 128 characters.');

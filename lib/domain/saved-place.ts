@@ -15,10 +15,11 @@ function plainText(what: string, maxLength: number): z.ZodString {
     .regex(/^[^\p{Cc}\p{Cs}]*$/u, `The ${what} can't hold line breaks or control characters.`);
 }
 
-export const placeLabelSchema = plainText('label', 40);
-
 /** `POST /places`. `PATCH /places/:id` takes any part of it. */
-export const newPlaceSchema = latLonSchema.extend({ label: placeLabelSchema, name: plainText('place name', 200) });
+export const newPlaceSchema = latLonSchema.extend({
+  label: plainText('label', 40),
+  name: plainText('place name', 200),
+});
 export type NewPlace = z.infer<typeof newPlaceSchema>;
 
 export const savedPlaceSchema = newPlaceSchema.extend({

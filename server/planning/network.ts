@@ -5,9 +5,9 @@ import type { Schedule } from '../routing/transit/schedule';
 import { TransitRouter } from '../routing/transit/transit-router';
 import { Instants } from './options/instants';
 import type { PlanningData } from './planning-data';
+import { RideFinder } from './ride-finder';
 import { Drt } from './services/drt';
 import { StopIndex } from './stop-index';
-import { TripFinder } from './trip-finder';
 
 /** One thread's routers and indexes over the shared data. */
 export interface Network {
@@ -19,7 +19,7 @@ export interface Network {
   region: Region;
   drt: Drt;
   instants: Instants;
-  trips: TripFinder;
+  rides: RideFinder;
 }
 
 export function openNetwork(data: PlanningData): Network {
@@ -33,6 +33,6 @@ export function openNetwork(data: PlanningData): Network {
     region: new Region(data.boundaries),
     drt: new Drt(data.flex, schedule),
     instants: new Instants(schedule.timeZone),
-    trips: new TripFinder(schedule),
+    rides: new RideFinder(schedule),
   };
 }

@@ -36,7 +36,7 @@ function meteredOf(leg: Leg): MeteredTrip {
 }
 
 function runningRide(network: Network, leg: Leg, { live }: PlanningContext): Ride {
-  const ride = network.trips.rideOf(leg);
+  const ride = network.rides.rideOf(leg);
   const service = `The ${leg.departAt.slice(11, 16)} from ${leg.fromName}`;
   if (!ride) throw unavailable(leg, 'gone', `${service} is no longer in the timetable.`);
   const run = live.get(runKey(ride.trip, ride.day));

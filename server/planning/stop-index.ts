@@ -1,16 +1,13 @@
-import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
 import type { NamedPoint } from '@/lib/domain/place';
 
+import { metresPerDegreeOfLongitude } from '../routing/streets/land/plane';
 import { type Groups, groupIndexes, membersOf } from '../routing/transit/groups';
-import { CallRule, type Route, type Schedule } from '../routing/transit/schedule';
+import { CallRule, isTrain, type Route, type Schedule } from '../routing/transit/schedule';
 import type { Timetable } from '../routing/transit/timetable';
 
 /** Which end of a journey: the way to its first ride, or the way from its last. */
 export type End = 'access' | 'egress';
-
-export function isTrain({ mode, vehicle }: Route): boolean {
-  return mode === 'rail' && vehicle === null;
-}
 
 /** What the planner asks about stops: where they are, and what calls at them. */
 export class StopIndex {
@@ -73,7 +70,7 @@ export class StopIndex {
   /** To every stop as the crow flies, on a flat plan: good enough to choose among them. Infinite where misplaced. */
   distancesM(point: LatLon): Float32Array {
     const { count, lat, lon, located } = this.schedule.stops;
-    const metresPerLon = METRES_PER_DEGREE * Math.cos(point.lat * RADIANS_PER_DEGREE);
+    const metresPerLon = metresPerDegreeOfLongitude(point.lat);
     const distances = new Float32Array(count);
     for (let stop = 0; stop < count; stop++) {
       const north = (lat[stop] - point.lat) * METRES_PER_DEGREE;

@@ -1,4 +1,5 @@
 import type { LatLon } from '@/lib/domain/geo';
+import { DAY_MS } from '@/lib/domain/instant';
 import type { UnsignedOption } from '@/lib/domain/journey';
 import { type Mode, MODES } from '@/lib/domain/mode';
 import { ONE_ADULT } from '@/lib/domain/party';
@@ -46,8 +47,6 @@ interface Parts {
   hire?: HireData;
 }
 
-const A_DAY_MS = 86_400_000;
-
 export async function plannerOf(
   sources: GtfsSource[],
   { services, geography, graph, hire = [] }: Parts = {},
@@ -76,7 +75,7 @@ export async function plannerOf(
     search: (from, to, time, query, given) =>
       planner.search(
         { from, to, time, timeType: 'depart', modes: [...MODES], party: ONE_ADULT, ...query },
-        { ...context(Date.parse(time) - A_DAY_MS), ...given },
+        { ...context(Date.parse(time) - DAY_MS), ...given },
       ),
   };
 }

@@ -3,6 +3,8 @@ import { isSettlement, type Place, type PlaceKind } from '@/lib/domain/place';
 import { keyOf, wordsOf } from '@/lib/domain/place-name';
 import { NearestPlace } from '@/lib/domain/place-nearest';
 
+import { append } from '../../routing/transit/groups';
+
 /** How near a place of the same name must be, to be the same place. */
 const SAME_WITHIN_M: Record<PlaceKind, number> = {
   town: 4000,
@@ -24,15 +26,13 @@ export function distinctPlaces(trusted: readonly Place[], loaded: readonly Place
   const others = loaded.filter((place) => place.kind !== 'station' || !stations.to(place, SAME_STATION_M));
   return [...trusted, ...others].filter((place) => {
     const key = keyOf(wordsOf(isSettlement(place) ? place.name : place.name.replace(STATION_SUFFIX, '')));
-    const kept = keptByName.get(key) ?? [];
     const isSame = (other: Place): boolean =>
       // A station shares its name with its town, and is another place to go to.
       (place.kind === 'stop' || (place.kind === 'station') === (other.kind === 'station')) &&
       (!isSettlement(place) || isSettlement(other) || other.kind === 'landmark') &&
       distanceM(place, other) < SAME_WITHIN_M[place.kind];
-    if (key === '' || kept.some(isSame)) return false;
-    kept.push(place);
-    keptByName.set(key, kept);
+    if (key === '' || keptByName.get(key)?.some(isSame)) return false;
+    append(keptByName, key, place);
     return true;
   });
 }

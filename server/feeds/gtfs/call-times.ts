@@ -1,8 +1,8 @@
+import { DAY_SEC } from '../../routing/transit/service-day';
 import { Call } from './feed';
 
 export const BLANK = -1;
 
-const DAY_SEC = 86_400;
 /** Rounding and hand-editing put a time this far back. Any further, and there is no telling which one is wrong. */
 const MAX_SLIP_SEC = 300;
 

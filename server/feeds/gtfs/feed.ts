@@ -58,6 +58,9 @@ export interface FeedService {
   exceptions: Map<number, boolean>;
 }
 
+/** Of `pickup_type` and `drop_off_type`. Where the traveller has to phone or hail, the stop is still served. */
+export const NOT_AVAILABLE = 1;
+
 /** The fields of one call in `Run.calls`. */
 export const Call = { stop: 0, arriveSec: 1, departSec: 2, rules: 3, sequence: 4, size: 5 } as const;
 

@@ -3,13 +3,11 @@ import type { Archive } from '../archive';
 import type { Column } from '../column';
 import { note, tally } from '../import-report';
 import type { Table } from '../table';
-import type { Reading } from './feed';
+import { NOT_AVAILABLE, type Reading } from './feed';
 import { readBookingRules } from './flex-booking';
 import { readFlexPlaces } from './flex-places';
 import type { OnDemandTables } from './on-demand';
 
-/** Of `pickup_type` and `drop_off_type`. */
-const NOT_AVAILABLE = 1;
 const MAX_CALLS_PER_TRIP = 500;
 
 /** Where the feed gives no safe duration: a shared vehicle goes out of its way for others. */

@@ -1,4 +1,4 @@
-import { distanceM, type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
+import { between, distanceM, type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
 
 import { note } from '../import-report';
 import { Call, type FeedStop, type Reading, type Run, stopsOf } from './feed';
@@ -89,11 +89,7 @@ export function placeAlongRuns(stops: readonly FeedStop[], runs: readonly Run[],
       const from: FeedStop | undefined = called[before] ?? called[after];
       const to: FeedStop | undefined = called[after] ?? from;
       for (let position = before + 1; from && to && position < after; position++) {
-        const share = (position - before) / (after - before);
-        moveTo(called[position], {
-          lat: from.lat + (to.lat - from.lat) * share,
-          lon: from.lon + (to.lon - from.lon) * share,
-        });
+        moveTo(called[position], between(from, to, (position - before) / (after - before)));
       }
       before = after;
     }

@@ -3,14 +3,12 @@ import { FeedError } from '../feed-error';
 import { tally } from '../import-report';
 import type { Table } from '../table';
 import { BLANK, settleTimes } from './call-times';
-import { Call, type Feed, type FeedStop, type FeedTrip, type Reading } from './feed';
+import { Call, type Feed, type FeedStop, type FeedTrip, NOT_AVAILABLE, type Reading } from './feed';
 import { RunPool } from './run-pool';
 import { SequencedRows } from './sequenced-rows';
 
 const FILE = 'stop_times.txt';
 const ON_DEMAND_COLUMNS = ['location_id', 'location_group_id', 'start_pickup_drop_off_window'];
-/** Of `pickup_type` and `drop_off_type`. Where the traveller has to phone or hail, the stop is still served. */
-const NOT_AVAILABLE = 1;
 const MAX_CALLS_PER_TRIP = 2000;
 
 const Seen = { never: 0, inOrder: 1, scattered: 2 } as const;

@@ -2,6 +2,7 @@ import type { LegPrice, PriceLine } from '@/lib/domain/journey';
 import type { Party } from '@/lib/domain/party';
 
 import type { Schedule } from '../../routing/transit/schedule';
+import { unknownPrice } from '../services/metered-price';
 import { BestWallets, settled } from './best-wallets';
 import { FareBook, type Price } from './fare-book';
 import { type FareRide, fareRideOf, timeframesAt, type TripRide } from './fare-ride';
@@ -37,10 +38,6 @@ export function priceOnDemandRide(fares: Fares, { services }: Schedule, ride: On
   const to = { place: placeOf(ride.toId), timeframes: timeframesAt(fares, services, arriveAt) };
   const fareRide = { routeClass, from, to, through: [], departAt, arriveAt, staysAboard: false, goesOn: false };
   return priceFareRides(fares, [fareRide], party)[0];
-}
-
-function unknownPrice(): LegPrice {
-  return { pricePence: null, priceKind: 'unknown', priceLines: [] };
 }
 
 function priceFareRides(fares: Fares, rides: readonly FareRide[], party: Party): LegPrice[] {

@@ -1,12 +1,10 @@
 import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
 import { NONE } from '../../routing/transit/schedule';
 import { serviceDayAt } from '../../routing/transit/service-day';
+import { SMALL_HOURS_SEC } from '../time';
 import { type FareBook, FREE, type Offer, type Price } from './fare-book';
 import { type FareRide, type RideEnd, unionOf } from './fare-ride';
 import type { FareTransfer, TimeLimit } from './fares';
-
-/** Day tickets run on through the small hours. */
-const TRAVEL_DAY_STARTS_SEC = 4 * 3600;
 
 interface Times {
   departAt: number;
@@ -114,7 +112,7 @@ function transfersAllowed(book: FareBook, held: Held, toGroup: number, times: Ti
   const transfers = book.entitlement(held.group)?.transfers ?? [];
   const withRoom = transfers.filter((rule) => rule.toGroup === toGroup && held.transfers < rule.maxTransfers);
   const least = Math.min(...withRoom.map((rule) => rule.maxTransfers));
-  const dayOf = ({ departAt }: Times): number => serviceDayAt(book.fares.timeZone, departAt - TRAVEL_DAY_STARTS_SEC);
+  const dayOf = ({ departAt }: Times): number => serviceDayAt(book.fares.timeZone, departAt - SMALL_HOURS_SEC);
   return withRoom.filter(
     (rule) =>
       rule.maxTransfers === least &&

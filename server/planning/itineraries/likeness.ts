@@ -1,6 +1,5 @@
 import type { Ride } from '../../routing/transit/request';
-import type { Schedule } from '../../routing/transit/schedule';
-import { isTrain } from '../stop-index';
+import { isTrain, type Schedule } from '../../routing/transit/schedule';
 
 // To a traveller, two rides are the same way of going if they share either their line or their course.
 

@@ -1,7 +1,7 @@
-import { NONE, type Route } from '../../routing/transit/schedule';
+import { isTrain, NONE, type Route } from '../../routing/transit/schedule';
 import { SHORT_WALK_M } from '../passages/passage';
 import type { Search } from '../search';
-import { type End, isTrain } from '../stop-index';
+import type { End } from '../stop-index';
 import { isWellServed } from './walk-links';
 
 /** How far one mode is worth taking to or from a bus or train, as the crow flies. */

@@ -10,7 +10,7 @@ const NEIGHBOURS = 2;
 const SERVICE_DAY_SEC = 29 * HOUR_SEC;
 
 function gapSec(network: Network, leg: Leg): number {
-  const ride = network.trips.rideOf(leg);
+  const ride = network.rides.rideOf(leg);
   if (!ride) return Infinity;
   const from = serviceDayStart(network.schedule.timeZone, ride.day);
   const runs = runsLike(network, ride, { from, until: Math.max(ride.departAt, from + SERVICE_DAY_SEC) });

@@ -15,10 +15,7 @@ import type { PassageMode } from '../passages/passage';
 import { PASSAGES } from '../passages/passages';
 import { Search } from '../search';
 import type { End } from '../stop-index';
-import { downToMinute, HOUR_SEC, MINUTE_SEC, secondsOf, upToMinute } from '../time';
-
-/** For a traveller, "today" runs on until this long after midnight. */
-const SMALL_HOURS_SEC = 4 * HOUR_SEC;
+import { downToMinute, HOUR_SEC, MINUTE_SEC, secondsOf, SMALL_HOURS_SEC, upToMinute } from '../time';
 
 /** The further searches behind an outlook. Journeys share their ends and stops, so each walk is found once. */
 export class Prospects {
@@ -102,7 +99,7 @@ export class Prospects {
   private lastVehicleLinks(search: Search, { legs }: UnsignedOption): StopLink[] {
     const vehicle = legs.findLast((leg) => leg.mode !== 'walk');
     const lastRide = legs.findLast((leg) => leg.tripId !== null);
-    const stop = lastRide && vehicle !== lastRide ? this.network.trips.rideOf(lastRide)?.toStop : undefined;
+    const stop = lastRide && vehicle !== lastRide ? this.network.rides.rideOf(lastRide)?.toStop : undefined;
     if (!vehicle || stop === undefined) return [];
     const passages = PASSAGES[vehicle.mode as PassageMode](search, stretchAt(search, 'egress', stop));
     return passages.map((passage) => stopLink(search, 'egress', stop, passage));
@@ -118,7 +115,7 @@ export class Prospects {
 
   /** By the latest live data, which may be newer than the leg's own. */
   private liveTimes(leg: Leg): { departAt: number; arriveAt: number } {
-    const ride = this.network.trips.rideOf(leg);
+    const ride = this.network.rides.rideOf(leg);
     const run = ride && this.context.live.get(runKey(ride.trip, ride.day));
     return {
       departAt: secondsOf(leg.departAt) + (run ? (knownDelay(run.departDelaySec[ride.fromPosition]) ?? 0) : 0),

@@ -2,6 +2,7 @@ import { type LatLon, METRES_PER_DEGREE, distanceM } from '@/lib/domain/geo';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import { Outline } from '@/lib/domain/region-outline';
 
+import { append } from '../../routing/transit/groups';
 import { type Schedule, runsOn } from '../../routing/transit/schedule';
 import { DAY_SEC, serviceDayAt, serviceDayStart } from '../../routing/transit/service-day';
 import type { BookingRule, DrtCall, DrtPlace, DrtStop, DrtTrip, FlexFeed } from './drt-service';
@@ -135,7 +136,7 @@ export class Drt {
   private add(ride: Ride): void {
     const onward = this.rides.get(ride.pickup.place) ?? new Map<DrtPlace, Ride[]>();
     this.rides.set(ride.pickup.place, onward);
-    if (!onward.get(ride.dropOff.place)?.push(ride)) onward.set(ride.dropOff.place, [ride]);
+    append(onward, ride.dropOff.place, ride);
   }
 
   private ridesBetween(from: LatLon, to: LatLon): Ride[] {

@@ -1,5 +1,5 @@
 import { groupIndexes } from './groups';
-import { NONE, type Schedule, type Transfer } from './schedule';
+import { isTrain, NONE, type Schedule, type Transfer } from './schedule';
 import type { Berths, ChangeTimes } from './timetable';
 
 export interface Berth {
@@ -44,18 +44,18 @@ export class BerthList {
   berthsOf(trip: number): number[] {
     const { trips, calls, routes } = this.schedule;
     const route = trips.route[trip];
-    const isTrain = routes[route].mode === 'rail' && routes[route].vehicle !== 'tram';
+    const byTrain = isTrain(routes[route]);
     const stops = calls.stop.subarray(trips.firstCall[trip], trips.firstCall[trip] + trips.callCount[trip]);
 
     return Array.from(stops, (stop) => {
       const named = this.namedAt.get(stop);
       const berth = {
         stop,
-        isTrain,
+        isTrain: byTrain,
         route: named?.routes.has(route) ? route : NONE,
         trip: named?.trips.has(trip) ? trip : NONE,
       };
-      const key = named ? Object.values(berth).join() : stop * 2 + Number(isTrain);
+      const key = named ? Object.values(berth).join() : stop * 2 + Number(byTrain);
       if (!this.numbers.has(key)) this.numbers.set(key, this.all.push(berth) - 1);
       return this.numbers.get(key) ?? NONE;
     });
@@ -66,7 +66,7 @@ export class BerthList {
     return {
       count: stop.length,
       stop,
-      changeSec: Int32Array.from(this.all, ({ isTrain }) => (isTrain ? ontoTrainSec : changeSec)),
+      changeSec: Int32Array.from(this.all, (berth) => (berth.isTrain ? ontoTrainSec : changeSec)),
       byStop: groupIndexes(stop, this.schedule.stops.count),
     };
   }

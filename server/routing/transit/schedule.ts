@@ -42,6 +42,10 @@ export interface Route {
   vehicle: 'tram' | 'coach' | null;
 }
 
+export function isTrain({ mode, vehicle }: Route): boolean {
+  return mode === 'rail' && vehicle !== 'tram';
+}
+
 /** The stops that a vehicle calls at, and their stations. */
 export interface Stops {
   count: number;

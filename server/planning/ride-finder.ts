@@ -7,7 +7,7 @@ import { serviceDayStart } from '../routing/transit/service-day';
 import { secondsOf } from './time';
 
 /** Finds a leg in the timetable in force, which may be newer than the one that it was planned on. */
-export class TripFinder {
+export class RideFinder {
   private tripsById?: Map<string, number[]>;
 
   constructor(private readonly schedule: Schedule) {}
