@@ -69,7 +69,7 @@ export async function plan(settings: Settings, fromText: string, toText: string,
     const query = parseInput(journeyQuerySchema, {
       from,
       to,
-      time: (when ? readTime(when, clock.now(), network.timeZone) : clock.now()).toISOString(),
+      time: (when ? readTime(when, clock.now(), network.schedule.timeZone) : clock.now()).toISOString(),
       timeType: options.arrive ? 'arrive' : 'depart',
       modes: options.modes?.toLowerCase().match(/[^,\s]+/g) ?? MODES,
       party: { adults: Number(adults), children: Number(children), busPass: Number(busPass) },
@@ -84,7 +84,7 @@ export async function plan(settings: Settings, fromText: string, toText: string,
     if (file.standIns) console.error(notice);
     if (options.json) return console.log(json);
     console.log(`${from.name} to ${to.name}\n`);
-    console.log(optionsTable(JSON.parse(json) as JourneyOption[], query, network.timeZone));
+    console.log(optionsTable(JSON.parse(json) as JourneyOption[], query, network.schedule.timeZone));
   } finally {
     await network.close();
   }

@@ -28,12 +28,12 @@ export async function serve(settings: Settings): Promise<void> {
   let starting = true;
   const store = new NetworkStore(file, DATA_DIR, (progress) => starting && !file.sample && onProgress(progress));
   const location = DATABASE_URL ? { url: DATABASE_URL } : { folder: join(DATA_DIR, 'database') };
-  const storage = await openStorage(location, { clock, log }).catch((error: NodeJS.ErrnoException) => {
+  const opening = openStorage(location, { clock, log }).catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(`The database could not be opened: ${error.message || error.code}`);
   });
-  const network = await RefreshingNetwork.start(store, { file, clock, log, workers: settings.SEARCH_WORKERS }).finally(
-    clear,
-  );
+  const loading = RefreshingNetwork.start(store, { file, clock, log, workers: settings.SEARCH_WORKERS }).finally(clear);
+  // A broken feed waits for the database, so that the exit never leaves a new one half made.
+  const [storage, network] = await Promise.all([opening, loading]).finally(() => opening);
   starting = false;
 
   const server = await startServer({

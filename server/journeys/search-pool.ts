@@ -42,10 +42,11 @@ export class SearchPool {
     this.threads.on('error', onError);
   }
 
-  /** Resolves once the workers have opened the network, and rejects if they can't. */
-  async ready(context: PlanningContext): Promise<void> {
-    const task = { outlook: { journeys: [], modes: [] } };
-    await Promise.all(Array.from({ length: this.workers }, () => this.threads.run(this.post(task, context))));
+  /** Resolves once the workers have each had a turn at the tasks, and rejects if they can't open the network. */
+  async rehearse(tasks: SearchTask[], context: PlanningContext): Promise<void> {
+    for (const task of tasks) {
+      await Promise.all(Array.from({ length: this.workers }, () => this.threads.run(this.post(task, context))));
+    }
   }
 
   async run(task: SearchTask, context: PlanningContext): Promise<SearchReply> {

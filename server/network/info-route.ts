@@ -15,7 +15,7 @@ export function registerInfoRoute(api: Api, deps: { file: NetworkFile; network()
     reply.header('cache-control', 'no-store');
     return {
       now: deps.clock.now().toISOString(),
-      timeZone: deps.network().timeZone,
+      timeZone: deps.network().schedule.timeZone,
       sampleTimetables: file.sample,
       standIns: file.standIns,
       mapStyleUrl: file.mapStyle ?? null,

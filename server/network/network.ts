@@ -7,6 +7,7 @@ import { Region } from '@/lib/domain/region';
 import type { Clock } from '../clock';
 import { loadJson } from '../feeds/gbfs/gbfs-feed';
 import { HirePoller } from '../feeds/gbfs/hire-poller';
+import { rehearsal } from '../journeys/rehearsal';
 import { SearchPool } from '../journeys/search-pool';
 import { answer, type SearchReply, type SearchTask } from '../journeys/search-task';
 import { LiveFeeds } from '../live/live-feeds';
@@ -14,6 +15,7 @@ import { liveSourceAt, type LiveSource } from '../live/live-source';
 import { Gazetteer } from '../places/gazetteer';
 import type { PlanningContext } from '../planning/context';
 import { Planner } from '../planning/planner';
+import type { Schedule } from '../routing/transit/schedule';
 import { SampleHireFeeds } from '../sample/hire-feeds';
 import { SampleLiveFeed } from '../sample/live-feed';
 import type { NetworkData } from './build-network';
@@ -30,7 +32,7 @@ export interface NetworkDeps {
 
 /** One import in service: its searches, and the live data that is laid over it. A refresh replaces it whole. */
 export class Network {
-  readonly timeZone: string;
+  readonly schedule: Schedule;
   readonly region: Region;
   readonly gazetteer: Gazetteer;
   readonly live: LiveFeeds;
@@ -48,7 +50,7 @@ export class Network {
     const { file, clock, log, workers } = deps;
     const { planning, gazetteer } = openSnapshot(snapshot);
     const { schedule } = planning.timetable;
-    this.timeZone = schedule.timeZone;
+    this.schedule = schedule;
     this.region = new Region(planning.boundaries);
     this.gazetteer = new Gazetteer(gazetteer, this.region);
     this.planner = new Planner(planning);
@@ -75,7 +77,7 @@ export class Network {
     const network = new Network(snapshot, deps);
     network.live.start();
     await Promise.all([network.live.poll(), network.hire.start()]);
-    await network.pool?.ready(network.context());
+    await network.pool?.rehearse(rehearsal(network.schedule, deps.clock.now()), network.context());
     return network;
   }
 
