@@ -1,5 +1,6 @@
 import { AtkinsonHyperlegibleNext_400Regular } from '@expo-google-fonts/atkinson-hyperlegible-next/400Regular';
 import { AtkinsonHyperlegibleNext_700Bold } from '@expo-google-fonts/atkinson-hyperlegible-next/700Bold';
+import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -39,11 +40,17 @@ export default function RootLayout(): ReactElement | null {
   );
 }
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { colors } = useTheme();
+  // On the web a screen's code is fetched when it opens, and only a fresh page asks for it a second time.
+  const unfetched = error.name === 'AsyncRequireError';
   return (
     <View role="main" style={{ flex: 1, backgroundColor: colors.ground }}>
-      <ErrorState title={t('common.crash.title')} message={t('common.crash.message')} onRetry={() => void retry()} />
+      {unfetched ? (
+        <ErrorState message={t('account.failure.offline')} onRetry={() => void reloadAppAsync()} />
+      ) : (
+        <ErrorState title={t('common.crash.title')} message={t('common.crash.message')} onRetry={() => void retry()} />
+      )}
     </View>
   );
 }

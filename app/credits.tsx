@@ -11,7 +11,7 @@ export default function CreditsScreen(): ReactElement {
   const { t } = useTranslation();
   const info = useService((state) => state.info);
   return (
-    <Screen title={t('account.credits.title')} onBack={useGoBack('/account')}>
+    <Screen wordsOnly title={t('account.credits.title')} onBack={useGoBack('/account')}>
       <Section title={t('account.credits.data')} hint={info?.sampleTimetables ? t('common.sampleNotice') : undefined}>
         {(info?.credits ?? [t('account.credits.offline')]).map((credit) => (
           <Text key={credit}>{credit}</Text>

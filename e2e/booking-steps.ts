@@ -9,6 +9,7 @@ import type { ContactInput } from '@/lib/domain/phone';
 
 import { callerOf } from '../server/testing/api-caller';
 import type { TestServer } from '../server/testing/test-server';
+import { sheetsSettled } from './display-steps';
 import { expectAccessible } from './fixtures';
 
 export const PASSWORD = 'last bus home';
@@ -50,6 +51,7 @@ export function openTab(page: Page, name: string): Promise<void> {
 }
 
 export async function expectAccessibleInBothThemes(page: Page): Promise<void> {
+  await sheetsSettled(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   // Only the colours differ.
   expect((await new AxeBuilder({ page }).withRules('color-contrast').analyze()).violations).toEqual([]);

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 
 import type { JourneyOption } from '../lib/domain/journey';
 import type { TestServer } from '../server/testing/test-server';
+import { expectFitsAndAccessible, setTextSize } from './display-steps';
 import { expectAccessible, test } from './fixtures';
 
 const TO_MELROSE = '/results?from=Edinburgh&fromAt=55.9521,-3.1965&to=Melrose&toAt=55.59907,-2.72768';
@@ -205,43 +206,22 @@ const DISPLAYS = {
   'on a desktop': { viewport: { width: 1280, height: 800 }, colorScheme: 'light', textSize: '100%' },
 } as const;
 
-/** Text that runs off the side of the screen, other than in the row of chips, which slides. */
-function overflowing(page: Page): Promise<(string | null)[]> {
-  return page
-    .locator('[dir=auto]:visible')
-    .evaluateAll((texts) =>
-      texts
-        .filter((text) => !text.closest('[role=group]') && text.getBoundingClientRect().right > window.innerWidth + 1)
-        .map((text) => text.textContent),
-    );
-}
-
 for (const [name, { textSize, ...display }] of Object.entries(DISPLAYS)) {
   test.describe(name, () => {
     test.use(display);
 
     test('Results, Compare and Journey Detail fit, and are accessible', async ({ page }) => {
-      await page.route('**/results?*', async (route) => {
-        const response = await route.fetch();
-        await route.fulfill({
-          response,
-          body: (await response.text()).replace('<html', `<html style="font-size:${textSize}"`),
-        });
-      });
-      const check = async () => {
-        expect(await overflowing(page)).toEqual([]);
-        await expectAccessible(page);
-      };
+      await setTextSize(page, textSize);
       await open(page, AT_TEN);
-      await check();
+      await expectFitsAndAccessible(page);
       await compareTwo(page);
-      await check();
+      await expectFitsAndAccessible(page);
       await page.getByRole('button', { name: 'Open A' }).click();
       await page
         .getByRole('button', { name: /^\d+ stops$/ })
         .first()
         .click();
-      await check();
+      await expectFitsAndAccessible(page);
     });
   });
 }

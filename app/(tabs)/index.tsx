@@ -11,6 +11,7 @@ import { TripOptions } from '@/components/plan/TripOptions';
 import { whereaboutsOf, whereaboutsOfFix } from '@/components/plan/whereabouts';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { useLayout } from '@/components/ui/layout';
 import { OfflineNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { EndField } from '@/lib/domain/place-refusal-help';
@@ -28,6 +29,7 @@ export default function PlanScreen(): ReactElement {
   const location = useLocation((state) => state.location);
   const sample = useSampleNotice();
   const nowMs = useNow(30_000);
+  const { largeText } = useLayout();
   const base = useMapBase();
   const { atlas } = base;
   const { refusal } = plan;
@@ -64,6 +66,11 @@ export default function PlanScreen(): ReactElement {
     />
   );
 
+  // It comes after the fields where large text would push them out of sight.
+  const notice = !refusalCard && (plan.from === 'here' || plan.to === 'here') && (
+    <LocationNotice location={location} region={atlas?.region} onRetry={() => void locate()} />
+  );
+
   return (
     <PlanLayout
       alert={refusalCard}
@@ -91,10 +98,9 @@ export default function PlanScreen(): ReactElement {
       }
     >
       {!base.online && <OfflineNotice message={t('plan.offline')} />}
-      {!refusalCard && (plan.from === 'here' || plan.to === 'here') && (
-        <LocationNotice location={location} region={atlas?.region} onRetry={() => void locate()} />
-      )}
+      {!largeText && notice}
       <EndFields ends={{ from: shown(plan.from), to: shown(plan.to) }} onOpen={open} onSwap={actions.swapEnds} />
+      {largeText && notice}
       <TripOptions value={plan} nowMs={nowMs} onChange={actions.setOptions} />
     </PlanLayout>
   );

@@ -53,11 +53,11 @@ function BookingScreen({ id }: { id: string }): ReactElement {
     return () => clearTimeout(timer);
   }, []);
 
-  function mainAction(shown: Booking): ReactElement {
-    if (shown.status === 'pending') {
+  function mainAction(shown: Booking | undefined): ReactElement {
+    if (shown?.status === 'pending') {
       return <Button label={t('booking.result.refresh')} busy={refreshing.busy} onPress={refreshing.run} />;
     }
-    if (shown.status === 'failed' || shown.status === 'expired') {
+    if (shown?.status === 'failed' || shown?.status === 'expired') {
       const retry = (): void => {
         retryCheckout(shown);
         router.replace('/checkout');
@@ -74,7 +74,7 @@ function BookingScreen({ id }: { id: string }): ReactElement {
       title={booking ? between(booking) : t('booking.result.title')}
       subtitle={booking && dayAndTime(booking.journeySnapshot.departAt, now)}
       onBack={useGoBack('/trips')}
-      footer={booking && mainAction(booking)}
+      footer={(booking || failure) && mainAction(booking)}
       {...access}
     >
       <ListState loaded={booking !== undefined} failure={failure} offline={!online} onRetry={refresh}>

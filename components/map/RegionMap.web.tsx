@@ -2,7 +2,7 @@ import { mdiMinus, mdiPlus } from '@mdi/js';
 import type { Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/lib/theme';
 
@@ -75,6 +75,7 @@ export function RegionMap(props: MapProps): ReactElement {
   return (
     <View style={[styles.map, style ?? styles.fill]}>
       <div ref={container} style={FILL} />
+      {loaded === null && <ActivityIndicator aria-hidden color={theme.colors.brand} style={StyleSheet.absoluteFill} />}
       {loaded === 'failed' && (
         <View style={[StyleSheet.absoluteFill, styles.failure]}>
           <Text variant="label" center>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/lib/theme';
 
 import { PANEL_WIDTH, useLayout } from '../ui/layout';
-import { usePageTitle } from '../ui/page';
+import { usePage } from '../ui/page';
 import { Text } from '../ui/Text';
 import { makeStyles } from '../ui/theme';
 
@@ -21,24 +21,25 @@ interface Props {
 }
 
 const CORNER = 20;
-const LEAST_MAP_SHARE = 0.28;
+/** Large text needs more of the height for the form. */
+const LEAST_MAP_SHARE = { usual: 0.28, largeText: 0.18 };
 
 /** On a phone, the form is a sheet over the foot of the map. On a wide screen, they sit side by side. */
 export function PlanLayout({ map, children, footer, alert }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { wide, textScale } = useLayout();
+  const { wide, textScale, largeText } = useLayout();
   const { top, left, right } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
   const alerting = Boolean(alert);
-  usePageTitle(t('common.pageTitle', { title: t('plan.title') }));
+  const page = usePage(t('common.pageTitle', { title: t('plan.title') }));
   useEffect(() => {
     if (alerting) scroller.current?.scrollTo({ y: 0 });
   }, [alerting]);
 
   return (
-    <View role="main" style={[styles.screen, wide && styles.beside]}>
+    <View ref={page} role="main" style={[styles.screen, wide && styles.beside]}>
       <View
         style={[
           wide ? [styles.panel, { width: PANEL_WIDTH * textScale, paddingTop: top }] : styles.sheet,
@@ -54,7 +55,9 @@ export function PlanLayout({ map, children, footer, alert }: Props): ReactElemen
         </ScrollView>
         <View style={styles.footer}>{footer}</View>
       </View>
-      <View style={[styles.map, !wide && { minHeight: top + height * LEAST_MAP_SHARE }]}>
+      <View
+        style={[styles.map, !wide && { minHeight: top + height * LEAST_MAP_SHARE[largeText ? 'largeText' : 'usual'] }]}
+      >
         {map({ top, bottom: wide ? 0 : CORNER })}
       </View>
     </View>

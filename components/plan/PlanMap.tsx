@@ -10,13 +10,14 @@ import { radius, space } from '@/lib/theme';
 import type { MapProps } from '../map/map-props';
 import { RegionMap } from '../map/RegionMap';
 import { IconButton } from '../ui/IconButton';
-import { MAX_TEXT_SCALE, Text } from '../ui/Text';
+import { useLayout } from '../ui/layout';
+import { Text } from '../ui/Text';
 import { makeStyles, useTheme } from '../ui/theme';
 
 interface Props extends Pick<MapProps, 'base' | 'position' | 'onPress'>, Required<Pick<MapProps, 'covered'>> {
   /** Null where the end is blank or is the device's position. */
   pins: Record<EndField, LatLon | null>;
-  /** The field to invite a tap for. */
+  /** The field to invite a tap for, where the words would not hide the map. */
   inviting: EndField | null;
   onCredits: () => void;
 }
@@ -25,6 +26,7 @@ export function PlanMap({ pins, inviting, onCredits, ...map }: Props): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { wide, largeText } = useLayout();
   const markers = (['from', 'to'] as const).flatMap((field) => {
     const pin = pins[field];
     return pin ? [{ id: field, kind: field, at: { lat: pin.lat, lon: pin.lon } }] : [];
@@ -41,9 +43,9 @@ export function PlanMap({ pins, inviting, onCredits, ...map }: Props): ReactElem
           onPress={onCredits}
         />
       </View>
-      {inviting && (
+      {inviting && (wide || !largeText) && (
         <View style={[styles.invitation, { bottom: map.covered.bottom + space.sm }]}>
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE * 0.7}>
+          <Text variant="caption" numberOfLines={1}>
             {t(`plan.${inviting}.tap`)}
           </Text>
         </View>

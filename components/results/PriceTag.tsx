@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import type { Price } from '@/lib/domain/price';
 import { formatPence, formatPrice } from '@/lib/format/amounts';
 
+import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { makeStyles } from '../ui/theme';
 
 /** The figure large, and any word that qualifies it small, so that the figures of a list line up. */
 export function PriceTag({ price }: { price: Price }): ReactElement {
   const styles = useStyles();
+  const { largeText } = useLayout();
   const figure = formatPence(price.pence);
   const [before, after] = formatPrice(price).split(figure);
   return (
@@ -17,7 +19,7 @@ export function PriceTag({ price }: { price: Price }): ReactElement {
         {before}
       </Text>
       {after !== undefined && (
-        <Text variant="title" style={styles.figure}>
+        <Text variant="title" style={!largeText && styles.figure}>
           {figure + after}
         </Text>
       )}

@@ -14,6 +14,7 @@ import { Badge } from '../ui/Badge';
 import { Checkbox } from '../ui/Checkbox';
 import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { TextLink } from '../ui/TextLink';
 import { makeStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { Departures } from './Departures';
@@ -49,12 +50,16 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
   const { way, searchedAt, nowMs, picked, canPick, captioned, actions, ...axis } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { textScale } = useLayout();
+  const { textScale, largeText } = useLayout();
   const [topHeight, setTopHeight] = useState(TOP_HEIGHT);
   const { shown, tradeOff } = way;
   const { journey } = shown;
   const name = optionName(shown);
   const proviso = provisoText(shown);
+  const working = {
+    'aria-label': t('journey.working.showFor', { option: name }),
+    onPress: (): void => actions.onShowWorking(shown),
+  };
 
   return (
     <View role="listitem" style={[styles.card, picked && styles.picked]}>
@@ -95,21 +100,26 @@ export const WayCard = memo(function WayCard(props: Props): ReactElement {
           onChange={() => actions.onTogglePick(shown)}
         />
       </View>
-      {/* Laid over the price and CO₂, since one button can't hold another. */}
-      <Touchable
-        aria-label={t('journey.working.showFor', { option: name })}
-        onPress={() => actions.onShowWorking(shown)}
-        style={[
-          styles.working,
-          {
-            top: Math.max(TARGET, space.md + topHeight + ROW_GAP),
-            width: FIGURES.width * textScale,
-            height: FIGURES.height * textScale,
-          },
-        ]}
-      />
+      {largeText ? (
+        <View style={styles.link}>
+          <TextLink label={t('journey.working.show')} {...working} />
+        </View>
+      ) : (
+        // Laid over the price and CO₂, since one button can't hold another. Large text moves them, so it has a link.
+        <Touchable
+          {...working}
+          style={[
+            styles.working,
+            {
+              top: Math.max(TARGET, space.md + topHeight + ROW_GAP),
+              width: FIGURES.width * textScale,
+              height: FIGURES.height * textScale,
+            },
+          ]}
+        />
+      )}
       {way.others.length > 0 && (
-        <View style={styles.foot}>
+        <View style={largeText ? styles.link : styles.foot}>
           <Departures way={way} onChoose={actions.onChoose} />
         </View>
       )}
@@ -133,6 +143,7 @@ const useStyles = makeStyles(({ colors }) => ({
   beforeCaption: { paddingRight: 92 },
   shrink: { flexShrink: 1 },
   working: { position: 'absolute', right: 0, borderRadius: radius.sm },
+  link: { marginTop: -space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
   pick: { position: 'absolute', top: 0, right: 0 },
   foot: { marginTop: -18, marginBottom: -space.xs, paddingHorizontal: space.md },
 }));

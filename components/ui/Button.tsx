@@ -16,7 +16,7 @@ export interface Action {
 interface Props extends Action {
   kind?: keyof typeof TONES;
   icon?: string;
-  /** Shows a spinner and ignores taps. */
+  /** Shows a spinner and ignores taps. It is not disabled, which would drop the keyboard’s focus. */
   busy?: boolean;
   disabled?: boolean;
   /** For a screen reader, where the label alone is ambiguous. */
@@ -41,8 +41,8 @@ export function Button({
   const tone = disabled ? 'muted' : TONES[kind];
   return (
     <Touchable
-      onPress={onPress}
-      disabled={disabled || busy}
+      onPress={busy ? undefined : onPress}
+      disabled={disabled}
       aria-busy={busy}
       aria-label={spokenLabel}
       style={[styles.button, styles[kind], disabled && kind !== 'quiet' && styles.disabled, style]}

@@ -22,23 +22,29 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { roomy } = useLayout();
+  const { roomy, largeText } = useLayout();
+  // Between two sets of buttons, large text would be left a column one word wide.
+  const stacked = largeText && Boolean(onBack && actions);
+  const words = (
+    <View style={stacked ? styles.beneath : styles.words}>
+      <Text variant={roomy ? 'title' : 'heading'} heading={1} numberOfLines={3}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="label" tone="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
   return (
     <View style={[styles.header, !onBack && styles.inset]}>
       {onBack && (
         <IconButton icon={mdiChevronLeft} size={30} color={colors.ink} label={t('common.back')} onPress={onBack} />
       )}
-      <View style={styles.words}>
-        <Text variant={roomy ? 'title' : 'heading'} heading={1} numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="label" tone="muted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      {stacked ? <View style={styles.gap} /> : words}
       {actions}
+      {stacked && words}
     </View>
   );
 }
@@ -46,6 +52,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
 const useStyles = makeStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: space.xs,
     paddingVertical: space.sm,
@@ -53,6 +60,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomColor: colors.line,
     backgroundColor: colors.surface,
   },
+  gap: { flex: 1 },
+  beneath: { width: '100%', paddingHorizontal: space.sm },
   inset: { paddingLeft: space.lg },
   words: { flex: 1, minHeight: 44, justifyContent: 'center' },
 }));

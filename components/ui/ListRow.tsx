@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
 
 import { Icon } from './Icon';
+import { useLayout } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -11,6 +12,7 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   detail?: string | null;
+  /** Gives way to large text. */
   icon?: string;
   /** Sits outside the row's own target, so it may hold buttons. */
   trailing?: ReactNode;
@@ -19,11 +21,12 @@ interface Props {
 
 export function ListRow({ title, detail, icon, trailing, onPress }: Props): ReactElement {
   const { colors } = useTheme();
+  const { largeText } = useLayout();
   const Main = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
       <Main style={styles.main} {...(onPress && { onPress })}>
-        {icon && <Icon path={icon} color={colors.brand} />}
+        {icon && !largeText && <Icon path={icon} color={colors.brand} />}
         <View style={styles.words}>
           <Text bold>{title}</Text>
           {detail ? (

@@ -55,7 +55,6 @@ const useStyles = makeStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingVertical: space.xs,
     borderRadius: 10,
     borderWidth: 1,

@@ -7,7 +7,7 @@ import { space } from '@/lib/theme';
 
 import { Header, type HeaderProps } from './Header';
 import { PANEL_WIDTH, useLayout } from './layout';
-import { usePageTitle } from './page';
+import { usePage } from './page';
 import { SampleNotice } from './SampleNotice';
 import { makeStyles } from './theme';
 
@@ -19,6 +19,8 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   /** Above the content on a phone, and beside it on a wide screen. */
   map?: ReactNode;
+  /** The content is words alone, so the keyboard needs a stop from which to scroll it. */
+  wordsOnly?: boolean;
   /** The tab bar already keeps the content clear of the home bar. */
   inTabs?: boolean;
 }
@@ -28,7 +30,7 @@ const COLUMN_WIDTH = 640;
 /** With large text, or on a phone held sideways, a fixed header would leave little room for anything else. */
 const LEAST_HEIGHT_FOR_FIXED_HEAD = 520;
 
-export function Screen({ children, sample, footer, map, inTabs, ...header }: Props): ReactElement {
+export function Screen({ children, sample, footer, map, wordsOnly, inTabs, ...header }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { wide, textScale } = useLayout();
@@ -43,10 +45,10 @@ export function Screen({ children, sample, footer, map, inTabs, ...header }: Pro
       {sample && <SampleNotice text={sample} />}
     </>
   );
-  usePageTitle(t('common.pageTitle', { title: header.title }));
+  const page = usePage(t('common.pageTitle', { title: header.title }));
 
   return (
-    <View role="main" style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View ref={page} role="main" style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <KeyboardAvoidingView
         behavior="padding"
         style={beside ? [styles.panel, { width: PANEL_WIDTH * textScale }] : styles.fill}
@@ -54,6 +56,7 @@ export function Screen({ children, sample, footer, map, inTabs, ...header }: Pro
         <View style={[styles.statusBar, { height: insets.top }]} />
         {!headScrolls && head}
         <ScrollView
+          tabIndex={wordsOnly || headScrolls ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.grow, !footer && { paddingBottom: bottom }]}
         >

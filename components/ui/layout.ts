@@ -5,6 +5,8 @@ import { space } from '@/lib/theme';
 import { PAGE_TEXT_SCALE } from './page';
 
 const WIDE_FROM = 900;
+/** A phone held sideways has no height for a map above the content. */
+const WIDE_SIDEWAYS_FROM = 768;
 const ROOMY_FROM = 350;
 const LARGE_TEXT_FROM = 1.3;
 
@@ -24,11 +26,11 @@ interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const textScale = fontScale * PAGE_TEXT_SCALE;
   const panelWidth = Math.min(width, PANEL_WIDTH * textScale);
   return {
-    wide: width >= WIDE_FROM,
+    wide: width >= (width > height ? WIDE_SIDEWAYS_FROM : WIDE_FROM),
     roomy: panelWidth / textScale >= ROOMY_FROM,
     contentWidth: panelWidth - 2 * space.md,
     textScale,

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type Ref } from 'react';
 
 const BROWSER_DEFAULT_PX = 16;
 
@@ -13,8 +13,9 @@ function isShown(element: Element | null): element is HTMLElement {
 /**
  * Names the page, and does what loading one would: focus starts at its heading, and Back returns it to where it was.
  */
-export function usePageTitle(title: string): void {
+export function usePage(title: string): Ref<HTMLElement> {
   const focused = useIsFocused();
+  const page = useRef<HTMLElement>(null);
   const left = useRef<Element | null>(null);
 
   useEffect(() => {
@@ -22,20 +23,25 @@ export function usePageTitle(title: string): void {
   }, [focused, title]);
 
   useEffect(() => {
+    const screen = page.current;
+    if (!screen) return;
+    // A tab that is not on show lies beneath the one that is, where the keyboard would still find it.
+    screen.inert = !focused;
     if (!focused) return;
     const note = (): void => void (left.current = document.activeElement);
     // A frame later, the screen is on show and a field of its own has had the chance to take the focus.
     const frame = requestAnimationFrame(() => {
       if (!isShown(document.activeElement)) {
-        const heading = [...document.querySelectorAll('h1')].find(isShown);
+        const heading = screen.querySelector('h1');
         heading?.setAttribute('tabindex', '-1');
         (isShown(left.current) ? left.current : heading)?.focus({ preventScroll: true });
       }
-      document.addEventListener('focusin', note);
+      screen.addEventListener('focusin', note);
     });
     return () => {
       cancelAnimationFrame(frame);
-      document.removeEventListener('focusin', note);
+      screen.removeEventListener('focusin', note);
     };
   }, [focused]);
+  return page;
 }

@@ -35,9 +35,8 @@ export const plan = {
   location: {
     finding: 'Finding where you are…',
     denied: 'Location is off for Forthway',
-    deniedOnPhone: 'To start from where you are, allow location in Settings. Or type a place in From.',
-    deniedOnWeb:
-      'To start from where you are, allow location in your browser’s settings for this site. Or type a place in From.',
+    deniedOnPhone: 'Type a place in From, or allow location in Settings.',
+    deniedOnWeb: 'Type a place in From, or allow location in your browser’s settings.',
     off: 'Location is off on this device',
     offHelp: 'Turn it on in Settings, or type a place in From.',
     no_fix: 'We couldn’t find where you are',

@@ -1,0 +1,35 @@
+import { expect, type Page } from '@playwright/test';
+
+import { expectAccessible } from './fixtures';
+
+/** As the browser's own font size would, on every page that loads from now on. */
+export async function setTextSize(page: Page, size: string): Promise<void> {
+  await page.addInitScript((fontSize) => {
+    new MutationObserver((_, observer) => {
+      document.documentElement.style.fontSize = fontSize;
+      observer.disconnect();
+    }).observe(document, { childList: true });
+  }, size);
+}
+
+/** Text that runs off the side of the screen, other than in the row of chips, which slides. */
+function overflowing(page: Page): Promise<(string | null)[]> {
+  return page
+    .locator('[dir=auto]:visible')
+    .evaluateAll((texts) =>
+      texts
+        .filter((text) => !text.closest('[role=group]') && text.getBoundingClientRect().right > window.innerWidth + 1)
+        .map((text) => text.textContent),
+    );
+}
+
+/** A sheet has its role, and its full contrast, only once it has faded in. */
+export async function sheetsSettled(page: Page): Promise<void> {
+  await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
+}
+
+export async function expectFitsAndAccessible(page: Page): Promise<void> {
+  await sheetsSettled(page);
+  expect(await overflowing(page)).toEqual([]);
+  await expectAccessible(page);
+}
