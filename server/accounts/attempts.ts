@@ -1,11 +1,10 @@
-import { createHmac } from 'node:crypto';
-
 import { eq, lte, sql } from 'drizzle-orm';
 
 import { MINUTE_MS } from '@/lib/domain/instant';
 
 import { agoBy, type Clock } from '../clock';
 import { Refusal } from '../refusal';
+import { keyedHash } from '../secrets';
 import type { Database } from '../storage/database';
 import { attempts } from '../storage/schema/accounts';
 
@@ -74,6 +73,6 @@ export class Attempts {
   }
 
   private key(kind: Kind, subject: string): string {
-    return createHmac('sha256', this.secret).update(`${kind} ${subject}`).digest('base64url');
+    return keyedHash(this.secret, `${kind} ${subject}`);
   }
 }

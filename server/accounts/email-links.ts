@@ -5,10 +5,10 @@ import { MINUTE_MS } from '@/lib/domain/instant';
 
 import { agoBy } from '../clock';
 import { Refusal } from '../refusal';
+import { hashToken } from '../secrets';
 import type { Database } from '../storage/database';
 import { emailLinks, outbox } from '../storage/schema/accounts';
 import type { AccountsContext } from './context';
-import { hashToken } from './secret-token';
 import type { Session } from './sessions';
 import { findUserByEmail, readUser, updateUser } from './users';
 

@@ -3,13 +3,13 @@ import { eq, lte } from 'drizzle-orm';
 import { DAY_MS } from '@/lib/domain/instant';
 
 import { agoBy, type Clock } from '../clock';
+import { hashToken, newToken } from '../secrets';
 import type { Database } from '../storage/database';
 import type { Enqueue } from '../storage/jobs';
 import { emailLinks, outbox } from '../storage/schema/accounts';
 import type { Storage } from '../storage/storage';
 import { linkMail, NOTICES } from './mail-text';
 import type { Mail, Mailer } from './mailer';
-import { hashToken, newToken } from './secret-token';
 
 type Unsent = typeof outbox.$inferSelect;
 

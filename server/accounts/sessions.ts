@@ -6,9 +6,9 @@ import { DAY_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import { agoBy, type Clock } from '../clock';
 import { Refusal } from '../refusal';
+import { hashToken, newToken } from '../secrets';
 import type { Database } from '../storage/database';
 import { sessions } from '../storage/schema/accounts';
-import { hashToken, newToken } from './secret-token';
 
 export type Session = typeof sessions.$inferSelect;
 

@@ -1,5 +1,5 @@
-import { isSameSecret, linkToken } from '../operators/link-token';
 import { isLoopback } from '../operators/settings';
+import { isSameSecret, keyedHash } from '../secrets';
 
 const APP_SCHEME = 'forthway://';
 
@@ -12,12 +12,12 @@ export class Links {
 
   /** With `afterPartId`, it is where that part's operator sends the browser back to. */
   checkout(bookingId: string, afterPartId?: string): string {
-    const url = `${this.publicUrl()}/bookings/${bookingId}/checkout?token=${linkToken(this.key, bookingId)}`;
+    const url = `${this.publicUrl()}/bookings/${bookingId}/checkout?token=${keyedHash(this.key, bookingId)}`;
     return afterPartId ? `${url}&after=${afterPartId}` : url;
   }
 
   opensCheckout(bookingId: string, token: string): boolean {
-    return isSameSecret(token, linkToken(this.key, bookingId));
+    return isSameSecret(token, keyedHash(this.key, bookingId));
   }
 
   callback(sellerId: string): string {

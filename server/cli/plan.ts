@@ -8,7 +8,6 @@ import { journeyQuerySchema } from '@/lib/domain/query';
 import { checkQuery } from '@/lib/domain/query-check';
 import type { RefusalBody } from '@/lib/domain/refusal';
 
-import { newToken } from '../accounts/secret-token';
 import { runningClock } from '../clock';
 import { parseInput } from '../http/parse-input';
 import { createLog } from '../log';
@@ -16,6 +15,7 @@ import { Network } from '../network/network';
 import { readNetworkFile } from '../network/network-file';
 import { NetworkStore } from '../network/network-store';
 import { Refusal } from '../refusal';
+import { newToken } from '../secrets';
 import type { Settings } from '../settings';
 import { SetupError } from '../setup-error';
 import { optionsTable } from './options-table';

@@ -1,10 +1,9 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
-
 import type { FastifyRequest } from 'fastify';
 import { collectDefaultMetrics, Histogram, Registry } from 'prom-client';
 import { z } from 'zod';
 
 import { Refusal } from '../refusal';
+import { isSameSecret } from '../secrets';
 import { httpRefusal, type Api } from './api';
 
 interface MonitoringDeps {
@@ -19,8 +18,7 @@ collectDefaultMetrics({ register: processMetrics });
 
 function mayReadMetrics(request: FastifyRequest, token: string | undefined): boolean {
   if (!token) return /^(127\.|::1$|::ffff:127\.)/.test(request.ip) && !request.headers['x-forwarded-for'];
-  const digest = (text: string): Buffer => createHash('sha256').update(text).digest();
-  return timingSafeEqual(digest(request.headers.authorization ?? ''), digest(`Bearer ${token}`));
+  return isSameSecret(request.headers.authorization ?? '', `Bearer ${token}`);
 }
 
 /** The request log, metrics, health and readiness. */

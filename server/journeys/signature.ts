@@ -1,8 +1,8 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-
 import { z } from 'zod';
 
 import { journeyOptionSchema, type JourneyOption, type UnsignedOption } from '@/lib/domain/journey';
+
+import { isSameSecret, keyedHash } from '../secrets';
 
 type Fields = Record<string, unknown>;
 
@@ -23,18 +23,12 @@ function inOrderOf(schema: z.core.$ZodType): (value: unknown) => unknown {
 
 const signedPart = inOrderOf(journeyOptionSchema.omit({ signature: true }));
 
-function signatureOf(json: string, key: string): string {
-  return createHmac('sha256', key).update(json).digest('base64url');
-}
-
 /** The option as JSON, signed. It is written out once, for both the signature and the reply. */
 export function signedJson(option: UnsignedOption, key: string): string {
   const json = JSON.stringify(signedPart(option));
-  return `${json.slice(0, -1)},"signature":"${signatureOf(json, key)}"}`;
+  return `${json.slice(0, -1)},"signature":"${keyedHash(key, json)}"}`;
 }
 
 export function isAuthentic(option: JourneyOption, key: string): boolean {
-  const expected = Buffer.from(signatureOf(JSON.stringify(signedPart(option)), key));
-  const given = Buffer.from(option.signature);
-  return given.length === expected.length && timingSafeEqual(given, expected);
+  return isSameSecret(option.signature, keyedHash(key, JSON.stringify(signedPart(option))));
 }
