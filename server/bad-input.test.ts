@@ -90,15 +90,25 @@ test('the published API has the calls that outside programs rely on', () => {
   );
 });
 
-test.each(['PATCH /me', 'POST /me/password', 'POST /places', 'DELETE /places/home', 'POST /bookings'])(
-  '%s asks a guest to sign in, whatever else is wrong',
-  async (route) => {
-    expect(await call(route, { phone: 5 })).toMatchObject({ status: 401, body: { code: 'signed_out' } });
-  },
-);
+test.each([
+  'PATCH /me',
+  'POST /me/password',
+  'POST /places',
+  'DELETE /places/home',
+  'POST /bookings',
+  'PUT /bookings/first/contact',
+])('%s asks a guest to sign in, whatever else is wrong', async (route) => {
+  expect(await call(route, { phone: 5 })).toMatchObject({ status: 401, body: { code: 'signed_out' } });
+});
 
 test.each(['GET /bookings/first', 'DELETE /places/home'])('%s names no record, so it is not found', async (route) => {
   expect(await call(route, undefined, device)).toMatchObject({ status: 404, body: { code: 'not_found' } });
+});
+
+test('a party of null is as good as none', async () => {
+  const search = await call('POST /journeys/search', { ...query, timeType: 'depart', modes: MODES, party: null });
+  const quote = await call('POST /bookings/quote', { ...order, party: null });
+  expect([search.body, quote.body.totalPence]).toEqual([options, totalPence]);
 });
 
 test('JSON that is sent as text is refused for its type', async () => {

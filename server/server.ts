@@ -14,6 +14,7 @@ import { createApi, type Api } from './http/api';
 import { registerMonitoring } from './http/monitoring';
 import { registerOpenApi } from './http/openapi';
 import { registerProtection } from './http/protection';
+import { registerSignedIn } from './http/signed-in';
 import { registerWebApp } from './http/web-app';
 import { registerJourneyRoutes } from './journeys/journey-routes';
 import { isAuthentic } from './journeys/signature';
@@ -95,7 +96,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     verifyJourney: (journey) => isAuthentic(journey, signingKey),
     reprice: async (journey, legIds, party) => network().reprice(journey, legIds, party),
   });
-  await accounts.registerSignedIn((scope) => {
+  await registerSignedIn(api, authenticate, (scope) => {
     registerSavedPlaces(scope, places, authenticate);
     registerPrivacyRoutes(scope, accounts, { places, bookings: privacy });
   });

@@ -17,7 +17,7 @@ export const quoteRequestSchema = z.object({
   journey: journeyOptionSchema,
   legIds: z.array(z.string()).min(1, 'Choose at least one part of the journey to book.').max(40),
   passengers: z.number().int(PASSENGER_RANGE).min(1, PASSENGER_RANGE).max(MAX_PARTY_SIZE, PASSENGER_RANGE),
-  party: partySchema.optional(),
+  party: partySchema.nullish(),
 });
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
 

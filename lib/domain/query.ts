@@ -15,7 +15,7 @@ export const journeyQuerySchema = z.object({
   time: typedInstantSchema,
   timeType: z.enum(['depart', 'arrive']),
   modes: z.array(modeSchema).max(50),
-  party: partySchema.default(ONE_ADULT),
+  party: partySchema.nullish().transform((party) => party ?? ONE_ADULT),
   /** The signed journey that "Re-plan from here" continues. It stands in for the region rule. */
   replanOf: journeyOptionSchema.optional(),
 });

@@ -1,9 +1,8 @@
-import type { FastifyRequest } from 'fastify';
-
 import { HOUR_MS } from '@/lib/domain/instant';
 
 import type { Clock } from '../clock';
 import type { Api } from '../http/api';
+import { type Authenticate, registerSignedIn } from '../http/signed-in';
 import type { Storage } from '../storage/storage';
 import { Attempts } from './attempts';
 import type { AccountsContext } from './context';
@@ -25,10 +24,7 @@ interface AccountsDeps {
 }
 
 export interface Accounts extends AccountsContext {
-  /** The signed-in user's id, or a 401. */
-  authenticate(request: FastifyRequest): Promise<string>;
-  /** Adds routes that tell a guest to sign in, before telling them what else is wrong. */
-  registerSignedIn(register: (api: Api) => void): Promise<void>;
+  authenticate: Authenticate;
 }
 
 export async function registerAccounts(api: Api, deps: AccountsDeps): Promise<Accounts> {
@@ -39,13 +35,10 @@ export async function registerAccounts(api: Api, deps: AccountsDeps): Promise<Ac
   const outbox = new Outbox(storage, clock, deps.mailer, deps.publicUrl);
   const context = { db, clock, sessions, attempts, outbox };
 
-  const authenticate: Accounts['authenticate'] = async (request) => (await sessions.of(request)).uid;
-  const registerSignedIn: Accounts['registerSignedIn'] = async (register) => {
-    await api.register(async (scope: Api) => register(scope.addHook('preValidation', authenticate)));
-  };
+  const authenticate: Authenticate = async (request) => (await sessions.of(request)).uid;
 
   registerSignInRoutes(api, context);
-  await registerSignedIn((scope) => {
+  await registerSignedIn(api, authenticate, (scope) => {
     registerCredentialRoutes(scope, context);
     registerProfileRoutes(scope, context);
     registerPassengerRoutes(scope, context);
@@ -54,5 +47,5 @@ export async function registerAccounts(api: Api, deps: AccountsDeps): Promise<Ac
     await Promise.all([sessions.sweep(), attempts.sweep(), outbox.sweep(), sweepLinks(context)]);
   });
 
-  return { ...context, authenticate, registerSignedIn };
+  return { ...context, authenticate };
 }

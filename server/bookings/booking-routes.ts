@@ -19,22 +19,21 @@ import { bookingView } from './view';
 const NEEDS_KEY = 'Send an Idempotency-Key header of up to 255 characters, new for each booking.';
 const headers = z.looseObject({ 'idempotency-key': z.string(NEEDS_KEY).min(1, NEEDS_KEY).max(255, NEEDS_KEY) });
 
+/** A guest may ask for one. */
+export function registerQuoteRoute(api: Api, context: BookingContext): void {
+  const schema = { body: quoteRequestSchema, response: { 200: quoteSchema } };
+  api.post('/bookings/quote', { schema }, async ({ body }) => {
+    const { quote } = await quoteFor(context, body, chosenLegs(context, body));
+    return quote;
+  });
+}
+
 export function registerBookingRoutes(api: Api, context: BookingContext): void {
   const { authenticate, store, settler, links } = context;
 
-  api.post(
-    '/bookings/quote',
-    { schema: { body: quoteRequestSchema, response: { 200: quoteSchema } } },
-    async ({ body }) => {
-      const { quote } = await quoteFor(context, body, chosenLegs(context, body));
-      return quote;
-    },
-  );
-
   const response = { 200: createdBookingSchema, 409: z.union([priceChangedSchema, refusalSchema]) };
   const schema = { headers, body: bookingRequestSchema, response };
-  // A guest is told to sign in before being told what else is wrong.
-  api.post('/bookings', { schema, onRequest: authenticate }, async (request) => {
+  api.post('/bookings', { schema }, async (request) => {
     const uid = await authenticate(request);
     const { 'idempotency-key': idempotencyKey, origin } = request.headers;
     const id = await createBooking(context, { uid, idempotencyKey, origin }, request.body);

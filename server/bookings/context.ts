@@ -1,9 +1,8 @@
-import type { FastifyRequest } from 'fastify';
-
 import type { JourneyOption, Leg } from '@/lib/domain/journey';
 import type { Party } from '@/lib/domain/party';
 
 import type { Clock } from '../clock';
+import type { Authenticate } from '../http/signed-in';
 import type { OperatorDirectory } from '../operators/directory';
 import type { StorageLog } from '../storage/database';
 import type { Enqueue } from '../storage/jobs';
@@ -17,8 +16,7 @@ export interface BookingDeps {
   clock: Clock;
   log: StorageLog;
   publicUrl(): string;
-  /** The signed-in user's id, or a 401. */
-  authenticate(request: FastifyRequest): Promise<string>;
+  authenticate: Authenticate;
   verifyJourney(journey: JourneyOption): boolean;
   /** The chosen legs at today's prices for this party. It refuses legs that can no longer be had. */
   reprice(journey: JourneyOption, legIds: string[], party: Party): Promise<Leg[]>;

@@ -28,7 +28,8 @@ function invalid(code: string, field: string, message: string): Refusal {
   return new Refusal(422, { code, message, field });
 }
 
-function partyOf({ passengers, party = { adults: passengers, children: 0, busPass: 0 } }: QuoteRequest): Party {
+function partyOf({ passengers, party }: QuoteRequest): Party {
+  if (!party) return { adults: passengers, children: 0, busPass: 0 };
   if (partySize(party) === passengers) return party;
   throw invalid('invalid_input', 'party', `The party has ${partySize(party)} travellers, not ${passengers}.`);
 }

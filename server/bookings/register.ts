@@ -1,11 +1,12 @@
 import { DAY_MS } from '@/lib/domain/instant';
 
 import type { Api } from '../http/api';
+import { registerSignedIn } from '../http/signed-in';
 import { OperatorDirectory } from '../operators/directory';
 import type { OperatorSettings } from '../operators/settings';
 import { fetchFromOwnServer } from '../operators/stand-in/own-server';
 import { registerStandIns, type StandIns } from '../operators/stand-in/stand-ins';
-import { registerBookingRoutes } from './booking-routes';
+import { registerBookingRoutes, registerQuoteRoute } from './booking-routes';
 import { registerCancelRoutes } from './cancel-routes';
 import { registerCallbackRoute, registerCheckoutRoute } from './checkout-routes';
 import { registerContactRoutes } from './contact-routes';
@@ -44,10 +45,13 @@ export async function registerBookings(
   const privacy = new BookingPrivacy(context);
   jobs.every('purge-bookings', DAY_MS, () => privacy.purgeAccountingRows());
 
-  registerBookingRoutes(api, context);
+  registerQuoteRoute(api, context);
   registerCheckoutRoute(api, context);
-  registerCancelRoutes(api, context);
-  registerContactRoutes(api, context);
+  await registerSignedIn(api, deps.authenticate, (scope) => {
+    registerBookingRoutes(scope, context);
+    registerCancelRoutes(scope, context);
+    registerContactRoutes(scope, context);
+  });
   await api.register(async (scope: Api) => registerCallbackRoute(scope, context));
   return { privacy, standIns };
 }

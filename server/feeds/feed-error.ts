@@ -17,9 +17,11 @@ export class FeedError extends Error {
   }
 }
 
+const CAUSES: Record<string, string> = { ENOENT: 'there is no such file', EISDIR: 'it is a folder, not a file' };
+
 /** Blames a failure to open, read or unpack a file on that file. */
 export function unreadable(file: string, error: unknown): FeedError {
   if (error instanceof FeedError) return error;
   const { code, message } = error as NodeJS.ErrnoException;
-  return new FeedError(file, null, code === 'ENOENT' ? 'there is no such file' : `it cannot be read (${message})`);
+  return new FeedError(file, null, CAUSES[code ?? ''] ?? `it cannot be read (${message})`);
 }

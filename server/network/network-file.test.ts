@@ -31,8 +31,9 @@ test.each([
   await expect(read(text)).rejects.toThrow(message);
 });
 
-test('a file that is not there is named as missing', async () => {
+test('a file that is not there is named as missing, and a folder as a folder', async () => {
   await expect(readNetworkFile('lothain.json')).rejects.toThrow('lothain.json: there is no such file');
+  await expect(readNetworkFile(scratchFolder({}))).rejects.toThrow('it is a folder, not a file');
 });
 
 test('the ready file for Scotland is valid, and clipped', async () => {

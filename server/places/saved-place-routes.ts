@@ -1,17 +1,13 @@
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { newPlaceSchema, savedPlaceSchema } from '@/lib/domain/saved-place';
 
 import { NO_CONTENT, type Api } from '../http/api';
 import { recordParams as params } from '../http/records';
+import type { Authenticate } from '../http/signed-in';
 import type { SavedPlaces } from './saved-places';
 
-export function registerSavedPlaces(
-  api: Api,
-  places: SavedPlaces,
-  authenticate: (request: FastifyRequest) => Promise<string>,
-): void {
+export function registerSavedPlaces(api: Api, places: SavedPlaces, authenticate: Authenticate): void {
   const response = { 200: savedPlaceSchema };
 
   api.get('/places', { schema: { response: { 200: z.array(savedPlaceSchema) } } }, async (request) =>
