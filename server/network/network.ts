@@ -77,7 +77,13 @@ export class Network {
     const network = new Network(snapshot, deps);
     network.live.start();
     await Promise.all([network.live.poll(), network.hire.start()]);
-    await network.pool?.rehearse(rehearsal(network.schedule, deps.clock.now()), network.context());
+    try {
+      await network.pool?.rehearse(rehearsal(network.schedule, deps.clock.now()), network.context());
+    } catch (error) {
+      // After a failed refresh the server goes on, and these pollers and threads must not go on with it.
+      await network.close();
+      throw error;
+    }
     return network;
   }
 
