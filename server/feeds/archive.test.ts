@@ -4,7 +4,7 @@ import { strToU8, type ZipOptions, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 
 import { scratchFolder } from '../testing/scratch-folder';
-import { type Progress, withArchive } from './archive';
+import { type ReadProgress, withArchive } from './archive';
 
 const AGENCY = 'agency_name\nBorders Buses\n';
 
@@ -14,10 +14,10 @@ function zipOf(files: Record<string, string>, options?: ZipOptions): Buffer {
   );
 }
 
-const agencyAt = (path: string, onProgress?: (progress: Progress) => void) =>
+const agencyAt = (path: string, onProgress?: (progress: ReadProgress) => void) =>
   withArchive({ path }, { label: 'bus', onProgress }, (archive) => archive.text('agency.txt'));
 
-const agencyIn = (zip: Buffer, onProgress?: (progress: Progress) => void) =>
+const agencyIn = (zip: Buffer, onProgress?: (progress: ReadProgress) => void) =>
   agencyAt(join(scratchFolder({ 'feed.zip': zip }), 'feed.zip'), onProgress);
 
 it.each([
@@ -34,7 +34,7 @@ it.each([
 
 it('reads a folder, and reports progress', async () => {
   const folder = scratchFolder({ 'agency.txt': AGENCY });
-  const progress: Progress[] = [];
+  const progress: ReadProgress[] = [];
   expect(await agencyAt(folder, (step) => progress.push(step))).toBe(AGENCY);
   expect(progress).toEqual([{ file: 'bus/agency.txt', bytesRead: AGENCY.length, totalBytes: AGENCY.length }]);
 });

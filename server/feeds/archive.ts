@@ -13,7 +13,7 @@ const MAX_TEXT_BYTES = 128 * 1024 ** 2;
 /** A zip or folder, or texts by file name. */
 export type ArchiveSource = { path: string } | { files: Readonly<Record<string, string>> };
 
-export interface Progress {
+export interface ReadProgress {
   file: string;
   bytesRead: number;
   totalBytes: number;
@@ -28,7 +28,7 @@ export class Archive {
   constructor(
     readonly label: string,
     listing: Member[],
-    private readonly onProgress?: (progress: Progress) => void,
+    private readonly onProgress?: (progress: ReadProgress) => void,
   ) {
     this.members = membersOfFeed(label, listing);
   }
@@ -109,7 +109,7 @@ async function list(source: ArchiveSource, label: string): Promise<ZipListing> {
 /** Opens a source for as long as `read` takes. */
 export async function withArchive<T>(
   source: ArchiveSource,
-  options: { label: string; onProgress?: (progress: Progress) => void },
+  options: { label: string; onProgress?: (progress: ReadProgress) => void },
   read: (archive: Archive) => Promise<T>,
 ): Promise<T> {
   const listing = await list(source, options.label).catch((error: unknown) => {

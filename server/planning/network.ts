@@ -10,7 +10,7 @@ import { Drt } from './services/drt';
 import { StopIndex } from './stop-index';
 
 /** One thread's routers and indexes over the shared data. */
-export interface Network {
+export interface OpenNetwork {
   data: PlanningData;
   schedule: Schedule;
   transit: TransitRouter;
@@ -22,7 +22,7 @@ export interface Network {
   rides: RideFinder;
 }
 
-export function openNetwork(data: PlanningData): Network {
+export function openNetwork(data: PlanningData): OpenNetwork {
   const { schedule } = data.timetable;
   return {
     data,

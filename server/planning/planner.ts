@@ -7,7 +7,7 @@ import type { PlanningContext } from './context';
 import { checkCoverage, checkEnds, checkTimetableDates } from './coverage';
 import { directItineraries } from './itineraries/direct';
 import { transitItineraries } from './itineraries/transit';
-import { type Network, openNetwork } from './network';
+import { type OpenNetwork, openNetwork } from './network';
 import { optionsOf } from './options/options';
 import { outlooksOf } from './outlook/outlook';
 import type { PlanningData } from './planning-data';
@@ -17,7 +17,7 @@ import { shortlist } from './shortlist/shortlist';
 
 /** Plans on one network. It holds the routers' scratch space, so each thread keeps its own. It throws `Refusal`s. */
 export class Planner {
-  private readonly network: Network;
+  private readonly network: OpenNetwork;
 
   constructor(data: PlanningData) {
     this.network = openNetwork(data);

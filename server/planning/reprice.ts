@@ -7,7 +7,7 @@ import { runKey } from '../routing/transit/live';
 import type { Ride } from '../routing/transit/request';
 import type { PlanningContext } from './context';
 import { priceRides } from './fares/price-rides';
-import type { Network } from './network';
+import type { OpenNetwork } from './network';
 import { drtPrice } from './passages/drt';
 import { hireLegPrice } from './passages/hire';
 import { canReturn, canTake, type HireMode, liveFleets } from './services/hire';
@@ -35,7 +35,7 @@ function meteredOf(leg: Leg): MeteredTrip {
   return { seconds: secondsOf(leg.arriveAt) - secondsOf(leg.departAt), distanceM: leg.distanceM };
 }
 
-function runningRide(network: Network, leg: Leg, { live }: PlanningContext): Ride {
+function runningRide(network: OpenNetwork, leg: Leg, { live }: PlanningContext): Ride {
   const ride = network.rides.rideOf(leg);
   const service = `The ${leg.departAt.slice(11, 16)} from ${leg.fromName}`;
   if (!ride) throw unavailable(leg, 'gone', `${service} is no longer in the timetable.`);
@@ -48,7 +48,7 @@ function runningRide(network: Network, leg: Leg, { live }: PlanningContext): Rid
   return ride;
 }
 
-function taxiLegPrice({ data, schedule }: Network, leg: Leg, party: Party): LegPrice {
+function taxiLegPrice({ data, schedule }: OpenNetwork, leg: Leg, party: Party): LegPrice {
   const operator = data.services.taxis.find(({ id }) => id === leg.operatorId);
   if (!operator) throw unavailable(leg, 'gone', `${leg.operatorName} no longer takes bookings here.`);
   if (operator.seats < partySize(party))
@@ -56,7 +56,7 @@ function taxiLegPrice({ data, schedule }: Network, leg: Leg, party: Party): LegP
   return taxiPrice(operator, meteredOf(leg), Date.parse(leg.departAt), schedule.timeZone);
 }
 
-function drtLegPrice(network: Network, leg: Leg, party: Party, { now }: PlanningContext): LegPrice {
+function drtLegPrice(network: OpenNetwork, leg: Leg, party: Party, { now }: PlanningContext): LegPrice {
   const pickup = Date.parse(leg.departAt);
   const driveSec = network.streets.route('drive', leg.from, leg.to)?.seconds ?? meteredOf(leg).seconds;
   const [window] = network.drt
@@ -78,7 +78,11 @@ function hiredLegPrice(leg: Leg, mode: HireMode, party: Party, { hire, now }: Pl
   if (!canTake(fleet, station, party)) {
     const size = partySize(party);
     const hasCar = mode === 'car_club' && station.stock.some(({ count }) => count > 0);
-    if (hasCar) throw unavailable(leg, 'seats', `No car at ${station.name} has ${size} seats.`);
+    const why =
+      party.children === size
+        ? 'A club car needs an adult to drive it.'
+        : `No car at ${station.name} has ${size} seats.`;
+    if (hasCar) throw unavailable(leg, 'seats', why);
     const lack = mode === 'car_club' ? 'is no car' : size === 1 ? 'is no bike' : `are fewer than ${size} bikes`;
     throw unavailable(leg, 'no_vehicle', `There ${lack} left at ${station.name}.`);
   }
@@ -88,14 +92,14 @@ function hiredLegPrice(leg: Leg, mode: HireMode, party: Party, { hire, now }: Pl
   return hireLegPrice(fleet, station, meteredOf(leg), party);
 }
 
-function streetLegPrice(network: Network, leg: Leg, party: Party, context: PlanningContext): LegPrice {
+function streetLegPrice(network: OpenNetwork, leg: Leg, party: Party, context: PlanningContext): LegPrice {
   if (leg.mode === 'taxi') return taxiLegPrice(network, leg, party);
   if (leg.mode === 'drt') return drtLegPrice(network, leg, party, context);
   if (leg.mode === 'bike_hire' || leg.mode === 'car_club') return hiredLegPrice(leg, leg.mode, party, context);
   return leg;
 }
 
-export function reprice(network: Network, { journey, legIds, party }: Choice, context: PlanningContext): Leg[] {
+export function reprice(network: OpenNetwork, { journey, legIds, party }: Choice, context: PlanningContext): Leg[] {
   if (legIds.some((id) => !journey.legs.some((leg) => leg.id === id))) {
     throw new Refusal(422, {
       code: 'journey_invalid',

@@ -8,7 +8,7 @@ import { LONGEST_CHANGE_WALK_M } from '../routing/streets/footpaths';
 import type { StreetMode, StreetRoute } from '../routing/streets/street-route';
 import type { Route } from '../routing/transit/schedule';
 import type { PlanningContext } from './context';
-import type { Network } from './network';
+import type { OpenNetwork } from './network';
 import type { End } from './stop-index';
 import { downToMinute, secondsOf, type Span, WINDOW_SEC } from './time';
 
@@ -32,7 +32,7 @@ export class Search {
   private readonly atHand: Partial<Record<End, number>> = {};
 
   constructor(
-    readonly network: Network,
+    readonly network: OpenNetwork,
     query: JourneyQuery,
     readonly context: PlanningContext,
   ) {

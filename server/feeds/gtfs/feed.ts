@@ -1,7 +1,7 @@
 import type { LatLon } from '@/lib/domain/geo';
 
 import type { Agency, Route } from '../../routing/transit/schedule';
-import type { Archive, Progress } from '../archive';
+import type { Archive, ReadProgress } from '../archive';
 import type { ImportReport } from '../import-report';
 
 // One feed's records while it is being read. Each `index` is the record's place in the schedule, and is NONE
@@ -12,7 +12,7 @@ export interface GtfsOptions {
   covers?: (lat: number, lon: number) => boolean;
   /** Keeps metros, ferries and every other route type, which the product otherwise skips. */
   allRouteTypes?: boolean;
-  onProgress?: (progress: Progress) => void;
+  onProgress?: (progress: ReadProgress) => void;
 }
 
 export interface Reading {

@@ -7,7 +7,7 @@ import { buildStreetGraph } from '../../routing/streets/graph/build-graph';
 import { E7, NONE, type StreetGraph } from '../../routing/streets/graph/street-graph';
 import type { StreetWays } from '../../routing/streets/graph/street-ways';
 import { STREET_MODES } from '../../routing/streets/street-route';
-import type { Progress } from '../archive';
+import type { ReadProgress } from '../archive';
 import { FeedError, unreadable } from '../feed-error';
 import { type ImportReport, emptyReport, tally } from '../import-report';
 import { obstaclesAt } from './access';
@@ -18,7 +18,7 @@ import { type Clip, type Survey, surveyWays } from './survey';
 interface OsmOptions {
   /** The coverage area. Streets are cut at its edge. */
   clip?: Clip;
-  onProgress?: (progress: Progress) => void;
+  onProgress?: (progress: ReadProgress) => void;
 }
 
 export interface Osm {

@@ -2,7 +2,7 @@ import type { LiveRuns } from '../../routing/transit/live';
 import type { JourneyRide, Ride } from '../../routing/transit/request';
 import { Allowed } from '../../routing/transit/schedule';
 import { NEEDS } from '../links/stop-link';
-import type { Network } from '../network';
+import type { OpenNetwork } from '../network';
 import type { Search } from '../search';
 import { MINUTE_SEC, type Span } from '../time';
 import { liveArrival, liveDeparture, type Transit } from './itinerary';
@@ -12,7 +12,7 @@ import { courseOf, lineOf } from './likeness';
 const LEAST_CHANGE_SEC = 2 * MINUTE_SEC;
 
 /** Every run between the same two stops that a traveller would take for the same, in order of live departure. */
-export function runsLike({ schedule, stops, transit }: Network, ride: Ride, span: Span, live?: LiveRuns): Ride[] {
+export function runsLike({ schedule, stops, transit }: OpenNetwork, ride: Ride, span: Span, live?: LiveRuns): Ride[] {
   const { fromStop, toStop } = ride;
   const [line, course] = [lineOf(schedule, ride), courseOf(schedule, ride)];
   return stops

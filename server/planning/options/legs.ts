@@ -6,7 +6,7 @@ import { delayMinutes } from '@/lib/domain/realtime';
 import { rideDistanceM } from '../../feeds/gtfs/ride-path';
 import type { JourneyRide, Ride } from '../../routing/transit/request';
 import { Allowed, dateOfDay, NONE } from '../../routing/transit/schedule';
-import type { Network } from '../network';
+import type { OpenNetwork } from '../network';
 import { type Hop, STREET_MODE } from '../passages/passage';
 import type { Search } from '../search';
 import type { Track } from './tracks';
@@ -91,7 +91,7 @@ export function hopLeg(search: Search, hop: Hop, departAt: number, changeSec: nu
   return leg;
 }
 
-function stopsOf({ schedule: { trips, calls, stops }, instants }: Network, ride: Ride): LegStop[] {
+function stopsOf({ schedule: { trips, calls, stops }, instants }: OpenNetwork, ride: Ride): LegStop[] {
   const first = trips.firstCall[ride.trip];
   const startAt = ride.departAt - calls.departSec[first + ride.fromPosition];
   const list: LegStop[] = [];
@@ -109,7 +109,7 @@ function stopsOf({ schedule: { trips, calls, stops }, instants }: Network, ride:
   return list;
 }
 
-function stepFreeOf({ schedule: { trips, stops } }: Network, { trip, fromStop, toStop }: Ride): Leg['stepFree'] {
+function stepFreeOf({ schedule: { trips, stops } }: OpenNetwork, { trip, fromStop, toStop }: Ride): Leg['stepFree'] {
   const parts = [trips.wheelchair[trip], stops.wheelchair[fromStop], stops.wheelchair[toStop]];
   if (parts.includes(Allowed.no)) return 'no';
   return parts.includes(Allowed.unknown) ? 'unknown' : 'yes';

@@ -2,14 +2,14 @@ import type { Leg, UnsignedOption } from '@/lib/domain/journey';
 
 import { serviceDayStart } from '../../routing/transit/service-day';
 import { runsLike } from '../itineraries/runs';
-import type { Network } from '../network';
+import type { OpenNetwork } from '../network';
 import { HOUR_SEC, MINUTE_SEC } from '../time';
 
 /** Departures either side of the traveller's own that show the pattern at that time of day. */
 const NEIGHBOURS = 2;
 const SERVICE_DAY_SEC = 29 * HOUR_SEC;
 
-function gapSec(network: Network, leg: Leg): number {
+function gapSec(network: OpenNetwork, leg: Leg): number {
   const ride = network.rides.rideOf(leg);
   if (!ride) return Infinity;
   const from = serviceDayStart(network.schedule.timeZone, ride.day);
@@ -21,7 +21,7 @@ function gapSec(network: Network, leg: Leg): number {
 }
 
 /** A way runs as often as its rarest line. */
-export function everyMin(network: Network, { legs }: UnsignedOption): number | null {
+export function everyMin(network: OpenNetwork, { legs }: UnsignedOption): number | null {
   const gaps = legs.filter((leg) => leg.tripId !== null && !leg.staysAboard).map((leg) => gapSec(network, leg));
   const longest = Math.max(...gaps);
   return Number.isFinite(longest) ? Math.max(1, Math.round(longest / MINUTE_SEC)) : null;

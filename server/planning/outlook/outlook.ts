@@ -1,11 +1,15 @@
 import type { Outlook, OutlookRequest } from '@/lib/domain/outlook';
 
 import type { PlanningContext } from '../context';
-import type { Network } from '../network';
+import type { OpenNetwork } from '../network';
 import { everyMin } from './frequency';
 import { Prospects } from './prospects';
 
-export function outlooksOf(network: Network, { journeys, modes }: OutlookRequest, context: PlanningContext): Outlook[] {
+export function outlooksOf(
+  network: OpenNetwork,
+  { journeys, modes }: OutlookRequest,
+  context: PlanningContext,
+): Outlook[] {
   const prospects = new Prospects(network, modes, context);
   const instantOf = (seconds: number | null): string | null => (seconds === null ? null : network.instants.of(seconds));
   return journeys.map((journey) => {

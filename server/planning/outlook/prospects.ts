@@ -9,7 +9,7 @@ import { MOST_VEHICLES } from '../itineraries/combinations';
 import { LONGEST_WAIT_SEC } from '../itineraries/sense';
 import { type StopLink, stopLink, stretchAt } from '../links/stop-link';
 import { walkLinks } from '../links/walk-links';
-import type { Network } from '../network';
+import type { OpenNetwork } from '../network';
 import { onFoot } from '../passages/own-means';
 import type { PassageMode } from '../passages/passage';
 import { PASSAGES } from '../passages/passages';
@@ -24,7 +24,7 @@ export class Prospects {
   private readonly returns = new Map<string, number | null>();
 
   constructor(
-    private readonly network: Network,
+    private readonly network: OpenNetwork,
     modes: readonly Mode[],
     private readonly context: PlanningContext,
   ) {

@@ -4,7 +4,7 @@ import type { NamedPoint } from '@/lib/domain/place';
 
 import { append } from '../../routing/transit/groups';
 import { priceOnDemandRide } from '../fares/price-rides';
-import type { Network } from '../network';
+import type { OpenNetwork } from '../network';
 import type { Search } from '../search';
 import type { DrtWindow } from '../services/drt';
 import type { End } from '../stop-index';
@@ -15,7 +15,7 @@ import { hopOf, type Passage, passageOf, secondsOfHops, type Stretch } from './p
 /** A pickup can be this far from the time asked for: after a day's wait for a bus, and then the journey. */
 const HORIZON_SEC = LOOK_AHEAD_SEC + 12 * HOUR_SEC;
 
-export function drtPrice({ data, schedule }: Network, window: DrtWindow, departAt: number, party: Party): LegPrice {
+export function drtPrice({ data, schedule }: OpenNetwork, window: DrtWindow, departAt: number, party: Party): LegPrice {
   const { trip, fromId, toId } = window;
   const ride = {
     feedId: trip.feedId,

@@ -3,7 +3,7 @@ import type { NamedPoint } from '@/lib/domain/place';
 
 import { secondsAt, TOP_KMH } from '../../routing/streets/speeds';
 import type { Search } from '../search';
-import { carPrice, fitsInCar } from '../services/own-car';
+import { carPrice, canDrive } from '../services/own-car';
 import { HOUR_SEC, MINUTE_SEC } from '../time';
 import { type Hop, type Passage, passageOf, routedHop, type Stretch } from './passage';
 
@@ -34,7 +34,7 @@ export function byCycle(search: Search, stretch: Stretch): Passage[] {
 
 export function drive(search: Search, from: NamedPoint, to: NamedPoint): Hop | null {
   const { car } = search.network.data.services;
-  const hop = fitsInCar(car, search.party) ? routedHop(search, 'car', { from, to }, PARKING_SEC) : null;
+  const hop = canDrive(car, search.party) ? routedHop(search, 'car', { from, to }, PARKING_SEC) : null;
   return hop && { ...hop, service: { price: () => carPrice(car, hop) } };
 }
 

@@ -4,7 +4,7 @@ import { type Party, partySize } from '@/lib/domain/party';
 
 import { type HireTariff, tariffLines } from './hire-tariff';
 import { type MeteredTrip, estimatedPrice, kilometres, priceLine, sumPence, unknownPrice } from './metered-price';
-import { fitsInCar } from './own-car';
+import { canDrive } from './own-car';
 import type { HireScheme } from './settings';
 
 export type HireMode = HireScheme['mode'];
@@ -46,7 +46,7 @@ export function liveFleets(hire: HireData, mode: HireMode, now: number): HireFle
 }
 
 function carsFor(station: HireStation, party: Party): HireStock[] {
-  return station.stock.filter((stock) => stock.count > 0 && fitsInCar(stock, party));
+  return station.stock.filter((stock) => stock.count > 0 && canDrive(stock, party));
 }
 
 /** A bike for everyone, or one car with a seat for everyone. */

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { ONE_ADULT } from '@/lib/domain/party';
 
-import { carPrice, fitsInCar } from './own-car';
+import { carPrice, canDrive } from './own-car';
 import { serviceSettingsSchema } from './settings';
 import { taxiPrice, taxisFor } from './taxi';
 
@@ -66,7 +66,12 @@ describe('taxis', () => {
 describe("the traveller's own car", () => {
   it('costs its running cost by the kilometre, and seats five', () => {
     expect(carPrice(car, { distanceM: 59_440 })).toMatchObject({ pricePence: 950, priceKind: 'estimate' });
-    expect([3, 4].map((children) => fitsInCar(car, { adults: 2, children, busPass: 0 }))).toEqual([true, false]);
+    expect([3, 4].map((children) => canDrive(car, { adults: 2, children, busPass: 0 }))).toEqual([true, false]);
+  });
+
+  it('is not offered to children alone', () => {
+    expect(canDrive(car, { adults: 0, children: 2, busPass: 0 })).toBe(false);
+    expect(canDrive(car, { adults: 0, children: 1, busPass: 1 })).toBe(true);
   });
 });
 
