@@ -41,7 +41,7 @@ function townsToName(places: readonly Place[], view: Frame, taken: readonly LatL
 }
 
 export function RegionMap(props: MapProps): ReactElement {
-  const { base, lines = [], markers = [], position, onPress, style } = props;
+  const { base, lines = [], markers = [], position, onPress } = props;
   const { dark, colors } = useTheme();
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
@@ -67,7 +67,7 @@ export function RegionMap(props: MapProps): ReactElement {
   const towns = base.atlas && !base.online ? townsToName(base.atlas.places, view, areaNames) : [];
 
   return (
-    <View accessible role="img" aria-label={props.accessibilityLabel} style={style ?? styles.fill} onLayout={onResized}>
+    <View accessible role="img" aria-label={props.accessibilityLabel} style={styles.fill} onLayout={onResized}>
       <MapView
         ref={map}
         style={styles.fill}

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'r
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { radius, space } from '@/lib/theme';
+import { radius, space, TARGET } from '@/lib/theme';
 
 import { IconButton } from '../ui/IconButton';
 import { useLayout } from '../ui/layout';
@@ -25,7 +25,7 @@ function poseOf(map: MapLibreMap): string {
 }
 
 export function RegionMap(props: MapProps): ReactElement {
-  const { base, accessibilityLabel, onPress, style } = props;
+  const { base, accessibilityLabel, onPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
@@ -40,7 +40,9 @@ export function RegionMap(props: MapProps): ReactElement {
   const content = JSON.stringify([props.lines, props.markers, props.position, props.fit]);
   useEffect(() => void draw(), [map, atlas, tiles, theme, content]);
 
-  const { top, right, bottom, left } = paddingOf(props);
+  const { top, bottom, left, ...padding } = paddingOf(props);
+  // The zoom buttons must not hide the journey's end.
+  const right = padding.right + (wide && props.fit !== 'region' ? TARGET : 0);
   const framedPose = useRef('');
   const camera = useMemo<Camera | null>(
     () =>
@@ -73,7 +75,7 @@ export function RegionMap(props: MapProps): ReactElement {
   }, [map]);
 
   return (
-    <View style={[styles.map, style ?? styles.fill]}>
+    <View style={styles.map}>
       <div ref={container} style={FILL} />
       {loaded === null && <ActivityIndicator aria-hidden color={theme.colors.brand} style={StyleSheet.absoluteFill} />}
       {loaded === 'failed' && (
@@ -94,8 +96,7 @@ export function RegionMap(props: MapProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  map: { overflow: 'hidden', backgroundColor: colors.mapSea },
-  fill: { flex: 1 },
+  map: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapSea },
   failure: { justifyContent: 'center', padding: space.xl },
   zoom: {
     position: 'absolute',

@@ -1,5 +1,3 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-
 import type { LatLon } from '@/lib/domain/geo';
 import type { Fix } from '@/lib/domain/position';
 import type { MapBase } from '@/lib/domain/region-atlas';
@@ -21,6 +19,7 @@ export interface MapMarker {
   label?: string;
 }
 
+/** The map fills its parent. */
 export interface MapProps {
   base: MapBase;
   /** What the map shows, in words. */
@@ -34,6 +33,4 @@ export interface MapProps {
   onPress?: (point: LatLon) => void;
   /** Points at the top and bottom that something else covers. */
   covered?: { top: number; bottom: number };
-  /** Without one, the map fills its parent. */
-  style?: StyleProp<ViewStyle>;
 }
