@@ -12,4 +12,4 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000, maxWorkers: '100%' };

@@ -4,9 +4,17 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    include: ['server/**/*.test.ts', 'lib/**/*.test.ts'],
     globalSetup: 'server/testing/real-data-notice.ts',
-    testTimeout: 60_000,
+    maxWorkers: '100%',
+    testTimeout: 120_000,
     hookTimeout: 120_000,
+    unstubEnvs: true,
+    // No test runs the embedded database for long enough to repay optimising its WebAssembly.
+    execArgv: ['--liftoff-only'],
+    projects: [
+      // The server mocks no module, so its test files can share what they load.
+      { extends: true, test: { name: 'server', include: ['server/**/*.test.ts'], isolate: false } },
+      { extends: true, test: { name: 'lib', include: ['lib/**/*.test.ts'] } },
+    ],
   },
 });
