@@ -1,4 +1,3 @@
-import { mdiEmailFastOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { Proving } from '@/lib/api/auth';
 import {
   emailChangeSchema,
-  LINK_LASTS_MINUTES,
   passwordChangeSchema,
   proofSchema,
   type EmailChange,
@@ -14,7 +12,6 @@ import {
   type Proof,
 } from '@/lib/domain/account';
 
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FailureNotice } from '../ui/Notice';
@@ -22,6 +19,7 @@ import { Text } from '../ui/Text';
 import { EmailField, PasswordField } from './fields';
 import { useSchemaForm } from './form';
 import { proofDefaults, ProofField } from './ProofField';
+import { LinkSent } from './LinkSent';
 
 interface Props<Values> {
   proving: Proving;
@@ -67,14 +65,7 @@ export function NewEmailForm({ proving, onSubmit }: Props<EmailChange>): ReactEl
         <EmailField label={t('account.email.field')} />
         <ProofField proving={proving} onSubmit={run} />
         <FailureNotice message={failure} />
-        {sentTo && (
-          <Banner
-            tone="success"
-            icon={mdiEmailFastOutline}
-            title={t('account.signIn.sent')}
-            message={t('account.email.sentTo', { email: sentTo, minutes: LINK_LASTS_MINUTES })}
-          />
-        )}
+        {sentTo && <LinkSent purpose="email" email={sentTo} />}
         <Button label={t('account.email.submit')} busy={busy} disabled={proving.by === 'link'} onPress={run} />
       </Card>
     </FormProvider>

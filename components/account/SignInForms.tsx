@@ -1,23 +1,17 @@
-import { mdiEmailFastOutline, mdiEmailOutline } from '@mdi/js';
+import { mdiEmailOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  credentialsSchema,
-  LINK_LASTS_MINUTES,
-  registrationSchema,
-  type Credentials,
-  type Registration,
-} from '@/lib/domain/account';
+import { credentialsSchema, registrationSchema, type Credentials, type Registration } from '@/lib/domain/account';
 
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { EmailField, NameField, PasswordField } from './fields';
 import { useSchemaForm } from './form';
+import { LinkSent } from './LinkSent';
 
 export type SignInWay = 'password' | 'register' | 'link' | 'reset';
 
@@ -98,14 +92,7 @@ export function LinkForm({ way, email, onSubmit, onSwitch }: Props<string> & { w
         <Text>{t(`account.signIn.${way}.intro`)}</Text>
         <EmailField enterKeyHint="send" onSubmitEditing={() => run()} />
         <FailureNotice message={failure} />
-        {sentTo && (
-          <Banner
-            tone="success"
-            icon={mdiEmailFastOutline}
-            title={t('account.signIn.sent')}
-            message={t('account.signIn.sentTo', { email: sentTo, minutes: LINK_LASTS_MINUTES })}
-          />
-        )}
+        {sentTo && <LinkSent purpose="signIn" email={sentTo} />}
         <Button
           kind={sentTo ? 'secondary' : 'primary'}
           label={t(sentTo ? 'account.signIn.sendAgain' : 'account.signIn.sendLink')}
