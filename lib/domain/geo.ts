@@ -10,6 +10,10 @@ const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+export function metresPerDegreeOfLongitude(lat: number): number {
+  return METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 /** Great-circle distance on bare numbers, for callers that keep coordinates in flat arrays. */
 export function haversineM(fromLat: number, fromLon: number, toLat: number, toLon: number): number {
   const sinLat = Math.sin(((toLat - fromLat) * RADIANS_PER_DEGREE) / 2);

@@ -1,4 +1,11 @@
-import { between, type LatLon, METRES_PER_DEGREE, nearestShare, RADIANS_PER_DEGREE, segmentDistanceM } from './geo';
+import {
+  between,
+  type LatLon,
+  METRES_PER_DEGREE,
+  nearestShare,
+  segmentDistanceM,
+  metresPerDegreeOfLongitude,
+} from './geo';
 import type { Polygons } from './region-boundaries';
 
 /** Edges are stored as four numbers, with the southern end first. */
@@ -63,7 +70,7 @@ export class Outline {
   /** The nearest point on any edge, and its shape, if one is within `limitM` on a flat plan centred on the point. */
   nearestEdge({ lat, lon }: LatLon, limitM: number): { index: number; at: LatLon } | null {
     const { edges } = this;
-    const metresPerLon = METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+    const metresPerLon = metresPerDegreeOfLongitude(lat);
     const lastBand = this.bandAt(lat + limitM / METRES_PER_DEGREE);
     let nearest = null;
     let nearestM = limitM;

@@ -1,7 +1,6 @@
-import { type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 import type { NamedPoint } from '@/lib/domain/place';
 
-import { metresPerDegreeOfLongitude } from '../routing/streets/land/plane';
 import { type Groups, groupIndexes, membersOf } from '../routing/transit/groups';
 import { CallRule, isTrain, type Route, type Schedule } from '../routing/transit/schedule';
 import type { Timetable } from '../routing/transit/timetable';

@@ -1,10 +1,9 @@
 import { join } from 'node:path';
 
-import { type LatLon, METRES_PER_DEGREE, distanceM } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE, distanceM, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import type { Tags } from '../feeds/osm/pbf-blocks';
 import { readOsm } from '../feeds/osm/read-osm';
-import { metresPerDegreeOfLongitude } from '../routing/streets/land/plane';
 import { buildStreetData } from '../routing/streets/street-data';
 import type { StreetMode, StreetRoute } from '../routing/streets/street-route';
 import { StreetRouter } from '../routing/streets/street-router';

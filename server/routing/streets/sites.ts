@@ -1,9 +1,8 @@
-import { type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import type { Snap } from './graph/snap';
 import { NONE } from './graph/street-graph';
 import { type Grid, buildGrid, forEachNear, stretchBox } from './grid';
-import { metresPerDegreeOfLongitude } from './land/plane';
 import { Spot } from './spot';
 import type { StreetData } from './street-data';
 import { type StreetMode, byMode } from './street-route';

@@ -1,10 +1,9 @@
-import { type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import { type Snap, snapToStreet } from './graph/snap';
 import { snappedPoint } from './graph/trail-path';
 import { boxHolds } from './grid';
 import { Footing } from './land/footing';
-import { metresPerDegreeOfLongitude } from './land/plane';
 import type { StreetData } from './street-data';
 import type { StreetMode } from './street-route';
 

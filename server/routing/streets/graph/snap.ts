@@ -1,7 +1,6 @@
-import { type LatLon, METRES_PER_DEGREE, nearestShare } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE, nearestShare, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import { type Grid, forEachNear } from '../grid';
-import { metresPerDegreeOfLongitude } from '../land/plane';
 import { segmentM } from './edges';
 import { E7, type Geometry, type ModeGraph, NONE } from './street-graph';
 import { Trait } from './street-ways';

@@ -1,10 +1,10 @@
-import type { LatLon } from '@/lib/domain/geo';
+import { type LatLon, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import type { Box } from '../grid';
 import type { StreetMode } from '../street-route';
 import { type Coast, STEP_INLAND_M, buildCoast, isLand, nearestLand, staysOnLand } from './coast';
 import type { Geography } from './geography';
-import { type Position, apartM, leftOf, metresPerDegreeOfLongitude, project, signedArea } from './plane';
+import { type Position, apartM, leftOf, project, signedArea } from './plane';
 import { simplifyRings } from './simplify';
 
 /** A place where a way round the water can bend: the head of a bay, or the end of a bridge. */

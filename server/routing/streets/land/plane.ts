@@ -1,13 +1,9 @@
-import { type LatLon, METRES_PER_DEGREE, RADIANS_PER_DEGREE, nearestShare } from '@/lib/domain/geo';
+import { type LatLon, METRES_PER_DEGREE, nearestShare } from '@/lib/domain/geo';
 
 /** Metres east and north on a flat plan, which is true to scale along one latitude. */
 export interface Position {
   x: number;
   y: number;
-}
-
-export function metresPerDegreeOfLongitude(lat: number): number {
-  return METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
 export function project({ lat, lon }: LatLon, xScale: number): Position {
