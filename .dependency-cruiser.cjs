@@ -15,8 +15,10 @@ module.exports = {
       pathNot: '^lib/domain/',
     }),
     rule('routing-knows-no-application', '^server/routing/', {
-      pathNot: '^server/routing/|^lib/domain/(geo|region-outline)\\.ts$|node_modules/@date-fns/tz/',
+      pathNot: '^server/(routing|model)/|^lib/domain/geo\\.ts$',
     }),
+    rule('model-stands-alone', '^server/model/', { path: '^server/', pathNot: '^server/model/' }),
+    rule('feeds-only-write-the-model', '^server/feeds/', { path: '^server/', pathNot: '^server/(feeds|model)/' }),
     rule('product-has-no-tests-or-peers', '^(app|components|providers|lib|server)/', {
       path: `^(bench|e2e)/|^(server|lib|components|providers)/.*(${TESTS})|node_modules/(raptor-journey-planner|ngraph)`,
     }),

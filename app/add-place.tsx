@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
-import { useTask } from '@/components/account/form';
 import { PlaceLabelSheet } from '@/components/account/PlaceLabelSheet';
+import { useTask } from '@/components/account/form';
 import { PlacePicker } from '@/components/plan/PlacePicker';
 import { ListRow } from '@/components/ui/ListRow';
 import { FailureNotice } from '@/components/ui/Notice';
-import type { NamedPoint } from '@/lib/domain/place';
+import type { NamedPoint } from '@/lib/domain/places/place';
 import { useGoBack } from '@/providers/go-back';
 import { locate, useLocation } from '@/providers/location';
 import { usePageAccess } from '@/providers/page-access';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PlacePicker } from '@/components/plan/PlacePicker';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import type { PlaceMatch } from '@/lib/domain/place';
+import type { PlaceMatch } from '@/lib/domain/places/place';
 import { useGoBack } from '@/providers/go-back';
 import { usePlaceSearch } from '@/providers/place-search';
 import { endOfSaved, focusEnd, setEnd, type PlanEnd } from '@/providers/plan';

@@ -1,11 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { Tokens } from '@/lib/domain/account';
-import type { Booking, CreatedBooking, Quote } from '@/lib/domain/booking';
-import type { JourneyOption } from '@/lib/domain/journey';
+import type { Booking, CreatedBooking, Quote } from '@/lib/domain/booking/booking';
+import type { Tokens } from '@/lib/domain/contact/account';
+import type { ContactInput } from '@/lib/domain/contact/phone';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import type { Mode } from '@/lib/domain/mode';
-import type { ContactInput } from '@/lib/domain/phone';
 
 import { callerOf } from '../server/testing/api-caller';
 import type { TestServer } from '../server/testing/test-server';

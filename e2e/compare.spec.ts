@@ -1,7 +1,6 @@
-import type { Locator, Page } from '@playwright/test';
-import { expect } from '@playwright/test';
+import { type Locator, type Page, expect } from '@playwright/test';
 
-import type { JourneyOption } from '../lib/domain/journey';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import type { TestServer } from '../server/testing/test-server';
 import { expectFitsAndAccessible, setTextSize } from './display-steps';
 import { expectAccessible, test } from './fixtures';

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { JourneyOption } from '../lib/domain/journey';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { expectAccessible, test } from './fixtures';
 import { chooseEnd, endField, search } from './plan-steps';
 

@@ -1,8 +1,8 @@
 import { deleteAccount, fetchExport, postEmail, postPassword } from '@/lib/api/account';
 import type { Proving } from '@/lib/api/auth';
 import { discardDownload, saveDownload } from '@/lib/device/download';
-import type { EmailChange, PasswordChange, Proof } from '@/lib/domain/account';
-import type { UserProfile } from '@/lib/domain/profile';
+import type { EmailChange, PasswordChange, Proof } from '@/lib/domain/contact/account';
+import type { UserProfile } from '@/lib/domain/contact/profile';
 
 import { refreshProfile, signOut, travellerLeft } from './session';
 import { askForLink, expectLink, useProvedByLink, type Errand } from './sign-in-link';

@@ -2,10 +2,10 @@ import type { Href } from 'expo-router';
 import { useState } from 'react';
 
 import { failureMessage, isNotFound, refusalOf } from '@/lib/api/failure';
-import type { Booking } from '@/lib/domain/booking';
+import type { Booking } from '@/lib/domain/booking/booking';
+import { pollEveryMs, searchBehind } from '@/lib/domain/booking/trips';
 import { replanSearch } from '@/lib/domain/comparison/replan';
-import type { Leg } from '@/lib/domain/journey';
-import { pollEveryMs, searchBehind } from '@/lib/domain/trips';
+import type { Leg } from '@/lib/domain/journey/journey';
 import { t } from '@/lib/i18n';
 
 import { startSearch } from './results';

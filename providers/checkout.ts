@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { create } from 'zustand';
 
 import { kept } from '@/lib/device/kept';
-import type { Booking } from '@/lib/domain/booking';
-import { contactSchema } from '@/lib/domain/contact';
-import { journeyOptionSchema, type JourneyOption } from '@/lib/domain/journey';
-import { partySchema } from '@/lib/domain/party';
-import { journeyQuerySchema } from '@/lib/domain/query';
-import { queryFinding } from '@/lib/domain/recheck';
+import type { Booking } from '@/lib/domain/booking/booking';
+import { contactSchema } from '@/lib/domain/contact/contact';
+import { journeyOptionSchema, type JourneyOption } from '@/lib/domain/journey/journey';
+import { partySchema } from '@/lib/domain/journey/party';
+import { journeyQuerySchema } from '@/lib/domain/journey/query';
+import { queryFinding } from '@/lib/domain/journey/recheck';
 
 import { useGoBack } from './go-back';
 import { currentUid, onTravellerChange, travellerLeft } from './session';

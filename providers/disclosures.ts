@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { fetchDisclosures } from '@/lib/api/bookings';
-import type { Disclosure } from '@/lib/domain/booking';
+import type { Disclosure } from '@/lib/domain/booking/booking';
 
 import { ownList, UNLOADED, type ListStatus } from './own-list';
 

@@ -2,14 +2,14 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 
 import { fetchRealtime } from '@/lib/api/journeys';
-import type { JourneyOption, Leg } from '@/lib/domain/journey';
+import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
 import {
   alertsFor,
   LIVE_DATA_LIFE_MS,
   MAX_REALTIME_TRIPS,
   withRealtime,
   type RealtimeUpdate,
-} from '@/lib/domain/realtime';
+} from '@/lib/domain/journey/realtime';
 
 import { serverNow } from './service';
 import { useWhileVisible } from './while-visible';

@@ -1,4 +1,4 @@
-import * as geography from '@/lib/domain/region-geography';
+import * as geography from '@/lib/domain/region/geography';
 
 export async function loadGeography(): Promise<typeof geography> {
   return geography;

@@ -1,3 +1,3 @@
-export function loadGeography(): Promise<typeof import('@/lib/domain/region-geography')> {
-  return import('@/lib/domain/region-geography');
+export function loadGeography(): Promise<typeof import('@/lib/domain/region/geography')> {
+  return import('@/lib/domain/region/geography');
 }

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { findLocation, locationAllowed } from '@/lib/device/location';
 import { watchForeground } from '@/lib/device/network';
 import { MINUTE_MS } from '@/lib/domain/instant';
-import type { LocationOutcome, LocationState } from '@/lib/domain/position';
+import type { LocationOutcome, LocationState } from '@/lib/domain/places/position';
 
 const FIX_TIMEOUT_MS = 10_000;
 const FRESH_MS = 2 * MINUTE_MS;

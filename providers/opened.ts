@@ -10,7 +10,7 @@ import {
   picksQueryString,
   type LinkedOption,
 } from '@/lib/domain/comparison/pick-link';
-import { publicEnd, queryFor, searchFromLink, type LinkParams, type Search } from '@/lib/domain/search-link';
+import { publicEnd, queryFor, searchFromLink, type LinkParams, type Search } from '@/lib/domain/journey/search-link';
 
 import { beginCheckout } from './checkout';
 import { useRecovery, type Failure } from './failure';

@@ -3,9 +3,9 @@ import { create } from 'zustand';
 
 import { fetchOutlooks } from '@/lib/api/journeys';
 import { assess, type Assessment } from '@/lib/domain/comparison/assessment';
-import type { JourneyOption } from '@/lib/domain/journey';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
+import type { Outlook } from '@/lib/domain/journey/outlook';
 import type { Mode } from '@/lib/domain/mode';
-import type { Outlook } from '@/lib/domain/outlook';
 
 import { useOnline } from './connection';
 import { useWithDelays } from './live';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import type { Booking } from '@/lib/domain/booking';
-import type { ProfileChange } from '@/lib/domain/profile';
-import { differsFromProfile, ownPickups } from '@/lib/domain/trips';
+import type { Booking } from '@/lib/domain/booking/booking';
+import { differsFromProfile, ownPickups } from '@/lib/domain/booking/trips';
+import type { ProfileChange } from '@/lib/domain/contact/profile';
 
 import { serverNow } from './service';
 import { updateProfile, useSession } from './session';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { deletePassenger, fetchPassengers, postPassenger } from '@/lib/api/account';
-import type { NewPassenger, SavedPassenger } from '@/lib/domain/profile';
+import type { NewPassenger, SavedPassenger } from '@/lib/domain/contact/profile';
 
 import { ownList, UNLOADED, type ListStatus } from './own-list';
 

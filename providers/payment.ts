@@ -1,9 +1,9 @@
 import { postBooking } from '@/lib/api/bookings';
 import { failureKind, refusalOf } from '@/lib/api/failure';
 import { openCheckoutPage, RETURN_TO } from '@/lib/device/browser';
-import { priceChangedSchema, type CreatedBooking } from '@/lib/domain/booking';
-import { quoteRequestOf, type Passenger } from '@/lib/domain/order';
-import { isStale } from '@/lib/domain/recheck';
+import { priceChangedSchema, type CreatedBooking } from '@/lib/domain/booking/booking';
+import { quoteRequestOf, type Passenger } from '@/lib/domain/booking/order';
+import { isStale } from '@/lib/domain/journey/recheck';
 
 import { holdDraft, useCheckout, type CheckoutDraft } from './checkout';
 import { savePassenger } from './passengers';

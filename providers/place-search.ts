@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { failureMessage } from '@/lib/api/failure';
 import { searchPlaces } from '@/lib/api/region';
-import { MIN_SEARCH_LENGTH, type PlaceMatch, type PlaceSearch } from '@/lib/domain/place';
+import { MIN_SEARCH_LENGTH, type PlaceMatch, type PlaceSearch } from '@/lib/domain/places/place';
 
 import { onReconnect } from './connection';
 

@@ -2,14 +2,14 @@ import type { Href } from 'expo-router';
 import { create } from 'zustand';
 
 import type { LatLon } from '@/lib/domain/geo';
+import { ONE_ADULT } from '@/lib/domain/journey/party';
+import { checkQuery, type QueryRefusal } from '@/lib/domain/journey/query-check';
+import type { Search, SearchEnd } from '@/lib/domain/journey/search-link';
 import { MODES } from '@/lib/domain/mode';
-import { ONE_ADULT } from '@/lib/domain/party';
-import type { EndField } from '@/lib/domain/place-refusal-help';
-import type { LocationState } from '@/lib/domain/position';
-import { checkQuery, type QueryRefusal } from '@/lib/domain/query-check';
-import type { Atlas } from '@/lib/domain/region-atlas';
-import type { SavedPlace } from '@/lib/domain/saved-place';
-import type { Search, SearchEnd } from '@/lib/domain/search-link';
+import type { LocationState } from '@/lib/domain/places/position';
+import type { EndField } from '@/lib/domain/places/refusal-help';
+import type { SavedPlace } from '@/lib/domain/places/saved-place';
+import type { Atlas } from '@/lib/domain/region/atlas';
 import { t } from '@/lib/i18n';
 
 import { useConnection } from './connection';

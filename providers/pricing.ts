@@ -3,9 +3,9 @@ import { create } from 'zustand';
 import { fetchQuote } from '@/lib/api/bookings';
 import { failureKind, failureMessage } from '@/lib/api/failure';
 import { searchJourneys } from '@/lib/api/journeys';
-import type { Quote } from '@/lib/domain/booking';
-import { advertisedPence, quoteRequestOf, type Order, type Pricing } from '@/lib/domain/order';
-import { isStale, queryAgain, recheck } from '@/lib/domain/recheck';
+import type { Quote } from '@/lib/domain/booking/booking';
+import { advertisedPence, quoteRequestOf, type Order, type Pricing } from '@/lib/domain/booking/order';
+import { isStale, queryAgain, recheck } from '@/lib/domain/journey/recheck';
 
 import { holdDraft, useCheckout, type CheckoutDraft } from './checkout';
 import { serverNow } from './service';

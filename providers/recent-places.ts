@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 
 import { kept } from '@/lib/device/kept';
-import { placeMatchSchema, type PlaceMatch } from '@/lib/domain/place';
+import { placeMatchSchema, type PlaceMatch } from '@/lib/domain/places/place';
 
 import { travellerLeft } from './session';
 

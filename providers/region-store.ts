@@ -5,8 +5,8 @@ import { create } from 'zustand';
 import { fetchBoundaries } from '@/lib/api/region';
 import { kept } from '@/lib/device/kept';
 import { watchForeground } from '@/lib/device/network';
-import type { Atlas, MapBase } from '@/lib/domain/region-atlas';
-import { packBoundaries, packedBoundariesSchema, unpackBoundaries } from '@/lib/domain/region-packing';
+import type { Atlas, MapBase } from '@/lib/domain/region/atlas';
+import { packBoundaries, packedBoundariesSchema, unpackBoundaries } from '@/lib/domain/region/packing';
 
 import { onReconnect, useOnline } from './connection';
 import { loadGeography } from './load-geography';

@@ -7,10 +7,16 @@ import type { Sort } from '@/lib/domain/comparison/order';
 import { adjoiningPage, type Direction, type Page } from '@/lib/domain/comparison/paging';
 import { MAX_COMPARED } from '@/lib/domain/comparison/table';
 import { wayKey } from '@/lib/domain/comparison/ways';
-import type { JourneyOption } from '@/lib/domain/journey';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
+import {
+  queryFor,
+  searchFromLink,
+  searchQueryString,
+  type LinkParams,
+  type Search,
+} from '@/lib/domain/journey/search-link';
 import type { Mode } from '@/lib/domain/mode';
-import type { JourneyQuery } from '@/lib/domain/query';
-import { queryFor, searchFromLink, searchQueryString, type LinkParams, type Search } from '@/lib/domain/search-link';
 
 import { useRecovery, type Failure } from './failure';
 import { supersedeLive } from './live';

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { failureKind, failureMessage } from '@/lib/api/failure';
 import { deletePlace, fetchPlaces, patchPlace, postPlace } from '@/lib/api/saved-places';
 import { kept } from '@/lib/device/kept';
-import { savedPlaceSchema, type NewPlace, type SavedPlace } from '@/lib/domain/saved-place';
+import { savedPlaceSchema, type NewPlace, type SavedPlace } from '@/lib/domain/places/saved-place';
 
 import { ownList, UNLOADED, type ListStatus } from './own-list';
 import { onTravellerChange } from './session';

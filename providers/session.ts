@@ -7,8 +7,8 @@ import { Replica } from '@/lib/api/replica';
 import { createSignal } from '@/lib/api/signal';
 import { kept } from '@/lib/device/kept';
 import { clearTokens, readTokens, watchTokens, writeTokens } from '@/lib/device/tokens';
-import type { Credentials, Registration, Tokens } from '@/lib/domain/account';
-import { userProfileSchema, type ProfileChange, type UserProfile } from '@/lib/domain/profile';
+import type { Credentials, Registration, Tokens } from '@/lib/domain/contact/account';
+import { userProfileSchema, type ProfileChange, type UserProfile } from '@/lib/domain/contact/profile';
 
 interface SessionState {
   /** Null for a guest. */

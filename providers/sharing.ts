@@ -1,5 +1,5 @@
 import { serverAddress } from '@/lib/api/address';
-import type { Search } from '@/lib/domain/search-link';
+import type { Search } from '@/lib/domain/journey/search-link';
 import type { ServiceInfo } from '@/lib/domain/service-info';
 import { shareMessage } from '@/lib/format/share-text';
 import { t } from '@/lib/i18n';

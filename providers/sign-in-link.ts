@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { requestLink, verifyLink } from '@/lib/api/auth';
 import { kept } from '@/lib/device/kept';
-import { LINK_LASTS_MINUTES, type LinkResult } from '@/lib/domain/account';
+import { LINK_LASTS_MINUTES, type LinkResult } from '@/lib/domain/contact/account';
 import { MINUTE_MS } from '@/lib/domain/instant';
 
 import { serverNow, useNow } from './service';

@@ -2,9 +2,9 @@ import { create } from 'zustand';
 
 import { fetchBooking, fetchBookings, postCancellation, postOwnContact, putContact } from '@/lib/api/bookings';
 import { ticketCache } from '@/lib/device/ticket-cache';
-import type { Booking } from '@/lib/domain/booking';
-import type { ContactInput } from '@/lib/domain/phone';
-import { isUpcoming } from '@/lib/domain/trips';
+import type { Booking } from '@/lib/domain/booking/booking';
+import { isUpcoming } from '@/lib/domain/booking/trips';
+import type { ContactInput } from '@/lib/domain/contact/phone';
 
 import { ownList, UNLOADED, type ListStatus } from './own-list';
 import { serverNow } from './service';

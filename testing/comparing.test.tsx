@@ -1,5 +1,5 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { router, Stack } from 'expo-router';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Share, View } from 'react-native';
 
 import CompareRoute from '@/app/compare';
@@ -7,9 +7,9 @@ import JourneyRoute from '@/app/journey';
 import ResultsRoute from '@/app/results';
 import { ApiFailure } from '@/lib/api/failure';
 import { fetchOutlooks, fetchRealtime, searchJourneys } from '@/lib/api/journeys';
-import type { Leg } from '@/lib/domain/journey';
+import type { Leg } from '@/lib/domain/journey/journey';
+import { ONE_ADULT } from '@/lib/domain/journey/party';
 import { MODES } from '@/lib/domain/mode';
-import { ONE_ADULT } from '@/lib/domain/party';
 import { useCheckout } from '@/providers/checkout';
 import { startSearch } from '@/providers/results';
 

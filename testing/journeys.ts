@@ -1,9 +1,9 @@
 import { encode } from '@mapbox/polyline';
 
-import type { JourneyOption, Leg } from '@/lib/domain/journey';
-import { co2Grams, countChanges, totalPricePence } from '@/lib/domain/journey-totals';
+import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
+import { ONE_ADULT } from '@/lib/domain/journey/party';
+import { co2Grams, countChanges, totalPricePence } from '@/lib/domain/journey/totals';
 import { isTimetabled, modeSchema } from '@/lib/domain/mode';
-import { ONE_ADULT } from '@/lib/domain/party';
 
 /** A UK clock time on Tuesday 1 June 2027. Hours past 24 fall on the next day. */
 export function at(clock: string): string {

@@ -8,7 +8,7 @@ import PlanRoute from '@/app/(tabs)/index';
 import PlaceSearchRoute from '@/app/place-search';
 import { searchJourneys } from '@/lib/api/journeys';
 import { fetchBoundaries, searchPlaces } from '@/lib/api/region';
-import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
+import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
 import { useConnection } from '@/providers/connection';
 import { useLocation } from '@/providers/location';
 import { useSavedPlaces } from '@/providers/saved-places';

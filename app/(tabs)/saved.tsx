@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FailureNotice } from '@/components/ui/Notice';
-import type { SavedPlace } from '@/lib/domain/saved-place';
+import type { SavedPlace } from '@/lib/domain/places/saved-place';
 import { usePageAccess } from '@/providers/page-access';
 import { endOfSaved, setEnd } from '@/providers/plan';
 import { isUnsaved, refreshPlaces, removePlace, renamePlace, useSavedPlaces } from '@/providers/saved-places';

@@ -8,7 +8,7 @@ import { DisclosureCard } from '@/components/account/DisclosureCard';
 import { ListState } from '@/components/account/ListState';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { CONTACT_KEPT_DAYS } from '@/lib/domain/contact';
+import { CONTACT_KEPT_DAYS } from '@/lib/domain/contact/contact';
 import { refreshDisclosures, useDisclosures } from '@/providers/disclosures';
 import { useGoBack } from '@/providers/go-back';
 import { usePageAccess } from '@/providers/page-access';

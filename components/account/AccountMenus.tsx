@@ -9,13 +9,13 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { UserProfile } from '@/lib/domain/profile';
+import type { UserProfile } from '@/lib/domain/contact/profile';
 
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { FailureNotice } from '../ui/Notice';
-import { useTask } from './form';
 import { Menu } from './Menu';
+import { useTask } from './form';
 
 interface Props {
   profile: UserProfile;

@@ -10,16 +10,16 @@ import {
   type EmailChange,
   type PasswordChange,
   type Proof,
-} from '@/lib/domain/account';
+} from '@/lib/domain/contact/account';
 
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { LinkSent } from './LinkSent';
+import { proofDefaults, ProofField } from './ProofField';
 import { EmailField, PasswordField } from './fields';
 import { useSchemaForm } from './form';
-import { proofDefaults, ProofField } from './ProofField';
-import { LinkSent } from './LinkSent';
 
 interface Props<Values> {
   proving: Proving;

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { failureMessage } from '@/lib/api/failure';
+import { profileChangeSchema } from '@/lib/domain/contact/profile';
 import type { Mode } from '@/lib/domain/mode';
-import { profileChangeSchema } from '@/lib/domain/profile';
 import { translateSentence } from '@/lib/i18n/sentence';
 
 import { ModeToggles } from '../ui/ModeToggles';

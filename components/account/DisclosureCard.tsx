@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DisclosedField, Disclosure } from '@/lib/domain/booking';
+import type { DisclosedField, Disclosure } from '@/lib/domain/booking/booking';
 import { formatClock, formatDate } from '@/lib/format/time';
 import { formatList } from '@/lib/format/words';
 

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { failureKind, failureMessage } from '@/lib/api/failure';
-import type { LinkResult } from '@/lib/domain/account';
+import type { LinkResult } from '@/lib/domain/contact/account';
 
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';

@@ -2,7 +2,7 @@ import { mdiEmailFastOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LINK_LASTS_MINUTES } from '@/lib/domain/account';
+import { LINK_LASTS_MINUTES } from '@/lib/domain/contact/account';
 
 import { Banner } from '../ui/Banner';
 

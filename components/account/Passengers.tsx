@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { NewPassenger, SavedPassenger } from '@/lib/domain/profile';
+import type { NewPassenger, SavedPassenger } from '@/lib/domain/contact/profile';
 
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -11,11 +11,11 @@ import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { FailureNotice } from '../ui/Notice';
 import { Section } from '../ui/Section';
+import { Rows } from './Menu';
+import { useFormatPhone } from './WithPhoneRules';
 import { NameField, PhoneField } from './fields';
 import { useSchemaForm, useTask } from './form';
-import { Rows } from './Menu';
 import type { PhoneRules } from './phone-rules';
-import { useFormatPhone } from './WithPhoneRules';
 
 interface ListProps {
   passengers: readonly SavedPassenger[];

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Booking } from '@/lib/domain/booking';
-import { nextPickup } from '@/lib/domain/trips';
+import type { Booking } from '@/lib/domain/booking/booking';
+import { nextPickup } from '@/lib/domain/booking/trips';
 import { formatClock, formatDay } from '@/lib/format/time';
 
 import { pickupPlace } from '../booking/words';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { useTask } from './form';
 import { useFormatPhone } from './WithPhoneRules';
+import { useTask } from './form';
 
 interface Pickups {
   bookings: readonly Booking[];

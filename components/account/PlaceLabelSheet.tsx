@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { newPlaceSchema } from '@/lib/domain/saved-place';
+import { newPlaceSchema } from '@/lib/domain/places/saved-place';
 import { space } from '@/lib/theme';
 
 import { Button } from '../ui/Button';

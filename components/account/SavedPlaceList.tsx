@@ -2,13 +2,13 @@ import { mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SavedPlace } from '@/lib/domain/saved-place';
+import type { SavedPlace } from '@/lib/domain/places/saved-place';
 import { joinFacts } from '@/lib/format/journey';
 
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
-import { labelIcon } from './label-icon';
 import { Rows } from './Menu';
+import { labelIcon } from './label-icon';
 
 interface Props {
   places: readonly SavedPlace[];

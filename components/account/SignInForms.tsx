@@ -3,15 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { credentialsSchema, registrationSchema, type Credentials, type Registration } from '@/lib/domain/account';
+import {
+  credentialsSchema,
+  registrationSchema,
+  type Credentials,
+  type Registration,
+} from '@/lib/domain/contact/account';
 
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { LinkSent } from './LinkSent';
 import { EmailField, NameField, PasswordField } from './fields';
 import { useSchemaForm } from './form';
-import { LinkSent } from './LinkSent';
 
 export type SignInWay = 'password' | 'register' | 'link' | 'reset';
 

@@ -3,7 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ASSISTANCE_NEEDS, reachBySchema, type AssistanceNeed, type ReachBy } from '@/lib/domain/contact';
+import { ASSISTANCE_NEEDS, reachBySchema, type AssistanceNeed, type ReachBy } from '@/lib/domain/contact/contact';
 
 import { Checkbox } from '../ui/Checkbox';
 import { Segmented } from '../ui/Segmented';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { ProfileChange, UserProfile } from '@/lib/domain/profile';
+import type { ProfileChange, UserProfile } from '@/lib/domain/contact/profile';
 
 import { useSchemaForm, type SchemaForm } from './form';
 import type { PhoneRules } from './phone-rules';

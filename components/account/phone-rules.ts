@@ -1,4 +1,4 @@
-import * as rules from '@/lib/domain/phone';
+import * as rules from '@/lib/domain/contact/phone';
 
 export type PhoneRules = typeof rules;
 

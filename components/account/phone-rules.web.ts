@@ -1,3 +1,3 @@
 import { late } from './late';
 
-export const usePhoneRules = late(() => import('@/lib/domain/phone'));
+export const usePhoneRules = late(() => import('@/lib/domain/contact/phone'));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Booking } from '@/lib/domain/booking';
-import type { JourneyOption } from '@/lib/domain/journey';
+import type { Booking } from '@/lib/domain/booking/booking';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { formatPence } from '@/lib/format/amounts';
 import { formatParty } from '@/lib/format/words';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { refusalOf } from '@/lib/api/failure';
-import type { CancellationTerms } from '@/lib/domain/booking';
+import type { CancellationTerms } from '@/lib/domain/booking/booking';
 import { formatPence } from '@/lib/format/amounts';
 import { t } from '@/lib/i18n';
 

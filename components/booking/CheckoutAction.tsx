@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { JourneyOption } from '@/lib/domain/journey';
-import type { Pricing } from '@/lib/domain/order';
+import type { Pricing } from '@/lib/domain/booking/order';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { formatPence } from '@/lib/format/amounts';
 
 import { Button } from '../ui/Button';

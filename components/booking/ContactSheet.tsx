@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Contact } from '@/lib/domain/contact';
+import type { Contact } from '@/lib/domain/contact/contact';
 
 import { NameField } from '../account/fields';
 import { useSchemaForm } from '../account/form';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ASSISTANCE_NEEDS, type AssistanceNeed, type Contact } from '@/lib/domain/contact';
+import { ASSISTANCE_NEEDS, type AssistanceNeed, type Contact } from '@/lib/domain/contact/contact';
 
 import { NeedsField, ReachByField } from '../account/choices';
 import { Field, PhoneField } from '../account/fields';

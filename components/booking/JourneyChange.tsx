@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { JourneyOption } from '@/lib/domain/journey';
-import { priceOf } from '@/lib/domain/price';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { priceOf } from '@/lib/domain/journey/price';
 import { formatPrice } from '@/lib/format/amounts';
 import { joinFacts } from '@/lib/format/journey';
 import { formatDay, formatTimeRange } from '@/lib/format/time';

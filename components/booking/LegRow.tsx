@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Leg } from '@/lib/domain/journey';
+import type { Leg } from '@/lib/domain/journey/journey';
 import { joinFacts, serviceName } from '@/lib/format/journey';
 import { formatTimeRange } from '@/lib/format/time';
 import { space } from '@/lib/theme';
 
 import { LiveBadge } from '../journey/LiveBadge';
-import { useLayout } from '../ui/layout';
 import { ModePill } from '../ui/ModePill';
 import { Text } from '../ui/Text';
+import { useLayout } from '../ui/layout';
 import { rideName, type Ends } from './words';
 
 interface Props {

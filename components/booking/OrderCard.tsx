@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Quote, QuotedLeg } from '@/lib/domain/booking';
-import type { Leg, PriceLine } from '@/lib/domain/journey';
-import { isSearchedParty, orderedLegs, type Order, type Pricing } from '@/lib/domain/order';
-import type { Party } from '@/lib/domain/party';
-import { priceOf } from '@/lib/domain/price';
+import type { Quote, QuotedLeg } from '@/lib/domain/booking/booking';
+import { isSearchedParty, orderedLegs, type Order, type Pricing } from '@/lib/domain/booking/order';
+import type { Leg, PriceLine } from '@/lib/domain/journey/journey';
+import type { Party } from '@/lib/domain/journey/party';
+import { priceOf } from '@/lib/domain/journey/price';
 import { formatPence, formatPrice } from '@/lib/format/amounts';
 import { joinFacts } from '@/lib/format/journey';
 import { formatParty } from '@/lib/format/words';

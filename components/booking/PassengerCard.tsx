@@ -4,8 +4,8 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CONTACT_KEPT_DAYS, type AssistanceNeed } from '@/lib/domain/contact';
-import type { SavedPassenger, UserProfile } from '@/lib/domain/profile';
+import { CONTACT_KEPT_DAYS, type AssistanceNeed } from '@/lib/domain/contact/contact';
+import type { SavedPassenger, UserProfile } from '@/lib/domain/contact/profile';
 import { formatList } from '@/lib/format/words';
 import { space } from '@/lib/theme';
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { dial } from '@/lib/device/dialler';
-import type { BookingPart, Pickup } from '@/lib/domain/booking';
+import type { BookingPart, Pickup } from '@/lib/domain/booking/booking';
 import { formatClock, formatDay } from '@/lib/format/time';
 import { formatList } from '@/lib/format/words';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Pricing } from '@/lib/domain/order';
+import type { Pricing } from '@/lib/domain/booking/order';
 import { formatPence } from '@/lib/format/amounts';
 
 import { Banner } from '../ui/Banner';

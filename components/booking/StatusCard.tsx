@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
-import type { Booking } from '@/lib/domain/booking';
+import type { Booking } from '@/lib/domain/booking/booking';
 import { formatPence } from '@/lib/format/amounts';
 import { formatClock } from '@/lib/format/time';
 import { t } from '@/lib/i18n';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Booking, BookingPart, Ticket } from '@/lib/domain/booking';
+import type { Booking, BookingPart, Ticket } from '@/lib/domain/booking/booking';
 import { joinFacts } from '@/lib/format/journey';
 import { formatParty } from '@/lib/format/words';
 import { radius, space } from '@/lib/theme';

@@ -1,9 +1,9 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Booking } from '@/lib/domain/booking';
-import type { Contact } from '@/lib/domain/contact';
-import { canEditContact, partsToHand } from '@/lib/domain/trips';
+import type { Booking } from '@/lib/domain/booking/booking';
+import { canEditContact, partsToHand } from '@/lib/domain/booking/trips';
+import type { Contact } from '@/lib/domain/contact/contact';
 
 import { usePhoneRules } from '../account/phone-rules';
 import { Banner } from '../ui/Banner';

@@ -2,8 +2,8 @@ import { mdiChevronRight } from '@mdi/js';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Booking } from '@/lib/domain/booking';
-import type { JourneyOption } from '@/lib/domain/journey';
+import type { Booking } from '@/lib/domain/booking/booking';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { formatPence } from '@/lib/format/amounts';
 import { legLabel } from '@/lib/format/journey';
 import { formatDay, formatTimeRange } from '@/lib/format/time';
@@ -15,8 +15,8 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ModePill } from '../ui/ModePill';
 import { Text } from '../ui/Text';
-import { useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useTheme } from '../ui/theme';
 import { statusOf } from './status';
 import { between, ridesOf } from './words';
 

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { Contact } from '@/lib/domain/contact';
-import type { Passenger } from '@/lib/domain/order';
-import type { ContactInput } from '@/lib/domain/phone';
-import type { UserProfile } from '@/lib/domain/profile';
+import type { Passenger } from '@/lib/domain/booking/order';
+import type { Contact } from '@/lib/domain/contact/contact';
+import type { ContactInput } from '@/lib/domain/contact/phone';
+import type { UserProfile } from '@/lib/domain/contact/profile';
 
 import { useSchemaForm, type SchemaForm } from '../account/form';
 import type { PhoneRules } from '../account/phone-rules';

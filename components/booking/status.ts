@@ -1,6 +1,6 @@
 import { mdiAlertCircle, mdiCheckCircle, mdiClockAlert, mdiClockOutline, mdiCloseCircle } from '@mdi/js';
 
-import type { Booking, BookingStatus } from '@/lib/domain/booking';
+import type { Booking, BookingStatus } from '@/lib/domain/booking/booking';
 import { t } from '@/lib/i18n';
 
 import type { MessageTone } from '../ui/tones';

@@ -1,5 +1,5 @@
-import type { Pickup, QuotedLeg } from '@/lib/domain/booking';
-import type { JourneyOption, Leg } from '@/lib/domain/journey';
+import type { Pickup, QuotedLeg } from '@/lib/domain/booking/booking';
+import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
 import { isOwnWay } from '@/lib/domain/mode';
 import { formatPence } from '@/lib/format/amounts';
 import { formatClock, formatDay } from '@/lib/format/time';

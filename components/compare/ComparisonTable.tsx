@@ -4,16 +4,16 @@ import { View, type ViewStyle } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
 import { comparisonRows, type RowName } from '@/lib/domain/comparison/table';
-import type { JourneyQuery } from '@/lib/domain/query';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
 import { optionLetter } from '@/lib/format/comparison';
 import { wayName } from '@/lib/format/journey';
 import { CELLS } from '@/lib/format/table-cells';
 import { space } from '@/lib/theme';
 
-import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { makeStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useLayout } from '../ui/layout';
+import { makeStyles } from '../ui/theme';
 import { OptionHeading } from './OptionHeading';
 
 interface Props {

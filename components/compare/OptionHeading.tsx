@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { JourneyOption } from '@/lib/domain/journey';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { legLabel, mainLegs } from '@/lib/format/journey';
 import { space } from '@/lib/theme';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { notableDelayMin } from '@/lib/domain/comparison/timing';
-import type { Leg } from '@/lib/domain/journey';
+import type { Leg } from '@/lib/domain/journey/journey';
 
 import { Badge } from '../ui/Badge';
 

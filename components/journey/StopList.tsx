@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { LegStop } from '@/lib/domain/journey';
+import type { LegStop } from '@/lib/domain/journey/journey';
 import { formatClock } from '@/lib/format/time';
 import { space } from '@/lib/theme';
 

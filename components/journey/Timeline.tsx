@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
-import type { Leg } from '@/lib/domain/journey';
+import type { Leg } from '@/lib/domain/journey/journey';
 
 import { Icon } from '../ui/Icon';
 import { ModeIcon } from '../ui/ModeIcon';

@@ -1,6 +1,6 @@
 import { findOverlap } from '@/lib/domain/comparison/overlap';
 import { isSketched, pathOf } from '@/lib/domain/comparison/path';
-import type { JourneyOption } from '@/lib/domain/journey';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { optionLetter } from '@/lib/format/comparison';
 import type { Theme } from '@/lib/theme';
 

@@ -1,8 +1,8 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { Polygon, type LatLng } from 'react-native-maps';
 
-import type { Atlas } from '@/lib/domain/region-atlas';
-import type { Polygons } from '@/lib/domain/region-boundaries';
+import type { Atlas } from '@/lib/domain/region/atlas';
+import type { Polygons } from '@/lib/domain/region/boundaries';
 
 import { useTheme } from '../ui/theme';
 import { SURROUNDS } from './framing';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
-import type { NamedPoint } from '@/lib/domain/place';
+import type { NamedPoint } from '@/lib/domain/places/place';
 
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 
-import { atlasOf } from '@/lib/domain/region-geography';
+import { atlasOf } from '@/lib/domain/region/geography';
 import { lightTheme } from '@/lib/theme';
 
 import { RegionMap } from './RegionMap';

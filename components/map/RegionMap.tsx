@@ -3,16 +3,16 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Polygon, type LatLng, type Region as MapRegion } from 'react-native-maps';
 
 import { circleAround, type LatLon } from '@/lib/domain/geo';
-import type { Place } from '@/lib/domain/place';
+import type { Place } from '@/lib/domain/places/place';
 
 import { useTheme } from '../ui/theme';
+import { Ground } from './Ground';
+import { Line } from './Line';
+import { Name, Spot } from './Marks';
 import { coordinateOf } from './coordinate';
 import { type Frame, frameOf, holds, paddingOf } from './framing';
-import { Ground } from './Ground';
 import { areaLabels } from './labels';
-import { Line } from './Line';
 import type { MapProps } from './map-props';
-import { Name, Spot } from './Marks';
 import { useFraming, type Camera } from './use-framing';
 
 /** Towns are named at least this share of the view apart, since the platform lets markers overlap. */

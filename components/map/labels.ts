@@ -1,5 +1,5 @@
-import { COUNCIL_AREAS, type AreaCode } from '@/lib/domain/council-area';
-import type { NamedPoint } from '@/lib/domain/place';
+import type { NamedPoint } from '@/lib/domain/places/place';
+import { COUNCIL_AREAS, type AreaCode } from '@/lib/domain/region/council-area';
 import { t } from '@/lib/i18n';
 
 /** `[lat, lon]`, chosen so that all eight names fit side by side on a phone. */

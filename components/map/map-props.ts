@@ -1,6 +1,6 @@
 import type { LatLon } from '@/lib/domain/geo';
-import type { Fix } from '@/lib/domain/position';
-import type { MapBase } from '@/lib/domain/region-atlas';
+import type { Fix } from '@/lib/domain/places/position';
+import type { MapBase } from '@/lib/domain/region/atlas';
 
 export interface MapLine {
   id: string;

@@ -2,8 +2,8 @@ import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import type { StyleSpecification } from 'maplibre-gl';
 
 import { circleAround, type LatLon } from '@/lib/domain/geo';
-import { isSettlement, type Place } from '@/lib/domain/place';
-import type { Atlas } from '@/lib/domain/region-atlas';
+import { isSettlement, type Place } from '@/lib/domain/places/place';
+import type { Atlas } from '@/lib/domain/region/atlas';
 import type { Theme } from '@/lib/theme';
 
 import { SURROUNDS } from './framing';

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import type { EndField } from '@/lib/domain/place-refusal-help';
+import type { EndField } from '@/lib/domain/places/refusal-help';
 import { radius, space } from '@/lib/theme';
 
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { makeStyles, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { makeStyles, useTheme } from '../ui/theme';
 
 export interface ShownEnd {
   name: string;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openLocationSettings } from '@/lib/device/location';
-import { standingOf, type LocationState } from '@/lib/domain/position';
-import type { Region } from '@/lib/domain/region';
+import { standingOf, type LocationState } from '@/lib/domain/places/position';
+import type { Region } from '@/lib/domain/region/region';
 import { formatDistance } from '@/lib/format/amounts';
 
 import { Banner } from '../ui/Banner';

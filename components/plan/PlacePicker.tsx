@@ -14,9 +14,9 @@ import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { MAX_SEARCH_LENGTH, type PlaceKind, type PlaceMatch, type PlaceSearch } from '@/lib/domain/place';
-import { matchesSearch } from '@/lib/domain/place-name';
-import type { SavedPlace } from '@/lib/domain/saved-place';
+import { matchesSearch } from '@/lib/domain/places/name';
+import { MAX_SEARCH_LENGTH, type PlaceKind, type PlaceMatch, type PlaceSearch } from '@/lib/domain/places/place';
+import type { SavedPlace } from '@/lib/domain/places/saved-place';
 import { joinFacts } from '@/lib/format/journey';
 import { t as translate } from '@/lib/i18n';
 import { space } from '@/lib/theme';

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { NamedPoint } from '@/lib/domain/place';
-import type { PlaceRefusal } from '@/lib/domain/place-refusal';
-import { remediesFor, type EndField } from '@/lib/domain/place-refusal-help';
-import type { Atlas } from '@/lib/domain/region-atlas';
+import type { NamedPoint } from '@/lib/domain/places/place';
+import type { PlaceRefusal } from '@/lib/domain/places/refusal';
+import { remediesFor, type EndField } from '@/lib/domain/places/refusal-help';
+import type { Atlas } from '@/lib/domain/region/atlas';
 import { formatDistance } from '@/lib/format/amounts';
 import { joinFacts } from '@/lib/format/journey';
 import { translateSentence } from '@/lib/i18n/sentence';
@@ -14,8 +14,8 @@ import { radius, space } from '@/lib/theme';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { makeStyles, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { makeStyles, useTheme } from '../ui/theme';
 
 interface Props {
   refusal: PlaceRefusal;

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { LatLon } from '@/lib/domain/geo';
-import type { EndField } from '@/lib/domain/place-refusal-help';
+import type { EndField } from '@/lib/domain/places/refusal-help';
 import { radius, space } from '@/lib/theme';
 
-import type { MapProps } from '../map/map-props';
 import { RegionMap } from '../map/RegionMap';
+import type { MapProps } from '../map/map-props';
 import { IconButton } from '../ui/IconButton';
-import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { useLayout } from '../ui/layout';
 import { makeStyles, useTheme } from '../ui/theme';
 
 interface Props extends Pick<MapProps, 'base' | 'position' | 'onPress'>, Required<Pick<MapProps, 'covered'>> {

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DAY_MS, MINUTE_MS } from '@/lib/domain/instant';
-import { isTimeInRange, MAX_DAYS_AHEAD } from '@/lib/domain/query-check';
-import type { Search } from '@/lib/domain/search-link';
+import { isTimeInRange, MAX_DAYS_AHEAD } from '@/lib/domain/journey/query-check';
+import type { Search } from '@/lib/domain/journey/search-link';
 import { formatClock, formatDate } from '@/lib/format/time';
 
 import { Banner } from '../ui/Banner';

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Search } from '@/lib/domain/search-link';
+import type { Search } from '@/lib/domain/journey/search-link';
 import { formatClock, formatDay } from '@/lib/format/time';
 import { formatParty } from '@/lib/format/words';
 import { space } from '@/lib/theme';

@@ -1,6 +1,6 @@
 import type { LatLon } from '@/lib/domain/geo';
-import { standingOf, type Fix } from '@/lib/domain/position';
-import type { Region } from '@/lib/domain/region';
+import { standingOf, type Fix } from '@/lib/domain/places/position';
+import type { Region } from '@/lib/domain/region/region';
 import { formatDistance } from '@/lib/format/amounts';
 import { t } from '@/lib/i18n';
 

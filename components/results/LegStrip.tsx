@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Leg } from '@/lib/domain/journey';
+import type { Leg } from '@/lib/domain/journey/journey';
 import { isOwnWay } from '@/lib/domain/mode';
 import { formatDistance } from '@/lib/format/amounts';
 import { legLabel, legMinutes } from '@/lib/format/journey';

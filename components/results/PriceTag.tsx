@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { Price } from '@/lib/domain/price';
+import type { Price } from '@/lib/domain/journey/price';
 import { formatPence, formatPrice } from '@/lib/format/amounts';
 
-import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { useLayout } from '../ui/layout';
 import { makeStyles } from '../ui/theme';
 
 /** The figure large, and any word that qualifies it small, so that the figures of a list line up. */

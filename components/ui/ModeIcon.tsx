@@ -12,7 +12,7 @@ import {
 } from '@mdi/js';
 import type { ReactElement } from 'react';
 
-import type { Leg } from '@/lib/domain/journey';
+import type { Leg } from '@/lib/domain/journey/journey';
 import type { Mode } from '@/lib/domain/mode';
 
 import { Icon } from './Icon';

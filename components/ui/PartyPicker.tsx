@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_PARTY_SIZE, partySize, type Party } from '@/lib/domain/party';
+import { MAX_PARTY_SIZE, partySize, type Party } from '@/lib/domain/journey/party';
 import { PASSENGER_KINDS } from '@/lib/format/words';
 import { space } from '@/lib/theme';
 

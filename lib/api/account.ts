@@ -1,5 +1,5 @@
-import type { EmailChange, PasswordChange, Proof, Tokens } from '../domain/account';
-import type { NewPassenger, ProfileChange, SavedPassenger, UserProfile } from '../domain/profile';
+import type { EmailChange, PasswordChange, Proof, Tokens } from '../domain/contact/account';
+import type { NewPassenger, ProfileChange, SavedPassenger, UserProfile } from '../domain/contact/profile';
 import { request } from './client';
 
 export function fetchProfile(): Promise<UserProfile> {

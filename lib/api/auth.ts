@@ -1,4 +1,4 @@
-import type { Credentials, LinkResult, Registration, Tokens } from '../domain/account';
+import type { Credentials, LinkResult, Registration, Tokens } from '../domain/contact/account';
 import { request } from './client';
 
 /** How the traveller shows again that the account is theirs. */

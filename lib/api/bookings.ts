@@ -6,8 +6,8 @@ import type {
   NewBooking,
   Quote,
   QuoteRequest,
-} from '../domain/booking';
-import type { ContactInput } from '../domain/phone';
+} from '../domain/booking/booking';
+import type { ContactInput } from '../domain/contact/phone';
 import { request } from './client';
 
 function pathOf(id: string): string {

@@ -1,7 +1,7 @@
-import type { JourneyOption } from '../domain/journey';
-import type { Outlook, OutlookRequest } from '../domain/outlook';
-import type { JourneyQuery } from '../domain/query';
-import type { RealtimeUpdate } from '../domain/realtime';
+import type { JourneyOption } from '../domain/journey/journey';
+import type { Outlook, OutlookRequest } from '../domain/journey/outlook';
+import type { JourneyQuery } from '../domain/journey/query';
+import type { RealtimeUpdate } from '../domain/journey/realtime';
 import { request } from './client';
 
 export function searchJourneys(query: JourneyQuery): Promise<JourneyOption[]> {

@@ -1,5 +1,5 @@
-import type { PlaceMatch } from '../domain/place';
-import type { Boundaries } from '../domain/region-boundaries';
+import type { PlaceMatch } from '../domain/places/place';
+import type { Boundaries } from '../domain/region/boundaries';
 import { request, send } from './client';
 
 const NOT_MODIFIED = 304;

@@ -1,4 +1,4 @@
-import type { NewPlace, SavedPlace } from '../domain/saved-place';
+import type { NewPlace, SavedPlace } from '../domain/places/saved-place';
 import { request } from './client';
 
 export function fetchPlaces(): Promise<SavedPlace[]> {

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 
-import type { LocationOutcome } from '../domain/position';
+import type { LocationOutcome } from '../domain/places/position';
 
 const RECENT = { maxAge: 30_000, requiredAccuracy: 100 };
 

@@ -1,4 +1,4 @@
-import type { LocationOutcome } from '../domain/position';
+import type { LocationOutcome } from '../domain/places/position';
 
 /** The browser's own call, as expo-location's web build accepts a cached position of any age. */
 export function findLocation(): Promise<LocationOutcome> {

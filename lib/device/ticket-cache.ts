@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { bookingSchema, type Booking } from '../domain/booking';
+import { bookingSchema, type Booking } from '../domain/booking/booking';
 import { kept, type Kept } from './kept';
 
 /** A release that changes the format must go on reading this one: the traveller may be offline when it arrives. */

@@ -1,4 +1,4 @@
-import type { Price } from '../domain/price';
+import type { Price } from '../domain/journey/price';
 import { t } from '../i18n';
 
 const pounds = new Intl.NumberFormat('en-GB', { style: 'currency', currency: 'GBP' });

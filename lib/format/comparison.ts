@@ -6,8 +6,8 @@ import { hasTimetable } from '../domain/comparison/table';
 import { notableDelayMin, worstChange } from '../domain/comparison/timing';
 import type { TradeOff } from '../domain/comparison/trade-off';
 import type { ComparedWay } from '../domain/comparison/ways';
-import type { JourneyOption } from '../domain/journey';
-import type { JourneyQuery } from '../domain/query';
+import type { JourneyOption } from '../domain/journey/journey';
+import type { JourneyQuery } from '../domain/journey/query';
 import { t } from '../i18n';
 import { formatDistance, formatPence, formatPrice } from './amounts';
 import {

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { at, journeyOf } from '@/testing/journeys';
 
-import { priceOf } from '../domain/price';
+import { priceOf } from '../domain/journey/price';
 import { formatCo2, formatDistance, formatPrice } from './amounts';
 import { formatClock, formatDay, formatDuration, formatTimeRange, spokenDuration } from './time';
 import { formatParty } from './words';

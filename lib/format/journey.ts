@@ -1,8 +1,8 @@
 import type { Assessment } from '../domain/comparison/assessment';
 import { isSketched } from '../domain/comparison/path';
 import { minutesBetween, type Change } from '../domain/comparison/timing';
-import type { JourneyOption, Leg } from '../domain/journey';
-import type { Search } from '../domain/search-link';
+import type { JourneyOption, Leg } from '../domain/journey/journey';
+import type { Search } from '../domain/journey/search-link';
 import { t } from '../i18n';
 import { formatCo2 } from './amounts';
 import { formatClock, formatClockAfter, formatDay, formatDuration } from './time';

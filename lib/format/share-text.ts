@@ -1,5 +1,5 @@
 import type { Assessment } from '../domain/comparison/assessment';
-import { publicEnd, type Search } from '../domain/search-link';
+import { publicEnd, type Search } from '../domain/journey/search-link';
 import { t } from '../i18n';
 import { formatPrice } from './amounts';
 import { durationText, endsTitle, wayName } from './journey';

@@ -1,7 +1,7 @@
 import type { Assessment } from '../domain/comparison/assessment';
 import { hasTimetable, isIndependent, worstLossMin, type RowName } from '../domain/comparison/table';
-import type { Leg } from '../domain/journey';
-import { priceOf } from '../domain/price';
+import type { Leg } from '../domain/journey/journey';
+import { priceOf } from '../domain/journey/price';
 import { t } from '../i18n';
 import { formatCo2, formatDistance, formatPrice } from './amounts';
 import { durationText } from './journey';

@@ -1,6 +1,6 @@
-import type { Leg } from '../domain/journey';
+import type { Leg } from '../domain/journey/journey';
+import type { Party } from '../domain/journey/party';
 import type { Mode } from '../domain/mode';
-import type { Party } from '../domain/party';
 import { t } from '../i18n';
 
 export const PASSENGER_KINDS = ['adults', 'children', 'busPass'] as const;

@@ -1,6 +1,6 @@
-import type { JourneyOption, Leg, PriceLine } from '../domain/journey';
-import { CO2_GRAMS_PER_KM } from '../domain/journey-totals';
-import { priceOf } from '../domain/price';
+import type { JourneyOption, Leg, PriceLine } from '../domain/journey/journey';
+import { priceOf } from '../domain/journey/price';
+import { CO2_GRAMS_PER_KM } from '../domain/journey/totals';
 import { t } from '../i18n';
 import { formatCo2, formatPence, formatPrice } from './amounts';
 import { serviceName } from './journey';

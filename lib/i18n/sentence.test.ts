@@ -1,7 +1,7 @@
 import { afterEach, expect, test } from 'vitest';
 
 import { ApiFailure, failureMessage } from '../api/failure';
-import { personNameSchema } from '../domain/contact';
+import { personNameSchema } from '../domain/contact/contact';
 import { i18n } from './index';
 import { translateSentence } from './sentence';
 

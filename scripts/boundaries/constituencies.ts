@@ -1,4 +1,4 @@
-import type { Polygons } from '@/lib/domain/region-boundaries';
+import type { Polygons } from '@/lib/domain/region/boundaries';
 
 import { readSource } from './sources';
 

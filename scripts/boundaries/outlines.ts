@@ -1,9 +1,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { COUNCIL_AREAS } from '@/lib/domain/council-area';
 import { distanceM } from '@/lib/domain/geo';
-import type { AreaFeature, Polygons, Shape } from '@/lib/domain/region-boundaries';
+import type { AreaFeature, Polygons, Shape } from '@/lib/domain/region/boundaries';
+import { COUNCIL_AREAS } from '@/lib/domain/region/council-area';
 
 import { type Constituency, readConstituencies } from './constituencies';
 import { cuts } from './cuts';

@@ -1,4 +1,4 @@
-import { emailChangeSchema, passwordChangeSchema } from '@/lib/domain/account';
+import { emailChangeSchema, passwordChangeSchema } from '@/lib/domain/contact/account';
 
 import { NO_CONTENT, type Api } from '../http/api';
 import { Refusal } from '../refusal';

@@ -1,6 +1,6 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
 
-import { LINK_LASTS_MINUTES, type LinkResult } from '@/lib/domain/account';
+import { LINK_LASTS_MINUTES, type LinkResult } from '@/lib/domain/contact/account';
 import { MINUTE_MS } from '@/lib/domain/instant';
 
 import { agoBy } from '../clock';

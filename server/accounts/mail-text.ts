@@ -1,4 +1,4 @@
-import { LINK_LASTS_MINUTES, type LinkResult } from '@/lib/domain/account';
+import { LINK_LASTS_MINUTES, type LinkResult } from '@/lib/domain/contact/account';
 
 import type { Mail } from './mailer';
 

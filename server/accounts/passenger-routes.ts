@@ -1,8 +1,8 @@
 import { and, asc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { passengerSchema } from '@/lib/domain/phone';
-import { MAX_SAVED_PASSENGERS, savedPassengerSchema, type SavedPassenger } from '@/lib/domain/profile';
+import { passengerSchema } from '@/lib/domain/contact/phone';
+import { MAX_SAVED_PASSENGERS, savedPassengerSchema, type SavedPassenger } from '@/lib/domain/contact/profile';
 
 import { NO_CONTENT, type Api } from '../http/api';
 import { recordParams, recordNotFound } from '../http/records';

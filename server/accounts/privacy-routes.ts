@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { proofSchema } from '@/lib/domain/account';
+import { proofSchema } from '@/lib/domain/contact/account';
 
 import type { BookingPrivacy } from '../bookings/privacy';
 import { NO_CONTENT, type Api } from '../http/api';

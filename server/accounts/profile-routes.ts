@@ -1,5 +1,5 @@
-import { canBeReached, optionalPhoneSchema, TEXT_NEEDS_MOBILE } from '@/lib/domain/phone';
-import { profileChangeSchema, userProfileSchema } from '@/lib/domain/profile';
+import { canBeReached, optionalPhoneSchema, TEXT_NEEDS_MOBILE } from '@/lib/domain/contact/phone';
+import { profileChangeSchema, userProfileSchema } from '@/lib/domain/contact/profile';
 
 import type { Api } from '../http/api';
 import { Refusal } from '../refusal';

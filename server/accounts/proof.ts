@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 
-import type { Proof } from '@/lib/domain/account';
+import type { Proof } from '@/lib/domain/contact/account';
 
 import { agoBy } from '../clock';
 import { Refusal } from '../refusal';

@@ -1,7 +1,7 @@
 import { and, eq, gt, lte, ne, or, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
-import type { Tokens } from '@/lib/domain/account';
+import type { Tokens } from '@/lib/domain/contact/account';
 import { DAY_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import { agoBy, type Clock } from '../clock';

@@ -6,7 +6,7 @@ import {
   linkResultSchema,
   registrationSchema,
   tokensSchema,
-} from '@/lib/domain/account';
+} from '@/lib/domain/contact/account';
 import { MODES } from '@/lib/domain/mode';
 
 import { NO_CONTENT, type Api } from '../http/api';

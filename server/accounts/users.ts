@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { UserProfile } from '@/lib/domain/profile';
+import type { UserProfile } from '@/lib/domain/contact/profile';
 
 import type { Database } from '../storage/database';
 import { users } from '../storage/schema/accounts';

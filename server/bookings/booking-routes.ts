@@ -6,7 +6,7 @@ import {
   priceChangedSchema,
   quoteRequestSchema,
   quoteSchema,
-} from '@/lib/domain/booking';
+} from '@/lib/domain/booking/booking';
 import { refusalSchema } from '@/lib/domain/refusal';
 
 import type { Api } from '../http/api';

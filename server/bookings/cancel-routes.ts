@@ -3,7 +3,7 @@ import {
   type CancellationTerms,
   cancellationTermsSchema,
   cancelRequestSchema,
-} from '@/lib/domain/booking';
+} from '@/lib/domain/booking/booking';
 
 import type { Api } from '../http/api';
 import { recordParams as params } from '../http/records';

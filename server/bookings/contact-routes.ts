@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { type Booking, bookingSchema, disclosureSchema } from '@/lib/domain/booking';
-import type { Contact } from '@/lib/domain/contact';
-import { contactInputSchema } from '@/lib/domain/phone';
+import { type Booking, bookingSchema, disclosureSchema } from '@/lib/domain/booking/booking';
+import type { Contact } from '@/lib/domain/contact/contact';
+import { contactInputSchema } from '@/lib/domain/contact/phone';
 
 import { readUser } from '../accounts/users';
 import type { Api } from '../http/api';

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import type { Booking, Disclosure } from '@/lib/domain/booking';
+import type { Booking, Disclosure } from '@/lib/domain/booking/booking';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import { users } from '../storage/schema/accounts';

@@ -1,5 +1,5 @@
-import type { JourneyOption, Leg } from '@/lib/domain/journey';
-import type { Party } from '@/lib/domain/party';
+import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
+import type { Party } from '@/lib/domain/journey/party';
 
 import type { Clock } from '../clock';
 import type { Authenticate } from '../http/signed-in';

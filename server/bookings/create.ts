@@ -2,11 +2,11 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import type { z } from 'zod';
 
-import { newBookingSchema } from '@/lib/domain/booking';
-import { type Contact, CONTACT_KEPT_DAYS } from '@/lib/domain/contact';
+import { newBookingSchema } from '@/lib/domain/booking/booking';
+import { type Contact, CONTACT_KEPT_DAYS } from '@/lib/domain/contact/contact';
+import { contactInputSchema } from '@/lib/domain/contact/phone';
 import { DAY_MS } from '@/lib/domain/instant';
 import { hasPickup } from '@/lib/domain/mode';
-import { contactInputSchema } from '@/lib/domain/phone';
 
 import { readUser } from '../accounts/users';
 import { Refusal } from '../refusal';

@@ -1,6 +1,6 @@
-import type { Contact } from '@/lib/domain/contact';
+import type { Contact } from '@/lib/domain/contact/contact';
 import type { LatLon } from '@/lib/domain/geo';
-import type { Leg } from '@/lib/domain/journey';
+import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup } from '@/lib/domain/mode';
 
 import type { Hold, OrderLeg, Traveller } from '../operators/protocol';

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { bookingSchema } from '@/lib/domain/booking';
+import { bookingSchema } from '@/lib/domain/booking/booking';
 import { MINUTE_MS } from '@/lib/domain/instant';
 
 import { isCallback, RIG_URL } from './test-rig';

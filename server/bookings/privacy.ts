@@ -1,6 +1,6 @@
 import { and, isNull, lt } from 'drizzle-orm';
 
-import type { Booking, Disclosure } from '@/lib/domain/booking';
+import type { Booking, Disclosure } from '@/lib/domain/booking/booking';
 
 import type { Database } from '../storage/database';
 import { bookings } from '../storage/schema/bookings';

@@ -1,9 +1,9 @@
-import type { Quote, QuotedLeg, QuoteRequest } from '@/lib/domain/booking';
+import type { Quote, QuotedLeg, QuoteRequest } from '@/lib/domain/booking/booking';
 import { MINUTE_MS } from '@/lib/domain/instant';
-import type { Leg } from '@/lib/domain/journey';
-import { knownPricePence } from '@/lib/domain/journey-totals';
+import type { Leg } from '@/lib/domain/journey/journey';
+import { type Party, partySize } from '@/lib/domain/journey/party';
+import { knownPricePence } from '@/lib/domain/journey/totals';
 import { hasPickup, isTimetabled } from '@/lib/domain/mode';
-import { type Party, partySize } from '@/lib/domain/party';
 
 import { type OperatorClient, OperatorSilence } from '../operators/client';
 import { leavesAtMs } from '../operators/protocol';

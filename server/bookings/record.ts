@@ -1,5 +1,5 @@
-import { BOOKING_EXPIRY_MS, type Pickup } from '@/lib/domain/booking';
-import type { Leg } from '@/lib/domain/journey';
+import { BOOKING_EXPIRY_MS, type Pickup } from '@/lib/domain/booking/booking';
+import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup } from '@/lib/domain/mode';
 
 import { isClosed } from '../operators/protocol';

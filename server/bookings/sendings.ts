@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import { DISCLOSED_FIELDS, type DisclosedField } from '@/lib/domain/booking';
-import type { Contact } from '@/lib/domain/contact';
+import { DISCLOSED_FIELDS, type DisclosedField } from '@/lib/domain/booking/booking';
+import type { Contact } from '@/lib/domain/contact/contact';
 
 import { Refusal } from '../refusal';
 import type { Sending } from '../storage/schema/bookings';

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { seededRandom } from '@/bench/row';
-import type { Booking } from '@/lib/domain/booking';
+import type { Booking } from '@/lib/domain/booking/booking';
 
 import { refundablePence, ticketsOf } from '../operators/stand-in/order-rules';
 import { Rig } from './test-rig';

@@ -1,4 +1,4 @@
-import type { BookingStatus } from '@/lib/domain/booking';
+import type { BookingStatus } from '@/lib/domain/booking/booking';
 
 import { isClosed, type Order } from '../operators/protocol';
 import { dropTravelDetails } from './erasure';

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Tokens } from '@/lib/domain/account';
-import type { Booking, CreatedBooking, Quote } from '@/lib/domain/booking';
+import type { Booking, CreatedBooking, Quote } from '@/lib/domain/booking/booking';
+import type { Tokens } from '@/lib/domain/contact/account';
 import type { LatLon } from '@/lib/domain/geo';
 import { MINUTE_MS } from '@/lib/domain/instant';
-import type { JourneyOption } from '@/lib/domain/journey';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { ONE_ADULT, partySize } from '@/lib/domain/journey/party';
 import type { Mode } from '@/lib/domain/mode';
-import { ONE_ADULT, partySize } from '@/lib/domain/party';
 
 import { callerOf } from '../testing/api-caller';
 import type { TestServer } from '../testing/test-server';

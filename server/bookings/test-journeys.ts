@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@/lib/domain/instant';
-import type { JourneyOption, Leg } from '@/lib/domain/journey';
-import { totalPricePence } from '@/lib/domain/journey-totals';
+import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
+import { ONE_ADULT, type Party } from '@/lib/domain/journey/party';
+import { totalPricePence } from '@/lib/domain/journey/totals';
 import { isTimetabled, type Mode } from '@/lib/domain/mode';
-import { ONE_ADULT, type Party } from '@/lib/domain/party';
 
 import { signedJson } from '../journeys/signature';
 

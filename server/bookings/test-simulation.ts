@@ -1,4 +1,4 @@
-import type { Booking } from '@/lib/domain/booking';
+import type { Booking } from '@/lib/domain/booking/booking';
 import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import { Crash, isCallback, type Message, type Rig } from './test-rig';

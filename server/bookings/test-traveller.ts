@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Booking, CreatedBooking, NewBooking, Quote } from '@/lib/domain/booking';
+import type { Booking, CreatedBooking, NewBooking, Quote } from '@/lib/domain/booking/booking';
+import type { ContactInput } from '@/lib/domain/contact/phone';
 import { HOUR_MS } from '@/lib/domain/instant';
-import type { ContactInput } from '@/lib/domain/phone';
 import type { RefusalBody } from '@/lib/domain/refusal';
 
 import type { StandInOrder } from '../operators/stand-in/order-rules';

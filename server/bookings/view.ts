@@ -1,5 +1,5 @@
-import type { Booking, BookingPart, Disclosure } from '@/lib/domain/booking';
-import { partySize } from '@/lib/domain/party';
+import type { Booking, BookingPart, Disclosure } from '@/lib/domain/booking/booking';
+import { partySize } from '@/lib/domain/journey/party';
 
 import { isClosed } from '../operators/protocol';
 import { STAND_IN_ID } from '../operators/settings';

@@ -1,8 +1,8 @@
 import { describeReport } from '../feeds/import-report';
 import { readNetworkFile } from '../network/network-file';
 import { NetworkStore } from '../network/network-store';
-import { openSnapshot } from '../network/snapshot';
 import type { Settings } from '../settings';
+import { openSnapshot } from '../snapshot';
 import { terminalProgress } from './terminal-progress';
 
 export async function importNetwork(settings: Settings): Promise<void> {

@@ -1,9 +1,9 @@
 import { assess } from '@/lib/domain/comparison/assessment';
 import { orderBy } from '@/lib/domain/comparison/order';
 import { foldWays, type Way } from '@/lib/domain/comparison/ways';
-import type { JourneyOption, Leg } from '@/lib/domain/journey';
-import { priceOf } from '@/lib/domain/price';
-import type { JourneyQuery } from '@/lib/domain/query';
+import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
+import { priceOf } from '@/lib/domain/journey/price';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
 
 const HEADINGS = ['Leaves', 'Arrives', 'Minutes', 'Price', 'Changes', 'CO₂ kg', 'By', 'Also at'];
 const MAX_OTHER_TIMES = 3;

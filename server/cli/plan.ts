@@ -1,11 +1,11 @@
 import { TZDate } from '@date-fns/tz';
 
 import { latLonSchema } from '@/lib/domain/geo';
-import type { JourneyOption } from '@/lib/domain/journey';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { journeyQuerySchema } from '@/lib/domain/journey/query';
+import { checkQuery } from '@/lib/domain/journey/query-check';
 import { MODES } from '@/lib/domain/mode';
-import type { NamedPoint } from '@/lib/domain/place';
-import { journeyQuerySchema } from '@/lib/domain/query';
-import { checkQuery } from '@/lib/domain/query-check';
+import type { NamedPoint } from '@/lib/domain/places/place';
 import type { RefusalBody } from '@/lib/domain/refusal';
 
 import { runningClock } from '../clock';

@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, test } from 'vitest';
 
-import { journeyOptionSchema } from '@/lib/domain/journey';
+import { journeyOptionSchema } from '@/lib/domain/journey/journey';
 import { MODES } from '@/lib/domain/mode';
 
 import { callerOf } from '../testing/api-caller';

@@ -2,20 +2,20 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import { distanceM } from '@/lib/domain/geo';
-import { journeyOptionSchema, type JourneyOption } from '@/lib/domain/journey';
-import { outlookRequestSchema, outlookSchema } from '@/lib/domain/outlook';
-import { journeyQuerySchema, type JourneyQuery } from '@/lib/domain/query';
-import { checkQuery } from '@/lib/domain/query-check';
+import { journeyOptionSchema, type JourneyOption } from '@/lib/domain/journey/journey';
+import { outlookRequestSchema, outlookSchema } from '@/lib/domain/journey/outlook';
+import { journeyQuerySchema, type JourneyQuery } from '@/lib/domain/journey/query';
+import { checkQuery } from '@/lib/domain/journey/query-check';
+import type { Region } from '@/lib/domain/region/region';
 
 import type { Clock } from '../clock';
 import type { Api } from '../http/api';
-import type { Network } from '../network/network';
 import { Refusal } from '../refusal';
-import type { SearchReply } from './search-task';
+import type { SearchReply, SearchTask } from './search-task';
 import { isAuthentic } from './signature';
 
 interface JourneyDeps {
-  network(): Network;
+  network(): { region: Region; answer(task: SearchTask): Promise<SearchReply> };
   clock: Clock;
   signingKey: string;
 }

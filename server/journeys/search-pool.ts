@@ -1,15 +1,15 @@
 import { Piscina } from 'piscina';
 
-import type { NetworkData } from '../network/build-network';
-import type { Snapshot } from '../network/snapshot';
 import type { PlanningContext } from '../planning/context';
+import type { PlanningData } from '../planning/planning-data';
 import { Refusal } from '../refusal';
-import { BulletinWriter, type Bulletin } from './bulletin';
+import type { Snapshot } from '../snapshot';
 import type { SearchReply, SearchTask } from './search-task';
+import { SharedValueWriter, type SharedValue } from './shared-value';
 
 export interface PostedTask {
   task: SearchTask;
-  context: Omit<PlanningContext, 'live' | 'hire'> & { live: Bulletin; hire: Bulletin };
+  context: Omit<PlanningContext, 'live' | 'hire'> & { live: SharedValue; hire: SharedValue };
 }
 
 /** About a second's work on a city's network. A longer queue would only make everyone wait. */
@@ -24,12 +24,12 @@ function busy(): Refusal {
 /** Worker threads that search one network in shared memory, leaving the main thread free for bookings. */
 export class SearchPool {
   private readonly threads: Piscina<PostedTask, SearchReply>;
-  private readonly live = new BulletinWriter<PlanningContext['live']>();
-  private readonly hire = new BulletinWriter<PlanningContext['hire']>();
+  private readonly live = new SharedValueWriter<PlanningContext['live']>();
+  private readonly hire = new SharedValueWriter<PlanningContext['hire']>();
   private inHand = 0;
 
   constructor(
-    snapshot: Snapshot<NetworkData>,
+    snapshot: Snapshot<{ planning: PlanningData }>,
     private readonly workers: number,
     onError: (error: Error) => void,
   ) {
@@ -43,7 +43,7 @@ export class SearchPool {
   }
 
   /** Resolves once the workers have each had a turn at the tasks, and rejects if they can't open the network. */
-  async rehearse(tasks: SearchTask[], context: PlanningContext): Promise<void> {
+  async warmUp(tasks: SearchTask[], context: PlanningContext): Promise<void> {
     for (const task of tasks) {
       await Promise.all(Array.from({ length: this.workers }, () => this.threads.run(this.post(task, context))));
     }

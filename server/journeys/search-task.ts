@@ -1,5 +1,5 @@
-import type { OutlookRequest } from '@/lib/domain/outlook';
-import type { JourneyQuery } from '@/lib/domain/query';
+import type { OutlookRequest } from '@/lib/domain/journey/outlook';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
 
 import type { PlanningContext } from '../planning/context';
 import type { Planner } from '../planning/planner';

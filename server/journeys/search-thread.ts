@@ -1,16 +1,16 @@
 import { workerData } from 'piscina';
 
-import type { NetworkData } from '../network/build-network';
-import { openSnapshot, type Snapshot } from '../network/snapshot';
 import type { PlanningContext } from '../planning/context';
+import type { PlanningData } from '../planning/planning-data';
 import { Planner } from '../planning/planner';
-import { BulletinReader } from './bulletin';
+import { openSnapshot, type Snapshot } from '../snapshot';
 import type { PostedTask } from './search-pool';
 import { answer, type SearchReply } from './search-task';
+import { SharedValueReader } from './shared-value';
 
-const planner = new Planner(openSnapshot(workerData as Snapshot<NetworkData>).planning);
-const live = new BulletinReader<PlanningContext['live']>();
-const hire = new BulletinReader<PlanningContext['hire']>();
+const planner = new Planner(openSnapshot(workerData as Snapshot<{ planning: PlanningData }>).planning);
+const live = new SharedValueReader<PlanningContext['live']>();
+const hire = new SharedValueReader<PlanningContext['hire']>();
 
 export default function run({ task, context }: PostedTask): SearchReply {
   return answer(task, planner, { ...context, live: live.read(context.live), hire: hire.read(context.hire) });

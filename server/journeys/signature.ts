@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { journeyOptionSchema, type JourneyOption, type UnsignedOption } from '@/lib/domain/journey';
+import { journeyOptionSchema, type JourneyOption, type UnsignedOption } from '@/lib/domain/journey/journey';
 
 import { isSameSecret, keyedHash } from '../secrets';
 

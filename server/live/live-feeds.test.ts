@@ -1,10 +1,10 @@
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { realtimeUpdateSchema } from '@/lib/domain/realtime';
+import { realtimeUpdateSchema } from '@/lib/domain/journey/realtime';
 
+import { FeedMessage, TripDescriptor, TripUpdate } from '../feeds/gtfs-realtime/message';
 import { readGtfs } from '../feeds/gtfs/read-gtfs';
-import { FeedMessage, TripDescriptor, TripUpdate } from '../feeds/realtime/message';
 import { createApi } from '../http/api';
 import { serveOnLoopback } from '../testing/loopback-server';
 import { realData, withoutRealData } from '../testing/real-data';

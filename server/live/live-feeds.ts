@@ -1,12 +1,12 @@
 import type { BaseLogger } from 'pino';
 
-import type { RealtimeUpdate } from '@/lib/domain/realtime';
+import type { RealtimeUpdate } from '@/lib/domain/journey/realtime';
 
 import type { Clock } from '../clock';
-import { type LiveFeed, readLiveFeed, type ReportedRun, staleAt } from '../feeds/realtime/read-live-feed';
-import { TripFinder } from '../feeds/realtime/trip-finder';
-import { type LiveRuns, runKey } from '../routing/transit/live';
-import type { Schedule } from '../routing/transit/schedule';
+import { type LiveFeed, readLiveFeed, type ReportedRun, staleAt } from '../feeds/gtfs-realtime/read-live-feed';
+import { TripFinder } from '../feeds/gtfs-realtime/trip-finder';
+import { type LiveRuns, runKey } from '../model/live';
+import type { Schedule } from '../model/schedule';
 import type { LiveSource } from './live-source';
 import { type LiveState, updatesOfTrip } from './trip-updates';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_REALTIME_TRIPS, realtimeUpdateSchema } from '@/lib/domain/realtime';
+import { MAX_REALTIME_TRIPS, realtimeUpdateSchema } from '@/lib/domain/journey/realtime';
 
 import type { Api } from '../http/api';
 import type { LiveFeeds } from './live-feeds';

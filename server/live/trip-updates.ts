@@ -1,11 +1,11 @@
-import type { RealtimeUpdate } from '@/lib/domain/realtime';
+import type { RealtimeUpdate } from '@/lib/domain/journey/realtime';
 
-import { type Alert, alertsOnRun, appliesAt } from '../feeds/realtime/alerts';
-import type { ReportedRun } from '../feeds/realtime/read-live-feed';
-import type { RunName, TripFinder } from '../feeds/realtime/trip-finder';
-import { knownDelay, runKey } from '../routing/transit/live';
-import { dateOfDay } from '../routing/transit/schedule';
-import { DAY_SEC, serviceDayAt } from '../routing/transit/service-day';
+import { type Alert, alertsOnRun, appliesAt } from '../feeds/gtfs-realtime/alerts';
+import type { ReportedRun } from '../feeds/gtfs-realtime/read-live-feed';
+import type { RunName, TripFinder } from '../feeds/gtfs-realtime/trip-finder';
+import { knownDelay, runKey } from '../model/live';
+import { dateOfDay } from '../model/schedule';
+import { DAY_SEC, serviceDayAt } from '../model/service-day';
 
 /** A cancellation may be announced days ahead. */
 const DAYS_AHEAD = 7;

@@ -1,21 +1,21 @@
-import { Region } from '@/lib/domain/region';
-import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
+import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
+import { Region } from '@/lib/domain/region/region';
 
+import { readBoundaries } from '../feeds/boundaries/read-boundaries';
 import { buildGazetteer, type GazetteerData } from '../feeds/gazetteer/build-gazetteer';
 import { csvAt } from '../feeds/gazetteer/csv-file';
 import { readGtfs, type GtfsSource } from '../feeds/gtfs/read-gtfs';
 import { mergeReports, type ImportReport } from '../feeds/import-report';
 import { BUNDLED_GEOGRAPHY } from '../feeds/land/bundled-geography';
-import { readOsm } from '../feeds/osm/read-osm';
+import { readStreets } from './read-streets';
 import type { Source } from '../feeds/source';
 import { buildPlanningData, type PlanningData } from '../planning/planning-data';
-import { readBoundaries } from '../region/read-boundaries';
 import { buildStreetData } from '../routing/streets/street-data';
 import { sampleOnDemand } from '../sample/on-demand-feed';
 import { sampleTimetables } from '../sample/timetable-feed';
 import type { NetworkFile } from './network-file';
-import { servicesOf } from './services';
 import type { OnProgress } from './progress';
+import { servicesOf } from './services';
 import type { LocalFiles } from './sources';
 
 export interface ImportJob {
@@ -59,7 +59,7 @@ export async function buildNetwork(job: ImportJob, onProgress: OnProgress): Prom
   const boundaries = regionPath ? await readBoundaries(regionPath) : BUNDLED_BOUNDARIES;
   const { report, ...gtfs } = await readGtfs(timetablesOf(job), { covers, onProgress: reading });
   const streetsPath = pathOf(file.streets);
-  const osm = streetsPath ? await readOsm(streetsPath, { clip: covers, onProgress: reading }) : null;
+  const osm = streetsPath ? await readStreets(streetsPath, { clip: covers, onProgress: reading }) : null;
 
   onProgress({ step: 'Joining stops and streets' });
   const streets = buildStreetData(BUNDLED_GEOGRAPHY, osm?.graph ?? null);

@@ -1,9 +1,9 @@
 import { Worker } from 'node:worker_threads';
 
 import { SetupError } from '../setup-error';
+import type { Snapshot } from '../snapshot';
 import type { ImportJob, NetworkData } from './build-network';
 import type { OnProgress, Progress } from './progress';
-import type { Snapshot } from './snapshot';
 
 export type ImportMessage = { progress: Progress } | { snapshot: Snapshot<NetworkData> } | { fault: string };
 

@@ -1,9 +1,9 @@
 import { parentPort, workerData } from 'node:worker_threads';
 
 import { FeedError } from '../feeds/feed-error';
+import { takeSnapshot } from '../snapshot';
 import { buildNetwork, type ImportJob } from './build-network';
 import type { ImportMessage } from './import-aside';
-import { takeSnapshot } from './snapshot';
 
 function post(message: ImportMessage): void {
   parentPort?.postMessage(message);

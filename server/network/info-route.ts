@@ -1,4 +1,4 @@
-import { REGION_CREDITS } from '@/lib/domain/region-credits';
+import { REGION_CREDITS } from '@/lib/domain/region/credits';
 import { serviceInfoSchema } from '@/lib/domain/service-info';
 
 import type { Clock } from '../clock';

@@ -5,11 +5,11 @@ import { z } from 'zod';
 import scotland from '@/networks/scotland.json' with { type: 'json' };
 
 import { FeedError, unreadable } from '../feeds/feed-error';
-import { inlineFaresSchema } from '../feeds/gtfs/inline-fares';
+import { inlineFaresSchema } from '../feeds/gtfs/fares/inline';
 import { parseJson } from '../feeds/json-document';
 import { readSource, sourceSchema, type Source } from '../feeds/source';
+import { serviceSettingsSchema } from '../model/services';
 import { operatorsSchema } from '../operators/settings';
-import { serviceSettingsSchema } from '../planning/services/settings';
 
 const MAX_FILE_BYTES = 5e6;
 

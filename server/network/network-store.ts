@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { openSnapshot, readSnapshot, writeSnapshot, type Snapshot } from '../snapshot';
 import type { NetworkData } from './build-network';
 import { importAside } from './import-aside';
 import type { NetworkFile } from './network-file';
 import type { OnProgress } from './progress';
-import { openSnapshot, readSnapshot, writeSnapshot, type Snapshot } from './snapshot';
 import { fetchSources, ownPaths, stampOf } from './sources';
 
 /** Imports a network file's sources, and keeps the last good import on disk. */

@@ -1,26 +1,26 @@
 import type { Logger } from 'pino';
 
-import type { JourneyOption, Leg } from '@/lib/domain/journey';
-import type { Party } from '@/lib/domain/party';
-import { Region } from '@/lib/domain/region';
+import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
+import type { Party } from '@/lib/domain/journey/party';
+import { Region } from '@/lib/domain/region/region';
 
 import type { Clock } from '../clock';
 import { loadJson } from '../feeds/gbfs/gbfs-feed';
-import { HirePoller } from '../feeds/gbfs/hire-poller';
-import { rehearsal } from '../journeys/rehearsal';
 import { SearchPool } from '../journeys/search-pool';
 import { answer, type SearchReply, type SearchTask } from '../journeys/search-task';
+import { warmUpSearches } from '../journeys/warm-up';
+import { HirePoller } from '../live/hire-poller';
 import { LiveFeeds } from '../live/live-feeds';
 import { liveSourceAt, type LiveSource } from '../live/live-source';
+import type { Schedule } from '../model/schedule';
 import { Gazetteer } from '../places/gazetteer';
 import type { PlanningContext } from '../planning/context';
 import { Planner } from '../planning/planner';
-import type { Schedule } from '../routing/transit/schedule';
 import { SampleHireFeeds } from '../sample/hire-feeds';
 import { SampleLiveFeed } from '../sample/live-feed';
+import { openSnapshot, type Snapshot } from '../snapshot';
 import type { NetworkData } from './build-network';
 import { locate, type NetworkFile } from './network-file';
-import { openSnapshot, type Snapshot } from './snapshot';
 
 export interface NetworkDeps {
   file: NetworkFile;
@@ -78,7 +78,7 @@ export class Network {
     network.live.start();
     await Promise.all([network.live.poll(), network.hire.start()]);
     try {
-      await network.pool?.rehearse(rehearsal(network.schedule, deps.clock.now()), network.context());
+      await network.pool?.warmUp(warmUpSearches(network.schedule, deps.clock.now()), network.context());
     } catch (error) {
       // After a failed refresh the server goes on, and these pollers and threads must not go on with it.
       await network.close();

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { ONE_ADULT } from '@/lib/domain/party';
+import { ONE_ADULT } from '@/lib/domain/journey/party';
 
 import { createLog } from '../log';
 import { serveOnLoopback } from '../testing/loopback-server';

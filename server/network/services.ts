@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 
-import type { ServiceSettings } from '../planning/services/settings';
+import type { ServiceSettings } from '../model/services';
 import { SAMPLE_SERVICES } from '../sample/services';
 import type { NetworkFile } from './network-file';
 

@@ -8,7 +8,7 @@ import { text } from 'node:stream/consumers';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { HOUR_MS } from '@/lib/domain/instant';
-import { ONE_ADULT } from '@/lib/domain/party';
+import { ONE_ADULT } from '@/lib/domain/journey/party';
 
 import { orderLeg } from '../bookings/messages';
 import { journeyOf } from '../bookings/test-journeys';

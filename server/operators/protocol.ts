@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { ticketSchema } from '@/lib/domain/booking';
-import { contactSchema } from '@/lib/domain/contact';
+import { ticketSchema } from '@/lib/domain/booking/booking';
+import { contactSchema } from '@/lib/domain/contact/contact';
 import { latLonSchema } from '@/lib/domain/geo';
 import { instantSchema, MINUTE_MS } from '@/lib/domain/instant';
+import { partySchema } from '@/lib/domain/journey/party';
 import { modeSchema } from '@/lib/domain/mode';
-import { partySchema } from '@/lib/domain/party';
 
 // The messages of the operator protocol, which docs/operators.md describes.
 

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { BUNDLED_PLACES } from '@/lib/domain/place-bundled';
-import { matchesSearch, slipsOf } from '@/lib/domain/place-name';
-import { Region } from '@/lib/domain/region';
-import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
+import { BUNDLED_PLACES } from '@/lib/domain/places/bundled';
+import { matchesSearch, slipsOf } from '@/lib/domain/places/name';
+import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
+import { Region } from '@/lib/domain/region/region';
 
+import { fileAt, fileOf } from '../feeds/csv/table-file';
 import { buildGazetteer } from '../feeds/gazetteer/build-gazetteer';
-import { fileAt, fileOf } from '../feeds/table-file';
 import { createApi } from '../http/api';
 import { realData, withoutRealData } from '../testing/real-data';
 import { Gazetteer } from './gazetteer';

@@ -1,6 +1,6 @@
-import { PLACE_KINDS, type PlaceMatch } from '@/lib/domain/place';
-import { wordsOf } from '@/lib/domain/place-name';
-import type { Region } from '@/lib/domain/region';
+import { wordsOf } from '@/lib/domain/places/name';
+import { PLACE_KINDS, type PlaceMatch } from '@/lib/domain/places/place';
+import type { Region } from '@/lib/domain/region/region';
 
 import type { GazetteerData } from '../feeds/gazetteer/build-gazetteer';
 import { searchNames } from './name-search';

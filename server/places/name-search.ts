@@ -1,5 +1,5 @@
-import { PLACE_KINDS } from '@/lib/domain/place';
-import { keyOf, slipsOf } from '@/lib/domain/place-name';
+import { keyOf, slipsOf } from '@/lib/domain/places/name';
+import { PLACE_KINDS } from '@/lib/domain/places/place';
 
 import type { GazetteerData } from '../feeds/gazetteer/build-gazetteer';
 import { placesStarting } from '../feeds/gazetteer/word-index';

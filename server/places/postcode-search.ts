@@ -1,4 +1,4 @@
-import type { NamedPoint } from '@/lib/domain/place';
+import type { NamedPoint } from '@/lib/domain/places/place';
 import { firstWhere } from '@/lib/domain/sorted';
 
 import { isWhole, numbersOf, type Postcode, postcodeOfNumber, readingsOf } from '../feeds/gazetteer/postcode';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { newPlaceSchema, savedPlaceSchema } from '@/lib/domain/saved-place';
+import { newPlaceSchema, savedPlaceSchema } from '@/lib/domain/places/saved-place';
 
 import { NO_CONTENT, type Api } from '../http/api';
 import { recordParams as params } from '../http/records';

@@ -1,8 +1,8 @@
 import { and, asc, eq, type SQL } from 'drizzle-orm';
 
-import type { CouncilArea } from '@/lib/domain/council-area';
 import type { LatLon } from '@/lib/domain/geo';
-import { MAX_SAVED_PLACES, type NewPlace, type SavedPlace } from '@/lib/domain/saved-place';
+import { MAX_SAVED_PLACES, type NewPlace, type SavedPlace } from '@/lib/domain/places/saved-place';
+import type { CouncilArea } from '@/lib/domain/region/council-area';
 
 import type { Clock } from '../clock';
 import { recordNotFound } from '../http/records';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, placeMatchSchema } from '@/lib/domain/place';
+import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, placeMatchSchema } from '@/lib/domain/places/place';
 
 import type { Api } from '../http/api';
 import type { Gazetteer } from './gazetteer';

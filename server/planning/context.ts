@@ -1,5 +1,5 @@
-import type { LiveRuns } from '../routing/transit/live';
-import type { HireData } from './services/hire';
+import type { HireData } from '../model/hire';
+import type { LiveRuns } from '../model/live';
 
 /** What changes while the network stays the same. It is plain data, so it can be posted to a worker. */
 export interface PlanningContext {

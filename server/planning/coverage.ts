@@ -1,9 +1,9 @@
 import { distanceM } from '@/lib/domain/geo';
-import type { PlaceRefusal } from '@/lib/domain/place-refusal';
+import type { PlaceRefusal } from '@/lib/domain/places/refusal';
 
+import { dateOfDay } from '../model/schedule';
+import { serviceDayAt, serviceDayStart } from '../model/service-day';
 import { Refusal } from '../refusal';
-import { dateOfDay } from '../routing/transit/schedule';
-import { serviceDayAt, serviceDayStart } from '../routing/transit/service-day';
 import type { Search } from './search';
 import type { End } from './stop-index';
 import { LOOK_AHEAD_SEC } from './time';

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { distanceM } from '@/lib/domain/geo';
 
+import { serviceSettingsSchema } from '../model/services';
 import { StreetRouter } from '../routing/streets/street-router';
 import { everyJourney } from '../testing/exhaustive-search';
 import { expectSoundOptions } from '../testing/option-rules';
@@ -9,7 +10,6 @@ import { Dice } from '../testing/random-network';
 import { plannerOf } from '../testing/sample-planner';
 import { at, clock } from '../testing/text-network';
 import { gtfsOf } from '../testing/timetable-text';
-import { serviceSettingsSchema } from './services/settings';
 import { taxiPrice } from './services/taxi';
 
 /** Five villages. Two have a second stop a short walk from the first. */

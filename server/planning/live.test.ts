@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { runKey } from '../routing/transit/live';
-import { dayOfDate } from '../routing/transit/schedule';
+import { runKey } from '../model/live';
+import { dayOfDate } from '../model/schedule';
 import { told } from '../testing/sample-planner';
 import { A, at, B, C, D, every, networkOf, on, TAXIS, TRANSIT } from '../testing/text-network';
 

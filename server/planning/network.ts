@@ -1,7 +1,7 @@
-import { Region } from '@/lib/domain/region';
+import { Region } from '@/lib/domain/region/region';
 
+import type { Schedule } from '../model/schedule';
 import { StreetRouter } from '../routing/streets/street-router';
-import type { Schedule } from '../routing/transit/schedule';
 import { TransitRouter } from '../routing/transit/transit-router';
 import { Instants } from './options/instants';
 import type { PlanningData } from './planning-data';

@@ -1,7 +1,7 @@
-import type { Leg, UnsignedOption } from '@/lib/domain/journey';
-import type { Outlook, OutlookRequest } from '@/lib/domain/outlook';
-import type { Party } from '@/lib/domain/party';
-import type { JourneyQuery } from '@/lib/domain/query';
+import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
+import type { Outlook, OutlookRequest } from '@/lib/domain/journey/outlook';
+import type { Party } from '@/lib/domain/journey/party';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
 
 import type { PlanningContext } from './context';
 import { checkCoverage, checkEnds, checkTimetableDates } from './coverage';

@@ -1,15 +1,15 @@
-import type { Boundaries } from '@/lib/domain/region-boundaries';
+import type { Boundaries } from '@/lib/domain/region/boundaries';
 
+import type { Fares } from '../model/fares';
+import type { FlexFeed } from '../model/flex';
+import type { Schedule } from '../model/schedule';
+import type { ServiceSettings } from '../model/services';
 import { buildFootpaths } from '../routing/streets/footpaths';
 import type { Sites } from '../routing/streets/sites';
 import type { StreetData } from '../routing/streets/street-data';
 import { StreetRouter } from '../routing/streets/street-router';
-import { buildTimetable } from '../routing/transit/build-timetable';
-import type { Schedule } from '../routing/transit/schedule';
-import type { Timetable } from '../routing/transit/timetable';
-import type { Fares } from './fares/fares';
-import type { FlexFeed } from './services/drt-service';
-import type { ServiceSettings } from './services/settings';
+import { buildTimetable } from '../routing/transit/timetable/build-timetable';
+import type { Timetable } from '../routing/transit/timetable/timetable';
 
 export interface PlanningParts {
   schedule: Schedule;

@@ -1,8 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
 
 import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
+import { SEARCH_WINDOW_MS } from '@/lib/domain/journey/query';
 import { MODES } from '@/lib/domain/mode';
-import { SEARCH_WINDOW_MS } from '@/lib/domain/query';
 
 import { Refusal } from '../refusal';
 import { BUS_STOPS } from '../sample/places';

@@ -7,16 +7,16 @@ import { distanceM } from '@/lib/domain/geo';
 import { MODES } from '@/lib/domain/mode';
 
 import { readGbfs } from '../feeds/gbfs/read-gbfs';
-import { readOsm } from '../feeds/osm/read-osm';
+import { readStreets } from '../network/read-streets';
+import { serviceSettingsSchema } from '../model/services';
 import { expectSoundOptions } from '../testing/option-rules';
 import { Dice } from '../testing/random-network';
 import { realData, withoutRealData } from '../testing/real-data';
 import { modesOf, plannerOf, samplePlanner } from '../testing/sample-planner';
 import { gtfsOf } from '../testing/timetable-text';
-import { serviceSettingsSchema } from './services/settings';
 
 const feed = (id) => ({ id, path: realData(`gtfs/${id}.zip`) });
-const streets = async (name) => (await readOsm(realData(`osm/${name}.osm.pbf`))).graph;
+const streets = async (name) => (await readStreets(realData(`osm/${name}.osm.pbf`))).graph;
 
 /** A fare in dollars is unknown here, so the fare rules are tried as if the amounts were pounds. */
 function inPounds(id) {

@@ -1,17 +1,18 @@
 import { distanceM } from '@/lib/domain/geo';
-import type { Leg, LegPrice, UnsignedOption } from '@/lib/domain/journey';
-import { type Party, partySize } from '@/lib/domain/party';
+import type { Leg, LegPrice, UnsignedOption } from '@/lib/domain/journey/journey';
+import { type Party, partySize } from '@/lib/domain/journey/party';
 
+import type { MeteredTrip } from '../fares/price-lines';
+import { priceRides } from '../fares/price-rides';
+import type { HireMode } from '../model/hire';
+import { runKey } from '../model/live';
 import { Refusal } from '../refusal';
-import { runKey } from '../routing/transit/live';
 import type { Ride } from '../routing/transit/request';
 import type { PlanningContext } from './context';
-import { priceRides } from './fares/price-rides';
 import type { OpenNetwork } from './network';
 import { drtPrice } from './passages/drt';
 import { hireLegPrice } from './passages/hire';
-import { canReturn, canTake, type HireMode, liveFleets } from './services/hire';
-import type { MeteredTrip } from './services/metered-price';
+import { canReturn, canTake, liveFleets } from './services/hire';
 import { taxiPrice } from './services/taxi';
 import { secondsOf } from './time';
 

@@ -1,9 +1,9 @@
-import type { Leg } from '@/lib/domain/journey';
+import type { Leg } from '@/lib/domain/journey/journey';
 
-import { append } from '../routing/transit/groups';
+import { append } from '../model/groups';
+import { dayOfDate, runsOn, type Schedule } from '../model/schedule';
+import { serviceDayStart } from '../model/service-day';
 import type { Ride } from '../routing/transit/request';
-import { dayOfDate, runsOn, type Schedule } from '../routing/transit/schedule';
-import { serviceDayStart } from '../routing/transit/service-day';
 import { secondsOf } from './time';
 
 /** Finds a leg in the timetable in force, which may be newer than the one that it was planned on. */

@@ -1,12 +1,13 @@
 import { distanceM, type LatLon } from '@/lib/domain/geo';
+import type { Party } from '@/lib/domain/journey/party';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
 import type { Mode } from '@/lib/domain/mode';
-import type { Party } from '@/lib/domain/party';
-import type { NamedPoint } from '@/lib/domain/place';
-import type { JourneyQuery } from '@/lib/domain/query';
+import type { NamedPoint } from '@/lib/domain/places/place';
 
+import type { Route } from '../model/schedule';
+import type { StreetMode } from '../model/streets/street-mode';
 import { LONGEST_CHANGE_WALK_M } from '../routing/streets/footpaths';
-import type { StreetMode, StreetRoute } from '../routing/streets/street-route';
-import type { Route } from '../routing/transit/schedule';
+import type { StreetRoute } from '../routing/streets/street-route';
 import type { PlanningContext } from './context';
 import type { OpenNetwork } from './network';
 import type { End } from './stop-index';

@@ -1,9 +1,9 @@
 import { type LatLon, METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
-import type { NamedPoint } from '@/lib/domain/place';
+import type { NamedPoint } from '@/lib/domain/places/place';
 
-import { type Groups, groupIndexes, membersOf } from '../routing/transit/groups';
-import { CallRule, isTrain, type Route, type Schedule } from '../routing/transit/schedule';
-import type { Timetable } from '../routing/transit/timetable';
+import { type Groups, groupIndexes, membersOf } from '../model/groups';
+import { CallRule, isTrain, type Route, type Schedule } from '../model/schedule';
+import type { Timetable } from '../routing/transit/timetable/timetable';
 
 /** Which end of a journey: the way to its first ride, or the way from its last. */
 export type End = 'access' | 'egress';
@@ -20,7 +20,7 @@ export class StopIndex {
 
   constructor(private readonly timetable: Timetable) {
     this.schedule = timetable.schedule;
-    this.stopOfCall = timetable.forward.callBerth.map((berth) => timetable.berths.stop[berth]);
+    this.stopOfCall = timetable.forward.callNode.map((node) => timetable.nodes.stop[node]);
     this.callsByStop = groupIndexes(this.stopOfCall, this.schedule.stops.count);
     this.stations = [
       ...new Set(this.stopOfCall.filter((_, call) => isTrain(this.routeOf(timetable.patterns.ofCall[call])))),

@@ -1,4 +1,4 @@
-import { SEARCH_WINDOW_MS } from '@/lib/domain/query';
+import { SEARCH_WINDOW_MS } from '@/lib/domain/journey/query';
 
 // Inside the planner, as in the routers, every instant is in seconds since the epoch.
 
@@ -9,8 +9,6 @@ export const WINDOW_SEC = SEARCH_WINDOW_MS / 1000;
 /** A walk that is less trouble than any vehicle. */
 export const FEW_STEPS_SEC = 6 * MINUTE_SEC;
 
-/** For a traveller and a day ticket alike, "today" runs on until this long after midnight. */
-export const SMALL_HOURS_SEC = 4 * HOUR_SEC;
 /** With nothing in the window, the nearest departure within this time is offered. */
 export const LOOK_AHEAD_SEC = 24 * HOUR_SEC;
 

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { between } from '@/lib/domain/geo';
-import { Region } from '@/lib/domain/region';
-import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
-import { atlasOf } from '@/lib/domain/region-geography';
-import { packBoundaries, unpackBoundaries } from '@/lib/domain/region-packing';
+import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
+import { atlasOf } from '@/lib/domain/region/geography';
+import { packBoundaries, unpackBoundaries } from '@/lib/domain/region/packing';
+import { Region } from '@/lib/domain/region/region';
 
+import { readBoundaries } from '../feeds/boundaries/read-boundaries';
 import { createApi } from '../http/api';
 import { realData, withoutRealData } from '../testing/real-data';
-import { readBoundaries } from './read-boundaries';
 import { registerRegionRoutes } from './routes';
 
 function serve(region: () => Region) {

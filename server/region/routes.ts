@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 
 import { z } from 'zod';
 
-import { councilAreaSchema } from '@/lib/domain/council-area';
-import type { Region } from '@/lib/domain/region';
+import { councilAreaSchema } from '@/lib/domain/region/council-area';
+import type { Region } from '@/lib/domain/region/region';
 
 import type { Api } from '../http/api';
 

@@ -1,7 +1,7 @@
 import { distanceM } from '@/lib/domain/geo';
 
 import type { Clock } from '../clock';
-import type { HireMode } from '../planning/services/hire';
+import type { HireMode } from '../model/hire';
 import { BUS_STOPS, type Place, STATIONS } from './places';
 import { HIRE_FEED_PREFIX } from './services';
 

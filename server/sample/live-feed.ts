@@ -2,8 +2,8 @@ import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
 import type { Clock } from '../clock';
 import type { LiveSource } from '../live/live-source';
-import { dateOfDay, weekdayBit } from '../routing/transit/schedule';
-import { serviceDayAt, serviceDayStart } from '../routing/transit/service-day';
+import { dateOfDay, weekdayBit } from '../model/schedule';
+import { serviceDayAt, serviceDayStart } from '../model/service-day';
 import { sampleLines } from './line';
 import { SAMPLE_FEED_ID, SAMPLE_TIME_ZONE, type SampleTrip, sampleTrips } from './timetable-feed';
 

@@ -1,13 +1,13 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import towns from '@/assets/region/towns.json';
-import { COUNCIL_AREAS } from '@/lib/domain/council-area';
 import { between, distanceM } from '@/lib/domain/geo';
-import { Region } from '@/lib/domain/region';
-import { BRIDGES } from '@/lib/domain/region-bridges';
-import { BUNDLED_BOUNDARIES } from '@/lib/domain/region-bundled';
-import { LAND } from '@/lib/domain/region-land';
-import { Outline } from '@/lib/domain/region-outline';
+import { BRIDGES } from '@/lib/domain/region/bridges';
+import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
+import { COUNCIL_AREAS } from '@/lib/domain/region/council-area';
+import { LAND } from '@/lib/domain/region/land';
+import { Outline } from '@/lib/domain/region/outline';
+import { Region } from '@/lib/domain/region/region';
 
 import { LiveFeeds } from '../live/live-feeds';
 import { cardsOf, modesOf, sampleHire, samplePlanner } from '../testing/sample-planner';

@@ -1,4 +1,4 @@
-import { type ServiceSettings, serviceSettingsSchema } from '../planning/services/settings';
+import { type ServiceSettings, serviceSettingsSchema } from '../model/services';
 import { BUS_STOPS, type Place } from './places';
 
 const NIGHT = { from: '22:00', to: '06:00', extraPercent: 25 };

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { isNull } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { bookingSchema } from '@/lib/domain/booking';
+import { bookingSchema } from '@/lib/domain/booking/booking';
 import { MINUTE_MS } from '@/lib/domain/instant';
 
 import { Customer, GALASHIELS, MELROSE } from '../bookings/test-customer';

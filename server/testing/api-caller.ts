@@ -1,6 +1,6 @@
 import type { InjectOptions } from 'fastify';
 
-import type { Tokens } from '@/lib/domain/account';
+import type { Tokens } from '@/lib/domain/contact/account';
 
 import type { Api } from '../http/api';
 

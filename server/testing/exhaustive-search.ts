@@ -1,7 +1,7 @@
-import { knownDelay, runKey } from '../routing/transit/live';
+import { knownDelay, runKey } from '../model/live';
+import { Allowed, CallRule, NONE, runsOn, type Schedule } from '../model/schedule';
+import { serviceDayAt, serviceDayStart } from '../model/service-day';
 import type { Link, RangeRequest } from '../routing/transit/request';
-import { Allowed, CallRule, NONE, runsOn, type Schedule } from '../routing/transit/schedule';
-import { serviceDayAt, serviceDayStart } from '../routing/transit/service-day';
 
 export interface PricedRide {
   route: number;

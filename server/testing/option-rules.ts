@@ -3,9 +3,9 @@ import { expect } from 'vitest';
 
 import { distanceM, type LatLon } from '@/lib/domain/geo';
 import { MINUTE_MS } from '@/lib/domain/instant';
-import { journeyOptionSchema, type Leg, type UnsignedOption } from '@/lib/domain/journey';
+import { journeyOptionSchema, type Leg, type UnsignedOption } from '@/lib/domain/journey/journey';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
 import { isTimetabled } from '@/lib/domain/mode';
-import type { JourneyQuery } from '@/lib/domain/query';
 
 const unsignedSchema = journeyOptionSchema.omit({ signature: true }).strict();
 const GRAMS_PER_KM = {

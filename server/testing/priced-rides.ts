@@ -1,12 +1,12 @@
-import type { LegPrice } from '@/lib/domain/journey';
-import { ONE_ADULT, type Party } from '@/lib/domain/party';
+import type { LegPrice } from '@/lib/domain/journey/journey';
+import { ONE_ADULT, type Party } from '@/lib/domain/journey/party';
 
-import type { FaresSource } from '../feeds/gtfs/read-fares';
+import type { TripRide } from '../fares/fare-ride';
+import { priceRides } from '../fares/price-rides';
+import type { FaresSource } from '../feeds/gtfs/fares/read-fares';
 import { type Gtfs, readGtfs } from '../feeds/gtfs/read-gtfs';
-import type { TripRide } from '../planning/fares/fare-ride';
-import { priceRides } from '../planning/fares/price-rides';
-import { dayOfDate, type Schedule } from '../routing/transit/schedule';
-import { serviceDayStart } from '../routing/transit/service-day';
+import { dayOfDate, type Schedule } from '../model/schedule';
+import { serviceDayStart } from '../model/service-day';
 import { gtfsOf } from './timetable-text';
 
 const A_SUMMER_TUESDAY = dayOfDate('2027-06-01');

@@ -1,8 +1,8 @@
 import { seededRandom } from '../../bench/row';
-import { concatenated, offsetsOf } from '../routing/transit/groups';
-import { type LiveRun, type LiveRuns, runKey } from '../routing/transit/live';
-import type { Schedule } from '../routing/transit/schedule';
-import type { Footpaths } from '../routing/transit/timetable';
+import { concatenated, offsetsOf } from '../model/groups';
+import { type LiveRun, type LiveRuns, runKey } from '../model/live';
+import type { Schedule } from '../model/schedule';
+import type { Footpaths } from '../routing/transit/timetable/timetable';
 import { scheduleOf } from './timetable-text';
 
 const STOPS = ['A', 'B', 'C', 'D', 'E', 'F', 'G'];

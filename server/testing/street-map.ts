@@ -3,9 +3,10 @@ import { join } from 'node:path';
 import { type LatLon, METRES_PER_DEGREE, distanceM, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import type { Tags } from '../feeds/osm/pbf-blocks';
-import { readOsm } from '../feeds/osm/read-osm';
+import { readStreets } from '../network/read-streets';
+import type { StreetMode } from '../model/streets/street-mode';
 import { buildStreetData } from '../routing/streets/street-data';
-import type { StreetMode, StreetRoute } from '../routing/streets/street-route';
+import type { StreetRoute } from '../routing/streets/street-route';
 import { StreetRouter } from '../routing/streets/street-router';
 import { type OsmElement, encodeOsm } from './osm-pbf';
 import { scratchFolder } from './scratch-folder';
@@ -62,8 +63,8 @@ export class StreetMap {
     return join(scratchFolder({ 'map.osm.pbf': Buffer.concat([...encodeOsm(elements)]) }), 'map.osm.pbf');
   }
 
-  async load(...[path = this.file(), options]: Partial<Parameters<typeof readOsm>>): Promise<LoadedMap> {
-    const router = new StreetRouter(buildStreetData(null, (await readOsm(path, options)).graph));
+  async load(...[path = this.file(), options]: Partial<Parameters<typeof readStreets>>): Promise<LoadedMap> {
+    const router = new StreetRouter(buildStreetData(null, (await readStreets(path, options)).graph));
     const route: LoadedMap['route'] = (mode, [from, to]) => router.route(mode, this.points[from], this.points[to]);
     return { router, route, via: (mode, ends) => this.spell(route(mode, ends)) };
   }

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
 import type { LatLon } from '@/lib/domain/geo';
-import type { JourneyQuery } from '@/lib/domain/query';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
 
-import type { InlineFares } from '../feeds/gtfs/inline-fares';
-import { serviceSettingsSchema } from '../planning/services/settings';
+import type { InlineFares } from '../feeds/gtfs/fares/inline';
+import { serviceSettingsSchema } from '../model/services';
 import { plannerOf, type TestPlanner } from './sample-planner';
 import { gtfsOf, type TextOptions } from './timetable-text';
 

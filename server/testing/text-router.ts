@@ -1,11 +1,11 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns';
 
-import { buildTimetable } from '../routing/transit/build-timetable';
-import { concatenated, offsetsOf } from '../routing/transit/groups';
+import { concatenated, offsetsOf } from '../model/groups';
+import type { Schedule } from '../model/schedule';
 import type { Link, RangeRequest, TransitJourney } from '../routing/transit/request';
-import type { Schedule } from '../routing/transit/schedule';
-import type { Footpaths } from '../routing/transit/timetable';
+import { buildTimetable } from '../routing/transit/timetable/build-timetable';
+import type { Footpaths } from '../routing/transit/timetable/timetable';
 import { TransitRouter } from '../routing/transit/transit-router';
 import { scheduleOf, type TextOptions } from './timetable-text';
 

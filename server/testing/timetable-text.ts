@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import type { LatLon } from '@/lib/domain/geo';
 
 import { readGtfs } from '../feeds/gtfs/read-gtfs';
-import type { Schedule } from '../routing/transit/schedule';
+import type { Schedule } from '../model/schedule';
 
 export interface TextOptions {
   /** Stops that are not listed lie in a row across the Borders, about 6 km apart. */

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../instant';
-import type { JourneyOption, Leg } from '../journey';
-import type { Outlook } from '../outlook';
-import { priceOf, type Price } from '../price';
+import type { JourneyOption, Leg } from '../journey/journey';
+import type { Outlook } from '../journey/outlook';
+import { priceOf, type Price } from '../journey/price';
 import { boardings, changesOf, minutesBetween, timeLegs, type Change, type TimedLeg } from './timing';
 
 /** Everything that options are compared on, as it stands with live delays. */

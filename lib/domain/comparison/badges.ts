@@ -1,5 +1,5 @@
-import { isComplete } from '../price';
-import type { JourneyQuery } from '../query';
+import { isComplete } from '../journey/price';
+import type { JourneyQuery } from '../journey/query';
 import type { Assessment } from './assessment';
 import { bestOn, compareOn, timelinessFor, type Measure } from './order';
 

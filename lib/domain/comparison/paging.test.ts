@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 
 import { at, journeyOf } from '@/testing/journeys';
 
-import { ONE_ADULT } from '../party';
-import { SEARCH_WINDOW_MS, type JourneyQuery } from '../query';
+import { ONE_ADULT } from '../journey/party';
+import { SEARCH_WINDOW_MS, type JourneyQuery } from '../journey/query';
 import { adjoiningPage, adjoiningQuery, looksBeyondWindow, type Direction, type Page } from './paging';
 
 const NOW = Date.parse(at('06:00'));

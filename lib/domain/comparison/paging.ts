@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../instant';
-import type { JourneyOption } from '../journey';
-import { SEARCH_WINDOW_MS, type JourneyQuery } from '../query';
+import type { JourneyOption } from '../journey/journey';
+import { SEARCH_WINDOW_MS, type JourneyQuery } from '../journey/query';
 import { hasTimetable } from './table';
 
 /** The options of one window of time, with the query that found them. */

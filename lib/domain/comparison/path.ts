@@ -1,7 +1,7 @@
 import { decode } from '@mapbox/polyline';
 
 import type { LatLon } from '../geo';
-import type { JourneyOption, Leg } from '../journey';
+import type { JourneyOption, Leg } from '../journey/journey';
 
 export function pathOf(leg: Leg): LatLon[] {
   const points = decode(leg.polyline).map(([lat, lon]) => ({ lat, lon }));

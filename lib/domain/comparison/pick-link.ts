@@ -1,5 +1,5 @@
-import type { JourneyOption } from '../journey';
-import { searchQueryString, type LinkParams, type Search } from '../search-link';
+import type { JourneyOption } from '../journey/journey';
+import { searchQueryString, type LinkParams, type Search } from '../journey/search-link';
 import { MAX_COMPARED } from './table';
 
 /** How a link names an option: by its way and when it leaves, which mean the same to whoever opens it. */

@@ -1,5 +1,5 @@
-import type { JourneyOption, Leg } from '../journey';
-import type { Search } from '../search-link';
+import type { JourneyOption, Leg } from '../journey/journey';
+import type { Search } from '../journey/search-link';
 import type { Assessment } from './assessment';
 
 /** The first leg that the traveller will not get, and when they are at its start. */

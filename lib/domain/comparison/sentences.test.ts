@@ -5,7 +5,7 @@ import { summarySentences, tradeOffText } from '@/lib/format/comparison';
 import { arbitraryOptions, SEEDED } from '@/testing/arbitrary-options';
 import { journeyOf } from '@/testing/journeys';
 
-import { knownPricePence } from '../journey-totals';
+import { knownPricePence } from '../journey/totals';
 import { assess, type Assessment } from './assessment';
 import { summarise } from './summary';
 import { weighUp } from './trade-off';

@@ -1,4 +1,4 @@
-import type { JourneyQuery } from '../query';
+import type { JourneyQuery } from '../journey/query';
 import type { Assessment } from './assessment';
 import { minutesBetween } from './timing';
 import { priceGap, type PriceGap } from './trade-off';

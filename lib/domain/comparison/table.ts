@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../instant';
+import { isComplete } from '../journey/price';
+import type { JourneyQuery } from '../journey/query';
 import { isOwnWay, isTimetabled } from '../mode';
-import { isComplete } from '../price';
-import type { JourneyQuery } from '../query';
 import type { Assessment } from './assessment';
 import { costOfMissingMin } from './timing';
 

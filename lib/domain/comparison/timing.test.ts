@@ -4,8 +4,8 @@ import { riskText } from '@/lib/format/comparison';
 import { formatClock } from '@/lib/format/time';
 import { at, journeyOf } from '@/testing/journeys';
 
+import { ONE_ADULT } from '../journey/party';
 import { MODES } from '../mode';
-import { ONE_ADULT } from '../party';
 import { assess } from './assessment';
 import { pointOfFailure, replanSearch } from './replan';
 import { notableDelayMin } from './timing';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../instant';
-import type { Leg } from '../journey';
+import type { Leg } from '../journey/journey';
+import type { Outlook } from '../journey/outlook';
 import { isTimetabled } from '../mode';
-import type { Outlook } from '../outlook';
 
 /** A leg with the times that live delays lead one to expect, in epoch milliseconds. */
 export interface TimedLeg {

@@ -1,5 +1,5 @@
+import { isComplete, type Price } from '../journey/price';
 import { isTimetabled } from '../mode';
-import { isComplete, type Price } from '../price';
 import type { Assessment } from './assessment';
 import { bestOn } from './order';
 

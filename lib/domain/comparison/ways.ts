@@ -1,6 +1,6 @@
-import type { JourneyOption } from '../journey';
+import type { JourneyOption } from '../journey/journey';
+import type { JourneyQuery } from '../journey/query';
 import { MODES, type Mode } from '../mode';
-import type { JourneyQuery } from '../query';
 import type { Assessment } from './assessment';
 import { awardBadges, type Badge } from './badges';
 import { orderBy, timelinessFor } from './order';

@@ -1,4 +1,4 @@
-import { QUERY_MESSAGES } from '../../domain/query-check';
+import { QUERY_MESSAGES } from '../../domain/journey/query-check';
 
 export const plan = {
   title: 'Plan a journey',

@@ -1,12 +1,12 @@
-import { isSettlement, type NamedPoint, type Place, PLACE_KINDS } from '@/lib/domain/place';
-import { BUNDLED_PLACES } from '@/lib/domain/place-bundled';
-import { keyOf, spellingsOf, wordsOf } from '@/lib/domain/place-name';
-import { NearestPlace } from '@/lib/domain/place-nearest';
-import type { Region } from '@/lib/domain/region';
+import { BUNDLED_PLACES } from '@/lib/domain/places/bundled';
+import { keyOf, spellingsOf, wordsOf } from '@/lib/domain/places/name';
+import { NearestPlace } from '@/lib/domain/places/nearest';
+import { isSettlement, type NamedPoint, type Place, PLACE_KINDS } from '@/lib/domain/places/place';
+import type { Region } from '@/lib/domain/region/region';
 
-import type { Stops } from '../../routing/transit/schedule';
+import type { Stops } from '../../model/schedule';
+import type { TableFile } from '../csv/table-file';
 import { emptyReport, type ImportReport } from '../import-report';
-import type { TableFile } from '../table-file';
 import type { Reading } from './columns';
 import { distinctPlaces } from './distinct-places';
 import { readNaptan } from './read-naptan';

@@ -1,8 +1,8 @@
 import type { LatLon } from '@/lib/domain/geo';
 
-import type { Column } from '../column';
+import type { Column } from '../csv/column';
+import type { Table } from '../csv/table';
 import type { ImportReport } from '../import-report';
-import type { Table } from '../table';
 
 export interface Reading {
   report: ImportReport;

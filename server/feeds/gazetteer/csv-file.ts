@@ -2,9 +2,9 @@ import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
 import { text } from 'node:stream/consumers';
 
+import { fileAt, type TableFile } from '../csv/table-file';
 import { FeedError } from '../feed-error';
-import { fileAt, type TableFile } from '../table-file';
-import { listZip } from '../zip';
+import { listZip } from '../zip/zip';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 

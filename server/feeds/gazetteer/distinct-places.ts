@@ -1,9 +1,9 @@
 import { distanceM } from '@/lib/domain/geo';
-import { isSettlement, type Place, type PlaceKind } from '@/lib/domain/place';
-import { keyOf, wordsOf } from '@/lib/domain/place-name';
-import { NearestPlace } from '@/lib/domain/place-nearest';
+import { keyOf, wordsOf } from '@/lib/domain/places/name';
+import { NearestPlace } from '@/lib/domain/places/nearest';
+import { isSettlement, type Place, type PlaceKind } from '@/lib/domain/places/place';
 
-import { append } from '../../routing/transit/groups';
+import { append } from '../../model/groups';
 
 /** How near a place of the same name must be, to be the same place. */
 const SAME_WITHIN_M: Record<PlaceKind, number> = {

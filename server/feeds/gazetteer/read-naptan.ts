@@ -1,10 +1,10 @@
 import { distanceM, type LatLon } from '@/lib/domain/geo';
-import type { Place } from '@/lib/domain/place';
+import type { Place } from '@/lib/domain/places/place';
 
+import { readTable } from '../csv/table';
+import type { TableFile } from '../csv/table-file';
 import { FeedError } from '../feed-error';
 import { note, tally } from '../import-report';
-import { readTable } from '../table';
-import type { TableFile } from '../table-file';
 import { positionReader, type Reading } from './columns';
 
 const STATION_TYPES = ['RLY', 'RSE', 'RPL'];

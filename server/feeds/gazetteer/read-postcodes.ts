@@ -1,7 +1,7 @@
+import { readTable } from '../csv/table';
+import type { TableFile } from '../csv/table-file';
 import { FeedError } from '../feed-error';
 import { note, tally } from '../import-report';
-import { readTable } from '../table';
-import type { TableFile } from '../table-file';
 import { columnNamed, positionReader, type Reading } from './columns';
 import { isWhole, numbersOf, readingsOf } from './postcode';
 

@@ -4,8 +4,8 @@ import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
 import { scratchFolder } from '../../testing/scratch-folder';
+import { fileOf } from '../csv/table-file';
 import { describeReport, emptyReport } from '../import-report';
-import { fileOf } from '../table-file';
 import { csvAt } from './csv-file';
 import { postcodeOfNumber } from './postcode';
 import { readNaptan } from './read-naptan';

@@ -1,6 +1,6 @@
 import { firstWhere } from '@/lib/domain/sorted';
 
-import { append } from '../../routing/transit/groups';
+import { append } from '../../model/groups';
 
 const NO_PLACES = new Int32Array();
 

@@ -1,7 +1,7 @@
 import { dirname, resolve } from 'node:path';
 
-import type { HireFleet } from '../../planning/services/hire';
-import type { HireScheme } from '../../planning/services/settings';
+import type { HireFleet } from '../../model/hire';
+import type { HireScheme } from '../../model/services';
 import { FeedError, unreadable } from '../feed-error';
 import { parseDocument, readJson } from '../json-document';
 import { describeSource, sourceSchema } from '../source';

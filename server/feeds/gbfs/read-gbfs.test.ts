@@ -3,11 +3,11 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { legPriceSchema } from '@/lib/domain/journey';
-import { ONE_ADULT } from '@/lib/domain/party';
+import { legPriceSchema } from '@/lib/domain/journey/journey';
+import { ONE_ADULT } from '@/lib/domain/journey/party';
 
+import { serviceSettingsSchema } from '../../model/services';
 import { canReturn, canTake, hirePrice, liveFleets } from '../../planning/services/hire';
-import { serviceSettingsSchema } from '../../planning/services/settings';
 import { realData, withoutRealData } from '../../testing/real-data';
 import { FeedError } from '../feed-error';
 import { type GbfsDocuments, readGbfs } from './read-gbfs';

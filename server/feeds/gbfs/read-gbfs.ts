@@ -1,8 +1,15 @@
 import { MINUTE_MS } from '@/lib/domain/instant';
 
-import type { HireFleet, HireMode, HireStation, HireStock } from '../../planning/services/hire';
-import { type HireTariff, type TariffBand, configuredTariff } from '../../planning/services/hire-tariff';
-import type { HireScheme } from '../../planning/services/settings';
+import {
+  type HireFleet,
+  type HireMode,
+  type HireStation,
+  type HireStock,
+  type HireTariff,
+  type TariffBand,
+  configuredTariff,
+} from '../../model/hire';
+import type { HireScheme } from '../../model/services';
 import { parseDocument } from '../json-document';
 import {
   type Plan,

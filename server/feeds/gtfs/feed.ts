@@ -1,8 +1,8 @@
 import type { LatLon } from '@/lib/domain/geo';
 
-import type { Agency, Route } from '../../routing/transit/schedule';
-import type { Archive, ReadProgress } from '../archive';
+import type { Agency, Route } from '../../model/schedule';
 import type { ImportReport } from '../import-report';
+import type { Archive, ReadProgress } from '../zip/archive';
 
 // One feed's records while it is being read. Each `index` is the record's place in the schedule, and is NONE
 // until the feeds are merged, or for good if the record is left out.

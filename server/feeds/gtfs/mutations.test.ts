@@ -5,13 +5,13 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 
-import { priceRides } from '../../planning/fares/price-rides';
-import { buildTimetable } from '../../routing/transit/build-timetable';
+import { priceRides } from '../../fares/price-rides';
+import { rideDistanceM, ridePath } from '../../model/ride-path';
+import { buildTimetable } from '../../routing/transit/timetable/build-timetable';
 import { scratchFolder } from '../../testing/scratch-folder';
 import { gtfsOf } from '../../testing/timetable-text';
 import { FeedError } from '../feed-error';
 import { type GtfsSource, readGtfs } from './read-gtfs';
-import { rideDistanceM, ridePath } from './ride-path';
 
 const FILES = gtfsOf('1  A 10:00  B -  C 10:50\n2 [rail]  C 11:00  D 11:20-11:21  A 24:10', {
   places: { C: { lat: 55.6, lon: -3.1, station: 'Central' } },

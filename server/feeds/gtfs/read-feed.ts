@@ -2,11 +2,11 @@ import { FeedError } from '../feed-error';
 import { note, tally } from '../import-report';
 import { readAgencies } from './agencies';
 import { readCalendar } from './calendar';
+import { readShapes } from './calls/shapes';
+import { readStopTimes } from './calls/stop-times';
 import type { Feed, Reading } from './feed';
 import { readRoutes } from './routes';
-import { readShapes } from './shapes';
 import { placeAlongRuns } from './stop-positions';
-import { readStopTimes } from './stop-times';
 import { readStops } from './stops';
 import { readFrequencies, readTrips } from './trips';
 

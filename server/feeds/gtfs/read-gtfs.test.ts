@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { Allowed, CallRule, dateOfDay, dayOfDate, NONE, runsOn, type Schedule } from '../../routing/transit/schedule';
+import { Allowed, CallRule, dateOfDay, dayOfDate, NONE, runsOn, type Schedule } from '../../model/schedule';
 import { gtfsOf } from '../../testing/timetable-text';
 import { describeReport } from '../import-report';
 import type { GtfsOptions } from './feed';

@@ -1,18 +1,18 @@
-import type { Fares } from '../../planning/fares/fares';
-import type { FlexFeed } from '../../planning/services/drt-service';
-import type { Schedule, Transfer } from '../../routing/transit/schedule';
-import { type ArchiveSource, withArchive } from '../archive';
+import type { Fares } from '../../model/fares';
+import type { FlexFeed } from '../../model/flex';
+import type { Schedule, Transfer } from '../../model/schedule';
 import { FeedError } from '../feed-error';
 import { emptyReport, type ImportReport } from '../import-report';
-import { FaresBuilder } from './fares-builder';
+import { type ArchiveSource, withArchive } from '../zip/archive';
 import { sharedTimeZone } from './agencies';
+import { FaresBuilder } from './fares/builder';
+import { type FaresSource, hasFareFiles, readFares } from './fares/read-fares';
 import type { Feed, GtfsOptions, Reading } from './feed';
-import { readFlex } from './flex';
-import { mergeFeeds } from './merge-feeds';
-import { onDemandTables } from './on-demand';
-import { type FaresSource, hasFareFiles, readFares } from './read-fares';
+import { onDemandTables } from './flex/on-demand';
+import { readFlex } from './flex/read-flex';
+import { mergeFeeds } from './merge/merge-feeds';
+import { foldSameTrips } from './merge/same-trips';
 import { readFeed } from './read-feed';
-import { foldSameTrips } from './same-trips';
 import { ServiceDays } from './service-days';
 import { readTransfers } from './transfers';
 

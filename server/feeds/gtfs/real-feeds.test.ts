@@ -2,15 +2,15 @@ import { readdirSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import { ONE_ADULT } from '@/lib/domain/party';
+import { ONE_ADULT } from '@/lib/domain/journey/party';
 
-import { priceOnDemandRide, priceRides } from '../../planning/fares/price-rides';
-import { dayOfDate, runsOn } from '../../routing/transit/schedule';
+import { priceOnDemandRide, priceRides } from '../../fares/price-rides';
+import { rideDistanceM, ridePath } from '../../model/ride-path';
+import { dayOfDate, runsOn } from '../../model/schedule';
 import { firstRide } from '../../testing/priced-rides';
 import { realData, withoutRealData } from '../../testing/real-data';
-import { withArchive } from '../archive';
+import { withArchive } from '../zip/archive';
 import { type Gtfs, readGtfs } from './read-gtfs';
-import { rideDistanceM, ridePath } from './ride-path';
 
 /** Each feed's stop times, and a day on which it runs. */
 const FEEDS: Record<string, [number, string | null]> = {

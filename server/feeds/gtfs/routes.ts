@@ -1,4 +1,4 @@
-import { NONE } from '../../routing/transit/schedule';
+import { NONE } from '../../model/schedule';
 import { tally } from '../import-report';
 import type { FeedAgency, FeedRoute, Reading } from './feed';
 

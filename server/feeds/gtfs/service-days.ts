@@ -1,4 +1,4 @@
-import { type Services, spanOf, weekdayBit } from '../../routing/transit/schedule';
+import { type Services, spanOf, weekdayBit } from '../../model/schedule';
 import { FeedError } from '../feed-error';
 import type { Feed, FeedService } from './feed';
 

@@ -1,4 +1,4 @@
-import { Allowed, NONE } from '../../routing/transit/schedule';
+import { Allowed, NONE } from '../../model/schedule';
 import { note, tally } from '../import-report';
 import type { FeedStop, Reading } from './feed';
 import { mendPositions } from './stop-positions';

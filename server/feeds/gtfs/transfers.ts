@@ -1,6 +1,6 @@
-import { append } from '../../routing/transit/groups';
-import { NONE, type Transfer } from '../../routing/transit/schedule';
-import type { Column } from '../column';
+import { append } from '../../model/groups';
+import { NONE, type Transfer } from '../../model/schedule';
+import type { Column } from '../csv/column';
 import { note, tally } from '../import-report';
 import type { Feed, Reading } from './feed';
 

@@ -1,4 +1,4 @@
-import { Allowed, NONE } from '../../routing/transit/schedule';
+import { Allowed, NONE } from '../../model/schedule';
 import type { FeedRoute, FeedService, FeedTrip, Reading } from './feed';
 
 const MAX_TRIPS = 5_000_000;

@@ -1,8 +1,8 @@
-import { BRIDGES } from '@/lib/domain/region-bridges';
-import { LAND } from '@/lib/domain/region-land';
+import { BRIDGES } from '@/lib/domain/region/bridges';
+import { LAND } from '@/lib/domain/region/land';
 
-import type { Crossing, Geography, Town } from '../../routing/streets/land/geography';
-import { STREET_MODES, type StreetMode } from '../../routing/streets/street-route';
+import type { Crossing, Geography, Town } from '../../model/streets/geography';
+import { STREET_MODES, type StreetMode } from '../../model/streets/street-mode';
 
 /** Who may use each of the region's long bridges. The rest carry trains. */
 const BRIDGE_USERS: Record<string, readonly StreetMode[]> = {

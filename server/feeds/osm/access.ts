@@ -1,5 +1,5 @@
-import { Obstacle } from '../../routing/streets/graph/street-ways';
-import { STREET_MODES, type StreetMode } from '../../routing/streets/street-route';
+import { STREET_MODES, type StreetMode } from '../../model/streets/street-mode';
+import { Obstacle } from '../../model/streets/street-ways';
 import type { Tags } from './pbf-blocks';
 
 /** `ends`: only to reach somewhere along it. */

@@ -1,4 +1,4 @@
-import { NONE } from '../../routing/streets/graph/street-graph';
+import { NONE } from '../../model/schedule';
 
 /** OSM's ids pass 2³², so both halves are mixed in. */
 export function hashOfId(id: number): number {

@@ -1,4 +1,4 @@
-import type { Place, PlaceKind } from '@/lib/domain/place';
+import type { Place, PlaceKind } from '@/lib/domain/places/place';
 
 import type { Tags } from './pbf-blocks';
 

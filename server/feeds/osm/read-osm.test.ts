@@ -8,7 +8,7 @@ import { scratchFolder } from '../../testing/scratch-folder';
 import { StreetMap } from '../../testing/street-map';
 import { FeedError } from '../feed-error';
 import { describeReport } from '../import-report';
-import { readOsm } from './read-osm';
+import { readStreets } from '../../network/read-streets';
 
 const STREET = 'highway=residential';
 const BLOCK = new StreetMap(
@@ -27,9 +27,9 @@ function fileOf(bytes: string | Uint8Array): string {
   return join(scratchFolder({ 'streets.pbf': bytes }), 'streets.pbf');
 }
 
-describe('readOsm', () => {
+describe('readStreets', () => {
   it('names streets, suburbs and landmarks, but not cafés', async () => {
-    const { places, report } = await readOsm(BLOCK.file());
+    const { places, report } = await readStreets(BLOCK.file());
     expect(places.map(({ name, kind }) => `${name}: ${kind}`).sort()).toEqual([
       'Back Row: street',
       'Borders General Hospital: landmark',
@@ -43,8 +43,8 @@ describe('readOsm', () => {
 
   it('reads the same streets whatever the order of the elements, and with some twice', async () => {
     const jumbled = BLOCK.file([...BLOCK.elements.toReversed(), ...BLOCK.elements]);
-    expect((await readOsm(jumbled, { clip: () => true })).graph.modes.walk.edges.lengthM.toSorted()).toEqual(
-      (await readOsm(BLOCK.file())).graph.modes.walk.edges.lengthM.toSorted(),
+    expect((await readStreets(jumbled, { clip: () => true })).graph.modes.walk.edges.lengthM.toSorted()).toEqual(
+      (await readStreets(BLOCK.file())).graph.modes.walk.edges.lengthM.toSorted(),
     );
   });
 
@@ -55,10 +55,10 @@ describe('readOsm', () => {
 
   it('clips streets and places to the coverage area', async () => {
     const clip = (lat: number) => lat < BLOCK.points.A.lat - 0.0001;
-    const { graph, places } = await readOsm(BLOCK.file(), { clip });
+    const { graph, places } = await readStreets(BLOCK.file(), { clip });
     expect(Math.round(graph.modes.walk.edges.lengthM[0])).toBe(400);
     expect(places.map(({ name }) => name)).not.toContain('Darnick');
-    await expect(readOsm(BLOCK.file(), { clip: () => false })).rejects.toThrow('no streets in the coverage area');
+    await expect(readStreets(BLOCK.file(), { clip: () => false })).rejects.toThrow('no streets in the coverage area');
   });
 
   it('snaps past a stray path and a one-way trap to the connected streets', async () => {
@@ -90,19 +90,19 @@ describe('readOsm', () => {
     ['<!doctype html><title>Not found</title>', 'it is not an OpenStreetMap PBF file'],
     ['<?xml version="1.0"?><osm/>', 'convert XML'],
   ])('refuses %j', async (content, cause) => {
-    await expect(readOsm(fileOf(content))).rejects.toThrow(cause);
+    await expect(readStreets(fileOf(content))).rejects.toThrow(cause);
   });
 
   it('names a file that is missing or cut short', async () => {
-    await expect(readOsm(join(scratchFolder(), 'gone.pbf'))).rejects.toThrow('gone.pbf: there is no such file');
-    await expect(readOsm(fileOf(readFileSync(BLOCK.file()).subarray(0, -9)))).rejects.toThrow('cut off');
+    await expect(readStreets(join(scratchFolder(), 'gone.pbf'))).rejects.toThrow('gone.pbf: there is no such file');
+    await expect(readStreets(fileOf(readFileSync(BLOCK.file()).subarray(0, -9)))).rejects.toThrow('cut off');
   });
 
   it('either reads a damaged file or refuses it by name', async () => {
     const bytes = readFileSync(BLOCK.file());
     await fc.assert(
       fc.asyncProperty(fc.nat(bytes.length - 1), fc.nat(255), async (at, byte) => {
-        const outcome = await readOsm(fileOf(bytes.with(at, byte))).catch((error) => error);
+        const outcome = await readStreets(fileOf(bytes.with(at, byte))).catch((error) => error);
         expect(outcome instanceof FeedError || 'graph' in outcome).toBe(true);
       }),
       { seed: 4, numRuns: 150 },

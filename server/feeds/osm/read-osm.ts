@@ -1,28 +1,26 @@
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 
-import type { Place } from '@/lib/domain/place';
+import type { Place } from '@/lib/domain/places/place';
 
-import { buildStreetGraph } from '../../routing/streets/graph/build-graph';
-import { E7, NONE, type StreetGraph } from '../../routing/streets/graph/street-graph';
-import type { StreetWays } from '../../routing/streets/graph/street-ways';
-import { STREET_MODES } from '../../routing/streets/street-route';
-import type { ReadProgress } from '../archive';
+import { NONE } from '../../model/schedule';
+import { E7, type StreetWays } from '../../model/streets/street-ways';
 import { FeedError, unreadable } from '../feed-error';
 import { type ImportReport, emptyReport, tally } from '../import-report';
+import type { ReadProgress } from '../zip/archive';
 import { obstaclesAt } from './access';
 import { visitElements } from './pbf-blocks';
 import { placeOf } from './place-kinds';
 import { type Clip, type Survey, surveyWays } from './survey';
 
-interface OsmOptions {
+export interface OsmOptions {
   /** The coverage area. Streets are cut at its edge. */
   clip?: Clip;
   onProgress?: (progress: ReadProgress) => void;
 }
 
 export interface Osm {
-  graph: StreetGraph;
+  ways: StreetWays;
   places: Place[];
   report: ImportReport;
 }
@@ -129,7 +127,7 @@ function placesOfWays({ places }: Survey, { latE7, lonE7, found }: Nodes): Place
   return [...distinct.values()];
 }
 
-async function readStreets(path: string, options: OsmOptions): Promise<{ ways: StreetWays; places: Place[] }> {
+async function readWays(path: string, options: OsmOptions): Promise<{ ways: StreetWays; places: Place[] }> {
   const { size } = await stat(path).catch((error: unknown) => Promise.reject(unreadable(path, error)));
   const progress = (share: number): void =>
     options.onProgress?.({ file: basename(path), bytesRead: Math.round(share * size), totalBytes: size });
@@ -143,19 +141,13 @@ async function readStreets(path: string, options: OsmOptions): Promise<{ ways: S
 
 /** The streets and named places of an OpenStreetMap PBF extract. A broken or empty one throws a `FeedError`. */
 export async function readOsm(path: string, options: OsmOptions = {}): Promise<Osm> {
-  const { ways, places } = await readStreets(path, options);
+  const { ways, places } = await readWays(path, options);
   if (ways.rulesOfWay.length === 0) {
     throw new FeedError(path, null, `it has no streets${options.clip ? ' in the coverage area' : ''}`);
   }
-  const graph = buildStreetGraph(ways);
 
   const report = emptyReport();
   const file = basename(path);
-  for (const mode of STREET_MODES) {
-    const { edges, component } = graph.modes[mode];
-    const metres = component.reduce((sum, id, edge) => sum + (id > 0 ? edges.lengthM[edge] : 0), 0);
-    tally(report.read, file, `kilometres of connected streets to ${mode} on`, Math.round(metres / 1000));
-  }
   tally(
     report.read,
     file,
@@ -163,5 +155,5 @@ export async function readOsm(path: string, options: OsmOptions = {}): Promise<O
     ways.restrictions.filter(({ mode }) => mode === 'drive').length,
   );
   tally(report.read, file, 'named streets and places', places.length);
-  return { graph, places, report };
+  return { ways, places, report };
 }

@@ -1,4 +1,4 @@
-import type { StreetMode } from '../../routing/streets/street-route';
+import type { StreetMode } from '../../model/streets/street-mode';
 import type { OsmRelation } from './pbf-blocks';
 
 /** A turn restriction, by OSM's ids. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { STREET_MODES } from '../../routing/streets/street-route';
+import { STREET_MODES } from '../../model/streets/street-mode';
 import { StreetMap } from '../../testing/street-map';
 
 const STREET = 'highway=residential';

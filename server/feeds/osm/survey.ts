@@ -1,4 +1,4 @@
-import type { WayRules } from '../../routing/streets/graph/street-ways';
+import type { WayRules } from '../../model/streets/street-ways';
 import { IdIndex, hashOfId } from './id-index';
 import { type OsmWay, visitElements } from './pbf-blocks';
 import { type Unplaced, placeOf } from './place-kinds';

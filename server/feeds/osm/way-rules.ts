@@ -1,5 +1,5 @@
-import { Trait, type WayRules } from '../../routing/streets/graph/street-ways';
-import { TOP_KMH, WALK_KMH } from '../../routing/streets/speeds';
+import { TOP_KMH, WALK_KMH } from '../../model/streets/speeds';
+import { Trait, type WayRules } from '../../model/streets/street-ways';
 import { accessFor } from './access';
 import type { Tags } from './pbf-blocks';
 

@@ -1,10 +1,10 @@
-import type { LegPrice } from '@/lib/domain/journey';
-import { co2Grams } from '@/lib/domain/journey-totals';
+import type { LegPrice } from '@/lib/domain/journey/journey';
+import { co2Grams } from '@/lib/domain/journey/totals';
 import { hasPickup } from '@/lib/domain/mode';
 
-import { rideDistanceM } from '../../feeds/gtfs/ride-path';
+import { priceRides } from '../../fares/price-rides';
+import { rideDistanceM } from '../../model/ride-path';
 import type { JourneyRide, Ride } from '../../routing/transit/request';
-import { priceRides } from '../fares/price-rides';
 import { NEEDS, type StopLink } from '../links/stop-link';
 import { type Passage, passagePence, vehicleOf, walkSecOf } from '../passages/passage';
 import type { Search } from '../search';

@@ -1,5 +1,5 @@
+import { isTrain, type Schedule } from '../../model/schedule';
 import type { Ride } from '../../routing/transit/request';
-import { isTrain, type Schedule } from '../../routing/transit/schedule';
 
 // To a traveller, two rides are the same way of going if they share either their line or their course.
 

@@ -1,4 +1,4 @@
-import { partySize } from '@/lib/domain/party';
+import { partySize } from '@/lib/domain/journey/party';
 
 import type { JourneyRide } from '../../routing/transit/request';
 import { isShortWalk, NEEDS, type StopLink } from '../links/stop-link';

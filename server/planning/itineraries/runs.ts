@@ -1,6 +1,6 @@
-import type { LiveRuns } from '../../routing/transit/live';
+import type { LiveRuns } from '../../model/live';
+import { Allowed } from '../../model/schedule';
 import type { JourneyRide, Ride } from '../../routing/transit/request';
-import { Allowed } from '../../routing/transit/schedule';
 import { NEEDS } from '../links/stop-link';
 import type { OpenNetwork } from '../network';
 import type { Search } from '../search';

@@ -1,4 +1,4 @@
-import { rideDistanceM } from '../../feeds/gtfs/ride-path';
+import { rideDistanceM } from '../../model/ride-path';
 import type { Search } from '../search';
 import { HOUR_SEC, MINUTE_SEC } from '../time';
 import { isPlain, type Itinerary, reachSec } from './itinerary';

@@ -1,5 +1,5 @@
+import { pricingFor } from '../../fares/search/search-pricing';
 import type { Link, RangeRequest, RideFilter, TransitRequest } from '../../routing/transit/request';
-import { pricingFor } from '../fares/search-pricing';
 import { NEEDS, type StopLink } from '../links/stop-link';
 import type { Search } from '../search';
 import { firstOpen, HOUR_SEC, lastOpen, LOOK_AHEAD_SEC, WINDOW_SEC } from '../time';

@@ -1,4 +1,4 @@
-import { isTrain, NONE, type Route } from '../../routing/transit/schedule';
+import { isTrain, NONE, type Route } from '../../model/schedule';
 import { SHORT_WALK_M } from '../passages/passage';
 import type { Search } from '../search';
 import type { End } from '../stop-index';

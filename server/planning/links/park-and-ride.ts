@@ -1,10 +1,10 @@
 import { distanceM } from '@/lib/domain/geo';
 
-import { walkLimit } from '../../routing/streets/speeds';
+import type { ParkAndRideSite } from '../../model/services';
+import { walkLimit } from '../../routing/streets/footpaths';
 import { drive } from '../passages/own-means';
 import { hopOf, passageOf, unlessThere } from '../passages/passage';
 import type { Search } from '../search';
-import type { ParkAndRideSite } from '../services/settings';
 import type { End } from '../stop-index';
 import { isInReach, type Reach } from './hubs';
 import { type StopLink, stopLink } from './stop-link';

@@ -1,4 +1,4 @@
-import { walkLimit } from '../../routing/streets/speeds';
+import { walkLimit } from '../../routing/streets/footpaths';
 import type { TravelLimit } from '../../routing/streets/street-route';
 import type { SiteTrip } from '../../routing/streets/street-router';
 import { LONGEST_WALK_SEC } from '../passages/own-means';

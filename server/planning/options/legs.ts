@@ -1,11 +1,11 @@
-import type { Leg, LegPrice, LegStop } from '@/lib/domain/journey';
+import type { Leg, LegPrice, LegStop } from '@/lib/domain/journey/journey';
+import { delayMinutes } from '@/lib/domain/journey/realtime';
 import type { Mode } from '@/lib/domain/mode';
-import type { NamedPoint } from '@/lib/domain/place';
-import { delayMinutes } from '@/lib/domain/realtime';
+import type { NamedPoint } from '@/lib/domain/places/place';
 
-import { rideDistanceM } from '../../feeds/gtfs/ride-path';
+import { rideDistanceM } from '../../model/ride-path';
+import { Allowed, dateOfDay, NONE } from '../../model/schedule';
 import type { JourneyRide, Ride } from '../../routing/transit/request';
-import { Allowed, dateOfDay, NONE } from '../../routing/transit/schedule';
 import type { OpenNetwork } from '../network';
 import { type Hop, STREET_MODE } from '../passages/passage';
 import type { Search } from '../search';

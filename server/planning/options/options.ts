@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 
-import type { CouncilArea } from '@/lib/domain/council-area';
 import { distanceM } from '@/lib/domain/geo';
 import { MINUTE_MS } from '@/lib/domain/instant';
-import type { Leg, UnsignedOption } from '@/lib/domain/journey';
-import { co2Grams, countChanges, totalPricePence } from '@/lib/domain/journey-totals';
+import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
+import { co2Grams, countChanges, totalPricePence } from '@/lib/domain/journey/totals';
+import type { CouncilArea } from '@/lib/domain/region/council-area';
 
 import type { JourneyRide } from '../../routing/transit/request';
 import type { Itinerary } from '../itineraries/itinerary';

@@ -1,9 +1,9 @@
 import polyline from '@mapbox/polyline';
 
-import type { CouncilArea } from '@/lib/domain/council-area';
-import type { Leg } from '@/lib/domain/journey';
+import type { Leg } from '@/lib/domain/journey/journey';
+import type { CouncilArea } from '@/lib/domain/region/council-area';
 
-import { ridePath } from '../../feeds/gtfs/ride-path';
+import { ridePath } from '../../model/ride-path';
 import type { PathPoint } from '../../routing/streets/street-route';
 import type { Ride } from '../../routing/transit/request';
 import { type Hop, STREET_MODE } from '../passages/passage';

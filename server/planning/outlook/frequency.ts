@@ -1,6 +1,6 @@
-import type { Leg, UnsignedOption } from '@/lib/domain/journey';
+import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
 
-import { serviceDayStart } from '../../routing/transit/service-day';
+import { serviceDayStart } from '../../model/service-day';
 import { runsLike } from '../itineraries/runs';
 import type { OpenNetwork } from '../network';
 import { HOUR_SEC, MINUTE_SEC } from '../time';

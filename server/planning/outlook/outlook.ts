@@ -1,4 +1,4 @@
-import type { Outlook, OutlookRequest } from '@/lib/domain/outlook';
+import type { Outlook, OutlookRequest } from '@/lib/domain/journey/outlook';
 
 import type { PlanningContext } from '../context';
 import type { OpenNetwork } from '../network';

@@ -1,9 +1,9 @@
 import type { LatLon } from '@/lib/domain/geo';
-import type { Leg, UnsignedOption } from '@/lib/domain/journey';
+import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
 import { isTimetabled, type Mode } from '@/lib/domain/mode';
 
-import { knownDelay, runKey } from '../../routing/transit/live';
-import { serviceDayAt, serviceDayStart } from '../../routing/transit/service-day';
+import { knownDelay, runKey } from '../../model/live';
+import { serviceDayAt, serviceDayStart, SMALL_HOURS_SEC } from '../../model/service-day';
 import type { PlanningContext } from '../context';
 import { MOST_VEHICLES } from '../itineraries/combinations';
 import { LONGEST_WAIT_SEC } from '../itineraries/sense';
@@ -15,7 +15,7 @@ import type { PassageMode } from '../passages/passage';
 import { PASSAGES } from '../passages/passages';
 import { Search } from '../search';
 import type { End } from '../stop-index';
-import { downToMinute, HOUR_SEC, MINUTE_SEC, secondsOf, SMALL_HOURS_SEC, upToMinute } from '../time';
+import { downToMinute, HOUR_SEC, MINUTE_SEC, secondsOf, upToMinute } from '../time';
 
 /** The further searches behind an outlook. Journeys share their ends and stops, so each walk is found once. */
 export class Prospects {

@@ -1,9 +1,9 @@
-import type { LegPrice } from '@/lib/domain/journey';
-import type { Party } from '@/lib/domain/party';
-import type { NamedPoint } from '@/lib/domain/place';
+import type { LegPrice } from '@/lib/domain/journey/journey';
+import type { Party } from '@/lib/domain/journey/party';
+import type { NamedPoint } from '@/lib/domain/places/place';
 
-import { append } from '../../routing/transit/groups';
-import { priceOnDemandRide } from '../fares/price-rides';
+import { priceOnDemandRide } from '../../fares/price-rides';
+import { append } from '../../model/groups';
 import type { OpenNetwork } from '../network';
 import type { Search } from '../search';
 import type { DrtWindow } from '../services/drt';

@@ -1,19 +1,12 @@
 import { distanceM } from '@/lib/domain/geo';
-import type { LegPrice } from '@/lib/domain/journey';
-import type { Party } from '@/lib/domain/party';
-import type { NamedPoint } from '@/lib/domain/place';
+import type { LegPrice } from '@/lib/domain/journey/journey';
+import type { Party } from '@/lib/domain/journey/party';
+import type { NamedPoint } from '@/lib/domain/places/place';
 
+import type { MeteredTrip } from '../../fares/price-lines';
+import type { HireFleet, HireStation } from '../../model/hire';
 import type { Search } from '../search';
-import {
-  canReturn,
-  canTake,
-  HANDOVER_SEC,
-  type HireFleet,
-  hirePrice,
-  type HireStation,
-  liveFleets,
-} from '../services/hire';
-import type { MeteredTrip } from '../services/metered-price';
+import { canReturn, canTake, HANDOVER_SEC, hirePrice, liveFleets } from '../services/hire';
 import { MINUTE_SEC } from '../time';
 import { handiest, type Reached } from './nearby';
 import { afterNotice } from './notice';

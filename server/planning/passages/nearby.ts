@@ -1,5 +1,5 @@
 import { distanceM, type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
-import type { NamedPoint } from '@/lib/domain/place';
+import type { NamedPoint } from '@/lib/domain/places/place';
 
 import type { Search } from '../search';
 import type { End } from '../stop-index';

@@ -1,7 +1,7 @@
 import { distanceM } from '@/lib/domain/geo';
-import type { NamedPoint } from '@/lib/domain/place';
+import type { NamedPoint } from '@/lib/domain/places/place';
 
-import { secondsAt, TOP_KMH } from '../../routing/streets/speeds';
+import { secondsAt, TOP_KMH } from '../../model/streets/speeds';
 import type { Search } from '../search';
 import { carPrice, canDrive } from '../services/own-car';
 import { HOUR_SEC, MINUTE_SEC } from '../time';

@@ -1,9 +1,9 @@
-import type { Leg, LegPrice } from '@/lib/domain/journey';
+import type { Leg, LegPrice } from '@/lib/domain/journey/journey';
 import type { Mode } from '@/lib/domain/mode';
-import type { NamedPoint } from '@/lib/domain/place';
+import type { NamedPoint } from '@/lib/domain/places/place';
 
+import type { StreetMode } from '../../model/streets/street-mode';
 import { LONGEST_CHANGE_WALK_M } from '../../routing/streets/footpaths';
-import type { StreetMode } from '../../routing/streets/street-route';
 import type { Search } from '../search';
 import { type Span, upToMinute } from '../time';
 

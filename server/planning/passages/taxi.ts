@@ -1,7 +1,7 @@
-import type { LegPrice } from '@/lib/domain/journey';
+import type { LegPrice } from '@/lib/domain/journey/journey';
 
+import type { TaxiOperator } from '../../model/services';
 import type { Search } from '../search';
-import type { TaxiOperator } from '../services/settings';
 import { taxiPrice, taxisFor } from '../services/taxi';
 import { MINUTE_SEC } from '../time';
 import { afterNotice } from './notice';

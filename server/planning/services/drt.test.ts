@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { HOUR_MS } from '@/lib/domain/instant';
-import { ONE_ADULT } from '@/lib/domain/party';
+import { ONE_ADULT } from '@/lib/domain/journey/party';
 
+import { priceOnDemandRide } from '../../fares/price-rides';
 import { readGtfs } from '../../feeds/gtfs/read-gtfs';
 import { realData, withoutRealData } from '../../testing/real-data';
-import { priceOnDemandRide } from '../fares/price-rides';
 import { Drt } from './drt';
 
 const square = (half: number) =>

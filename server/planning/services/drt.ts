@@ -1,11 +1,11 @@
 import { type LatLon, METRES_PER_DEGREE, distanceM } from '@/lib/domain/geo';
 import { MINUTE_MS } from '@/lib/domain/instant';
-import { Outline } from '@/lib/domain/region-outline';
+import { Outline } from '@/lib/domain/region/outline';
 
-import { append } from '../../routing/transit/groups';
-import { type Schedule, runsOn } from '../../routing/transit/schedule';
-import { DAY_SEC, serviceDayAt, serviceDayStart } from '../../routing/transit/service-day';
-import type { BookingRule, DrtCall, DrtPlace, DrtStop, DrtTrip, FlexFeed } from './drt-service';
+import type { BookingRule, DrtCall, DrtPlace, DrtStop, DrtTrip, FlexFeed } from '../../model/flex';
+import { append } from '../../model/groups';
+import { type Schedule, runsOn } from '../../model/schedule';
+import { DAY_SEC, serviceDayAt, serviceDayStart } from '../../model/service-day';
 import { PICKUP_NOTICE_MS } from './pickup';
 
 /** When one trip can pick up, on one service day. Instants are epoch milliseconds. */

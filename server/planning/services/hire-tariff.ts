@@ -1,36 +1,7 @@
-import type { PriceLine } from '@/lib/domain/journey';
+import type { PriceLine } from '@/lib/domain/journey/journey';
 
-import { priceLine } from './metered-price';
-import type { HireScheme } from './settings';
-
-/** A GBFS pricing segment: `ratePence` for each `interval` begun between `start` and `end`, or once if it is 0. */
-export interface TariffBand {
-  start: number;
-  end: number | null;
-  interval: number;
-  ratePence: number;
-}
-
-export interface HireTariff {
-  name: string | null;
-  basePence: number;
-  /** In minutes. */
-  byTime: TariffBand[];
-  /** In kilometres. */
-  byDistance: TariffBand[];
-}
-
-const QUARTER_HOUR_MIN = 15;
-
-export function configuredTariff(tariff: NonNullable<HireScheme['tariff']>): HireTariff {
-  const every = (interval: number, ratePence: number): TariffBand => ({ start: 0, end: null, interval, ratePence });
-  return {
-    name: null,
-    basePence: tariff.basePence,
-    byTime: [every(1, tariff.perMinutePence), every(QUARTER_HOUR_MIN, tariff.perHourPence / 4)],
-    byDistance: [every(1, tariff.perKmPence)],
-  };
-}
+import { priceLine } from '../../fares/price-lines';
+import { type HireTariff, QUARTER_HOUR_MIN, type TariffBand } from '../../model/hire';
 
 function chargesIn({ start, end, interval }: TariffBand, used: number): number {
   const inBand = Math.min(used, end ?? Infinity) - start;

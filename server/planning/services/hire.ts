@@ -1,42 +1,17 @@
-import type { LatLon } from '@/lib/domain/geo';
-import type { LegPrice, PriceLine } from '@/lib/domain/journey';
-import { type Party, partySize } from '@/lib/domain/party';
+import type { LegPrice, PriceLine } from '@/lib/domain/journey/journey';
+import { type Party, partySize } from '@/lib/domain/journey/party';
 
-import { type HireTariff, tariffLines } from './hire-tariff';
-import { type MeteredTrip, estimatedPrice, kilometres, priceLine, sumPence, unknownPrice } from './metered-price';
+import {
+  type MeteredTrip,
+  estimatedPrice,
+  kilometres,
+  priceLine,
+  sumPence,
+  unknownPrice,
+} from '../../fares/price-lines';
+import type { HireData, HireFleet, HireMode, HireStation, HireStock, HireTariff } from '../../model/hire';
+import { tariffLines } from './hire-tariff';
 import { canDrive } from './own-car';
-import type { HireScheme } from './settings';
-
-export type HireMode = HireScheme['mode'];
-
-/** The vehicles of one type that can be taken from a station now. */
-export interface HireStock {
-  count: number;
-  seats: number;
-  /** Null when no price in pounds is known. */
-  tariff: HireTariff | null;
-}
-
-export interface HireStation extends LatLon {
-  id: string;
-  name: string;
-  /** Empty at a station that is not renting. */
-  stock: HireStock[];
-  /** Empty docks: 0 at a station that is not taking returns, and null at a bay that always has room. */
-  docks: number | null;
-}
-
-/** One scheme as its feed last described it. */
-export interface HireFleet {
-  operator: { id: string; name: string; phone: string | null };
-  mode: HireMode;
-  minimumMinutes: number;
-  /** Epoch milliseconds, after which the counts can't be trusted. */
-  staleAt: number;
-  stations: HireStation[];
-}
-
-export type HireData = readonly HireFleet[];
 
 /** Unlocking and locking together. It is part of the leg's time, and of the time that is charged for. */
 export const HANDOVER_SEC: Record<HireMode, number> = { bike_hire: 120, car_club: 300 };

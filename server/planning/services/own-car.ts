@@ -1,8 +1,8 @@
-import type { LegPrice } from '@/lib/domain/journey';
-import { type Party, partySize } from '@/lib/domain/party';
+import type { LegPrice } from '@/lib/domain/journey/journey';
+import { type Party, partySize } from '@/lib/domain/journey/party';
 
-import { type MeteredTrip, estimatedPrice, kilometres, priceLine } from './metered-price';
-import type { OwnCar } from './settings';
+import { type MeteredTrip, estimatedPrice, kilometres, priceLine } from '../../fares/price-lines';
+import type { OwnCar } from '../../model/services';
 
 /** The party has a seat each, and someone old enough to drive. */
 export function canDrive(car: Pick<OwnCar, 'seats'>, party: Party): boolean {

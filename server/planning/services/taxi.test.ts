@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { ONE_ADULT } from '@/lib/domain/party';
+import { ONE_ADULT } from '@/lib/domain/journey/party';
 
+import { serviceSettingsSchema } from '../../model/services';
 import { carPrice, canDrive } from './own-car';
-import { serviceSettingsSchema } from './settings';
 import { taxiPrice, taxisFor } from './taxi';
 
 const [EDINBURGH, FIFE, BORDERS] = ['S12000036', 'S12000047', 'S12000026'] as const;

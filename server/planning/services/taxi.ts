@@ -1,12 +1,19 @@
 import { tzOffset } from '@date-fns/tz';
 
-import type { AreaCode } from '@/lib/domain/council-area';
 import { DAY_MS, MINUTE_MS } from '@/lib/domain/instant';
-import type { LegPrice } from '@/lib/domain/journey';
-import { type Party, partySize } from '@/lib/domain/party';
+import type { LegPrice } from '@/lib/domain/journey/journey';
+import { type Party, partySize } from '@/lib/domain/journey/party';
+import type { AreaCode } from '@/lib/domain/region/council-area';
 
-import { type MeteredTrip, estimatedPrice, kilometres, priceLine, sumPence, unknownPrice } from './metered-price';
-import type { TaxiOperator, TaxiTariff } from './settings';
+import {
+  type MeteredTrip,
+  estimatedPrice,
+  kilometres,
+  priceLine,
+  sumPence,
+  unknownPrice,
+} from '../../fares/price-lines';
+import type { TaxiOperator, TaxiTariff } from '../../model/services';
 
 interface TaxiRequest {
   /** Null outside the region. */

@@ -1,4 +1,4 @@
-import { runKey } from '../../routing/transit/live';
+import { runKey } from '../../model/live';
 import { otherDepartures } from '../itineraries/departures';
 import type { Itinerary } from '../itineraries/itinerary';
 import type { Search } from '../search';

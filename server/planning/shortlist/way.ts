@@ -1,4 +1,4 @@
-import { partySize } from '@/lib/domain/party';
+import { partySize } from '@/lib/domain/journey/party';
 
 import { durationSec, isInWindow, type Itinerary, reachSec } from '../itineraries/itinerary';
 import { NEEDS } from '../links/stop-link';

@@ -1,5 +1,6 @@
+import { secondsAt, WALK_KMH } from '../../model/streets/speeds';
 import type { Sites } from './sites';
-import { walkLimit } from './speeds';
+import type { TravelLimit } from './street-route';
 import type { SiteTrip, StreetRouter } from './street-router';
 
 /** A stop's walks are `first[stop]` up to `first[stop + 1]`. `StreetRouter.route` draws any of them. */
@@ -11,6 +12,13 @@ export interface StopFootpaths {
 }
 
 export const LONGEST_CHANGE_WALK_M = 800;
+
+/** Steps and crossings make a walk slower than its length suggests. */
+const SLOW_WALK_FACTOR = 1.25;
+
+export function walkLimit(maxDistanceM: number): TravelLimit {
+  return { maxSeconds: Math.ceil(secondsAt(WALK_KMH, maxDistanceM) * SLOW_WALK_FACTOR), maxDistanceM };
+}
 
 /** The walks between stops that are close enough to change between, nearest first. */
 export function buildFootpaths(router: StreetRouter, stops: Sites): StopFootpaths {

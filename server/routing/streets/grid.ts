@@ -1,9 +1,4 @@
-export interface Box {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
+import type { Box } from '../../model/streets/geography';
 
 /**
  * A uniform grid over boxes. A cell's items are `items[first[cell]]` up to `items[first[cell + 1]]`, and cells run

@@ -1,25 +1,26 @@
 import { distanceM } from '@/lib/domain/geo';
 
+import { WALK_KMH, secondsAt } from '../../model/streets/speeds';
+import type { StreetMode } from '../../model/streets/street-mode';
+import { Trait } from '../../model/streets/street-ways';
 import { AStar } from './graph/a-star';
+import { Dijkstra } from './graph/dijkstra';
 import { rampBetween, rampsOff, rampsOn } from './graph/ramps';
 import type { Snap } from './graph/snap';
 import { COST_PER_SECOND, type Geometry, type ModeGraph, UNREACHED } from './graph/street-graph';
-import { Trait } from './graph/street-ways';
-import { Sweep } from './graph/sweep';
 import { trailPath } from './graph/trail-path';
-import { WALK_KMH, secondsAt } from './speeds';
-import { ROADSIDE_M, type Spot } from './spot';
-import type { StepFree, StreetMode, StreetRoute, Travel } from './street-route';
+import { ROADSIDE_M, type SnappedPoint } from './snapped-point';
+import type { StepFree, StreetRoute, Travel } from './street-route';
 
-/** Two spots on streets that join up. */
+/** Two points on streets that join up. */
 export interface Ends {
-  from: Spot;
-  to: Spot;
+  from: SnappedPoint;
+  to: SnappedPoint;
   start: Snap;
   end: Snap;
 }
 
-/** The gaps between the spots and their streets are covered on foot, whatever the mode. */
+/** The gaps between the points and their streets are covered on foot, whatever the mode. */
 function gapSeconds({ start, end }: Ends): number {
   return secondsAt(WALK_KMH, start.gapM + end.gapM);
 }
@@ -36,7 +37,7 @@ function costLimit(ends: Ends, maxSeconds: number): number {
   return Math.min(UNREACHED - 1, Math.ceil((maxSeconds + 0.5 - gapSeconds(ends)) * COST_PER_SECOND) - 1);
 }
 
-/** Two spots that are nearer each other than the street have nothing between them to go round. */
+/** Two points that are nearer each other than the street have nothing between them to go round. */
 function shortcut({ from, to, start, end }: Ends): StreetRoute | null {
   const clearM = Math.max(start.gapM, end.gapM);
   if (Math.abs(from.lat - to.lat) * 1e5 > clearM) return null;
@@ -57,7 +58,7 @@ function shortcut({ from, to, start, end }: Ends): StreetRoute | null {
 /** One mode's searches over loaded streets. */
 export class ModeRouter {
   private readonly aStar: AStar;
-  private readonly sweep: Sweep;
+  private readonly dijkstra: Dijkstra;
 
   constructor(
     private readonly mode: StreetMode,
@@ -65,11 +66,11 @@ export class ModeRouter {
     private readonly geometry: Geometry,
   ) {
     this.aStar = new AStar(graph);
-    this.sweep = new Sweep(graph);
+    this.dijkstra = new Dijkstra(graph);
   }
 
   /** Null unless the loaded streets join the two. */
-  endsOf(from: Spot, to: Spot): Ends | null {
+  endsOf(from: SnappedPoint, to: SnappedPoint): Ends | null {
     const start = from.snap(this.mode);
     const end = start && to.snap(this.mode);
     const { component } = this.graph;
@@ -97,12 +98,12 @@ export class ModeRouter {
     };
   }
 
-  /** One search for many pairs that all leave the same spot, or else all arrive at it. It stops when all are settled. */
+  /** One search for many pairs that all leave the same point, or else all arrive at it. It stops when all are settled. */
   travelsOf(pairs: readonly Ends[], leaving: boolean, maxSeconds: number): (Travel | null)[] {
     if (pairs.length === 0) return [];
-    const { graph, sweep } = this;
-    if (leaving) sweep.start(rampsOn(graph, pairs[0].start), 'forward');
-    else sweep.start(rampsOff(graph, pairs[0].end), 'backward');
+    const { graph, dijkstra } = this;
+    if (leaving) dijkstra.start(rampsOn(graph, pairs[0].start), 'forward');
+    else dijkstra.start(rampsOff(graph, pairs[0].end), 'backward');
     return pairs.map((ends) => {
       const straight = shortcut(ends);
       if (straight) return straight;
@@ -111,10 +112,10 @@ export class ModeRouter {
       let cost = direct ? direct.cost : UNREACHED;
       let streetM = direct ? direct.distanceM : 0;
       for (const ramp of leaving ? rampsOff(graph, ends.end) : rampsOn(graph, ends.start)) {
-        const total = sweep.costOf(ramp.junction, Math.min(limit, cost) - ramp.cost) + ramp.cost;
+        const total = dijkstra.costOf(ramp.junction, Math.min(limit, cost) - ramp.cost) + ramp.cost;
         if (total >= cost) continue;
         cost = total;
-        streetM = sweep.distanceM[ramp.junction] + ramp.distanceM;
+        streetM = dijkstra.distanceM[ramp.junction] + ramp.distanceM;
       }
       return cost <= limit ? travelOf(ends, cost, streetM) : null;
     });

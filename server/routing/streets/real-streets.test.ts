@@ -4,7 +4,8 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { type LatLon, distanceM, haversineM } from '@/lib/domain/geo';
 
 import { BUNDLED_GEOGRAPHY } from '../../feeds/land/bundled-geography';
-import { readOsm } from '../../feeds/osm/read-osm';
+import { readStreets } from '../../network/read-streets';
+import { STREET_MODES } from '../../model/streets/street-mode';
 import { realData, withoutRealData } from '../../testing/real-data';
 import { buildFootpaths } from './footpaths';
 import { AStar } from './graph/a-star';
@@ -12,7 +13,7 @@ import { rampsOff, rampsOn } from './graph/ramps';
 import { snapToStreet } from './graph/snap';
 import { BARRED, type ModeGraph, type StreetGraph, UNREACHED } from './graph/street-graph';
 import { buildStreetData } from './street-data';
-import { STREET_MODES, type StreetRoute } from './street-route';
+import type { StreetRoute } from './street-route';
 import { StreetRouter } from './street-router';
 
 const modes = fc.constantFrom(...STREET_MODES);
@@ -49,7 +50,7 @@ describe.skipIf(withoutRealData).each(['newport', 'edinburgh-centre'])('the stre
   let graph: StreetGraph;
   let router: StreetRouter;
   beforeAll(async () => {
-    ({ graph } = await readOsm(realData(`osm/${name}.osm.pbf`)));
+    ({ graph } = await readStreets(realData(`osm/${name}.osm.pbf`)));
     router = new StreetRouter(structuredClone(buildStreetData(BUNDLED_GEOGRAPHY, graph)));
   });
 
@@ -120,7 +121,7 @@ describe.skipIf(withoutRealData).each(['newport', 'edinburgh-centre'])('the stre
 
 describe.skipIf(withoutRealData)('known journeys', () => {
   const routerOn = async (name: string) =>
-    new StreetRouter(buildStreetData(BUNDLED_GEOGRAPHY, (await readOsm(realData(`osm/${name}.osm.pbf`))).graph));
+    new StreetRouter(buildStreetData(BUNDLED_GEOGRAPHY, (await readStreets(realData(`osm/${name}.osm.pbf`))).graph));
   const at = (lat: number, lon: number): LatLon => ({ lat, lon });
 
   it('crosses the Usk by a bridge', async () => {

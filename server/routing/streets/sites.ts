@@ -1,11 +1,11 @@
 import { type LatLon, METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
+import { NONE } from '../../model/schedule';
+import { type StreetMode, byMode } from '../../model/streets/street-mode';
 import type { Snap } from './graph/snap';
-import { NONE } from './graph/street-graph';
 import { type Grid, buildGrid, forEachNear, stretchBox } from './grid';
-import { Spot } from './spot';
+import { SnappedPoint } from './snapped-point';
 import type { StreetData } from './street-data';
-import { type StreetMode, byMode } from './street-route';
 
 interface PointColumns {
   lat: ArrayLike<number>;
@@ -41,21 +41,21 @@ export function linkSites(data: StreetData, points: Points): Sites {
 
   const snaps = byMode(() => new Float64Array(3 * lat.length).fill(NONE));
   for (const site of located) {
-    const spot = new Spot(data, lat[site], lon[site]);
+    const snappedPoint = new SnappedPoint(data, lat[site], lon[site]);
     byMode((mode) => {
-      const snap = spot.snap(mode);
+      const snap = snappedPoint.snap(mode);
       if (snap) snaps[mode].set([snap.edge, snap.share, snap.gapM], 3 * site);
     });
   }
   return { lat, lon, grid, snaps };
 }
 
-export function spotOfSite(data: StreetData, { lat, lon, snaps }: Sites, site: number): Spot {
+export function pointOfSite(data: StreetData, { lat, lon, snaps }: Sites, site: number): SnappedPoint {
   const snapFor = (mode: StreetMode): Snap | null => {
     const [edge, share, gapM] = snaps[mode].subarray(3 * site);
     return edge === NONE ? null : { edge: edge | 0, share, gapM };
   };
-  return new Spot(data, lat[site], lon[site], byMode(snapFor));
+  return new SnappedPoint(data, lat[site], lon[site], byMode(snapFor));
 }
 
 /** Every located site within `radiusM`, and perhaps some just beyond. */

@@ -1,5 +1,5 @@
+import { ALL_LAND, type Geography } from '../../model/streets/geography';
 import type { StreetGraph } from './graph/street-graph';
-import { ALL_LAND, type Geography } from './land/geography';
 import { type LandMap, buildLandMap } from './land/land-map';
 
 /** All that the street router reads, as plain data. */

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { dayOfDate, type Schedule } from '../../model/schedule';
+import { serviceDayStart } from '../../model/service-day';
 import { everyJourney, type Found, type PricedRide } from '../../testing/exhaustive-search';
 import { Dice, randomFootpaths, randomLiveRuns, randomSchedule } from '../../testing/random-network';
-import { buildTimetable } from './build-timetable';
 import { type Pricing, UNKNOWN_PENCE } from './pricing';
 import type { Link, RangeRequest, TransitJourney } from './request';
-import { dayOfDate, type Schedule } from './schedule';
-import { serviceDayStart } from './service-day';
+import { buildTimetable } from './timetable/build-timetable';
 import { TransitRouter } from './transit-router';
 
 const NETWORKS = Number(process.env.ROUTER_NETWORKS ?? 100);

@@ -1,10 +1,10 @@
-import { knownDelay, type LiveRuns, runKey } from './live';
+import { knownDelay, type LiveRuns, runKey } from '../../model/live';
+import type { Schedule } from '../../model/schedule';
+import { serviceDayStart } from '../../model/service-day';
 import type { Pricing } from './pricing';
 import type { Ride } from './request';
-import type { Runs } from './runs';
-import type { Schedule } from './schedule';
-import { serviceDayStart } from './service-day';
-import type { Timetable } from './timetable';
+import type { Runs } from './runs/runs';
+import type { Timetable } from './timetable/timetable';
 
 /** One vehicle's part in a journey, with time running forwards. Positions count from 0 along the whole working. */
 export interface Hop {

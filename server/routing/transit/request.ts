@@ -1,6 +1,6 @@
-import type { LiveRuns } from './live';
+import type { LiveRuns } from '../../model/live';
+import type { Route } from '../../model/schedule';
 import type { Pricing, RideOrder } from './pricing';
-import type { Route } from './schedule';
 
 // Every instant here is in seconds since the epoch.
 

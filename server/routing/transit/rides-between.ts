@@ -1,10 +1,10 @@
-import { membersOf } from './groups';
+import { membersOf } from '../../model/groups';
+import type { LiveRuns } from '../../model/live';
+import { CallRule, NONE } from '../../model/schedule';
 import { hopOf, ridesOf } from './hops';
-import type { LiveRuns } from './live';
 import type { Ride } from './request';
-import { departureAt, firstLeaving, type Runs, timeOf } from './runs';
-import { CallRule, NONE } from './schedule';
-import { NEVER } from './timing';
+import { departureAt, firstLeaving, type Runs, timeOf } from './runs/runs';
+import { NEVER } from './timetable/timing';
 
 export interface RidesRequest {
   route: number;
@@ -20,7 +20,7 @@ export interface RidesRequest {
 function alightingCall({ timetable, side }: Runs, boardingCall: number, { fromStop, toStop }: RidesRequest): number {
   const { firstCall, ofCall } = timetable.patterns;
   for (let call = boardingCall + 1; call < firstCall[ofCall[boardingCall] + 1]; call++) {
-    const stop = timetable.berths.stop[side.callBerth[call]];
+    const stop = timetable.nodes.stop[side.callNode[call]];
     if (stop === toStop && !(side.callRules[call] & CallRule.noDropOff)) return call;
     if (stop === fromStop && !(side.callRules[call] & CallRule.noPickup)) break;
   }
@@ -29,9 +29,9 @@ function alightingCall({ timetable, side }: Runs, boardingCall: number, { fromSt
 
 export function ridesBetween(runs: Runs, request: RidesRequest): Ride[] {
   const { timetable, side, firstLane, firstRun } = runs;
-  const { patterns, berths } = timetable;
-  const boardingCalls = [...membersOf(berths.byStop, request.fromStop)].flatMap((berth) => [
-    ...membersOf(side.boardings, berth),
+  const { patterns, nodes } = timetable;
+  const boardingCalls = [...membersOf(nodes.byStop, request.fromStop)].flatMap((node) => [
+    ...membersOf(side.boardings, node),
   ]);
   const rides: Ride[] = [];
 

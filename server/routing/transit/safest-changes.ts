@@ -1,12 +1,12 @@
+import { type LiveRuns, NO_LIVE_RUNS } from '../../model/live';
+import { serviceDayStart } from '../../model/service-day';
 import { basketAfter, type Hop, ridesOf } from './hops';
-import { type LiveRuns, NO_LIVE_RUNS } from './live';
-import { tripsOf } from './live-side';
 import { EMPTY_BASKET, type Pricing } from './pricing';
 import type { JourneyRide } from './request';
-import type { Runs } from './runs';
-import { serviceDayStart } from './service-day';
-import type { Timetable } from './timetable';
-import { liveTiming, type Timing } from './timing';
+import { tripsOf } from './runs/live-side';
+import type { Runs } from './runs/runs';
+import type { Timetable } from './timetable/timetable';
+import { liveTiming, type Timing } from './timetable/timing';
 
 /** Time in hand beyond this makes a change no safer, so the shorter walk wins. */
 const AMPLE_SPARE_SEC = 10 * 60;
@@ -44,14 +44,14 @@ function merit({ spareSec, walkSec }: Change): number {
 
 /** Every way to get from one vehicle, boarded at `from`, onto the next, to be left at `to`. The best is first. */
 function changesBetween({ forward }: Timetable, first: Course, from: number, second: Course, to: number): Change[] {
-  const { changes, boardings, callBerth } = forward;
+  const { changes, boardings, callNode } = forward;
   const found: Change[] = [];
   for (let leaveAt = from + 1; leaveAt < first.arriveSec.length; leaveAt++) {
-    const berth = callBerth[first.firstCall + leaveAt];
+    const node = callNode[first.firstCall + leaveAt];
     const arrival = first.start + first.arriveSec[leaveAt];
-    for (let change = changes.first[berth]; change < changes.first[berth + 1]; change++) {
-      const toBerth = changes.toBerth[change];
-      for (let boarding = boardings.first[toBerth]; boarding < boardings.first[toBerth + 1]; boarding++) {
+    for (let change = changes.first[node]; change < changes.first[node + 1]; change++) {
+      const toNode = changes.toNode[change];
+      for (let boarding = boardings.first[toNode]; boarding < boardings.first[toNode + 1]; boarding++) {
         const boardAt = boardings.member[boarding] - second.firstCall;
         if (boardAt < 0 || boardAt >= to) continue;
         const spareSec = second.start + second.departSec[boardAt] - arrival - changes.seconds[change];

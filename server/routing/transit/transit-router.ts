@@ -1,13 +1,13 @@
-import { EarliestArrival } from './earliest-arrival';
 import { EMPTY_BASKET, type Pricing } from './pricing';
-import { type Problem, problemOf, type RangeProblem } from './problem';
-import { RangeSearch, type Solution } from './range-search';
+import { EarliestArrival } from './raptor/earliest-arrival';
+import { type Problem, problemOf, type RangeProblem } from './raptor/problem';
+import { RangeSearch, type Solution } from './raptor/range-search';
 import type { RangeRequest, Ride, TransitJourney, TransitRequest } from './request';
 import { ridesBetween, type RidesRequest } from './rides-between';
-import { instantOf } from './runs';
-import { RunsCache } from './runs-cache';
+import { instantOf } from './runs/runs';
+import { RunsCache } from './runs/runs-cache';
 import { safestRides } from './safest-changes';
-import type { Timetable } from './timetable';
+import type { Timetable } from './timetable/timetable';
 
 const FREE_RIDES: Pricing = {
   add: () => EMPTY_BASKET,
@@ -85,11 +85,11 @@ export class TransitRouter {
   }
 
   private journeyOf(solution: Solution, { runs, pricing }: RangeProblem, { live }: RangeRequest): TransitJourney {
-    const { schedule, workings, berths } = this.timetable;
+    const { schedule, workings, nodes } = this.timetable;
     const { hops, vehicles, pence } = solution;
     const isForward = runs.sign > 0;
     const [access, egress] = isForward ? [solution.entry, solution.exit] : [solution.exit, solution.entry];
-    const firstChangeSec = access.vehicles > 0 ? berths.changeSec[access.berth] : 0;
+    const firstChangeSec = access.vehicles > 0 ? nodes.changeSec[access.node] : 0;
     return {
       access: access.link,
       egress: egress.link,

@@ -1,7 +1,7 @@
 import { boolean, index, integer, pgTable, text, timestamp, doublePrecision, uuid } from 'drizzle-orm/pg-core';
 
-import type { LinkResult } from '@/lib/domain/account';
-import type { AssistanceNeed, ReachBy } from '@/lib/domain/contact';
+import type { LinkResult } from '@/lib/domain/contact/account';
+import type { AssistanceNeed, ReachBy } from '@/lib/domain/contact/contact';
 import type { Mode } from '@/lib/domain/mode';
 
 const WITH_ZONE = { withTimezone: true };

@@ -1,9 +1,9 @@
 import { boolean, index, integer, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
 
-import type { BookingStatus, DisclosedField, QuotedLeg } from '@/lib/domain/booking';
-import type { Contact } from '@/lib/domain/contact';
-import type { JourneyOption } from '@/lib/domain/journey';
-import type { Party } from '@/lib/domain/party';
+import type { BookingStatus, DisclosedField, QuotedLeg } from '@/lib/domain/booking/booking';
+import type { Contact } from '@/lib/domain/contact/contact';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
+import type { Party } from '@/lib/domain/journey/party';
 
 import type { CancelOrder, Order, OrderStatus } from '../../operators/protocol';
 import { users } from './accounts';

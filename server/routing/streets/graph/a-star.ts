@@ -1,8 +1,9 @@
+import { NONE } from '../../../model/schedule';
 import { MinHeap } from '../min-heap';
 import { Compass } from './compass';
 import { type Ramp, rampBetween, rampsOff, rampsOn } from './ramps';
 import type { Snap } from './snap';
-import { BARRED, type ModeGraph, NONE, UNREACHED } from './street-graph';
+import { BARRED, type ModeGraph, UNREACHED } from './street-graph';
 
 /** A way from one snapped point to another. A point between junctions puts a part of a step at its end. */
 export interface Trail {

@@ -1,13 +1,14 @@
-import { type Box, buildGrid, stretchBox } from '../grid';
+import type { Box } from '../../../model/streets/geography';
+import type { StreetMode } from '../../../model/streets/street-mode';
+import { E7, type StreetWays } from '../../../model/streets/street-ways';
+import { buildGrid, stretchBox } from '../grid';
 import { type ArrayType, sharedArray } from '../shared-array';
-import type { StreetMode } from '../street-route';
 import { barIslands } from './components';
 import { cutEdges } from './edges';
 import { buildExits } from './exits';
 import { type Variant, copyJunctions } from './junction-copies';
 import { measureLandmarks } from './landmarks';
-import { BARRED, E7, type Edges, type Geometry, type ModeGraph, type StreetGraph } from './street-graph';
-import type { StreetWays } from './street-ways';
+import { BARRED, type Edges, type Geometry, type ModeGraph, type StreetGraph } from './street-graph';
 import { turnBans } from './turn-bans';
 
 const GRID_CELL_E7 = 0.0015 * E7;

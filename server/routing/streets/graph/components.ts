@@ -1,4 +1,5 @@
-import { BARRED, type Edges, type Exits, NONE } from './street-graph';
+import { NONE } from '../../../model/schedule';
+import { BARRED, type Edges, type Exits } from './street-graph';
 
 /** A network of its own, such as a large island's. Less is a mapping slip, a private estate or the stub of a cut road. */
 const SMALLEST_NETWORK_M = 30_000;

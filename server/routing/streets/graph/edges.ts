@@ -1,11 +1,12 @@
 import { haversineM } from '@/lib/domain/geo';
 
+import { NONE } from '../../../model/schedule';
+import { secondsAt } from '../../../model/streets/speeds';
+import type { StreetMode } from '../../../model/streets/street-mode';
+import { E7, Obstacle, type StreetWays, Trait } from '../../../model/streets/street-ways';
 import { buildGrid, stretchBox } from '../grid';
 import { sharedArray } from '../shared-array';
-import { secondsAt } from '../speeds';
-import type { StreetMode } from '../street-route';
-import { BARRED, COST_PER_SECOND, E7, type Edges, type Geometry, NONE } from './street-graph';
-import { Obstacle, type StreetWays, Trait } from './street-ways';
+import { BARRED, COST_PER_SECOND, type Edges, type Geometry } from './street-graph';
 
 /** The mean wait at traffic lights, counting the times that they are green. */
 const SIGNAL_WAIT_SEC: Record<StreetMode, number> = { walk: 0, cycle: 8, drive: 10 };

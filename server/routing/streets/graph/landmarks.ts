@@ -1,6 +1,6 @@
 import { sharedArray } from '../shared-array';
+import { Dijkstra } from './dijkstra';
 import { BARRED, type Landmarks, type ModeGraph, UNREACHED } from './street-graph';
-import { Sweep } from './sweep';
 
 export const LANDMARKS = 16;
 const MAX_UNITS = 2 ** 16 - 1;
@@ -19,15 +19,15 @@ export function measureLandmarks({ edges, exits, cost, component }: Omit<ModeGra
   const eitherWay = cost.map((along, step) =>
     along === BARRED || cost[step ^ 1] === BARRED ? Math.max(along, cost[step ^ 1]) : Math.min(along, cost[step ^ 1]),
   );
-  const sweep = new Sweep({ edges, exits, cost: eitherWay });
+  const dijkstra = new Dijkstra({ edges, exits, cost: eitherWay });
   const toNearestLandmark = new Int32Array(junctionCount).fill(UNREACHED);
   let from = edges.tail[2 * inLargest];
-  // The first sweep only finds the edge of the map, and its size.
+  // The first dijkstra only finds the edge of the map, and its size.
   for (let landmark = -1; landmark < LANDMARKS; landmark++) {
-    sweep.start([{ junction: from, cost: 0, distanceM: 0 }], 'forward');
+    dijkstra.start([{ junction: from, cost: 0, distanceM: 0 }], 'forward');
     let furthest = -1;
     for (let junction = 0; junction < junctionCount; junction++) {
-      const measured = sweep.costOf(junction, UNREACHED);
+      const measured = dijkstra.costOf(junction, UNREACHED);
       if (measured === UNREACHED) continue;
       if (landmark >= 0) landmarks.costs[junction * LANDMARKS + landmark] = measured / landmarks.unit;
       toNearestLandmark[junction] = landmark === 0 ? measured : Math.min(toNearestLandmark[junction], measured);

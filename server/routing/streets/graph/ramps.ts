@@ -1,5 +1,6 @@
+import { NONE } from '../../../model/schedule';
 import { type Snap, isAtJunction } from './snap';
-import { BARRED, type ModeGraph, NONE } from './street-graph';
+import { BARRED, type ModeGraph } from './street-graph';
 
 /** The part of an edge between a snapped point and a junction. */
 export interface Ramp {

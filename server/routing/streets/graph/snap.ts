@@ -1,9 +1,10 @@
 import { type LatLon, METRES_PER_DEGREE, nearestShare, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
+import { NONE } from '../../../model/schedule';
+import { E7, Trait } from '../../../model/streets/street-ways';
 import { type Grid, forEachNear } from '../grid';
 import { segmentM } from './edges';
-import { E7, type Geometry, type ModeGraph, NONE } from './street-graph';
-import { Trait } from './street-ways';
+import type { Geometry, ModeGraph } from './street-graph';
 
 /** Where a point joins the streets. */
 export interface Snap {

@@ -1,12 +1,10 @@
-import type { Box, Grid } from '../grid';
-import type { StreetMode } from '../street-route';
-
-export const E7 = 1e7;
+import type { Box } from '../../../model/streets/geography';
+import type { StreetMode } from '../../../model/streets/street-mode';
+import type { Grid } from '../grid';
 
 /** Costs are whole hundredths of a second, so that every search adds up a route to exactly the same time. */
 export const COST_PER_SECOND = 100;
 export const BARRED = -1;
-export const NONE = -1;
 /** Above any real cost, with room to add another without overflow. */
 export const UNREACHED = 2 ** 30 - 1;
 

@@ -1,7 +1,8 @@
+import { E7 } from '../../../model/streets/street-ways';
 import type { PathPoint } from '../street-route';
 import { segmentM } from './edges';
 import { type Snap, isAtJunction } from './snap';
-import { E7, type Edges, type Geometry } from './street-graph';
+import type { Edges, Geometry } from './street-graph';
 
 /** A place in the geometry is a point's index, with a fraction for the way on to the next. */
 function placeOf(edges: Edges, geometry: Geometry, { edge, share }: Snap): number {
@@ -20,7 +21,7 @@ function pointAt({ latE7, lonE7 }: Geometry, place: number): PathPoint {
   return [between(latE7) / E7, between(lonE7) / E7];
 }
 
-export function snappedPoint(edges: Edges, geometry: Geometry, snap: Snap): PathPoint {
+export function positionOfSnap(edges: Edges, geometry: Geometry, snap: Snap): PathPoint {
   return pointAt(geometry, placeOf(edges, geometry, snap));
 }
 

@@ -1,6 +1,6 @@
-import type { StreetMode } from '../street-route';
+import type { StreetMode } from '../../../model/streets/street-mode';
+import type { StreetWays, TurnRestriction } from '../../../model/streets/street-ways';
 import { BARRED, type ModeGraph } from './street-graph';
-import type { StreetWays, TurnRestriction } from './street-ways';
 
 /** Steps that may not be taken one after another. */
 export type Ban = number[];

@@ -1,4 +1,5 @@
-import { type Box, type Grid, boxHolds, buildGrid, columnOf, forEachNear, rowOf, stretchBox } from '../grid';
+import type { Box } from '../../../model/streets/geography';
+import { type Grid, boxHolds, buildGrid, columnOf, forEachNear, rowOf, stretchBox } from '../grid';
 import { type Position, apartM, leftOf, nearestOnSegment } from './plane';
 
 /** A stretch of outline, with land on its left. */

@@ -4,13 +4,13 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { type LatLon, between, distanceM } from '@/lib/domain/geo';
-import { LAND } from '@/lib/domain/region-land';
-import { Outline } from '@/lib/domain/region-outline';
+import { LAND } from '@/lib/domain/region/land';
+import { Outline } from '@/lib/domain/region/outline';
 
 import { BUNDLED_GEOGRAPHY } from '../../../feeds/land/bundled-geography';
+import { STREET_MODES, type StreetMode } from '../../../model/streets/street-mode';
 import { realData, withoutRealData } from '../../../testing/real-data';
 import { buildStreetData } from '../street-data';
-import { STREET_MODES, type StreetMode } from '../street-route';
 import { StreetRouter } from '../street-router';
 
 const router = new StreetRouter(structuredClone(buildStreetData(BUNDLED_GEOGRAPHY, null)));

@@ -1,7 +1,8 @@
 import { type LatLon, distanceM } from '@/lib/domain/geo';
 
-import type { Spot } from '../spot';
-import type { PathPoint, StreetMode, StreetRoute } from '../street-route';
+import type { StreetMode } from '../../../model/streets/street-mode';
+import type { SnappedPoint } from '../snapped-point';
+import type { PathPoint, StreetRoute } from '../street-route';
 import type { LandMap } from './land-map';
 import { likelyTravel } from './pace';
 import { type Position, apartM, unproject } from './plane';
@@ -33,8 +34,14 @@ function townShare(map: LandMap, line: readonly Position[]): number {
  * A route over land and bridges, or null where there is none. The ways round the water are worked out from `hub`, which
  * is either end: the one that more estimates will share.
  */
-export function estimateRoute(map: LandMap, mode: StreetMode, from: Spot, to: Spot, hub: Spot): StreetRoute | null {
-  const [start, end] = [from.footing, to.footing];
+export function estimateRoute(
+  map: LandMap,
+  mode: StreetMode,
+  from: SnappedPoint,
+  to: SnappedPoint,
+  hub: SnappedPoint,
+): StreetRoute | null {
+  const [start, end] = [from.landPoint, to.landPoint];
   if (!start?.isOpenTo(mode) || !end?.isOpenTo(mode)) return null;
   let bends: Position[] | null | undefined = [];
   if (!start.sees(end)) bends = hub === from ? start.bendsTo(end, mode) : end.bendsTo(start, mode)?.reverse();

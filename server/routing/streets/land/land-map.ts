@@ -1,9 +1,8 @@
 import { type LatLon, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
-import type { Box } from '../grid';
-import type { StreetMode } from '../street-route';
+import type { Box, Geography } from '../../../model/streets/geography';
+import type { StreetMode } from '../../../model/streets/street-mode';
 import { type Coast, STEP_INLAND_M, buildCoast, isLand, nearestLand, staysOnLand } from './coast';
-import type { Geography } from './geography';
 import { type Position, apartM, leftOf, project, signedArea } from './plane';
 import { simplifyRings } from './simplify';
 

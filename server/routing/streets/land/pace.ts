@@ -1,5 +1,6 @@
-import { WALK_KMH, secondsAt } from '../speeds';
-import type { StreetMode, Travel } from '../street-route';
+import { WALK_KMH, secondsAt } from '../../../model/streets/speeds';
+import type { StreetMode } from '../../../model/streets/street-mode';
+import type { Travel } from '../street-route';
 
 /** Streets wind most over the first stretch, before a route can find a road that goes its way. */
 const WINDING: Record<StreetMode, { firstM: number; first: number; after: number }> = {

@@ -1,5 +1,5 @@
+import type { StreetMode } from '../../../model/streets/street-mode';
 import { MinHeap } from '../min-heap';
-import type { StreetMode } from '../street-route';
 import type { LandMap } from './land-map';
 import { type Position, apartM } from './plane';
 

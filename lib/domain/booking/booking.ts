@@ -1,0 +1,195 @@
+import { z } from 'zod';
+
+import { contactSchema } from '../contact/contact';
+import { latLonSchema } from '../geo';
+import { instantSchema, MINUTE_MS } from '../instant';
+import { journeyOptionSchema, penceSchema, priceLineSchema } from '../journey/journey';
+import { MAX_PARTY_SIZE, partySchema } from '../journey/party';
+import { modeSchema } from '../mode';
+
+/** A booking that is still pending this long after it was made has expired. */
+export const BOOKING_EXPIRY_MS = 20 * MINUTE_MS;
+
+const PASSENGER_RANGE = `Choose between 1 and ${MAX_PARTY_SIZE} travellers.`;
+
+/** `POST /bookings/quote`. Without `party`, all passengers are adults. */
+export const quoteRequestSchema = z.object({
+  journey: journeyOptionSchema,
+  legIds: z.array(z.string()).min(1, 'Choose at least one part of the journey to book.').max(40),
+  passengers: z.number().int(PASSENGER_RANGE).min(1, PASSENGER_RANGE).max(MAX_PARTY_SIZE, PASSENGER_RANGE),
+  party: partySchema.nullish(),
+});
+export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
+
+/** A firm price, from the leg's operator. */
+const quotedLegSchema = z.object({
+  legId: z.string(),
+  pricePence: penceSchema,
+  /** A ticket priced on an earlier leg covers this one. */
+  included: z.boolean(),
+  /** Empty when the operator gave only a total. */
+  priceLines: z.array(priceLineSchema),
+});
+export type QuotedLeg = z.infer<typeof quotedLegSchema>;
+
+export const quoteSchema = z.object({
+  totalPence: penceSchema,
+  currency: z.literal('GBP'),
+  party: partySchema,
+  legs: z.array(quotedLegSchema),
+  /** A taxi or DRT leg is among them. */
+  needsPhone: z.boolean(),
+  /** How many operators' payment pages the traveller will pass through. */
+  payments: z.number().int(),
+  /** A stand-in operator is among them, so no money moves and its ticket is not valid for travel. */
+  standIn: z.boolean(),
+});
+export type Quote = z.infer<typeof quoteSchema>;
+
+/** The 409 of `POST /bookings`. */
+export const priceChangedSchema = z.object({
+  code: z.literal('price_changed'),
+  message: z.string(),
+  quote: quoteSchema,
+});
+
+const placeNameSchema = z
+  .string()
+  .max(300)
+  .overwrite((name) => name.replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ').trim());
+
+/** `POST /bookings`, less the `contact`, which the server reads with `contactInputSchema`. */
+export const newBookingSchema = quoteRequestSchema.extend({
+  totalPence: penceSchema,
+  /** What the traveller calls the journey's two ends, which its legs leave blank. A driver may see them. */
+  fromName: placeNameSchema.default(''),
+  toName: placeNameSchema.default(''),
+  /** The contact is not the account's holder, so a change to the profile leaves it alone. */
+  forSomeoneElse: z.boolean().default(false),
+  /** Where checkout ends: `/booking/:id` on the web, or `forthway://booking/:id`. */
+  returnTo: z.enum(['web', 'app']).default('web'),
+});
+export type NewBooking = z.input<typeof newBookingSchema>;
+
+const bookingStatusSchema = z.enum(['pending', 'confirmed', 'failed', 'cancelled', 'expired']);
+export type BookingStatus = z.infer<typeof bookingStatusSchema>;
+
+/** The status is `pending` unless an operator has already refused, or there was nothing to pay. */
+export const createdBookingSchema = z.object({ id: z.uuid(), checkoutUrl: z.string(), status: bookingStatusSchema });
+export type CreatedBooking = z.infer<typeof createdBookingSchema>;
+
+export const ticketSchema = z.object({ code: z.string(), legIds: z.array(z.string()) });
+export type Ticket = z.infer<typeof ticketSchema>;
+
+const pickupSchema = z.object({
+  legId: z.string(),
+  mode: modeSchema,
+  at: instantSchema,
+  /** The operator moved it from the time in the journey. */
+  moved: z.boolean(),
+  /** Empty when the traveller gave the place no name. */
+  placeName: z.string(),
+  place: latLonSchema,
+});
+export type Pickup = z.infer<typeof pickupSchema>;
+
+/** One operator's share of a booking. */
+const bookingPartSchema = z.object({
+  id: z.uuid(),
+  operatorId: z.string(),
+  operatorName: z.string(),
+  operatorPhone: z.string().nullable(),
+  /** Its tickets are not valid for travel, and must say so. */
+  standIn: z.boolean(),
+  /** The booking's own, except that one part of a confirmed booking can be `cancelled` alone. */
+  status: bookingStatusSchema,
+  legs: z.array(quotedLegSchema),
+  pricePence: penceSchema,
+  paidPence: penceSchema,
+  refundedPence: penceSchema,
+  reference: z.string().nullable(),
+  /** Empty unless the part is confirmed. */
+  tickets: z.array(ticketSchema),
+  /** The operator's words: why it cancelled, refused to cancel, or moved a pickup. */
+  notice: z.string().nullable(),
+  /** The operator's own page about this order. */
+  orderUrl: z.string().nullable(),
+  /** One for each taxi or DRT leg. */
+  pickups: z.array(pickupSchema),
+  /** What the driver has now. Null without a pickup, before confirmation, and once erased. */
+  driverContact: contactSchema.nullable(),
+  /** The booking's contact has changed, and the operator has yet to acknowledge it. */
+  contactUndelivered: z.boolean(),
+});
+export type BookingPart = z.infer<typeof bookingPartSchema>;
+
+export const bookingSchema = z.object({
+  id: z.uuid(),
+  uid: z.string(),
+  status: bookingStatusSchema,
+  /** Exactly as it was signed. The prices paid are on `parts`. */
+  journeySnapshot: journeyOptionSchema,
+  fromName: z.string(),
+  toName: z.string(),
+  legIds: z.array(z.string()),
+  passengers: z.number().int(),
+  party: partySchema,
+  totalPence: penceSchema,
+  currency: z.literal('GBP'),
+  paidPence: penceSchema,
+  refundedPence: penceSchema,
+  /** Owed for a booking that fell through or was cancelled, and not yet confirmed as refunded. */
+  refundDuePence: penceSchema,
+  /** The first confirmed part's. `parts` has them all. */
+  operatorRef: z.string().nullable(),
+  ticketCode: z.string().nullable(),
+  /** Why it failed or expired, or why an operator cancelled it. */
+  failureReason: z.string().nullable(),
+  parts: z.array(bookingPartSchema),
+  /** Null once erased. Without a pickup it holds only the name. */
+  contact: contactSchema.nullable(),
+  forSomeoneElse: z.boolean(),
+  /** The last pickup's time, while one is still to come. */
+  contactEditableUntil: instantSchema.nullable(),
+  /** Carries on with payment. Null unless pending. */
+  checkoutUrl: z.string().nullable(),
+  /** Cancelling can be asked for until `cancelBy`. The operator may still refuse. */
+  cancellable: z.boolean(),
+  cancelBy: instantSchema,
+  /** Cancelling was asked for, and an operator has yet to answer. The server keeps asking. */
+  cancelling: z.boolean(),
+  expiresAt: instantSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+/** `GET /bookings/:id/cancellation`: what cancelling now would give back. */
+export const cancellationTermsSchema = z.object({
+  paidPence: penceSchema,
+  refundPence: penceSchema,
+  parts: z.array(z.object({ operatorName: z.string(), paidPence: penceSchema, refundPence: penceSchema })),
+});
+export type CancellationTerms = z.infer<typeof cancellationTermsSchema>;
+
+/** `POST /bookings/:id/cancel`. With the refund that was shown, a smaller one is a 409 `refund_changed`. */
+export const cancelRequestSchema = z.object({ refundPence: penceSchema.optional() });
+
+export const DISCLOSED_FIELDS = ['name', 'phone', 'assistance', 'note', 'pickup_point'] as const;
+export type DisclosedField = (typeof DISCLOSED_FIELDS)[number];
+
+/** One line of `GET /bookings/disclosures`: "Who has my details". */
+export const disclosureSchema = z.object({
+  id: z.uuid(),
+  bookingId: z.uuid(),
+  operatorName: z.string(),
+  fields: z.array(z.enum(DISCLOSED_FIELDS)),
+  /** The values sent. Null once erased. */
+  contact: contactSchema.nullable(),
+  sentAt: instantSchema,
+  /** Null until the operator acknowledges it. */
+  deliveredAt: instantSchema.nullable(),
+  /** When the values go, or went, from the booking, and the operator is told to erase them too. */
+  eraseAt: instantSchema,
+});
+export type Disclosure = z.infer<typeof disclosureSchema>;

@@ -1,0 +1,91 @@
+import type { UserProfile } from '../contact/profile';
+import { HOUR_MS, MINUTE_MS } from '../instant';
+import { queryFinding } from '../journey/recheck';
+import type { Search } from '../journey/search-link';
+import { MODES } from '../mode';
+import type { Booking, BookingPart, Pickup } from './booking';
+
+/** A late bus must not move its ticket out of reach. */
+const UPCOMING_AFTER_ARRIVAL_MS = 3 * HOUR_MS;
+/** A ticket is still wanted first for this long after its ride. */
+const TO_THE_BARRIER_MS = 15 * MINUTE_MS;
+
+export function isUpcoming({ status, journeySnapshot }: Booking, nowMs: number): boolean {
+  const live = status === 'confirmed' || status === 'pending';
+  return live && nowMs < Date.parse(journeySnapshot.arriveAt) + UPCOMING_AFTER_ARRIVAL_MS;
+}
+
+function isBehind({ arriveAt }: { arriveAt: string }, nowMs: number): boolean {
+  return nowMs > Date.parse(arriveAt) + TO_THE_BARRIER_MS;
+}
+
+function departMs(booking: Booking): number {
+  return Date.parse(booking.journeySnapshot.departAt);
+}
+
+/** Upcoming trips soonest first, and past ones latest first. */
+export function sortTrips(bookings: readonly Booking[], nowMs: number): { upcoming: Booking[]; past: Booking[] } {
+  const sorted = [...bookings].sort((a, b) => departMs(a) - departMs(b) || a.createdAt.localeCompare(b.createdAt));
+  return {
+    upcoming: sorted.filter((booking) => isUpcoming(booking, nowMs)),
+    past: sorted.filter((booking) => !isUpcoming(booking, nowMs)).reverse(),
+  };
+}
+
+/** The trip whose tickets are wanted: the one under way or next to leave, or else the one that has just ended. */
+export function currentTrip(upcoming: readonly Booking[], nowMs: number): Booking | undefined {
+  const confirmed = upcoming.filter((booking) => booking.status === 'confirmed');
+  return confirmed.find(({ journeySnapshot }) => !isBehind(journeySnapshot, nowMs)) ?? confirmed.at(-1);
+}
+
+/** Bad news first, then the order of travel, with the rides that are over at the end. */
+export function partsToHand({ parts, journeySnapshot }: Booking, nowMs: number): BookingPart[] {
+  const rank = ({ status, legs }: BookingPart): number => {
+    if (status === 'cancelled') return 0;
+    const rides = journeySnapshot.legs.filter(({ id }) => legs.some(({ legId }) => legId === id));
+    return rides.every((ride) => isBehind(ride, nowMs)) ? 2 : 1;
+  };
+  return [...parts].sort((a, b) => rank(a) - rank(b));
+}
+
+/** How often to ask after these bookings. An operator can cancel or move a trip until it is over. */
+export function pollEveryMs(bookings: readonly Booking[], nowMs: number): number | undefined {
+  if (bookings.some(({ status, cancelling }) => status === 'pending' || cancelling)) return 3000;
+  const undelivered = bookings.flatMap(({ parts }) => parts).some((part) => part.contactUndelivered);
+  if (undelivered || bookings.some(({ refundDuePence }) => refundDuePence > 0)) return 10_000;
+  return bookings.some((booking) => isUpcoming(booking, nowMs)) ? 30_000 : undefined;
+}
+
+export function canCancel(booking: Booking, nowMs: number): boolean {
+  return booking.cancellable && !booking.cancelling && nowMs < Date.parse(booking.cancelBy);
+}
+
+export function canEditContact({ contactEditableUntil }: Booking, nowMs: number): boolean {
+  return contactEditableUntil !== null && nowMs < Date.parse(contactEditableUntil);
+}
+
+export function nextPickup(booking: Booking, nowMs: number): Pickup | undefined {
+  return booking.parts.flatMap((part) => part.pickups).find((pickup) => Date.parse(pickup.at) > nowMs);
+}
+
+/** Bookings whose driver is still to fetch the account's holder. */
+export function ownPickups(bookings: readonly Booking[], nowMs: number): Booking[] {
+  return sortTrips(bookings, nowMs).upcoming.filter(
+    (booking) => !booking.forSomeoneElse && canEditContact(booking, nowMs),
+  );
+}
+
+export function differsFromProfile({ contact }: Booking, { displayName, phone, reachBy }: UserProfile): boolean {
+  return contact?.name !== displayName || contact.phone !== phone || contact.reachBy !== reachBy;
+}
+
+/** The search that a booking answers, by any mode. Its ends may be someone's door, so they stay out of links. */
+export function searchBehind({ journeySnapshot, fromName, toName }: Booking): Search {
+  const { from, to, ...query } = queryFinding(journeySnapshot);
+  return {
+    ...query,
+    from: { ...from, name: fromName, personal: true },
+    to: { ...to, name: toName, personal: true },
+    modes: [...MODES],
+  };
+}

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+
+import { latLonSchema } from '../geo';
+import { instantSchema } from '../instant';
+import { modeSchema } from '../mode';
+import { councilAreaSchema } from '../region/council-area';
+import { partySchema } from './party';
+
+export const penceSchema = z.number().int().min(0);
+
+/** One call of a timetabled leg, from boarding to alighting. Times are scheduled. */
+const legStopSchema = z.object({
+  stopId: z.string(),
+  name: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  arriveAt: instantSchema,
+  departAt: instantSchema,
+});
+export type LegStop = z.infer<typeof legStopSchema>;
+
+/** One line of the working behind a price: `quantity` × `unitPence` ≈ `pence`. A leg's lines add up to its price. */
+export const priceLineSchema = z.object({
+  kind: z.enum(['adult', 'child', 'bus_pass', 'base', 'per_km', 'per_minute', 'per_hour', 'night_rate', 'minimum']),
+  /** The ticket's or tariff's own name, where it has one. */
+  name: z.string().nullable(),
+  quantity: z.number(),
+  unitPence: z.number(),
+  pence: z.number().int(),
+});
+export type PriceLine = z.infer<typeof priceLineSchema>;
+
+export const legPriceSchema = z.object({
+  /** For the whole party. Null when unknown, which is never zero. */
+  pricePence: penceSchema.nullable(),
+  /** `included`: a ticket priced on an earlier leg covers this one, so it costs 0. */
+  priceKind: z.enum(['exact', 'estimate', 'included', 'unknown']),
+  priceLines: z.array(priceLineSchema),
+});
+export type LegPrice = z.infer<typeof legPriceSchema>;
+
+const legSchema = legPriceSchema.extend({
+  /** Unique within its journey. */
+  id: z.string(),
+  mode: modeSchema,
+  /** Set where the mode's own word would mislead: a tram is `rail`, a coach is `bus`. */
+  vehicle: z.enum(['tram', 'coach']).nullable(),
+  operatorId: z.string().nullable(),
+  operatorName: z.string().nullable(),
+  operatorPhone: z.string().nullable(),
+  from: latLonSchema,
+  to: latLonSchema,
+  /** Empty at the journey's own two ends, which only the traveller can name. */
+  fromName: z.string(),
+  toName: z.string(),
+  /** Scheduled, with `delayMin` beside it. */
+  departAt: instantSchema,
+  arriveAt: instantSchema,
+  /** At boarding. Null when there is no live data, which is not "on time". */
+  delayMin: z.number().int().nullable(),
+  /** At alighting. */
+  arrivalDelayMin: z.number().int().nullable(),
+  cancelled: z.boolean(),
+  distanceM: z.number().int().min(0),
+  /** Google's encoding, at five decimals. */
+  polyline: z.string(),
+  /** No streets were loaded here, so the path, distance and time are estimates. */
+  estimated: z.boolean(),
+  stepFree: z.enum(['yes', 'no', 'unknown']),
+  bookable: z.boolean(),
+  /** The last moment at which an on-demand leg can be booked. */
+  bookBy: instantSchema.nullable(),
+  vehicleRef: z.string().nullable(),
+  stationId: z.string().nullable(),
+  tripId: z.string().nullable(),
+  /** The trip's service day, as YYYY-MM-DD. With `tripId`, it names one run. */
+  serviceDate: z.iso.date().nullable(),
+  routeId: z.string().nullable(),
+  /** What is on the front of the vehicle, such as "X62". */
+  line: z.string().nullable(),
+  headsign: z.string().nullable(),
+  /** The vehicle of the leg before goes on as this one, so there is no change. */
+  staysAboard: z.boolean(),
+  /** The time needed between reaching the boarding point and departure, after another vehicle. */
+  changeSec: z.number().int().min(0),
+  stops: z.array(legStopSchema),
+});
+export type Leg = z.infer<typeof legSchema>;
+
+export const journeyOptionSchema = z.object({
+  /** The same journey has the same id in every search. */
+  id: z.string(),
+  /** Shared by the departures of one way of going, which fold into one card. */
+  wayId: z.string(),
+  legs: z.array(legSchema).min(1).max(40),
+  departAt: instantSchema,
+  arriveAt: instantSchema,
+  durationMin: z.number().int().min(0),
+  /** Null when any leg's price is. */
+  totalPricePence: penceSchema.nullable(),
+  changes: z.number().int().min(0),
+  co2Grams: z.number().int().min(0),
+  party: partySchema,
+  /** `parked_car`: the traveller's car must already be at a park-and-ride site. */
+  needs: z.enum(['own_car', 'own_bike', 'parked_car']).nullable(),
+  /** The council areas crossed, in order. */
+  areas: z.array(councilAreaSchema),
+  fetchedAt: instantSchema,
+  /** The server's signature over every other field. Send the option back exactly as it came. */
+  signature: z.string(),
+});
+export type JourneyOption = z.infer<typeof journeyOptionSchema>;
+
+export type UnsignedOption = Omit<JourneyOption, 'signature'>;

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import { instantSchema, MINUTE_MS } from '../instant';
+import type { Leg, LegStop } from './journey';
+
+/** Older live data is dropped. */
+export const LIVE_DATA_LIFE_MS = 5 * MINUTE_MS;
+
+export const MAX_REALTIME_TRIPS = 100;
+
+/** What is known of one call of one run. `GET /realtime?tripIds=a,b` gives a list of them, and none for "no data". */
+export const realtimeUpdateSchema = z.object({
+  tripId: z.string(),
+  /** Two feeds may use the same trip id. */
+  operatorId: z.string(),
+  serviceDate: z.iso.date(),
+  stopId: z.string(),
+  /** Scheduled. It tells apart the two calls of a loop, and the runs of a trip that repeats. */
+  departAt: instantSchema,
+  /** On leaving the stop. Null when there is no figure, which is not "on time". */
+  delaySec: z.number().int().nullable(),
+  arrivalDelaySec: z.number().int().nullable(),
+  /** The whole run is off. */
+  cancelled: z.boolean(),
+  /** The vehicle runs, but does not call here. */
+  skipped: z.boolean(),
+  /** One notice to a line. */
+  alertText: z.string().nullable(),
+  receivedAt: instantSchema,
+});
+export type RealtimeUpdate = z.infer<typeof realtimeUpdateSchema>;
+
+/** Whole minutes, rounded down. A vehicle that is seconds early is not a minute early. */
+export function delayMinutes(delaySec: number | null): number | null {
+  return delaySec === null ? null : Math.trunc(delaySec / 60) || 0;
+}
+
+function updateAt(leg: Leg, stop: LegStop, updates: readonly RealtimeUpdate[]): RealtimeUpdate | undefined {
+  return updates.find(
+    (update) =>
+      update.tripId === leg.tripId &&
+      update.operatorId === leg.operatorId &&
+      update.stopId === stop.stopId &&
+      Date.parse(update.departAt) === Date.parse(stop.departAt),
+  );
+}
+
+function updatesAtEnds(leg: Leg, updates: readonly RealtimeUpdate[]): (RealtimeUpdate | undefined)[] {
+  return [leg.stops[0], leg.stops[leg.stops.length - 1]].map((stop) => stop && updateAt(leg, stop, updates));
+}
+
+/**
+ * The leg as the latest reply about its trip has it. A leg whose vehicle will not call at one of its ends is as good
+ * as cancelled. The result is for showing: it no longer matches its journey's signature.
+ */
+export function withRealtime(leg: Leg, updates: readonly RealtimeUpdate[]): Leg {
+  if (leg.tripId === null) return leg;
+  const [boarding, alighting] = updatesAtEnds(leg, updates);
+  return {
+    ...leg,
+    delayMin: delayMinutes(boarding?.delaySec ?? null),
+    arrivalDelayMin: delayMinutes(alighting?.arrivalDelaySec ?? null),
+    cancelled: [boarding, alighting].some((update) => update?.cancelled || update?.skipped),
+  };
+}
+
+/** The notices for the leg's trip, line and operator, and for the stops where it starts and ends. */
+export function alertsFor(leg: Leg, updates: readonly RealtimeUpdate[]): string[] {
+  return [...new Set(updatesAtEnds(leg, updates).flatMap((update) => update?.alertText?.split('\n') ?? []))];
+}

@@ -1,0 +1,69 @@
+import { describe, expect, it } from 'vitest';
+
+import { at, journeyOf } from '@/testing/journeys';
+
+import { advertisedPence, quoteRequestOf } from '../booking/order';
+import { isStale, queryAgain, queryFinding, recheck } from './recheck';
+
+const held = journeyOf('rail 09:11-10:08 £14.10 | taxi 10:12-10:20 ~£8');
+const ms = (clock: string) => Date.parse(at(clock));
+
+it('holds results for exactly five minutes', () => {
+  expect([ms('09:05'), ms('09:05') + 1].map((now) => isStale(held, now))).toEqual([false, true]);
+});
+
+it('searches again from now once the time asked for has passed', () => {
+  const query = { ...queryFinding(held), timeType: 'arrive' as const };
+  expect(query).toMatchObject({ time: at('09:11'), modes: ['rail', 'taxi', 'walk'] });
+  expect(queryAgain(query, ms('09:06'))).toBe(query);
+  expect(queryAgain(query, ms('09:30'))).toMatchObject({ time: at('09:30'), timeType: 'depart' });
+});
+
+describe('recheck', () => {
+  const later = journeyOf('rail 09:41-10:38 £14.10 | taxi 10:42-10:50 ~£8');
+  const latest = journeyOf('rail 10:11-11:08 £14.10 | taxi 11:12-11:20 ~£8');
+  const bus = journeyOf('bus X62 09:10-11:34 £5.80');
+
+  it('takes a fresh copy of the same journey without asking, a small delay included', () => {
+    const fresh = journeyOf('rail 09:11-10:08 £14.10 +1 | taxi 10:12-10:20 ~£8', { fetchedAt: at('09:06') });
+    expect(recheck(held, [later, bus, fresh])).toEqual({ outcome: 'same', journey: fresh });
+  });
+
+  it.each([
+    ['fare', 'rail 09:11-10:08 £15.00 | taxi 10:12-10:20 ~£8'],
+    ['pickup time', 'rail 09:11-10:08 £14.10 | taxi 10:20-10:28 ~£8'],
+  ])('asks about a changed %s', (_what, text) => {
+    expect(recheck(held, [journeyOf(text)]).outcome).toBe('changed');
+  });
+
+  it('offers the nearest departure of the same way when this one is cancelled or gone', () => {
+    const cancelled = journeyOf('rail 09:11-10:08 £14.10 cancelled | taxi 10:12-10:20 ~£8');
+    expect(recheck(held, [cancelled, latest, bus, later])).toEqual({ outcome: 'changed', journey: later });
+  });
+
+  it('never offers another way of going', () => {
+    expect(recheck(held, [bus])).toEqual({ outcome: 'gone' });
+  });
+});
+
+describe('an order', () => {
+  const journey = journeyOf('walk 09:00-09:11 | rail 09:11-10:08 £14.10 | bus 67 10:14-10:25 £2.10');
+  const order = { journey, party: journey.party, skippedLegIds: [] };
+
+  it('asks for the bookable legs that were not skipped', () => {
+    const party = { adults: 2, children: 1, busPass: 1 };
+    expect(quoteRequestOf({ journey, party, skippedLegIds: ['leg-1'] })).toEqual({
+      journey,
+      party,
+      legIds: ['leg-2'],
+      passengers: 4,
+    });
+  });
+
+  it('was promised a price only if it is whole, exact and for the same party', () => {
+    expect(advertisedPence(order)).toBe(1620);
+    expect(advertisedPence({ ...order, skippedLegIds: ['leg-1'] })).toBeNull();
+    expect(advertisedPence({ ...order, party: { adults: 2, children: 0, busPass: 0 } })).toBeNull();
+    expect(advertisedPence({ ...order, journey: held })).toBeNull();
+  });
+});

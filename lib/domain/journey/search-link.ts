@@ -1,0 +1,116 @@
+import { z } from 'zod';
+
+import { latLonSchema, type LatLon } from '../geo';
+import { instantSchema } from '../instant';
+import { MODES, modeSchema, type Mode } from '../mode';
+import type { NamedPoint } from '../places/place';
+import { partySchema, type Party } from './party';
+import type { JourneyQuery } from './query';
+
+export interface SearchEnd extends NamedPoint {
+  /** The point or its name is the traveller's own: their position, a saved place or a pin. It stays out of links. */
+  personal?: boolean;
+  /** The public place that stands for a personal end in links. */
+  near?: NamedPoint;
+}
+
+/** A search as the traveller made it. */
+export interface Search {
+  from: SearchEnd;
+  to: SearchEnd;
+  /** Null is "now". */
+  time: string | null;
+  timeType: 'depart' | 'arrive';
+  modes: Mode[];
+  party: Party;
+  /** The signed journey that this search continues. Links leave it out. */
+  replanOf?: JourneyQuery['replanOf'];
+}
+
+/** A time that has passed is searched from now, so an old link still gives something to catch. */
+export function queryFor({ from, to, time, timeType, modes, party, replanOf }: Search, nowMs: number): JourneyQuery {
+  const ahead = time !== null && Date.parse(time) > nowMs;
+  return {
+    from: { lat: from.lat, lon: from.lon },
+    to: { lat: to.lat, lon: to.lon },
+    time: ahead ? time : new Date(nowMs).toISOString(),
+    timeType: ahead ? timeType : 'depart',
+    modes,
+    party,
+    ...(replanOf && { replanOf }),
+  };
+}
+
+export type LinkParams = Record<string, string | string[] | undefined>;
+
+const MAX_NAME_LENGTH = 200;
+
+/** What others may know of an end. With no public place near it, a personal end is a nameless point within about 1 km. */
+export function publicEnd({ name, lat, lon, personal, near }: SearchEnd): NamedPoint {
+  if (!personal) return { name, lat, lon };
+  if (near) return { name: near.name, lat: near.lat, lon: near.lon };
+  return { name: '', lat: Number(lat.toFixed(2)), lon: Number(lon.toFixed(2)) };
+}
+
+function pointText({ lat, lon }: LatLon): string {
+  return [lat, lon].map((degrees) => Number(degrees.toFixed(5))).join(',');
+}
+
+/** The query string that reopens a search, without what is personal or a default. */
+export function searchQueryString(search: Search, extra: Record<string, string> = {}): string {
+  const from = publicEnd(search.from);
+  const to = publicEnd(search.to);
+  const modes = MODES.filter((mode) => search.modes.includes(mode));
+  const party = [search.party.adults, search.party.children, search.party.busPass].join(',');
+  const params = {
+    from: from.name,
+    fromAt: pointText(from),
+    to: to.name,
+    toAt: pointText(to),
+    // In UTC, as the "+" of an offset does not survive every messaging app.
+    [search.timeType]: search.time === null ? '' : new Date(search.time).toISOString().replace('.000Z', 'Z'),
+    modes: modes.length === MODES.length ? '' : modes.join(','),
+    party: party === '1,0,0' ? '' : party,
+    ...extra,
+  };
+  return Object.entries(params)
+    .filter(([, value]) => value !== '')
+    .map(([key, value]) => `${key}=${encodeURIComponent(value).replace(/%2C/g, ',').replace(/%3A/g, ':')}`)
+    .join('&');
+}
+
+const numbers = z.string().transform((text) => text.split(',').map((part) => Number.parseFloat(part)));
+const name = z.string().max(MAX_NAME_LENGTH).default('');
+const point = numbers.transform(([lat, lon]) => ({ lat, lon })).pipe(latLonSchema);
+
+const linkSchema = z.object({
+  from: name,
+  fromAt: point,
+  to: name,
+  toAt: point,
+  depart: instantSchema.optional(),
+  arrive: instantSchema.optional(),
+  modes: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(modeSchema))
+    .default([...MODES]),
+  party: numbers
+    .prefault('1')
+    .transform(([adults, children, busPass]): unknown => ({ adults, children, busPass }))
+    .pipe(partySchema),
+});
+
+/** Null when the link is damaged. */
+export function searchFromLink(params: LinkParams): Search | null {
+  const { data: link } = linkSchema.safeParse(params);
+  if (!link) return null;
+  return {
+    from: { name: link.from, ...link.fromAt },
+    to: { name: link.to, ...link.toAt },
+    time: link.arrive ?? link.depart ?? null,
+    timeType: link.arrive ? 'arrive' : 'depart',
+    modes: link.modes,
+    party: link.party,
+  };
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { latLonSchema } from '../geo';
+import { councilAreaSchema } from '../region/council-area';
+
+export const MIN_SEARCH_LENGTH = 2;
+export const MAX_SEARCH_LENGTH = 200;
+
+export const PLACE_KINDS = ['town', 'suburb', 'station', 'landmark', 'postcode', 'stop', 'street'] as const;
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+export const namedPointSchema = latLonSchema.extend({ name: z.string() });
+export type NamedPoint = z.infer<typeof namedPointSchema>;
+
+export const placeMatchSchema = namedPointSchema.extend({
+  kind: z.enum(PLACE_KINDS),
+  /** Null outside the region. */
+  area: councilAreaSchema.nullable(),
+  /** The town or suburb that tells this place from others of its name. */
+  locality: z.string().nullable(),
+});
+export type PlaceMatch = z.infer<typeof placeMatchSchema>;
+
+/** A place as its source gives it. */
+export interface Place extends NamedPoint {
+  kind: PlaceKind;
+  locality?: string;
+  /** Other words that should find it, such as "ERI". */
+  alsoKnownAs?: string;
+  population?: number;
+}
+
+export function isSettlement({ kind }: Place): boolean {
+  return kind === 'town' || kind === 'suburb';
+}
+
+/** A search for places as it is typed. */
+export interface PlaceSearch {
+  text: string;
+  setText: (text: string) => void;
+  /** `idle`: too little has been typed. */
+  status: 'idle' | 'loading' | 'done';
+  matches: PlaceMatch[];
+  error: string | null;
+  retry: () => void;
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { latLonSchema } from '../geo';
+import { instantSchema } from '../instant';
+import { councilAreaSchema } from '../region/council-area';
+
+export const MAX_SAVED_PLACES = 200;
+
+function plainText(what: string, maxLength: number): z.ZodString {
+  return z
+    .string(`Enter a ${what}.`)
+    .trim()
+    .min(1, `Enter a ${what}.`)
+    .refine((text) => [...text].length <= maxLength, `Keep the ${what} to ${maxLength} characters or fewer.`)
+    .regex(/^[^\p{Cc}\p{Cs}]*$/u, `The ${what} can't hold line breaks or control characters.`);
+}
+
+/** `POST /places`. `PATCH /places/:id` takes any part of it. */
+export const newPlaceSchema = latLonSchema.extend({
+  label: plainText('label', 40),
+  name: plainText('place name', 200),
+});
+export type NewPlace = z.infer<typeof newPlaceSchema>;
+
+export const savedPlaceSchema = newPlaceSchema.extend({
+  id: z.uuid(),
+  uid: z.string(),
+  area: councilAreaSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type SavedPlace = z.infer<typeof savedPlaceSchema>;

@@ -1,0 +1,36 @@
+import type { LegPrice, PriceLine } from '@/lib/domain/journey/journey';
+
+/** What a meter would measure. */
+export interface MeteredTrip {
+  seconds: number;
+  distanceM: number;
+}
+
+export function unknownPrice(): LegPrice {
+  return { pricePence: null, priceKind: 'unknown', priceLines: [] };
+}
+
+export function priceLine(
+  kind: PriceLine['kind'],
+  quantity: number,
+  unitPence: number,
+  name: string | null = null,
+): PriceLine {
+  return { kind, name, quantity, unitPence, pence: Math.round(quantity * unitPence) };
+}
+
+export function sumPence(lines: readonly PriceLine[]): number {
+  return lines.reduce((sum, line) => sum + line.pence, 0);
+}
+
+/** The real time and distance will differ from the planned ones, so a metered price is always an estimate. */
+export function estimatedPrice(lines: readonly PriceLine[]): LegPrice {
+  if (sumPence(lines) < 0) return unknownPrice();
+  const priceLines = lines.filter((line) => line.pence !== 0);
+  return { pricePence: sumPence(priceLines), priceKind: 'estimate', priceLines };
+}
+
+/** To one decimal, as the working shows it, so that the traveller's own multiplication agrees. */
+export function kilometres(distanceM: number): number {
+  return Math.round(distanceM / 100) / 10;
+}

@@ -1,0 +1,165 @@
+import { FeedError } from '../feed-error';
+
+const MAX_ROW_BYTES = 256 * 1024;
+const MAX_CELLS = 500;
+
+const TAB = 9;
+const LF = 10;
+const CR = 13;
+const SPACE = 32;
+const QUOTE = 34;
+const BYTE_ORDER_MARK = Buffer.from('\uFEFF');
+const INCOMPLETE = -1;
+
+/**
+ * Splits a stream of CSV (RFC 4180) into rows whose cells are byte ranges, without the spaces and quotes around them.
+ * Timetables have millions of cells that are only ever numbers or repeated ids, and making a string of each,
+ * as CSV libraries do, takes longer than all the rest of an import.
+ */
+export class CsvRows {
+  bytes: Buffer = Buffer.alloc(0);
+  readonly starts = new Int32Array(MAX_CELLS);
+  readonly ends = new Int32Array(MAX_CELLS);
+  /** 1 where the cell was in quotes, so that two quotes in it stand for one. */
+  readonly quoted = new Uint8Array(MAX_CELLS);
+  /** Cells up to the last one that is not blank. */
+  cellCount = 0;
+  /** Where the current row starts. */
+  line = 1;
+  private nextLine = 1;
+  private offset = 0;
+  /** Of the data in `bytes`, which is reused. */
+  private length = 0;
+  private separator = 0;
+  private ended = false;
+
+  constructor(private readonly fileName: string) {}
+
+  push(chunk: Buffer): void {
+    const restLength = this.length - this.offset;
+    const length = restLength + chunk.length;
+    const bytes = length < this.bytes.length ? this.bytes : Buffer.allocUnsafe(length + MAX_ROW_BYTES);
+    this.bytes.copy(bytes, 0, this.offset, this.length);
+    chunk.copy(bytes, restLength);
+    // Stops a scan at the end of the data, with no test of its own.
+    bytes[length] = QUOTE;
+    this.bytes = bytes;
+    this.length = length;
+    this.offset = 0;
+  }
+
+  end(): void {
+    this.push(Buffer.from('\n'));
+    this.ended = true;
+  }
+
+  /** Moves to the next row that is not blank. False when more bytes are needed. */
+  next(): boolean {
+    if (this.separator === 0 && !this.readStart()) return false;
+    while (this.offset < this.length) {
+      this.line = this.nextLine;
+      let rowEnd = this.splitPlainRow();
+      if (rowEnd === INCOMPLETE) rowEnd = this.splitRow();
+      const length = (rowEnd === INCOMPLETE ? this.length : rowEnd) - this.offset;
+      if (length > MAX_ROW_BYTES) throw this.error('the row is longer than 256 KB, or a quote in it is never closed');
+      if (rowEnd === INCOMPLETE) {
+        if (this.ended) throw this.error('a quote is never closed');
+        return false;
+      }
+      this.offset = rowEnd;
+      if (this.cellCount > 0) return true;
+    }
+    return false;
+  }
+
+  error(cause: string): FeedError {
+    return new FeedError(this.fileName, this.line, cause);
+  }
+
+  /** Steps over a byte-order mark, and takes the header's first comma, semicolon or tab as the separator. */
+  private readStart(): boolean {
+    const bytes = this.bytes.subarray(0, this.length);
+    if (bytes.length < 1024 && !this.ended) return false;
+    if (bytes.subarray(0, 3).equals(BYTE_ORDER_MARK)) this.offset = 3;
+    const header = /\S[^\r\n]*/.exec(bytes.toString('latin1', this.offset, 1024))?.[0] ?? '';
+    if (header.includes('\0')) throw this.error('it is not UTF-8 text: save it as CSV in UTF-8');
+    this.separator = (/[,;\t]/.exec(header)?.[0] ?? ',').charCodeAt(0);
+    return true;
+  }
+
+  /** As `splitRow`, but twice as fast, for the usual row with no quotes or spaces. It gives up on any other. */
+  private splitPlainRow(): number {
+    const { bytes, starts, ends, quoted, separator } = this;
+    let at = this.offset;
+    let cellCount = 0;
+    for (let cell = 0; cell < MAX_CELLS; cell++, at++) {
+      const start = at;
+      let byte = bytes[at];
+      while (byte !== separator && byte > QUOTE) byte = bytes[++at];
+      starts[cell] = start;
+      ends[cell] = at;
+      quoted[cell] = 0;
+      if (at > start) cellCount = cell + 1;
+      if (byte === separator) continue;
+      if (byte === CR) byte = bytes[++at];
+      if (byte !== LF) break;
+      this.cellCount = cellCount;
+      this.nextLine++;
+      return at + 1;
+    }
+    return INCOMPLETE;
+  }
+
+  /** Fills in the cells of the row at `offset`, and returns where the next row starts. */
+  private splitRow(): number {
+    const { bytes, starts, ends, quoted, separator, length } = this;
+    let at = this.offset;
+    let cellCount = 0;
+    let lines = 1;
+    for (let cell = 0; cell < MAX_CELLS; cell++) {
+      if (at === length) return INCOMPLETE;
+      let byte = bytes[at];
+      while (byte === SPACE || (byte === TAB && separator !== TAB)) {
+        if (++at === length) return INCOMPLETE;
+        byte = bytes[at];
+      }
+      let start = at;
+      let end = at;
+      if (byte === QUOTE) {
+        for (start = ++at; ; at++) {
+          if (at + 1 >= length) return INCOMPLETE;
+          if (bytes[at] === LF) lines++;
+          else if (bytes[at] === QUOTE && bytes[++at] !== QUOTE) break;
+        }
+        end = at - 1;
+        quoted[cell] = 1;
+        for (byte = bytes[at]; byte !== separator && byte !== LF && byte !== CR; byte = bytes[at]) {
+          if (byte > SPACE) throw this.error('there is text after a closing quote: write a quote inside a cell as ""');
+          if (++at === length) return INCOMPLETE;
+        }
+        while (start < end && bytes[start] <= SPACE) start++;
+      } else {
+        while (byte !== separator && (byte > CR || (byte !== LF && byte !== CR))) {
+          if (++at === length) return INCOMPLETE;
+          byte = bytes[at];
+        }
+        end = at;
+        quoted[cell] = 0;
+      }
+      while (end > start && bytes[end - 1] <= SPACE) end--;
+      starts[cell] = start;
+      ends[cell] = end;
+      if (end > start) cellCount = cell + 1;
+      at++;
+      if (byte === separator) continue;
+      if (byte === CR) {
+        if (at === length) return INCOMPLETE;
+        if (bytes[at] === LF) at++;
+      }
+      this.cellCount = cellCount;
+      this.nextLine += lines;
+      return at;
+    }
+    throw this.error(`the row has more than ${MAX_CELLS} cells`);
+  }
+}

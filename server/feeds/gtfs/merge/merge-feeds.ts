@@ -1,0 +1,107 @@
+import { type Agency, NONE, type Route, type Schedule, type Stops, type Trips } from '../../../model/schedule';
+import { Call, type Feed, type FeedStop, type Run, stopsOf } from '../feed';
+import type { ServiceDays } from '../service-days';
+import { mergeCalls } from './merge-calls';
+
+export type MergedFeeds = Omit<Schedule, 'services' | 'transfers'>;
+
+/** Lays the feeds' records out as columns, and gives each record that is kept its `index`. */
+export function mergeFeeds(feeds: readonly Feed[], timeZone: string, serviceDays: ServiceDays): MergedFeeds {
+  const stops = mergeStops(feeds);
+  const { calls, shapes, firstCalls } = mergeCalls(feeds);
+  const { agencies, routes } = mergeRoutes(feeds);
+  const trips = mergeTrips(feeds, firstCalls, serviceDays);
+  const feedIds = feeds.map((feed) => feed.id);
+  return { timeZone, feedIds, agencies, routes, stops, trips, calls, shapes };
+}
+
+function mergeStops(feeds: readonly Feed[]): Stops {
+  const kept: FeedStop[] = [];
+  const feedOfStop: number[] = [];
+  feeds.forEach((feed, feedIndex) => {
+    const wanted = new Set(feed.stops.filter((stop) => stop.isStopOrStation && stop.covered));
+    if (wanted.size < feed.stops.length) {
+      for (const run of feed.runs) for (const stop of stopsOf(run, feed.stops)) wanted.add(stop);
+    }
+    for (const { parent } of wanted) if (parent) wanted.add(parent);
+    for (const stop of feed.stops) {
+      if (!wanted.has(stop)) continue;
+      stop.index = kept.push(stop) - 1;
+      feedOfStop.push(feedIndex);
+    }
+  });
+  return {
+    count: kept.length,
+    feed: Uint16Array.from(feedOfStop),
+    id: kept.map((stop) => stop.id),
+    name: kept.map((stop) => stop.name),
+    lat: new Float64Array(kept.map((stop) => stop.lat)),
+    lon: new Float64Array(kept.map((stop) => stop.lon)),
+    located: new Uint8Array(kept.map((stop) => Number(stop.located))),
+    parent: new Int32Array(kept.map((stop) => stop.parent?.index ?? NONE)),
+    wheelchair: new Uint8Array(kept.map((stop) => stop.wheelchair)),
+  };
+}
+
+/** Routes with no timetabled trip are left out. */
+function mergeRoutes(feeds: readonly Feed[]): { agencies: Agency[]; routes: Route[] } {
+  const all = feeds.flatMap((feed) => [...feed.agencies.values()]);
+  const agencyIndexes = new Map(all.map((agency, index) => [agency, index]));
+  const routes: Route[] = [];
+  feeds.forEach(({ trips }, feed) => {
+    for (const { route, run } of trips.values()) {
+      if (run === null || route.kind === null || route.index !== NONE) continue;
+      const agency = agencyIndexes.get(route.agency) ?? NONE;
+      route.index = routes.push({ feed, id: route.id, agency, name: route.name, ...route.kind }) - 1;
+    }
+  });
+  return { agencies: all.map(({ operatorId, name, phone }) => ({ operatorId, name, phone })), routes };
+}
+
+function mergeTrips(feeds: readonly Feed[], firstCalls: ReadonlyMap<Run, number>, serviceDays: ServiceDays): Trips {
+  let count = 0;
+  for (const feed of feeds) for (const trip of feed.trips.values()) count += trip.startsSec.length;
+  const trips: Omit<Trips, 'headsigns'> = {
+    count,
+    id: [],
+    route: new Int32Array(count),
+    service: new Int32Array(count),
+    startSec: new Int32Array(count),
+    firstCall: new Int32Array(count),
+    callCount: new Int32Array(count),
+    headsign: new Int32Array(count),
+    block: new Int32Array(count),
+    wheelchair: new Uint8Array(count),
+    bikes: new Uint8Array(count),
+    sameAs: new Int32Array(count).fill(NONE),
+  };
+  const headsigns = new Map<string, number>();
+  const blocks = new Map<string, number>();
+  for (const feed of feeds) {
+    for (const trip of feed.trips.values()) {
+      if (trip.run === null) continue;
+      // The departures of a repeated trip are not all one vehicle's.
+      const isInBlock = trip.blockId !== '' && trip.startsSec.length === 1;
+      trip.index = trips.id.length;
+      for (const startSec of trip.startsSec) {
+        const index = trips.id.push(trip.id) - 1;
+        trips.route[index] = trip.route.index;
+        trips.service[index] = serviceDays.indexOf(trip.service);
+        trips.startSec[index] = startSec;
+        trips.firstCall[index] = firstCalls.get(trip.run) ?? NONE;
+        trips.callCount[index] = trip.run.calls.length / Call.size;
+        trips.headsign[index] = trip.headsign === '' ? NONE : numberOf(headsigns, trip.headsign);
+        trips.block[index] = isInBlock ? numberOf(blocks, `${trip.route.agency.operatorId} ${trip.blockId}`) : NONE;
+        trips.wheelchair[index] = trip.wheelchair;
+        trips.bikes[index] = trip.bikes;
+      }
+    }
+  }
+  return { ...trips, headsigns: [...headsigns.keys()] };
+}
+
+/** Numbers keys in the order in which they are first met. */
+function numberOf<Key>(numbers: Map<Key, number>, key: Key): number {
+  if (!numbers.has(key)) numbers.set(key, numbers.size);
+  return numbers.get(key) ?? NONE;
+}

@@ -1,0 +1,67 @@
+import type { LatLon } from '@/lib/domain/geo';
+
+import type { StreetMode } from '../../../model/streets/street-mode';
+import { isLand, nearestLand, staysOnLand } from './coast';
+import { type LandMap, SHORE_TOLERANCE_M, grazes } from './land-map';
+import { type Position, apartM, nearestOnSegment, project } from './plane';
+import { WaysRound } from './ways-round';
+
+const BRIDGE_TOLERANCE_M = 300;
+const NONE = -1;
+
+/** Where a point stands on the land map: itself, or the shore or bridge beside it. It keeps what it works out. */
+export class LandPoint {
+  private inSight: number[] | undefined;
+  private readonly waysRound: Partial<Record<StreetMode, WaysRound>> = {};
+
+  private constructor(
+    private readonly map: LandMap,
+    readonly position: Position,
+    private readonly bridge: number,
+  ) {}
+
+  /** Null in open water. */
+  static at(map: LandMap, point: LatLon): LandPoint | null {
+    const position = project(point, map.xScale);
+    if (isLand(map.coast, position)) return new LandPoint(map, position, NONE);
+    const shore = nearestLand(map.coast, position, SHORE_TOLERANCE_M);
+    let nearest = shore && new LandPoint(map, shore, NONE);
+    let nearestM = Math.min(BRIDGE_TOLERANCE_M, shore ? apartM(position, shore) : Infinity);
+    map.bridges.forEach(({ ends }, bridge) => {
+      const deck = nearestOnSegment(position, map.waypoints[ends[0]], map.waypoints[ends[1]]);
+      if (apartM(position, deck) >= nearestM) return;
+      nearest = new LandPoint(map, deck, bridge);
+      nearestM = apartM(position, deck);
+    });
+    return nearest;
+  }
+
+  /** False on a bridge that is closed to the mode. */
+  isOpenTo(mode: StreetMode): boolean {
+    return this.bridge === NONE || this.map.bridges[this.bridge].modes.includes(mode);
+  }
+
+  sees(other: LandPoint): boolean {
+    if (this.bridge !== NONE || other.bridge !== NONE) return this.bridge === other.bridge;
+    return staysOnLand(this.map.coast, this.position, other.position);
+  }
+
+  /** The bends in the shortest way to a point that is out of sight, or null if there is no way. */
+  bendsTo(other: LandPoint, mode: StreetMode): Position[] | null {
+    const ways = (this.waysRound[mode] ??= new WaysRound(this.map, mode, this.position, this.waypointsInSight()));
+    return ways.bendsTo(other.position, other.waypointsInSight());
+  }
+
+  private waypointsInSight(): readonly number[] {
+    const { waypoints, bridges, coast } = this.map;
+    if (this.bridge !== NONE) return bridges[this.bridge].ends;
+    if (!this.inSight) {
+      this.inSight = [];
+      for (let at = 0; at < waypoints.length; at++) {
+        const waypoint = waypoints[at];
+        if (grazes(waypoint, this.position) && staysOnLand(coast, waypoint, this.position)) this.inSight.push(at);
+      }
+    }
+    return this.inSight;
+  }
+}

@@ -1,0 +1,47 @@
+import { membersOf } from '../../../model/groups';
+import { type LiveRuns, runKey } from '../../../model/live';
+import { NONE } from '../../../model/schedule';
+import type { Side, Timetable, Workings } from '../timetable/timetable';
+import { endToEnd, firstSec, lastSec, liveTiming, lowerHops, mirroredTiming, type Timing } from '../timetable/timing';
+
+/** One side of the timetable, with a timing added for each run that live data speaks of. */
+export interface LiveSide {
+  side: Side;
+  /** By `runKey(working, day)`: where the run's own timing begins, or `NONE` if it can't be ridden. */
+  timings: Map<number, number>;
+  days: Set<number>;
+  /** No run starts earlier, or ends later, than its timetable by more than this. */
+  driftSec: number;
+}
+
+export function tripsOf({ firstTrip, trip }: Workings, working: number): Int32Array {
+  return trip.subarray(firstTrip[working], firstTrip[working + 1]);
+}
+
+export function liveSideOf(timetable: Timetable, isMirrored: boolean, live: LiveRuns): LiveSide {
+  const { schedule, patterns, workings } = timetable;
+  const scheduled = isMirrored ? timetable.mirrored : timetable.forward;
+  const result: LiveSide = { side: scheduled, timings: new Map(), days: new Set(), driftSec: 0 };
+  if (live.size === 0) return result;
+
+  const leastHopSec = scheduled.leastHopSec.slice();
+  const all: Timing[] = [scheduled];
+  let nextOffset = scheduled.arriveSec.length;
+  for (const { trip, day } of live.values()) {
+    result.days.add(day);
+    for (const working of membersOf(workings.byTrip, trip)) {
+      if (result.timings.has(runKey(working, day))) continue;
+      const forward = liveTiming(schedule, tripsOf(workings, working), day, live);
+      result.timings.set(runKey(working, day), forward ? nextOffset : NONE);
+      if (!forward) continue;
+
+      const pattern = workings.pattern[working];
+      const timing = isMirrored ? mirroredTiming(forward) : forward;
+      result.driftSec = Math.max(result.driftSec, -firstSec(forward), lastSec(forward) - patterns.longestSec[pattern]);
+      lowerHops(leastHopSec, patterns.firstCall[pattern], timing);
+      all.push(timing);
+      nextOffset += timing.arriveSec.length;
+    }
+  }
+  return { ...result, side: { ...scheduled, leastHopSec, ...endToEnd(all) } };
+}

@@ -1,0 +1,73 @@
+import { groupIndexes } from '../../../model/groups';
+import { isTrain, NONE, type Schedule, type Transfer } from '../../../model/schedule';
+import type { TransferNodes, ChangeTimes } from './timetable';
+
+export interface TransferNode {
+  stop: number;
+  isTrain: boolean;
+  /** `NONE` unless a transfer rule names it at this stop. */
+  route: number;
+  trip: number;
+}
+
+export function isChangeRule({ kind }: Transfer): boolean {
+  return kind !== 'stay_aboard' && kind !== 'must_alight';
+}
+
+/** Numbers the nodes as trips are found to call at them. */
+export class TransferNodeList {
+  readonly all: TransferNode[] = [];
+  private readonly numbers = new Map<number | string, number>();
+  private readonly namedAt = new Map<number, { routes: Set<number>; trips: Set<number> }>();
+  private readonly namedTrips = new Set<number>();
+
+  constructor(private readonly schedule: Schedule) {
+    for (const rule of schedule.transfers.filter(isChangeRule)) {
+      this.name(rule.fromStop, rule.fromRoute, rule.fromTrip);
+      this.name(rule.toStop, rule.toRoute, rule.toTrip);
+    }
+  }
+
+  private name(stop: number, route: number, trip: number): void {
+    if (route === NONE && trip === NONE) return;
+    const named = this.namedAt.get(stop) ?? { routes: new Set(), trips: new Set() };
+    this.namedAt.set(stop, named);
+    named.routes.add(route);
+    named.trips.add(trip);
+    this.namedTrips.add(trip);
+  }
+
+  hasOwnNodes(trip: number): boolean {
+    return this.namedTrips.has(trip);
+  }
+
+  nodesOf(trip: number): number[] {
+    const { trips, calls, routes } = this.schedule;
+    const route = trips.route[trip];
+    const byTrain = isTrain(routes[route]);
+    const stops = calls.stop.subarray(trips.firstCall[trip], trips.firstCall[trip] + trips.callCount[trip]);
+
+    return Array.from(stops, (stop) => {
+      const named = this.namedAt.get(stop);
+      const node = {
+        stop,
+        isTrain: byTrain,
+        route: named?.routes.has(route) ? route : NONE,
+        trip: named?.trips.has(trip) ? trip : NONE,
+      };
+      const key = named ? Object.values(node).join() : stop * 2 + Number(byTrain);
+      if (!this.numbers.has(key)) this.numbers.set(key, this.all.push(node) - 1);
+      return this.numbers.get(key) ?? NONE;
+    });
+  }
+
+  columns({ changeSec, ontoTrainSec }: ChangeTimes): TransferNodes {
+    const stop = Int32Array.from(this.all, (node) => node.stop);
+    return {
+      count: stop.length,
+      stop,
+      changeSec: Int32Array.from(this.all, (node) => (node.isTrain ? ontoTrainSec : changeSec)),
+      byStop: groupIndexes(stop, this.schedule.stops.count),
+    };
+  }
+}
