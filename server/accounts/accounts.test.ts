@@ -6,10 +6,10 @@ import { createApi } from '../http/api';
 import { registerSavedPlaces } from '../places/saved-place-routes';
 import { SavedPlaces } from '../places/saved-places';
 import { emailLinks, sessions, users } from '../storage/schema/accounts';
-import { testStorage } from '../storage/test-storage';
 import { callerOf } from '../testing/api-caller';
 import { Mailbox } from '../testing/mailbox';
 import { SettableClock } from '../testing/settable-clock';
+import { testStorage } from '../testing/test-storage';
 import { registerAccounts } from './accounts';
 
 const PASSWORD = 'the last bus home';

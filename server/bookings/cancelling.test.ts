@@ -2,9 +2,9 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
-import type { Message } from './test-rig';
-import { sharedRig, timeOut } from './test-setup';
-import { Traveller } from './test-traveller';
+import type { Message } from '../testing/bookings/rig';
+import { sharedRig, timeOut } from '../testing/bookings/shared-rig';
+import { Traveller } from '../testing/bookings/traveller';
 
 const rig = await sharedRig();
 const { standIns } = rig.instance;

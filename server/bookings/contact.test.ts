@@ -6,9 +6,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import { users } from '../storage/schema/accounts';
 import { bookings } from '../storage/schema/bookings';
-import { FRONT_DOOR } from './test-journeys';
-import { sharedRig } from './test-setup';
-import { Traveller } from './test-traveller';
+import { FRONT_DOOR } from '../testing/bookings/journeys';
+import { sharedRig } from '../testing/bookings/shared-rig';
+import { Traveller } from '../testing/bookings/traveller';
 
 const rig = await sharedRig();
 const { standIns, storage, privacy } = rig.instance;

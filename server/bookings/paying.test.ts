@@ -3,9 +3,9 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { bookingSchema } from '@/lib/domain/booking/booking';
 import { MINUTE_MS } from '@/lib/domain/instant';
 
-import { isCallback, RIG_URL } from './test-rig';
-import { divert, sharedRig, timeOut } from './test-setup';
-import { Traveller } from './test-traveller';
+import { isCallback, RIG_URL } from '../testing/bookings/rig';
+import { divert, sharedRig, timeOut } from '../testing/bookings/shared-rig';
+import { Traveller } from '../testing/bookings/traveller';
 
 const rig = await sharedRig();
 const standIns = () => rig.instance.standIns;

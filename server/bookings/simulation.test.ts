@@ -4,8 +4,8 @@ import { seededRandom } from '@/bench/row';
 import type { Booking } from '@/lib/domain/booking/booking';
 
 import { refundablePence, ticketsOf } from '../operators/stand-in/order-rules';
-import { Rig } from './test-rig';
-import { type Attempt, Simulation } from './test-simulation';
+import { Rig } from '../testing/bookings/rig';
+import { type Attempt, Simulation } from '../testing/bookings/simulation';
 
 const BOOKINGS = Number(process.env.SIMULATED_BOOKINGS ?? 40);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);

@@ -9,8 +9,8 @@ import { ONE_ADULT, partySize } from '@/lib/domain/journey/party';
 import type { Mode } from '@/lib/domain/mode';
 
 import { callerOf } from '../testing/api-caller';
+import type { BookingRequest, Outcome, Reply } from '../testing/bookings/traveller';
 import type { TestServer } from '../testing/test-server';
-import type { Order, Outcome, Reply } from './test-traveller';
 
 export const WAVERLEY = { lat: 55.952, lon: -3.189 };
 export const LEITH = { lat: 55.9755, lon: -3.1665 };
@@ -45,7 +45,7 @@ export class Customer {
   }
 
   /** The first journey that uses all these modes, and leaves in an hour and a half or more. */
-  async order(from: LatLon, to: LatLon, modes: Mode[], party = ONE_ADULT): Promise<Order> {
+  async order(from: LatLon, to: LatLon, modes: Mode[], party = ONE_ADULT): Promise<BookingRequest> {
     const time = new Date(this.server.clock.now().getTime() + 90 * MINUTE_MS);
     const query = { from, to, time, timeType: 'depart', modes: [...modes, 'walk'] };
     const { body: options } = await this.call<JourneyOption[]>('POST /journeys/search', query);
@@ -57,7 +57,7 @@ export class Customer {
   }
 
   /** Presses the same button on each operator's page. */
-  async book(order: Order, outcome: Outcome = 'succeed'): Promise<Booking> {
+  async book(order: BookingRequest, outcome: Outcome = 'succeed'): Promise<Booking> {
     const { id, checkoutUrl } = (await this.call<CreatedBooking>('POST /bookings', order)).body;
     let page = await fetch(checkoutUrl);
     while (page.url.includes('/stand-in/')) {

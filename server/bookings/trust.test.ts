@@ -5,10 +5,10 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { MINUTE_MS } from '@/lib/domain/instant';
 
+import { RIG_URL } from '../testing/bookings/rig';
+import { sharedRig } from '../testing/bookings/shared-rig';
+import { Traveller } from '../testing/bookings/traveller';
 import { Links } from './links';
-import { RIG_URL } from './test-rig';
-import { sharedRig } from './test-setup';
-import { Traveller } from './test-traveller';
 
 const rival = { id: 'rival', url: `${RIG_URL}/rival`, secret: randomBytes(32).toString('base64'), serves: ['rival'] };
 const rig = await sharedRig([rival]);

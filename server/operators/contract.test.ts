@@ -11,10 +11,10 @@ import { HOUR_MS } from '@/lib/domain/instant';
 import { ONE_ADULT } from '@/lib/domain/journey/party';
 
 import { orderLeg } from '../bookings/messages';
-import { journeyOf } from '../bookings/test-journeys';
+import { journeyOf } from '../testing/bookings/journeys';
+import { startStandaloneOperator } from '../testing/bookings/standalone-stand-ins';
 import { type OperatorAddress, OperatorClient, OperatorRefusal } from './client';
 import { type Hold, type Order, orderEventSchema, priceRequestSchema, type Traveller } from './protocol';
-import { startStandaloneOperator } from './stand-in/test-standalone';
 
 // The contract that docs/operators.md describes. It runs against OPERATOR_URL, or else a stand-in on its own server.
 const { OPERATOR_URL, OPERATOR_SECRET = '', OPERATOR_QUOTE, CALLBACK_PORT, CALLBACK_URL } = env;

@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { SettableClock } from '../testing/settable-clock';
+import { createTestDatabase, type TestDatabase } from '../testing/test-storage';
 import { secrets } from './schema/secrets';
 import type { Storage } from './storage';
-import { createTestDatabase, type TestDatabase } from './test-storage';
 
 const clock = new SettableClock('2020-06-01T09:00:00Z');
 const warnings: object[] = [];

@@ -7,9 +7,9 @@ import { startServer, type Server } from '../server';
 import { readSettings } from '../settings';
 import { takeSnapshot, type Snapshot } from '../snapshot';
 import type { Storage } from '../storage/storage';
-import { testStorage } from '../storage/test-storage';
 import { Mailbox } from './mailbox';
 import { SettableClock } from './settable-clock';
+import { testStorage } from './test-storage';
 
 /** A Tuesday, at 09:00 in Scotland. */
 export const TEST_START = '2027-06-01T08:00:00Z';

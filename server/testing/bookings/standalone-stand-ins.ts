@@ -1,7 +1,7 @@
 import { runningClock } from '../../clock';
 import { createApi } from '../../http/api';
-import { testStorage } from '../../storage/test-storage';
-import { registerStandIns, type StandIns } from './stand-ins';
+import { registerStandIns, type StandIns } from '../../operators/stand-in/stand-ins';
+import { testStorage } from '../test-storage';
 
 /** The stand-ins on a loopback server and a database of their own, as a real operator would be. */
 export async function startStandaloneOperator(): Promise<StandIns & { close(): Promise<void> }> {

@@ -1,8 +1,8 @@
 import type { Booking } from '@/lib/domain/booking/booking';
 import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
-import { Crash, isCallback, type Message, type Rig } from './test-rig';
-import { type Order, type Outcome, Traveller } from './test-traveller';
+import { Crash, isCallback, type Message, type Rig } from './rig';
+import { type BookingRequest, type Outcome, Traveller } from './traveller';
 
 const JOURNEYS = [
   'rail 1410',
@@ -18,7 +18,7 @@ const LEAVES_IN_MS = 8 * HOUR_MS;
 /** One traveller's attempt at one booking, and all that they saw of it. */
 export interface Attempt {
   traveller: Traveller;
-  order: Order;
+  order: BookingRequest;
   acknowledgedIds: string[];
   seen: Booking[];
   /** A payment page left open, whose button may be pressed at any time. */

@@ -4,7 +4,7 @@ import { ONE_ADULT, type Party } from '@/lib/domain/journey/party';
 import { totalPricePence } from '@/lib/domain/journey/totals';
 import { isTimetabled, type Mode } from '@/lib/domain/mode';
 
-import { signedJson } from '../journeys/signature';
+import { signedJson } from '../../journeys/signature';
 
 export const SIGNING_KEY = 'test';
 export const FRONT_DOOR = { lat: 55.598765, lon: -2.721234 };

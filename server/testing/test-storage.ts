@@ -8,9 +8,9 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 
 import { type Clock, runningClock } from '../clock';
-import { MIGRATIONS_FOLDER, type StorageLog } from './database';
-import { embeddedConnection } from './embedded';
-import { openStorage, type Storage, storageOn } from './storage';
+import { MIGRATIONS_FOLDER, type StorageLog } from '../storage/database';
+import { embeddedConnection } from '../storage/embedded';
+import { openStorage, type Storage, storageOn } from '../storage/storage';
 
 const ROOT = resolve(import.meta.dirname, '../..');
 const SILENT: StorageLog = { warn: () => undefined };

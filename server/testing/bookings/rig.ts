@@ -1,15 +1,15 @@
 import type { InjectOptions } from 'fastify';
 
-import { type Api, createApi } from '../http/api';
-import { isAuthentic } from '../journeys/signature';
-import type { OperatorSettings } from '../operators/settings';
-import type { StandIns } from '../operators/stand-in/stand-ins';
-import type { Storage } from '../storage/storage';
-import { createTestDatabase, type TestDatabase } from '../storage/test-storage';
-import { SettableClock } from '../testing/settable-clock';
-import type { BookingPrivacy } from './privacy';
-import { registerBookings } from './register';
-import { repriced, SIGNING_KEY } from './test-journeys';
+import type { BookingPrivacy } from '../../bookings/privacy';
+import { registerBookings } from '../../bookings/register';
+import { type Api, createApi } from '../../http/api';
+import { isAuthentic } from '../../journeys/signature';
+import type { OperatorSettings } from '../../operators/settings';
+import type { StandIns } from '../../operators/stand-in/stand-ins';
+import type { Storage } from '../../storage/storage';
+import { SettableClock } from '../settable-clock';
+import { createTestDatabase, type TestDatabase } from '../test-storage';
+import { repriced, SIGNING_KEY } from './journeys';
 
 export const RIG_URL = 'https://forthway.invalid';
 

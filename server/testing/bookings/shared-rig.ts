@@ -1,7 +1,7 @@
 import { afterAll, beforeEach } from 'vitest';
 
-import type { OperatorSettings } from '../operators/settings';
-import { type Message, Rig } from './test-rig';
+import type { OperatorSettings } from '../../operators/settings';
+import { type Message, Rig } from './rig';
 
 /** One rig for a file of tests, with its faults mended before each. */
 export async function sharedRig(operators?: OperatorSettings[]): Promise<Rig> {

@@ -5,13 +5,13 @@ import type { ContactInput } from '@/lib/domain/contact/phone';
 import { HOUR_MS } from '@/lib/domain/instant';
 import type { RefusalBody } from '@/lib/domain/refusal';
 
-import type { StandInOrder } from '../operators/stand-in/order-rules';
-import { users } from '../storage/schema/accounts';
-import { journeyOf } from './test-journeys';
-import { type Rig, RIG_URL } from './test-rig';
+import type { StandInOrder } from '../../operators/stand-in/order-rules';
+import { users } from '../../storage/schema/accounts';
+import { journeyOf } from './journeys';
+import { type Rig, RIG_URL } from './rig';
 
 export type Outcome = 'succeed' | 'fail' | 'silent';
-export type Order = NewBooking & { contact?: ContactInput };
+export type BookingRequest = NewBooking & { contact?: ContactInput };
 export interface Reply<Body> {
   status: number;
   body: Body & Partial<RefusalBody>;
@@ -45,7 +45,7 @@ export class Traveller {
   }
 
   /** Every bookable leg of the journey, at the price quoted. */
-  async order(line: string, choices: Partial<Order> = {}, leavesInMs = 2 * HOUR_MS): Promise<Order> {
+  async order(line: string, choices: Partial<BookingRequest> = {}, leavesInMs = 2 * HOUR_MS): Promise<BookingRequest> {
     const journey = journeyOf(line, new Date(this.rig.clock.now().getTime() + leavesInMs));
     const legIds = journey.legs.filter((leg) => leg.bookable).map((leg) => leg.id);
     const request = { journey, legIds, passengers: 1, ...choices };
@@ -53,7 +53,7 @@ export class Traveller {
     return { totalPence: body.totalPence ?? 0, ...request };
   }
 
-  place(order: Order, key: string = randomUUID()): Promise<Reply<CreatedBooking>> {
+  place(order: BookingRequest, key: string = randomUUID()): Promise<Reply<CreatedBooking>> {
     return this.call('POST /bookings', order, { 'idempotency-key': key });
   }
 
