@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { beforeEach, expect, it, vi } from 'vitest';
 
+import { bookingSchema } from '../domain/booking/booking';
 import { ticketCache } from './ticket-cache';
 
 const disk = vi.hoisted(() => ({ text: null as string | null, room: Infinity }));
@@ -38,6 +39,20 @@ it('opens the tickets and the pickup that version 1 wrote', () => {
       },
     ],
   });
+});
+
+it('opens version 1 whole, as a booking of today', () => {
+  const { items } = cache.read()!;
+  expect(items).toMatchObject(bookings);
+  expect(bookingSchema.array().safeParse(items).error).toBeUndefined();
+});
+
+it('keeps the fields and words that a later server has added', () => {
+  const { journeySnapshot } = booking;
+  const legs = journeySnapshot.legs.map((leg) => ({ ...leg, vehicle: 'hovercraft', deck: 2 }));
+  const later = { ...booking, loyaltyPoints: 3, journeySnapshot: { ...journeySnapshot, legs } };
+  cache.write({ uid, items: [later] });
+  expect(cache.read()?.items).toMatchObject([later]);
 });
 
 it('loses only the booking that is damaged', () => {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-import { bookingSchema, type Booking } from '../domain/booking/booking';
+import type { Booking } from '../domain/booking/booking';
+import { storedBooking, upgradeBooking } from '../domain/stored/booking';
+import { storedFormat } from '../domain/stored/format';
 import { kept, type Kept } from './kept';
 
 /** A release that changes the format must go on reading this one: the traveller may be offline when it arrives. */
@@ -8,6 +10,7 @@ const VERSION = 1;
 /** With every upcoming booking, this many others are kept. A browser gives the app about 5 MB. */
 const MOST_KEPT = 40;
 
+const bookingFormat = storedFormat(storedBooking, upgradeBooking);
 const file = kept(
   'tickets',
   z.object({ version: z.literal(VERSION), uid: z.string(), bookings: z.array(z.unknown()) }),
@@ -24,7 +27,7 @@ export function ticketCache(isUpcoming: (booking: Booking) => boolean): Kept<{ u
     read() {
       const cache = file.read();
       // One damaged booking must not take the other tickets with it.
-      const items = cache?.bookings.flatMap((booking) => bookingSchema.safeParse(booking).data ?? []) ?? [];
+      const items = cache?.bookings.flatMap((booking) => bookingFormat.safeParse(booking).data ?? []) ?? [];
       return cache && { uid: cache.uid, items };
     },
     write({ uid, items }) {

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+import type { Booking, BookingPart, BookingStatus, QuotedLeg } from '../booking/booking';
+import type { AssistanceNeed, Contact, ReachBy } from '../contact/contact';
+import type { Mode } from '../mode';
+import { each, flag, number, point, text, word } from './format';
+import { storedJourney, storedParty, storedPriceLine, upgradeJourney, upgradePriceLine } from './journey';
+
+const storedContact = z.object({
+  ...each(text, 'name', 'note'),
+  phone: text.nullable(),
+  reachBy: word<ReachBy>(),
+  assistance: z.array(word<AssistanceNeed>()),
+});
+
+const storedQuotedLeg = z.object({
+  legId: text,
+  pricePence: number,
+  included: flag,
+  priceLines: z.array(storedPriceLine),
+});
+
+const storedPart = z.object({
+  ...each(text, 'id', 'operatorId', 'operatorName'),
+  ...each(text.nullable(), 'operatorPhone', 'reference', 'notice', 'orderUrl'),
+  ...each(number, 'pricePence', 'paidPence', 'refundedPence'),
+  ...each(flag, 'standIn', 'contactUndelivered'),
+  status: word<BookingStatus>(),
+  legs: z.array(storedQuotedLeg),
+  tickets: z.array(z.object({ code: text, legIds: z.array(text) })),
+  pickups: z.array(
+    z.object({ ...each(text, 'legId', 'at', 'placeName'), mode: word<Mode>(), moved: flag, place: point }),
+  ),
+  driverContact: storedContact.nullable(),
+});
+
+export const storedBooking = z.object({
+  ...each(text, 'id', 'uid', 'fromName', 'toName', 'cancelBy', 'expiresAt', 'createdAt', 'updatedAt'),
+  ...each(text.nullable(), 'operatorRef', 'ticketCode', 'failureReason', 'contactEditableUntil', 'checkoutUrl'),
+  ...each(number, 'passengers', 'totalPence', 'paidPence', 'refundedPence', 'refundDuePence'),
+  ...each(flag, 'forSomeoneElse', 'cancellable', 'cancelling'),
+  status: word<BookingStatus>(),
+  currency: word<Booking['currency']>(),
+  journeySnapshot: storedJourney,
+  legIds: z.array(text),
+  party: storedParty,
+  parts: z.array(storedPart),
+  contact: storedContact.nullable(),
+});
+
+function upgradeContact(contact: z.infer<typeof storedContact>): Contact {
+  return contact;
+}
+
+function upgradeQuotedLeg(leg: z.infer<typeof storedQuotedLeg>): QuotedLeg {
+  return { ...leg, priceLines: leg.priceLines.map(upgradePriceLine) };
+}
+
+function upgradePart(part: z.infer<typeof storedPart>): BookingPart {
+  const { legs, driverContact } = part;
+  return { ...part, legs: legs.map(upgradeQuotedLeg), driverContact: driverContact && upgradeContact(driverContact) };
+}
+
+export function upgradeBooking(booking: z.infer<typeof storedBooking>): Booking {
+  return {
+    ...booking,
+    journeySnapshot: upgradeJourney(booking.journeySnapshot),
+    parts: booking.parts.map(upgradePart),
+    contact: booking.contact && upgradeContact(booking.contact),
+  };
+}
