@@ -1,6 +1,36 @@
+const { readdirSync, readFileSync } = require('node:fs');
+const { posix } = require('node:path');
+
+const { preProcessFile } = require('typescript');
+
 const TESTS = '\\.(test|spec)\\.tsx?$|/testing/|/test-[^/]+$';
 
 const rule = (name, from, to) => ({ name, severity: 'error', from: { path: from, pathNot: TESTS }, to });
+
+/**
+ * Forbids each of the server's top-level folders and files to import any that leads back to it, by types too.
+ * dependency-cruiser's own folder cycles miss those that leave a folder from one subfolder and return to another.
+ */
+function serverCycleRules() {
+  const topOf = (path) => path.match(/^server\/([^/.]+)/)?.[1];
+  const importers = {};
+  for (const name of readdirSync(`${__dirname}/server`, { recursive: true })) {
+    const path = `server/${name.replaceAll('\\', '/')}`;
+    if (!path.endsWith('.ts') || path.match(`${TESTS}|/node_modules/`)) continue;
+    for (const { fileName } of preProcessFile(readFileSync(`${__dirname}/${path}`, 'utf8')).importedFiles) {
+      const top = topOf(fileName.startsWith('.') ? posix.join(path, '..', fileName) : fileName.replace('@/', ''));
+      if (top && top !== topOf(path)) (importers[top] ??= new Set()).add(topOf(path));
+    }
+  }
+  return Object.keys(importers).map((top) => {
+    const above = new Set(importers[top]);
+    for (const importer of above) importers[importer]?.forEach((next) => above.add(next));
+    above.delete(top);
+    return rule('no-cycles-between-server-folders', `^server/${top}[/.]`, {
+      path: `^server/(${[...above].join('|')})[/.]`,
+    });
+  });
+}
 
 module.exports = {
   forbidden: [
@@ -22,6 +52,7 @@ module.exports = {
     rule('product-has-no-tests-or-peers', '^(app|components|providers|lib|server)/', {
       path: `^(bench|e2e)/|^(server|lib|components|providers)/.*(${TESTS})|node_modules/(raptor-journey-planner|ngraph)`,
     }),
+    ...serverCycleRules(),
     rule('no-cycles', '^(app|components|providers|lib|server)/', {
       circular: true,
       viaOnly: { dependencyTypesNot: ['type-only'] },

@@ -49,6 +49,7 @@ test('the log holds no query, body or value from a failed statement', async () =
 test('it reports its health, and its metrics to this machine alone', async () => {
   expect([(await api.inject('/health')).statusCode, (await api.inject('/ready')).statusCode]).toEqual([200, 200]);
   expect((await api.inject('/metrics')).body).toContain('forthway_request_seconds_count{method="GET",route="/ready"');
+  expect((await api.inject('/metrics')).body).toMatch(/^forthway_failing_jobs 0$/m);
   expect((await api.inject({ url: '/metrics', headers: { 'x-forwarded-for': '192.0.2.1' } })).statusCode).toBe(404);
 });
 

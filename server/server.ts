@@ -1,12 +1,9 @@
-import type { AddressInfo } from 'node:net';
 import { constants } from 'node:zlib';
 
 import compress from '@fastify/compress';
-import { sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 
 import { registerAccounts } from './accounts/accounts';
-import type { Mailer } from './accounts/mailer';
 import { registerPrivacyRoutes } from './accounts/privacy-routes';
 import { registerBookings } from './bookings/register';
 import type { Clock } from './clock';
@@ -19,6 +16,8 @@ import { registerWebApp } from './http/web-app';
 import { registerJourneyRoutes } from './journeys/journey-routes';
 import { isAuthentic } from './journeys/signature';
 import { registerRealtimeRoutes } from './live/realtime-routes';
+import type { Mailer } from './mail/mailer';
+import { Outbox } from './mail/outbox';
 import { registerInfoRoute } from './network/info-route';
 import type { Network } from './network/network';
 import type { NetworkFile } from './network/network-file';
@@ -30,6 +29,8 @@ import { registerRegionRoutes } from './region/routes';
 import type { Settings } from './settings';
 import { SetupError } from './setup-error';
 import type { Storage } from './storage/storage';
+
+const ANY_HOST = /\b0\.0\.0\.0|\[::]/;
 
 export interface ServerParts {
   settings: Settings;
@@ -54,17 +55,12 @@ export interface Server {
 /** Wires every feature to one HTTP server, and listens. */
 export async function startServer(parts: ServerParts): Promise<Server> {
   const { settings, file, network, storage, clock, mailer, log } = parts;
-  const { db } = storage;
   const limitsRate = settings.RATE_LIMIT;
   const signingKey = await storage.secret('journeys');
   const api = createApi({ loggerInstance: log, trustProxy: settings.TRUST_PROXY });
 
   // Never from a request's Host header, which would let a stranger choose where a sign-in link leads.
-  const publicUrl = (): string => {
-    const { address, family, port } = api.server.address() as AddressInfo;
-    const host = ['0.0.0.0', '::'].includes(address) ? 'localhost' : family === 'IPv6' ? `[${address}]` : address;
-    return settings.PUBLIC_URL ?? `http://${host}:${port}`;
-  };
+  const publicUrl = (): string => settings.PUBLIC_URL ?? api.listeningOrigin.replace(ANY_HOST, 'localhost');
 
   await registerProtection(api, { limitsRate, hasTiles: file.mapStyle !== undefined });
   await registerOpenApi(api);
@@ -74,7 +70,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     zlibOptions: { level: 1 },
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
   });
-  registerMonitoring(api, { metricsToken: settings.METRICS_TOKEN, pingDatabase: () => db.execute(sql`select 1`) });
+  registerMonitoring(api, storage, settings.METRICS_TOKEN);
 
   registerInfoRoute(api, { file, network, clock });
   registerRegionRoutes(api, { region: () => network().region });
@@ -82,9 +78,10 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   registerJourneyRoutes(api, { network, clock, signingKey });
   registerRealtimeRoutes(api, { live: () => network().live });
 
-  const accounts = await registerAccounts(api, { storage, clock, mailer, publicUrl, limitsRate });
+  const outbox = new Outbox(storage, clock, mailer);
+  const accounts = await registerAccounts(api, { storage, clock, outbox, publicUrl, limitsRate });
   const { authenticate } = accounts;
-  const places = new SavedPlaces(db, clock, (point) => network().region.locate(point));
+  const places = new SavedPlaces(storage.db, clock, (point) => network().region.locate(point));
   const { privacy, standIns } = await registerBookings(api, {
     storage,
     clock,
@@ -93,6 +90,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     log,
     operators: file.operators,
     standIns: file.standIns,
+    followers: [],
     verifyJourney: (journey) => isAuthentic(journey, signingKey),
     reprice: async (journey, legIds, party) => network().reprice(journey, legIds, party),
   });

@@ -3,6 +3,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '@/lib/domain/instant';
 
 import { createApi } from '../http/api';
+import { Outbox } from '../mail/outbox';
 import { registerSavedPlaces } from '../places/saved-place-routes';
 import { SavedPlaces } from '../places/saved-places';
 import { emailLinks, sessions, users } from '../storage/schema/accounts';
@@ -18,7 +19,8 @@ const storage = await testStorage(clock);
 const mailbox = new Mailbox(() => storage.jobs.runDue());
 const api = createApi();
 const publicUrl = () => 'http://forthway.test';
-const accounts = await registerAccounts(api, { storage, clock, mailer: mailbox.mailer, publicUrl, limitsRate: true });
+const outbox = new Outbox(storage, clock, mailbox.mailer);
+const accounts = await registerAccounts(api, { storage, clock, outbox, publicUrl, limitsRate: true });
 registerSavedPlaces(api, new SavedPlaces(storage.db, clock, () => null), accounts.authenticate);
 afterAll(() => storage.close());
 

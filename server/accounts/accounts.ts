@@ -3,13 +3,13 @@ import { HOUR_MS } from '@/lib/domain/instant';
 import type { Clock } from '../clock';
 import type { Api } from '../http/api';
 import { type Authenticate, registerSignedIn } from '../http/signed-in';
+import type { Outbox } from '../mail/outbox';
 import type { Storage } from '../storage/storage';
+import { defineAccountMail } from './account-mail';
 import { Attempts } from './attempts';
 import type { AccountsContext } from './context';
 import { registerCredentialRoutes } from './credential-routes';
 import { sweepLinks } from './email-links';
-import type { Mailer } from './mailer';
-import { Outbox } from './outbox';
 import { registerPassengerRoutes } from './passenger-routes';
 import { registerProfileRoutes } from './profile-routes';
 import { Sessions } from './sessions';
@@ -18,22 +18,20 @@ import { registerSignInRoutes } from './sign-in-routes';
 interface AccountsDeps {
   storage: Storage;
   clock: Clock;
-  mailer: Mailer;
+  outbox: Outbox;
   publicUrl(): string;
   limitsRate: boolean;
 }
 
-export interface Accounts extends AccountsContext {
-  authenticate: Authenticate;
-}
+type Accounts = AccountsContext & { authenticate: Authenticate };
 
 export async function registerAccounts(api: Api, deps: AccountsDeps): Promise<Accounts> {
   const { storage, clock } = deps;
   const { db } = storage;
   const sessions = new Sessions(db, clock);
   const attempts = new Attempts(db, clock, await storage.secret('attempts'), deps.limitsRate);
-  const outbox = new Outbox(storage, clock, deps.mailer, deps.publicUrl);
-  const context = { db, clock, sessions, attempts, outbox };
+  const mail = defineAccountMail(deps.outbox, db, clock, deps.publicUrl);
+  const context = { db, clock, sessions, attempts, mail };
 
   const authenticate: Authenticate = async (request) => (await sessions.of(request)).uid;
 
@@ -44,7 +42,7 @@ export async function registerAccounts(api: Api, deps: AccountsDeps): Promise<Ac
     registerPassengerRoutes(scope, context);
   });
   storage.jobs.every('sweep-accounts', HOUR_MS, async () => {
-    await Promise.all([sessions.sweep(), attempts.sweep(), outbox.sweep(), sweepLinks(context)]);
+    await Promise.all([sessions.sweep(), attempts.sweep(), sweepLinks(context)]);
   });
 
   return { ...context, authenticate };

@@ -1,7 +1,8 @@
 import type { Clock } from '../clock';
+import type { Post } from '../mail/outbox';
 import type { Database } from '../storage/database';
+import type { AccountMail } from './account-mail';
 import type { Attempts } from './attempts';
-import type { Outbox } from './outbox';
 import type { Sessions } from './sessions';
 
 /** What the account routes share. */
@@ -10,5 +11,5 @@ export interface AccountsContext {
   clock: Clock;
   sessions: Sessions;
   attempts: Attempts;
-  outbox: Outbox;
+  mail: Post<AccountMail>;
 }

@@ -9,21 +9,20 @@ import { requireProof } from './proof';
 import { findUserByEmail, updateUser } from './users';
 
 export function registerCredentialRoutes(api: Api, context: AccountsContext): void {
-  const { db, sessions, attempts, outbox } = context;
+  const { db, sessions, attempts, mail } = context;
 
-  api.post('/me/password', { schema: { body: passwordChangeSchema, response: NO_CONTENT } }, async (request, reply) => {
+  api.post('/me/password', { schema: { body: passwordChangeSchema, response: NO_CONTENT } }, async (request) => {
     const { session, user } = await requireProof(context, request, request.body);
     const passwordHash = await hashPassword(request.body.newPassword);
     await db.transaction(async (tx) => {
       await updateUser(tx, user.id, { passwordHash });
       await sessions.endAll(tx, user.id, session);
       await voidLinks(tx, user.id);
-      await outbox.post(tx, { uid: user.id, address: user.email, kind: 'password_changed' });
+      await mail(tx, { uid: user.id, address: user.email, kind: 'password_changed' });
     });
-    return reply.status(204).send();
   });
 
-  api.post('/me/email', { schema: { body: emailChangeSchema, response: NO_CONTENT } }, async (request, reply) => {
+  api.post('/me/email', { schema: { body: emailChangeSchema, response: NO_CONTENT } }, async (request) => {
     const { user } = await requireProof(context, request, request.body);
     const { email } = request.body;
     if (email === user.email) {
@@ -33,12 +32,11 @@ export function registerCredentialRoutes(api: Api, context: AccountsContext): vo
     await db.transaction(async (tx) => {
       // A mistyped address from an earlier try must not keep its link.
       await voidLinks(tx, user.id);
-      await outbox.post(tx, { uid: user.id, address: user.email, kind: 'email_change_asked' });
+      await mail(tx, { uid: user.id, address: user.email, kind: 'email_change_asked' });
       // The reply is the same either way, so it doesn't tell who has an account.
       if (!(await findUserByEmail(tx, email))) {
-        await outbox.post(tx, { uid: user.id, address: email, kind: 'change_email' });
+        await mail(tx, { uid: user.id, address: email, kind: 'change_email' });
       }
     });
-    return reply.status(204).send();
   });
 }

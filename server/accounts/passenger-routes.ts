@@ -45,17 +45,12 @@ export function registerPassengerRoutes(api: Api, { db, clock, sessions }: Accou
     },
   );
 
-  api.delete(
-    '/me/passengers/:id',
-    { schema: { params: recordParams, response: NO_CONTENT } },
-    async (request, reply) => {
-      const { uid } = await sessions.of(request);
-      const removed = await db
-        .delete(savedPassengers)
-        .where(and(eq(savedPassengers.id, request.params.id), eq(savedPassengers.uid, uid)))
-        .returning(SHOWN);
-      if (removed.length === 0) throw recordNotFound('person');
-      return reply.status(204).send();
-    },
-  );
+  api.delete('/me/passengers/:id', { schema: { params: recordParams, response: NO_CONTENT } }, async (request) => {
+    const { uid } = await sessions.of(request);
+    const removed = await db
+      .delete(savedPassengers)
+      .where(and(eq(savedPassengers.id, request.params.id), eq(savedPassengers.uid, uid)))
+      .returning(SHOWN);
+    if (removed.length === 0) throw recordNotFound('person');
+  });
 }

@@ -2,15 +2,24 @@ import { eq } from 'drizzle-orm';
 
 import { proofSchema } from '@/lib/domain/contact/account';
 
-import type { BookingPrivacy } from '../bookings/privacy';
 import { NO_CONTENT, type Api } from '../http/api';
 import type { SavedPlaces } from '../places/saved-places';
 import { Refusal } from '../refusal';
+import type { Database } from '../storage/database';
 import { emailLinks, sessions as sessionRows, users } from '../storage/schema/accounts';
 import type { AccountsContext } from './context';
 import { listPassengers } from './passenger-routes';
 import { requireProof } from './proof';
 import { profileOf, readUser } from './users';
+
+/** What downloading and deleting an account need of its bookings. */
+export interface BookingPrivacy {
+  exportFor(uid: string): Promise<object>;
+  /** The ids of those that are pending, or confirmed and not yet travelled. */
+  blockingDeletion(tx: Database, uid: string): Promise<string[]>;
+  /** Call it in the transaction that deletes the user, with their row locked. Operators are then told to erase. */
+  anonymise(tx: Database, uid: string): Promise<void>;
+}
 
 /** Downloading everything that is held about a user, and deleting it. */
 export function registerPrivacyRoutes(
@@ -39,7 +48,7 @@ export function registerPrivacyRoutes(
     };
   });
 
-  api.delete('/account', { schema: { body: proofSchema.nullish(), response: NO_CONTENT } }, async (request, reply) => {
+  api.delete('/account', { schema: { body: proofSchema.nullish(), response: NO_CONTENT } }, async (request) => {
     const { user } = await requireProof(context, request, request.body ?? {});
     await db.transaction(async (tx) => {
       // Making a booking takes the same lock, so none slips in between the check and the deletion.
@@ -52,6 +61,5 @@ export function registerPrivacyRoutes(
       await bookings.anonymise(tx, user.id);
       await tx.delete(users).where(eq(users.id, user.id));
     });
-    return reply.status(204).send();
   });
 }

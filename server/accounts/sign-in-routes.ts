@@ -20,7 +20,7 @@ import { findUserByEmail } from './users';
 const refreshSchema = tokensSchema.pick({ refreshToken: true });
 
 export function registerSignInRoutes(api: Api, context: AccountsContext): void {
-  const { db, clock, sessions, attempts, outbox } = context;
+  const { db, clock, sessions, attempts, mail } = context;
 
   api.post(
     '/auth/register',
@@ -38,7 +38,7 @@ export function registerSignInRoutes(api: Api, context: AccountsContext): void {
           const message = 'That address already has an account. Sign in, or ask for an e-mail link.';
           throw new Refusal(409, { code: 'email_taken', message, field: 'email' });
         }
-        await outbox.post(tx, { uid: user.id, address: email, kind: 'confirm_email' });
+        await mail(tx, { uid: user.id, address: email, kind: 'confirm_email' });
         return sessions.begin(tx, user.id, { fromLink: false });
       });
     },
@@ -60,12 +60,11 @@ export function registerSignInRoutes(api: Api, context: AccountsContext): void {
   api.post(
     '/auth/link',
     { schema: { body: z.object({ email: emailSchema }), response: NO_CONTENT } },
-    async ({ body: { email }, ip }, reply) => {
+    async ({ body: { email }, ip }) => {
       await attempts.spend('requests_here', ip);
       await attempts.spend('mail', email);
       const user = await findUserByEmail(db, email);
-      if (user) await db.transaction((tx) => outbox.post(tx, { uid: user.id, address: email, kind: 'sign_in' }));
-      return reply.status(204).send();
+      if (user) await db.transaction((tx) => mail(tx, { uid: user.id, address: email, kind: 'sign_in' }));
     },
   );
 
@@ -82,8 +81,7 @@ export function registerSignInRoutes(api: Api, context: AccountsContext): void {
     sessions.refresh(body.refreshToken),
   );
 
-  api.post('/auth/logout', { schema: { body: refreshSchema, response: NO_CONTENT } }, async ({ body }, reply) => {
+  api.post('/auth/logout', { schema: { body: refreshSchema, response: NO_CONTENT } }, async ({ body }) => {
     await sessions.signOut(body.refreshToken);
-    return reply.status(204).send();
   });
 }

@@ -175,7 +175,7 @@ it('of a deleted account leaves an accounting row, still gets its refund, and go
 
   const rows = () => storage.db.select().from(bookings).where(eq(bookings.id, id));
   await rig.pass(7 * 365 * DAY_MS);
-  expect(await rows()).toMatchObject([{ uid: null, itinerary: null, status: 'cancelled', totalPence: 2270 }]);
+  expect(await rows()).toMatchObject([{ uid: null, travel: null, status: 'cancelled', totalPence: 2270 }]);
   await rig.pass(3 * DAY_MS);
   expect(await rows()).toEqual([]);
 });

@@ -7,9 +7,9 @@ import type { OperatorDirectory } from '../operators/directory';
 import type { StorageLog } from '../storage/database';
 import type { Enqueue } from '../storage/jobs';
 import type { Storage } from '../storage/storage';
-import type { Links } from './links';
-import type { Settler } from './settler';
-import type { BookingStore } from './store';
+import type { Settler } from './orders/settler';
+import type { BookingStore } from './record/store';
+import type { BookingUrls } from './urls';
 
 export interface BookingDeps {
   storage: Storage;
@@ -27,6 +27,6 @@ export interface BookingContext extends BookingDeps {
   operators: OperatorDirectory;
   store: BookingStore;
   settler: Settler;
-  links: Links;
+  urls: BookingUrls;
   watchFrom: Enqueue<string>;
 }

@@ -11,10 +11,10 @@ import { hasPickup } from '@/lib/domain/mode';
 import { readUser } from '../accounts/users';
 import { Refusal } from '../refusal';
 import type { BookingContext } from './context';
+import { FIRST_LOOK_MS } from './orders/watch';
 import { chosenLegs, quoteFor } from './quote';
-import type { BookingRecord } from './record';
-import { nameOnly, newSending, requirePhone } from './sendings';
-import { FIRST_LOOK_MS } from './watch';
+import { nameOnly, newDisclosure, requirePhone } from './record/disclosures';
+import type { BookingRecord } from './record/record';
 
 export const bookingRequestSchema = newBookingSchema.extend({ contact: contactInputSchema.nullish() });
 type BookingRequest = z.infer<typeof bookingRequestSchema>;
@@ -59,7 +59,7 @@ export async function createBooking(context: BookingContext, caller: Caller, req
   }
 
   const { journey, fromName, toName, forSomeoneElse } = request;
-  const returnBase = context.links.returnBase(request.returnTo, caller.origin);
+  const returnBase = context.urls.returnBase(request.returnTo, caller.origin);
   return context.storage.db.transaction(async (tx) => {
     const store = context.store.within(tx);
     // With the user's row locked, two taps take turns, and the second finds the first.
@@ -77,7 +77,7 @@ export async function createBooking(context: BookingContext, caller: Caller, req
         requestHash,
         status: 'pending',
         totalPence: quote.totalPence,
-        itinerary: { journey, fromName, toName, party: quote.party, forSomeoneElse, returnBase },
+        travel: { journey, fromName, toName, party: quote.party, forSomeoneElse, returnBase },
         contact: quote.needsPhone ? contact : nameOnly(contact),
         eraseAt: new Date(Date.parse(journey.arriveAt) + CONTACT_KEPT_DAYS * DAY_MS),
         createdAt: now,
@@ -88,7 +88,7 @@ export async function createBooking(context: BookingContext, caller: Caller, req
         id: randomUUID(),
         bookingId: id,
         position,
-        sendings: [newSending(contact, part.hasPickup)],
+        disclosures: [newDisclosure(contact, part.hasPickup)],
       })),
     );
     await context.watchFrom(tx, id, new Date(now.getTime() + FIRST_LOOK_MS));

@@ -9,20 +9,16 @@ import { type OperatorClient, OperatorSilence } from '../operators/client';
 import { leavesAtMs } from '../operators/protocol';
 import { STAND_IN_ID } from '../operators/settings';
 import { Refusal } from '../refusal';
-import { askOperator } from './ask-operator';
 import type { BookingContext } from './context';
-import { orderLeg } from './messages';
+import { askOperator } from './orders/ask-operator';
+import { orderLeg } from './orders/messages';
+import type { Part } from './record/record';
 
 const ON_DEMAND_GRACE_MS = 15 * MINUTE_MS;
 
-interface QuotedPart {
-  sellerId: string;
-  operatorId: string;
-  operatorName: string;
-  legs: QuotedLeg[];
-  pricePence: number;
+type QuotedPart = Pick<Part, 'sellerId' | 'operatorId' | 'operatorName' | 'legs' | 'pricePence'> & {
   hasPickup: boolean;
-}
+};
 
 function invalid(code: string, field: string, message: string): Refusal {
   return new Refusal(422, { code, message, field });

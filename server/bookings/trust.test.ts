@@ -8,7 +8,7 @@ import { MINUTE_MS } from '@/lib/domain/instant';
 import { RIG_URL } from '../testing/bookings/rig';
 import { sharedRig } from '../testing/bookings/shared-rig';
 import { Traveller } from '../testing/bookings/traveller';
-import { Links } from './links';
+import { BookingUrls } from './urls';
 
 const rival = { id: 'rival', url: `${RIG_URL}/rival`, secret: randomBytes(32).toString('base64'), serves: ['rival'] };
 const rig = await sharedRig([rival]);
@@ -138,7 +138,7 @@ describe('checkout', () => {
     ['http://127.0.0.1:8080', 'null', 'http://127.0.0.1:8080/'],
     ['http://127.0.0.1:8080', 'http://localhost:8080', 'http://localhost:8080/'],
   ])('on %s, started from %s, ends at %s', (publicUrl, origin, base) => {
-    expect(new Links(() => publicUrl, 'key').returnBase('web', origin)).toBe(base);
+    expect(new BookingUrls(() => publicUrl, 'key').returnBase('web', origin)).toBe(base);
   });
 });
 

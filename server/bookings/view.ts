@@ -15,7 +15,7 @@ import {
   pickupsOf,
   refundDuePence,
   upcomingPickup,
-} from './record';
+} from './record/record';
 
 export function sumOf<Item>(items: Item[], pence: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + pence(item), 0);
@@ -43,15 +43,15 @@ function partView(booking: OwnedBooking, part: Part): BookingPart {
     notice: (isConfirmed && part.cancelRefusal) || part.notice,
     orderUrl: part.orderUrl,
     pickups,
-    driverContact: (hasDriver && part.sendings.findLast(({ deliveredAt }) => deliveredAt)?.contact) || null,
-    contactUndelivered: hasDriver && !part.sendings.at(-1)?.deliveredAt,
+    driverContact: (hasDriver && part.disclosures.findLast(({ deliveredAt }) => deliveredAt)?.contact) || null,
+    contactUndelivered: hasDriver && !part.disclosures.at(-1)?.deliveredAt,
   };
 }
 
 /** A booking as its traveller sees it. */
-export function bookingView({ links, clock }: BookingContext, booking: OwnedBooking): Booking {
+export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooking): Booking {
   const { id, uid, status, totalPence, failureReason, contact } = booking;
-  const { journey, fromName, toName, party, forSomeoneElse } = booking.itinerary;
+  const { journey, fromName, toName, party, forSomeoneElse } = booking.travel;
   const now = clock.now();
   const parts = booking.parts.map((part) => partView(booking, part));
   const leading = parts.find((part) => part.status === 'confirmed') ?? parts[0];
@@ -83,7 +83,7 @@ export function bookingView({ links, clock }: BookingContext, booking: OwnedBook
     contact,
     forSomeoneElse,
     contactEditableUntil: pickupTimesMs.length > 0 ? new Date(Math.max(...pickupTimesMs)).toISOString() : null,
-    checkoutUrl: status === 'pending' ? links.checkout(id) : null,
+    checkoutUrl: status === 'pending' ? urls.checkout(id) : null,
     cancellable: status === 'pending' || (status === 'confirmed' && !cancelling && now < cancelBy(booking)),
     cancelBy: cancelBy(booking).toISOString(),
     cancelling,
@@ -96,8 +96,8 @@ export function bookingView({ links, clock }: BookingContext, booking: OwnedBook
 /** Newest first. */
 export function disclosuresOf(bookings: OwnedBooking[]): Disclosure[] {
   const all = bookings.flatMap(({ id: bookingId, parts, eraseAt }) =>
-    parts.flatMap(({ operatorName, sendings }) =>
-      sendings.toReversed().flatMap(({ id, fields, contact, sentAt, deliveredAt }) => {
+    parts.flatMap(({ operatorName, disclosures }) =>
+      disclosures.toReversed().flatMap(({ id, fields, contact, sentAt, deliveredAt }) => {
         if (!sentAt) return [];
         return { id, bookingId, operatorName, fields, contact, sentAt, deliveredAt, eraseAt: eraseAt.toISOString() };
       }),

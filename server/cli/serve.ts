@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { consoleMailer, smtpMailer } from '../accounts/mailer';
 import { runningClock } from '../clock';
 import { createLog } from '../log';
+import { consoleMailer, smtpMailer } from '../mail/mailer';
 import { readNetworkFile } from '../network/network-file';
 import { NetworkStore } from '../network/network-store';
 import { RefreshingNetwork } from '../network/refreshing-network';

@@ -24,6 +24,7 @@ export type Api = FastifyInstance<
   ZodTypeProvider
 >;
 
+/** A route with this `response` answers 204 when its handler returns. */
 export const NO_CONTENT = { 204: z.undefined() };
 
 /** Twenty long journeys, as an outlook request carries them, come to about half of this. */
@@ -75,6 +76,9 @@ export function createApi(options: FastifyServerOptions = {}): Api {
     } catch (error) {
       return { error: httpPart === 'params' ? httpRefusal(404) : (error as Error) };
     }
+  });
+  api.addHook('preHandler', async (request, reply) => {
+    if (request.routeOptions.schema?.response === NO_CONTENT) reply.status(204);
   });
   api.setSerializerCompiler(() => JSON.stringify);
   api.setErrorHandler(refuse);

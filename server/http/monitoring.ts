@@ -1,16 +1,11 @@
 import type { FastifyRequest } from 'fastify';
-import { collectDefaultMetrics, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { z } from 'zod';
 
 import { Refusal } from '../refusal';
 import { isSameSecret } from '../secrets';
+import type { Storage } from '../storage/storage';
 import { httpRefusal, type Api } from './api';
-
-interface MonitoringDeps {
-  metricsToken: string | undefined;
-  /** Rejects while the database can't be reached. */
-  pingDatabase(): Promise<unknown>;
-}
 
 const okSchema = z.object({ status: z.literal('ok') });
 const processMetrics = new Registry();
@@ -22,12 +17,18 @@ function mayReadMetrics(request: FastifyRequest, token: string | undefined): boo
 }
 
 /** The request log, metrics, health and readiness. */
-export function registerMonitoring(api: Api, { metricsToken, pingDatabase }: MonitoringDeps): void {
+export function registerMonitoring(api: Api, { db, jobs }: Storage, metricsToken: string | undefined): void {
   const metrics = Registry.merge([processMetrics]);
   const seconds = new Histogram({
     name: 'forthway_request_seconds',
     help: 'Time taken to answer a request',
     labelNames: ['method', 'route', 'status'],
+    registers: [metrics],
+  });
+  const failingJobs: Gauge = new Gauge({
+    name: 'forthway_failing_jobs',
+    help: 'Jobs that keep failing, on all instances together. The log names them.',
+    collect: async () => failingJobs.set(await jobs.countFailing()),
     registers: [metrics],
   });
 
@@ -41,7 +42,7 @@ export function registerMonitoring(api: Api, { metricsToken, pingDatabase }: Mon
   const probe = { schema: { response: { 200: okSchema } }, config: { rateLimit: false } } as const;
   api.get('/health', probe, () => ({ status: 'ok' as const }));
   api.get('/ready', probe, async () => {
-    await pingDatabase().catch(() => {
+    await db.execute('select 1').catch(() => {
       throw new Refusal(503, { code: 'not_ready', message: 'The database can’t be reached.' });
     });
     return { status: 'ok' as const };

@@ -10,7 +10,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { HOUR_MS } from '@/lib/domain/instant';
 import { ONE_ADULT } from '@/lib/domain/journey/party';
 
-import { orderLeg } from '../bookings/messages';
+import { orderLeg } from '../bookings/orders/messages';
 import { journeyOf } from '../testing/bookings/journeys';
 import { startStandaloneOperator } from '../testing/bookings/standalone-stand-ins';
 import { type OperatorAddress, OperatorClient, OperatorRefusal } from './client';

@@ -19,8 +19,7 @@ export function registerSavedPlaces(api: Api, places: SavedPlaces, authenticate:
   api.patch('/places/:id', { schema: { params, body: newPlaceSchema.partial(), response } }, async (request) =>
     places.change(await authenticate(request), request.params.id, request.body),
   );
-  api.delete('/places/:id', { schema: { params, response: NO_CONTENT } }, async (request, reply) => {
+  api.delete('/places/:id', { schema: { params, response: NO_CONTENT } }, async (request) => {
     await places.remove(await authenticate(request), request.params.id);
-    return reply.status(204).send();
   });
 }

@@ -12,8 +12,8 @@ export interface StorageLog {
 /** What differs between embedded PostgreSQL and a server. */
 export interface Connection {
   db: Database;
-  /** Runs several statements in one text. */
-  script(text: string): Promise<{ rows: unknown[] }>;
+  /** Without `values`, the text may hold several statements. */
+  query(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
   /** Applies the migrations, then `install`, while no other instance does. */
   migrate(install: () => Promise<void>): Promise<void>;
   close(): Promise<void>;

@@ -1,128 +1,139 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { DrizzleQueryError } from 'drizzle-orm';
+import { inArray, lte } from 'drizzle-orm';
+import PgBoss from 'pg-boss';
 
 import type { Clock } from '../clock';
-import type { Database, StorageLog } from './database';
-import type { JobQueue, TakenJob } from './job-queue';
+import type { Connection, Database, StorageLog } from './database';
+import { FAILING, FRESH, within } from './queues';
+import { type Job, timers } from './schema/server';
 
-const POLL_MS = 250;
-const POLLS_PER_RECLAIM = 40;
-const MAX_RUNNING = 32;
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 5 * 60_000;
+const WORKERS_PER_QUEUE = 24;
+const QUICK_RETRIES = 4;
+const TICK_MS = 250;
+const TIMERS_PER_TICK = 200;
 
 /** Must be safe to run twice. It throws to be retried, or returns the time at which to run again. */
 type Handler<Data> = (data: Data) => Promise<Date | void>;
 
-/** Pass the transaction that makes the job necessary: then both happen or neither does. Data holds ids only. */
+/**
+ * Pass the transaction that makes the job necessary: then both happen or neither does. Data holds ids only.
+ * The same data has one timer, which another `runAt` moves.
+ */
 export type Enqueue<Data> = (db: Database, data: Data, runAt?: Date) => Promise<void>;
 
-/** A failed query's own message lists its parameters, which may be personal. */
-function failureReason(error: unknown): string {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return cause instanceof Error ? cause.message : String(cause);
-}
-
-/** Work that survives restarts, shared between instances, and retried with a growing pause until it succeeds. */
+/**
+ * Work that survives restarts, is shared between instances, and is retried until it succeeds. pg-boss goes by the
+ * database's clock, and the server's may be replaying another day, so a job for later waits in `timers` until it is due.
+ */
 export class Jobs {
+  protected readonly boss: PgBoss;
+  protected ticking?: Promise<void>;
   private readonly handlers = new Map<string, Handler<never>>();
-  private readonly recurring: string[] = [];
-  private readonly running = new Set<Promise<void>>();
-  private seeded?: Promise<unknown>;
-  private polling?: Promise<void>;
-  private launching = Promise.resolve(0);
+  private readonly recurring: Job[] = [];
   private stopping = false;
 
   constructor(
-    private readonly queue: JobQueue,
-    private readonly db: Database,
-    private readonly clock: Clock,
+    protected readonly connection: Connection,
+    protected readonly clock: Clock,
     private readonly log: StorageLog,
-  ) {}
+  ) {
+    // A worker doesn't await its record of a job's end, so a lost connection would end the process. The job expires.
+    const executeSql: PgBoss.Db['executeSql'] = (...call) => connection.query(...call).catch(() => undefined as never);
+    this.boss = new PgBoss({ db: { executeSql }, schedule: false, migrate: false, maintenanceIntervalSeconds: 10 });
+    this.boss.on('error', (err) => log.warn({ err }, 'the job queue could not be maintained'));
+  }
 
   define<Data>(name: string, handler: Handler<Data>): Enqueue<Data> {
     this.handlers.set(name, handler);
-    return (db, data, runAt = this.clock.now()) => this.queue.add(db, { name, data, failures: 0 }, runAt);
+    return (db, data, runAt) =>
+      runAt
+        ? this.setTimer(db, { name, data }, runAt)
+        : this.boss.insert([{ name: FRESH.name, data: { name, data }, priority: 1 }], within(db));
   }
 
   /** Runs on one instance at a time. Call it before `start`. */
   every(name: string, intervalMs: number, work: () => Promise<void>): void {
-    this.recurring.push(name);
-    this.handlers.set(name, async () => {
-      await work();
-      return new Date(this.clock.now().getTime() + intervalMs);
-    });
+    this.recurring.push({ name, data: null });
+    this.handlers.set(name, () => work().then(() => new Date(this.clock.now().getTime() + intervalMs)));
+  }
+
+  /** How many have used up their quick retries, and not yet succeeded. NaN while the database can't be reached. */
+  async countFailing(): Promise<number> {
+    return (await this.boss.getQueueSize(FAILING.name, { before: 'completed' })) ?? NaN;
   }
 
   async start(): Promise<void> {
-    await this.seedRecurring();
-    this.polling ??= this.poll();
+    await this.setRecurringTimers();
+    await this.boss.start();
+    await this.startWorkers(FAILING.name);
+    this.ticking = this.tick(await this.startWorkers(FRESH.name));
   }
 
   async stop(): Promise<void> {
     this.stopping = true;
-    await this.polling;
-    await Promise.all(this.running);
+    await this.ticking;
+    await this.boss.stop();
   }
 
-  /** Runs everything that is due by the clock, and whatever that makes due. It needs no `start`. */
-  async runDue(): Promise<void> {
-    await this.seedRecurring();
-    await this.queue.reclaimAbandoned();
-    do await Promise.all(this.running);
-    while ((await this.launchDue()) > 0 || this.running.size > 0);
-  }
-
-  private seedRecurring(): Promise<unknown> {
-    this.seeded ??= Promise.all(
-      this.recurring.map((name) =>
-        this.queue.add(this.db, { name, data: null, failures: 0, key: name }, this.clock.now()),
-      ),
-    );
-    return this.seeded;
-  }
-
-  private async poll(): Promise<void> {
-    for (let polls = 0; !this.stopping; polls += 1) {
-      if (polls % POLLS_PER_RECLAIM === 0) await this.queue.reclaimAbandoned().catch((error) => this.warn(error));
-      await this.launchDue();
-      await (this.running.size < MAX_RUNNING ? sleep(POLL_MS) : Promise.race(this.running));
+  protected async setRecurringTimers(): Promise<void> {
+    for (const job of this.recurring.splice(0)) {
+      await this.connection.db.insert(timers).values({ job, dueAt: this.clock.now() }).onConflictDoNothing();
     }
   }
 
-  /** One taking at a time, so that `runDue` never misses a job that the poll has taken but not yet started. */
-  private launchDue(): Promise<number> {
-    this.launching = this.launching.then(() => this.takeAndLaunch());
-    return this.launching;
+  /** They queue behind jobs that were asked for at once, on which a traveller may be waiting. */
+  protected queueDueTimers(): Promise<void> {
+    return this.connection.db.transaction(async (tx) => {
+      const due = tx.select({ job: timers.job }).from(timers).where(lte(timers.dueAt, this.clock.now()));
+      const taken = due.orderBy(timers.dueAt).limit(TIMERS_PER_TICK).for('update', { skipLocked: true });
+      const rows = await tx.delete(timers).where(inArray(timers.job, taken)).returning();
+      const jobs = rows.map(({ job }) => ({ name: FRESH.name, data: job }));
+      if (jobs.length > 0) await this.boss.insert(jobs, within(tx));
+    });
   }
 
-  private async takeAndLaunch(): Promise<number> {
-    const room = MAX_RUNNING - this.running.size;
-    const jobs = room > 0 ? await this.queue.take(room) : [];
-    for (const job of jobs) {
-      const run: Promise<void> = this.run(job)
-        .catch((error) => this.warn(error, job))
-        .finally(() => this.running.delete(run));
-      this.running.add(run);
-    }
-    return jobs.length;
-  }
-
-  private async run(job: TakenJob): Promise<void> {
+  protected async run({ id, name: queue, data: job, retryCount }: PgBoss.JobWithMetadata<Job>): Promise<void> {
+    const { db } = this.connection;
     try {
       const handler = this.handlers.get(job.name);
       if (!handler) throw new Error('this instance has no handler for it');
       const again = await handler(job.data as never);
-      await (again ? this.queue.putBack({ ...job, failures: 0 }, again) : this.queue.finish(job));
-    } catch (error) {
-      this.warn(error, job);
-      const pauseMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** job.failures);
-      await this.queue.putBack({ ...job, failures: job.failures + 1 }, new Date(this.clock.now().getTime() + pauseMs));
+      if (again) await this.setTimer(db, job, again);
+    } catch (err) {
+      this.log.warn({ job: job.name, queue, err }, 'a job will be retried');
+      // pg-boss stores what is thrown, and the handler's own error may hold personal data.
+      if (queue === FAILING.name || retryCount < QUICK_RETRIES) throw new Error('See the log.');
+      await this.boss.insert([{ name: FAILING.name, data: job, startAfter: `${FAILING.retryDelay}` }], within(db));
     }
+    await this.boss.deleteJob(queue, id);
   }
 
-  private warn(error: unknown, job?: TakenJob): void {
-    this.log.warn({ job: job?.name, failures: job?.failures, reason: failureReason(error) }, 'a job will be retried');
+  private async setTimer(db: Database, job: Job, dueAt: Date): Promise<void> {
+    await db.insert(timers).values({ job, dueAt }).onConflictDoUpdate({ target: timers.job, set: { dueAt } });
+  }
+
+  /** Idle workers seldom ask the database. One that finds a job wakes another, and asks again as soon as it is done. */
+  private async startWorkers(queue: string): Promise<() => void> {
+    const idle = new Set<string>();
+    const wakeOne = (): void => this.boss.notifyWorker([...idle][0]);
+    for (let count = 0; count < WORKERS_PER_QUEUE; count += 1) {
+      const id = await this.boss.work<Job>(queue, { includeMetadata: true, pollingIntervalSeconds: 30 }, ([job]) => {
+        idle.delete(id);
+        wakeOne();
+        this.boss.notifyWorker(id);
+        return this.run(job).finally(() => idle.add(id));
+      });
+      idle.add(id);
+    }
+    return wakeOne;
+  }
+
+  private async tick(wakeWorker: () => void): Promise<void> {
+    while (!this.stopping) {
+      await this.queueDueTimers().catch((err) => this.log.warn({ err }, 'timers could not be read'));
+      wakeWorker();
+      await sleep(TICK_MS);
+    }
   }
 }

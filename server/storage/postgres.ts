@@ -32,7 +32,7 @@ export function connectToServer(url: string, log: StorageLog): Connection {
 
   return {
     db,
-    script: (text) => pool.query(text),
+    query: (text, values) => pool.query(text, values),
     migrate: async (install) => {
       const client = await pool.connect();
       try {

@@ -1,11 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { isNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { bookingSchema } from '@/lib/domain/booking/booking';
-import { MINUTE_MS } from '@/lib/domain/instant';
+import { DAY_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import { Customer, GALASHIELS, MELROSE } from '../bookings/test-customer';
 import { startTestServer } from '../testing/test-server';
@@ -37,4 +37,8 @@ it.each(readdirSync(RELEASES))('a database written by release %s opens whole, an
   server.clock.advance(20 * MINUTE_MS);
   await server.storage.jobs.runDue();
   expect(await server.standIns!.orders([pending.parts[0].id])).toMatchObject([{ status: 'released' }]);
+  // So do its jobs for much later, which erase the contacts.
+  server.clock.advance(40 * DAY_MS);
+  await server.storage.jobs.runDue();
+  expect(await server.storage.db.select().from(bookings).where(isNotNull(bookings.contact))).toEqual([]);
 });

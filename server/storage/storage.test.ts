@@ -1,21 +1,21 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
+import { createLog } from '../log';
 import { SettableClock } from '../testing/settable-clock';
-import { createTestDatabase, type TestDatabase } from '../testing/test-storage';
-import { secrets } from './schema/secrets';
-import type { Storage } from './storage';
+import { createTestDatabase, type TestDatabase, type TestStorage } from '../testing/test-storage';
+import { secrets } from './schema/server';
 
 const clock = new SettableClock('2020-06-01T09:00:00Z');
-const warnings: object[] = [];
+const warnings: string[] = [];
 let database: TestDatabase;
-let one: Storage;
-let other: Storage;
+let one: TestStorage;
+let other: TestStorage;
 
 beforeAll(async () => {
   database = await createTestDatabase();
   [one, other] = await Promise.all([
-    database.open(clock, { warn: (details) => warnings.push(details) }),
+    database.open(clock, createLog('warn', { write: (line) => warnings.push(line) })),
     database.open(clock),
   ]);
 });
@@ -67,7 +67,18 @@ describe('a job', () => {
     expect(work).toHaveBeenCalledTimes(1);
   });
 
-  it('is retried, at most five minutes apart, and leaves nothing behind', async () => {
+  it('has one timer, which the latest time moves', async () => {
+    const work = vi.fn(async () => {});
+    const enqueue = one.jobs.define('moved', work);
+    for (const ms of [1000, 2000]) await enqueue(one.db, 'same', new Date(clock.now().getTime() + ms));
+    for (const calls of [0, 1]) {
+      clock.advance(1000);
+      await one.jobs.runDue();
+      expect(work).toHaveBeenCalledTimes(calls);
+    }
+  });
+
+  it('is retried, at most a minute apart, counts as failing meanwhile, and leaves nothing behind', async () => {
     let tries = 0;
     const enqueue = one.jobs.define('flaky', async () => {
       if (++tries < 15) throw new Error('not yet');
@@ -76,7 +87,8 @@ describe('a job', () => {
     for (let round = 1; round <= 16; round += 1) {
       await one.jobs.runDue();
       expect(tries).toBe(Math.min(round, 15));
-      clock.advance(300_000);
+      expect(await other.jobs.countFailing()).toBe(round >= 5 && round < 15 ? 1 : 0);
+      clock.advance(60_001);
     }
     const left = await one.db.execute(sql`select from pgboss.job where data->>'name' = 'flaky'`);
     expect(left).toMatchObject({ rows: [] });
@@ -95,7 +107,7 @@ describe('a job', () => {
     expect(work).not.toHaveBeenCalled();
     clock.advance(61_000);
     await other.jobs.runDue();
-    clock.advance(1);
+    clock.advance(2001);
     await other.jobs.runDue();
     expect(work).toHaveBeenCalledTimes(1);
     release();
@@ -111,13 +123,32 @@ describe('a job', () => {
     await enqueue(one.db, null);
     await one.jobs.runDue();
     expect(JSON.stringify(warnings)).toContain('duplicate key');
-    expect(JSON.stringify(warnings)).not.toContain('personal');
+    expect(JSON.stringify([warnings, await one.db.execute('select * from pgboss.job')])).not.toContain('personal');
+  });
+});
+
+describe('the workers, once started', () => {
+  const until = (value: () => unknown) => expect.poll(value, { timeout: 20_000 });
+  beforeAll(() => one.jobs.start());
+
+  it('run a job by themselves, and one for later when the server’s clock reaches it', async () => {
+    const seen: string[] = [];
+    const enqueue = one.jobs.define('prompt', async (when: string) => void seen.push(when));
+    await enqueue(one.db, 'later', new Date(clock.now().getTime() + 3_600_000));
+    await enqueue(one.db, 'now');
+    await until(() => seen).toEqual(['now']);
+    clock.advance(3_600_000);
+    await until(() => seen).toEqual(['now', 'later']);
   });
 
-  it('runs by itself once jobs are started', async () => {
-    const work = vi.fn(async () => {});
-    await one.jobs.start();
-    await one.jobs.define('prompt', work)(one.db, null);
-    await expect.poll(() => work.mock.calls.length, { timeout: 20_000 }).toBe(1);
+  it('retry a job, and work through a backlog while others are stuck', async () => {
+    const stuck: (() => void)[] = [];
+    const stick = one.jobs.define('stuck', () => new Promise<void>((release) => stuck.push(release)));
+    const work = vi.fn(async () => {}).mockRejectedValueOnce(new Error('not yet'));
+    const enqueue = one.jobs.define('backlog', work);
+    for (let count = 0; count < 5; count += 1) await stick(one.db, count);
+    for (let count = 0; count < 100; count += 1) await enqueue(one.db, count);
+    await until(() => [stuck.length, work.mock.calls.length]).toEqual([5, 101]);
+    stuck.forEach((release) => release());
   });
 });

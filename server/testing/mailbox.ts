@@ -1,4 +1,4 @@
-import type { Mail, Mailer } from '../accounts/mailer';
+import type { Mail, Mailer } from '../mail/mailer';
 
 /** Keeps what the server mails, for a test to read. */
 export class Mailbox {

@@ -6,10 +6,9 @@ import { fetchSources } from '../network/sources';
 import { startServer, type Server } from '../server';
 import { readSettings } from '../settings';
 import { takeSnapshot, type Snapshot } from '../snapshot';
-import type { Storage } from '../storage/storage';
 import { Mailbox } from './mailbox';
 import { SettableClock } from './settable-clock';
-import { testStorage } from './test-storage';
+import { testStorage, type TestStorage } from './test-storage';
 
 /** A Tuesday, at 09:00 in Scotland. */
 export const TEST_START = '2027-06-01T08:00:00Z';
@@ -24,9 +23,9 @@ interface TestServerOptions {
 }
 
 export interface TestServer extends Server {
-  /** Stands still until it is moved. Then call `storage.jobs.runDue()`, or wait for the next poll. */
+  /** Stands still until it is moved. Then call `storage.jobs.runDue()`, which also brings retries forward. */
   clock: SettableClock;
-  storage: Storage;
+  storage: TestStorage;
   /** Has the sample's controls: `sampleLive` (then `live.poll()`) and `sampleHire` (then `hire.refresh()`). */
   network: Network;
   mailbox: Mailbox;

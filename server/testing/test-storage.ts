@@ -8,17 +8,31 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 
 import { type Clock, runningClock } from '../clock';
-import { MIGRATIONS_FOLDER, type StorageLog } from '../storage/database';
+import { type Connection, MIGRATIONS_FOLDER, type StorageLog } from '../storage/database';
 import { embeddedConnection } from '../storage/embedded';
-import { openStorage, type Storage, storageOn } from '../storage/storage';
+import { connectToServer } from '../storage/postgres';
+import { type Storage, storageOn } from '../storage/storage';
+import { TestJobs } from './test-jobs';
 
 const ROOT = resolve(import.meta.dirname, '../..');
 const SILENT: StorageLog = { warn: () => undefined };
 
+export type TestStorage = Storage & { jobs: TestJobs };
+
 export interface TestDatabase {
   /** Each call is another instance of the server, or the same one after a restart. */
-  open(clock: Clock, log?: StorageLog): Promise<Storage>;
+  open(clock: Clock, log?: StorageLog): Promise<TestStorage>;
   drop(): Promise<void>;
+}
+
+function opener(connect: (log: StorageLog) => Connection): TestDatabase['open'] {
+  let caughtUp: { toMs: number };
+  return async (clock, log = SILENT) => {
+    caughtUp ??= { toMs: clock.now().getTime() };
+    const connection = connect(log);
+    const jobs = new TestJobs(connection, clock, log, caughtUp);
+    return { ...(await storageOn(connection, jobs)), jobs };
+  };
 }
 
 /** PGlite takes seconds to create a database, so a migrated one is kept until the schema or a package changes. */
@@ -26,12 +40,12 @@ async function migratedSnapshot(): Promise<Blob> {
   const version = createHash('sha256')
     .update(JSON.stringify(readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER })))
     .update(await readFile(resolve(ROOT, 'server/package.json')))
-    .update(await readFile(resolve(ROOT, 'server/storage/job-queue.ts')))
+    .update(await readFile(resolve(ROOT, 'server/storage/queues.ts')))
     .digest('hex');
   const path = resolve(ROOT, `node_modules/.cache/test-database-${version.slice(0, 16)}.tar`);
   if (!existsSync(path)) {
     const pglite = new PGlite();
-    const storage = await storageOn(embeddedConnection(pglite), { clock: runningClock(), log: SILENT });
+    const storage = await opener(() => embeddedConnection(pglite))(runningClock());
     const draft = `${path}.${randomUUID()}`;
     await mkdir(dirname(path), { recursive: true });
     await writeFile(draft, await (await pglite.dumpDataDir('none')).arrayBuffer().then(Buffer.from));
@@ -45,10 +59,7 @@ async function onPglite(dump?: string): Promise<TestDatabase> {
   const pglite = new PGlite({ loadDataDir: await migratedSnapshot() });
   if (dump) await pglite.exec(`drop schema public, drizzle, pgboss cascade; create schema public; ${dump}; reset all`);
   const shared = { ...embeddedConnection(pglite), close: () => Promise.resolve() };
-  return {
-    open: (clock, log = SILENT) => storageOn(shared, { clock, log }),
-    drop: () => pglite.close(),
-  };
+  return { open: opener(() => shared), drop: () => pglite.close() };
 }
 
 async function runOn(url: string, statements: string): Promise<void> {
@@ -63,7 +74,7 @@ async function onServer(serverUrl: string, dump?: string): Promise<TestDatabase>
   const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
   if (dump) await runOn(url, dump);
   return {
-    open: (clock, log = SILENT) => openStorage({ url }, { clock, log }),
+    open: opener((log) => connectToServer(url, log)),
     drop: () => runOn(serverUrl, `drop database ${name} with (force)`),
   };
 }
@@ -75,7 +86,7 @@ export function createTestDatabase(dump?: string): Promise<TestDatabase> {
 }
 
 /** Fresh storage, which is thrown away when closed. */
-export async function testStorage(clock: Clock, log?: StorageLog, dump?: string): Promise<Storage> {
+export async function testStorage(clock: Clock, log?: StorageLog, dump?: string): Promise<TestStorage> {
   const database = await createTestDatabase(dump);
   const storage = await database.open(clock, log);
   return { ...storage, close: () => storage.close().then(database.drop) };

@@ -12,6 +12,7 @@ const storedContact = z.object({
   reachBy: word<ReachBy>(),
   assistance: z.array(word<AssistanceNeed>()),
 });
+export type StoredContact = z.infer<typeof storedContact>;
 
 const storedQuotedLeg = z.object({
   legId: text,
@@ -48,11 +49,11 @@ export const storedBooking = z.object({
   contact: storedContact.nullable(),
 });
 
-function upgradeContact(contact: z.infer<typeof storedContact>): Contact {
+export function upgradeContact(contact: StoredContact): Contact {
   return contact;
 }
 
-function upgradeQuotedLeg(leg: z.infer<typeof storedQuotedLeg>): QuotedLeg {
+export function upgradeQuotedLeg(leg: z.infer<typeof storedQuotedLeg>): QuotedLeg {
   return { ...leg, priceLines: leg.priceLines.map(upgradePriceLine) };
 }
 

@@ -1,10 +1,10 @@
-import { boolean, index, integer, pgTable, text, timestamp, doublePrecision, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, doublePrecision, uuid } from 'drizzle-orm/pg-core';
 
 import type { LinkResult } from '@/lib/domain/contact/account';
 import type { AssistanceNeed, ReachBy } from '@/lib/domain/contact/contact';
 import type { Mode } from '@/lib/domain/mode';
 
-const WITH_ZONE = { withTimezone: true };
+import { instant } from './columns';
 
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
@@ -16,7 +16,7 @@ export const users = pgTable('users', {
   reachBy: text('reach_by').$type<ReachBy>().notNull().default('call'),
   assistance: text('assistance').array().$type<AssistanceNeed[]>().notNull().default([]),
   defaultModes: text('default_modes').array().$type<Mode[]>().notNull(),
-  createdAt: timestamp('created_at', WITH_ZONE).notNull(),
+  createdAt: instant('created_at').notNull(),
 });
 
 /** The columns of every row that belongs to a user, and goes when they do. */
@@ -25,7 +25,7 @@ const owned = {
   uid: uuid('uid')
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' }),
-  createdAt: timestamp('created_at', WITH_ZONE).notNull(),
+  createdAt: instant('created_at').notNull(),
 };
 
 /** One for each signed-in device. Tokens are stored as their SHA-256. */
@@ -37,7 +37,7 @@ export const sessions = pgTable(
     refreshHash: text('refresh_hash').notNull().unique(),
     /** Works until `refreshHash` is used, since the reply that carried that one may have been lost. */
     previousRefreshHash: text('previous_refresh_hash').unique(),
-    refreshedAt: timestamp('refreshed_at', WITH_ZONE).notNull(),
+    refreshedAt: instant('refreshed_at').notNull(),
     /** Began with an e-mail link, which for a few minutes is proof enough to change the account. */
     fromLink: boolean('from_link').notNull(),
   },
@@ -59,14 +59,14 @@ export const emailLinks = pgTable(
 export const outbox = pgTable('outbox', {
   ...owned,
   address: text('address').notNull(),
-  kind: text('kind').$type<LinkResult['purpose'] | 'email_change_asked' | 'password_changed'>().notNull(),
+  kind: text('kind').notNull(),
 });
 
 /** Counts tries at signing in, across instances. The key is a keyed hash, and names nobody. */
 export const attempts = pgTable('attempts', {
   key: text('key').primaryKey(),
   count: integer('count').notNull(),
-  since: timestamp('since', WITH_ZONE).notNull(),
+  since: instant('since').notNull(),
 });
 
 export const savedPlaces = pgTable(

@@ -1,14 +1,14 @@
 import type { InjectOptions } from 'fastify';
 
-import type { BookingPrivacy } from '../../bookings/privacy';
+import type { BookingPrivacy } from '../../accounts/privacy-routes';
+import type { BookingEvent } from '../../bookings/record/events';
 import { registerBookings } from '../../bookings/register';
 import { type Api, createApi } from '../../http/api';
 import { isAuthentic } from '../../journeys/signature';
 import type { OperatorSettings } from '../../operators/settings';
 import type { StandIns } from '../../operators/stand-in/stand-ins';
-import type { Storage } from '../../storage/storage';
 import { SettableClock } from '../settable-clock';
-import { createTestDatabase, type TestDatabase } from '../test-storage';
+import { createTestDatabase, type TestDatabase, type TestStorage } from '../test-storage';
 import { repriced, SIGNING_KEY } from './journeys';
 
 export const RIG_URL = 'https://forthway.invalid';
@@ -25,7 +25,7 @@ export const isCallback = ({ url }: Message): boolean => url.endsWith('/callback
 
 interface Instance {
   api: Api;
-  storage: Storage;
+  storage: TestStorage;
   standIns: StandIns;
   privacy: BookingPrivacy;
   crash(): void;
@@ -41,6 +41,8 @@ export class Rig {
   risePence = 0;
   wire: (message: Message) => Promise<Response> = this.deliver;
   instance!: Instance;
+  /** As a job that follows them was given them. */
+  readonly events: BookingEvent[] = [];
 
   private constructor(
     private readonly database: TestDatabase,
@@ -100,6 +102,7 @@ export class Rig {
       log: api.log,
       operators: this.operators,
       standIns: true,
+      followers: [storage.jobs.define('note-event', async (event: BookingEvent) => void this.events.push(event))],
       publicUrl: () => RIG_URL,
       authenticate: async (request) => String(request.headers.uid),
       verifyJourney: (journey) => isAuthentic(journey, SIGNING_KEY),

@@ -1,6 +1,6 @@
-import { OperatorRefusal, OperatorSilence } from '../operators/client';
-import { Refusal } from '../refusal';
-import type { StorageLog } from '../storage/database';
+import { OperatorRefusal, OperatorSilence } from '../../operators/client';
+import { Refusal } from '../../refusal';
+import type { StorageLog } from '../../storage/database';
 
 /** For a call that changes nothing, made while the traveller waits: its failure becomes their reply. */
 export async function askOperator<Answer>(

@@ -2,13 +2,13 @@ import { BOOKING_EXPIRY_MS, type Pickup } from '@/lib/domain/booking/booking';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup } from '@/lib/domain/mode';
 
-import { isClosed } from '../operators/protocol';
-import type { bookingParts, bookings, Itinerary } from '../storage/schema/bookings';
+import { isClosed } from '../../operators/protocol';
+import type { bookingParts, bookings } from '../../storage/schema/bookings';
 
 export type Part = typeof bookingParts.$inferSelect;
 export type BookingRecord = typeof bookings.$inferSelect & { parts: Part[] };
 /** A booking whose account has not been deleted. */
-export type OwnedBooking = BookingRecord & { uid: string; itinerary: Itinerary };
+export type OwnedBooking = BookingRecord & { uid: string; travel: NonNullable<BookingRecord['travel']> };
 
 export function isOwned(booking: BookingRecord): booking is OwnedBooking {
   return booking.uid !== null;
@@ -48,7 +48,7 @@ export function openParts(booking: BookingRecord): Part[] {
 }
 
 export function legsOf(booking: BookingRecord, part: Part): Leg[] {
-  return booking.itinerary?.journey.legs.filter((leg) => part.legs.some(({ legId }) => legId === leg.id)) ?? [];
+  return booking.travel?.journey.legs.filter((leg) => part.legs.some(({ legId }) => legId === leg.id)) ?? [];
 }
 
 function departureOf(part: Part, leg: Leg): string {
@@ -83,7 +83,7 @@ export function pickupsOf(booking: OwnedBooking, part: Part): Pickup[] {
     .filter((leg) => hasPickup(leg.mode))
     .map((leg) => {
       const at = departureOf(part, leg);
-      const placeName = leg.fromName || booking.itinerary.fromName;
+      const placeName = leg.fromName || booking.travel.fromName;
       return { legId: leg.id, mode: leg.mode, at, moved: at !== leg.departAt, placeName, place: leg.from };
     });
 }

@@ -1,6 +1,6 @@
 import type { BookingStatus } from '@/lib/domain/booking/booking';
 
-import { isClosed, type Order } from '../operators/protocol';
+import { isClosed, type Order } from '../../operators/protocol';
 import { dropTravelDetails } from './erasure';
 import { type BookingRecord, expiresAt, isOwned, type Part, partOf } from './record';
 

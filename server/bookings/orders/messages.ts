@@ -3,9 +3,9 @@ import type { LatLon } from '@/lib/domain/geo';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup } from '@/lib/domain/mode';
 
-import type { Hold, OrderLeg, Traveller } from '../operators/protocol';
-import type { Links } from './links';
-import { expiresAt, legsOf, type OwnedBooking, type Part } from './record';
+import type { Hold, OrderLeg, Traveller } from '../../operators/protocol';
+import { expiresAt, legsOf, type OwnedBooking, type Part } from '../record/record';
+import type { BookingUrls } from '../urls';
 
 // Everything that an operator is told is put together here.
 
@@ -34,22 +34,22 @@ export function orderLeg(leg: Leg, price: Pick<OrderLeg, 'pricePence' | 'include
   };
 }
 
-export function holdMessage(booking: OwnedBooking, part: Part, links: Links): Hold {
+export function holdMessage(booking: OwnedBooking, part: Part, urls: BookingUrls): Hold {
   return {
     operatorId: part.operatorId,
     operatorName: part.operatorName,
-    party: booking.itinerary.party,
+    party: booking.travel.party,
     legs: legsOf(booking, part).map((leg, index) => orderLeg(leg, part.legs[index])),
     totalPence: part.pricePence,
     expiresAt: expiresAt(booking).toISOString(),
-    callbackUrl: links.callback(part.sellerId),
-    returnUrl: links.checkout(booking.id, part.id),
+    callbackUrl: urls.callback(part.sellerId),
+    returnUrl: urls.checkout(booking.id, part.id),
   };
 }
 
 export function travellerMessage(booking: OwnedBooking, part: Part, contact: Contact, version: number): Traveller {
   const { name, ...forDriver } = contact;
-  const { fromName, toName } = booking.itinerary;
+  const { fromName, toName } = booking.travel;
   const legs = legsOf(booking, part)
     .filter((leg) => hasPickup(leg.mode))
     .map((leg) => ({

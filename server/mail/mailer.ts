@@ -1,11 +1,7 @@
 import { createTransport } from 'nodemailer';
 
-export interface Mail {
-  to: string;
-  subject: string;
-  text: string;
-}
-
+export type Words = { subject: string; text: string };
+export type Mail = Words & { to: string };
 export type Mailer = (mail: Mail) => Promise<void>;
 
 const SMTP_TIMEOUT_MS = 15_000;

@@ -2,11 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 
-import type { Clock } from '../clock';
-import { recordNotFound } from '../http/records';
-import type { Database } from '../storage/database';
-import type { Enqueue } from '../storage/jobs';
-import { bookingParts, bookings } from '../storage/schema/bookings';
+import type { Clock } from '../../clock';
+import { recordNotFound } from '../../http/records';
+import type { Database } from '../../storage/database';
+import type { Enqueue } from '../../storage/jobs';
+import { bookingParts, bookings } from '../../storage/schema/bookings';
+import { eventsBetween, type Follower } from './events';
 import { type BookingRecord, expiresAt, isOwned, type OwnedBooking } from './record';
 import { judge } from './states';
 import { stepKey, stepsOwed } from './steps';
@@ -22,11 +23,12 @@ export class BookingStore {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly settleLater: Enqueue<string>,
+    private readonly followers: Follower[],
   ) {}
 
   /** The same store, inside someone else's transaction. */
   within(tx: Database): BookingStore {
-    return new BookingStore(tx, this.clock, this.settleLater);
+    return new BookingStore(tx, this.clock, this.settleLater, this.followers);
   }
 
   async find(id: string): Promise<BookingRecord | undefined> {
@@ -63,8 +65,8 @@ export class BookingStore {
   }
 
   /**
-   * The one way in which a booking changes: `edit` alters it in place, under the row's lock. If that leaves a
-   * new call owed to an operator, the job that makes the call is queued in the same transaction.
+   * The one way in which a booking changes: `edit` alters it in place, under the row's lock. Its events, and the job
+   * for any call that is newly owed to an operator, are part of the same transaction.
    */
   change(id: string, edit: (booking: BookingRecord, now: Date) => void): Promise<BookingRecord> {
     return this.db.transaction(async (tx) => {
@@ -97,6 +99,7 @@ export class BookingStore {
       }
       const alreadyOwed = new Set(stepsOwed(before).map(stepKey));
       if (stepsOwed(booking).some((step) => !alreadyOwed.has(stepKey(step)))) await this.settleLater(tx, id);
+      for (const event of eventsBetween(before, booking)) for (const follow of this.followers) await follow(tx, event);
       return booking;
     });
   }

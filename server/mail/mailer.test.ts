@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, test } from 'vitest';
 
-import { linkMail } from './mail-text';
+import { linkMail } from '../accounts/account-mail';
 import { smtpMailer } from './mailer';
 
 const received = [];

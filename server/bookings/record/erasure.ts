@@ -4,7 +4,9 @@ import type { BookingRecord, Part } from './record';
 export function eraseContact(booking: BookingRecord): void {
   Object.assign(booking, { contact: null, requestHash: null, idempotencyKey: null });
   for (const part of booking.parts) {
-    part.sendings = part.sendings.filter(({ sentAt }) => sentAt).map((sending) => ({ ...sending, contact: null }));
+    part.disclosures = part.disclosures
+      .filter(({ sentAt }) => sentAt)
+      .map((disclosure) => ({ ...disclosure, contact: null }));
   }
 }
 
@@ -13,7 +15,7 @@ export function dropTravelDetails(part: Part): void {
     legs: [],
     tickets: [],
     movedPickups: [],
-    sendings: [],
+    disclosures: [],
     notice: null,
     cancelRefusal: null,
     checkoutUrl: null,
@@ -24,6 +26,6 @@ export function dropTravelDetails(part: Part): void {
 /** Leaves what accounting needs: amounts, dates, operators, status and references. */
 export function anonymise(booking: BookingRecord, now: Date): void {
   eraseContact(booking);
-  Object.assign(booking, { uid: null, itinerary: null, failureReason: null, eraseAt: now });
+  Object.assign(booking, { uid: null, travel: null, failureReason: null, eraseAt: now });
   booking.parts.forEach(dropTravelDetails);
 }

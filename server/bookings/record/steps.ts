@@ -1,5 +1,5 @@
-import { isClosed } from '../operators/protocol';
-import { wantsPickupDetails } from './sendings';
+import { isClosed } from '../../operators/protocol';
+import { wantsPickupDetails } from './disclosures';
 import { type BookingRecord, fellThrough, type Part, refundDuePence } from './record';
 import { isPaid } from './states';
 
@@ -25,7 +25,7 @@ function kindOwed(booking: BookingRecord, part: Part): Step['kind'] | null {
     if (isRefundDue) return 'cancel';
   } else {
     if (part.cancelRequest) return 'cancel';
-    if (booking.contact && !part.sendings.at(-1)?.deliveredAt) return 'update_traveller';
+    if (booking.contact && !part.disclosures.at(-1)?.deliveredAt) return 'update_traveller';
   }
   return null;
 }
@@ -43,5 +43,5 @@ export function stepsOwed(booking: BookingRecord): Step[] {
 
 /** Equal for two steps that would send the same thing. */
 export function stepKey({ kind, part }: Step): string {
-  return `${kind} ${part.id} ${part.sendings.at(-1)?.version} ${part.paidPence}`;
+  return `${kind} ${part.id} ${part.disclosures.at(-1)?.version} ${part.paidPence}`;
 }

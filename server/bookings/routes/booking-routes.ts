@@ -9,12 +9,12 @@ import {
 } from '@/lib/domain/booking/booking';
 import { refusalSchema } from '@/lib/domain/refusal';
 
-import type { Api } from '../http/api';
-import { recordParams as params } from '../http/records';
-import type { BookingContext } from './context';
-import { bookingRequestSchema, createBooking } from './create';
-import { chosenLegs, quoteFor } from './quote';
-import { bookingView } from './view';
+import type { Api } from '../../http/api';
+import { recordParams as params } from '../../http/records';
+import type { BookingContext } from '../context';
+import { bookingRequestSchema, createBooking } from '../create';
+import { chosenLegs, quoteFor } from '../quote';
+import { bookingView } from '../view';
 
 const NEEDS_KEY = 'Send an Idempotency-Key header of up to 255 characters, new for each booking.';
 const headers = z.looseObject({ 'idempotency-key': z.string(NEEDS_KEY).min(1, NEEDS_KEY).max(255, NEEDS_KEY) });
@@ -29,7 +29,7 @@ export function registerQuoteRoute(api: Api, context: BookingContext): void {
 }
 
 export function registerBookingRoutes(api: Api, context: BookingContext): void {
-  const { authenticate, store, settler, links } = context;
+  const { authenticate, store, settler, urls } = context;
 
   const response = { 200: createdBookingSchema, 409: z.union([priceChangedSchema, refusalSchema]) };
   const schema = { headers, body: bookingRequestSchema, response };
@@ -38,7 +38,7 @@ export function registerBookingRoutes(api: Api, context: BookingContext): void {
     const { 'idempotency-key': idempotencyKey, origin } = request.headers;
     const id = await createBooking(context, { uid, idempotencyKey, origin }, request.body);
     await settler.settle(id);
-    return { id, checkoutUrl: links.checkout(id), status: (await store.owned(uid, id)).status };
+    return { id, checkoutUrl: urls.checkout(id), status: (await store.owned(uid, id)).status };
   });
 
   api.get('/bookings', { schema: { response: { 200: z.array(bookingSchema) } } }, async (request) => {

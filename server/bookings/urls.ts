@@ -4,7 +4,7 @@ import { isSameSecret, keyedHash } from '../secrets';
 const APP_SCHEME = 'forthway://';
 
 /** The addresses that carry a browser, or an operator's callback, to a booking. */
-export class Links {
+export class BookingUrls {
   constructor(
     private readonly publicUrl: () => string,
     private readonly key: string,

@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
-import type { BookingContext } from './context';
-import { eraseContact } from './erasure';
-import { type BookingRecord, expiresAt, openParts, spansOf } from './record';
+import type { BookingContext } from '../context';
+import { eraseContact } from '../record/erasure';
+import { type BookingRecord, expiresAt, openParts, spansOf } from '../record/record';
 
 export const FIRST_LOOK_MS = 10_000;
 const LONGEST_PENDING_GAP_MS = MINUTE_MS;

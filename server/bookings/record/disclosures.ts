@@ -4,8 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { DISCLOSED_FIELDS, type DisclosedField } from '@/lib/domain/booking/booking';
 import type { Contact } from '@/lib/domain/contact/contact';
 
-import { Refusal } from '../refusal';
-import type { Sending } from '../storage/schema/bookings';
+import { Refusal } from '../../refusal';
 import type { Part } from './record';
 
 const MAX_VERSIONS = 50;
@@ -21,7 +20,7 @@ export function requirePhone(contact: Contact): void {
   throw new Refusal(422, { code: 'phone_required', message, field: 'contact.phone' });
 }
 
-export function newSending(given: Contact, hasPickup: boolean, version = 1): Sending {
+export function newDisclosure(given: Contact, hasPickup: boolean, version = 1): Part['disclosures'][number] {
   const contact = hasPickup ? given : nameOnly(given);
   const isSent: Record<DisclosedField, boolean> = {
     name: true,
@@ -35,17 +34,17 @@ export function newSending(given: Contact, hasPickup: boolean, version = 1): Sen
 }
 
 export function wantsPickupDetails(part: Part): boolean {
-  return part.sendings.some(({ fields }) => fields.includes('pickup_point'));
+  return part.disclosures.some(({ fields }) => fields.includes('pickup_point'));
 }
 
 /** Makes `contact` the next thing that the part's operator is sent, in place of anything not yet sent. */
 export function queueContact(part: Part, contact: Contact): void {
-  const last = part.sendings[part.sendings.length - 1];
-  const sending = newSending(contact, wantsPickupDetails(part), last.version + 1);
-  if (isDeepStrictEqual(sending.contact, last.contact)) return;
-  if (sending.version > MAX_VERSIONS) {
+  const last = part.disclosures[part.disclosures.length - 1];
+  const disclosure = newDisclosure(contact, wantsPickupDetails(part), last.version + 1);
+  if (isDeepStrictEqual(disclosure.contact, last.contact)) return;
+  if (disclosure.version > MAX_VERSIONS) {
     const message = 'This booking’s contact has been changed too often. Phone the operator instead.';
     throw new Refusal(409, { code: 'too_many_changes', message });
   }
-  part.sendings = [...part.sendings.filter(({ sentAt }) => sentAt), sending];
+  part.disclosures = [...part.disclosures.filter(({ sentAt }) => sentAt), disclosure];
 }

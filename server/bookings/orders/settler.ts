@@ -1,20 +1,20 @@
-import { OperatorRefusal, OperatorSilence } from '../operators/client';
-import type { OperatorDirectory } from '../operators/directory';
-import type { Order, Traveller } from '../operators/protocol';
-import type { StorageLog } from '../storage/database';
-import type { Links } from './links';
+import { OperatorRefusal, OperatorSilence } from '../../operators/client';
+import type { OperatorDirectory } from '../../operators/directory';
+import type { Order, Traveller } from '../../operators/protocol';
+import type { StorageLog } from '../../storage/database';
+import { type BookingRecord, isOwned, type Part, partOf } from '../record/record';
+import { noteOrder } from '../record/states';
+import { type Step, stepKey, stepsOwed } from '../record/steps';
+import type { BookingStore } from '../record/store';
+import type { BookingUrls } from '../urls';
 import { holdMessage, travellerMessage } from './messages';
-import { type BookingRecord, isOwned, type Part, partOf } from './record';
-import { noteOrder } from './states';
-import { type Step, stepKey, stepsOwed } from './steps';
-import type { BookingStore } from './store';
 
 /** Makes the calls that a booking owes its operators. No lock is held during a call, and each is safe to repeat. */
 export class Settler {
   constructor(
     private readonly store: BookingStore,
     private readonly operators: OperatorDirectory,
-    private readonly links: Links,
+    private readonly urls: BookingUrls,
     private readonly log: StorageLog,
   ) {}
 
@@ -56,7 +56,7 @@ export class Settler {
     switch (kind) {
       case 'hold':
         if (!isOwned(booking)) return;
-        return this.note(part, await seller.hold(part.id, holdMessage(booking, part, this.links)));
+        return this.note(part, await seller.hold(part.id, holdMessage(booking, part, this.urls)));
       case 'commit':
         return this.disclose({ kind, part }, (traveller) => seller.commit(part.id, traveller));
       case 'update_traveller':
@@ -67,7 +67,7 @@ export class Settler {
         return this.cancel(part);
       case 'erase_traveller':
         await seller.eraseTraveller(part.id);
-        return this.edit(part, { erasedByOperator: true });
+        await this.store.change(part.bookingId, (current) => (partOf(current, part.id).erasedByOperator = true));
     }
   }
 
@@ -91,10 +91,10 @@ export class Settler {
     let traveller: Traveller | undefined;
     await this.store.change(part.bookingId, (booking, now) => {
       const step = stepsOwed(booking).find((owed) => owed.kind === kind && owed.part.id === part.id);
-      const sending = step?.part.sendings.at(-1);
-      if (!step || !sending?.contact || !isOwned(booking)) return;
-      sending.sentAt ??= now.toISOString();
-      traveller = travellerMessage(booking, step.part, sending.contact, sending.version);
+      const disclosure = step?.part.disclosures.at(-1);
+      if (!step || !disclosure?.contact || !isOwned(booking)) return;
+      disclosure.sentAt ??= now.toISOString();
+      traveller = travellerMessage(booking, step.part, disclosure.contact, disclosure.version);
     });
     if (!traveller) return;
 
@@ -102,16 +102,12 @@ export class Settler {
     const order = await send(traveller);
     await this.store.change(part.bookingId, (booking, now) => {
       if (order) noteOrder(booking, order);
-      const sending = partOf(booking, part.id).sendings.find((sent) => sent.version === version);
-      if (sending) sending.deliveredAt ??= now.toISOString();
+      const disclosure = partOf(booking, part.id).disclosures.find((sent) => sent.version === version);
+      if (disclosure) disclosure.deliveredAt ??= now.toISOString();
     });
   }
 
   private async note(part: Part, order: Order): Promise<void> {
     await this.store.change(part.bookingId, (booking) => noteOrder(booking, order));
-  }
-
-  private async edit(part: Part, change: Partial<Part>): Promise<void> {
-    await this.store.change(part.bookingId, (booking) => Object.assign(partOf(booking, part.id), change));
   }
 }

@@ -5,18 +5,15 @@ import {
   cancelRequestSchema,
 } from '@/lib/domain/booking/booking';
 
-import type { Api } from '../http/api';
-import { recordParams as params } from '../http/records';
-import { Refusal } from '../refusal';
-import { askOperator } from './ask-operator';
-import type { BookingContext } from './context';
-import { cancelBy, isCancelling, isOpen, openParts, type OwnedBooking, type Part, partOf } from './record';
-import { bookingView, sumOf } from './view';
+import type { Api } from '../../http/api';
+import { recordParams as params } from '../../http/records';
+import { Refusal } from '../../refusal';
+import type { BookingContext } from '../context';
+import { askOperator } from '../orders/ask-operator';
+import { cancelBy, isCancelling, isOpen, openParts, type OwnedBooking, type Part, partOf } from '../record/record';
+import { bookingView, sumOf } from '../view';
 
-interface Offer {
-  part: Part;
-  refundPence: number;
-}
+type Offer = { part: Part; refundPence: number };
 
 function conflict(code: string, message: string): Refusal {
   return new Refusal(409, { code, message });

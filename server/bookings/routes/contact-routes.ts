@@ -4,21 +4,21 @@ import { type Booking, bookingSchema, disclosureSchema } from '@/lib/domain/book
 import type { Contact } from '@/lib/domain/contact/contact';
 import { contactInputSchema } from '@/lib/domain/contact/phone';
 
-import { readUser } from '../accounts/users';
-import type { Api } from '../http/api';
-import { recordParams as params } from '../http/records';
-import { Refusal } from '../refusal';
-import type { BookingContext } from './context';
-import { openParts, type OwnedBooking, type Part, upcomingPickup } from './record';
-import { queueContact, requirePhone, wantsPickupDetails } from './sendings';
-import { bookingView, disclosuresOf } from './view';
+import { readUser } from '../../accounts/users';
+import type { Api } from '../../http/api';
+import { recordParams as params } from '../../http/records';
+import { Refusal } from '../../refusal';
+import type { BookingContext } from '../context';
+import { queueContact, requirePhone, wantsPickupDetails } from '../record/disclosures';
+import { openParts, type OwnedBooking, type Part, upcomingPickup } from '../record/record';
+import { bookingView, disclosuresOf } from '../view';
 
 function partsAwaitingPickup(booking: OwnedBooking, now: Date): Part[] {
   return openParts(booking).filter((part) => upcomingPickup(booking, part, now));
 }
 
 function followsProfile(booking: OwnedBooking, now: Date): boolean {
-  return !booking.itinerary.forSomeoneElse && partsAwaitingPickup(booking, now).length > 0;
+  return !booking.travel.forSomeoneElse && partsAwaitingPickup(booking, now).length > 0;
 }
 
 /** A driver whose pickup has passed is told nothing new. An operator without one hears only of a new name. */
@@ -48,8 +48,8 @@ export function registerContactRoutes(api: Api, context: BookingContext): void {
         const message = 'This booking has no pickup still to come, so its contact can’t be changed.';
         throw new Refusal(409, { code: 'pickup_passed', message });
       }
-      const { contact, forSomeoneElse = booking.itinerary.forSomeoneElse } = request.body;
-      booking.itinerary = { ...booking.itinerary, forSomeoneElse };
+      const { contact, forSomeoneElse = booking.travel.forSomeoneElse } = request.body;
+      booking.travel = { ...booking.travel, forSomeoneElse };
       setContact(booking, contact, now);
     });
     return deliver(uid, request.params.id);

@@ -1,0 +1,35 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { isClosed } from '../../operators/protocol';
+import type { Database } from '../../storage/database';
+import { type BookingRecord, type Part, partOf } from './record';
+
+/** It holds no personal data, so it can be a job's. */
+export type BookingEvent = { bookingId: string } & (
+  | { type: 'confirmed' | 'cancelled' | 'failed' | 'expired' }
+  | { type: 'changed' | 'part_cancelled'; partId: string }
+  | { type: 'refunded'; partId: string; pence: number }
+);
+
+/** Called once for each event, inside the change's transaction, so it only queues work. An `Enqueue` is one. */
+export type Follower = (tx: Database, event: BookingEvent) => Promise<void>;
+
+function arrangements({ tickets, movedPickups, notice, disclosures }: Part): unknown[] {
+  return [tickets, movedPickups, notice, disclosures.at(-1)?.version];
+}
+
+export function* eventsBetween(before: BookingRecord, after: BookingRecord): Generator<BookingEvent> {
+  const bookingId = after.id;
+  for (const part of after.parts) {
+    const [was, about] = [partOf(before, part.id), { bookingId, partId: part.id }];
+    if (before.status === 'confirmed' && !isClosed(was.status)) {
+      // Erasure alters the arrangements too, and is not news.
+      const isChanged = after.contact && !isDeepStrictEqual(arrangements(was), arrangements(part));
+      if (isClosed(part.status)) yield { type: 'part_cancelled', ...about };
+      else if (isChanged) yield { type: 'changed', ...about };
+    }
+    const pence = part.refundedPence - was.refundedPence;
+    if (pence > 0) yield { type: 'refunded', ...about, pence };
+  }
+  if (after.status !== before.status && after.status !== 'pending') yield { type: after.status, bookingId };
+}

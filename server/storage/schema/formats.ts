@@ -1,0 +1,53 @@
+// The JSON in bookings and stand-in orders, as it was first released. lib/domain/stored/format.ts has the rule.
+import type { DisclosedField, Ticket } from '@/lib/domain/booking/booking';
+import type { Mode } from '@/lib/domain/mode';
+import { type StoredContact, upgradeContact } from '@/lib/domain/stored/booking';
+import { type StoredJourney, upgradeJourney } from '@/lib/domain/stored/journey';
+
+type Party = StoredJourney['party'];
+type Place = { lat: number; lon: number; name: string; stopId: string | null };
+type Ride = { id: string; from: Place; to: Place };
+
+export type StoredOrderStatus = 'held' | 'paid' | 'committed' | 'failed' | 'released' | 'cancelled';
+export type StoredMovedPickup = { legId: string; at: string };
+export const upgradeTicket = (ticket: { code: string; legIds: string[] }): Ticket => ticket;
+
+/** Who goes where. `returnBase` is where checkout ends, less the booking's own path. */
+interface StoredTravel extends Record<'fromName' | 'toName' | 'returnBase', string> {
+  journey: StoredJourney;
+  party: Party;
+  forSomeoneElse: boolean;
+}
+export const upgradeTravel = (travel: StoredTravel) => ({ ...travel, journey: upgradeJourney(travel.journey) });
+
+/** One version of the traveller's details, for one operator. */
+interface StoredDisclosure {
+  id: string;
+  version: number;
+  fields: DisclosedField[];
+  /** Null once erased. */
+  contact: StoredContact | null;
+  /** Set before the first try, since a call that times out may still have arrived. */
+  sentAt: string | null;
+  deliveredAt: string | null;
+}
+export function upgradeDisclosure(disclosure: StoredDisclosure) {
+  return { ...disclosure, contact: disclosure.contact && upgradeContact(disclosure.contact) };
+}
+
+type StoredOrderLeg = Ride &
+  Record<'tripId' | 'serviceDate' | 'vehicleRef' | 'stationId', string | null> &
+  Record<'delayMin' | 'pricePence', number | null> &
+  Record<'departAt' | 'arriveAt', string> & { mode: Mode; distanceM: number; included: boolean };
+
+export type StoredHold = Record<'operatorId' | 'operatorName' | 'expiresAt' | 'callbackUrl' | 'returnUrl', string> & {
+  party: Party;
+  legs: StoredOrderLeg[];
+  totalPence: number;
+};
+
+export interface StoredTraveller {
+  version: number;
+  name: string;
+  pickup: (Omit<StoredContact, 'name'> & { legs: Ride[] }) | null;
+}
