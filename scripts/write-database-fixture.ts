@@ -7,7 +7,7 @@ import { sql } from 'drizzle-orm';
 
 import { MINUTE_MS } from '@/lib/domain/instant';
 import { version } from '@/package.json';
-import { Customer, GALASHIELS, LEITH, MELROSE, PASSWORD, WAVERLEY } from '@/server/bookings/test-customer';
+import { Customer, GALASHIELS, LEITH, MELROSE, PASSWORD, WAVERLEY } from '@/server/testing/bookings/customer';
 import { startTestServer } from '@/server/testing/test-server';
 
 const FOLDER = `server/storage/releases/${version}`;

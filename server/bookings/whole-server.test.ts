@@ -3,8 +3,8 @@ import { afterAll, expect, it, vi } from 'vitest';
 
 import { MINUTE_MS } from '@/lib/domain/instant';
 
+import { Customer, GALASHIELS, LEITH, MELROSE, PASSWORD, WAVERLEY } from '../testing/bookings/customer';
 import { startTestServer } from '../testing/test-server';
-import { Customer, GALASHIELS, LEITH, MELROSE, PASSWORD, WAVERLEY } from './test-customer';
 
 const server = await startTestServer();
 afterAll(() => server.close());

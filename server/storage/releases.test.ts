@@ -7,7 +7,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { bookingSchema } from '@/lib/domain/booking/booking';
 import { DAY_MS, MINUTE_MS } from '@/lib/domain/instant';
 
-import { Customer, GALASHIELS, MELROSE } from '../bookings/test-customer';
+import { Customer, GALASHIELS, MELROSE } from '../testing/bookings/customer';
 import { startTestServer } from '../testing/test-server';
 import { bookings } from './schema/bookings';
 

@@ -1,13 +1,15 @@
-import { customType, timestamp } from 'drizzle-orm/pg-core';
+import { customType, timestamp, type PgTimestampBuilderInitial } from 'drizzle-orm/pg-core';
 
-export const instant = (name: string) => timestamp(name, { withTimezone: true });
+type Json<Data> = ReturnType<ReturnType<typeof customType<{ data: Data }>>>;
+
+export const instant = (name: string): PgTimestampBuilderInitial<string> => timestamp(name, { withTimezone: true });
 
 /** JSON in a stored format (see lib/domain/stored/format.ts), which every query reads through its upgrade. */
-export function upgraded<Stored, Current extends Stored>(name: string, upgrade: (stored: Stored) => Current) {
-  const fromDriver = (value: unknown): Current => upgrade(value as Stored);
-  return customType<{ data: Current }>({ dataType: () => 'jsonb', toDriver: JSON.stringify, fromDriver })(name);
+export function upgraded<Old, New extends Old>(name: string, upgrade: (stored: Old) => New): Json<New> {
+  const fromDriver = (value: unknown): New => upgrade(value as Old);
+  return customType<{ data: New }>({ dataType: () => 'jsonb', toDriver: JSON.stringify, fromDriver })(name);
 }
 
-export function upgradedList<Stored, Current extends Stored>(name: string, upgrade: (stored: Stored) => Current) {
-  return upgraded(name, (list: Stored[]) => list.map(upgrade));
+export function upgradedList<Old, New extends Old>(name: string, upgrade: (stored: Old) => New): Json<New[]> {
+  return upgraded(name, (list: Old[]) => list.map(upgrade));
 }

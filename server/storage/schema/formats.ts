@@ -1,5 +1,7 @@
 // The JSON in bookings and stand-in orders, as it was first released. lib/domain/stored/format.ts has the rule.
 import type { DisclosedField, Ticket } from '@/lib/domain/booking/booking';
+import type { Contact } from '@/lib/domain/contact/contact';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import type { Mode } from '@/lib/domain/mode';
 import { type StoredContact, upgradeContact } from '@/lib/domain/stored/booking';
 import { type StoredJourney, upgradeJourney } from '@/lib/domain/stored/journey';
@@ -18,20 +20,21 @@ interface StoredTravel extends Record<'fromName' | 'toName' | 'returnBase', stri
   party: Party;
   forSomeoneElse: boolean;
 }
-export const upgradeTravel = (travel: StoredTravel) => ({ ...travel, journey: upgradeJourney(travel.journey) });
+type Travel = Omit<StoredTravel, 'journey'> & { journey: JourneyOption };
+export const upgradeTravel = (was: StoredTravel): Travel => ({ ...was, journey: upgradeJourney(was.journey) });
 
 /** One version of the traveller's details, for one operator. */
-interface StoredDisclosure {
+interface StoredDisclosure<Held = StoredContact> {
   id: string;
   version: number;
   fields: DisclosedField[];
   /** Null once erased. */
-  contact: StoredContact | null;
+  contact: Held | null;
   /** Set before the first try, since a call that times out may still have arrived. */
   sentAt: string | null;
   deliveredAt: string | null;
 }
-export function upgradeDisclosure(disclosure: StoredDisclosure) {
+export function upgradeDisclosure(disclosure: StoredDisclosure): StoredDisclosure<Contact> {
   return { ...disclosure, contact: disclosure.contact && upgradeContact(disclosure.contact) };
 }
 

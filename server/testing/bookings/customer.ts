@@ -8,9 +8,9 @@ import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { ONE_ADULT, partySize } from '@/lib/domain/journey/party';
 import type { Mode } from '@/lib/domain/mode';
 
-import { callerOf } from '../testing/api-caller';
-import type { BookingRequest, Outcome, Reply } from '../testing/bookings/traveller';
-import type { TestServer } from '../testing/test-server';
+import { callerOf } from '../api-caller';
+import type { TestServer } from '../test-server';
+import type { BookingRequest, Outcome, Reply } from './traveller';
 
 export const WAVERLEY = { lat: 55.952, lon: -3.189 };
 export const LEITH = { lat: 55.9755, lon: -3.1665 };
