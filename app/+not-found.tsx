@@ -3,8 +3,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/screen/Screen';
 
 export default function NotFound(): ReactElement {
   const { t } = useTranslation();

@@ -8,17 +8,24 @@ import { useEffect, type ReactElement } from 'react';
 import { setI18n } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorState } from '@/components/ui/ErrorState';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import { useTheme } from '@/components/ui/theme';
 import { i18n, t } from '@/lib/i18n';
 import { fonts } from '@/lib/theme';
-import { useUpkeep } from '@/providers/upkeep';
+import { StateProvider } from '@/providers/StateProvider';
 
 setI18n(i18n);
 void SplashScreen.preventAutoHideAsync();
 
-export default function RootLayout(): ReactElement | null {
-  useUpkeep();
+export default function RootLayout(): ReactElement {
+  return (
+    <StateProvider>
+      <Screens />
+    </StateProvider>
+  );
+}
+
+function Screens(): ReactElement | null {
   const { dark, colors } = useTheme();
   const [loaded, failure] = useFonts({
     [fonts.regular]: AtkinsonHyperlegibleNext_400Regular,

@@ -3,25 +3,25 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
-import { PlaceLabelSheet } from '@/components/account/PlaceLabelSheet';
-import { useTask } from '@/components/account/form';
+import { ListRow } from '@/components/controls/ListRow';
+import { FailureNotice } from '@/components/feedback/Notice';
+import { useTask } from '@/components/forms/form';
 import { PlacePicker } from '@/components/plan/PlacePicker';
-import { ListRow } from '@/components/ui/ListRow';
-import { FailureNotice } from '@/components/ui/Notice';
+import { PlaceLabelSheet } from '@/components/saved/PlaceLabelSheet';
 import type { NamedPoint } from '@/lib/domain/places/place';
-import { useGoBack } from '@/providers/go-back';
-import { locate, useLocation } from '@/providers/location';
-import { usePageAccess } from '@/providers/page-access';
-import { usePlaceSearch } from '@/providers/place-search';
-import { nameOfPoint } from '@/providers/plan';
-import { loadAtlas } from '@/providers/region-store';
-import { addPlace, useSavedPlaces } from '@/providers/saved-places';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { usePageAccess } from '@/providers/navigation/page-access';
+import { loadAtlas } from '@/providers/places/atlas';
+import { locate, useLocation } from '@/providers/places/location';
+import { usePlaceSearch } from '@/providers/places/place-search';
+import { addPlace, savedPlaces } from '@/providers/places/saved-places';
+import { nameOfPoint } from '@/providers/plan/plan';
 
 export default function AddPlaceScreen(): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack('/saved');
   const search = usePlaceSearch();
-  const places = useSavedPlaces((state) => state.places);
+  const places = savedPlaces.use();
   const [picked, setPicked] = useState<NamedPoint | null>(null);
   const [lost, setLost] = useState(false);
 

@@ -4,46 +4,44 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
-import { usePhoneRules, type PhoneRules } from '@/components/account/phone-rules';
-import { CheckoutAction } from '@/components/booking/CheckoutAction';
-import { JourneyChange } from '@/components/booking/JourneyChange';
-import { OrderCard } from '@/components/booking/OrderCard';
-import { PassengerCard } from '@/components/booking/PassengerCard';
-import { PricingNotice } from '@/components/booking/PricingNotice';
-import { usePassengerForm } from '@/components/booking/passenger-form';
 import { dayAndTime } from '@/components/booking/words';
-import { Banner } from '@/components/ui/Banner';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { FailureNotice, OfflineNotice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { orderedLegs } from '@/lib/domain/booking/order';
+import { CheckoutAction } from '@/components/checkout/CheckoutAction';
+import { JourneyChange } from '@/components/checkout/JourneyChange';
+import { PassengerCard } from '@/components/checkout/PassengerCard';
+import { PurchaseCard } from '@/components/checkout/PurchaseCard';
+import { QuoteNotice } from '@/components/checkout/QuoteNotice';
+import { usePassengerForm } from '@/components/checkout/passenger-form';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { FailureNotice, OfflineNotice } from '@/components/feedback/Notice';
+import { usePhoneRules, type PhoneRules } from '@/components/forms/phone-rules';
+import { Screen } from '@/components/screen/Screen';
+import { purchasedLegs, type CheckoutDraft, type QuoteState } from '@/lib/domain/booking/purchase';
 import type { UserProfile } from '@/lib/domain/contact/profile';
 import { hasPickup } from '@/lib/domain/mode';
-import { keepTyped, useBackToJourney, useCheckout, type CheckoutDraft } from '@/providers/checkout';
-import { useOnline } from '@/providers/connection';
-import { usePageAccess } from '@/providers/page-access';
-import { refreshPassengers, usePassengers } from '@/providers/passengers';
-import { pay } from '@/providers/payment';
-import { changeOrder, ensurePriced, priceOrder, usePricing } from '@/providers/pricing';
-import { useNow } from '@/providers/service';
-import { useSession } from '@/providers/session';
-import { useSampleNotice } from '@/providers/sharing';
-import { useRefreshWhileShown } from '@/providers/while-shown';
+import { savedPassengers } from '@/providers/account/passengers';
+import { changePurchase, keepTyped, useBackToJourney } from '@/providers/checkout/checkout';
+import { pay } from '@/providers/checkout/payment';
+import { requote, useQuote } from '@/providers/checkout/quote';
+import { usePageAccess } from '@/providers/navigation/page-access';
+import { checkoutDraft } from '@/providers/personal/checkout-draft';
+import { useOnline } from '@/providers/server/connection';
+import { useNow, useSampleNotice } from '@/providers/server/service';
+import { userProfile } from '@/providers/session/session';
 
 export default function CheckoutScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useBackToJourney();
   const access = usePageAccess('checkout', t('booking.checkout.offline'));
-  const profile = useSession((state) => state.profile);
-  const draft = useCheckout((state) => state.draft);
+  const profile = userProfile.use();
+  const draft = checkoutDraft.use();
   const rules = usePhoneRules();
-  useRefreshWhileShown(ensurePriced);
-  useRefreshWhileShown(refreshPassengers);
+  const quoteState = useQuote();
 
   if (profile && draft && rules)
-    return <Checkout key={profile.uid} profile={profile} draft={draft} rules={rules} onBack={goBack} />;
+    return <Checkout key={profile.uid} {...{ profile, draft, quoteState, rules }} onBack={goBack} />;
   return (
     <AccountPage title={t('booking.checkout.title')} onBack={goBack} {...access}>
       {draft ? (
@@ -63,20 +61,20 @@ export default function CheckoutScreen(): ReactElement {
 interface Props {
   profile: UserProfile;
   draft: CheckoutDraft;
+  quoteState: QuoteState;
   rules: PhoneRules;
   onBack: () => void;
 }
 
-function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
+function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const online = useOnline();
   const sample = useSampleNotice();
   const now = useNow(60_000);
-  const { pricing } = usePricing();
-  const { passengers } = usePassengers();
-  const quote = pricing.is === 'quoted' ? pricing.quote : null;
-  const pickups = orderedLegs(draft).filter((leg) => hasPickup(leg.mode));
+  const passengers = savedPassengers.useFresh().data;
+  const quote = quoteState.is === 'quoted' ? quoteState.quote : null;
+  const pickups = purchasedLegs(draft).filter((leg) => hasPickup(leg.mode));
   const passenger = usePassengerForm({
     rules,
     profile,
@@ -91,15 +89,15 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
 
   const footer = (
     <>
-      {online ? <PricingNotice pricing={pricing} /> : <OfflineNotice message={t('booking.checkout.offline')} />}
+      {online ? <QuoteNotice quoteState={quoteState} /> : <OfflineNotice message={t('booking.checkout.offline')} />}
       {online && quote && <FailureNotice title={t('booking.checkout.notCharged')} message={passenger.failure} />}
       <CheckoutAction
-        pricing={pricing}
+        quoteState={quoteState}
         online={online}
         paying={passenger.busy}
         onPay={passenger.run}
-        onAccept={(journey) => changeOrder({ journey })}
-        onPriceAgain={(again) => void priceOrder({ again })}
+        onAccept={(journey) => changePurchase({ journey })}
+        onPriceAgain={(again) => void requote({ again })}
         onFindAnother={() => router.dismissTo('/')}
       />
     </>
@@ -113,19 +111,23 @@ function Checkout({ profile, draft, rules, onBack }: Props): ReactElement {
       sample={sample}
       footer={footer}
     >
-      {pricing.is === 'gone' && (
+      {quoteState.is === 'gone' && (
         <EmptyState
           icon={mdiMapSearchOutline}
           title={t('booking.checkout.gone')}
           message={t('booking.checkout.goneMessage')}
         />
       )}
-      {pricing.is === 'changed' && (
-        <JourneyChange held={draft.journey} offered={pricing.journey} ends={draft} now={now} />
+      {quoteState.is === 'changed' && (
+        <JourneyChange held={draft.journey} offered={quoteState.journey} ends={draft} now={now} />
       )}
-      {pricing.is !== 'gone' && pricing.is !== 'changed' && (
+      {quoteState.is !== 'gone' && quoteState.is !== 'changed' && (
         <>
-          <OrderCard order={draft} pricing={pricing} onChange={(change) => !passenger.busy && changeOrder(change)} />
+          <PurchaseCard
+            purchase={draft}
+            quoteState={quoteState}
+            onChange={(change) => !passenger.busy && changePurchase(change)}
+          />
           <PassengerCard
             passenger={passenger}
             rules={rules}

@@ -7,12 +7,12 @@ import { ComparisonTable } from '@/components/compare/ComparisonTable';
 import { MapKey } from '@/components/compare/MapKey';
 import { Summary } from '@/components/compare/Summary';
 import { Cautions } from '@/components/journey/Cautions';
-import { drawComparison, ROUTE_STYLES } from '@/components/journey/drawing';
-import { Unopened } from '@/components/journey/Unopened';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
+import { drawComparison, ROUTE_STYLES } from '@/components/journey/drawing';
 import { RegionMap } from '@/components/map/RegionMap';
 import { ShareButton } from '@/components/results/ShareButton';
-import { Screen } from '@/components/ui/Screen';
+import { Unopened } from '@/components/results/Unopened';
+import { Screen } from '@/components/screen/Screen';
 import { useTheme } from '@/components/ui/theme';
 import { canBeBooked, type Assessment } from '@/lib/domain/comparison/assessment';
 import { MINUTE_MS } from '@/lib/domain/instant';
@@ -21,13 +21,14 @@ import { endsTitle, joinFacts } from '@/lib/format/journey';
 import { optionLine } from '@/lib/format/share-text';
 import { daysLater, formatDay } from '@/lib/format/time';
 import { formatParty } from '@/lib/format/words';
-import { useWatched } from '@/providers/comparison';
-import { useOnline } from '@/providers/connection';
-import { bookOption, openOptions, optionsPath, useOpenedRoute, type Opened } from '@/providers/opened';
-import { useMapBase } from '@/providers/region-store';
-import type { Found } from '@/providers/results';
-import { useNow } from '@/providers/service';
-import { messageAbout, useSampleNotice } from '@/providers/sharing';
+import { bookOption } from '@/providers/checkout/checkout';
+import { useMapBase } from '@/providers/places/atlas';
+import { useWatched } from '@/providers/results/comparison';
+import { openOptions, optionsPath, useOpenedRoute, type Opened } from '@/providers/results/opened';
+import type { Found } from '@/providers/results/results';
+import { useMessageAbout } from '@/providers/results/sharing';
+import { useOnline } from '@/providers/server/connection';
+import { useNow, useSampleNotice } from '@/providers/server/service';
 
 export default function CompareRoute(): ReactElement {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ function CompareScreen({
   const online = useOnline();
   const nowMs = useNow(MINUTE_MS);
   const sample = useSampleNotice();
+  const messageAbout = useMessageAbout(search);
   const [working, setWorking] = useState<Assessment | null>(null);
 
   const { options, retryOutlook } = useWatched(found);
@@ -75,7 +77,7 @@ function CompareScreen({
 
   function message(): string {
     const lines = options.map((option, index) => `${letters[index]}: ${optionLine(option)}`);
-    return messageAbout(search, optionsPath(search, found), startMs, [...lines, sentences.join(' ')]);
+    return messageAbout(optionsPath(search, found), startMs, [...lines, sentences.join(' ')]);
   }
 
   const opens = letters.map((letter, index) => ({

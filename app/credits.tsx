@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/screen/Section';
 import { Text } from '@/components/ui/Text';
-import { useGoBack } from '@/providers/go-back';
-import { useService } from '@/providers/service';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { useServiceInfo } from '@/providers/server/service';
 
 export default function CreditsScreen(): ReactElement {
   const { t } = useTranslation();
-  const info = useService((state) => state.info);
+  const info = useServiceInfo();
   return (
     <Screen wordsOnly title={t('account.credits.title')} onBack={useGoBack('/account')}>
       <Section title={t('account.credits.data')} hint={info?.sampleTimetables ? t('common.sampleNotice') : undefined}>

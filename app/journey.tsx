@@ -2,17 +2,17 @@ import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
 import { Cautions } from '@/components/journey/Cautions';
-import { drawJourney } from '@/components/journey/drawing';
 import { JourneyFacts } from '@/components/journey/JourneyFacts';
 import { Timeline } from '@/components/journey/Timeline';
-import { Unopened } from '@/components/journey/Unopened';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
+import { drawJourney } from '@/components/journey/drawing';
 import { RegionMap } from '@/components/map/RegionMap';
 import { ShareButton } from '@/components/results/ShareButton';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
+import { Unopened } from '@/components/results/Unopened';
+import { Screen } from '@/components/screen/Screen';
 import { useTheme } from '@/components/ui/theme';
 import { canBeBooked } from '@/lib/domain/comparison/assessment';
 import { pointOfFailure, replanSearch } from '@/lib/domain/comparison/replan';
@@ -21,14 +21,15 @@ import { formatPrice } from '@/lib/format/amounts';
 import { co2Text, durationText, joinFacts, placeName, troubleText } from '@/lib/format/journey';
 import { optionLine } from '@/lib/format/share-text';
 import { daysLater, formatDay, formatTimeRange } from '@/lib/format/time';
-import { useWatched } from '@/providers/comparison';
-import { useOnline } from '@/providers/connection';
-import { useAlerts } from '@/providers/live';
-import { bookOption, optionsPath, useOpenedRoute, type Opened } from '@/providers/opened';
-import { useMapBase } from '@/providers/region-store';
-import { startSearch, type Found } from '@/providers/results';
-import { useNow } from '@/providers/service';
-import { messageAbout, useSampleNotice } from '@/providers/sharing';
+import { bookOption } from '@/providers/checkout/checkout';
+import { useMapBase } from '@/providers/places/atlas';
+import { useWatched } from '@/providers/results/comparison';
+import { useAlerts } from '@/providers/results/live';
+import { optionsPath, useOpenedRoute, type Opened } from '@/providers/results/opened';
+import { startSearch, type Found } from '@/providers/results/results';
+import { useMessageAbout } from '@/providers/results/sharing';
+import { useOnline } from '@/providers/server/connection';
+import { useNow, useSampleNotice } from '@/providers/server/service';
 
 export default function JourneyRoute(): ReactElement {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ function JourneyScreen({
   const online = useOnline();
   const nowMs = useNow(MINUTE_MS);
   const sample = useSampleNotice();
+  const messageAbout = useMessageAbout(search);
   const alertsFor = useAlerts();
   const [working, setWorking] = useState(false);
 
@@ -80,9 +82,7 @@ function JourneyScreen({
       )}
       onBack={onBack}
       actions={
-        <ShareButton
-          message={() => messageAbout(search, optionsPath(search, found), option.departMs, [optionLine(option)])}
-        />
+        <ShareButton message={() => messageAbout(optionsPath(search, found), option.departMs, [optionLine(option)])} />
       }
       sample={sample}
       map={

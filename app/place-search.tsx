@@ -3,23 +3,23 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@/components/controls/ListRow';
 import { PlacePicker } from '@/components/plan/PlacePicker';
-import { ListRow } from '@/components/ui/ListRow';
-import { Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/screen/Screen';
 import type { PlaceMatch } from '@/lib/domain/places/place';
-import { useGoBack } from '@/providers/go-back';
-import { usePlaceSearch } from '@/providers/place-search';
-import { endOfSaved, focusEnd, setEnd, type PlanEnd } from '@/providers/plan';
-import { forgetPlaces, rememberPlace, useRecentPlaces } from '@/providers/recent-places';
-import { useSavedPlaces } from '@/providers/saved-places';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { usePlaceSearch } from '@/providers/places/place-search';
+import { forgetPlaces, recentPlaces, rememberPlace } from '@/providers/places/recent-places';
+import { savedPlaces } from '@/providers/places/saved-places';
+import { endOfSaved, focusEnd, setEnd, type PlanEnd } from '@/providers/plan/plan';
 
 export default function PlaceSearchScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const field = params.field === 'from' ? 'from' : 'to';
   const search = usePlaceSearch(typeof params.q === 'string' ? params.q : '');
-  const saved = useSavedPlaces((state) => state.places);
-  const recent = useRecentPlaces((state) => state.places);
+  const saved = savedPlaces.use();
+  const recent = recentPlaces.use();
   const goBack = useGoBack();
 
   function choose(end: PlanEnd): void {

@@ -3,6 +3,9 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/controls/IconButton';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { FailureNotice, OfflineNotice } from '@/components/feedback/Notice';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
 import { drawWays } from '@/components/journey/drawing';
 import { RegionMap } from '@/components/map/RegionMap';
@@ -13,10 +16,7 @@ import { PickBar } from '@/components/results/PickBar';
 import { ResultsBody } from '@/components/results/ResultsBody';
 import { ShareButton } from '@/components/results/ShareButton';
 import type { WayActions } from '@/components/results/WayCard';
-import { IconButton } from '@/components/ui/IconButton';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { FailureNotice, OfflineNotice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/screen/Screen';
 import { useLayout } from '@/components/ui/layout';
 import { useTheme } from '@/components/ui/theme';
 import { failureMessage, refusalOf } from '@/lib/api/failure';
@@ -27,14 +27,15 @@ import type { Search } from '@/lib/domain/journey/search-link';
 import { placeRefusalSchema } from '@/lib/domain/places/refusal';
 import { endsTitle, placeName, searchSubtitle } from '@/lib/format/journey';
 import { optionLine } from '@/lib/format/share-text';
-import { useComparedWays } from '@/providers/comparison';
-import { useOnline } from '@/providers/connection';
-import { useGoBack } from '@/providers/go-back';
-import { openOptions } from '@/providers/opened';
-import { useAtlas, useMapBase } from '@/providers/region-store';
-import * as store from '@/providers/results';
-import { useNow } from '@/providers/service';
-import { messageAbout, useSampleNotice } from '@/providers/sharing';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { useAtlas, useMapBase } from '@/providers/places/atlas';
+import { useComparedWays } from '@/providers/results/comparison';
+import { openOptions } from '@/providers/results/opened';
+import { usePage } from '@/providers/results/pages';
+import * as store from '@/providers/results/results';
+import { useMessageAbout } from '@/providers/results/sharing';
+import { useOnline } from '@/providers/server/connection';
+import { useNow, useSampleNotice } from '@/providers/server/service';
 
 const OPTIONS_SHARED = 5;
 
@@ -91,8 +92,9 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   const sample = useSampleNotice();
   const [working, setWorking] = useState<Assessment | null>(null);
 
-  const { search, picked, failure } = results;
-  const page = results.pages[results.step];
+  const { search, picked } = results;
+  const { page, loading, failure } = usePage(search, results.step);
+  const messageAbout = useMessageAbout(search);
   const { all, shown } = useComparedWays(results, page);
   // In an order that no sort changes, or each would redraw the map.
   const journeys = shown.map((way) => way.shown.journey).sort((a, b) => (a.id < b.id ? -1 : 1));
@@ -122,7 +124,6 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   function message(time: string): string {
     const path = store.resultsPath({ ...search, time });
     return messageAbout(
-      search,
       path,
       time,
       shown.slice(0, OPTIONS_SHARED).map((way) => optionLine(way.shown)),
@@ -164,7 +165,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
           {...{ page, all, shown, pickedIds, nowMs, actions }}
           sort={results.sort}
           hiddenModes={results.hiddenModes}
-          loading={results.loading}
+          loading={loading}
           onSort={(sort) => store.setSort(search, sort)}
           onHideModes={(modes) => store.setHiddenModes(search, modes)}
           onTurn={(direction) => store.turnPage(search, direction)}

@@ -3,16 +3,17 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { LinkLanding } from '@/components/account/LinkLanding';
-import { LinkForm, PasswordForm, RegisterForm, type SignInWay } from '@/components/account/SignInForms';
-import { Banner } from '@/components/ui/Banner';
-import { OfflineNotice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { useBackToJourney, useCheckout } from '@/providers/checkout';
-import { useOnline } from '@/providers/connection';
-import { useGoBack } from '@/providers/go-back';
-import { createAccount, signIn, useSession } from '@/providers/session';
-import { askForLink, expectedLink, followLink } from '@/providers/sign-in-link';
+import { Banner } from '@/components/feedback/Banner';
+import { OfflineNotice } from '@/components/feedback/Notice';
+import { Screen } from '@/components/screen/Screen';
+import { LinkLanding } from '@/components/sign-in/LinkLanding';
+import { LinkForm, PasswordForm, RegisterForm, type SignInMethod } from '@/components/sign-in/SignInForms';
+import { useBackToJourney } from '@/providers/checkout/checkout';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { checkoutDraft } from '@/providers/personal/checkout-draft';
+import { useOnline } from '@/providers/server/connection';
+import { createAccount, signIn, signInLapsed, userProfile } from '@/providers/session/session';
+import { askForLink, expectedLink, followLink } from '@/providers/session/sign-in-link';
 
 const TITLES = {
   password: 'account.signIn.title',
@@ -24,22 +25,22 @@ const TITLES = {
 export default function SignInScreen(): ReactElement {
   const { code, next, by } = useLocalSearchParams<{ code?: string; next?: string; by?: string }>();
   if (code) return <FromLink key={code} code={code} />;
-  return <SignIn toBook={next === 'checkout'} firstWay={by === 'link' ? 'link' : 'password'} />;
+  return <SignIn toBook={next === 'checkout'} firstMethod={by === 'link' ? 'link' : 'password'} />;
 }
 
-function SignIn({ toBook, firstWay }: { toBook: boolean; firstWay: SignInWay }): ReactElement {
+function SignIn({ toBook, firstMethod }: { toBook: boolean; firstMethod: SignInMethod }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack('/account');
   const backToJourney = useBackToJourney();
   const online = useOnline();
-  const { profile, ended } = useSession();
-  const place = useCheckout((state) => state.draft?.toName);
-  const [{ way, email }, setForm] = useState({ way: firstWay, email: '' });
-  const onSwitch = (way: SignInWay, email: string): void => setForm({ way, email });
+  const ended = signInLapsed.use();
+  const place = checkoutDraft.use()?.toName;
+  const [{ method, email }, setForm] = useState({ method: firstMethod, email: '' });
+  const onSwitch = (method: SignInMethod, email: string): void => setForm({ method, email });
 
   // By a form here, or by a link in another tab. Checkout takes this screen's place, so Back is the journey.
-  const signedIn = profile !== null;
+  const signedIn = userProfile.use() !== null;
   useFocusEffect(
     useCallback(() => {
       if (!signedIn) return;
@@ -49,19 +50,19 @@ function SignIn({ toBook, firstWay }: { toBook: boolean; firstWay: SignInWay }):
   );
 
   const sendLink = (address: string): Promise<void> =>
-    askForLink(address, { screen: toBook ? '/checkout' : '/account', reset: way === 'reset' });
+    askForLink(address, { screen: toBook ? '/checkout' : '/account', reset: method === 'reset' });
   return (
     <Screen
-      title={t(TITLES[way])}
+      title={t(TITLES[method])}
       subtitle={toBook && place ? t('account.signIn.toBook', { place }) : undefined}
       onBack={toBook ? backToJourney : goBack}
     >
       {!online && <OfflineNotice />}
       {ended && <Banner message={t('account.signIn.ended')} />}
-      {way === 'password' && <PasswordForm email={email} onSubmit={signIn} onSwitch={onSwitch} />}
-      {way === 'register' && <RegisterForm email={email} onSubmit={createAccount} onSwitch={onSwitch} />}
-      {(way === 'link' || way === 'reset') && (
-        <LinkForm way={way} email={email} onSubmit={sendLink} onSwitch={onSwitch} />
+      {method === 'password' && <PasswordForm email={email} onSubmit={signIn} onSwitch={onSwitch} />}
+      {method === 'register' && <RegisterForm email={email} onSubmit={createAccount} onSwitch={onSwitch} />}
+      {(method === 'link' || method === 'reset') && (
+        <LinkForm method={method} email={email} onSubmit={sendLink} onSwitch={onSwitch} />
       )}
     </Screen>
   );
@@ -71,13 +72,13 @@ function FromLink({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack('/account');
-  const profile = useSession((state) => state.profile);
+  const profile = userProfile.use();
   const [errand] = useState(expectedLink);
   const screen = errand?.screen ?? '/account';
   const next = screen === '/checkout' ? 'checkout' : undefined;
 
   function carryOn(): void {
-    const choosePassword = errand?.reset || !useSession.getState().profile?.hasPassword;
+    const choosePassword = errand?.reset || !userProfile.get()?.hasPassword;
     // On a phone, the screen that asked for the link may still lie beneath this one.
     if (choosePassword && screen !== '/account/delete')
       router.dismissTo({ pathname: '/account/password', params: { next } });

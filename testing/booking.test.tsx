@@ -10,17 +10,13 @@ import { getItem } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import { readFile } from '@/lib/device/files';
-import { signOut } from '@/providers/session';
+import { signOut } from '@/providers/session/session';
 
 // Node's build of axios, as jest has no XMLHttpRequest.
 jest.mock('axios', () => jest.requireActual('../node_modules/axios/dist/node/axios.cjs'));
 jest.mock('@/lib/api/address', () => ({ serverAddress: () => mockServer.url }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return { getItem: (key) => keychain.get(key) ?? null, setItem: (key, value) => keychain.set(key, value) };
-});
 jest.mock('@/lib/device/location', () => ({
   findLocation: async () => ({ status: 'found', fix: { lat: 55.952, lon: -3.189, accuracyM: 10 } }),
   locationAllowed: async () => true,

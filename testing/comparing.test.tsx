@@ -1,5 +1,5 @@
-import { router, Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Share, View } from 'react-native';
 
 import CompareRoute from '@/app/compare';
@@ -10,13 +10,14 @@ import { fetchOutlooks, fetchRealtime, searchJourneys } from '@/lib/api/journeys
 import type { Leg } from '@/lib/domain/journey/journey';
 import { ONE_ADULT } from '@/lib/domain/journey/party';
 import { MODES } from '@/lib/domain/mode';
-import { useCheckout } from '@/providers/checkout';
-import { startSearch } from '@/providers/results';
+import { checkoutDraft } from '@/providers/personal/checkout-draft';
+import { erasePersonal } from '@/providers/personal/store';
+import { startSearch } from '@/providers/results/results';
 
 import { at, journeyOf } from './journeys';
+import { pass, renderScreens } from './screens';
 
 jest.mock('@/lib/api/journeys');
-jest.mock('@/lib/device/files', () => ({ readFile: () => null, writeFile: jest.fn(), removeFile: jest.fn() }));
 jest.mock('@/components/map/RegionMap', () => ({ RegionMap: () => null }));
 
 const TRAIN = journeyOf('walk 09:06-09:11 | rail 09:11-10:08 £14.10 56km | bus 67 10:14-10:27 £2.10 3km');
@@ -35,7 +36,6 @@ function updatesFor(leg: Leg, delayMin: number) {
   }));
 }
 
-const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const prices = () =>
   screen
     .getAllByRole('button', { name: /; leaves / })
@@ -47,8 +47,7 @@ async function press(role: string, name: string | RegExp) {
 }
 
 async function search() {
-  renderRouter({
-    _layout: () => <Stack />,
+  renderScreens({
     index: () => <View />,
     'sign-in': () => <View />,
     results: ResultsRoute,
@@ -67,6 +66,7 @@ async function search() {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  erasePersonal();
   jest.mocked(searchJourneys).mockImplementation(async () => OPTIONS.map((option) => ({ ...option })));
   jest.mocked(fetchRealtime).mockResolvedValue([]);
   jest.mocked(fetchOutlooks).mockImplementation(async ({ journeys }) =>
@@ -115,7 +115,7 @@ test('two options are compared, and the one booked is exactly as it was signed',
 
   await press('button', 'Book A');
   expect(screen).toHavePathname('/sign-in');
-  expect(useCheckout.getState().draft).toMatchObject({
+  expect(checkoutDraft.get()).toMatchObject({
     journey: TRAIN,
     fromName: 'Leith',
     query: { from: { lat: 55.971234 } },

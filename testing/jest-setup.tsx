@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { setI18n } from 'react-i18next';
 
@@ -47,3 +48,19 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true, isInternetReachable: true })),
   addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map<string, string>();
+  return { getItem: (key: string) => keychain.get(key) ?? null, setItem: keychain.set.bind(keychain) };
+});
+
+// The query cache's timers would hold the process open.
+function unheld(timer: ReturnType<typeof setTimeout>): ReturnType<typeof setTimeout> {
+  return timer.unref?.() ?? timer;
+}
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => unheld(setTimeout(callback, delayMs)),
+  setInterval: (callback, delayMs) => unheld(setInterval(callback, delayMs)),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});

@@ -1,22 +1,26 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import * as Location from 'expo-location';
-import { Stack } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform, View } from 'react-native';
 
 import PlanRoute from '@/app/(tabs)/index';
 import PlaceSearchRoute from '@/app/place-search';
+import { reachability } from '@/lib/api/client';
 import { searchJourneys } from '@/lib/api/journeys';
 import { fetchBoundaries, searchPlaces } from '@/lib/api/region';
+import { fetchPlaces } from '@/lib/api/saved-places';
 import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
-import { useConnection } from '@/providers/connection';
-import { useLocation } from '@/providers/location';
-import { useSavedPlaces } from '@/providers/saved-places';
-import { travellerLeft, useSession } from '@/providers/session';
+import { erasePersonal } from '@/providers/personal/store';
+import { useLocation } from '@/providers/places/location';
+import { savedPlaces } from '@/providers/places/saved-places';
 
+import { pass, renderScreens } from './screens';
+import { signInAs } from './sign-in';
+
+jest.mock('@/lib/api/account');
 jest.mock('@/lib/api/journeys');
+jest.mock('@/lib/api/saved-places');
 jest.mock('@/lib/api/region');
-jest.mock('@/lib/device/files', () => ({ readFile: () => null, writeFile: jest.fn(), removeFile: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },
   requestForegroundPermissionsAsync: jest.fn(),
@@ -37,7 +41,6 @@ const town = (name: string, lat: number, lon: number, area = null) => ({
 });
 const [KIRKCALDY, KINROSS] = [town('Kirkcaldy', 56.11, -3.16, fife), town('Kinross', 56.205, -3.421)];
 
-const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const button = (name: string | RegExp) => screen.getByRole('button', { name });
 const lastQuery = () => jest.mocked(searchJourneys).mock.lastCall?.[0];
 
@@ -61,8 +64,7 @@ function deviceAt(latitude: number, longitude: number, accuracy = 10) {
 }
 
 async function open() {
-  renderRouter({
-    _layout: () => <Stack />,
+  renderScreens({
     index: PlanRoute,
     'place-search': PlaceSearchRoute,
     results: () => <View />,
@@ -73,8 +75,7 @@ async function open() {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  useSession.setState({ profile: null });
-  travellerLeft.emit('signed_out');
+  erasePersonal();
   useLocation.setState(useLocation.getInitialState());
   jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted: true });
   jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true);
@@ -158,7 +159,9 @@ describe('place search', () => {
   it('puts saved places first, keeps their labels out of the link, and offers recent places before typing', async () => {
     await open();
     const saved = { id: 'a', label: 'Gran', name: 'Kirkcaldy Esplanade', lat: 56.107, lon: -3.158, area: fife };
-    act(() => useSavedPlaces.setState({ places: [saved] }));
+    await act(() => signInAs('u'));
+    jest.mocked(fetchPlaces).mockResolvedValue([saved]);
+    await act(savedPlaces.refresh);
     await press(/^From:/);
     await type('kirk');
     expect(screen.getAllByText(/^(Gran|Kirkcaldy)$/).map(({ props }) => props.children)).toEqual(['Gran', 'Kirkcaldy']);
@@ -177,7 +180,7 @@ describe('place search', () => {
 describe('the form', () => {
   it("takes a signed-in traveller's modes", async () => {
     await open();
-    act(() => useSession.setState({ profile: { uid: 'u', defaultModes: ['bus', 'walk'] } }));
+    await act(() => signInAs('u', ['bus', 'walk']));
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
   });
 
@@ -215,7 +218,7 @@ describe('the form', () => {
       ],
     ]);
     jest.mocked(fetchBoundaries).mockResolvedValue({ boundaries, etag: '"2"' });
-    for (const online of [false, true]) act(() => useConnection.setState({ online }));
+    for (const online of [false, true]) act(() => reachability.emit(online));
     await press('Search');
     expect(lastQuery()?.to).toEqual({ lat: KINROSS.lat, lon: KINROSS.lon });
   });

@@ -3,7 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabBar } from '@/components/ui/TabBar';
+import { TabBar } from '@/components/screen/TabBar';
 
 export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();

@@ -9,25 +9,23 @@ import { DefaultModes } from '@/components/account/DefaultModes';
 import { DetailsFields, SaveBar } from '@/components/account/Details';
 import { ClearPhoneDialog, UpdatePickupsDialog } from '@/components/account/PickupDialog';
 import { useDetailsForm } from '@/components/account/details-form';
-import { usePhoneRules, type PhoneRules } from '@/components/account/phone-rules';
-import { IconButton } from '@/components/ui/IconButton';
-import { LoadingState } from '@/components/ui/LoadingState';
+import { IconButton } from '@/components/controls/IconButton';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { usePhoneRules, type PhoneRules } from '@/components/forms/phone-rules';
 import type { UserProfile } from '@/lib/domain/contact/profile';
-import { downloadData } from '@/providers/account';
-import { useOwnDetails } from '@/providers/own-details';
-import { usePageAccess } from '@/providers/page-access';
-import { serverNow } from '@/providers/service';
-import { refreshProfile, signOut, updateProfile, useSession } from '@/providers/session';
-import { useRefreshWhileShown } from '@/providers/while-shown';
+import { downloadData } from '@/providers/account/account';
+import { useOwnDetails } from '@/providers/account/own-details';
+import { usePageAccess } from '@/providers/navigation/page-access';
+import { serverNow } from '@/providers/server/service';
+import { signOut, updateProfile, userProfile } from '@/providers/session/session';
 
 type Page = Omit<ComponentProps<typeof AccountPage>, 'children'>;
 
 export default function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const profile = useSession((state) => state.profile);
+  const profile = userProfile.useFresh().data;
   const rules = usePhoneRules();
-  useRefreshWhileShown(refreshProfile);
   const page: Page = {
     ...usePageAccess('account'),
     inTabs: true,

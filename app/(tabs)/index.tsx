@@ -2,6 +2,9 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
+import { OfflineNotice } from '@/components/feedback/Notice';
 import { EndFields, type ShownEnd } from '@/components/plan/EndFields';
 import { LocationNotice } from '@/components/plan/LocationNotice';
 import { PlaceRefusalCard } from '@/components/plan/PlaceRefusalCard';
@@ -9,17 +12,13 @@ import { PlanLayout } from '@/components/plan/PlanLayout';
 import { PlanMap } from '@/components/plan/PlanMap';
 import { TripOptions } from '@/components/plan/TripOptions';
 import { whereaboutsOf, whereaboutsOfFix } from '@/components/plan/whereabouts';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { OfflineNotice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/components/ui/layout';
 import type { EndField } from '@/lib/domain/places/refusal-help';
-import { locate, useLocating, useLocation } from '@/providers/location';
-import * as actions from '@/providers/plan';
-import { useMapBase } from '@/providers/region-store';
-import { useNow } from '@/providers/service';
-import { useSampleNotice } from '@/providers/sharing';
+import { useMapBase } from '@/providers/places/atlas';
+import { locate, useLocating, useLocation } from '@/providers/places/location';
+import * as actions from '@/providers/plan/plan';
+import { useNow, useSampleNotice } from '@/providers/server/service';
 
 export default function PlanScreen(): ReactElement {
   useLocating();

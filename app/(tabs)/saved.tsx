@@ -4,28 +4,27 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
-import { ListState } from '@/components/account/ListState';
-import { PlaceLabelSheet } from '@/components/account/PlaceLabelSheet';
-import { SavedPlaceList } from '@/components/account/SavedPlaceList';
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { FailureNotice } from '@/components/ui/Notice';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListState } from '@/components/feedback/ListState';
+import { FailureNotice } from '@/components/feedback/Notice';
+import { PlaceLabelSheet } from '@/components/saved/PlaceLabelSheet';
+import { SavedPlaceList } from '@/components/saved/SavedPlaceList';
+import { ConfirmDialog } from '@/components/screen/ConfirmDialog';
 import type { SavedPlace } from '@/lib/domain/places/saved-place';
-import { usePageAccess } from '@/providers/page-access';
-import { endOfSaved, setEnd } from '@/providers/plan';
-import { isUnsaved, refreshPlaces, removePlace, renamePlace, useSavedPlaces } from '@/providers/saved-places';
-import { useRefreshWhileShown } from '@/providers/while-shown';
+import { usePageAccess } from '@/providers/navigation/page-access';
+import { isUnsaved, removePlace, renamePlace, savedPlaces, setbacks } from '@/providers/places/saved-places';
+import { endOfSaved, setEnd } from '@/providers/plan/plan';
 
 export default function SavedScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const access = usePageAccess('saved', t('account.saved.offline'));
   const offline = access.offline !== null;
-  const { places, setbacks, ...status } = useSavedPlaces();
+  const { data: places, ...status } = savedPlaces.useFresh();
+  const failed = setbacks.use();
   const [renaming, setRenaming] = useState<SavedPlace | null>(null);
   const [deleting, setDeleting] = useState<SavedPlace | null>(null);
-  useRefreshWhileShown(refreshPlaces);
 
   function planTo(place: SavedPlace): void {
     setEnd('to', endOfSaved(place));
@@ -45,10 +44,10 @@ export default function SavedScreen(): ReactElement {
       }
       {...access}
     >
-      {setbacks.map(({ what, label, message, retry }) => (
+      {failed.map(({ what, label, message, retry }) => (
         <FailureNotice key={label} title={t(`account.saved.${what}`, { label })} message={message} onRetry={retry} />
       ))}
-      <ListState {...status} offline={offline} onRetry={refreshPlaces}>
+      <ListState {...status} offline={offline}>
         {places.length === 0 ? (
           <EmptyState
             icon={mdiBookmarkOutline}

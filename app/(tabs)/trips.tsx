@@ -4,19 +4,18 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
-import { ListState } from '@/components/account/ListState';
 import { TravelPapers } from '@/components/booking/TravelPapers';
 import { TripRow } from '@/components/booking/TripRow';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListState } from '@/components/feedback/ListState';
 import { Text } from '@/components/ui/Text';
 import type { Booking } from '@/lib/domain/booking/booking';
 import { currentTrip, pollEveryMs, sortTrips } from '@/lib/domain/booking/trips';
-import { useLiveJourney } from '@/providers/live';
-import { usePageAccess } from '@/providers/page-access';
-import { useNow } from '@/providers/service';
-import { changeContact, refreshTrips, useTrips } from '@/providers/trips';
-import { useRefreshWhileShown } from '@/providers/while-shown';
+import { usePageAccess } from '@/providers/navigation/page-access';
+import { useLiveJourney } from '@/providers/results/live';
+import { useNow } from '@/providers/server/service';
+import { changeContact, trips } from '@/providers/trips/trips';
 
 const PAST_PAGE = 20;
 
@@ -26,9 +25,8 @@ export default function TripsScreen(): ReactElement {
   const access = usePageAccess('trips', t('booking.trips.offline'));
   const online = access.offline === null;
   const now = useNow(30_000);
-  const { bookings, ...status } = useTrips();
+  const { data: bookings, ...status } = trips.useFresh((held) => pollEveryMs(held, now));
   const [pastShown, setPastShown] = useState(PAST_PAGE);
-  useRefreshWhileShown(refreshTrips, pollEveryMs(bookings, now));
 
   const { upcoming, past } = sortTrips(bookings, now);
   const current = currentTrip(upcoming, now);
@@ -40,7 +38,7 @@ export default function TripsScreen(): ReactElement {
   });
   return (
     <AccountPage inTabs title={t('common.tabs.trips')} {...access}>
-      <ListState {...status} offline={!online} onRetry={refreshTrips}>
+      <ListState {...status} offline={!online}>
         {bookings.length === 0 && (
           <EmptyState
             icon={mdiTicketOutline}

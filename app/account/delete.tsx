@@ -6,45 +6,39 @@ import { useTranslation } from 'react-i18next';
 import { AccountPage } from '@/components/account/AccountPage';
 import { DeletionForm } from '@/components/account/CredentialForms';
 import { TripRow } from '@/components/booking/TripRow';
-import { Banner } from '@/components/ui/Banner';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Screen } from '@/components/screen/Screen';
+import { Section } from '@/components/screen/Section';
 import { Text } from '@/components/ui/Text';
 import { refusalOf } from '@/lib/api/failure';
 import { sortTrips } from '@/lib/domain/booking/trips';
 import type { Proof } from '@/lib/domain/contact/account';
-import { closeAccount, useProving } from '@/providers/account';
-import { useGoBack } from '@/providers/go-back';
-import { usePageAccess } from '@/providers/page-access';
-import { useNow } from '@/providers/service';
-import { useSession } from '@/providers/session';
-import { refreshTrips, useTrips } from '@/providers/trips';
-import { useRefreshWhileShown } from '@/providers/while-shown';
+import { closeAccount, useProving } from '@/providers/account/account';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { usePageAccess } from '@/providers/navigation/page-access';
+import { useNow } from '@/providers/server/service';
+import { trips } from '@/providers/trips/trips';
 
 export default function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack('/account');
   const access = usePageAccess('account');
-  const proving = useProving(
-    useSession((state) => state.profile),
-    '/account/delete',
-  );
+  const proving = useProving('/account/delete');
   const now = useNow(30_000);
-  const { bookings } = useTrips();
+  const bookings = trips.useFresh().data;
   const ahead = sortTrips(bookings, now).upcoming.filter(
     ({ journeySnapshot }) => Date.parse(journeySnapshot.arriveAt) > now,
   );
   const [deleted, setDeleted] = useState(false);
-  useRefreshWhileShown(refreshTrips);
 
   async function submit(proof: Proof): Promise<void> {
     try {
       await closeAccount(proof);
       setDeleted(true);
     } catch (error) {
-      if (refusalOf(error)?.code === 'upcoming_bookings') void refreshTrips();
+      if (refusalOf(error)?.code === 'upcoming_bookings') void trips.refresh();
       throw error;
     }
   }

@@ -5,31 +5,29 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
 import { DisclosureCard } from '@/components/account/DisclosureCard';
-import { ListState } from '@/components/account/ListState';
-import { Banner } from '@/components/ui/Banner';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListState } from '@/components/feedback/ListState';
 import { CONTACT_KEPT_DAYS } from '@/lib/domain/contact/contact';
-import { refreshDisclosures, useDisclosures } from '@/providers/disclosures';
-import { useGoBack } from '@/providers/go-back';
-import { usePageAccess } from '@/providers/page-access';
-import { useRefreshWhileShown } from '@/providers/while-shown';
+import { disclosures } from '@/providers/account/disclosures';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { usePageAccess } from '@/providers/navigation/page-access';
 
 export default function DisclosuresScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const access = usePageAccess('account', t('account.disclosures.offline'));
-  const { disclosures, ...status } = useDisclosures();
+  const { data: sent, ...status } = disclosures.useFresh();
   const intro = t('account.disclosures.intro', { days: CONTACT_KEPT_DAYS });
-  useRefreshWhileShown(refreshDisclosures);
   return (
     <AccountPage title={t('account.disclosures.title')} onBack={useGoBack('/account')} {...access}>
-      <ListState {...status} offline={access.offline !== null} onRetry={refreshDisclosures}>
-        {disclosures.length === 0 ? (
+      <ListState {...status} offline={access.offline !== null}>
+        {sent.length === 0 ? (
           <EmptyState icon={mdiShieldCheckOutline} title={t('account.disclosures.empty')} message={intro} />
         ) : (
           <Banner icon={mdiShieldLockOutline} message={intro} />
         )}
-        {disclosures.map((disclosure) => (
+        {sent.map((disclosure) => (
           <DisclosureCard
             key={disclosure.id}
             disclosure={disclosure}

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
 import { NewEmailForm } from '@/components/account/CredentialForms';
-import { useTask } from '@/components/account/form';
-import { Banner } from '@/components/ui/Banner';
-import { FailureNotice } from '@/components/ui/Notice';
-import { changeEmail, useProving } from '@/providers/account';
-import { useGoBack } from '@/providers/go-back';
-import { usePageAccess } from '@/providers/page-access';
-import { useSession } from '@/providers/session';
+import { Banner } from '@/components/feedback/Banner';
+import { FailureNotice } from '@/components/feedback/Notice';
+import { useTask } from '@/components/forms/form';
+import { changeEmail, useProving } from '@/providers/account/account';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { usePageAccess } from '@/providers/navigation/page-access';
+import { userProfile } from '@/providers/session/session';
 
 export default function EmailScreen(): ReactElement {
   const { t } = useTranslation();
-  const profile = useSession((state) => state.profile);
-  const proving = useProving(profile, '/account/email');
+  const profile = userProfile.use();
+  const proving = useProving('/account/email');
   const [sent, setSent] = useState(false);
   const confirm = useTask(() => proving.sendLink().then(() => setSent(true)));
   return (

@@ -2,23 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
-import { ListState } from '@/components/account/ListState';
 import { PassengerForm, PassengerList } from '@/components/account/Passengers';
-import { WithPhoneRules } from '@/components/account/WithPhoneRules';
-import { Banner } from '@/components/ui/Banner';
-import { useGoBack } from '@/providers/go-back';
-import { usePageAccess } from '@/providers/page-access';
-import { refreshPassengers, removePassenger, savePassenger, usePassengers } from '@/providers/passengers';
-import { useRefreshWhileShown } from '@/providers/while-shown';
+import { Banner } from '@/components/feedback/Banner';
+import { ListState } from '@/components/feedback/ListState';
+import { WithPhoneRules } from '@/components/forms/WithPhoneRules';
+import { removePassenger, savedPassengers, savePassenger } from '@/providers/account/passengers';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { usePageAccess } from '@/providers/navigation/page-access';
 
 export default function PassengersScreen(): ReactElement {
   const { t } = useTranslation();
   const access = usePageAccess('account');
-  const { passengers, ...status } = usePassengers();
-  useRefreshWhileShown(refreshPassengers);
+  const { data: passengers, ...status } = savedPassengers.useFresh();
   return (
     <AccountPage title={t('account.passengers.title')} onBack={useGoBack('/account')} {...access}>
-      <ListState {...status} offline={access.offline !== null} onRetry={refreshPassengers}>
+      <ListState {...status} offline={access.offline !== null}>
         {passengers.length === 0 && (
           <Banner title={t('account.passengers.empty')} message={t('account.passengers.emptyMessage')} />
         )}

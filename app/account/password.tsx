@@ -5,21 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
 import { NewPasswordForm } from '@/components/account/CredentialForms';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { changePassword, useProving } from '@/providers/account';
-import { useGoBack } from '@/providers/go-back';
-import { usePageAccess } from '@/providers/page-access';
-import { useSession } from '@/providers/session';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { changePassword, useProving } from '@/providers/account/account';
+import { useGoBack } from '@/providers/navigation/go-back';
+import { usePageAccess } from '@/providers/navigation/page-access';
 
 export default function PasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const toBook = useLocalSearchParams<{ next?: string }>().next === 'checkout';
   const goBack = useGoBack(toBook ? '/checkout' : '/account');
-  const proving = useProving(
-    useSession((state) => state.profile),
-    '/account/password',
-  );
+  const proving = useProving('/account/password');
   const [saved, setSaved] = useState(false);
   const onSaved = (): void => (toBook ? router.replace('/checkout') : setSaved(true));
   return (

@@ -11,11 +11,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { UserProfile } from '@/lib/domain/contact/profile';
 
-import { Button } from '../ui/Button';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { FailureNotice } from '../ui/Notice';
-import { Menu } from './Menu';
-import { useTask } from './form';
+import { Button } from '../controls/Button';
+import { Menu } from '../controls/Menu';
+import { FailureNotice } from '../feedback/Notice';
+import { useTask } from '../forms/form';
+import { ConfirmDialog } from '../screen/ConfirmDialog';
 
 interface Props {
   profile: UserProfile;

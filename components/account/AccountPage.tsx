@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { OfflineNotice } from '../ui/Notice';
-import { Screen } from '../ui/Screen';
+import { OfflineNotice } from '../feedback/Notice';
+import { Screen } from '../screen/Screen';
 import { Invitation } from './Invitation';
 
 interface Props extends ComponentProps<typeof Screen> {

@@ -12,14 +12,14 @@ import {
   type Proof,
 } from '@/lib/domain/contact/account';
 
-import { Button } from '../ui/Button';
+import { Button } from '../controls/Button';
+import { FailureNotice } from '../feedback/Notice';
+import { EmailField, PasswordField } from '../forms/fields';
+import { useSchemaForm } from '../forms/form';
+import { LinkSent } from '../sign-in/LinkSent';
 import { Card } from '../ui/Card';
-import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { LinkSent } from './LinkSent';
 import { proofDefaults, ProofField } from './ProofField';
-import { EmailField, PasswordField } from './fields';
-import { useSchemaForm } from './form';
 
 interface Props<Values> {
   proving: Proving;

@@ -6,9 +6,9 @@ import { profileChangeSchema } from '@/lib/domain/contact/profile';
 import type { Mode } from '@/lib/domain/mode';
 import { translateSentence } from '@/lib/i18n/sentence';
 
-import { ModeToggles } from '../ui/ModeToggles';
-import { FailureNotice } from '../ui/Notice';
-import { Section } from '../ui/Section';
+import { ModeToggles } from '../controls/ModeToggles';
+import { FailureNotice } from '../feedback/Notice';
+import { Section } from '../screen/Section';
 
 interface Props {
   modes: readonly Mode[];

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/lib/theme';
 
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { FailureNotice } from '../ui/Notice';
-import { Section } from '../ui/Section';
-import { NeedsField, ReachByField } from './choices';
+import { Button } from '../controls/Button';
+import { Banner } from '../feedback/Banner';
+import { FailureNotice } from '../feedback/Notice';
+import { NeedsField, ReachByField } from '../forms/choices';
+import { NameField, PhoneField } from '../forms/fields';
+import type { PhoneRules } from '../forms/phone-rules';
+import { Section } from '../screen/Section';
 import type { DetailsForm } from './details-form';
-import { NameField, PhoneField } from './fields';
-import type { PhoneRules } from './phone-rules';
 
 export function DetailsFields({ details, rules }: { details: DetailsForm; rules: PhoneRules }): ReactElement {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import type { DisclosedField, Disclosure } from '@/lib/domain/booking/booking';
 import { formatClock, formatDate } from '@/lib/format/time';
 import { formatList } from '@/lib/format/words';
 
-import { Button } from '../ui/Button';
+import { Button } from '../controls/Button';
+import { useFormatPhone } from '../forms/WithPhoneRules';
+import { Section } from '../screen/Section';
 import { Facts } from '../ui/Facts';
-import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { useFormatPhone } from './WithPhoneRules';
 
 interface Props {
   disclosure: Disclosure;

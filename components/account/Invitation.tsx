@@ -2,7 +2,7 @@ import { mdiAccountOutline, mdiBookmarkOutline, mdiTicketOutline } from '@mdi/js
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState } from '../feedback/EmptyState';
 
 const ICONS = {
   trips: mdiTicketOutline,

@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { NewPassenger, SavedPassenger } from '@/lib/domain/contact/profile';
 
-import { Button } from '../ui/Button';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { IconButton } from '../ui/IconButton';
-import { ListRow } from '../ui/ListRow';
-import { FailureNotice } from '../ui/Notice';
-import { Section } from '../ui/Section';
-import { Rows } from './Menu';
-import { useFormatPhone } from './WithPhoneRules';
-import { NameField, PhoneField } from './fields';
-import { useSchemaForm, useTask } from './form';
-import type { PhoneRules } from './phone-rules';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { ListRow } from '../controls/ListRow';
+import { Rows } from '../controls/Menu';
+import { FailureNotice } from '../feedback/Notice';
+import { useFormatPhone } from '../forms/WithPhoneRules';
+import { NameField, PhoneField } from '../forms/fields';
+import { useSchemaForm, useTask } from '../forms/form';
+import type { PhoneRules } from '../forms/phone-rules';
+import { ConfirmDialog } from '../screen/ConfirmDialog';
+import { Section } from '../screen/Section';
 
 interface ListProps {
   passengers: readonly SavedPassenger[];

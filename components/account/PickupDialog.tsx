@@ -6,11 +6,11 @@ import { nextPickup } from '@/lib/domain/booking/trips';
 import { formatClock, formatDay } from '@/lib/format/time';
 
 import { pickupPlace } from '../booking/words';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { FailureNotice } from '../ui/Notice';
+import { FailureNotice } from '../feedback/Notice';
+import { useFormatPhone } from '../forms/WithPhoneRules';
+import { useTask } from '../forms/form';
+import { ConfirmDialog } from '../screen/ConfirmDialog';
 import { Text } from '../ui/Text';
-import { useFormatPhone } from './WithPhoneRules';
-import { useTask } from './form';
 
 interface Pickups {
   bookings: readonly Booking[];

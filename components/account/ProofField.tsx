@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Proving } from '@/lib/api/auth';
 
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { FailureNotice } from '../ui/Notice';
+import { Button } from '../controls/Button';
+import { Banner } from '../feedback/Banner';
+import { FailureNotice } from '../feedback/Notice';
+import { PasswordField } from '../forms/fields';
+import { useTask } from '../forms/form';
 import { Text } from '../ui/Text';
-import { PasswordField } from './fields';
-import { useTask } from './form';
 
 /** The form's `password` is left out of the request while it is blank and not asked for. */
 export function proofDefaults({ by }: Proving): { password?: string } {

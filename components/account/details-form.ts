@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import type { ProfileChange, UserProfile } from '@/lib/domain/contact/profile';
 
-import { useSchemaForm, type SchemaForm } from './form';
-import type { PhoneRules } from './phone-rules';
+import { useSchemaForm, type SchemaForm } from '../forms/form';
+import type { PhoneRules } from '../forms/phone-rules';
 
 const SAVED_SHOWN_MS = 5000;
 

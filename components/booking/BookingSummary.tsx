@@ -6,9 +6,9 @@ import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { formatPence } from '@/lib/format/amounts';
 import { formatParty } from '@/lib/format/words';
 
+import { Section } from '../screen/Section';
 import { Divider } from '../ui/Divider';
 import { Facts } from '../ui/Facts';
-import { Section } from '../ui/Section';
 import { LegRow } from './LegRow';
 import { quotedPrice, ridesOf } from './words';
 

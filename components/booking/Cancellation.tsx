@@ -6,11 +6,11 @@ import type { CancellationTerms } from '@/lib/domain/booking/booking';
 import { formatPence } from '@/lib/format/amounts';
 import { t } from '@/lib/i18n';
 
-import { useTask } from '../account/form';
-import { Button } from '../ui/Button';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Button } from '../controls/Button';
+import { FailureNotice } from '../feedback/Notice';
+import { useTask } from '../forms/form';
+import { ConfirmDialog } from '../screen/ConfirmDialog';
 import { Facts } from '../ui/Facts';
-import { FailureNotice } from '../ui/Notice';
 
 interface Props {
   /** A refusal can end the offer, and its reason must outlast that. */

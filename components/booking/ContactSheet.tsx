@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Contact } from '@/lib/domain/contact/contact';
 
-import { NameField } from '../account/fields';
-import { useSchemaForm } from '../account/form';
-import type { PhoneRules } from '../account/phone-rules';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { FailureNotice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
+import { Button } from '../controls/Button';
+import { Banner } from '../feedback/Banner';
+import { FailureNotice } from '../feedback/Notice';
+import { NameField } from '../forms/fields';
+import { useSchemaForm } from '../forms/form';
+import type { PhoneRules } from '../forms/phone-rules';
+import { Sheet } from '../screen/Sheet';
 import { contactAsTyped, DriverFields } from './DriverFields';
 
 interface Props {

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { ASSISTANCE_NEEDS, type AssistanceNeed, type Contact } from '@/lib/domain/contact/contact';
 
-import { NeedsField, ReachByField } from '../account/choices';
-import { Field, PhoneField } from '../account/fields';
-import type { PhoneRules } from '../account/phone-rules';
-import { Button } from '../ui/Button';
+import { Button } from '../controls/Button';
+import { NeedsField, ReachByField } from '../forms/choices';
+import { Field, PhoneField } from '../forms/fields';
+import type { PhoneRules } from '../forms/phone-rules';
 
 interface Props {
   rules: PhoneRules;

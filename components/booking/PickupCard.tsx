@@ -7,12 +7,12 @@ import type { BookingPart, Pickup } from '@/lib/domain/booking/booking';
 import { formatClock, formatDay } from '@/lib/format/time';
 import { formatList } from '@/lib/format/words';
 
-import { useFormatPhone } from '../account/WithPhoneRules';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { Button } from '../controls/Button';
+import { Banner } from '../feedback/Banner';
+import { FailureNotice } from '../feedback/Notice';
+import { useFormatPhone } from '../forms/WithPhoneRules';
+import { Section } from '../screen/Section';
 import { Facts } from '../ui/Facts';
-import { FailureNotice } from '../ui/Notice';
-import { Section } from '../ui/Section';
 import { pickupPlace } from './words';
 
 interface Props {

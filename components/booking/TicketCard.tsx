@@ -7,9 +7,9 @@ import { joinFacts } from '@/lib/format/journey';
 import { formatParty } from '@/lib/format/words';
 import { radius, space } from '@/lib/theme';
 
+import { Section } from '../screen/Section';
 import { Badge } from '../ui/Badge';
 import { Facts } from '../ui/Facts';
-import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { useQrLibrary } from './qr-code';
 import { dayAndTime, rideName } from './words';

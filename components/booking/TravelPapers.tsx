@@ -5,8 +5,8 @@ import type { Booking } from '@/lib/domain/booking/booking';
 import { canEditContact, partsToHand } from '@/lib/domain/booking/trips';
 import type { Contact } from '@/lib/domain/contact/contact';
 
-import { usePhoneRules } from '../account/phone-rules';
-import { Banner } from '../ui/Banner';
+import { Banner } from '../feedback/Banner';
+import { usePhoneRules } from '../forms/phone-rules';
 import { ContactSheet } from './ContactSheet';
 import { PickupCard } from './PickupCard';
 import { TicketCard } from './TicketCard';

@@ -9,13 +9,13 @@ import { legLabel } from '@/lib/format/journey';
 import { formatDay, formatTimeRange } from '@/lib/format/time';
 import { radius, space } from '@/lib/theme';
 
+import { Touchable } from '../controls/Touchable';
 import { LiveBadge } from '../journey/LiveBadge';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ModePill } from '../ui/ModePill';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/theme';
 import { statusOf } from './status';
 import { between, ridesOf } from './words';

@@ -1,3 +1,3 @@
-import { late } from '../account/late';
+import { late } from '../ui/late';
 
 export const useQrLibrary = late(() => import('react-native-qrcode-svg'));

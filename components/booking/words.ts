@@ -1,6 +1,6 @@
 import type { Pickup, QuotedLeg } from '@/lib/domain/booking/booking';
 import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
-import { isOwnWay } from '@/lib/domain/mode';
+import { needsNoOperator } from '@/lib/domain/mode';
 import { formatPence } from '@/lib/format/amounts';
 import { formatClock, formatDay } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
@@ -34,5 +34,5 @@ export function quotedPrice({ included, pricePence }: QuotedLeg): string {
 
 /** The legs that an operator is paid for, here or on the day. */
 export function ridesOf({ legs }: JourneyOption): Leg[] {
-  return legs.filter(({ mode }) => !isOwnWay(mode));
+  return legs.filter(({ mode }) => !needsNoOperator(mode));
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/lib/theme';
 
-import { Button, type Action } from '../ui/Button';
+import { Button, type Action } from '../controls/Button';
 
 interface Props {
   kind: 'primary' | 'secondary';

@@ -10,8 +10,8 @@ import { wayName } from '@/lib/format/journey';
 import { CELLS } from '@/lib/format/table-cells';
 import { space } from '@/lib/theme';
 
+import { Touchable } from '../controls/Touchable';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { useLayout } from '../ui/layout';
 import { makeStyles } from '../ui/theme';
 import { OptionHeading } from './OptionHeading';

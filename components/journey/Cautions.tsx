@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../ui/Banner';
-import { OfflineNotice } from '../ui/Notice';
+import { Banner } from '../feedback/Banner';
+import { OfflineNotice } from '../feedback/Notice';
 
 interface Props {
   online: boolean;

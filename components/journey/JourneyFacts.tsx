@@ -8,9 +8,9 @@ import { CELLS } from '@/lib/format/table-cells';
 import { formatList } from '@/lib/format/words';
 import { space } from '@/lib/theme';
 
+import { TextLink } from '../controls/TextLink';
 import { Card } from '../ui/Card';
 import { Facts } from '../ui/Facts';
-import { TextLink } from '../ui/TextLink';
 import { Note } from './Note';
 
 interface Props {
@@ -24,9 +24,9 @@ const ROWS = ['price', 'payNow', 'payOnTheDay', 'co2', 'walking', 'stepFree', 'r
 export function JourneyFacts({ option, outlookFailed, onShowWorking }: Props): ReactElement {
   const { t } = useTranslation();
   const { legs, areas } = option.journey;
-  const paidTwoWays = legs.some((leg) => leg.bookable) && legs.some((leg) => !leg.bookable && leg.pricePence !== 0);
+  const paidSeparately = legs.some((leg) => leg.bookable) && legs.some((leg) => !leg.bookable && leg.pricePence !== 0);
   const areaNames = [...new Set(areas.map(({ name }) => name))];
-  const facts = ROWS.filter((row) => paidTwoWays || !row.startsWith('pay')).map((row) => ({
+  const facts = ROWS.filter((row) => paidSeparately || !row.startsWith('pay')).map((row) => ({
     label: t(`compare.rows.${row}`),
     value: CELLS[row](option, option.departMs) ?? t(outlookFailed ? 'compare.cells.notKnown' : 'compare.cells.pending'),
   }));

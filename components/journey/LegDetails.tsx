@@ -12,8 +12,8 @@ import { formatClock, formatDuration, formatWhen } from '@/lib/format/time';
 import { legPriceText } from '@/lib/format/working';
 import { space } from '@/lib/theme';
 
+import { TextLink } from '../controls/TextLink';
 import { Text } from '../ui/Text';
-import { TextLink } from '../ui/TextLink';
 import { LiveBadge } from './LiveBadge';
 import { Note } from './Note';
 import { RiskNote } from './RiskNote';

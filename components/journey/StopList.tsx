@@ -6,8 +6,8 @@ import type { LegStop } from '@/lib/domain/journey/journey';
 import { formatClock } from '@/lib/format/time';
 import { space } from '@/lib/theme';
 
+import { TextLink } from '../controls/TextLink';
 import { Text } from '../ui/Text';
-import { TextLink } from '../ui/TextLink';
 
 /** The calls after boarding, at their scheduled times, folded away until asked for. */
 export function StopList({ stops }: { stops: readonly LegStop[] }): ReactElement {

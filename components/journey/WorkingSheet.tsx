@@ -9,8 +9,8 @@ import { formatParty } from '@/lib/format/words';
 import { co2Working, priceWorking, type WorkingLine } from '@/lib/format/working';
 import { space } from '@/lib/theme';
 
+import { Sheet } from '../screen/Sheet';
 import { Divider } from '../ui/Divider';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 function Line({ label, detail, amount, step, bold }: WorkingLine & { bold?: boolean }): ReactElement {

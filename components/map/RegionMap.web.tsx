@@ -6,9 +6,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radius, space, TARGET } from '@/lib/theme';
 
-import { IconButton } from '../ui/IconButton';
-import { useLayout } from '../ui/layout';
+import { IconButton } from '../controls/IconButton';
 import { Text } from '../ui/Text';
+import { useLayout } from '../ui/layout';
 import { makeStyles, useTheme } from '../ui/theme';
 import { paddingOf } from './framing';
 import type { MapProps } from './map-props';

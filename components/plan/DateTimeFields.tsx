@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 
 import { formatClock, formatDay, networkTimeZone } from '@/lib/format/time';
 
-import { ListRow } from '../ui/ListRow';
+import { ListRow } from '../controls/ListRow';
 import { useTheme } from '../ui/theme';
 import type { DateTimeProps } from './date-time-props';
 

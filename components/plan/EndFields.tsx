@@ -6,11 +6,11 @@ import { Platform, View } from 'react-native';
 import type { EndField } from '@/lib/domain/places/refusal-help';
 import { radius, space } from '@/lib/theme';
 
+import { IconButton } from '../controls/IconButton';
+import { Touchable } from '../controls/Touchable';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { makeStyles, useTheme } from '../ui/theme';
 
 export interface ShownEnd {

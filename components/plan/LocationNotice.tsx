@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openLocationSettings } from '@/lib/device/location';
-import { standingOf, type LocationState } from '@/lib/domain/places/position';
+import { fixInRegion, type LocationState } from '@/lib/domain/places/position';
 import type { Region } from '@/lib/domain/region/region';
 import { formatDistance } from '@/lib/format/amounts';
 
-import { Banner } from '../ui/Banner';
+import { Banner } from '../feedback/Banner';
 
 interface Props {
   location: LocationState;
@@ -35,7 +35,7 @@ export function LocationNotice({ location, region, onRetry }: Props): ReactEleme
     );
   }
 
-  const kind = region && standingOf(location.fix, region).kind;
+  const kind = region && fixInRegion(location.fix, region).kind;
   if (!kind || kind === 'inside') return null;
   const help = { approximate: 'approximateHelp', on_edge: 'edgeHelp', outside: 'outsideHelp' } as const;
   return (

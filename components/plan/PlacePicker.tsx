@@ -21,15 +21,15 @@ import { joinFacts } from '@/lib/format/journey';
 import { t as translate } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 
-import { labelIcon } from '../account/label-icon';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { IconButton } from '../ui/IconButton';
-import { ListRow } from '../ui/ListRow';
-import { LoadingState } from '../ui/LoadingState';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
+import { ListRow } from '../controls/ListRow';
+import { TextField } from '../controls/TextField';
+import { Banner } from '../feedback/Banner';
+import { EmptyState } from '../feedback/EmptyState';
+import { LoadingState } from '../feedback/LoadingState';
+import { labelIcon } from '../saved/label-icon';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
 
 interface Props {
   search: PlaceSearch;

@@ -12,9 +12,9 @@ import { joinFacts } from '@/lib/format/journey';
 import { translateSentence } from '@/lib/i18n/sentence';
 import { radius, space } from '@/lib/theme';
 
+import { Touchable } from '../controls/Touchable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { makeStyles, useTheme } from '../ui/theme';
 
 interface Props {

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/lib/theme';
 
+import { Text } from '../ui/Text';
 import { PANEL_WIDTH, useLayout } from '../ui/layout';
 import { usePage } from '../ui/page';
-import { Text } from '../ui/Text';
 import { makeStyles } from '../ui/theme';
 
 interface Props {

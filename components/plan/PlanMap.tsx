@@ -7,9 +7,9 @@ import type { LatLon } from '@/lib/domain/geo';
 import type { EndField } from '@/lib/domain/places/refusal-help';
 import { radius, space } from '@/lib/theme';
 
+import { IconButton } from '../controls/IconButton';
 import { RegionMap } from '../map/RegionMap';
 import type { MapProps } from '../map/map-props';
-import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { useLayout } from '../ui/layout';
 import { makeStyles, useTheme } from '../ui/theme';

@@ -6,10 +6,10 @@ import { isTimeInRange, MAX_DAYS_AHEAD } from '@/lib/domain/journey/query-check'
 import type { Search } from '@/lib/domain/journey/search-link';
 import { formatClock, formatDate } from '@/lib/format/time';
 
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { Segmented } from '../ui/Segmented';
-import { Sheet } from '../ui/Sheet';
+import { Button } from '../controls/Button';
+import { Segmented } from '../controls/Segmented';
+import { Banner } from '../feedback/Banner';
+import { Sheet } from '../screen/Sheet';
 import { Text } from '../ui/Text';
 import { DateTimeFields } from './DateTimeFields';
 

@@ -8,11 +8,11 @@ import { formatClock, formatDay } from '@/lib/format/time';
 import { formatParty } from '@/lib/format/words';
 import { space } from '@/lib/theme';
 
-import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
-import { ModeToggles } from '../ui/ModeToggles';
-import { PartyPicker } from '../ui/PartyPicker';
-import { Sheet } from '../ui/Sheet';
+import { Button } from '../controls/Button';
+import { Chip } from '../controls/Chip';
+import { ModeToggles } from '../controls/ModeToggles';
+import { PartyPicker } from '../controls/PartyPicker';
+import { Sheet } from '../screen/Sheet';
 import { TimeSheet } from './TimeSheet';
 
 type Options = Pick<Search, 'time' | 'timeType' | 'modes' | 'party'>;

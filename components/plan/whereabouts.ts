@@ -1,5 +1,5 @@
 import type { LatLon } from '@/lib/domain/geo';
-import { standingOf, type Fix } from '@/lib/domain/places/position';
+import { fixInRegion, type Fix } from '@/lib/domain/places/position';
 import type { Region } from '@/lib/domain/region/region';
 import { formatDistance } from '@/lib/format/amounts';
 import { t } from '@/lib/i18n';
@@ -14,7 +14,7 @@ export function whereaboutsOf(point: LatLon, region: Region): string {
 
 /** The same for the device's position, which may be too rough to give one answer. */
 export function whereaboutsOfFix(fix: Fix, region: Region): string {
-  const { kind, areas } = standingOf(fix, region);
+  const { kind, areas } = fixInRegion(fix, region);
   const [first, second] = areas.map((area) => area.name);
   if (kind === 'on_edge') return t('plan.location.edgeOf', { area: first });
   return second ? t('plan.either', { first, second }) : whereaboutsOf(fix, region);

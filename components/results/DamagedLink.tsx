@@ -2,7 +2,7 @@ import { mdiLinkVariantOff } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyState } from '../feedback/EmptyState';
 
 export function DamagedLink({ onPlan }: { onPlan: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import type { Way } from '@/lib/domain/comparison/ways';
 import { formatClockAfter } from '@/lib/format/time';
 import { space } from '@/lib/theme';
 
-import { useLayout } from '../ui/layout';
+import { TextLink } from '../controls/TextLink';
 import { Text } from '../ui/Text';
-import { TextLink } from '../ui/TextLink';
+import { useLayout } from '../ui/layout';
 
 const FIRST_FEW = 3;
 

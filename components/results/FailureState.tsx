@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiFailure, failureKind, failureMessage } from '@/lib/api/failure';
 
-import { EmptyState } from '../ui/EmptyState';
-import { ErrorState } from '../ui/ErrorState';
+import { EmptyState } from '../feedback/EmptyState';
+import { ErrorState } from '../feedback/ErrorState';
 
 const INVALID = 422;
 

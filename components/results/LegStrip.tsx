@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Leg } from '@/lib/domain/journey/journey';
-import { isOwnWay } from '@/lib/domain/mode';
+import { needsNoOperator } from '@/lib/domain/mode';
 import { formatDistance } from '@/lib/format/amounts';
 import { legLabel, legMinutes } from '@/lib/format/journey';
 import { space } from '@/lib/theme';
@@ -28,7 +28,7 @@ export function LegStrip({ legs }: { legs: readonly Leg[] }): ReactElement {
             key={leg.id}
             mode={leg.mode}
             vehicle={leg.vehicle}
-            label={isOwnWay(leg.mode) ? formatDistance(leg.distanceM) : legLabel(leg)}
+            label={needsNoOperator(leg.mode) ? formatDistance(leg.distanceM) : legLabel(leg)}
           />
         ),
       )}

@@ -7,9 +7,9 @@ import type { Mode } from '@/lib/domain/mode';
 import { modeName } from '@/lib/format/words';
 import { space } from '@/lib/theme';
 
-import { Chip } from '../ui/Chip';
-import { useLayout } from '../ui/layout';
+import { Chip } from '../controls/Chip';
 import { MODE_ICONS } from '../ui/ModeIcon';
+import { useLayout } from '../ui/layout';
 import { useTheme } from '../ui/theme';
 
 interface Props {

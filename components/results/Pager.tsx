@@ -6,11 +6,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Direction } from '@/lib/domain/comparison/paging';
 import { radius, space } from '@/lib/theme';
 
+import { Touchable } from '../controls/Touchable';
 import { Icon } from '../ui/Icon';
-import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { useLayout } from '../ui/layout';
 import { useTheme } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
 
 interface Props {
   /** What is on the page, in a few words. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/lib/theme';
 
-import { Button } from '../ui/Button';
+import { Button } from '../controls/Button';
 import { Text } from '../ui/Text';
 
 interface Props {

@@ -13,9 +13,9 @@ import { joinFacts } from '@/lib/format/journey';
 import { formatClock } from '@/lib/format/time';
 import { space } from '@/lib/theme';
 
-import { Banner } from '../ui/Banner';
-import { EmptyState } from '../ui/EmptyState';
-import { Segmented } from '../ui/Segmented';
+import { Segmented } from '../controls/Segmented';
+import { Banner } from '../feedback/Banner';
+import { EmptyState } from '../feedback/EmptyState';
 import { ModeChips } from './ModeChips';
 import { Pager } from './Pager';
 import type { WayActions } from './WayCard';

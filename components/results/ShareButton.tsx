@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { shareText, type ShareOutcome } from '@/lib/device/share';
 
-import { IconButton } from '../ui/IconButton';
-import { Sheet } from '../ui/Sheet';
+import { IconButton } from '../controls/IconButton';
+import { Sheet } from '../screen/Sheet';
 import { Text } from '../ui/Text';
 
 /** Opens the device's share sheet. Where there is none, it shows the text. */

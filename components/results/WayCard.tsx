@@ -9,17 +9,17 @@ import { optionName } from '@/lib/format/journey';
 import { daysLater, formatDay } from '@/lib/format/time';
 import { radius, space, TARGET } from '@/lib/theme';
 
+import { Checkbox } from '../controls/Checkbox';
+import { TextLink } from '../controls/TextLink';
+import { Touchable } from '../controls/Touchable';
 import { LiveBadge } from '../journey/LiveBadge';
 import { Badge } from '../ui/Badge';
-import { Checkbox } from '../ui/Checkbox';
-import { useLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { TextLink } from '../ui/TextLink';
+import { useLayout } from '../ui/layout';
 import { makeStyles } from '../ui/theme';
-import { Touchable } from '../ui/Touchable';
 import { Departures } from './Departures';
-import type { TimeAxis } from './time-axis';
 import { WayFacts } from './WayFacts';
+import type { TimeAxis } from './time-axis';
 
 export interface WayActions {
   onOpen: (option: Assessment) => void;

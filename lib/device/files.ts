@@ -25,6 +25,10 @@ export function removeFile(name: string): void {
   for (const file of [draftOf(name), fileNamed(name)]) if (file.exists) file.delete();
 }
 
+export function listFiles(): string[] {
+  return Paths.document.list().flatMap(({ name }) => /^(.+?)(\.draft)?\.json$/.exec(name)?.[1] ?? []);
+}
+
 /** Only a browser has other tabs that write the same files. */
 export function watchFile(_name: string, _onChange: () => void): () => void {
   return () => undefined;

@@ -14,6 +14,11 @@ export function removeFile(name: string): void {
   localStorage.removeItem(keyOf(name));
 }
 
+export function listFiles(): string[] {
+  const prefix = keyOf('');
+  return Object.keys(localStorage).flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []));
+}
+
 /** Hears of writes from the app's other tabs. */
 export function watchFile(name: string, onChange: () => void): () => void {
   function listener(event: StorageEvent): void {

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { readFile, removeFile, watchFile, writeFile } from './files';
+import { listFiles, readFile, removeFile, watchFile, writeFile } from './files';
 
 export interface Kept<T> {
   /** Null when nothing is kept, or what is kept can't be understood. */
@@ -27,4 +27,8 @@ export function kept<T>(name: string, schema: z.ZodType<T>): Kept<T> {
     clear: () => void attempt(() => removeFile(name)),
     watch: (onChange) => watchFile(name, onChange),
   };
+}
+
+export function clearKept(except: readonly string[]): void {
+  for (const name of attempt(listFiles) ?? []) if (!except.includes(name)) attempt(() => removeFile(name));
 }

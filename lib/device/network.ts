@@ -6,14 +6,8 @@ export function watchNetwork(onChange: (connected: boolean) => void): () => void
   return () => subscription.remove();
 }
 
-/** The traveller came back to the app, or to its tab. */
-export function watchForeground(onReturn: () => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') onReturn();
-  });
+/** The traveller left the app or its tab, or came back. */
+export function watchForeground(onChange: (active: boolean) => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => onChange(state === 'active'));
   return () => subscription.remove();
-}
-
-export function inBackground(): boolean {
-  return AppState.currentState === 'background';
 }

@@ -10,11 +10,17 @@ const VERSION = 1;
 /** With every upcoming booking, this many others are kept. A browser gives the app about 5 MB. */
 const MOST_KEPT = 40;
 
+export const TICKETS_FILE = 'tickets';
+
 const bookingFormat = storedFormat(storedBooking, upgradeBooking);
 const file = kept(
-  'tickets',
+  TICKETS_FILE,
   z.object({ version: z.literal(VERSION), uid: z.string(), bookings: z.array(z.unknown()) }),
 );
+
+export function ticketsOwner(): string | undefined {
+  return file.read()?.uid;
+}
 
 function latestFirst(a: Booking, b: Booking): number {
   return Date.parse(b.journeySnapshot.arriveAt) - Date.parse(a.journeySnapshot.arriveAt);

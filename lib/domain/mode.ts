@@ -15,6 +15,6 @@ export function isTimetabled(mode: Mode): boolean {
 }
 
 /** By the traveller's own car, bike or feet: no operator, and no timetable. */
-export function isOwnWay(mode: Mode): boolean {
+export function needsNoOperator(mode: Mode): boolean {
   return mode === 'car' || mode === 'cycle' || mode === 'walk';
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../instant';
 import { isComplete } from '../journey/price';
 import type { JourneyQuery } from '../journey/query';
-import { isOwnWay, isTimetabled } from '../mode';
+import { needsNoOperator, isTimetabled } from '../mode';
 import type { Assessment } from './assessment';
 import { costOfMissingMin } from './timing';
 
@@ -13,7 +13,7 @@ export function hasTimetable({ journey }: Pick<Assessment, 'journey'>): boolean 
 
 /** By the traveller's own car, bike or feet, which can set off, and come back, at any time. */
 export function isIndependent({ journey }: Assessment): boolean {
-  return journey.legs.every(({ mode }) => isOwnWay(mode));
+  return journey.legs.every(({ mode }) => needsNoOperator(mode));
 }
 
 /** The most that missing any one change would cost. Null until that is known of every change. */

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { at, journeyOf } from '@/testing/journeys';
 
-import { advertisedPence, quoteRequestOf } from '../booking/order';
+import { advertisedPence, quoteRequestOf } from '../booking/purchase';
 import { isStale, queryAgain, queryFinding, recheck } from './recheck';
 
 const held = journeyOf('rail 09:11-10:08 £14.10 | taxi 10:12-10:20 ~£8');

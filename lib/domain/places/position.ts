@@ -15,14 +15,14 @@ export type LocationState = LocationOutcome | { status: 'locating' };
 /** Past this, the nearest stop to the fix is unlikely to be the nearest to the traveller. */
 const APPROXIMATE_M = 500;
 
-export interface Standing {
+export interface FixInRegion {
   /** `on_edge`: the accuracy circle lies across the region's boundary. */
   kind: 'inside' | 'outside' | 'on_edge' | 'approximate';
   /** The areas that the traveller may be in, likeliest first. */
   areas: CouncilArea[];
 }
 
-export function standingOf(fix: Fix, region: Region): Standing {
+export function fixInRegion(fix: Fix, region: Region): FixInRegion {
   const approximate = fix.accuracyM > APPROXIMATE_M;
   const reached = region.areasWithin(fix, approximate ? 0 : fix.accuracyM);
   const areas = reached.filter((area) => area !== null);

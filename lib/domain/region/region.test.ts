@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { between, circleAround, type LatLon } from '../geo';
-import { standingOf } from '../places/position';
+import { fixInRegion } from '../places/position';
 import { BRIDGES } from './bridges';
 import { BUNDLED_BOUNDARIES } from './bundled';
 import { LAND } from './land';
@@ -169,7 +169,7 @@ describe("the device's position", () => {
     ['just outside, and sure of it', 55.861, -3.752, 20, 'outside', []],
     ['known only roughly', 55.953, -3.188, 3000, 'approximate', ['City of Edinburgh']],
   ])('%s', (_where, lat, lon, accuracyM, kind, areas) => {
-    const standing = standingOf({ lat, lon, accuracyM }, region);
-    expect([standing.kind, standing.areas.map(({ name }) => name)]).toEqual([kind, areas]);
+    const placed = fixInRegion({ lat, lon, accuracyM }, region);
+    expect([placed.kind, placed.areas.map(({ name }) => name)]).toEqual([kind, areas]);
   });
 });

@@ -5,7 +5,7 @@ import type { AreaCode } from '../region/council-area';
 import { each, flag, number, point, text, word } from './format';
 
 export const storedParty = z.object(each(number, 'adults', 'children', 'busPass'));
-const storedArea = z.object({ code: word<AreaCode>(), name: text });
+export const storedArea = z.object({ code: word<AreaCode>(), name: text });
 
 export const storedPriceLine = z.object({
   kind: word<PriceLine['kind']>(),

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { QuoteState } from '@/lib/domain/booking/purchase';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { formatPence } from '@/lib/format/amounts';
+
+import { Button } from '../controls/Button';
+
+interface Props {
+  quoteState: QuoteState;
+  online: boolean;
+  paying: boolean;
+  onPay: () => void;
+  onAccept: (journey: JourneyOption) => void;
+  onPriceAgain: (searchAgain: boolean) => void;
+  onFindAnother: () => void;
+}
+
+/** Checkout's one main button. It offers to pay only beside a firm price. */
+export function CheckoutAction({
+  quoteState,
+  online,
+  paying,
+  onPay,
+  onAccept,
+  onPriceAgain,
+  onFindAnother,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  if (!online) return <Button disabled label={t('booking.checkout.payUnpriced')} onPress={onPay} />;
+  switch (quoteState.is) {
+    case 'waiting':
+      return <Button busy label={t('booking.checkout.pricing')} onPress={onPay} />;
+    case 'changed':
+      return <Button label={t('booking.checkout.accept')} onPress={() => onAccept(quoteState.journey)} />;
+    case 'gone':
+      return <Button label={t('booking.checkout.findAnother')} onPress={onFindAnother} />;
+    case 'failed':
+      return (
+        <Button
+          label={t(quoteState.refused ? 'booking.checkout.checkAgain' : 'common.retry')}
+          onPress={() => onPriceAgain(quoteState.refused)}
+        />
+      );
+    case 'quoted': {
+      const { totalPence } = quoteState.quote;
+      const label = t(totalPence > 0 ? 'booking.checkout.pay' : 'booking.checkout.bookFree', {
+        amount: formatPence(totalPence),
+      });
+      return <Button label={label} busy={paying} onPress={onPay} />;
+    }
+  }
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { priceOf } from '@/lib/domain/journey/price';
+import { formatPrice } from '@/lib/format/amounts';
+import { joinFacts } from '@/lib/format/journey';
+import { formatDay, formatTimeRange } from '@/lib/format/time';
+import { formatParty } from '@/lib/format/words';
+
+import { LegRow } from '../booking/LegRow';
+import { ridesOf, type Ends } from '../booking/words';
+import { Banner } from '../feedback/Banner';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Facts } from '../ui/Facts';
+
+interface Props {
+  held: JourneyOption;
+  offered: JourneyOption;
+  ends: Ends;
+  now: number;
+}
+
+/** The journey as it was and as it is now, to agree to before anything is booked. */
+export function JourneyChange({ held, offered, ends, now }: Props): ReactElement {
+  const { t } = useTranslation();
+  const parties = [held, offered].map(({ party }) => formatParty(party));
+  const summary = ({ departAt, arriveAt, legs, party }: JourneyOption): string =>
+    joinFacts(
+      `${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`,
+      formatPrice(priceOf(legs)),
+      parties[0] !== parties[1] && formatParty(party),
+    );
+  return (
+    <>
+      <Banner tone="warning" title={t('booking.checkout.changed')} message={t('booking.checkout.changedMessage')} />
+      <Card>
+        <Facts
+          facts={[
+            { label: t('booking.checkout.was'), value: summary(held) },
+            { label: t('booking.checkout.now'), value: summary(offered) },
+          ]}
+        />
+        <Divider />
+        {ridesOf(offered).map((leg) => (
+          <LegRow
+            key={leg.id}
+            leg={leg}
+            ends={ends}
+            price={formatPrice(priceOf([leg]))}
+            detail={leg.operatorName ?? undefined}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { mdiChevronLeft } from '@mdi/js';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { space } from '@/lib/theme';
+
+import { IconButton } from '../controls/IconButton';
+import { Text } from '../ui/Text';
+import { useLayout } from '../ui/layout';
+import { makeStyles, useTheme } from '../ui/theme';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Icon buttons, at the far end. */
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { roomy, largeText } = useLayout();
+  // Between two sets of buttons, large text would be left a column one word wide.
+  const stacked = largeText && Boolean(onBack && actions);
+  const words = (
+    <View style={stacked ? styles.beneath : styles.words}>
+      <Text variant={roomy ? 'title' : 'heading'} heading={1} numberOfLines={3}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="label" tone="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+  return (
+    <View style={[styles.header, !onBack && styles.inset]}>
+      {onBack && (
+        <IconButton icon={mdiChevronLeft} size={30} color={colors.ink} label={t('common.back')} onPress={onBack} />
+      )}
+      {stacked ? <View style={styles.gap} /> : words}
+      {actions}
+      {stacked && words}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  gap: { flex: 1 },
+  beneath: { width: '100%', paddingHorizontal: space.sm },
+  inset: { paddingLeft: space.lg },
+  words: { flex: 1, minHeight: 44, justifyContent: 'center' },
+}));

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '@/lib/theme';
+
+import { SampleNotice } from '../feedback/SampleNotice';
+import { PANEL_WIDTH, useLayout } from '../ui/layout';
+import { usePage } from '../ui/page';
+import { makeStyles } from '../ui/theme';
+import { Header, type HeaderProps } from './Header';
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  /** Says what is sample data. It stays under the header while the content scrolls. */
+  sample?: string | null;
+  /** The main action, in a bar that stays above the keyboard. */
+  footer?: ReactNode;
+  /** Above the content on a phone, and beside it on a wide screen. */
+  map?: ReactNode;
+  /** The content is words alone, so the keyboard needs a stop from which to scroll it. */
+  wordsOnly?: boolean;
+  /** The tab bar already keeps the content clear of the home bar. */
+  inTabs?: boolean;
+}
+
+const MAP_SHARE_OF_HEIGHT = 0.3;
+const COLUMN_WIDTH = 640;
+/** With large text, or on a phone held sideways, a fixed header would leave little room for anything else. */
+const LEAST_HEIGHT_FOR_FIXED_HEAD = 520;
+
+export function Screen({ children, sample, footer, map, wordsOnly, inTabs, ...header }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { wide, textScale } = useLayout();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const bottom = inTabs ? 0 : insets.bottom;
+  const beside = wide && Boolean(map);
+  const headScrolls = height / textScale < LEAST_HEIGHT_FOR_FIXED_HEAD;
+  const head = (
+    <>
+      <Header {...header} />
+      {sample && <SampleNotice text={sample} />}
+    </>
+  );
+  const page = usePage(t('common.pageTitle', { title: header.title }));
+
+  return (
+    <View ref={page} role="main" style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={beside ? [styles.panel, { width: PANEL_WIDTH * textScale }] : styles.fill}
+      >
+        <View style={[styles.statusBar, { height: insets.top }]} />
+        {!headScrolls && head}
+        <ScrollView
+          tabIndex={wordsOnly || headScrolls ? 0 : undefined}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.grow, !footer && { paddingBottom: bottom }]}
+        >
+          {headScrolls && head}
+          {map && !beside ? <View style={{ height: height * MAP_SHARE_OF_HEIGHT }}>{map}</View> : null}
+          <View style={[styles.column, styles.content]}>{children}</View>
+        </ScrollView>
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+            <View style={[styles.column, styles.actions]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+      {beside && <View style={styles.fill}>{map}</View>}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  statusBar: { backgroundColor: colors.surface },
+  grow: { flexGrow: 1 },
+  panel: { maxWidth: '60%', borderRightWidth: 1, borderRightColor: colors.line },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space.md, padding: space.md },
+  footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.surface },
+  actions: { gap: space.sm, paddingHorizontal: space.md },
+}));

@@ -1,0 +1,83 @@
+// The files that the app keeps, each in its stored format. Tickets are in `ticket-cache.ts`.
+import { z } from 'zod';
+
+import type { CheckoutDraft } from '../domain/booking/purchase';
+import type { AssistanceNeed, ReachBy } from '../domain/contact/contact';
+import type { UserProfile } from '../domain/contact/profile';
+import type { JourneyQuery } from '../domain/journey/query';
+import type { Mode } from '../domain/mode';
+import type { PlaceKind, PlaceMatch } from '../domain/places/place';
+import type { SavedPlace } from '../domain/places/saved-place';
+import { packedBoundariesSchema } from '../domain/region/packing';
+import type { ServiceInfo } from '../domain/service-info';
+import { storedBooking } from '../domain/stored/booking';
+import { each, flag, number, point, storedFormat, text, word } from '../domain/stored/format';
+import { storedArea, storedJourney, storedParty, upgradeJourney } from '../domain/stored/journey';
+import { kept, type Kept } from './kept';
+
+/** Every other file is personal, and leaves with the traveller. */
+export const PUBLIC_FILES = ['service', 'boundaries'];
+
+export interface Service {
+  info: ServiceInfo;
+  /** How far the server's clock is ahead of the device's. */
+  clockOffsetMs: number;
+}
+
+const modes = z.array(word<Mode>());
+const place = point.extend({ name: text, area: storedArea.nullable() });
+
+const storedInfo = z.object({
+  ...each(text, 'now', 'timeZone'),
+  ...each(flag, 'sampleTimetables', 'standIns'),
+  mapStyleUrl: text.nullable(),
+  credits: z.array(text),
+});
+const infoFormat = storedFormat(storedInfo, (info): ServiceInfo => info);
+export const serviceFile: Kept<Service> = kept('service', z.object({ info: infoFormat, clockOffsetMs: number }));
+
+export const boundariesFile = kept('boundaries', z.object({ etag: text.optional(), packed: packedBoundariesSchema }));
+
+const storedProfile = z.object({
+  ...each(text, 'uid', 'displayName', 'email', 'createdAt'),
+  ...each(flag, 'emailConfirmed', 'hasPassword'),
+  phone: text.nullable(),
+  reachBy: word<ReachBy>(),
+  assistance: z.array(word<AssistanceNeed>()),
+  defaultModes: modes,
+});
+const profileFormat = storedFormat(storedProfile, (profile): UserProfile => profile);
+export const profileFile = kept('profile', profileFormat);
+
+const storedSavedPlace = place.extend(each(text, 'id', 'uid', 'label', 'createdAt'));
+const savedPlaceFormat = storedFormat(storedSavedPlace, (saved): SavedPlace => saved);
+export const savedPlacesFile = kept('places', z.object({ uid: text, items: z.array(savedPlaceFormat) }));
+
+const storedMatch = place.extend({ kind: word<PlaceKind>(), locality: text.nullable() });
+const matchFormat = storedFormat(storedMatch, (match): PlaceMatch => match);
+export const recentPlacesFile = kept('recent-places', z.array(matchFormat));
+
+const storedDraft = z.object({
+  ...each(text, 'fromName', 'toName'),
+  journey: storedJourney,
+  query: z.object({
+    ...each(point, 'from', 'to'),
+    time: text,
+    timeType: word<JourneyQuery['timeType']>(),
+    modes,
+    party: storedParty,
+    replanOf: storedJourney.optional(),
+  }),
+  party: storedParty,
+  skippedLegIds: z.array(text).readonly(),
+  earlier: z.object({ contact: storedBooking.shape.contact.unwrap(), forSomeoneElse: flag }).nullable(),
+});
+
+function upgradeDraft({ journey, query, ...draft }: z.infer<typeof storedDraft>): CheckoutDraft {
+  return {
+    ...draft,
+    journey: upgradeJourney(journey),
+    query: { ...query, replanOf: query.replanOf && upgradeJourney(query.replanOf) },
+  };
+}
+export const checkoutFile = kept('checkout', storedFormat(storedDraft, upgradeDraft));

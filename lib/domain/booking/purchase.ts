@@ -1,0 +1,63 @@
+import type { Contact } from '../contact/contact';
+import type { JourneyOption, Leg } from '../journey/journey';
+import { partySize, type Party } from '../journey/party';
+import { priceOf } from '../journey/price';
+import type { JourneyQuery } from '../journey/query';
+import type { Quote, QuoteRequest } from './booking';
+
+/** What the traveller is asking to buy. */
+export interface Purchase {
+  journey: JourneyOption;
+  party: Party;
+  /** Bookable legs that the traveller will pay for some other way. */
+  skippedLegIds: readonly string[];
+}
+
+/** A purchase with all that Checkout needs to show it, and to find its journey again. */
+export interface CheckoutDraft extends Purchase {
+  query: JourneyQuery;
+  fromName: string;
+  toName: string;
+  /** The query string of its Journey Detail, for a Back that has nothing behind it. */
+  link?: string;
+  /** From the booking that is being tried again, or from an earlier visit to Checkout. */
+  earlier: Passenger | null;
+}
+
+/** Who the purchase is for. */
+export interface Passenger {
+  contact: Contact;
+  forSomeoneElse: boolean;
+  /** Keep the number for next time: on the account, or as a saved passenger. */
+  remember?: boolean;
+}
+
+/** Where a price stands. `wasPence` is an earlier one that the traveller saw, when it differs. */
+export type QuoteState =
+  | { is: 'waiting' }
+  | { is: 'quoted'; quote: Quote; wasPence: number | null }
+  | { is: 'changed'; journey: JourneyOption }
+  | { is: 'gone' }
+  | { is: 'failed'; message: string; refused: boolean };
+
+export function purchasedLegs({ journey, skippedLegIds }: Purchase): Leg[] {
+  return journey.legs.filter((leg) => leg.bookable && !skippedLegIds.includes(leg.id));
+}
+
+export function quoteRequestOf(purchase: Purchase): QuoteRequest {
+  const { journey, party } = purchase;
+  return { journey, legIds: purchasedLegs(purchase).map((leg) => leg.id), passengers: partySize(party), party };
+}
+
+/** The journey's own prices are for the party that was searched for. */
+export function isSearchedParty({ journey, party }: Purchase): boolean {
+  return (['adults', 'children', 'busPass'] as const).every((kind) => party[kind] === journey.party[kind]);
+}
+
+/** The price that Results promised for this very purchase, if it promised one. */
+export function advertisedPence(purchase: Purchase): number | null {
+  const legs = purchasedLegs(purchase);
+  const price = priceOf(legs);
+  const whole = legs.length === purchase.journey.legs.filter((leg) => leg.bookable).length;
+  return whole && isSearchedParty(purchase) && price.kind === 'exact' ? price.pence : null;
+}

@@ -1,0 +1,35 @@
+import { deleteAccount, fetchExport, postEmail, postPassword } from '@/lib/api/account';
+import type { Proving } from '@/lib/api/auth';
+import { saveDownload } from '@/lib/device/download';
+import type { EmailChange, PasswordChange, Proof } from '@/lib/domain/contact/account';
+
+import { EXPORT_FILE } from '../personal/store';
+import { signOut, userProfile } from '../session/session';
+import { askForLink, expectLink, useProvedByLink, type Errand } from '../session/sign-in-link';
+
+export async function downloadData(): Promise<void> {
+  await saveDownload(EXPORT_FILE, JSON.stringify(await fetchExport(), null, 2));
+}
+
+export async function changePassword(change: PasswordChange): Promise<void> {
+  await postPassword(change);
+  void userProfile.refresh();
+}
+
+export async function changeEmail(change: EmailChange): Promise<void> {
+  await postEmail(change);
+  expectLink({ screen: '/account' });
+}
+
+export async function closeAccount(proof: Proof): Promise<void> {
+  await deleteAccount(proof);
+  signOut();
+}
+
+/** How the traveller can prove again that the account is theirs. A link leads back to `screen`. */
+export function useProving(screen: Errand['screen']): Proving {
+  const profile = userProfile.use();
+  const email = profile?.email ?? '';
+  const asked = profile?.hasPassword ? 'password' : 'link';
+  return { by: useProvedByLink() ? 'given' : asked, email, sendLink: () => askForLink(email, { screen }) };
+}

@@ -1,0 +1,85 @@
+import { postBooking } from '@/lib/api/bookings';
+import { failureKind, refusalOf } from '@/lib/api/failure';
+import { openCheckoutPage, RETURN_TO } from '@/lib/device/browser';
+import { priceChangedSchema, type CreatedBooking } from '@/lib/domain/booking/booking';
+import { quoteRequestOf, type CheckoutDraft, type Passenger } from '@/lib/domain/booking/purchase';
+import { isStale } from '@/lib/domain/journey/recheck';
+
+import { savePassenger } from '../account/passengers';
+import { checkoutDraft } from '../personal/checkout-draft';
+import { personal } from '../personal/store';
+import { serverNow } from '../server/service';
+import { updateProfile } from '../session/session';
+import { refreshBooking } from '../trips/booking';
+import { holdDraft, quoted, quotedPence, requote, showQuote, unquoted } from './quote';
+
+/** A request whose outcome is unknown. Sent again with the same key, it can't book twice. */
+const unanswered = personal<{ body: string; key: string } | null>(null);
+/** Made, and its payment page not yet opened. */
+const created = personal<CreatedBooking | null>(null);
+
+function bodyOf(draft: CheckoutDraft, totalPence: number, passenger: Passenger): Parameters<typeof postBooking>[0] {
+  const { fromName, toName } = draft;
+  const { contact, forSomeoneElse } = passenger;
+  return { ...quoteRequestOf(draft), totalPence, fromName, toName, contact, forSomeoneElse, returnTo: RETURN_TO };
+}
+
+async function rememberNumber({
+  contact: { name, phone, reachBy },
+  forSomeoneElse,
+  remember,
+}: Passenger): Promise<void> {
+  if (remember && phone) await (forSomeoneElse ? savePassenger({ name, phone }) : updateProfile({ phone, reachBy }));
+}
+
+/** Books at the price on show. Resolves to the booking's id, or to null when `useQuote` has something to say first. */
+export async function pay(passenger: Passenger): Promise<string | null> {
+  const agreedPence = quotedPence();
+  let draft = checkoutDraft.get();
+  if (!draft || agreedPence === null) return null;
+
+  let request = unanswered.get();
+  if (request?.body !== JSON.stringify(bodyOf(draft, agreedPence, passenger))) {
+    if (isStale(draft.journey, serverNow())) await requote({ seenPence: agreedPence });
+    draft = checkoutDraft.get();
+    if (!draft || quotedPence() !== agreedPence) return null;
+    await rememberNumber(passenger);
+    // A key need only be unique to its user, and `crypto.randomUUID` is missing from pages served over plain HTTP.
+    const key = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+    request = { body: JSON.stringify(bodyOf(draft, agreedPence, passenger)), key };
+    unanswered.set(request);
+  }
+
+  try {
+    const booking = await postBooking(bodyOf(draft, agreedPence, passenger), request.key);
+    created.set(booking);
+    unanswered.set(null);
+    return booking.id;
+  } catch (error) {
+    if (failureKind(error) !== 'refusal') throw error;
+    unanswered.set(null);
+    const refusal = refusalOf(error);
+    if (refusal?.field?.startsWith('contact.')) throw error;
+    const changed = priceChangedSchema.safeParse(refusal).data;
+    showQuote(changed ? quoted(changed.quote, agreedPence) : unquoted(error));
+    return null;
+  }
+}
+
+/** However the browser closes, the booking is read again. */
+export async function openPayment(bookingId: string, checkoutUrl: string): Promise<void> {
+  await openCheckoutPage(checkoutUrl, bookingId);
+  await refreshBooking(bookingId);
+}
+
+/**
+ * The payment page of a booking that has just been made, given once. The booking's own screen opens it, so that
+ * this is the screen that the traveller comes back to, by whatever way.
+ */
+export function takePaymentPage(bookingId: string): string | null {
+  const booking = created.get();
+  if (booking?.id !== bookingId) return null;
+  created.set(null);
+  holdDraft(null);
+  return booking.status === 'pending' ? booking.checkoutUrl : null;
+}

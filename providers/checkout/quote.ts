@@ -1,0 +1,84 @@
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import { fetchQuote } from '@/lib/api/bookings';
+import { failureKind, failureMessage } from '@/lib/api/failure';
+import { searchJourneys } from '@/lib/api/journeys';
+import type { Quote } from '@/lib/domain/booking/booking';
+import { advertisedPence, quoteRequestOf, type CheckoutDraft, type QuoteState } from '@/lib/domain/booking/purchase';
+import { isStale, queryAgain, recheck } from '@/lib/domain/journey/recheck';
+
+import { checkoutDraft } from '../personal/checkout-draft';
+import { queryClient, refresh } from '../server/query-client';
+import { serverNow } from '../server/service';
+import { signedInUid } from '../session/signed-in';
+
+const WAITING: QuoteState = { is: 'waiting' };
+const queryKey = ['quote'];
+
+export function quoted(quote: Quote, seenPence: number | null): QuoteState {
+  return { is: 'quoted', quote, wasPence: seenPence === quote.totalPence ? null : seenPence };
+}
+
+export function unquoted(error: unknown): QuoteState {
+  return { is: 'failed', message: failureMessage(error), refused: failureKind(error) === 'refusal' };
+}
+
+interface QuoteOptions {
+  /** Search again even though the journey is fresh, as when the server has refused it. */
+  again?: boolean;
+  seenPence?: number;
+}
+
+/** Gets a firm price, after searching again if the journey is more than five minutes old. */
+async function askForQuote({ again, seenPence }: QuoteOptions, signal: AbortSignal): Promise<QuoteState> {
+  let draft = checkoutDraft.get();
+  if (!draft) return WAITING;
+  if (again || isStale(draft.journey, serverNow())) {
+    // A refusal may be about the party, such as one that has outgrown its taxi.
+    const query = { ...draft.query, party: again ? draft.party : draft.journey.party };
+    const found = recheck(draft.journey, await searchJourneys(queryAgain(query, serverNow())));
+    if (signal.aborted) return WAITING;
+    if (found.outcome === 'gone') return { is: 'gone' };
+    if (found.outcome === 'changed') return { is: 'changed', journey: found.journey };
+    draft = { ...draft, journey: found.journey };
+    checkoutDraft.set(draft);
+  }
+  return quoted(await fetchQuote(quoteRequestOf(draft)), seenPence ?? advertisedPence(draft));
+}
+
+/** A price or a change that is on show stays there. Only a failure is asked about again by itself. */
+function quoteQuery(options: QuoteOptions = {}): UseQueryOptions<QuoteState> {
+  return {
+    queryKey,
+    queryFn: ({ signal }) => askForQuote(options, signal).catch(unquoted),
+    staleTime: ({ state }) => (state.data?.is === 'failed' ? 0 : Infinity),
+    gcTime: 0,
+  };
+}
+
+/** The firm price of the journey in hand. */
+export function useQuote(): QuoteState {
+  const signedIn = signedInUid.use() !== null;
+  const { data, isFetching } = useQuery({ ...quoteQuery(), enabled: useIsFocused() && signedIn });
+  return isFetching || !data ? WAITING : data;
+}
+
+export function requote(options: QuoteOptions): Promise<void> {
+  return refresh(quoteQuery(options));
+}
+
+export function quotedPence(): number | null {
+  const state = queryClient.isFetching({ queryKey }) ? WAITING : queryClient.getQueryData<QuoteState>(queryKey);
+  return state?.is === 'quoted' ? state.quote.totalPence : null;
+}
+
+export function showQuote(state: QuoteState): void {
+  queryClient.setQueryData(queryKey, state);
+}
+
+/** The price goes at once, and so does a request for it, so that it is never shown against another purchase. */
+export function holdDraft(draft: CheckoutDraft | null): void {
+  checkoutDraft.set(draft);
+  void queryClient.resetQueries({ queryKey });
+}

@@ -1,0 +1,81 @@
+import { fetchBookings } from '@/lib/api/bookings';
+import { signInEnded } from '@/lib/api/client';
+import { ApiFailure, failureMessage } from '@/lib/api/failure';
+import { listFiles, readFile, writeFile } from '@/lib/device/files';
+import cache from '@/lib/device/fixtures/tickets-v1.json';
+import { signInAs } from '@/testing/sign-in';
+
+import { retryCheckout } from '../checkout/checkout';
+import { checkoutDraft } from '../personal/checkout-draft';
+import { personal } from '../personal/store';
+import { PUBLIC, queryClient } from '../server/query-client';
+import { trips } from '../trips/trips';
+import { signOut } from './session';
+
+jest.mock('@/lib/api/account');
+jest.mock('@/lib/api/bookings');
+jest.mock('@/lib/api/auth', () => ({ logOut: async () => undefined }));
+
+const ticketsShown = () => trips.get().map(({ ticketCode }) => ticketCode);
+const [booking] = cache.bookings;
+const TICKETS = [booking.ticketCode];
+
+beforeEach(async () => {
+  signOut();
+  writeFile('tickets', JSON.stringify(cache));
+  await signInAs(cache.uid);
+});
+
+test('the kept tickets stand through a read that fails', async () => {
+  jest.mocked(fetchBookings).mockRejectedValue(new ApiFailure('timeout'));
+  await trips.refresh();
+  expect(ticketsShown()).toEqual(TICKETS);
+  const { error } = queryClient.getQueryState(trips.queryOf(cache.uid).queryKey)!;
+  expect(failureMessage(error)).toMatch(/took too long/);
+});
+
+test('a sign-in that the server ends hides the tickets until their owner is back', async () => {
+  signInEnded.emit();
+  expect([ticketsShown(), listFiles()]).toEqual([[], ['tickets']]);
+  await signInAs(cache.uid);
+  expect(ticketsShown()).toEqual(TICKETS);
+});
+
+test('someone else who signs in finds no ticket, on screen or on disk', async () => {
+  signInEnded.emit();
+  await signInAs('someone-else');
+  expect([ticketsShown(), readFile('tickets')]).toEqual([[], null]);
+});
+
+test.each([
+  ['a lapse', async () => signInEnded.emit()],
+  ['another’s sign-in', () => signInAs('someone-else')],
+])('the journey in hand outlasts %s, and its contact does not', async (_cause, leave) => {
+  retryCheckout(booking);
+  expect(readFile('checkout')).toContain(booking.contact.phone);
+  await leave();
+  expect(checkoutDraft.get()).toMatchObject({ journey: booking.journeySnapshot, earlier: null });
+  expect(readFile('checkout')).not.toContain(booking.contact.phone);
+});
+
+test('a reply that lands after signing out is not kept', async () => {
+  jest.mocked(fetchBookings).mockImplementation(async () => {
+    signOut();
+    return cache.bookings;
+  });
+  await trips.refresh();
+  expect([ticketsShown(), readFile('tickets')]).toEqual([[], null]);
+});
+
+test('signing out erases every field, query and file that is not public, known to it or not', () => {
+  const field = personal('blank');
+  field.set('Gran');
+  queryClient.setQueryData(['unheard-of'], 'Gran');
+  queryClient.setQueryData([PUBLIC, 'stops'], 'Melrose');
+  ['unheard-of', 'torn.draft', 'boundaries'].forEach((name) => writeFile(name, '"Gran"'));
+
+  signOut();
+  expect(field.get()).toBe('blank');
+  expect(queryClient.getQueriesData({})).toEqual([[[PUBLIC, 'stops'], 'Melrose']]);
+  expect(listFiles()).toEqual(['boundaries']);
+});

@@ -1,0 +1,96 @@
+import { fetchProfile, fetchProfileOf, patchProfile } from '@/lib/api/account';
+import { logIn, logOut, register } from '@/lib/api/auth';
+import { signInEnded } from '@/lib/api/client';
+import { profileFile } from '@/lib/device/kept-files';
+import { TICKETS_FILE, ticketsOwner } from '@/lib/device/ticket-cache';
+import { clearTokens, readTokens, watchTokens, writeTokens } from '@/lib/device/tokens';
+import type { Credentials, Registration, Tokens } from '@/lib/domain/contact/account';
+import type { ProfileChange, UserProfile } from '@/lib/domain/contact/profile';
+
+import { checkoutDraft } from '../personal/checkout-draft';
+import { erasePersonal, forgetPersonal, personal } from '../personal/store';
+import { queryClient } from '../server/query-client';
+import { ownRecord } from './own-record';
+import { restoredProfile, signedInUid } from './signed-in';
+
+/** Null for a guest. */
+export const userProfile = ownRecord<UserProfile | null>({
+  name: 'profile',
+  blank: null,
+  fetch: fetchProfile,
+  copy: {
+    read() {
+      const profile = profileFile.read();
+      return profile && { uid: profile.uid, items: profile };
+    },
+    write: ({ items }) => items !== null && profileFile.write(items),
+  },
+});
+
+/** The server ended the sign-in, rather than the traveller. */
+export const signInLapsed = personal(false);
+
+/** Whoever signs in next is the one who chose the journey in hand, but may not be the one who typed its contact. */
+function eraseAllButJourney(sparedFiles?: string[]): void {
+  const draft = checkoutDraft.get();
+  erasePersonal(sparedFiles);
+  checkoutDraft.set(draft && { ...draft, earlier: null });
+}
+
+function become(profile: UserProfile): void {
+  queryClient.setQueryData(userProfile.queryOf(profile.uid).queryKey, profile);
+  signedInUid.set(profile.uid);
+  signInLapsed.set(false);
+}
+
+export async function beginSession(tokens: Tokens): Promise<void> {
+  const profile = await fetchProfileOf(tokens);
+  const owners = [signedInUid.get(), profileFile.read()?.uid, ticketsOwner()];
+  if (owners.some((uid) => uid && uid !== profile.uid)) eraseAllButJourney();
+  writeTokens({ uid: profile.uid, accessToken: tokens.accessToken, refreshToken: tokens.refreshToken });
+  profileFile.write(profile);
+  void queryClient.cancelQueries(userProfile.queryOf(profile.uid));
+  become(profile);
+}
+
+export async function signIn(credentials: Credentials): Promise<void> {
+  await beginSession(await logIn(credentials));
+}
+
+export async function createAccount(registration: Registration): Promise<void> {
+  await beginSession(await register(registration));
+}
+
+/** Clears the device at once. With no signal the server is not told, but the tokens are gone all the same. */
+export function signOut(): void {
+  const tokens = readTokens();
+  clearTokens();
+  erasePersonal();
+  if (tokens) logOut(tokens.refreshToken).catch(() => undefined);
+}
+
+// The tickets wait, unseen, for their owner, who may next sign in where the signal is too weak to fetch them.
+signInEnded.listen(() => {
+  eraseAllButJourney([TICKETS_FILE]);
+  signInLapsed.set(true);
+});
+
+/** Follows a sign-in, a sign-out or an edit in another of the browser's tabs. */
+export function followOtherTabs(): () => void {
+  function follow(): void {
+    const profile = restoredProfile();
+    const uid = signedInUid.get();
+    if (uid !== null && uid !== profile?.uid) forgetPersonal();
+    if (profile) become(profile);
+  }
+  const stops = [profileFile.watch(follow), watchTokens(follow)];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Shows at once, and is rolled back if it fails. */
+export function updateProfile(change: ProfileChange): Promise<void> {
+  return userProfile.change(
+    () => patchProfile(change).then((saved) => () => saved),
+    (profile) => profile && { ...profile, ...change },
+  );
+}
