@@ -10,7 +10,7 @@ import type { PlaceKind, PlaceMatch } from '../domain/places/place';
 import type { SavedPlace } from '../domain/places/saved-place';
 import { packedBoundariesSchema } from '../domain/region/packing';
 import type { ServiceInfo } from '../domain/service-info';
-import { storedBooking } from '../domain/stored/booking';
+import { storedContact, upgradeContact } from '../domain/stored/booking';
 import { each, flag, number, point, storedFormat, text, word } from '../domain/stored/format';
 import { storedArea, storedJourney, storedParty, upgradeJourney } from '../domain/stored/journey';
 import { kept, type Kept } from './kept';
@@ -70,14 +70,15 @@ const storedDraft = z.object({
   }),
   party: storedParty,
   skippedLegIds: z.array(text).readonly(),
-  earlier: z.object({ contact: storedBooking.shape.contact.unwrap(), forSomeoneElse: flag }).nullable(),
+  earlier: z.object({ contact: storedContact, forSomeoneElse: flag }).nullable(),
 });
 
-function upgradeDraft({ journey, query, ...draft }: z.infer<typeof storedDraft>): CheckoutDraft {
+function upgradeDraft({ journey, query, earlier, ...draft }: z.infer<typeof storedDraft>): CheckoutDraft {
   return {
     ...draft,
     journey: upgradeJourney(journey),
     query: { ...query, replanOf: query.replanOf && upgradeJourney(query.replanOf) },
+    earlier: earlier && { ...earlier, contact: upgradeContact(earlier.contact) },
   };
 }
 export const checkoutFile = kept('checkout', storedFormat(storedDraft, upgradeDraft));

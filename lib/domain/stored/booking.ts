@@ -6,7 +6,7 @@ import type { Mode } from '../mode';
 import { each, flag, number, point, text, word } from './format';
 import { storedJourney, storedParty, storedPriceLine, upgradeJourney, upgradePriceLine } from './journey';
 
-const storedContact = z.object({
+export const storedContact = z.object({
   ...each(text, 'name', 'note'),
   phone: text.nullable(),
   reachBy: word<ReachBy>(),
