@@ -96,6 +96,7 @@ export async function randomSchedule(dice: Dice): Promise<Schedule> {
   const lines = [...new Set(trips.map(({ id }) => id.split('-')[0]))];
   return scheduleOf(trips.map(({ text }) => text).join('\n'), {
     files: { 'transfers.txt': transfersOf(dice, trips, lines) },
+    allRouteTypes: true,
   });
 }
 

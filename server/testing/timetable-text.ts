@@ -9,16 +9,22 @@ export interface TextOptions {
   /** Stops that are not listed lie in a row across the Borders, about 6 km apart. */
   places?: Record<string, LatLon & { station?: string }>;
   timeZone?: string;
+  /** Takes every transfer as a walk, however far apart its stops are. */
+  allRouteTypes?: boolean;
   /** Further GTFS files, or replacements. A stop's id and zone are its name, and a route's id is its line. */
   files?: Record<string, string>;
 }
 
-const ROUTE_TYPES: Record<string, number> = { bus: 3, coach: 200, rail: 2, tram: 0 };
+const ROUTE_TYPES: Record<string, number> = { bus: 3, coach: 200, rail: 2, tram: 0, metro: 1, ferry: 4 };
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const SERVICES = ['daily', 'weekdays', ...WEEKDAYS];
 
 const HEADING = /^(?<line>[^[]+?)(?: \[(?<tags>.*)\])?$/;
-const CALL = /^(?<stop>.+?) (?:(?<arrive>[\d:]+)(?:-(?<depart>[\d:]+))?|-)(?: \((?<rule>no pickup|no drop-off)\))?$/;
+const CALL =
+  /^(?<stop>.+?) (?:(?<arrive>[\d:]+)(?:-(?<depart>[\d:]+))?|-)(?: \((?<rule>no pickup|no drop-off|phone|request)\))?$/;
+
+/** Its `pickup_type` and `drop_off_type`. */
+const RULES: Record<string, number[]> = { 'no pickup': [1, 0], 'no drop-off': [0, 1], phone: [2, 2], request: [3, 3] };
 
 type Row = Record<string, string | number | undefined>;
 
@@ -84,15 +90,15 @@ export function gtfsOf(
       bikes_allowed: Number(tags.includes('bikes')),
     });
     for (const [index, cell] of cells.entries()) {
-      const { stop, arrive, depart = arrive, rule } = parse(CALL, cell);
+      const { stop, arrive, depart = arrive, rule = '' } = parse(CALL, cell);
       calls.push({
         trip_id: tripId,
         stop_sequence: index + 1,
         stop_id: stop,
         arrival_time: withSeconds(arrive),
         departure_time: withSeconds(depart),
-        pickup_type: Number(rule === 'no pickup'),
-        drop_off_type: Number(rule === 'no drop-off'),
+        pickup_type: RULES[rule]?.[0] ?? 0,
+        drop_off_type: RULES[rule]?.[1] ?? 0,
       });
     }
   }
@@ -116,5 +122,5 @@ export function gtfsOf(
 
 /** Reads such a timetable with the real reader, as the feed `test`. */
 export async function scheduleOf(text: string, options?: TextOptions): Promise<Schedule> {
-  return (await readGtfs([{ id: 'test', files: gtfsOf(text, options) }])).schedule;
+  return (await readGtfs([{ id: 'test', files: gtfsOf(text, options) }], options)).schedule;
 }

@@ -5,6 +5,7 @@ import type { Pricing } from './pricing';
 import type { Ride } from './request';
 import type { Runs } from './runs/runs';
 import type { Timetable } from './timetable/timetable';
+import { partsBetween } from './timetable/workings';
 
 /** One vehicle's part in a journey, with time running forwards. Positions count from 0 along the whole working. */
 export interface Hop {
@@ -50,15 +51,9 @@ function rideOn(
 
 /** A ride for each trip of the hop. */
 export function ridesOf({ schedule, workings }: Timetable, { working, day, from, to }: Hop, live?: LiveRuns): Ride[] {
-  const rides: Ride[] = [];
-  let passed = 0;
-  for (let part = workings.firstTrip[working]; part < workings.firstTrip[working + 1]; part++) {
-    const trip = workings.trip[part];
-    const count = schedule.trips.callCount[trip];
-    rides.push(rideOn(schedule, trip, day, Math.max(0, from - passed), Math.min(count - 1, to - passed), live));
-    passed += count;
-  }
-  return rides;
+  return partsBetween(workings, working, from, to).map(({ trip, fromPosition, toPosition }) =>
+    rideOn(schedule, trip, day, fromPosition, toPosition, live),
+  );
 }
 
 /** The basket after a hop, whose rides are added in the order in which the search meets them. */

@@ -3,10 +3,10 @@ import { serviceDayStart } from '../../model/service-day';
 import { basketAfter, type Hop, ridesOf } from './hops';
 import { EMPTY_BASKET, type Pricing } from './pricing';
 import type { JourneyRide } from './request';
-import { tripsOf } from './runs/live-side';
 import type { Runs } from './runs/runs';
 import type { Timetable } from './timetable/timetable';
 import { liveTiming, type Timing } from './timetable/timing';
+import { partsOf } from './timetable/workings';
 
 /** Time in hand beyond this makes a change no safer, so the shorter walk wins. */
 const AMPLE_SPARE_SEC = 10 * 60;
@@ -28,7 +28,7 @@ interface Change {
 
 function courseOf(timetable: Timetable, { working, day }: Hop, live: LiveRuns): Course {
   const { schedule, workings, patterns } = timetable;
-  const timing = liveTiming(schedule, tripsOf(workings, working), day, live);
+  const timing = liveTiming(schedule, partsOf(workings, working), day, live);
   if (!timing) throw new RangeError('A journey was found on a run that is cancelled');
   return {
     arriveSec: timing.arriveSec,

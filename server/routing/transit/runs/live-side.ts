@@ -1,8 +1,9 @@
 import { membersOf } from '../../../model/groups';
 import { type LiveRuns, runKey } from '../../../model/live';
 import { NONE } from '../../../model/schedule';
-import type { Side, Timetable, Workings } from '../timetable/timetable';
+import type { Side, Timetable } from '../timetable/timetable';
 import { endToEnd, firstSec, lastSec, liveTiming, lowerHops, mirroredTiming, type Timing } from '../timetable/timing';
+import { partsOf } from '../timetable/workings';
 
 /** One side of the timetable, with a timing added for each run that live data speaks of. */
 export interface LiveSide {
@@ -12,10 +13,6 @@ export interface LiveSide {
   days: Set<number>;
   /** No run starts earlier, or ends later, than its timetable by more than this. */
   driftSec: number;
-}
-
-export function tripsOf({ firstTrip, trip }: Workings, working: number): Int32Array {
-  return trip.subarray(firstTrip[working], firstTrip[working + 1]);
 }
 
 export function liveSideOf(timetable: Timetable, isMirrored: boolean, live: LiveRuns): LiveSide {
@@ -31,7 +28,7 @@ export function liveSideOf(timetable: Timetable, isMirrored: boolean, live: Live
     result.days.add(day);
     for (const working of membersOf(workings.byTrip, trip)) {
       if (result.timings.has(runKey(working, day))) continue;
-      const forward = liveTiming(schedule, tripsOf(workings, working), day, live);
+      const forward = liveTiming(schedule, partsOf(workings, working), day, live);
       result.timings.set(runKey(working, day), forward ? nextOffset : NONE);
       if (!forward) continue;
 

@@ -42,14 +42,17 @@ function patternColumns(found: readonly Pattern[]): Patterns {
 function workingColumns(found: readonly Pattern[], patterns: Patterns, tripCount: number): Workings {
   const firstTiming = offsetsOf(found.map(({ nodes, timings }) => nodes.length * timings.length));
   const all = found.flatMap(({ workings }) => workings);
-  const trip = concatenated(all.map(({ trips }) => trips));
-  const workingOfPart = concatenated(all.map(({ trips }, working) => trips.map(() => working)));
-  const parts = groupIndexes(trip, tripCount);
+  const allParts = all.flatMap(({ parts }) => parts);
+  const trip = Int32Array.from(allParts, (part) => part.trip);
+  const workingOfPart = concatenated(all.map(({ parts }, working) => parts.map(() => working)));
+  const partsByTrip = groupIndexes(trip, tripCount);
   const pattern = concatenated(found.map(({ workings }, index) => workings.map(() => index)));
   return {
-    firstTrip: offsetsOf(all.map(({ trips }) => trips.length)),
+    firstTrip: offsetsOf(all.map(({ parts }) => parts.length)),
     trip,
-    byTrip: { first: parts.first, member: parts.member.map((part) => workingOfPart[part]) },
+    fromPosition: Int32Array.from(allParts, (part) => part.fromPosition),
+    toPosition: Int32Array.from(allParts, (part) => part.toPosition),
+    byTrip: { first: partsByTrip.first, member: partsByTrip.member.map((part) => workingOfPart[part]) },
     pattern,
     startSec: Int32Array.from(all, ({ startSec }) => startSec),
     timing: pattern.map((index, working) => firstTiming[index] + all[working].timing * found[index].nodes.length),

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { TextRouter } from '../../../testing/text-router';
+import { scheduleOf } from '../../../testing/timetable-text';
+import { buildTimetable } from './build-timetable';
+import { PatternKind } from './timetable';
 
 const ARRIVE = { timeType: 'arrive' } as const;
 
@@ -168,4 +171,75 @@ describe('staying aboard', () => {
       3 [block=7]  C 10:41  D 11:00`);
     expect(network.plan('A', 'D', '10:00')).toEqual(['A 10:00 ~ 1 + 2 + 3 ~ D 11:00']);
   });
+});
+
+describe('a train that divides or joins', () => {
+  const DIVIDES = `
+    Main [rail]     A 10:00  B 10:10  C 10:20-10:22  D 10:40
+    Portion [rail]  C 10:24  E 10:35  F 10:50`;
+  const JOINS = `
+    Portion [rail]  F 10:00  E 10:10  C 10:20
+    Main [rail]     D 10:00  C 10:21-10:24  B 10:35  A 10:50`;
+
+  it.each(['C,C', ','])('takes passengers onto its portion with no change, at the stops "%s"', async (stops) => {
+    const network = await TextRouter.of(DIVIDES, transfers(`${stops},4,,,,Main-1,Portion-1`));
+    expect(network.plan('A', 'F', '10:00')).toEqual(['A 10:00 ~ Main + Portion ~ F 10:50']);
+    expect(network.plan('B', 'E', '11:00', ARRIVE)).toEqual(['B 10:10 ~ Main + Portion ~ E 10:35']);
+    expect(network.plan('A', 'D', '10:00')).toEqual(['A 10:00 ~ Main ~ D 10:40']);
+    expect(network.journeys('B', 'E', '10:00')[0].rides()).toMatchObject([
+      { trip: 0, fromPosition: 1, toPosition: 2, arriveAt: network.instant('10:20') },
+      { trip: 1, fromPosition: 0, toPosition: 1, departAt: network.instant('10:24') },
+    ]);
+  });
+
+  it.each(['C,C', ','])('takes on those of a portion that joins it, at the stops "%s"', async (stops) => {
+    const network = await TextRouter.of(JOINS, transfers(`${stops},4,,,,Portion-1,Main-1`));
+    expect(network.plan('F', 'A', '10:00')).toEqual(['F 10:00 ~ Portion + Main ~ A 10:50']);
+    expect(network.plan('F', 'D', '10:00')).toEqual([]);
+    expect(network.journeys('E', 'B', '10:00')[0].rides()).toMatchObject([
+      { trip: 0, fromPosition: 1, toPosition: 2 },
+      { trip: 1, fromPosition: 1, toPosition: 2, departAt: network.instant('10:24') },
+    ]);
+  });
+
+  it('may do both', async () => {
+    const network = await TextRouter.of(
+      `${JOINS}\nBranch [rail]  B 10:37  G 11:00`,
+      transfers('C,C,4,,,,Portion-1,Main-1', 'B,B,4,,,,Main-1,Branch-1'),
+    );
+    expect(network.plan('F', 'G', '10:00')).toEqual(['F 10:00 ~ Portion + Main + Branch ~ G 11:00']);
+  });
+
+  it('may have its portion on the next service day', async () => {
+    const sleeper = `
+      North [rail tuesday]       Euston 21:15  Edinburgh 28:25-28:40  Inverness 32:40
+      Aberdeen [rail wednesday]  Edinburgh 04:28  Kirkcaldy 05:15`;
+    const network = await TextRouter.of(sleeper, transfers('Edinburgh,Edinburgh,4,,,,North-1,Aberdeen-1'));
+    expect(network.plan('Euston', 'Kirkcaldy', '21:00')).toEqual(['Euston 21:15 ~ North + Aberdeen ~ Kirkcaldy 05:15']);
+    expect(network.plan('Edinburgh', 'Kirkcaldy', '2027-06-02 04:00')).toEqual([
+      'Edinburgh 04:28 ~ Aberdeen ~ Kirkcaldy 05:15',
+    ]);
+  });
+
+  it('does so at every departure of a trip that repeats', async () => {
+    const frequencies = 'trip_id,start_time,end_time,headway_secs\nMain-1,10:00,12:00,3600\nPortion-1,10:24,12:00,3600';
+    const { files } = transfers('C,C,4,,,,Main-1,Portion-1');
+    const network = await TextRouter.of(DIVIDES, { files: { ...files, 'frequencies.txt': frequencies } });
+    expect(network.plan('A', 'F', '10:30')).toEqual(['A 11:00 ~ Main + Portion ~ F 11:50']);
+  });
+});
+
+it('keeps apart the trips that are known to refuse a wheelchair', async () => {
+  const trips = 'trip_id,route_id,service_id,wheelchair_accessible\n1-1,1,daily,2\n1-2,1,daily,1\n1-3,1,daily,';
+  const schedule = await scheduleOf('1  A 10:00  B 10:10\n1  A 11:00  B 11:10\n1  A 12:00  B 12:10', {
+    files: { 'trips.txt': trips },
+  });
+  const { patterns, workings } = buildTimetable(schedule);
+  const refuses = [...workings.pattern].map(
+    (pattern) => (patterns.kind[pattern] & PatternKind.refusesWheelchairs) !== 0,
+  );
+  expect([[...workings.trip], refuses]).toEqual([
+    [0, 1, 2],
+    [true, false, false],
+  ]);
 });

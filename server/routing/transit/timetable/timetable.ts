@@ -37,8 +37,8 @@ export interface TransferNodes {
   byStop: Groups;
 }
 
-/** The bits of `Patterns.kind`. */
-export const PatternKind = { bus: 1, rail: 2, refusesBikes: 4 } as const;
+/** The bits of `Patterns.kind`. Bikes are refused unless the feed says otherwise, and wheelchairs only if it says so. */
+export const PatternKind = { bus: 1, rail: 2, refusesBikes: 4, refusesWheelchairs: 8 } as const;
 
 /** Workings of one route that call at the same nodes under the same rules. */
 export interface Patterns {
@@ -58,9 +58,11 @@ export interface Patterns {
 
 /** A working is one trip, or several that a passenger can sit through, boarding in the first and leaving in the last. */
 export interface Workings {
-  /** Its trips are `trip[firstTrip[w]]` up to `trip[firstTrip[w + 1]]`. */
+  /** Its parts are `firstTrip[w]` up to `firstTrip[w + 1]` of the next three columns. `partsOf` reads them. */
   firstTrip: Int32Array;
   trip: Int32Array;
+  fromPosition: Int32Array;
+  toPosition: Int32Array;
   byTrip: Groups;
   pattern: Int32Array;
   startSec: Int32Array;

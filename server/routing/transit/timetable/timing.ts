@@ -1,6 +1,7 @@
 import { concatenated } from '../../../model/groups';
 import { type LiveRun, type LiveRuns, NO_DATA, NO_LIVE_RUNS, runKey } from '../../../model/live';
 import { CallRule, type Schedule } from '../../../model/schedule';
+import type { Part } from './workings';
 
 /** Later than any time in a search, and small enough that a few of them add up within 31 bits. */
 export const NEVER = 1 << 28;
@@ -43,15 +44,17 @@ function tripTiming({ trips, calls }: Schedule, trip: number, run?: LiveRun): Ti
 }
 
 /** Null if live data says that the trips can't be ridden: one is cancelled, or leaves before the one before it is in. */
-export function liveTiming(schedule: Schedule, parts: ArrayLike<number>, day: number, live: LiveRuns): Timing | null {
+export function liveTiming(schedule: Schedule, parts: readonly Part[], day: number, live: LiveRuns): Timing | null {
   const { trips, calls } = schedule;
   const timings: Timing[] = [];
   let endSec = -NEVER;
   for (let part = 0; part < parts.length; part++) {
-    const trip = parts[part];
+    const { trip, fromPosition, toPosition } = parts[part];
     const run = live.get(runKey(trip, day));
-    const { arriveSec, departSec } = tripTiming(schedule, trip, run);
-    const offsetSec = trips.startSec[trip] - trips.startSec[parts[0]];
+    const whole = tripTiming(schedule, trip, run);
+    const arriveSec = whole.arriveSec.subarray(fromPosition, toPosition + 1);
+    const departSec = whole.departSec.subarray(fromPosition, toPosition + 1);
+    const offsetSec = trips.startSec[trip] - trips.startSec[parts[0].trip];
     const last = arriveSec.length - 1;
     arriveSec[0] = departSec[0];
     departSec[last] = arriveSec[last];
@@ -59,8 +62,8 @@ export function liveTiming(schedule: Schedule, parts: ArrayLike<number>, day: nu
     endSec = offsetSec + arriveSec[last];
 
     for (let position = 0; position <= last; position++) {
-      const rules = calls.rules[trips.firstCall[trip] + position];
-      const stops = !run?.skipped[position];
+      const rules = calls.rules[trips.firstCall[trip] + fromPosition + position];
+      const stops = !run?.skipped[fromPosition + position];
       const setsDown = stops && part === parts.length - 1 && position > 0 && !(rules & CallRule.noDropOff);
       const picksUp = stops && part === 0 && position < last && !(rules & CallRule.noPickup);
       arriveSec[position] += offsetSec + (setsDown ? 0 : NEVER);
@@ -78,7 +81,7 @@ export function endToEnd(timings: readonly Timing[]): Timing {
   };
 }
 
-export function scheduledTiming(schedule: Schedule, parts: ArrayLike<number>): Timing {
+export function scheduledTiming(schedule: Schedule, parts: readonly Part[]): Timing {
   const timing = liveTiming(schedule, parts, 0, NO_LIVE_RUNS);
   if (!timing) throw new RangeError('The trips of a working must follow one another');
   return timing;

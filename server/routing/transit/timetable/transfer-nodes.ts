@@ -1,6 +1,7 @@
 import { groupIndexes } from '../../../model/groups';
 import { isTrain, NONE, type Schedule, type Transfer } from '../../../model/schedule';
 import type { TransferNodes, ChangeTimes } from './timetable';
+import { firstOfEachId, type Part } from './workings';
 
 export interface TransferNode {
   stop: number;
@@ -20,8 +21,10 @@ export class TransferNodeList {
   private readonly numbers = new Map<number | string, number>();
   private readonly namedAt = new Map<number, { routes: Set<number>; trips: Set<number> }>();
   private readonly namedTrips = new Set<number>();
+  private readonly firstOfId: Int32Array;
 
   constructor(private readonly schedule: Schedule) {
+    this.firstOfId = firstOfEachId(schedule.trips);
     for (const rule of schedule.transfers.filter(isChangeRule)) {
       this.name(rule.fromStop, rule.fromRoute, rule.fromTrip);
       this.name(rule.toStop, rule.toRoute, rule.toTrip);
@@ -37,15 +40,17 @@ export class TransferNodeList {
     this.namedTrips.add(trip);
   }
 
-  hasOwnNodes(trip: number): boolean {
-    return this.namedTrips.has(trip);
+  /** The trip by which transfer rules name this one, or `NONE` if they don't. */
+  nameOf(trip: number): number {
+    return this.namedTrips.has(this.firstOfId[trip]) ? this.firstOfId[trip] : NONE;
   }
 
-  nodesOf(trip: number): number[] {
+  nodesOf({ trip, fromPosition, toPosition }: Part): number[] {
     const { trips, calls, routes } = this.schedule;
     const route = trips.route[trip];
     const byTrain = isTrain(routes[route]);
-    const stops = calls.stop.subarray(trips.firstCall[trip], trips.firstCall[trip] + trips.callCount[trip]);
+    const stops = calls.stop.subarray(trips.firstCall[trip] + fromPosition, trips.firstCall[trip] + toPosition + 1);
+    const name = this.nameOf(trip);
 
     return Array.from(stops, (stop) => {
       const named = this.namedAt.get(stop);
@@ -53,7 +58,7 @@ export class TransferNodeList {
         stop,
         isTrain: byTrain,
         route: named?.routes.has(route) ? route : NONE,
-        trip: named?.trips.has(trip) ? trip : NONE,
+        trip: named?.trips.has(name) ? name : NONE,
       };
       const key = named ? Object.values(node).join() : stop * 2 + Number(byTrain);
       if (!this.numbers.has(key)) this.numbers.set(key, this.all.push(node) - 1);
