@@ -17,6 +17,9 @@ export class FeedError extends Error {
   }
 }
 
+/** A fault that need cost no more than the row that it is in. */
+export class RowError extends FeedError {}
+
 const CAUSES: Record<string, string> = { ENOENT: 'there is no such file', EISDIR: 'it is a folder, not a file' };
 
 /** Blames a failure to open, read or unpack a file on that file. */

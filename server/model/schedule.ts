@@ -1,11 +1,17 @@
+import type { Vehicle } from '@/lib/domain/vehicle';
+
+import type { BookingRule } from './flex';
+
 /**
  * Every loaded timetable as plain columns. A stop, route, trip, call or service is an index into its table.
  * Ids are the feed's own, as GTFS-Realtime names them, so they are unique only together with `feed`.
  */
 export interface Schedule {
-  /** An IANA name. Times count from noon less twelve hours on the service day, in this zone. */
+  /** An IANA name. Times count from noon less twelve hours on the service day, in this zone, whatever a feed's own. */
   timeZone: string;
   feedIds: string[];
+  /** In the order of `feedIds`. */
+  feeds: FeedSummary[];
   agencies: Agency[];
   routes: Route[];
   stops: Stops;
@@ -23,13 +29,40 @@ export const NONE = -1;
 export const Allowed = { unknown: 0, yes: 1, no: 2 } as const;
 
 /** The bits of `Calls.rules`. */
-export const CallRule = { noPickup: 1, noDropOff: 2 } as const;
+export const CallRule = {
+  noPickup: 1,
+  noDropOff: 2,
+  phoneToBoard: 4,
+  phoneToAlight: 8,
+  /** A request stop: the driver must be signalled, or told. */
+  askToBoard: 16,
+  askToAlight: 32,
+  /** The feed's time is not a timing point's, or the feed gave none. */
+  approximate: 64,
+} as const;
+
+/** What one feed offers, and for how long. It counts trips that another feed has too, and on-demand ones. */
+export interface FeedSummary {
+  /** By name, the busiest first. */
+  operators: string[];
+  modes: ('bus' | 'rail' | 'drt')[];
+  /** Outside these days, its services are missing. */
+  firstDay: number;
+  lastDay: number;
+  tripsByService: Map<number, number>;
+  /** From `attributions.txt`. */
+  credits: string[];
+}
 
 export interface Agency {
   /** `feedId:agencyId`. */
   operatorId: string;
   name: string;
   phone: string | null;
+  /** Always http or https. */
+  url: string | null;
+  /** The National Operator Code, by which NeTEx and SIRI name it. */
+  nationalCode: string | null;
 }
 
 export interface Route {
@@ -39,11 +72,13 @@ export interface Route {
   /** What is on the front of the vehicle: the short name, or else the long one. */
   name: string;
   mode: 'bus' | 'rail';
-  vehicle: 'tram' | 'coach' | null;
+  vehicle: Vehicle | null;
+  /** Always http or https. */
+  url: string | null;
 }
 
 export function isTrain({ mode, vehicle }: Route): boolean {
-  return mode === 'rail' && vehicle !== 'tram';
+  return mode === 'rail' && vehicle === null;
 }
 
 /** The stops that a vehicle calls at, and their stations. */
@@ -52,6 +87,10 @@ export interface Stops {
   feed: Uint16Array;
   id: string[];
   name: string[];
+  /** `stop_code`, which in Britain's rail feed is the station's three letters. Empty where there is none. */
+  code: string[];
+  /** Such as "14W", or empty. */
+  platform: string[];
   /** Always finite. */
   lat: Float64Array;
   lon: Float64Array;
@@ -63,7 +102,10 @@ export interface Stops {
   wheelchair: Uint8Array;
 }
 
-/** A trip that `frequencies.txt` repeats is here once for each departure, under the same id. */
+/**
+ * One trip of a feed may be several here, side by side under the same id: one for each departure that `frequencies.txt`
+ * gives it, and one for each number of hours by which its time zone differs from the schedule's in the course of a year.
+ */
 export interface Trips {
   count: number;
   id: string[];
@@ -71,12 +113,21 @@ export interface Trips {
   service: Int32Array;
   /** The departure from the first stop. It may be past 24:00. */
   startSec: Int32Array;
+  /** A run of `day` is, as its feed names it, the one at `startSec - shiftSec` on `day + daysEarlier`. */
+  shiftSec: Int32Array;
+  daysEarlier: Uint8Array;
+  /** Where the feed promises only a vehicle about this often, and not these very times. Otherwise 0. */
+  headwaySec: Int32Array;
   /** The trip's calls are `firstCall` up to `firstCall + callCount`. There are at least two. */
   firstCall: Int32Array;
   callCount: Int32Array;
   /** An index into `headsigns`, or `NONE`. */
   headsign: Int32Array;
   headsigns: string[];
+  /** Such as a train's number, or empty. */
+  shortName: string[];
+  /** The feed's `direction_id`, or `NONE`. */
+  direction: Int8Array;
   /** Trips of one block are worked by one vehicle, in turn. `NONE` where the feed does not say. */
   block: Int32Array;
   wheelchair: Uint8Array;
@@ -97,12 +148,30 @@ export interface Calls {
   departSec: Int32Array;
   /** `CallRule` bits. */
   rules: Uint8Array;
+  /** An index into `details`. */
+  detail: Int32Array;
+  details: CallDetail[];
   /** The feed's `stop_sequence`. */
   sequence: Uint32Array;
   /** From the first call: along the shape where there is one, else from stop to stop. */
   distanceM: Int32Array;
   /** The first point in `Shapes` that comes after the stop, or `NONE` where the stop is on no shape. */
   shapePoint: Int32Array;
+}
+
+/** What few calls have. */
+export interface CallDetail {
+  /** In place of the trip's. */
+  headsign: string | null;
+  /** How to book boarding here, and alighting. */
+  pickupRule: BookingRule | null;
+  dropOffRule: BookingRule | null;
+}
+
+/** What the vehicle shows as it leaves one of a trip's calls, counted from 0. */
+export function headsignAt({ trips, calls }: Schedule, trip: number, position: number): string | null {
+  const { headsign } = calls.details[calls.detail[trips.firstCall[trip] + position]];
+  return headsign ?? (trips.headsign[trip] === NONE ? null : trips.headsigns[trips.headsign[trip]]);
 }
 
 /**
@@ -120,9 +189,12 @@ export interface Services {
   lastDay: number;
 }
 
-/** A row of `transfers.txt`, with a station replaced by each of its stops. Routes and trips are `NONE` for "any". */
+/**
+ * A row of `transfers.txt`, with a station replaced by each of its stops. Routes and trips are `NONE` for "any", and a
+ * trip stands for all those with its id.
+ */
 export interface Transfer {
-  /** `timed`: the next vehicle waits. The last two name a pair of trips, and their stops may be `NONE`. */
+  /** `timed`: the next vehicle waits. The last two name a pair of trips, and their stops may be stations or `NONE`. */
   kind: 'recommended' | 'timed' | 'minimum_time' | 'forbidden' | 'stay_aboard' | 'must_alight';
   fromStop: number;
   toStop: number;

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 
 import { dateOfDay, dayOfDate } from '../../model/schedule';
-import type { FeedError } from '../feed-error';
+import type { RowError } from '../feed-error';
 import { CellCache } from './cell-cache';
 import type { CsvRows } from './csv-rows';
 
@@ -10,7 +10,7 @@ const COLON = 58;
 const MAX_INTEGER = 2 ** 31 - 1;
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
-/** One column of a table, read at the current row. A cell of the wrong form throws a `FeedError`. */
+/** One column of a table, read at the current row. A cell of the wrong form throws a `RowError`. */
 export class Column {
   private readonly starts: Int32Array;
   private readonly ends: Int32Array;
@@ -35,7 +35,7 @@ export class Column {
     const { rows, index } = this;
     const text = rows.bytes.toString('utf8', rows.starts[index], rows.ends[index]);
     if (text.includes('\uFFFD') && !isUtf8(rows.bytes.subarray(rows.starts[index], rows.ends[index]))) {
-      throw rows.error(`${this.name} "${text}" is not UTF-8 text: save the file as CSV in UTF-8`);
+      throw rows.refusal(`${this.name} "${text}" is not UTF-8 text: save the file as CSV in UTF-8`);
     }
     return (rows.quoted[index] ? text.replaceAll('""', '"') : text).trim();
   }
@@ -115,7 +115,7 @@ export class Column {
   }
 
   /** The error for a cell that is not what it should be, such as "a number". */
-  invalid(expected: string): FeedError {
+  invalid(expected: string): RowError {
     const text = this.text();
     const shown = text.length > 80 ? `${text.slice(0, 80)}…` : text;
     return this.rows.error(text === '' ? `${this.name} is blank` : `${this.name} "${shown}" is not ${expected}`);

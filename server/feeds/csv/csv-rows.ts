@@ -1,4 +1,4 @@
-import { FeedError } from '../feed-error';
+import { FeedError, RowError } from '../feed-error';
 
 const MAX_ROW_BYTES = 256 * 1024;
 const MAX_CELLS = 500;
@@ -10,6 +10,7 @@ const SPACE = 32;
 const QUOTE = 34;
 const BYTE_ORDER_MARK = Buffer.from('\uFEFF');
 const INCOMPLETE = -1;
+const TEXT_AFTER_QUOTE = 'there is text after a closing quote: write a quote inside a cell as ""';
 
 /**
  * Splits a stream of CSV (RFC 4180) into rows whose cells are byte ranges, without the spaces and quotes around them.
@@ -53,27 +54,41 @@ export class CsvRows {
     this.ended = true;
   }
 
-  /** Moves to the next row that is not blank. False when more bytes are needed. */
+  /** Moves to the next row that is not blank. False when more bytes are needed. It can go on after a `RowError`. */
   next(): boolean {
     if (this.separator === 0 && !this.readStart()) return false;
     while (this.offset < this.length) {
       this.line = this.nextLine;
       let rowEnd = this.splitPlainRow();
       if (rowEnd === INCOMPLETE) rowEnd = this.splitRow();
-      const length = (rowEnd === INCOMPLETE ? this.length : rowEnd) - this.offset;
-      if (length > MAX_ROW_BYTES) throw this.error('the row is longer than 256 KB, or a quote in it is never closed');
-      if (rowEnd === INCOMPLETE) {
-        if (this.ended) throw this.error('a quote is never closed');
-        return false;
-      }
+      const isTooLong = (rowEnd === INCOMPLETE ? this.length : rowEnd) - this.offset > MAX_ROW_BYTES;
+      if (isTooLong || (rowEnd === INCOMPLETE && this.ended)) rowEnd = this.dropLine('a quote is never closed');
+      if (rowEnd === INCOMPLETE) return false;
       this.offset = rowEnd;
       if (this.cellCount > 0) return true;
     }
     return false;
   }
 
-  error(cause: string): FeedError {
+  error(cause: string): RowError {
+    return new RowError(this.fileName, this.line, cause);
+  }
+
+  /** For a fault that the whole file is refused for. */
+  refusal(cause: string): FeedError {
     return new FeedError(this.fileName, this.line, cause);
+  }
+
+  /** Throws for a row that can't be split, once its first line is all in. A stray quote must not swallow the next. */
+  private dropLine(cause: string): typeof INCOMPLETE {
+    const { bytes, length } = this;
+    let at = this.offset;
+    while (at < length && bytes[at] !== LF && bytes[at] !== CR) at++;
+    if (at - this.offset > MAX_ROW_BYTES) throw this.refusal('the row is longer than 256 KB');
+    if (at + 1 >= length && !this.ended) return INCOMPLETE;
+    this.offset = at + (bytes[at] === CR && bytes[at + 1] === LF ? 2 : 1);
+    this.nextLine++;
+    throw this.error(cause);
   }
 
   /** Steps over a byte-order mark, and takes the header's first comma, semicolon or tab as the separator. */
@@ -82,7 +97,7 @@ export class CsvRows {
     if (bytes.length < 1024 && !this.ended) return false;
     if (bytes.subarray(0, 3).equals(BYTE_ORDER_MARK)) this.offset = 3;
     const header = /\S[^\r\n]*/.exec(bytes.toString('latin1', this.offset, 1024))?.[0] ?? '';
-    if (header.includes('\0')) throw this.error('it is not UTF-8 text: save it as CSV in UTF-8');
+    if (header.includes('\0')) throw this.refusal('it is not UTF-8 text: save it as CSV in UTF-8');
     this.separator = (/[,;\t]/.exec(header)?.[0] ?? ',').charCodeAt(0);
     return true;
   }
@@ -134,7 +149,7 @@ export class CsvRows {
         end = at - 1;
         quoted[cell] = 1;
         for (byte = bytes[at]; byte !== separator && byte !== LF && byte !== CR; byte = bytes[at]) {
-          if (byte > SPACE) throw this.error('there is text after a closing quote: write a quote inside a cell as ""');
+          if (byte > SPACE) return this.dropLine(lines > 1 ? 'a quote is never closed' : TEXT_AFTER_QUOTE);
           if (++at === length) return INCOMPLETE;
         }
         while (start < end && bytes[start] <= SPACE) start++;
@@ -160,6 +175,6 @@ export class CsvRows {
       this.nextLine += lines;
       return at;
     }
-    throw this.error(`the row has more than ${MAX_CELLS} cells`);
+    return this.dropLine(`the row has more than ${MAX_CELLS} cells`);
   }
 }

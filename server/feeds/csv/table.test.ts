@@ -86,6 +86,29 @@ describe('splitting', () => {
     await expect(rowsOf(content)).rejects.toThrow(`table.txt, ${message}`);
   });
 
+  it('goes on after each bad line, wherever the stream is cut', async () => {
+    const lines = [
+      'a,b',
+      `1,${'x'.repeat(1024)}`,
+      '2,"open',
+      '3,c',
+      '4,"shut"early',
+      '5,"d"',
+      '6,e,f',
+      '7,"open',
+      '8,g',
+    ];
+    for (const size of [1, 7, Infinity]) {
+      const seen: string[] = [];
+      await readTable(
+        inPieces(lines.join('\r\n'), [size]),
+        (table) => () => seen.push(table.column('a').text()),
+        ({ line }) => seen.push(`bad line ${line}`),
+      );
+      expect(seen).toEqual(['1', 'bad line 3', '3', 'bad line 5', '5', 'bad line 7', 'bad line 8', '8']);
+    }
+  });
+
   it('refuses an endless row without reading on', async () => {
     let chunks = 0;
     function* open() {

@@ -1,4 +1,4 @@
-import { type FeedError, unreadable } from '../feed-error';
+import { type FeedError, RowError, unreadable } from '../feed-error';
 import { Column } from './column';
 import { CsvRows } from './csv-rows';
 import type { TableFile } from './table-file';
@@ -39,13 +39,18 @@ export class Table {
     return new Column(this.rows, name, index === -1 ? ABSENT : index);
   }
 
-  error(cause: string): FeedError {
+  error(cause: string): RowError {
     return this.rows.error(cause);
+  }
+
+  /** For a fault that the whole file is refused for, such as passing a limit. */
+  refusal(cause: string): FeedError {
+    return this.rows.refusal(cause);
   }
 }
 
-/** Picks its columns from the header, and returns the function to call at each row. */
-export type TableReader = (table: Table) => () => void;
+/** Picks its columns from the header, and returns the function to call at each row, or null to read no further. */
+export type TableReader = (table: Table) => (() => void) | null;
 
 function keyOf(name: string): string {
   return name.toLowerCase().replace(/[\s_-]/g, '');
@@ -59,32 +64,50 @@ export async function* chunksOf(file: TableFile): AsyncGenerator<Buffer> {
   }
 }
 
-/** Streams a CSV file through a reader, and returns the number of rows. An empty file has none. */
-export async function readTable(file: TableFile, reader: TableReader): Promise<number> {
+/**
+ * Streams a CSV file through a reader, and returns the number of rows that it took. An empty file has none.
+ * A fault in a row below the header goes to `onBadRow`, and without that it is thrown.
+ */
+export async function readTable(
+  file: TableFile,
+  reader: TableReader,
+  onBadRow?: (fault: RowError, rowsTaken: number) => void,
+): Promise<number> {
   const rows = new CsvRows(file.name);
-  let readRow: (() => void) | undefined;
+  let readRow: ReturnType<TableReader> | undefined;
   let width = 0;
   let count = 0;
 
-  function drain(): void {
-    if (readRow === undefined) {
-      if (!rows.next()) return;
-      width = rows.cellCount;
-      readRow = reader(new Table(file.name, rows));
-    }
+  function readRows(read: () => void): void {
     while (rows.next()) {
       if (rows.cellCount > width) {
         const cause = `the row has ${rows.cellCount} cells and the header ${width}: put quotes round a cell with a comma in it`;
         throw rows.error(cause);
       }
-      readRow();
+      read();
       count++;
+    }
+  }
+
+  function drain(): void {
+    if (readRow === undefined && rows.next()) {
+      width = rows.cellCount;
+      readRow = reader(new Table(file.name, rows));
+    }
+    while (readRow) {
+      try {
+        return readRows(readRow);
+      } catch (error) {
+        if (!onBadRow || !(error instanceof RowError)) throw error;
+        onBadRow(error, count);
+      }
     }
   }
 
   for await (const chunk of chunksOf(file)) {
     rows.push(chunk);
     drain();
+    if (readRow === null) return 0;
   }
   rows.end();
   drain();

@@ -1,11 +1,9 @@
 import { distanceM, type LatLon } from '@/lib/domain/geo';
 import type { Place } from '@/lib/domain/places/place';
 
-import { readTable } from '../csv/table';
 import type { TableFile } from '../csv/table-file';
-import { FeedError } from '../feed-error';
 import { note, tally } from '../import-report';
-import { positionReader, type Reading } from './columns';
+import { positionReader, type Reading, readPlaces } from './columns';
 
 const STATION_TYPES = ['RLY', 'RSE', 'RPL'];
 const TAXI_RANK_TYPES = ['TXR', 'STR'];
@@ -23,10 +21,11 @@ function centralOf(stops: readonly LatLon[]): LatLon {
 }
 
 /** NaPTAN's stops, and the streets, villages and suburbs that they are said to be in. */
-export async function readNaptan(file: TableFile, { report, covers }: Reading): Promise<Place[]> {
+export async function readNaptan(file: TableFile, reading: Reading): Promise<Place[]> {
+  const { report, covers } = reading;
   const [stops, streets]: Place[][] = [[], []];
   const localities = new Map<string, { name: string; parent: string; stops: LatLon[] }>();
-  await readTable(file, (table) => {
+  await readPlaces(file, reading, { each: 'a name', keptCount: () => stops.length }, (table) => {
     const name = table.column('CommonName');
     const position = positionReader(table);
     const [atcoCode, street, locality, parent, type, status] = [
@@ -56,8 +55,6 @@ export async function readNaptan(file: TableFile, { report, covers }: Reading): 
       known.stops.push(at);
     };
   });
-  if (stops.length === 0)
-    throw new FeedError(file.name, null, "no row has a name with a latitude and longitude in the network's coverage");
   tally(report.read, file.name, 'stops', stops.length);
 
   const settlements = [...localities.values()].map(({ name, parent, stops }): Place => ({

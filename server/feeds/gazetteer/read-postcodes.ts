@@ -1,8 +1,6 @@
-import { readTable } from '../csv/table';
 import type { TableFile } from '../csv/table-file';
-import { FeedError } from '../feed-error';
 import { note, tally } from '../import-report';
-import { columnNamed, positionReader, type Reading } from './columns';
+import { columnNamed, positionReader, type Reading, readPlaces } from './columns';
 import { isWhole, numbersOf, readingsOf } from './postcode';
 
 /** In order of number, at 16 bytes each, so that all of Britain's fit in 30 MB. */
@@ -18,10 +16,11 @@ export const NO_POSTCODES: Postcodes = {
   lon: new Float32Array(),
 };
 
-/** Reads the ONS Postcode Directory, or any CSV with a postcode, a latitude and a longitude. */
-export async function readPostcodes(file: TableFile, { report, covers }: Reading): Promise<Postcodes> {
+/** Reads the ONS Postcode Directory, or any CSV with a postcode and its position. */
+export async function readPostcodes(file: TableFile, reading: Reading): Promise<Postcodes> {
+  const { report, covers } = reading;
   const [numbers, lats, lons]: number[][] = [[], [], []];
-  await readTable(file, (table) => {
+  await readPlaces(file, reading, { each: 'a postcode', keptCount: () => numbers.length }, (table) => {
     const code = columnNamed(table, 'postcode', 'pcds', 'pcd', 'pcd7', 'pcd8');
     const terminated = table.optionalColumn('doterm');
     const position = positionReader(table);
@@ -37,13 +36,6 @@ export async function readPostcodes(file: TableFile, { report, covers }: Reading
       lons.push(at.lon);
     };
   });
-  if (numbers.length === 0) {
-    throw new FeedError(
-      file.name,
-      null,
-      "no row has a postcode with a latitude and longitude in the network's coverage",
-    );
-  }
 
   const order = Array.from(numbers.keys())
     .sort((a, b) => numbers[a] - numbers[b])

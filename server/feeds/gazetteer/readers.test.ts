@@ -58,8 +58,15 @@ describe('reading postcodes', () => {
     expect((await postcodesIn(csvAt(join(scratchFolder({ 'p.csv': text }), 'p.csv')))).rows).toEqual(BOTH);
   });
 
+  it('loses only the row with a latitude of n/a', async () => {
+    const { rows, report } = await postcodesIn(`${DIRECTORY}\nTD1 1AA,,TD1 1AA,,,,n/a,-2.8`);
+    expect(rows).toEqual(BOTH);
+    expect(report).toContain('Skipped 1 rows with a fault in p.csv (line 7: lat "n/a" is not a number such as 12.5)');
+  });
+
   it.each([
-    ['postcode,easting,northing\nEH1 1BB,325000,673000', 'p.csv, line 1: there is no latitude column'],
+    ['postcode,x,y\nEH1 1BB,325000,673000', 'p.csv, line 1: there is no latitude column'],
+    ['postcode,lat,lon\nEH1 1BB,55.95,3.19\nKY16 9AA,56.34,2.79', 'line 2: longitude 3.19 has lost its minus sign'],
     [
       'postcode,lat,lon\nEH1 1BB,-3.19,55.95',
       'p.csv, line 2: latitude -3.19 and longitude 55.95 are the wrong way round',
@@ -73,6 +80,20 @@ describe('reading postcodes', () => {
 });
 
 describe('reading NaPTAN', () => {
+  it('places a stop by its grid reference where it has no usable latitude', async () => {
+    // The Ordnance Survey's worked example, Caister water tower, is at 52.65798 N, 1.71605 E.
+    const text = `CommonName,GridType,Easting,Northing,Longitude,Latitude
+      Blank,UKOS,651410,313177,,
+      Unreadable,,651410,313177,n/a,n/a
+      Lost,,0,0,n/a,n/a
+      Irish,ITM,651410,813177,,`;
+    const places = await readNaptan(fileOf('Stops.csv', text), { report: emptyReport(), covers: () => true });
+    expect(places.map(({ name, lat, lon }) => `${name} ${lat.toFixed(4)} ${lon.toFixed(4)}`)).toEqual([
+      'Blank 52.6580 1.7161',
+      'Unreadable 52.6580 1.7161',
+    ]);
+  });
+
   it('gives stops in use, with their streets and localities', async () => {
     const text = `ATCOCode,CommonName,Street,LocalityName,ParentLocalityName,Longitude,Latitude,StopType,Status
       6901,Kirk,Main Street,Yarrow,,-3.02,55.54,BCT,active

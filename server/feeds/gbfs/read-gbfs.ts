@@ -109,7 +109,7 @@ function docksAt(station: Station, status: Status, vehicles: Vehicles): number |
     );
     return fitting.reduce((sum, docks) => sum + docks.count, 0);
   }
-  return status.num_docks_available ?? (station.is_virtual_station ? null : 0);
+  return status.num_docks_available ?? null;
 }
 
 function stockAt(status: Status, vehicles: Vehicles): HireStock[] {

@@ -76,7 +76,7 @@ function fitsRun(
   subject: Subject,
   { trip, day }: RunName,
 ): boolean {
-  if (subject.days && !subject.days.includes(day)) return false;
+  if (subject.days && !subject.days.includes(day + trips.daysEarlier[trip])) return false;
   if (subject.trips) return subject.trips.has(trip);
   const route = routes[trips.route[trip]];
   const { operatorId } = agencies[route.agency];

@@ -44,7 +44,7 @@ export class TripFinder {
     const alike = named.tripId ? this.withId(named.tripId) : (this.byRouteId.get(named.routeId ?? '') ?? []);
     const own = alike.filter((trip) => routes[trips.route[trip]].feed === feed);
     if (named.tripId && (own.length === 1 || startSec === null)) return own;
-    return own.filter((trip) => trips.startSec[trip] === startSec);
+    return own.filter((trip) => trips.startSec[trip] - trips.shiftSec[trip] === startSec);
   }
 
   /** The trip that stands for this one on a day, or `NONE` if neither it nor another feed's copy runs. */
@@ -65,7 +65,8 @@ export class TripFinder {
   find(feed: number, named: TripMessage, now: number): RunName | null {
     const described = this.described(feed, named);
     const [nearest, next] = this.daysMeant(named, now)
-      .flatMap((day) => described.map((trip) => ({ trip: this.runningOn(trip, day), day })))
+      .flatMap((day) => described.map((trip) => ({ trip, day: day - this.schedule.trips.daysEarlier[trip] })))
+      .map(({ trip, day }) => ({ trip: this.runningOn(trip, day), day }))
       .filter(({ trip }) => trip !== NONE)
       .sort((a, b) => this.secondsFrom(a, now) - this.secondsFrom(b, now));
     const isAmbiguous = next !== undefined && next.day === nearest.day;

@@ -1,6 +1,8 @@
+import { badRowsIn, causesIn } from '../csv/bad-rows';
 import { FeedError } from '../feed-error';
-import { tally } from '../import-report';
-import type { Feed, FeedAgency, Reading } from './feed';
+import { note, tally } from '../import-report';
+import type { FeedAgency, Reading } from './feed';
+import { optionalCell, readRequiredRows, webAddress } from './tables';
 
 /** Zones go by several names, such as GB and Europe/London. Null for a name that is no zone's. */
 function canonicalZone(name: string): string | null {
@@ -11,33 +13,43 @@ function canonicalZone(name: string): string | null {
   }
 }
 
-export async function readAgencies({ feedId, archive, report }: Reading): Promise<Map<string, FeedAgency>> {
+export async function readAgencies(reading: Reading): Promise<Map<string, FeedAgency>> {
+  const { feedId, archive, report } = reading;
+  const file = archive.nameOf('agency.txt');
   const agencies = new Map<string, FeedAgency>();
-  await archive.readRequired('agency.txt', (table) => {
+  const zoneless = new Map<FeedAgency, FeedError>();
+  await readRequiredRows(reading, 'agency.txt', (table) => {
     const idColumn = table.optionalColumn('agency_id');
     const name = table.column('agency_name');
     const zone = table.column('agency_timezone');
     const phone = table.optionalColumn('agency_phone');
-    const zoneOfRow = zone.cached(() => canonicalZone(zone.required()));
+    const nationalCode = table.optionalColumn('agency_noc');
+    const url = optionalCell<string | null>(reading, table, 'agency_url', webAddress, null);
+    const zoneOfRow = zone.cached(() => canonicalZone(zone.text()));
     return () => {
       // A feed's only agency needs no id.
       const id = agencies.size === 0 ? idColumn.text() : idColumn.newId(agencies);
-      const timeZone = zoneOfRow();
-      if (timeZone === null) throw zone.invalid('a time zone such as Europe/London');
-      const [first] = agencies.values();
-      if (first && first.timeZone !== timeZone) throw zone.invalid(`the first agency's, ${first.timeZone}`);
-      const operatorId = `${feedId}:${id}`;
-      agencies.set(id, { id, operatorId, name: name.required(), phone: phone.text() || null, timeZone });
+      const agency: FeedAgency = {
+        id,
+        operatorId: `${feedId}:${id}`,
+        name: name.text() || id || feedId,
+        phone: phone.text() || null,
+        url: url(),
+        nationalCode: nationalCode.text() || null,
+        timeZone: zoneOfRow() ?? '',
+      };
+      if (agency.timeZone === '') zoneless.set(agency, zone.invalid('a time zone such as Europe/London'));
+      agencies.set(id, agency);
     };
   });
-  tally(report.read, archive.nameOf('agency.txt'), 'operators', agencies.size);
-  return agencies;
-}
+  if (agencies.size === 0) throw new FeedError(file, null, `no row can be used: ${causesIn(badRowsIn(report, file))}`);
 
-export function sharedTimeZone(feeds: readonly Feed[]): string {
-  const zones = feeds.map((feed) => [...feed.agencies.values()][0].timeZone);
-  const odd = zones.findIndex((zone) => zone !== zones[0]);
-  if (odd === -1) return zones[0];
-  const cause = `its time zone is ${zones[odd]}, but ${feeds[0].id}'s is ${zones[0]}, and a network has only one`;
-  throw new FeedError(`${feeds[odd].id}/agency.txt`, null, cause);
+  const zoned = [...agencies.values()].find((agency) => !zoneless.has(agency));
+  for (const [agency, fault] of zoneless) {
+    if (!zoned) throw fault;
+    agency.timeZone = zoned.timeZone;
+    note(report.mended, file, "operators with no usable time zone, by taking another's", agency.name);
+  }
+  tally(report.read, file, 'operators', agencies.size);
+  return agencies;
 }

@@ -4,10 +4,12 @@ import type { Schedule, Transfer } from '../../model/schedule';
 import { FeedError } from '../feed-error';
 import { emptyReport, type ImportReport } from '../import-report';
 import { type ArchiveSource, withArchive } from '../zip/archive';
-import { sharedTimeZone } from './agencies';
+import { commonTimeZone, CommonClock } from './days/common-clock';
+import { summaryOf } from './days/summary';
 import { FaresBuilder } from './fares/builder';
 import { type FaresSource, hasFareFiles, readFares } from './fares/read-fares';
 import type { Feed, GtfsOptions, Reading } from './feed';
+import { callDetailOf, readBookingRules } from './flex/booking-rules';
 import { onDemandTables } from './flex/on-demand';
 import { readFlex } from './flex/read-flex';
 import { mergeFeeds } from './merge/merge-feeds';
@@ -30,7 +32,7 @@ export interface Gtfs {
   report: ImportReport;
 }
 
-/** Reads one or more feeds into one schedule. A broken feed throws a `FeedError`. */
+/** Reads one or more feeds into one schedule. One that is unreadable, or would mislead, throws a `FeedError`. */
 export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOptions = {}): Promise<Gtfs> {
   const repeated = sources.find((source, index) => sources.findIndex(({ id }) => id === source.id) < index);
   if (repeated) throw new FeedError(repeated.id, null, 'two timetables have this id');
@@ -45,9 +47,12 @@ export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOpti
     const isPriced = (reading: Reading): boolean => source.fares !== undefined || hasFareFiles(reading.archive);
     feeds.push(await open(source, (reading) => readFeed(reading, isPriced(reading))));
   }
-  const serviceDays = new ServiceDays(feeds.flatMap((feed) => [...feed.services.values()]));
   const zoned = feeds.filter((_, index) => !sources[index].takesNetworkTimeZone);
-  const merged = mergeFeeds(feeds, sharedTimeZone(zoned.length > 0 ? zoned : feeds), serviceDays);
+  const clock = new CommonClock(commonTimeZone(zoned.length > 0 ? zoned : feeds), report);
+  for (const feed of zoned) clock.adopt(feed);
+  const serviceDays = new ServiceDays([...feeds.flatMap((feed) => [...feed.services.values()]), ...clock.services]);
+  const summaries = feeds.map((feed) => summaryOf(feed, serviceDays));
+  const merged = mergeFeeds(feeds, clock.timeZone, serviceDays);
   foldSameTrips(merged, feeds, serviceDays, report);
 
   // These tables point at stops, routes and trips, so they wait until those have their places.
@@ -58,9 +63,13 @@ export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOpti
     await open(sources[index], async (reading) => {
       transfers.push(await readTransfers(reading, feed));
       await readFares(reading, feed, sources[index].fares, { builder, serviceDays });
-      if (feed.onDemandTrips.size > 0) flex.push(await readFlex(reading, onDemandTables(feed, serviceDays)));
+      const tables = onDemandTables(feed, serviceDays);
+      const rules = await readBookingRules(reading, tables);
+      for (const detail of feed.callDetails) merged.calls.details.push(callDetailOf(detail, rules));
+      if (feed.onDemandTrips.size > 0) flex.push(await readFlex(reading, tables, rules));
     });
   }
   const services = serviceDays.build(merged.trips.service);
-  return { schedule: { ...merged, services, transfers: transfers.flat() }, fares: builder.fares, flex, report };
+  const schedule = { ...merged, feeds: summaries, services, transfers: transfers.flat() };
+  return { schedule, fares: builder.fares, flex, report };
 }

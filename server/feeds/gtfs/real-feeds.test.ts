@@ -129,6 +129,7 @@ describe.skipIf(withoutRealData)('real feeds', () => {
 
   it("Ember's rules for routes that it lacks are reported, and price nothing", async () => {
     const ember = await feed('ember');
+    expect(ember.schedule.routes.map(({ name }) => name)).toEqual(['E1']);
     expect(ember.report.skipped).toMatchObject([{ file: 'ember/fare_rules.txt', count: 352, examples: ['E3', 'E10'] }]);
     expect(fareOf(ember, /^Dundee Greenmarket/, /^Edinburgh Zoo/)).toBe(830);
   });

@@ -56,20 +56,36 @@ export class ServiceDays {
     });
   }
 
-  /** `tripServices` sets the first and last days. With no trips, the last is before the first. */
+  /** `tripServices` sets the first and last days. */
   build(tripServices: Iterable<number>): Services {
     const { spanStartDay, patterns } = this;
     const count = patterns.length;
     const weekdays = new Uint8Array(spanStartDay.length * count);
     patterns.forEach((pattern, service) => pattern.forEach((bits, span) => (weekdays[span * count + service] = bits)));
 
-    const running = new Uint8Array(spanStartDay.length);
-    for (const service of new Set(tripServices)) patterns[service].forEach((bits, span) => (running[span] |= bits));
+    return { count, spanStartDay, weekdays, ...this.rangeOf(new Set(tripServices)) };
+  }
+
+  /** The first and last days on which any of some services runs. If none does, the last is before the first. */
+  rangeOf(services: Iterable<number>): Pick<Services, 'firstDay' | 'lastDay'> {
+    const running = new Uint8Array(this.spanStartDay.length);
+    for (const service of services) this.patterns[service].forEach((bits, span) => (running[span] |= bits));
     const runningDays = (span: number, end: 'first' | 'last'): number[] =>
       this.weekOf(span, end).filter((day) => running[span] & weekdayBit(day));
     const firstDay = runningDays(running.findIndex(Boolean), 'first').at(0) ?? 0;
     const lastDay = runningDays(running.findLastIndex(Boolean), 'last').at(-1) ?? -1;
-    return { count, spanStartDay, weekdays, firstDay, lastDay };
+    return { firstDay, lastDay };
+  }
+
+  /** The most trips on any one day, given how many each service has. */
+  busiestDay(tripsByService: ReadonlyMap<number, number>): number {
+    const trips = new Int32Array(this.spanStartDay.length * 7);
+    for (const [service, count] of tripsByService) {
+      this.patterns[service].forEach((bits, span) => {
+        for (let at = span * 7; bits !== 0; bits >>= 1, at++) trips[at] += (bits & 1) * count;
+      });
+    }
+    return trips.reduce((most, count) => Math.max(most, count), 0);
   }
 
   private intern(key: FeedService | string, fill: (pattern: Uint8Array) => void): number {

@@ -1,7 +1,10 @@
 import { between, distanceM, type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
 
+import { BRITISH_TIME_ZONE, inBritishIsles, inNorthSea } from '../british-isles';
+import { refuseIfMisleading } from '../csv/bad-rows';
+import { FeedError } from '../feed-error';
 import { note } from '../import-report';
-import { Call, type FeedStop, type Reading, type Run, stopsOf } from './feed';
+import { Call, type FeedStop, type GtfsOptions, type Reading, type Run, stopsOf } from './feed';
 
 /** What a missing position turns into: zero degrees, and zero on the British National Grid. */
 const PLACEHOLDERS: LatLon[] = [
@@ -37,8 +40,34 @@ function moveTo(stop: FeedStop, { lat, lon }: LatLon): void {
   stop.lon = lon;
 }
 
+/** A few stops are put back among the rest. Where none is left to say which side is right, the feed is refused. */
+function mendMinusSigns(
+  stops: readonly FeedStop[],
+  belongs: GtfsOptions['covers'],
+  { archive, report }: Reading,
+): void {
+  const file = archive.nameOf('stops.txt');
+  const placed = stops.filter(({ lat, lon }) => isRealPosition(lat, lon));
+  if (placed.some(({ lon }) => lon < 0)) {
+    for (const stop of placed.filter(({ lat, lon }) => inNorthSea(lat, lon))) {
+      stop.lon = -stop.lon;
+      note(report.mended, file, 'stops whose longitude had lost its minus sign', nameOf(stop));
+    }
+    return;
+  }
+  const strays = placed.filter(({ lat, lon }) => inNorthSea(lat, lon) || (belongs?.(lat, -lon) && !belongs(lat, lon)));
+  if (strays.length <= placed.length / 2) return;
+  const example = `${nameOf(strays[0])} has stop_lon ${strays[0].lon}`;
+  throw new FeedError(
+    file,
+    null,
+    `its longitudes have lost their minus sign (${example}): west of Greenwich is negative`,
+  );
+}
+
 /** Mends what can be told from `stops.txt` alone. */
-export function mendPositions(stops: readonly FeedStop[], { archive, options, report }: Reading): void {
+export function mendPositions(stops: readonly FeedStop[], timeZone: string, reading: Reading): void {
+  const { archive, options, report } = reading;
   const file = archive.nameOf('stops.txt');
   const { covers } = options;
   const swapWhere = (isSwapped: (stop: LatLon, swapped: LatLon) => boolean): void => {
@@ -49,8 +78,10 @@ export function mendPositions(stops: readonly FeedStop[], { archive, options, re
       note(report.mended, file, 'stops with latitude and longitude swapped', nameOf(stop));
     }
   };
-  // The coverage area comes first, as it can tell even when most of the feed is swapped.
-  if (covers) swapWhere((stop, swapped) => covers(swapped.lat, swapped.lon) && !covers(stop.lat, stop.lon));
+  // Where the feed belongs comes first, as that can tell even when most of it is swapped.
+  const belongs = covers ?? (timeZone === BRITISH_TIME_ZONE ? inBritishIsles : undefined);
+  if (belongs) swapWhere((stop, swapped) => belongs(swapped.lat, swapped.lon) && !belongs(stop.lat, stop.lon));
+  mendMinusSigns(stops, belongs, reading);
   const centre = centreOf(stops);
   swapWhere((stop, swapped) => {
     const awayM = distanceM(stop, centre);
@@ -73,6 +104,9 @@ export function mendPositions(stops: readonly FeedStop[], { archive, options, re
       moveTo(stop, centre);
     }
   }
+  const unplaced = { lost: lost.filter(({ located }) => !located).length, total: stops.length };
+  const faults = report.mended.filter((finding) => finding.file === file);
+  refuseIfMisleading(file, "stops' positions", unplaced, faults);
 }
 
 /** Finds the stops that their trips could not reach in time, and puts every misplaced stop between its neighbours. */

@@ -27,7 +27,7 @@ export class Archive {
 
   constructor(
     readonly label: string,
-    listing: Member[],
+    private readonly listing: Member[],
     private readonly onProgress?: (progress: ReadProgress) => void,
   ) {
     this.members = membersOfFeed(label, listing);
@@ -35,6 +35,11 @@ export class Archive {
 
   has(name: string): boolean {
     return this.members.has(name);
+  }
+
+  /** Of every file, in whichever folder. */
+  get paths(): string[] {
+    return this.listing.map(({ path }) => path);
   }
 
   /** As errors and the import report name it. */
@@ -69,13 +74,6 @@ export class Archive {
   async read(name: string, reader: TableReader): Promise<number> {
     return this.has(name) ? readTable(this.file(name), reader) : 0;
   }
-
-  /** Reads a table that must be there and have rows. */
-  async readRequired(name: string, reader: TableReader): Promise<number> {
-    const count = await readTable(this.file(name), reader);
-    if (count === 0) throw new FeedError(this.nameOf(name), null, 'it has no rows');
-    return count;
-  }
 }
 
 /** People zip the folder as often as its files, so the feed is the shallowest folder with tables in it. */
@@ -98,7 +96,7 @@ async function list(source: ArchiveSource, label: string): Promise<ZipListing> {
     return { files, async close() {} };
   }
   if (!(await stat(source.path)).isDirectory()) return listZip(source.path, label);
-  const names = (await readdir(source.path)).filter((name) => /\.(txt|geojson)$/i.test(name));
+  const names = (await readdir(source.path)).filter((name) => !name.startsWith('.'));
   const files = names.map(async (name) => {
     const path = join(source.path, name);
     return { path: name, size: (await stat(path)).size, open: fileAt(path).open };

@@ -7,7 +7,8 @@ import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { CHUNK_BYTES, type TableFile } from '../csv/table-file';
 import { FeedError } from '../feed-error';
 
-const MAX_ENTRIES = 2000;
+/** A country's TransXChange or NeTEx has a file for each route. */
+const MAX_ENTRIES = 50_000;
 /** Timetables shrink about tenfold, and a zip bomb about a thousandfold. */
 const MAX_COMPRESSION = 200;
 const HARMLESS_BYTES = 4 * 1024 * 1024;

@@ -1,3 +1,4 @@
+import { CallRule } from '../../../model/schedule';
 import { DAY_SEC } from '../../../model/service-day';
 import { Call } from '../feed';
 
@@ -80,6 +81,7 @@ function spreadBlanks(calls: Int32Array): void {
       const time = fromSec + Math.floor((takesSec * (at - before)) / (after - before));
       calls[at + Call.arriveSec] = time;
       calls[at + Call.departSec] = time;
+      calls[at + Call.rules] |= CallRule.approximate;
     }
     before = after;
   }

@@ -4,9 +4,8 @@ import { FeedError } from '../../feed-error';
 const MAX_ROWS = 40_000_000;
 const ROWS_PER_BLOCK = 1 << 14;
 const SEQUENCE = 0;
-const LINE = 1;
-const PREVIOUS = 2;
-const FIRST_VALUE = 3;
+const PREVIOUS = 1;
+const FIRST_VALUE = 2;
 
 /**
  * Holds the rows of `stop_times.txt` or `shapes.txt`, which may come in any order, until each trip's or shape's can
@@ -27,15 +26,14 @@ export class SequencedRows {
     this.rowSize = FIRST_VALUE + valueCount;
   }
 
-  add(group: number, sequence: number, line: number, values: Int32Array): void {
+  add(group: number, sequence: number, values: Int32Array): void {
     const at = (this.count % ROWS_PER_BLOCK) * this.rowSize;
     if (at === 0) {
-      if (this.count >= MAX_ROWS) throw new FeedError(this.file, line, `there are more than ${MAX_ROWS} rows`);
+      if (this.count >= MAX_ROWS) throw new FeedError(this.file, null, `there are more than ${MAX_ROWS} rows`);
       this.blocks.push(new Int32Array(ROWS_PER_BLOCK * this.rowSize));
     }
     const block = this.blocks[this.blocks.length - 1];
     block[at + SEQUENCE] = sequence;
-    block[at + LINE] = line;
     block[at + PREVIOUS] = this.lastRows[group];
     for (let value = 0; value < values.length; value++) block[at + FIRST_VALUE + value] = values[value];
     this.lastRows[group] = this.count++;
@@ -43,9 +41,9 @@ export class SequencedRows {
 
   /**
    * The values of a group's rows, end to end and in sequence. A row that repeats the one before is left out. Where two
-   * that differ have one number, `onClash` is given their lines, and if it returns they stay in the file's order.
+   * that differ have one number they clash, and stay in the file's order.
    */
-  valuesOf(group: number, onClash?: (sequence: number, firstLine: number, line: number) => void): Int32Array {
+  inSequence(group: number): { values: Int32Array; clashes: boolean } {
     const rows: number[] = [];
     for (let row = this.lastRows[group]; row !== NONE; row = this.read(row, PREVIOUS)) rows.push(row);
     rows.reverse().sort((a, b) => this.read(a, SEQUENCE) - this.read(b, SEQUENCE));
@@ -53,16 +51,17 @@ export class SequencedRows {
     const { valueCount } = this;
     const values = new Int32Array(rows.length * valueCount);
     let end = 0;
+    let clashes = false;
     rows.forEach((row, at) => {
       for (let value = 0; value < valueCount; value++) values[end + value] = this.read(row, FIRST_VALUE + value);
       const sequence = this.read(row, SEQUENCE);
       if (at > 0 && sequence === this.read(rows[at - 1], SEQUENCE)) {
         if (values.subarray(end - valueCount, end).every((before, value) => before === values[end + value])) return;
-        onClash?.(sequence, this.read(rows[at - 1], LINE), this.read(row, LINE));
+        clashes = true;
       }
       end += valueCount;
     });
-    return values.subarray(0, end);
+    return { values: values.subarray(0, end), clashes };
   }
 
   private read(row: number, field: number): number {

@@ -1,10 +1,12 @@
 import { note, tally } from '../../import-report';
 import type { Reading, Run, Shape } from '../feed';
 import { isRealPosition } from '../stop-positions';
+import { readExtraRows } from '../tables';
 import { SequencedRows } from './sequenced-rows';
 
 /** Reads the shapes that the runs follow, and no others. */
-export async function readShapes({ archive, report }: Reading, runs: readonly Run[]): Promise<Map<string, Shape>> {
+export async function readShapes(reading: Reading, runs: readonly Run[]): Promise<Map<string, Shape>> {
+  const { archive, report } = reading;
   const file = archive.nameOf('shapes.txt');
   const ids = [...new Set(runs.map((run) => run.shapeId))].filter((id) => id !== '');
   const shapes = new Map<string, Shape>();
@@ -13,7 +15,7 @@ export async function readShapes({ archive, report }: Reading, runs: readonly Ru
   const groups = new Map(ids.map((id, group) => [id, group]));
   const point = new Int32Array(2);
   const rows = new SequencedRows(file, ids.length, point.length);
-  await archive.read('shapes.txt', (table) => {
+  await readExtraRows(reading, 'shapes.txt', (table) => {
     const id = table.column('shape_id');
     const latColumn = table.column('shape_pt_lat');
     const lonColumn = table.column('shape_pt_lon');
@@ -27,12 +29,12 @@ export async function readShapes({ archive, report }: Reading, runs: readonly Ru
       if (!isRealPosition(lat, lon)) return note(report.skipped, file, 'points with no usable position', id.text());
       point[0] = Math.round(lat * 1e6);
       point[1] = Math.round(lon * 1e6);
-      rows.add(group, sequence.integer(), table.line, point);
+      rows.add(group, sequence.integer(), point);
     };
   });
 
   ids.forEach((id, group) => {
-    const shape = rows.valuesOf(group);
+    const { values: shape } = rows.inSequence(group);
     if (shape.length > point.length) shapes.set(id, shape);
     else note(report.mended, file, 'missing shapes, by drawing from stop to stop', id);
   });

@@ -1,35 +1,36 @@
 import { CallRule } from '../../../model/schedule';
-import type { Table } from '../../csv/table';
-import { FeedError } from '../../feed-error';
-import { tally } from '../../import-report';
-import { Call, type Feed, type FeedStop, type FeedTrip, NOT_AVAILABLE, type Reading } from '../feed';
-import { BLANK, settleTimes } from './call-times';
+import { badRowsIn, refuseIfMisleading } from '../../csv/bad-rows';
+import { emptyReport, note, tally } from '../../import-report';
+import { Call, departureAt, type Feed, type FeedStop, type FeedTrip, type Reading, type Run, Unwanted } from '../feed';
+import { readRequiredRows } from '../tables';
+import { CallReader } from './call-columns';
+import { settleTimes } from './call-times';
 import { RunPool } from './run-pool';
 import { SequencedRows } from './sequenced-rows';
 
+export const NO_CALLS = 'trips with no calls';
+
 const FILE = 'stop_times.txt';
-const ON_DEMAND_COLUMNS = ['location_id', 'location_group_id', 'start_pickup_drop_off_window'];
 const MAX_CALLS_PER_TRIP = 2000;
 
 const Seen = { never: 0, inOrder: 1, scattered: 2 } as const;
 
-interface StopTimeColumns {
-  trip(): FeedTrip;
-  isOnDemand(): boolean;
-  /** Writes the row's `Call` fields, and returns its stop. */
-  readCall(into: Int32Array, at: number): FeedStop;
-}
+type StopTimes = Pick<Feed, 'runs' | 'callDetails' | 'onDemandTrips'> & {
+  /** Those that have calls, but no usable row in `trips.txt`. */
+  unlistedTripCount: number;
+};
 
 /**
  * Gives each trip its run and departure, or a reason to skip it. Nearly every feed lists a trip's calls together and
  * in order, so each trip is finished as its rows go by and none are held. A second pass gathers any that were not.
+ * A bad row costs one call, and the trip still serves its other stops.
  */
 export async function readStopTimes(
   reading: Reading,
   trips: ReadonlyMap<string, FeedTrip>,
   stops: ReadonlyMap<string, FeedStop>,
-): Promise<Pick<Feed, 'runs' | 'onDemandTrips'>> {
-  const reader = new StopTimesReader(reading, trips, stops);
+): Promise<StopTimes> {
+  const reader = new StopTimesReader(reading, trips, new CallReader(trips, stops));
   await reader.readInOrder();
   await reader.readScattered();
   return reader.finish();
@@ -48,25 +49,25 @@ class StopTimesReader {
   constructor(
     private readonly reading: Reading,
     private readonly trips: ReadonlyMap<string, FeedTrip>,
-    private readonly stops: ReadonlyMap<string, FeedStop>,
+    private readonly rows: CallReader,
   ) {
     this.seen = new Uint8Array(trips.size);
     this.touchesCoverage = new Uint8Array(trips.size);
   }
 
   async readInOrder(): Promise<void> {
-    const { archive, report } = this.reading;
-    const { calls, seen, touchesCoverage } = this;
+    const { reading, calls, seen, touchesCoverage } = this;
     let inHand: FeedTrip | null = null;
     let count = 0;
     const finishInHand = (): void => {
       if (inHand && seen[inHand.ordinal] === Seen.inOrder) this.setRun(inHand, count);
     };
 
-    const rowCount = await archive.readRequired(FILE, (table) => {
-      const columns = stopTimeColumns(table, this.trips, this.stops);
+    const rows = await readRequiredRows(reading, FILE, (table) => {
+      const columns = this.rows.columnsOf(table, reading);
       return () => {
         const trip = columns.trip();
+        if (trip === undefined) return;
         if (columns.isOnDemand()) return void this.onDemandTrips.add(trip);
         if (trip !== inHand) {
           finishInHand();
@@ -74,8 +75,9 @@ class StopTimesReader {
           inHand = trip;
           count = 0;
         }
-        const at = Math.min(count++, MAX_CALLS_PER_TRIP) * Call.size;
+        const at = Math.min(count, MAX_CALLS_PER_TRIP) * Call.size;
         const stop = columns.readCall(calls, at);
+        count++;
         if (stop.covered) touchesCoverage[trip.ordinal] = 1;
         if (at > 0 && calls[at + Call.sequence] <= calls[at - Call.size + Call.sequence]) {
           seen[trip.ordinal] = Seen.scattered;
@@ -83,98 +85,86 @@ class StopTimesReader {
       };
     });
     finishInHand();
-    tally(report.read, archive.nameOf(FILE), 'stop times', rowCount);
+    const file = reading.archive.nameOf(FILE);
+    refuseIfMisleading(file, 'calls', rows, badRowsIn(reading.report, file));
+    tally(reading.report.read, file, 'stop times', rows.total - rows.lost);
   }
 
   async readScattered(): Promise<void> {
-    const { archive } = this.reading;
     const isWanted = (trip: FeedTrip): boolean => this.seen[trip.ordinal] === Seen.scattered && this.isKept(trip);
-    const scattered = [...this.trips.values()].filter(isWanted);
+    const scattered = this.seen.includes(Seen.scattered) ? [...this.trips.values()].filter(isWanted) : [];
     if (scattered.length === 0) return;
 
-    const rows = new SequencedRows(archive.nameOf(FILE), this.trips.size, Call.size);
+    // The first pass has reported every fault.
+    const reading = { ...this.reading, report: emptyReport() };
+    const rows = new SequencedRows(reading.archive.nameOf(FILE), this.trips.size, Call.size);
     const call = new Int32Array(Call.size);
-    await archive.readRequired(FILE, (table) => {
-      const columns = stopTimeColumns(table, this.trips, this.stops);
+    await readRequiredRows(reading, FILE, (table) => {
+      const columns = this.rows.columnsOf(table, reading);
       return () => {
         const trip = columns.trip();
-        if (!isWanted(trip) || columns.isOnDemand()) return;
+        if (!trip || !isWanted(trip) || columns.isOnDemand()) return;
         columns.readCall(call, 0);
-        rows.add(trip.ordinal, call[Call.sequence], table.line, call);
+        rows.add(trip.ordinal, call[Call.sequence], call);
       };
     });
     for (const trip of scattered) {
-      const values = rows.valuesOf(trip.ordinal, (sequence, firstLine, line) => {
-        throw new FeedError(archive.nameOf(FILE), line, `stop_sequence ${sequence} repeats line ${firstLine}`);
-      });
+      const { values, clashes } = rows.inSequence(trip.ordinal);
       this.calls.set(values.subarray(0, this.calls.length));
-      this.setRun(trip, values.length / Call.size);
+      if (clashes) this.fail(trip, 'trips with two different calls at one stop_sequence');
+      else this.setRun(trip, values.length / Call.size);
     }
   }
 
-  finish(): Pick<Feed, 'runs' | 'onDemandTrips'> {
+  finish(): StopTimes {
+    const { archive, report } = this.reading;
+    const runs = new Set<Run>();
     for (const trip of this.trips.values()) {
-      if (trip.run !== null || trip.skipped !== null) continue;
-      if (this.seen[trip.ordinal] === Seen.never) trip.skipped = 'trips with no calls';
-      else trip.skipped = this.faults.get(trip) ?? 'trips outside the coverage area';
+      if (trip.run !== null) runs.add(trip.run);
+      else trip.skipped = this.reasonToSkip(trip);
     }
-    const runs = new Set([...this.trips.values()].map((trip) => trip.run).filter((run) => run !== null));
-    return { runs: [...runs], onDemandTrips: this.onDemandTrips };
+    for (const trip of this.onDemandTrips) trip.onDemand = [departureAt(0, trip.service)];
+    const { details, unlistedTripIds } = this.rows;
+    for (const id of unlistedTripIds) note(report.skipped, archive.nameOf(FILE), 'trips that trips.txt lacks', id);
+    return {
+      runs: [...runs],
+      callDetails: details,
+      onDemandTrips: this.onDemandTrips,
+      unlistedTripCount: unlistedTripIds.size,
+    };
+  }
+
+  private reasonToSkip(trip: FeedTrip): string {
+    if (trip.route.kind === null) return Unwanted.otherMode;
+    if (this.seen[trip.ordinal] === Seen.never) return NO_CALLS;
+    return (
+      this.faults.get(trip) ?? (this.touchesCoverage[trip.ordinal] && trip.skipped ? trip.skipped : Unwanted.outside)
+    );
   }
 
   private isKept(trip: FeedTrip): boolean {
-    return trip.skipped === null && this.touchesCoverage[trip.ordinal] === 1;
+    return trip.skipped === null && trip.route.kind !== null && this.touchesCoverage[trip.ordinal] === 1;
   }
 
   /** From the calls in hand. It replaces whatever part of a scattered trip came to before. */
   private setRun(trip: FeedTrip, count: number): void {
+    if (count === 0) this.faults.set(trip, NO_CALLS);
     if (!this.isKept(trip)) return;
+    if (count < 2 || count > MAX_CALLS_PER_TRIP)
+      return this.fail(trip, `trips with one call, or over ${MAX_CALLS_PER_TRIP}`);
     const calls = this.calls.subarray(0, count * Call.size);
-    const fits = count >= 2 && count <= MAX_CALLS_PER_TRIP;
-    const settled = fits ? settleTimes(calls) : { fault: `trips with one call, or over ${MAX_CALLS_PER_TRIP}` };
-    if ('fault' in settled) {
-      this.faults.set(trip, settled.fault);
-      Object.assign(trip, { run: null, startsSec: [], mended: [] });
-    } else {
-      trip.run = this.pool.intern(calls, trip.shapeId);
-      trip.startsSec = [settled.startSec];
-      trip.mended = settled.mended;
+    const settled = settleTimes(calls);
+    if ('fault' in settled) return this.fail(trip, settled.fault);
+    if (trip.route.mustBeBooked) {
+      for (let at = Call.rules; at < calls.length; at += Call.size) calls[at] |= CallRule.phoneToBoard;
     }
+    trip.run = this.pool.intern(calls, trip.shapeId);
+    trip.departures = [departureAt(settled.startSec, trip.service)];
+    trip.mended = settled.mended;
   }
-}
 
-function stopTimeColumns(
-  table: Table,
-  trips: ReadonlyMap<string, FeedTrip>,
-  stops: ReadonlyMap<string, FeedStop>,
-): StopTimeColumns {
-  const onDemand = ON_DEMAND_COLUMNS.filter((name) => table.has(name)).map((name) => table.column(name));
-  const unlessOnDemand = onDemand.length > 0 ? 'optionalColumn' : 'column';
-  const tripId = table.column('trip_id');
-  const sequence = table.column('stop_sequence');
-  const stopId = table[unlessOnDemand]('stop_id');
-  const arrival = table[unlessOnDemand]('arrival_time');
-  const departure = table[unlessOnDemand]('departure_time');
-  const pickup = table.optionalColumn('pickup_type');
-  const dropOff = table.optionalColumn('drop_off_type');
-  const stopOfRow = stopId.cached(() => {
-    const stop = stopId.reference(stops, 'stops.txt');
-    if (!stop.isStopOrStation) throw stopId.invalid('a stop, by its location_type');
-    return stop;
-  });
-  return {
-    trip: tripId.cached(() => tripId.reference(trips, 'trips.txt')),
-    isOnDemand: () => onDemand.length > 0 && onDemand.some((column) => !column.isBlank()),
-    readCall(into, at) {
-      const stop = stopOfRow();
-      const noPickup = pickup.code(3) === NOT_AVAILABLE ? CallRule.noPickup : 0;
-      const noDropOff = dropOff.code(3) === NOT_AVAILABLE ? CallRule.noDropOff : 0;
-      into[at + Call.stop] = stop.ordinal;
-      into[at + Call.arriveSec] = arrival.isBlank() ? BLANK : arrival.time();
-      into[at + Call.departSec] = departure.isBlank() ? BLANK : departure.time();
-      into[at + Call.rules] = noPickup | noDropOff;
-      into[at + Call.sequence] = sequence.integer();
-      return stop;
-    },
-  };
+  private fail(trip: FeedTrip, fault: string): void {
+    this.faults.set(trip, fault);
+    Object.assign(trip, { run: null, departures: [], mended: [] });
+  }
 }

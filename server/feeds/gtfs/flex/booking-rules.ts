@@ -1,14 +1,16 @@
 import type { BookingRule } from '../../../model/flex';
-import type { Archive } from '../../zip/archive';
+import type { CallDetail } from '../../../model/schedule';
+import type { FeedCallDetail, Reading } from '../feed';
+import { readExtraRows } from '../tables';
 import type { OnDemandTables } from './on-demand';
 
 const BookingType = { realTime: 0, sameDay: 1, priorDays: 2 } as const;
 const MAX_NOTICE_DAYS = 366;
 
 /** The earliest time to book is not kept: a journey can be planned before its booking opens. */
-export async function readBookingRules(archive: Archive, tables: OnDemandTables): Promise<Map<string, BookingRule>> {
+export async function readBookingRules(reading: Reading, tables: OnDemandTables): Promise<Map<string, BookingRule>> {
   const rules = new Map<string, BookingRule>();
-  await archive.read('booking_rules.txt', (table) => {
+  await readExtraRows(reading, 'booking_rules.txt', (table) => {
     const id = table.column('booking_rule_id');
     const type = table.column('booking_type');
     const notice = table.optionalColumn('prior_notice_duration_min');
@@ -32,4 +34,12 @@ export async function readBookingRules(archive: Archive, tables: OnDemandTables)
     };
   });
   return rules;
+}
+
+export function callDetailOf(detail: FeedCallDetail, rules: ReadonlyMap<string, BookingRule>): CallDetail {
+  return {
+    headsign: detail.headsign || null,
+    pickupRule: rules.get(detail.pickupRuleId) ?? null,
+    dropOffRule: rules.get(detail.dropOffRuleId) ?? null,
+  };
 }

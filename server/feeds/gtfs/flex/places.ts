@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import type { DrtPlace, DrtStop } from '../../../model/flex';
-import { FeedError } from '../../feed-error';
+import { note } from '../../import-report';
 import { parseDocument, parseJson } from '../../json-document';
-import type { Archive } from '../../zip/archive';
+import type { Reading } from '../feed';
+import { readExtraRows } from '../tables';
 import type { OnDemandTables } from './on-demand';
 
 const ZONES = 'locations.geojson';
@@ -12,35 +13,41 @@ const degrees = (limit: number): z.ZodNumber =>
   z.number().min(-limit, 'it must be in degrees (WGS 84)').max(limit, 'it must be in degrees (WGS 84)');
 const polygonSchema = z.array(z.array(z.tuple([degrees(180), degrees(90)], z.number())).min(3)).min(1);
 
-const zonesSchema = z.object({
-  features: z.array(
-    z.object({
-      id: z.union([z.string().trim().min(1), z.number()], 'each feature needs an id, beside its properties'),
-      geometry: z.discriminatedUnion(
-        'type',
-        [
-          z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
-          z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonSchema) }),
-        ],
-        'a zone must be a Polygon or a MultiPolygon',
-      ),
-    }),
+const zoneSchema = z.object({
+  id: z.union([z.string().trim().min(1), z.number()], 'each feature needs an id, beside its properties'),
+  geometry: z.discriminatedUnion(
+    'type',
+    [
+      z.object({ type: z.literal('Polygon'), coordinates: polygonSchema }),
+      z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonSchema) }),
+    ],
+    'a zone must be a Polygon or a MultiPolygon',
   ),
 });
 
-async function readZones(archive: Archive): Promise<DrtPlace[]> {
-  if (!archive.has(ZONES)) return [];
+/** Adds each sound zone to the places. */
+async function readZones({ archive, report }: Reading, places: Map<string, DrtPlace>): Promise<void> {
+  if (!archive.has(ZONES)) return;
   const file = archive.nameOf(ZONES);
-  const { features } = parseDocument(file, zonesSchema, parseJson(file, await archive.text(ZONES)));
-  return features.map(({ id, geometry }) => ({
-    id: String(id),
-    zone: geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates,
-    stops: [],
-  }));
+  const json = parseJson(file, await archive.text(ZONES));
+  const { features } = parseDocument(file, z.object({ features: z.array(z.unknown()) }), json);
+  features.forEach((feature, index) => {
+    const skip = (cause: string): void =>
+      note(report.skipped, file, 'zones with a fault', `features[${index}]: ${cause}`);
+    const { data, error } = zoneSchema.safeParse(feature);
+    if (error) return skip(error.issues[0].message);
+    const [id, { geometry }] = [String(data.id), data];
+    if (places.has(id)) return skip(`another zone, group or stop has the id "${id}"`);
+    places.set(id, {
+      id,
+      zone: geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates,
+      stops: [],
+    });
+  });
 }
 
 /** Every zone, location group and stop by its id. The format has them share one set of ids. */
-export async function readFlexPlaces(archive: Archive, tables: OnDemandTables): Promise<Map<string, DrtPlace>> {
+export async function readFlexPlaces(reading: Reading, tables: OnDemandTables): Promise<Map<string, DrtPlace>> {
   const stops = new Map<string, DrtPlace>();
   for (const [id, { name, lat, lon, located }] of tables.stops) {
     const boardingPoints: DrtStop[] = located ? [{ id, name, lat, lon }] : [];
@@ -48,14 +55,14 @@ export async function readFlexPlaces(archive: Archive, tables: OnDemandTables): 
   }
 
   const groups = new Map<string, DrtPlace>();
-  await archive.read('location_groups.txt', (table) => {
+  await readExtraRows(reading, 'location_groups.txt', (table) => {
     const groupId = table.column('location_group_id');
     return () => {
       const id = groupId.newId(groups);
       groups.set(id, { id, zone: null, stops: [] });
     };
   });
-  await archive.read('location_group_stops.txt', (table) => {
+  await readExtraRows(reading, 'location_group_stops.txt', (table) => {
     const [groupId, stopId] = [table.column('location_group_id'), table.column('stop_id')];
     return () => {
       groupId.reference(groups, 'location_groups.txt').stops.push(...stopId.reference(stops, 'stops.txt').stops);
@@ -63,11 +70,6 @@ export async function readFlexPlaces(archive: Archive, tables: OnDemandTables): 
   });
 
   const places = new Map([...stops, ...groups]);
-  for (const zone of await readZones(archive)) {
-    if (places.has(zone.id)) {
-      throw new FeedError(archive.nameOf(ZONES), null, `another zone, group or stop has the id "${zone.id}"`);
-    }
-    places.set(zone.id, zone);
-  }
+  await readZones(reading, places);
   return places;
 }

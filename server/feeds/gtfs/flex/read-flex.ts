@@ -1,10 +1,11 @@
 import type { BookingRule, DrtCall, DrtPlace, DrtTrip, FlexFeed } from '../../../model/flex';
+import { causesIn, refuseIfMisleading } from '../../csv/bad-rows';
 import type { Column } from '../../csv/column';
 import type { Table } from '../../csv/table';
-import { note, tally } from '../../import-report';
-import type { Archive } from '../../zip/archive';
+import { FeedError } from '../../feed-error';
+import { emptyReport, note, tally } from '../../import-report';
 import { NOT_AVAILABLE, type Reading } from '../feed';
-import { readBookingRules } from './booking-rules';
+import { optionalCell, readRows, skippedFrom } from '../tables';
 import type { OnDemandTables } from './on-demand';
 import { readFlexPlaces } from './places';
 
@@ -13,20 +14,23 @@ const MAX_CALLS_PER_TRIP = 500;
 /** Where the feed gives no safe duration: a shared vehicle goes out of its way for others. */
 const SHARED_RIDE: DrtTrip['duration'] = { factor: 1.25, offsetSec: 120 };
 
-async function readDurations(archive: Archive, trips: ReadonlyMap<string, DrtTrip>): Promise<void> {
-  await archive.read('trips.txt', (table) => {
+type Duration = DrtTrip['duration'];
+
+async function readDurations(reading: Reading): Promise<Map<string, Duration>> {
+  const durations = new Map<string, Duration>();
+  // The table's bad rows have been reported.
+  await readRows({ ...reading, report: emptyReport() }, 'trips.txt', (table) => {
     const id = table.column('trip_id');
-    const factor = table.optionalColumn('safe_duration_factor');
-    const offset = table.optionalColumn('safe_duration_offset');
+    const [factorOfRow, offsetOfRow] = ['safe_duration_factor', 'safe_duration_offset'].map((name) =>
+      optionalCell<number | null>(reading, table, name, (cell) => cell.number(), null),
+    );
     return () => {
-      const trip = factor.isBlank() && offset.isBlank() ? undefined : trips.get(id.text());
-      if (!trip) return;
-      trip.duration = {
-        factor: factor.isBlank() ? 1 : factor.number(),
-        offsetSec: offset.isBlank() ? 0 : offset.number(),
-      };
+      const [factor, offsetSec] = [factorOfRow(), offsetOfRow()];
+      if (factor !== null || offsetSec !== null)
+        durations.set(id.text(), { factor: factor ?? 1, offsetSec: offsetSec ?? 0 });
     };
   });
+  return durations;
 }
 
 /** Reads a row of `stop_times.txt`. A stop with no time of its own gives null. */
@@ -66,40 +70,67 @@ function callReader(
   };
 }
 
-/** The demand responsive trips of a GTFS-Flex feed. A broken one throws a `FeedError`. */
-export async function readFlex({ feedId, archive, report }: Reading, tables: OnDemandTables): Promise<FlexFeed> {
-  const places = await readFlexPlaces(archive, tables);
-  const rules = await readBookingRules(archive, tables);
-  const trips = new Map<string, DrtTrip>();
-  for (const { id, route, service } of tables.trips) {
-    const operator = { id: route.agency.operatorId, name: route.agency.name, phone: route.agency.phone };
-    const line = { id: route.id, name: route.name };
-    trips.set(id, { id, feedId, route: line, operator, service, duration: SHARED_RIDE, calls: [] });
-  }
-  await readDurations(archive, trips);
-
+/** Each on-demand trip's calls, in order. */
+async function readCalls(
+  reading: Reading,
+  tables: OnDemandTables,
+  rules: ReadonlyMap<string, BookingRule>,
+): Promise<Map<string, DrtCall[]>> {
+  const places = await readFlexPlaces(reading, tables);
+  const callsOfTrip = new Map(tables.trips.map(({ id }) => [id, [] as DrtCall[]]));
   const sequences = new Map<DrtCall, number>();
-  await archive.read('stop_times.txt', (table) => {
+  await readRows(reading, 'stop_times.txt', (table) => {
     const [tripId, sequence] = [table.column('trip_id'), table.column('stop_sequence')];
-    const tripOfRow = tripId.cached(() => trips.get(tripId.text()));
+    const callsOfRow = tripId.cached(() => callsOfTrip.get(tripId.text()));
     const callOfRow = callReader(table, places, rules);
     return () => {
-      const trip = tripOfRow();
-      const call = trip && callOfRow();
+      const calls = callsOfRow();
+      const call = calls && callOfRow();
       if (!call) return;
-      if (trip.calls.push(call) > MAX_CALLS_PER_TRIP)
-        throw table.error(`its trip has over ${MAX_CALLS_PER_TRIP} calls`);
+      if (calls.length === MAX_CALLS_PER_TRIP) throw table.error(`its trip has over ${MAX_CALLS_PER_TRIP} calls`);
       sequences.set(call, sequence.integer());
+      calls.push(call);
     };
   });
+  for (const calls of callsOfTrip.values()) calls.sort((a, b) => (sequences.get(a) ?? 0) - (sequences.get(b) ?? 0));
+  return callsOfTrip;
+}
 
+/** The demand responsive trips of a GTFS-Flex feed. */
+export async function readFlex(
+  reading: Reading,
+  tables: OnDemandTables,
+  rules: ReadonlyMap<string, BookingRule>,
+): Promise<FlexFeed> {
+  const { feedId, archive, report } = reading;
   const file = archive.nameOf('trips.txt');
-  const usable: DrtTrip[] = [];
-  for (const trip of trips.values()) {
-    trip.calls.sort((a, b) => (sequences.get(a) ?? 0) - (sequences.get(b) ?? 0));
-    if (trip.calls.length >= 2) usable.push(trip);
-    else note(report.skipped, file, 'on-demand trips without both a pickup and a drop-off row', trip.id);
+  const callsOfTrip = await readCalls(reading, tables, rules);
+  const durations = await readDurations(reading);
+  const trips: DrtTrip[] = [];
+  let lost = 0;
+  for (const { id, route, services } of tables.trips) {
+    const calls = callsOfTrip.get(id) ?? [];
+    if (calls.length < 2) {
+      note(report.skipped, file, 'on-demand trips without both a pickup and a drop-off row', id);
+      lost++;
+      continue;
+    }
+    const { operatorId, name, phone } = route.agency;
+    for (const { service, shiftSec } of services) {
+      trips.push({
+        id,
+        feedId,
+        route: { id: route.id, name: route.name },
+        operator: { id: operatorId, name, phone },
+        service,
+        duration: durations.get(id) ?? SHARED_RIDE,
+        calls: calls.map((call) => ({ ...call, fromSec: call.fromSec + shiftSec, untilSec: call.untilSec + shiftSec })),
+      });
+    }
   }
-  tally(report.read, file, 'on-demand trips', usable.length);
-  return { trips: usable };
+  const total = tables.trips.length + tables.timetabledTripCount;
+  if (lost === total) throw new FeedError(file, null, `no trip can be used: ${causesIn(skippedFrom(reading))}`);
+  refuseIfMisleading(file, 'trips', { lost, total }, skippedFrom(reading));
+  tally(report.read, file, 'on-demand trips', tables.trips.length - lost);
+  return { trips };
 }

@@ -2,9 +2,9 @@ import { distanceM } from '@/lib/domain/geo';
 
 import { type Calls, NONE, type Shapes } from '../../../model/schedule';
 import { fitToShape, type ShapeFit } from '../calls/shape-fit';
-import { Call, type Feed, type FeedStop, type Run, type Shape, stopsOf } from '../feed';
+import { Call, type Feed, type FeedStop, RULE_BITS, type Run, type Shape, stopsOf } from '../feed';
 
-/** Lays every feed's runs and shapes end to end. Stops must have their indexes. */
+/** Lays every feed's runs and shapes end to end. Stops must have their indexes. Each feed's `details` are to follow, in turn. */
 export function mergeCalls(feeds: readonly Feed[]): { calls: Calls; shapes: Shapes; firstCalls: Map<Run, number> } {
   const { shapes, firstPoints } = mergeShapes(feeds.flatMap((feed) => [...feed.shapes.values()]));
   const count = feeds.flatMap((feed) => feed.runs).reduce((sum, run) => sum + run.calls.length / Call.size, 0);
@@ -14,18 +14,21 @@ export function mergeCalls(feeds: readonly Feed[]): { calls: Calls; shapes: Shap
     arriveSec: new Int32Array(count),
     departSec: new Int32Array(count),
     rules: new Uint8Array(count),
+    detail: new Int32Array(count),
+    details: [],
     sequence: new Uint32Array(count),
     distanceM: new Int32Array(count),
     shapePoint: new Int32Array(count).fill(NONE),
   };
   const firstCalls = new Map<Run, number>();
   let call = 0;
+  let firstDetail = 0;
   for (const feed of feeds) {
     const fits = new Map<string, ShapeFit | null>();
     for (const run of feed.runs) {
       const stops = stopsOf(run, feed.stops);
       firstCalls.set(run, call);
-      copyRun(run, stops, calls, call);
+      copyRun(run, stops, firstDetail, calls, call);
 
       const shape = feed.shapes.get(run.shapeId);
       if (shape) {
@@ -36,12 +39,13 @@ export function mergeCalls(feeds: readonly Feed[]): { calls: Calls; shapes: Shap
       }
       call += stops.length;
     }
+    firstDetail += feed.callDetails.length;
   }
   return { calls, shapes, firstCalls };
 }
 
 /** With distances from stop to stop, which stand unless a shape fits. */
-function copyRun(run: Run, stops: readonly FeedStop[], calls: Calls, firstCall: number): void {
+function copyRun(run: Run, stops: readonly FeedStop[], firstDetail: number, calls: Calls, firstCall: number): void {
   let travelledM = 0;
   for (let position = 0, call = firstCall, at = 0; position < stops.length; position++, call++, at += Call.size) {
     if (position > 0) travelledM += distanceM(stops[position - 1], stops[position]);
@@ -49,6 +53,7 @@ function copyRun(run: Run, stops: readonly FeedStop[], calls: Calls, firstCall: 
     calls.arriveSec[call] = run.calls[at + Call.arriveSec];
     calls.departSec[call] = run.calls[at + Call.departSec];
     calls.rules[call] = run.calls[at + Call.rules];
+    calls.detail[call] = firstDetail + (run.calls[at + Call.rules] >> RULE_BITS);
     calls.sequence[call] = run.calls[at + Call.sequence];
     calls.distanceM[call] = Math.round(travelledM);
   }

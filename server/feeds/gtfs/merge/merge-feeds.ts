@@ -1,9 +1,9 @@
 import { type Agency, NONE, type Route, type Schedule, type Stops, type Trips } from '../../../model/schedule';
-import { Call, type Feed, type FeedStop, type Run, stopsOf } from '../feed';
+import { Call, type Feed, type FeedStop, type FeedTrip, type Run, stopsOf } from '../feed';
 import type { ServiceDays } from '../service-days';
 import { mergeCalls } from './merge-calls';
 
-export type MergedFeeds = Omit<Schedule, 'services' | 'transfers'>;
+export type MergedFeeds = Omit<Schedule, 'feeds' | 'services' | 'transfers'>;
 
 /** Lays the feeds' records out as columns, and gives each record that is kept its `index`. */
 export function mergeFeeds(feeds: readonly Feed[], timeZone: string, serviceDays: ServiceDays): MergedFeeds {
@@ -35,6 +35,8 @@ function mergeStops(feeds: readonly Feed[]): Stops {
     feed: Uint16Array.from(feedOfStop),
     id: kept.map((stop) => stop.id),
     name: kept.map((stop) => stop.name),
+    code: kept.map((stop) => stop.code),
+    platform: kept.map((stop) => stop.platform),
     lat: new Float64Array(kept.map((stop) => stop.lat)),
     lon: new Float64Array(kept.map((stop) => stop.lon)),
     located: new Uint8Array(kept.map((stop) => Number(stop.located))),
@@ -52,24 +54,36 @@ function mergeRoutes(feeds: readonly Feed[]): { agencies: Agency[]; routes: Rout
     for (const { route, run } of trips.values()) {
       if (run === null || route.kind === null || route.index !== NONE) continue;
       const agency = agencyIndexes.get(route.agency) ?? NONE;
-      route.index = routes.push({ feed, id: route.id, agency, name: route.name, ...route.kind }) - 1;
+      route.index = routes.push({ feed, id: route.id, agency, name: route.name, url: route.url, ...route.kind }) - 1;
     }
   });
-  return { agencies: all.map(({ operatorId, name, phone }) => ({ operatorId, name, phone })), routes };
+  const agencies = all.map(({ operatorId, name, phone, url, nationalCode }) => ({
+    operatorId,
+    name,
+    phone,
+    url,
+    nationalCode,
+  }));
+  return { agencies, routes };
 }
 
 function mergeTrips(feeds: readonly Feed[], firstCalls: ReadonlyMap<Run, number>, serviceDays: ServiceDays): Trips {
   let count = 0;
-  for (const feed of feeds) for (const trip of feed.trips.values()) count += trip.startsSec.length;
+  for (const feed of feeds) for (const trip of feed.trips.values()) count += trip.departures.length;
   const trips: Omit<Trips, 'headsigns'> = {
     count,
     id: [],
     route: new Int32Array(count),
     service: new Int32Array(count),
     startSec: new Int32Array(count),
+    shiftSec: new Int32Array(count),
+    daysEarlier: new Uint8Array(count),
+    headwaySec: new Int32Array(count),
     firstCall: new Int32Array(count),
     callCount: new Int32Array(count),
     headsign: new Int32Array(count),
+    shortName: [],
+    direction: new Int8Array(count),
     block: new Int32Array(count),
     wheelchair: new Uint8Array(count),
     bikes: new Uint8Array(count),
@@ -79,15 +93,20 @@ function mergeTrips(feeds: readonly Feed[], firstCalls: ReadonlyMap<Run, number>
   const blocks = new Map<string, number>();
   for (const feed of feeds) {
     for (const trip of feed.trips.values()) {
-      if (trip.run === null) continue;
+      if (trip.run === null || trip.departures.length === 0) continue;
       // The departures of a repeated trip are not all one vehicle's.
-      const isInBlock = trip.blockId !== '' && trip.startsSec.length === 1;
+      const isInBlock = trip.blockId !== '' && !isRepeated(trip);
       trip.index = trips.id.length;
-      for (const startSec of trip.startsSec) {
+      for (const { startSec, service, shiftSec, daysEarlier, headwaySec } of trip.departures) {
         const index = trips.id.push(trip.id) - 1;
         trips.route[index] = trip.route.index;
-        trips.service[index] = serviceDays.indexOf(trip.service);
+        trips.service[index] = serviceDays.indexOf(service);
         trips.startSec[index] = startSec;
+        trips.shiftSec[index] = shiftSec;
+        trips.daysEarlier[index] = daysEarlier;
+        trips.headwaySec[index] = headwaySec;
+        trips.shortName.push(trip.shortName);
+        trips.direction[index] = trip.direction;
         trips.firstCall[index] = firstCalls.get(trip.run) ?? NONE;
         trips.callCount[index] = trip.run.calls.length / Call.size;
         trips.headsign[index] = trip.headsign === '' ? NONE : numberOf(headsigns, trip.headsign);
@@ -98,6 +117,11 @@ function mergeTrips(feeds: readonly Feed[], firstCalls: ReadonlyMap<Run, number>
     }
   }
   return { ...trips, headsigns: [...headsigns.keys()] };
+}
+
+function isRepeated({ departures }: FeedTrip): boolean {
+  const [first] = departures;
+  return departures.some(({ startSec, shiftSec }) => startSec - shiftSec !== first.startSec - first.shiftSec);
 }
 
 /** Numbers keys in the order in which they are first met. */
