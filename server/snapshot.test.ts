@@ -1,4 +1,4 @@
-import { statSync, truncateSync } from 'node:fs';
+import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { expect, test } from 'vitest';
@@ -31,4 +31,14 @@ test('a file opens under its own key alone, and only when whole', async () => {
 
   truncateSync(path, statSync(path).size - 1);
   expect(await readSnapshot(path, 'a')).toBeNull();
+});
+
+test('a file with any byte changed does not open', async () => {
+  const path = join(scratchFolder(), 'network.bin');
+  await writeSnapshot(path, 'a', takeSnapshot(data));
+  const whole = readFileSync(path);
+  for (let at = 0; at < whole.length; at++) {
+    writeFileSync(path, whole.with(at, whole[at] ^ 0x10));
+    expect(await readSnapshot(path, 'a'), `byte ${at}`).toBeNull();
+  }
 });

@@ -1,5 +1,6 @@
-import { open, rename, writeFile } from 'node:fs/promises';
+import { open, rename, rm, writeFile } from 'node:fs/promises';
 import { DefaultSerializer, deserialize, Deserializer, serialize } from 'node:v8';
+import { crc32 } from 'node:zlib';
 
 /**
  * Plain data with its typed arrays moved to shared memory. Posting one to a worker copies nothing,
@@ -41,6 +42,11 @@ function bytesOf(array: ArrayBufferView): Uint8Array {
   return new Uint8Array(array.buffer, array.byteOffset, array.byteLength);
 }
 
+/** Given no bytes at all, zlib starts its checksum afresh. */
+function checksumWith(checksum: number, bytes: Uint8Array): number {
+  return bytes.length === 0 ? checksum : crc32(bytes, checksum);
+}
+
 /** The largest arrays are made in shared memory to begin with, so that they are never held twice. */
 function shared(array: ArrayBufferView): SharedArrayBuffer {
   if (array.buffer instanceof SharedArrayBuffer && array.byteLength === array.buffer.byteLength) return array.buffer;
@@ -73,7 +79,7 @@ export function openSnapshot<Data>({ structure, arrays }: Snapshot<Data>): Data 
   return reader.readValue() as Data;
 }
 
-/** Written aside and renamed, so that a reader finds the old file or the new, never a part. */
+/** Written aside and renamed, so that a reader finds the old file or the new, never a part. It ends with a checksum. */
 export async function writeSnapshot(
   path: string,
   key: string,
@@ -85,20 +91,27 @@ export async function writeSnapshot(
     arrays: arrays.map((array) => ({ type: typeOf(array), bytes: array.byteLength })),
   } satisfies FileHeader);
   const part = `${path}.${process.pid}.part`;
-  const parts = [Uint32Array.of(header.length), header, new Uint8Array(structure), ...arrays];
-  await writeFile(part, parts.map(bytesOf), { flush: true });
-  await rename(part, path);
+  const parts = [Uint32Array.of(header.length), header, new Uint8Array(structure), ...arrays].map(bytesOf);
+  const checksum = parts.reduce(checksumWith, 0);
+  try {
+    await writeFile(part, [...parts, bytesOf(Uint32Array.of(checksum))], { flush: true });
+    await rename(part, path);
+  } finally {
+    await rm(part, { force: true });
+  }
 }
 
-/** Null unless the file is there, whole, and was written under `key`. */
+/** Null unless the file is there, whole and undamaged, and was written under `key`. */
 export async function readSnapshot<Data>(path: string, key: string): Promise<Snapshot<Data> | null> {
   const file = await open(path).catch(() => null);
   if (!file) return null;
   const { size } = await file.stat();
+  let checksum = 0;
   const next = async (bytes: number): Promise<SharedArrayBuffer> => {
     const buffer = new SharedArrayBuffer(Math.min(bytes, size));
     const { bytesRead } = await file.read(new Uint8Array(buffer));
     if (bytesRead < bytes) throw new RangeError('The file is cut short.');
+    checksum = checksumWith(checksum, new Uint8Array(buffer));
     return buffer;
   };
   try {
@@ -107,7 +120,8 @@ export async function readSnapshot<Data>(path: string, key: string): Promise<Sna
     if (header.key !== key) return null;
     const snapshot: Snapshot<Data> = { structure: await next(header.structureBytes), arrays: [] };
     for (const { type, bytes } of header.arrays) snapshot.arrays.push(arrayOver(type, await next(bytes)));
-    return snapshot;
+    const expected = checksum;
+    return new Uint32Array(await next(Uint32Array.BYTES_PER_ELEMENT))[0] === expected ? snapshot : null;
   } catch {
     return null;
   } finally {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { instantSchema } from './instant';
+import { timetableSchema } from './timetables';
 
 /** `GET /info`: what the app needs to know about the server that it talks to. */
 export const serviceInfoSchema = z.object({
@@ -9,6 +10,8 @@ export const serviceInfoSchema = z.object({
   timeZone: z.string(),
   /** The timetables are invented, and the app must say so. */
   sampleTimetables: z.boolean(),
+  /** Devices hold replies from before this was given. */
+  timetables: z.array(timetableSchema).default([]),
   /** Taxis, hire vehicles and checkouts include invented ones. */
   standIns: z.boolean(),
   mapStyleUrl: z.string().nullable(),

@@ -17,15 +17,20 @@ const program = new Command('forthway')
 program
   .command('serve')
   .description('serve the app and its API')
-  .action(async () => (await import('./serve')).serve(readSettings(process.env)));
+  .action(async () => {
+    // It asks for a refresh, and by default would end the process. A start is followed by a refresh anyway.
+    process.on('SIGHUP', () => undefined);
+    await (await import('./serve')).serve(readSettings(process.env));
+  });
 
 program
   .command('import')
   .description('download and read a network, and report what was read, skipped and mended')
   .argument('[network]', 'a network file, or "scotland" (default: NETWORK, else the sample)')
-  .action(async (network?: string) => {
+  .option('--force', 'take a timetable even if it has ended, or has far fewer trips than the one in use')
+  .action(async (network: string | undefined, options: { force?: boolean }) => {
     const settings = readSettings({ ...process.env, ...(network && { NETWORK: network }) });
-    await (await import('./import')).importNetwork(settings);
+    await (await import('./import')).importNetwork(settings, options);
   });
 
 program

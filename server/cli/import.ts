@@ -1,14 +1,31 @@
+import { runningClock } from '../clock';
 import { describeReport } from '../feeds/import-report';
 import { readNetworkFile } from '../network/network-file';
 import { NetworkStore } from '../network/network-store';
+import { timetablesOf, timetableWarnings } from '../network/timetable-dates';
 import type { Settings } from '../settings';
 import { openSnapshot } from '../snapshot';
 import { terminalProgress } from './terminal-progress';
 
-export async function importNetwork(settings: Settings): Promise<void> {
+export async function importNetwork(settings: Settings, { force = false }: { force?: boolean }): Promise<void> {
   const { onProgress, clear } = terminalProgress();
-  const store = new NetworkStore(await readNetworkFile(settings.NETWORK), settings.DATA_DIR, onProgress);
-  const snapshot = await store.import(await store.cached()).finally(clear);
-  console.log(describeReport(openSnapshot(snapshot).report).join('\n'));
-  console.log(`The network is ready in ${settings.DATA_DIR}, after ${process.uptime().toFixed(1)} s.`);
+  const now = runningClock(settings.CLOCK_START).now();
+  const file = await readNetworkFile(settings.NETWORK);
+  const store = new NetworkStore(file, settings.DATA_DIR, onProgress);
+  const cached = force ? null : await store.cached();
+  const { snapshot, unfetched, refused } = await store.import(cached && { snapshot: cached, now }).finally(clear);
+
+  const { report, planning } = openSnapshot(snapshot);
+  const { schedule } = planning.timetable;
+  const spans = timetablesOf(schedule, file).map(
+    ({ id, firstDay, lastDay }) => `The timetable "${id}" runs from ${firstDay} to ${lastDay}.`,
+  );
+  const warnings = [
+    ...[...unfetched, ...refused].map(({ message }) => `The last good copy is in use, because ${message}`),
+    ...timetableWarnings(schedule, file, now).map(({ warning }) => warning),
+  ];
+  console.log([...describeReport(report), ...spans, ...warnings.map((warning) => `Warning: ${warning}`)].join('\n'));
+  const state = warnings.length > 0 ? 'imported, with the warnings above,' : 'ready';
+  console.log(`The network is ${state} in ${settings.DATA_DIR}, after ${process.uptime().toFixed(1)} s.`);
+  if (refused.length > 0) process.exitCode = 1;
 }

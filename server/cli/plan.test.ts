@@ -1,14 +1,18 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { join } from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
+import { serveOnLoopback } from '../testing/loopback-server';
 import { scratchFolder } from '../testing/scratch-folder';
 import { gtfsOf } from '../testing/timetable-text';
 import { readTime } from './plan';
 
+const FORTHWAY = ['--import', './server/typescript-in-thread.mjs', 'server/cli/forthway.ts'];
+
 function forthway(args, env) {
-  const command = ['--import', './server/typescript-in-thread.mjs', 'server/cli/forthway.ts', ...args];
+  const command = [...FORTHWAY, ...args];
   return new Promise((done) =>
     execFile(process.execPath, command, { env }, (error, stdout, stderr) =>
       done({ code: error?.code ?? 0, stdout, stderr }),
@@ -50,4 +54,33 @@ test('a broken feed stops the start, naming the file, line and cause', async () 
 
   expect(code).toBe(1);
   expect(stderr).toMatch(/stop_times.txt, line 3: .*soon.*\n$/);
+});
+
+test('import and plan both say that one timetable of two has ended', async () => {
+  const places = { Peebles: { lat: 55.652, lon: -3.19 }, Galashiels: { lat: 55.617, lon: -2.807 } };
+  const running = gtfsOf('X62  Peebles 10:00  Galashiels 10:50', { places });
+  const ended = { ...running, 'calendar.txt': running['calendar.txt'].replaceAll('20301231', '20270531') };
+  const timetables = Object.entries({ running, ended }).map(([id, files]) => ({ id, gtfs: scratchFolder(files) }));
+  const folder = scratchFolder({ 'network.json': JSON.stringify({ timetables }) });
+  const env = { DATA_DIR: folder, NETWORK: join(folder, 'network.json'), CLOCK_START: '2027-06-01T08:00:00Z' };
+
+  const { stdout } = await forthway(['import'], env);
+  expect(stdout).toContain('Warning: The timetable "ended" ended on 2027-05-31, so its services are missing.');
+  expect(stdout).not.toContain('ready');
+  const { stderr } = await forthway(['plan', 'Peebles', 'Galashiels'], env);
+  expect(stderr).toBe('Services may be missing: our timetable for Test Transport ends on 2027-05-31.\n');
+});
+
+test('SIGHUP does not end a server that is starting', async () => {
+  // The signal comes in the middle of the first download, which is then refused: only a live server says so.
+  const url = await serveOnLoopback((_, reply) => {
+    server.kill('SIGHUP');
+    reply.writeHead(404).end();
+  });
+  const folder = scratchFolder({ 'network.json': JSON.stringify({ timetables: [{ id: 'bus', gtfs: url }] }) });
+  const env = { DATA_DIR: folder, NETWORK: join(folder, 'network.json'), PORT: '0' };
+  const server = spawn(process.execPath, [...FORTHWAY, 'serve'], { env, stdio: 'ignore' });
+  onTestFinished(() => void server.kill('SIGKILL'));
+
+  expect(await once(server, 'exit')).toEqual([1, null]);
 });

@@ -7,13 +7,16 @@ import { checkQuery } from '@/lib/domain/journey/query-check';
 import { MODES } from '@/lib/domain/mode';
 import type { NamedPoint } from '@/lib/domain/places/place';
 import type { RefusalBody } from '@/lib/domain/refusal';
+import { type TimetableGap, timetableGaps } from '@/lib/domain/timetables';
 
 import { runningClock } from '../clock';
+import { printable } from '../feeds/feed-error';
 import { parseInput } from '../http/parse-input';
 import { createLog } from '../log';
 import { Network } from '../network/network';
 import { readNetworkFile } from '../network/network-file';
 import { NetworkStore } from '../network/network-store';
+import { timetablesOf } from '../network/timetable-dates';
 import { Refusal } from '../refusal';
 import { newToken } from '../secrets';
 import type { Settings } from '../settings';
@@ -54,6 +57,14 @@ export function readTime(text: string, now: Date, timeZone: string): Date {
   return new Date(time.getTime());
 }
 
+function gapNotice({ timetable, reason }: TimetableGap): string {
+  const { operators, operatorCount, firstDay, lastDay } = timetable;
+  const others = operatorCount > operators.length ? [`${operatorCount - operators.length} more`] : [];
+  const names = printable(new Intl.ListFormat('en-GB').format([...operators, ...others]));
+  const fact = reason === 'ended' ? `ends on ${lastDay}` : `begins on ${firstDay}`;
+  return `Services may be missing: our timetable for ${names} ${fact}.`;
+}
+
 export async function plan(settings: Settings, fromText: string, toText: string, options: PlanOptions): Promise<void> {
   if (options.depart && options.arrive) throw new SetupError('Give --depart or --arrive, not both.');
   const clock = runningClock(settings.CLOCK_START);
@@ -76,6 +87,10 @@ export async function plan(settings: Settings, fromText: string, toText: string,
     });
     const refusal = checkQuery(query, { region: network.region, now: clock.now() });
     if (refusal) throw new Refusal(422, refusal);
+
+    const { schedule } = network;
+    const covered = { timetables: timetablesOf(schedule, file), timeZone: schedule.timeZone };
+    for (const gap of timetableGaps(covered, query)) console.error(gapNotice(gap));
 
     // No server shares this key, so what is printed can be read but not booked.
     const { status, json } = await network.answer({ query, signingKey: newToken() });

@@ -4,11 +4,16 @@ import { expect, test } from 'vitest';
 
 import { serveOnLoopback } from '../testing/loopback-server';
 import { scratchFolder } from '../testing/scratch-folder';
-import { download } from './download';
+import { Download } from './download';
 
-function downloader() {
+function downloader(pace?) {
   const folder = scratchFolder();
-  return (url, headers = {}, onProgress = () => {}) => download({ url, headers }, folder, onProgress);
+  return async (url, headers = {}, onProgress = () => {}) => {
+    const download = new Download({ url, headers }, folder, pace);
+    await download.update(onProgress);
+    await download.accept();
+    return download.good;
+  };
 }
 
 test('follows a redirect, and keeps the key from the other host', async () => {
@@ -68,4 +73,25 @@ test.each([
   expect(error.message).toContain('/bus.zip');
   expect(error.message).not.toContain('secret');
   expect(readFileSync(path, 'utf8')).toBe('good');
+});
+
+const IMPATIENT = { replyMs: 300, stepMs: 300, stepBytes: 100 };
+
+function drip(reply, bytesAtATime, drops) {
+  const timer = setInterval(() => (drops-- > 0 ? reply.write('x'.repeat(bytesAtATime)) : reply.end()), 10);
+  reply.on('close', () => clearInterval(timer));
+}
+
+test.each([
+  ['never replies', () => {}, /timed out, with no reply/],
+  ['trickles', (reply) => drip(reply, 1, Infinity), /timed out, as it came too slowly/],
+])('a server that %s is given up on', async (_, answer, message) => {
+  const url = await serveOnLoopback((_, reply) => answer(reply));
+  await expect(downloader(IMPATIENT)(url)).rejects.toThrow(message);
+});
+
+test('a long download that keeps pace is not', async () => {
+  const url = await serveOnLoopback((_, reply) => drip(reply, 100, 150));
+  const path = await downloader({ ...IMPATIENT, replyMs: 5000, stepMs: 1000 })(url);
+  expect(readFileSync(path)).toHaveLength(15_000);
 });

@@ -1,11 +1,12 @@
 import { Worker } from 'node:worker_threads';
 
-import { SetupError } from '../setup-error';
+import { FeedError } from '../feeds/feed-error';
 import type { Snapshot } from '../snapshot';
 import type { ImportJob, NetworkData } from './build-network';
 import type { OnProgress, Progress } from './progress';
 
-export type ImportMessage = { progress: Progress } | { snapshot: Snapshot<NetworkData> } | { fault: string };
+export type ImportMessage =
+  { progress: Progress } | { snapshot: Snapshot<NetworkData> } | { fault: Pick<FeedError, 'file' | 'line' | 'cause'> };
 
 /** Imports in a thread of its own, so that searches go on meanwhile, and the import's memory is freed whole. */
 export function importAside(job: ImportJob, onProgress: OnProgress): Promise<Snapshot<NetworkData>> {
@@ -15,7 +16,7 @@ export function importAside(job: ImportJob, onProgress: OnProgress): Promise<Sna
       .on('message', (message: ImportMessage) => {
         if ('progress' in message) onProgress(message.progress);
         else if ('snapshot' in message) resolve(message.snapshot);
-        else reject(new SetupError(message.fault));
+        else reject(new FeedError(message.fault.file, message.fault.line, message.fault.cause));
       });
   });
 }

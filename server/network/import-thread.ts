@@ -13,5 +13,5 @@ try {
   post({ snapshot: takeSnapshot(await buildNetwork(workerData as ImportJob, (progress) => post({ progress }))) });
 } catch (error) {
   if (!(error instanceof FeedError)) throw error;
-  post({ fault: error.message });
+  post({ fault: { file: error.file, line: error.line, cause: error.cause } });
 }

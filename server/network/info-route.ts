@@ -6,6 +6,7 @@ import type { Api } from '../http/api';
 import { SAMPLE_CREDITS } from '../sample/credits';
 import type { Network } from './network';
 import type { NetworkFile } from './network-file';
+import { ownFeeds, timetablesOf } from './timetable-dates';
 
 const STREETS_CREDIT = 'Streets © OpenStreetMap contributors, ODbL';
 
@@ -13,15 +14,17 @@ export function registerInfoRoute(api: Api, deps: { file: NetworkFile; network()
   const { file } = deps;
   api.get('/info', { schema: { response: { 200: serviceInfoSchema } } }, (_, reply) => {
     reply.header('cache-control', 'no-store');
+    const { schedule } = deps.network();
     return {
       now: deps.clock.now().toISOString(),
-      timeZone: deps.network().schedule.timeZone,
+      timeZone: schedule.timeZone,
+      timetables: timetablesOf(schedule, file),
       sampleTimetables: file.sample,
       standIns: file.standIns,
       mapStyleUrl: file.mapStyle ?? null,
       credits: [
         ...REGION_CREDITS,
-        ...file.credits,
+        ...new Set([...file.credits, ...ownFeeds(schedule, file).flatMap((feed) => feed.credits)]),
         ...(file.streets ? [STREETS_CREDIT] : []),
         ...(file.standIns ? SAMPLE_CREDITS : []),
       ],

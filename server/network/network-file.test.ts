@@ -26,6 +26,11 @@ test.each([
   [`{ ${BUS}, "standins": true }`, /Unrecognized key: "standins"/],
   ['{ "timetables": [{ "id": "bus" }] }', /timetables\[0\].gtfs: Give a path/],
   [`{ ${BUS}, "parkAndRide": [{ "name": "Ferrytoll\\u0000", "lat": 56, "lon": -3.4 }] }`, /name: .*control characters/],
+  [
+    '{ "timetables": [{ "id": "bus", "gtfs": "bus.zip", "fares": [{ "adultPence": "240" }] }] }',
+    /timetables\[0\].fares\[0\].adultPence: .*(expected number|whole pence)/,
+  ],
+  ['{ "timetables": [{ "id": "bus", "gtfs": { "url": "ftp://example.org" } }] }', /gtfs.url: Invalid URL/],
   ['{}', /timetables: List the timetables/],
 ])('%s is refused with its cause', async (text, message) => {
   await expect(read(text)).rejects.toThrow(message);

@@ -20,7 +20,9 @@ const coverageSchema = z
 const timetableSchema = z.strictObject({
   id: z.string().regex(/^[\w.-]+$/, 'Use letters, digits, dots and dashes.'),
   gtfs: sourceSchema,
-  fares: z.union([sourceSchema.transform((source) => ({ source })), inlineFaresSchema]).optional(),
+  fares: z
+    .union([sourceSchema.transform((source) => ({ source })), inlineFaresSchema], 'Give a source, or a list of fares.')
+    .optional(),
   realtime: z.array(sourceSchema).default([]),
 });
 
@@ -49,10 +51,21 @@ export type NetworkFile = z.output<typeof networkFileSchema> & {
   folder: string;
 };
 
+/** Where a key may take several forms, the fault is in the one that its value got furthest into. */
+function innermost(issue: z.core.$ZodIssue): z.core.$ZodIssue[] {
+  if (issue.code !== 'invalid_union') return [issue];
+  const depthOf = (issues: z.core.$ZodIssue[]): number => Math.max(0, ...issues.map(({ path }) => path.length));
+  const [deepest = []] = issue.errors.map((form) => form.flatMap(innermost)).sort((a, b) => depthOf(b) - depthOf(a));
+  if (depthOf(deepest) === 0) return [issue];
+  return deepest.map((inner) => ({ ...inner, path: [...issue.path, ...inner.path] }));
+}
+
 function parse(name: string, json: unknown, folder: string): NetworkFile {
   const { data, error } = networkFileSchema.safeParse(json);
   if (!error) return { ...data, sample: false, folder };
-  const faults = error.issues.map(({ path, message }) => [z.core.toDotPath(path), message].filter(Boolean).join(': '));
+  const faults = error.issues
+    .flatMap(innermost)
+    .map(({ path, message }) => [z.core.toDotPath(path), message].filter(Boolean).join(': '));
   throw new FeedError(name, null, faults.join('\n'));
 }
 

@@ -1,18 +1,47 @@
 import { createHash } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
+import { FeedError } from '../feeds/feed-error';
+import type { Source } from '../feeds/source';
+import type { Schedule } from '../model/schedule';
 import { openSnapshot, readSnapshot, writeSnapshot, type Snapshot } from '../snapshot';
 import type { NetworkData } from './build-network';
+import type { Download } from './download';
 import { importAside } from './import-aside';
 import type { NetworkFile } from './network-file';
 import type { OnProgress } from './progress';
-import { fetchSources, ownPaths, stampOf } from './sources';
+import { downloadsOf, ownFiles, stampOf } from './sources';
+import { refuseIfWorse } from './timetable-dates';
 
-/** Imports a network file's sources, and keeps the last good import on disk. */
+/** The network in use, which a new import must not make worse. */
+export interface Current {
+  snapshot: Snapshot<NetworkData>;
+  now: Date;
+}
+
+export interface Imported {
+  snapshot: Snapshot<NetworkData>;
+  /** Why the last copy of a source was used: it could not be fetched, or what came was refused. */
+  unfetched: FeedError[];
+  refused: FeedError[];
+}
+
+function scheduleOf(snapshot: Snapshot<NetworkData>): Schedule {
+  return openSnapshot(snapshot).planning.timetable.schedule;
+}
+
+function feedFault(error: unknown): FeedError {
+  if (error instanceof FeedError) return error;
+  throw error;
+}
+
+/** Imports a network file's sources, and keeps the last good import, and each source's last good download, on disk. */
 export class NetworkStore {
   private readonly folder: string;
   private readonly cachePath: string;
+  private readonly downloadOf: Map<Source, Download>;
+  private readonly downloads: Download[];
 
   constructor(
     private readonly file: NetworkFile,
@@ -21,34 +50,93 @@ export class NetworkStore {
   ) {
     this.folder = join(dataFolder, 'network');
     this.cachePath = join(this.folder, 'network.bin');
+    this.downloadOf = downloadsOf(file, join(this.folder, 'downloads'));
+    this.downloads = [...new Set(this.downloadOf.values())];
   }
 
-  /** From the cache where it can be, which takes no download. */
+  /** From the cache, or else from the last good downloads, so that a start depends on no other server. */
   async load(): Promise<Snapshot<NetworkData>> {
-    return (await this.cached()) ?? this.import();
+    const cached = await this.cached();
+    if (cached) return cached;
+    const missing = this.downloads.filter((download) => !download.good);
+    if (missing.length < this.downloads.length) {
+      await this.update(missing);
+      const built = await this.build(missing, null).catch(feedFault);
+      if (!(built instanceof FeedError)) return built;
+      await Promise.all(this.suspects(built).map((download) => download.distrust()));
+    }
+    return (await this.import(null)).snapshot;
   }
 
   async cached(): Promise<Snapshot<NetworkData> | null> {
     return readSnapshot(this.cachePath, await this.cacheKey());
   }
 
-  /** Downloads what has changed, and imports again only if a source differs from those that `current` was made of. */
-  async import(current?: Snapshot<NetworkData> | null): Promise<Snapshot<NetworkData>> {
-    await mkdir(this.folder, { recursive: true });
+  /**
+   * Downloads what has changed, and imports again only if a source differs from those that `current` was made of.
+   * One bad source holds up no other. With `isStart`, what was fetched moments ago is not fetched again.
+   */
+  async import(current: Current | null, { isStart = false } = {}): Promise<Imported> {
+    const spared = await Promise.all(this.downloads.map((download) => isStart && download.isJustFetched()));
+    const unfetched = await this.update(this.downloads.filter((_, index) => !spared[index]));
+    const refused: FeedError[] = [];
+    for (let untried = this.downloads.filter((download) => download.untried); ;) {
+      const built = await this.build(untried, current).catch(feedFault);
+      if (!(built instanceof FeedError)) return { snapshot: built, unfetched, refused };
+
+      const suspects = this.suspects(built);
+      const heldBack = suspects.filter((download) => download.good && untried.includes(download));
+      if (heldBack.length === 0) {
+        await Promise.all(suspects.map((download) => download.distrust()));
+        throw built;
+      }
+      refused.push(built);
+      untried = untried.filter((download) => !heldBack.includes(download));
+    }
+  }
+
+  /** Gives the failures. One that leaves a source with no copy at all is thrown. */
+  private async update(downloads: readonly Download[]): Promise<FeedError[]> {
+    const faults: FeedError[] = [];
+    for (const download of downloads) {
+      const fault = await download.update(this.onProgress).catch(feedFault);
+      if (fault && !download.good && !download.untried) throw fault;
+      if (fault) faults.push(fault);
+    }
+    return faults;
+  }
+
+  /** From these downloads' untried copies, and the others' good ones. If it succeeds, they are all good. */
+  private async build(untried: readonly Download[], current: Current | null): Promise<Snapshot<NetworkData>> {
     const key = await this.cacheKey();
-    const files = await fetchSources(this.file, join(this.folder, 'downloads'), this.onProgress);
+    const files = ownFiles(this.file);
+    for (const [source, download] of this.downloadOf) {
+      files.set(source, ((untried.includes(download) && download.untried) || download.good) as string);
+    }
     const stamp = await stampOf(files.values());
-    if (current && openSnapshot(current).stamp === stamp) return current;
+    if (current && openSnapshot(current.snapshot).stamp === stamp) return current.snapshot;
 
     const snapshot = await importAside({ file: this.file, files, stamp }, this.onProgress);
+    if (current) refuseIfWorse(scheduleOf(snapshot), scheduleOf(current.snapshot), current.now);
+    await Promise.all(untried.map((download) => download.accept()));
+    await mkdir(this.folder, { recursive: true });
     await writeSnapshot(this.cachePath, key, snapshot);
     return snapshot;
+  }
+
+  /** Readers name a timetable by its id, and other files by their own names. Where neither fits, any may be at fault. */
+  private suspects({ file: name }: FeedError): Download[] {
+    const timetable = this.file.timetables.find(({ id }) => name === id || name.startsWith(`${id}/`));
+    if (timetable) return this.downloads.filter((download) => download === this.downloadOf.get(timetable.gtfs));
+    const isNamed = (path: string | undefined): boolean => path !== undefined && [path, basename(path)].includes(name);
+    const named = this.downloads.filter((download) => isNamed(download.untried) || isNamed(download.good));
+    return named.length > 0 || [...ownFiles(this.file).values()].some(isNamed) ? named : this.downloads;
   }
 
   /** Downloads are no part of it, so that a bad one can't stop a restart on the last good import. */
   private async cacheKey(): Promise<string> {
     const program = [process.versions.v8, await stampOf([import.meta.dirname])];
-    const inputs = [this.file, await stampOf(ownPaths(this.file))];
+    const inputs = [this.file, await stampOf(ownFiles(this.file).values())];
     return createHash('sha256')
       .update(JSON.stringify([program, inputs]))
       .digest('hex');

@@ -39,6 +39,8 @@ export class Network {
   readonly hire: HirePoller;
   readonly sampleHire: SampleHireFeeds;
   readonly sampleLive: SampleLiveFeed | undefined;
+  /** Of the last refresh, whether that brought this network in or left it in place. */
+  refreshFaultCount = 0;
   private readonly planner: Planner;
   private readonly pool: SearchPool | undefined;
   private readonly connected: PlanningContext['connected'];

@@ -2,11 +2,13 @@ import { HOUR_MS } from '@/lib/domain/instant';
 
 import { Network, type NetworkDeps } from './network';
 import type { NetworkStore } from './network-store';
+import { timetableWarnings } from './timetable-dates';
 
 /** Keeps a network in service, and swaps a newer one in without a stop. Each instance holds its own. */
 export class RefreshingNetwork {
   private readonly timer: NodeJS.Timeout;
-  private refreshing?: Promise<void>;
+  private last = Promise.resolve();
+  private waiting?: Promise<void>;
   private closed = false;
 
   private constructor(
@@ -21,12 +23,25 @@ export class RefreshingNetwork {
     return new RefreshingNetwork(await Network.start(await store.load(), deps), store, deps);
   }
 
-  /** Never rejects: a bad source is logged with its cause, and the old network stays. */
-  refresh(): Promise<void> {
-    this.refreshing ??= this.swap()
-      .catch((error: Error) => this.deps.log.error({ reason: error.message }, 'kept the old network'))
-      .finally(() => (this.refreshing = undefined));
-    return this.refreshing;
+  /**
+   * Never rejects: a bad source is logged with its cause, and its last good copy stays in use. Calls made during a
+   * refresh share one more after it.
+   */
+  refresh({ isStart = false } = {}): Promise<void> {
+    this.waiting ??= this.last = this.last.then(async () => {
+      this.waiting = undefined;
+      if (this.closed) return;
+      const { file, clock, log } = this.deps;
+      const old = this.current;
+      const faults = await this.swap(isStart).catch((error: Error) => [error]);
+      this.current.refreshFaultCount = faults.length;
+      for (const { timetable, warning } of timetableWarnings(this.current.schedule, file, clock.now())) {
+        log.warn({ timetable }, warning);
+      }
+      const outcome = this.current === old ? 'kept the old network' : 'kept the last good copy of a source';
+      for (const { message } of faults) log.error({ reason: message }, outcome);
+    });
+    return this.waiting;
   }
 
   async close(): Promise<void> {
@@ -35,14 +50,19 @@ export class RefreshingNetwork {
     await this.current.close();
   }
 
-  private async swap(): Promise<void> {
+  /** Gives the faults that it worked round. */
+  private async swap(isStart: boolean): Promise<Error[]> {
     const old = this.current;
-    const snapshot = await this.store.import(old.snapshot);
-    if (snapshot === old.snapshot) return;
-    const fresh = await Network.start(snapshot, this.deps);
-    if (this.closed) return fresh.close();
-    this.current = fresh;
-    this.deps.log.info('swapped in a new network');
-    await old.close();
+    const current = { snapshot: old.snapshot, now: this.deps.clock.now() };
+    const { snapshot, unfetched, refused } = await this.store.import(current, { isStart });
+    if (snapshot !== old.snapshot) {
+      const fresh = await Network.start(snapshot, this.deps);
+      if (!this.closed) {
+        this.current = fresh;
+        this.deps.log.info('swapped in a new network');
+      }
+      await (this.closed ? fresh : old).close();
+    }
+    return [...unfetched, ...refused];
   }
 }

@@ -1,11 +1,10 @@
 import { readdir, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 import { unreadable } from '../feeds/feed-error';
 import type { Source } from '../feeds/source';
-import { download } from './download';
+import { Download } from './download';
 import { locate, type NetworkFile } from './network-file';
-import type { OnProgress } from './progress';
 
 /** Where each source that is read at import lies on this machine. */
 export type LocalFiles = Map<Source, string>;
@@ -16,19 +15,26 @@ function importedSources({ timetables, streets, region, postcodes, naptan }: Net
 }
 
 /** The sources that the network file gives as paths. */
-export function ownPaths(file: NetworkFile): string[] {
-  return importedSources(file)
-    .map((source) => locate(file, source))
-    .flatMap((source) => ('path' in source ? [source.path] : []));
-}
-
-export async function fetchSources(file: NetworkFile, folder: string, onProgress: OnProgress): Promise<LocalFiles> {
+export function ownFiles(file: NetworkFile): LocalFiles {
   const files: LocalFiles = new Map();
   for (const source of importedSources(file)) {
     const located = locate(file, source);
-    files.set(source, 'path' in located ? located.path : await download(located, folder, onProgress));
+    if ('path' in located) files.set(source, located.path);
   }
   return files;
+}
+
+/** Those that it gives as URLs. One that is named twice is fetched once. */
+export function downloadsOf(file: NetworkFile, folder: string): Map<Source, Download> {
+  const byUrl = new Map<string, Download>();
+  const downloads = new Map<Source, Download>();
+  for (const source of importedSources(file)) {
+    if ('path' in source) continue;
+    const download = byUrl.get(source.url) ?? new Download(source, folder);
+    byUrl.set(source.url, download);
+    downloads.set(source, download);
+  }
+  return downloads;
 }
 
 /** Text that changes whenever one of these files, or a file in one of these folders, does. */
@@ -36,7 +42,7 @@ export async function stampOf(paths: Iterable<string>): Promise<string> {
   const stamps = [...paths].map(async (path) => {
     const entry = await stat(path).catch((error: unknown) => Promise.reject(unreadable(path, error)));
     if (entry.isDirectory()) return stampOf((await readdir(path)).map((name) => join(path, name)));
-    return `${path} ${entry.size} ${entry.mtimeMs}`;
+    return `${basename(path)} ${entry.size} ${entry.mtimeMs}`;
   });
   return (await Promise.all(stamps)).join('\n');
 }
