@@ -5,9 +5,12 @@ import type { RowError } from '../feed-error';
 import { CellCache } from './cell-cache';
 import type { CsvRows } from './csv-rows';
 
+const MINUS = 45;
+const POINT = 46;
 const ZERO = 48;
 const COLON = 58;
 const MAX_INTEGER = 2 ** 31 - 1;
+const EXACT_DIGITS = 15;
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 /** One column of a table, read at the current row. A cell of the wrong form throws a `RowError`. */
@@ -18,7 +21,7 @@ export class Column {
   constructor(
     private readonly rows: CsvRows,
     readonly name: string,
-    /** Past the end of every row, for a column that the file lacks. */
+    /** `ABSENT` for a column that the file lacks. */
     private readonly index: number,
   ) {
     this.starts = rows.starts;
@@ -26,7 +29,7 @@ export class Column {
   }
 
   isBlank(): boolean {
-    return this.index >= this.rows.cellCount || this.starts[this.index] === this.ends[this.index];
+    return this.starts[this.index] === this.ends[this.index];
   }
 
   /** Empty when blank. */
@@ -37,7 +40,7 @@ export class Column {
     if (text.includes('\uFFFD') && !isUtf8(rows.bytes.subarray(rows.starts[index], rows.ends[index]))) {
       throw rows.refusal(`${this.name} "${text}" is not UTF-8 text: save the file as CSV in UTF-8`);
     }
-    return (rows.quoted[index] ? text.replaceAll('""', '"') : text).trim();
+    return (rows.wasQuoted(index) ? text.replaceAll('""', '"') : text).trim();
   }
 
   required(): string {
@@ -47,6 +50,11 @@ export class Column {
   }
 
   number(): number {
+    const value = decimalIn(this.rows.bytes, this.starts[this.index], this.ends[this.index]);
+    return Number.isNaN(value) ? this.unusualNumber() : value;
+  }
+
+  private unusualNumber(): number {
     const text = this.text();
     const value = Number(text);
     if (!DECIMAL.test(text) || !Number.isFinite(value)) throw this.invalid('a number such as 12.5');
@@ -55,7 +63,7 @@ export class Column {
 
   /** A whole number from 0 up. */
   integer(max = MAX_INTEGER): number {
-    const value = this.isBlank() ? -1 : digits(this.rows.bytes, this.starts[this.index], this.ends[this.index]);
+    const value = digits(this.rows.bytes, this.starts[this.index], this.ends[this.index]);
     return value >= 0 && value <= max ? value : this.unusualInteger(max);
   }
 
@@ -68,15 +76,24 @@ export class Column {
 
   /** One of the codes 0 to `max` (at most 9), where blank means 0. */
   code(max: number): number {
-    if (this.isBlank()) return 0;
     const start = this.starts[this.index];
+    const length = this.ends[this.index] - start;
+    if (length === 0) return 0;
     const digit = this.rows.bytes[start] - ZERO;
-    return this.ends[this.index] === start + 1 && digit >>> 0 <= max ? digit : this.integer(max);
+    return length === 1 && digit >>> 0 <= max ? digit : this.integer(max);
   }
 
-  /** Seconds, from H:MM:SS or H:MM. Hours go past 24. */
-  time(): number {
-    const seconds = this.isBlank() ? -1 : secondsIn(this.rows.bytes, this.starts[this.index], this.ends[this.index]);
+  /** Seconds, from H:MM:SS or H:MM. Hours go past 24. A blank is a fault, unless it is given a value. */
+  time(blank?: number): number {
+    const start = this.starts[this.index];
+    const length = this.ends[this.index] - start;
+    if (length === 0 && blank !== undefined) return blank;
+    const seconds = length === 8 ? secondsInEight(this.rows.words, start) : -1;
+    return seconds < 0 ? this.unusualTime() : seconds;
+  }
+
+  private unusualTime(): number {
+    const seconds = secondsIn(this.rows.bytes, this.starts[this.index], this.ends[this.index]);
     if (seconds < 0) throw this.invalid('a time such as 09:30:00');
     return seconds;
   }
@@ -105,13 +122,13 @@ export class Column {
 
   /** Wraps a reading of this column so that a cell seen lately gives its last result, and no string is made. */
   cached<T>(read: () => T): () => T {
-    const { rows, index } = this;
-    let cache: CellCache<T> | undefined;
-    return () => {
-      if (this.isBlank()) return read();
-      cache ??= new CellCache(read);
-      return cache.get(rows.bytes, rows.starts[index], rows.ends[index]);
-    };
+    const cache = this.cache(read);
+    return () => cache.value();
+  }
+
+  /** The same, for a loop so hot that one call less matters. */
+  cache<T>(read: () => T): CellCache<T> {
+    return new CellCache(this.rows, this.index, read);
   }
 
   /** The error for a cell that is not what it should be, such as "a number". */
@@ -124,13 +141,42 @@ export class Column {
 
 /** The number that a run of digits spells, or -1. */
 function digits(bytes: Buffer, start: number, end: number): number {
-  let value = 0;
+  let value = start < end ? 0 : -1;
   for (let at = start; at < end; at++) {
     const digit = bytes[at] - ZERO;
     if (digit < 0 || digit > 9) return -1;
     value = value * 10 + digit;
   }
   return value;
+}
+
+/** The number that a plain decimal spells, or NaN. With so few digits, one division rounds just as `Number` does. */
+function decimalIn(bytes: Buffer, start: number, end: number): number {
+  const sign = bytes[start] === MINUS ? -1 : 1;
+  const first = sign < 0 ? start + 1 : start;
+  if (first >= end || end - first > EXACT_DIGITS) return NaN;
+  let value = 0;
+  let scale = 0;
+  for (let at = first; at < end; at++) {
+    const digit = bytes[at] - ZERO;
+    if (digit >>> 0 <= 9) {
+      value = value * 10 + digit;
+      scale *= 10;
+    } else if (bytes[at] === POINT && scale === 0 && at > first) scale = 1;
+    else return NaN;
+  }
+  return (sign * value) / (scale || 1);
+}
+
+/** HH:MM:SS, as nearly every time is written, read four bytes at a time. Otherwise -1. */
+function secondsInEight(words: DataView, start: number): number {
+  // Less "00:0" and "0:00", each digit's byte holds its value, and each colon's is 0.
+  const high = words.getInt32(start) ^ 0x30303a30;
+  const low = words.getInt32(start + 4) ^ 0x303a3030;
+  // Adding to a byte carries it into its top half if it is over 9, or for the tens of minutes and seconds, over 5.
+  if (((high | (high + 0x06060f0a) | low | (low + 0x060f0a06)) & 0xf0f0f0f0) !== 0) return -1;
+  const hours = (high >> 24) * 10 + ((high >> 16) & 15);
+  return hours * 3600 + ((high & 15) * 10 + (low >> 24)) * 60 + ((low >> 8) & 15) * 10 + (low & 15);
 }
 
 function secondsIn(bytes: Buffer, start: number, end: number): number {

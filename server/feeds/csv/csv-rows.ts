@@ -2,12 +2,16 @@ import { FeedError, RowError } from '../feed-error';
 
 const MAX_ROW_BYTES = 256 * 1024;
 const MAX_CELLS = 500;
+/** The index of a cell that is blank in every row. */
+export const ABSENT = MAX_CELLS;
 
 const TAB = 9;
 const LF = 10;
 const CR = 13;
 const SPACE = 32;
 const QUOTE = 34;
+const COMMA = 44;
+const WORD_BYTES = 4;
 const BYTE_ORDER_MARK = Buffer.from('\uFEFF');
 const INCOMPLETE = -1;
 const TEXT_AFTER_QUOTE = 'there is text after a closing quote: write a quote inside a cell as ""';
@@ -19,14 +23,18 @@ const TEXT_AFTER_QUOTE = 'there is text after a closing quote: write a quote ins
  */
 export class CsvRows {
   bytes: Buffer = Buffer.alloc(0);
-  readonly starts = new Int32Array(MAX_CELLS);
-  readonly ends = new Int32Array(MAX_CELLS);
-  /** 1 where the cell was in quotes, so that two quotes in it stand for one. */
-  readonly quoted = new Uint8Array(MAX_CELLS);
+  /** The same memory, to read several bytes at a time. */
+  words = new DataView(this.bytes.buffer);
+  /** Equal for a blank cell, and for any that a short row lacks, once `pad` has been called. */
+  readonly starts = new Int32Array(MAX_CELLS + 1);
+  readonly ends = new Int32Array(MAX_CELLS + 1);
   /** Cells up to the last one that is not blank. */
   cellCount = 0;
   /** Where the current row starts. */
   line = 1;
+  private isPlain = true;
+  /** Unless the row is plain: 1 for each cell that was in quotes. */
+  private readonly quoted = new Uint8Array(MAX_CELLS);
   private nextLine = 1;
   private offset = 0;
   /** Of the data in `bytes`, which is reused. */
@@ -39,12 +47,13 @@ export class CsvRows {
   push(chunk: Buffer): void {
     const restLength = this.length - this.offset;
     const length = restLength + chunk.length;
-    const bytes = length < this.bytes.length ? this.bytes : Buffer.allocUnsafe(length + MAX_ROW_BYTES);
+    const bytes = length + WORD_BYTES <= this.bytes.length ? this.bytes : Buffer.allocUnsafe(length + MAX_ROW_BYTES);
     this.bytes.copy(bytes, 0, this.offset, this.length);
     chunk.copy(bytes, restLength);
     // Stops a scan at the end of the data, with no test of its own.
     bytes[length] = QUOTE;
     this.bytes = bytes;
+    this.words = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
     this.length = length;
     this.offset = 0;
   }
@@ -68,6 +77,16 @@ export class CsvRows {
       if (this.cellCount > 0) return true;
     }
     return false;
+  }
+
+  /** If so, two quotes in it stand for one. */
+  wasQuoted(cell: number): boolean {
+    return !this.isPlain && this.quoted[cell] === 1;
+  }
+
+  /** Makes the current row this many cells wide. */
+  pad(width: number): void {
+    for (let cell = this.cellCount; cell < width; cell++) this.ends[cell] = this.starts[cell];
   }
 
   error(cause: string): RowError {
@@ -102,27 +121,39 @@ export class CsvRows {
     return true;
   }
 
-  /** As `splitRow`, but twice as fast, for the usual row with no quotes or spaces. It gives up on any other. */
+  /** As `splitRow`, but several times as fast, for the usual row: commas, no quotes, and no spaces round cells. */
   private splitPlainRow(): number {
-    const { bytes, starts, ends, quoted, separator } = this;
+    if (this.separator !== COMMA) return INCOMPLETE;
+    const { bytes, words, starts, ends } = this;
     let at = this.offset;
-    let cellCount = 0;
-    for (let cell = 0; cell < MAX_CELLS; cell++, at++) {
-      const start = at;
-      let byte = bytes[at];
-      while (byte !== separator && byte > QUOTE) byte = bytes[++at];
-      starts[cell] = start;
-      ends[cell] = at;
-      quoted[cell] = 0;
-      if (at > start) cellCount = cell + 1;
-      if (byte === separator) continue;
-      if (byte === CR) byte = bytes[++at];
-      if (byte !== LF) break;
-      this.cellCount = cellCount;
-      this.nextLine++;
-      return at + 1;
+    let cell = 0;
+    let byte: number;
+    starts[0] = at;
+    for (;;) {
+      // Every byte that matters is a comma or below it. This marks the first such of four, and perhaps some after it.
+      const word = words.getInt32(at, true);
+      const marks = (word - 0x2d2d2d2d) & ~word & 0x80808080;
+      if (marks === 0) {
+        at += WORD_BYTES;
+        continue;
+      }
+      at += (31 - Math.clz32(marks & -marks)) >> 3;
+      byte = bytes[at++];
+      if (byte === COMMA) {
+        ends[cell++] = at - 1;
+        if (cell === MAX_CELLS) return INCOMPLETE;
+        starts[cell] = at;
+      } else if (byte < SPACE || byte === QUOTE) break;
+      else if (byte === SPACE && (at - 1 === starts[cell] || bytes[at] === COMMA || bytes[at] <= SPACE)) break;
     }
-    return INCOMPLETE;
+    ends[cell++] = at - 1;
+    if (byte === CR) byte = bytes[at++];
+    if (byte !== LF) return INCOMPLETE;
+    while (cell > 0 && starts[cell - 1] === ends[cell - 1]) cell--;
+    this.cellCount = cell;
+    this.isPlain = true;
+    this.nextLine++;
+    return at;
   }
 
   /** Fills in the cells of the row at `offset`, and returns where the next row starts. */
@@ -172,6 +203,7 @@ export class CsvRows {
         if (bytes[at] === LF) at++;
       }
       this.cellCount = cellCount;
+      this.isPlain = false;
       this.nextLine += lines;
       return at;
     }

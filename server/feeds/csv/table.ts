@@ -1,9 +1,7 @@
 import { type FeedError, RowError, unreadable } from '../feed-error';
 import { Column } from './column';
-import { CsvRows } from './csv-rows';
+import { ABSENT, CsvRows } from './csv-rows';
 import type { TableFile } from './table-file';
-
-const ABSENT = 2 ** 30 - 1;
 
 /** A CSV file's header, and its current row. Column names match whatever their case, spaces, hyphens or underscores. */
 export class Table {
@@ -84,6 +82,7 @@ export async function readTable(
         const cause = `the row has ${rows.cellCount} cells and the header ${width}: put quotes round a cell with a comma in it`;
         throw rows.error(cause);
       }
+      rows.pad(width);
       read();
       count++;
     }

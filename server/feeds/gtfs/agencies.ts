@@ -6,6 +6,8 @@ import { optionalCell, readRequiredRows, webAddress } from './tables';
 
 /** Zones go by several names, such as GB and Europe/London. Null for a name that is no zone's. */
 function canonicalZone(name: string): string | null {
+  // The first date format in a process takes as long to make as a small feed does to read.
+  if (name === 'UTC' || Intl.supportedValuesOf('timeZone').includes(name)) return name;
   try {
     return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
   } catch {

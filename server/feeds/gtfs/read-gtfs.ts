@@ -56,12 +56,12 @@ export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOpti
   foldSameTrips(merged, feeds, serviceDays, report);
 
   // These tables point at stops, routes and trips, so they wait until those have their places.
-  const transfers: Transfer[][] = [];
+  let transfers: Transfer[] = [];
   const flex: FlexFeed[] = [];
   const builder = new FaresBuilder(merged);
   for (const [index, feed] of feeds.entries()) {
     await open(sources[index], async (reading) => {
-      transfers.push(await readTransfers(reading, feed));
+      transfers = transfers.concat(await readTransfers(reading, feed));
       await readFares(reading, feed, sources[index].fares, { builder, serviceDays });
       const tables = onDemandTables(feed, serviceDays);
       const rules = await readBookingRules(reading, tables);
@@ -70,6 +70,6 @@ export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOpti
     });
   }
   const services = serviceDays.build(merged.trips.service);
-  const schedule = { ...merged, feeds: summaries, services, transfers: transfers.flat() };
+  const schedule = { ...merged, feeds: summaries, services, transfers };
   return { schedule, fares: builder.fares, flex, report };
 }

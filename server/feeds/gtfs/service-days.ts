@@ -29,15 +29,18 @@ export class ServiceDays {
   }
 
   indexOf(service: FeedService): number {
-    return this.intern(service, (pattern) => {
-      for (const { firstDay, lastDay, weekdays } of service.weeks) {
-        for (let span = spanOf(this.spanStartDay, firstDay); this.spanStartDay[span] <= lastDay; span++) {
-          pattern[span] |= weekdays & this.weekdaysInSpan[span];
+    return (
+      this.indexes.get(service) ??
+      this.intern(service, (pattern) => {
+        for (const { firstDay, lastDay, weekdays } of service.weeks) {
+          for (let span = spanOf(this.spanStartDay, firstDay); this.spanStartDay[span] <= lastDay; span++) {
+            pattern[span] |= weekdays & this.weekdaysInSpan[span];
+          }
         }
-      }
-      for (const [day, runs] of service.exceptions)
-        pattern[spanOf(this.spanStartDay, day)] = runs ? weekdayBit(day) : 0;
-    });
+        for (const [day, runs] of service.exceptions)
+          pattern[spanOf(this.spanStartDay, day)] = runs ? weekdayBit(day) : 0;
+      })
+    );
   }
 
   indexOfId(feed: Feed, serviceId: string): number | undefined {

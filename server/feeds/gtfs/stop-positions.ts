@@ -7,22 +7,26 @@ import { note } from '../import-report';
 import { Call, type FeedStop, type GtfsOptions, type Reading, type Run, stopsOf } from './feed';
 
 /** What a missing position turns into: zero degrees, and zero on the British National Grid. */
-const PLACEHOLDERS: LatLon[] = [
-  { lat: 0, lon: 0 },
-  { lat: 49.7668, lon: -7.5571 },
-];
+const NULL_ISLAND: LatLon = { lat: 0, lon: 0 };
+const GRID_ORIGIN: LatLon = { lat: 49.7668, lon: -7.5571 };
 const PLACEHOLDER_DEGREES = 0.01;
 const FAR_FROM_THE_REST_M = 1_000_000;
 /** No vehicle covers more than this leeway plus this speed, however roughly its times are rounded. */
 const LEEWAY_M = 30_000;
 const TOP_SPEED_M_PER_SEC = 100;
 
+function isAt(lat: number, lon: number, place: LatLon): boolean {
+  return Math.abs(lat - place.lat) < PLACEHOLDER_DEGREES && Math.abs(lon - place.lon) < PLACEHOLDER_DEGREES;
+}
+
+/** Never less than the distance, and spares the trigonometry: degrees of longitude are taken at their widest. */
+function atMostM(from: LatLon, to: LatLon): number {
+  return (Math.abs(from.lat - to.lat) + Math.abs(from.lon - to.lon)) * METRES_PER_DEGREE;
+}
+
 export function isRealPosition(lat: number, lon: number): boolean {
-  for (const place of PLACEHOLDERS) {
-    if (Math.abs(lat - place.lat) < PLACEHOLDER_DEGREES && Math.abs(lon - place.lon) < PLACEHOLDER_DEGREES)
-      return false;
-  }
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  const isPlaceholder = isAt(lat, lon, NULL_ISLAND) || isAt(lat, lon, GRID_ORIGIN);
+  return !isPlaceholder && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
 
 function centreOf(stops: readonly FeedStop[]): LatLon {
@@ -73,7 +77,7 @@ export function mendPositions(stops: readonly FeedStop[], timeZone: string, read
   const swapWhere = (isSwapped: (stop: LatLon, swapped: LatLon) => boolean): void => {
     for (const stop of stops) {
       const swapped = { lat: stop.lon, lon: stop.lat };
-      if (!isRealPosition(swapped.lat, swapped.lon) || !isSwapped(stop, swapped)) continue;
+      if (!isSwapped(stop, swapped) || !isRealPosition(swapped.lat, swapped.lon)) continue;
       moveTo(stop, swapped);
       note(report.mended, file, 'stops with latitude and longitude swapped', nameOf(stop));
     }
@@ -84,11 +88,13 @@ export function mendPositions(stops: readonly FeedStop[], timeZone: string, read
   mendMinusSigns(stops, belongs, reading);
   const centre = centreOf(stops);
   swapWhere((stop, swapped) => {
+    if (atMostM(stop, centre) <= FAR_FROM_THE_REST_M) return false;
     const awayM = distanceM(stop, centre);
     return awayM > FAR_FROM_THE_REST_M && distanceM(swapped, centre) < awayM / 5;
   });
 
   const lost = stops.filter((stop) => !isRealPosition(stop.lat, stop.lon));
+  if (lost.length === 0) return;
   for (const stop of lost) stop.located = false;
   for (const { parent, located, lat, lon } of stops) {
     if (!located || !parent || parent.located) continue;
@@ -132,12 +138,11 @@ export function placeAlongRuns(stops: readonly FeedStop[], runs: readonly Run[],
   for (const stop of misplaced) note(report.mended, archive.nameOf('stops.txt'), what, nameOf(stop));
 }
 
-/** Spares nearly every run the trigonometry. Degrees of longitude are taken at their widest. */
 function hasLongHop({ calls }: Run, stops: readonly FeedStop[]): boolean {
   for (let at = Call.size; at < calls.length; at += Call.size) {
     const from = stops[calls[at - Call.size + Call.stop]];
     const to = stops[calls[at + Call.stop]];
-    if (Math.abs(from.lat - to.lat) + Math.abs(from.lon - to.lon) > LEEWAY_M / METRES_PER_DEGREE) return true;
+    if (atMostM(from, to) > LEEWAY_M) return true;
   }
   return false;
 }

@@ -26,11 +26,14 @@ export async function readStops(reading: Reading, timeZone: string): Promise<Map
     const typeOfRow = optionalCell(reading, table, 'location_type', (cell) => cell.code(4), 0);
     const wheelchair = optionalCell(reading, table, 'wheelchair_boarding', (cell) => cell.code(Allowed.no), 0);
     return () => {
-      const [lat, lon, type] = [latOfRow(), lonOfRow(), typeOfRow()];
-      const earlier = stops.get(idColumn.text());
+      const id = idColumn.required();
+      const lat = latOfRow();
+      const lon = lonOfRow();
+      const type = typeOfRow();
+      const earlier = stops.get(id);
       const isRepeat = earlier && earlier.name === name.text() && earlier.lat === lat && earlier.lon === lon;
       if (isRepeat) return note(report.skipped, file, 'rows that repeat a stop', earlier.id);
-      const id = idColumn.newId(stops);
+      if (earlier) idColumn.newId(stops);
       const stop: FeedStop = {
         id,
         name: name.text(),

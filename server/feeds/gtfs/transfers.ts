@@ -48,10 +48,14 @@ export async function readTransfers(reading: Reading, feed: Feed): Promise<Trans
       return record && record.index !== NONE ? record.index : null;
     };
     const [fromOfRow, toOfRow] = [fromStopId, toStopId].map((column) =>
-      column.cached(() => {
+      column.cache(() => {
         const index = indexIn(column, feed.stopsById);
         if (index === null) return null;
-        return { index, stop: feed.stopsById.get(column.text()), indexes: [index, ...(stopsWithin.get(index) ?? [])] };
+        return {
+          index,
+          stop: feed.stopsById.get(column.text()),
+          indexes: [index].concat(stopsWithin.get(index) ?? []),
+        };
       }),
     );
 
@@ -69,8 +73,8 @@ export async function readTransfers(reading: Reading, feed: Feed): Promise<Trans
       const fromTrip = indexIn(fromTripId, feed.trips);
       const toTrip = indexIn(toTripId, feed.trips);
       if (fromRoute === null || toRoute === null || fromTrip === null || toTrip === null) return;
-      const from = fromOfRow();
-      const to = toOfRow();
+      const from = fromOfRow.value();
+      const to = toOfRow.value();
       if (from === null || to === null) return;
       const isWalk = !joinsTrips && kind !== 'forbidden' && from.stop !== to.stop && !options.allRouteTypes;
       if (isWalk && from.stop && to.stop && needsAVehicle(from.stop, to.stop, minSec, modes.text())) {
@@ -84,10 +88,10 @@ export async function readTransfers(reading: Reading, feed: Feed): Promise<Trans
         throw table.refusal(`there are more than ${MAX_TRANSFERS} transfers`);
       }
       const transfers = pairCount > 1 ? ofStations : ofStops;
-      for (const fromStop of fromStops) {
-        for (const toStop of toStops) {
-          transfers.push({ kind, fromStop, toStop, minSec, fromRoute, toRoute, fromTrip, toTrip });
-        }
+      for (let pair = 0; pair < pairCount; pair++) {
+        const fromStop = fromStops[Math.floor(pair / toStops.length)];
+        const toStop = toStops[pair % toStops.length];
+        transfers.push({ kind, fromStop, toStop, minSec, fromRoute, toRoute, fromTrip, toTrip });
       }
     };
   });

@@ -1,4 +1,5 @@
 import { CallRule } from '../../../model/schedule';
+import type { CellCache } from '../../csv/cell-cache';
 import type { Table } from '../../csv/table';
 import { Call, type FeedCallDetail, type FeedStop, type FeedTrip, type Reading, RULE_BITS } from '../feed';
 import { optionalCell } from '../tables';
@@ -14,7 +15,7 @@ const DROP_OFF_RULES = [0, CallRule.noDropOff, CallRule.phoneToAlight, CallRule.
 
 export interface CallColumns {
   /** Undefined for one that `trips.txt` lacks. */
-  trip(): FeedTrip | undefined;
+  trip: CellCache<FeedTrip | undefined>;
   isOnDemand(): boolean;
   /** Writes the row's `Call` fields, and returns its stop. */
   readCall(into: Int32Array, at: number): FeedStop;
@@ -43,24 +44,24 @@ export class CallReader {
     const dropOff = table.optionalColumn('drop_off_type');
     const isTimingPoint = optionalCell(reading, table, 'timepoint', (cell) => cell.code(1) === 1, true);
     const detail = this.detailReader(table);
-    const stopOfRow = stopId.cached(() => {
+    const stopOfRow = stopId.cache(() => {
       const stop = stopId.reference(this.stops, 'stops.txt');
       if (!stop.isStopOrStation) throw stopId.invalid('a stop, by its location_type');
       return stop;
     });
     return {
-      trip: tripId.cached(() => {
+      trip: tripId.cache(() => {
         const trip = this.trips.get(tripId.required());
         if (!trip) this.unlistedTripIds.add(tripId.text());
         return trip;
       }),
       isOnDemand: () => onDemand.length > 0 && onDemand.some((column) => !column.isBlank()),
       readCall(into, at) {
-        const stop = stopOfRow();
+        const stop = stopOfRow.value();
         const rules = PICKUP_RULES[pickup.code(3)] | DROP_OFF_RULES[dropOff.code(3)];
         into[at + Call.stop] = stop.ordinal;
-        into[at + Call.arriveSec] = arrival.isBlank() ? BLANK : arrival.time();
-        into[at + Call.departSec] = departure.isBlank() ? BLANK : departure.time();
+        into[at + Call.arriveSec] = arrival.time(BLANK);
+        into[at + Call.departSec] = departure.time(BLANK);
         into[at + Call.rules] = rules | (isTimingPoint() ? 0 : CallRule.approximate) | (detail() << RULE_BITS);
         into[at + Call.sequence] = sequence.integer();
         return stop;

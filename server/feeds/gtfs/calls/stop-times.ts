@@ -66,7 +66,7 @@ class StopTimesReader {
     const rows = await readRequiredRows(reading, FILE, (table) => {
       const columns = this.rows.columnsOf(table, reading);
       return () => {
-        const trip = columns.trip();
+        const trip = columns.trip.value();
         if (trip === undefined) return;
         if (columns.isOnDemand()) return void this.onDemandTrips.add(trip);
         if (trip !== inHand) {
@@ -102,7 +102,7 @@ class StopTimesReader {
     await readRequiredRows(reading, FILE, (table) => {
       const columns = this.rows.columnsOf(table, reading);
       return () => {
-        const trip = columns.trip();
+        const trip = columns.trip.value();
         if (!trip || !isWanted(trip) || columns.isOnDemand()) return;
         columns.readCall(call, 0);
         rows.add(trip.ordinal, call[Call.sequence], call);

@@ -1,5 +1,5 @@
 import { type Agency, NONE, type Route, type Schedule, type Stops, type Trips } from '../../../model/schedule';
-import { Call, type Feed, type FeedStop, type FeedTrip, type Run, stopsOf } from '../feed';
+import { Call, type Departure, type Feed, type FeedStop, type FeedTrip, type Run, stopsOf } from '../feed';
 import type { ServiceDays } from '../service-days';
 import { mergeCalls } from './merge-calls';
 
@@ -91,30 +91,33 @@ function mergeTrips(feeds: readonly Feed[], firstCalls: ReadonlyMap<Run, number>
   };
   const headsigns = new Map<string, number>();
   const blocks = new Map<string, number>();
+  const add = (trip: FeedTrip, run: Run, block: number, departure: Departure): void => {
+    const index = trips.id.push(trip.id) - 1;
+    trips.route[index] = trip.route.index;
+    trips.service[index] = serviceDays.indexOf(departure.service);
+    trips.startSec[index] = departure.startSec;
+    trips.shiftSec[index] = departure.shiftSec;
+    trips.daysEarlier[index] = departure.daysEarlier;
+    trips.headwaySec[index] = departure.headwaySec;
+    trips.firstCall[index] = firstCalls.get(run) ?? NONE;
+    trips.callCount[index] = run.calls.length / Call.size;
+    trips.headsign[index] = trip.headsign === '' ? NONE : numberOf(headsigns, trip.headsign);
+    trips.shortName.push(trip.shortName);
+    trips.direction[index] = trip.direction;
+    trips.block[index] = block;
+    trips.wheelchair[index] = trip.wheelchair;
+    trips.bikes[index] = trip.bikes;
+  };
   for (const feed of feeds) {
-    for (const trip of feed.trips.values()) {
-      if (trip.run === null || trip.departures.length === 0) continue;
+    feed.trips.forEach((trip) => {
+      const { run, departures, blockId } = trip;
+      if (run === null || departures.length === 0) return;
       // The departures of a repeated trip are not all one vehicle's.
-      const isInBlock = trip.blockId !== '' && !isRepeated(trip);
+      const isInBlock = blockId !== '' && !isRepeated(trip);
+      const block = isInBlock ? numberOf(blocks, `${trip.route.agency.operatorId} ${blockId}`) : NONE;
       trip.index = trips.id.length;
-      for (const { startSec, service, shiftSec, daysEarlier, headwaySec } of trip.departures) {
-        const index = trips.id.push(trip.id) - 1;
-        trips.route[index] = trip.route.index;
-        trips.service[index] = serviceDays.indexOf(service);
-        trips.startSec[index] = startSec;
-        trips.shiftSec[index] = shiftSec;
-        trips.daysEarlier[index] = daysEarlier;
-        trips.headwaySec[index] = headwaySec;
-        trips.shortName.push(trip.shortName);
-        trips.direction[index] = trip.direction;
-        trips.firstCall[index] = firstCalls.get(trip.run) ?? NONE;
-        trips.callCount[index] = trip.run.calls.length / Call.size;
-        trips.headsign[index] = trip.headsign === '' ? NONE : numberOf(headsigns, trip.headsign);
-        trips.block[index] = isInBlock ? numberOf(blocks, `${trip.route.agency.operatorId} ${trip.blockId}`) : NONE;
-        trips.wheelchair[index] = trip.wheelchair;
-        trips.bikes[index] = trip.bikes;
-      }
-    }
+      for (let at = 0; at < departures.length; at++) add(trip, run, block, departures[at]);
+    });
   }
   return { ...trips, headsigns: [...headsigns.keys()] };
 }
