@@ -12,6 +12,7 @@ import { RegionMap } from '@/components/map/RegionMap';
 import { PlaceRefusalCard } from '@/components/plan/PlaceRefusalCard';
 import { DamagedLink } from '@/components/results/DamagedLink';
 import { FailureState } from '@/components/results/FailureState';
+import { MissingServices } from '@/components/results/MissingServices';
 import { PickBar } from '@/components/results/PickBar';
 import { ResultsBody } from '@/components/results/ResultsBody';
 import { ShareButton } from '@/components/results/ShareButton';
@@ -35,7 +36,7 @@ import { usePage } from '@/providers/results/pages';
 import * as store from '@/providers/results/results';
 import { useMessageAbout } from '@/providers/results/sharing';
 import { useOnline } from '@/providers/server/connection';
-import { useNow, useSampleNotice } from '@/providers/server/service';
+import { useNow, useSampleNotice, useServiceInfo } from '@/providers/server/service';
 
 const OPTIONS_SHARED = 5;
 
@@ -90,6 +91,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   const nowMs = useNow(MINUTE_MS);
   const online = useOnline();
   const sample = useSampleNotice();
+  const info = useServiceInfo();
   const [working, setWorking] = useState<Assessment | null>(null);
 
   const { search, picked } = results;
@@ -160,6 +162,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
     >
       {page && !failure && !online && <OfflineNotice message={t('journey.offline')} />}
       {page && failure && <FailureNotice message={failureMessage(failure.error)} onRetry={failure.retry} />}
+      {page && info && <MissingServices timetables={info.timetables} query={page.query} />}
       {page ? (
         <ResultsBody
           {...{ page, all, shown, pickedIds, nowMs, actions }}

@@ -21,6 +21,7 @@ import { Outbox } from './mail/outbox';
 import { registerInfoRoute } from './network/info-route';
 import type { Network } from './network/network';
 import type { NetworkFile } from './network/network-file';
+import { registerNetworkMetrics } from './network/network-metrics';
 import type { StandIns } from './operators/stand-in/stand-ins';
 import { registerSavedPlaces } from './places/saved-place-routes';
 import { SavedPlaces } from './places/saved-places';
@@ -70,8 +71,9 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     zlibOptions: { level: 1 },
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
   });
-  registerMonitoring(api, storage, settings.METRICS_TOKEN);
+  const metrics = registerMonitoring(api, storage, settings.METRICS_TOKEN);
 
+  registerNetworkMetrics(metrics, { file, network, clock });
   registerInfoRoute(api, { file, network, clock });
   registerRegionRoutes(api, { region: () => network().region });
   registerPlaceSearch(api, { gazetteer: () => network().gazetteer });

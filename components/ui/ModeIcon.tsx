@@ -4,6 +4,9 @@ import {
   mdiBus,
   mdiCar,
   mdiCarKey,
+  mdiFerry,
+  mdiGondola,
+  mdiSubwayVariant,
   mdiTaxi,
   mdiTrain,
   mdiTram,
@@ -12,8 +15,8 @@ import {
 } from '@mdi/js';
 import type { ReactElement } from 'react';
 
-import type { Leg } from '@/lib/domain/journey/journey';
 import type { Mode } from '@/lib/domain/mode';
+import type { Vehicle } from '@/lib/domain/vehicle';
 
 import { Icon } from './Icon';
 import { useTheme } from './theme';
@@ -30,14 +33,23 @@ export const MODE_ICONS: Record<Mode, string> = {
   walk: mdiWalk,
 };
 
+const VEHICLE_ICONS: Partial<Record<Vehicle, string>> = {
+  tram: mdiTram,
+  metro: mdiSubwayVariant,
+  cable_car: mdiGondola,
+  ferry: mdiFerry,
+};
+
 interface Props {
   mode: Mode;
-  vehicle?: Leg['vehicle'];
+  vehicle?: Vehicle | null;
   size?: number;
   color?: string;
 }
 
 export function ModeIcon({ mode, vehicle, size, color }: Props): ReactElement {
   const { modes } = useTheme();
-  return <Icon path={vehicle === 'tram' ? mdiTram : MODE_ICONS[mode]} size={size} color={color ?? modes[mode]} />;
+  return (
+    <Icon path={(vehicle && VEHICLE_ICONS[vehicle]) ?? MODE_ICONS[mode]} size={size} color={color ?? modes[mode]} />
+  );
 }

@@ -10,8 +10,7 @@ export const serviceInfoSchema = z.object({
   timeZone: z.string(),
   /** The timetables are invented, and the app must say so. */
   sampleTimetables: z.boolean(),
-  /** Devices hold replies from before this was given. */
-  timetables: z.array(timetableSchema).default([]),
+  timetables: z.array(timetableSchema),
   /** Taxis, hire vehicles and checkouts include invented ones. */
   standIns: z.boolean(),
   mapStyleUrl: z.string().nullable(),

@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
 
 import { type Mode, modeSchema } from './mode';
@@ -18,21 +17,15 @@ export type Timetable = z.infer<typeof timetableSchema>;
 export interface TimetableGap {
   timetable: Timetable;
   reason: 'ended' | 'not_begun';
+  /** Its last day, or its first. */
+  date: string;
 }
 
-/** The date, as YYYY-MM-DD. */
-function dateIn(timeZone: string, instantMs: number): string {
-  return new TZDate(instantMs, timeZone).toISOString().slice(0, 10);
-}
-
-/** The timetables whose services a search would have used, but that don't cover the day that it asks about. */
-export function timetableGaps(
-  { timetables, timeZone }: { timetables: readonly Timetable[]; timeZone: string },
-  query: { time: string; modes: readonly Mode[] },
-): TimetableGap[] {
-  const date = dateIn(timeZone, Date.parse(query.time));
-  return timetables
-    .filter(({ modes }) => modes.some((mode) => query.modes.includes(mode)))
-    .filter(({ firstDay, lastDay }) => date < firstDay || date > lastDay)
-    .map((timetable) => ({ timetable, reason: date > timetable.lastDay ? 'ended' : 'not_begun' }));
+/** The timetables that a search by these modes would have used, but that don't cover its date (YYYY-MM-DD). */
+export function timetableGaps(timetables: readonly Timetable[], date: string, modes: readonly Mode[]): TimetableGap[] {
+  return timetables.flatMap((timetable): TimetableGap[] => {
+    if (!timetable.modes.some((mode) => modes.includes(mode))) return [];
+    if (date > timetable.lastDay) return [{ timetable, reason: 'ended', date: timetable.lastDay }];
+    return date < timetable.firstDay ? [{ timetable, reason: 'not_begun', date: timetable.firstDay }] : [];
+  });
 }

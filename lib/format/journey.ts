@@ -39,12 +39,13 @@ export function legMinutes(leg: Leg): number {
 
 /** A bus is known by its number, and anything else by its kind. */
 export function legLabel(leg: Leg): string {
-  return (leg.mode === 'bus' && leg.line) || modeName(leg.mode, leg.vehicle);
+  const goesByNumber = leg.mode === 'bus' && (leg.vehicle === null || leg.vehicle === 'coach');
+  return (goesByNumber && leg.line) || modeName(leg.mode, leg.vehicle);
 }
 
 /** "Bus X62", "Train" or "Taxi". */
 export function serviceName(leg: Leg): string {
-  if (leg.mode === 'rail') return t(`journey.vehicles.${leg.vehicle ?? 'rail'}`);
+  if (leg.mode === 'rail' && leg.vehicle === null) return t('journey.train');
   return [modeName(leg.mode, leg.vehicle), leg.mode === 'bus' && leg.line].filter(Boolean).join(' ');
 }
 
@@ -58,7 +59,9 @@ export function mainLegs({ legs }: JourneyOption): Leg[] {
 export function wayName(journey: JourneyOption): string {
   return mainLegs(journey)
     .map((leg, index, legs) =>
-      leg.mode === 'bus' && legs[index - 1]?.mode === 'bus' ? legLabel(leg) : serviceName(leg),
+      leg.mode === 'bus' && legs[index - 1]?.mode === 'bus' && legs[index - 1].vehicle === leg.vehicle
+        ? legLabel(leg)
+        : serviceName(leg),
     )
     .join(' + ');
 }

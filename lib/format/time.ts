@@ -48,9 +48,19 @@ export function formatClock(moment: Moment): string {
   return new Date(wallMs(moment)).toISOString().slice(11, 16);
 }
 
+/** As YYYY-MM-DD. */
+export function dateOf(moment: Moment): string {
+  return new Date(wallMs(moment)).toISOString().slice(0, 10);
+}
+
+/** For a date written YYYY-MM-DD. */
+export function formatCalendarDate(date: string): string {
+  const [year, month, day] = date.split('-').map(Number);
+  return format(new Date(year, month - 1, day), 'EEE d MMM');
+}
+
 export function formatDate(moment: Moment): string {
-  const wall = new Date(wallMs(moment));
-  return format(new Date(wall.getUTCFullYear(), wall.getUTCMonth(), wall.getUTCDate()), 'EEE d MMM');
+  return formatCalendarDate(dateOf(moment));
 }
 
 /** Calendar days from one moment to another. */

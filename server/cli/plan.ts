@@ -13,10 +13,11 @@ import { runningClock } from '../clock';
 import { printable } from '../feeds/feed-error';
 import { parseInput } from '../http/parse-input';
 import { createLog } from '../log';
+import { dateOfDay } from '../model/schedule';
 import { Network } from '../network/network';
 import { readNetworkFile } from '../network/network-file';
 import { NetworkStore } from '../network/network-store';
-import { timetablesOf } from '../network/timetable-dates';
+import { dayAt, timetablesOf } from '../network/timetable-dates';
 import { Refusal } from '../refusal';
 import { newToken } from '../secrets';
 import type { Settings } from '../settings';
@@ -57,12 +58,11 @@ export function readTime(text: string, now: Date, timeZone: string): Date {
   return new Date(time.getTime());
 }
 
-function gapNotice({ timetable, reason }: TimetableGap): string {
-  const { operators, operatorCount, firstDay, lastDay } = timetable;
+function gapNotice({ timetable, reason, date }: TimetableGap): string {
+  const { operators, operatorCount } = timetable;
   const others = operatorCount > operators.length ? [`${operatorCount - operators.length} more`] : [];
   const names = printable(new Intl.ListFormat('en-GB').format([...operators, ...others]));
-  const fact = reason === 'ended' ? `ends on ${lastDay}` : `begins on ${firstDay}`;
-  return `Services may be missing: our timetable for ${names} ${fact}.`;
+  return `Services may be missing: our timetable for ${names} ${reason === 'ended' ? 'ends' : 'begins'} on ${date}.`;
 }
 
 export async function plan(settings: Settings, fromText: string, toText: string, options: PlanOptions): Promise<void> {
@@ -89,8 +89,8 @@ export async function plan(settings: Settings, fromText: string, toText: string,
     if (refusal) throw new Refusal(422, refusal);
 
     const { schedule } = network;
-    const covered = { timetables: timetablesOf(schedule, file), timeZone: schedule.timeZone };
-    for (const gap of timetableGaps(covered, query)) console.error(gapNotice(gap));
+    const date = dateOfDay(dayAt(schedule, new Date(query.time)));
+    for (const gap of timetableGaps(timetablesOf(schedule, file), date, query.modes)) console.error(gapNotice(gap));
 
     // No server shares this key, so what is printed can be read but not booked.
     const { status, json } = await network.answer({ query, signingKey: newToken() });

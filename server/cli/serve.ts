@@ -50,7 +50,7 @@ export async function serve(settings: Settings): Promise<void> {
   console.log(`Forthway is at ${server.url}${file.sample ? ' (sample timetables: not for real travel)' : ''}`);
 
   // The cache may be older than the last refresh would have left it.
-  void network.refresh();
+  void network.refresh({ isStart: true });
   process.on('SIGHUP', () => void network.refresh());
 
   await new Promise((stop) => ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, stop)));

@@ -17,7 +17,7 @@ function mayReadMetrics(request: FastifyRequest, token: string | undefined): boo
 }
 
 /** The request log, metrics, health and readiness. */
-export function registerMonitoring(api: Api, { db, jobs }: Storage, metricsToken: string | undefined): void {
+export function registerMonitoring(api: Api, { db, jobs }: Storage, metricsToken: string | undefined): Registry {
   const metrics = Registry.merge([processMetrics]);
   const seconds = new Histogram({
     name: 'forthway_request_seconds',
@@ -51,4 +51,5 @@ export function registerMonitoring(api: Api, { db, jobs }: Storage, metricsToken
     if (!mayReadMetrics(request, metricsToken)) throw httpRefusal(404);
     return reply.type(metrics.contentType).send(await metrics.metrics());
   });
+  return metrics;
 }

@@ -3,7 +3,7 @@ import { Gauge, type Registry } from 'prom-client';
 import type { Clock } from '../clock';
 import type { Network } from './network';
 import type { NetworkFile } from './network-file';
-import { ownFeeds, todayIn } from './timetable-dates';
+import { ownFeeds, dayAt } from './timetable-dates';
 
 export function registerNetworkMetrics(
   registry: Registry,
@@ -16,7 +16,7 @@ export function registerNetworkMetrics(
     registers: [registry],
     collect() {
       const { schedule } = network();
-      const today = todayIn(schedule, clock.now());
+      const today = dayAt(schedule, clock.now());
       for (const { id, lastDay } of ownFeeds(schedule, file)) this.set({ timetable: id }, lastDay - today);
     },
   });

@@ -9,8 +9,8 @@ import type { NetworkFile } from './network-file';
 const DAYS_AHEAD = 14;
 const OPERATORS_NAMED = 3;
 
-export function todayIn({ timeZone }: Schedule, now: Date): number {
-  return serviceDayAt(timeZone, now.getTime() / 1000);
+export function dayAt({ timeZone }: Schedule, moment: Date): number {
+  return serviceDayAt(timeZone, moment.getTime() / 1000);
 }
 
 /** The network file's own, without the stand-ins'. */
@@ -36,7 +36,7 @@ export function timetableWarnings(
   file: NetworkFile,
   now: Date,
 ): { timetable: string; warning: string }[] {
-  const today = todayIn(schedule, now);
+  const today = dayAt(schedule, now);
   const factOf = ({ firstDay, lastDay }: FeedSummary): string | null => {
     if (lastDay < today) return `ended on ${dateOfDay(lastDay)}, so its services are missing`;
     if (firstDay > today) return `does not begin until ${dateOfDay(firstDay)}, so its services are missing`;
@@ -60,7 +60,7 @@ function tripsAhead({ services }: Schedule, { tripsByService }: FeedSummary, tod
 
 /** Throws where a new import would leave travellers without services that the one in use still has. */
 export function refuseIfWorse(fresh: Schedule, current: Schedule, now: Date): void {
-  const today = todayIn(current, now);
+  const today = dayAt(current, now);
   fresh.feedIds.forEach((id, index) => {
     const [feed, old] = [fresh.feeds[index], current.feeds[current.feedIds.indexOf(id)]];
     if (!old || old.lastDay < today) return;

@@ -4,6 +4,7 @@ import { latLonSchema } from '../geo';
 import { instantSchema } from '../instant';
 import { modeSchema } from '../mode';
 import { councilAreaSchema } from '../region/council-area';
+import { vehicleSchema } from '../vehicle';
 import { partySchema } from './party';
 
 export const penceSchema = z.number().int().min(0);
@@ -43,8 +44,7 @@ const legSchema = legPriceSchema.extend({
   /** Unique within its journey. */
   id: z.string(),
   mode: modeSchema,
-  /** Set where the mode's own word would mislead: a tram is `rail`, a coach is `bus`. */
-  vehicle: z.enum(['tram', 'coach']).nullable(),
+  vehicle: vehicleSchema.nullable(),
   operatorId: z.string().nullable(),
   operatorName: z.string().nullable(),
   operatorPhone: z.string().nullable(),

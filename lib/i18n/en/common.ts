@@ -30,7 +30,13 @@ export const common = {
     cycle: 'Cycle',
     walk: 'Walk',
     tram: 'Tram',
+    metro: 'Metro',
+    funicular: 'Funicular',
+    cable_car: 'Cable car',
     coach: 'Coach',
+    ferry: 'Ferry',
+    replacement_bus: 'Replacement bus',
+    school_bus: 'School bus',
   },
   party: {
     adults: { label: 'Adults', detail: '16 and over' },

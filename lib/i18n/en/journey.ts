@@ -8,7 +8,7 @@ export const journey = {
   changed: 'This is not quite what the link named. It is the nearest on offer now.',
   seeOptions: 'See all options',
   through: 'Through {{areas}}',
-  vehicles: { rail: 'Train', tram: 'Tram', bus: 'Bus', coach: 'Coach' },
+  train: 'Train',
   towards: '{{vehicle}} to {{headsign}}',
   getOff: 'Get off at {{stop}}, {{time}}',
   stayAboard: 'Stay aboard',

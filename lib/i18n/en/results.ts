@@ -5,6 +5,12 @@ export const results = {
   when: { depart: '{{day}} from {{time}}', arrive: '{{day}}, arriving by {{time}}' },
   searching: 'Finding ways to get there',
   empty: 'No options found. Try other modes or times.',
+  missing: {
+    title: 'Services may be missing',
+    ended: 'Our timetable for {{operators}} ends on {{date}}. Check with the operator.',
+    not_begun: 'Our timetable for {{operators}} begins on {{date}}. Check with the operator.',
+    others: '{{names}} and {{count}} more',
+  },
   changeSearch: 'Change the search',
   damagedLink: 'This link is incomplete, so it cannot be opened.',
   swap: 'Swap From and To',
