@@ -12,15 +12,10 @@ import { scratchFolder } from '../testing/scratch-folder';
 import { SettableClock } from '../testing/settable-clock';
 import { gtfsOf } from '../testing/timetable-text';
 import { buildNetwork } from './build-network';
-import { importAside } from './import-aside';
 import { readNetworkFile } from './network-file';
 import { registerNetworkMetrics } from './network-metrics';
 import { NetworkStore } from './network-store';
 import { RefreshingNetwork } from './refreshing-network';
-
-// A thread takes seconds to start under the test runner.
-vi.mock('./import-aside', () => ({ importAside: vi.fn() }));
-vi.mocked(importAside).mockImplementation(async (job, onProgress) => takeSnapshot(await buildNetwork(job, onProgress)));
 
 function feedOf(line: string, { trips = 4, from = '20260101', until = '20301231' } = {}): Uint8Array {
   const files = gtfsOf(
@@ -48,12 +43,14 @@ async function twoSources({ etag = false } = {}) {
   const logged: { msg: string; reason?: string }[] = [];
   const log = createLog('warn', { write: (line) => logged.push(JSON.parse(line)) });
   const metrics = new Registry();
+  // On this thread, as another takes seconds to start under the test runner.
+  const imports = vi.fn(async (job) => takeSnapshot(await buildNetwork(job, () => {})));
 
   async function start(credits: string[] = []) {
     const timetables = ['bus', 'rail'].map((id) => ({ id, gtfs: `${url}/${id}` }));
     writeFileSync(join(folder, 'network.json'), JSON.stringify({ timetables, credits }));
     const file = await readNetworkFile(join(folder, 'network.json'));
-    const network = await RefreshingNetwork.start(new NetworkStore(file, folder, () => {}), {
+    const network = await RefreshingNetwork.start(new NetworkStore(file, folder, () => {}, imports), {
       file,
       clock,
       log,
@@ -65,8 +62,7 @@ async function twoSources({ etag = false } = {}) {
     await network.refresh({ isStart: true });
     return Object.assign(network, { lines: () => network.current.schedule.routes.map(({ name }) => name) });
   }
-  vi.mocked(importAside).mockClear();
-  return { published, fetched, folder: join(folder, 'network'), logged, metrics, start };
+  return { published, fetched, imports, folder: join(folder, 'network'), logged, metrics, start };
 }
 
 function zeroTheMiddle(path: string): void {
@@ -75,14 +71,14 @@ function zeroTheMiddle(path: string): void {
 }
 
 test('bytes that have not changed are fetched once at start, and never imported again', async () => {
-  const { fetched, start } = await twoSources();
+  const { fetched, imports, start } = await twoSources();
   await start();
   const restarted = await start();
   expect(fetched).toEqual(['bus', 'rail']);
 
   await restarted.refresh();
   expect(fetched).toHaveLength(4);
-  expect(importAside).toHaveBeenCalledTimes(1);
+  expect(imports).toHaveBeenCalledTimes(1);
 });
 
 test('a changed network file starts from the last good downloads while their server is down', async () => {

@@ -47,6 +47,7 @@ export class NetworkStore {
     private readonly file: NetworkFile,
     dataFolder: string,
     private readonly onProgress: OnProgress,
+    private readonly runImport = importAside,
   ) {
     this.folder = join(dataFolder, 'network');
     this.cachePath = join(this.folder, 'network.bin');
@@ -116,7 +117,7 @@ export class NetworkStore {
     const stamp = await stampOf(files.values());
     if (current && openSnapshot(current.snapshot).stamp === stamp) return current.snapshot;
 
-    const snapshot = await importAside({ file: this.file, files, stamp }, this.onProgress);
+    const snapshot = await this.runImport({ file: this.file, files, stamp }, this.onProgress);
     if (current) refuseIfWorse(scheduleOf(snapshot), scheduleOf(current.snapshot), current.now);
     await Promise.all(untried.map((download) => download.accept()));
     await mkdir(this.folder, { recursive: true });

@@ -150,7 +150,7 @@ describe('demand responsive transport', () => {
       'in degrees',
     ],
     [
-      inZone('07:00:00,19:00:00'),
+      inZone('07:00:00,19:00:00', 'hour'),
       { 'booking_rules.txt': `${RULES}\nhour,1,,,,,` },
       'prior_notice_duration_min is blank',
     ],
