@@ -17,7 +17,7 @@ export default function PlaceSearchScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const field = params.field === 'from' ? 'from' : 'to';
-  const search = usePlaceSearch(typeof params.q === 'string' ? params.q : '');
+  const search = usePlaceSearch();
   const saved = savedPlaces.use();
   const recent = recentPlaces.use();
   const goBack = useGoBack();

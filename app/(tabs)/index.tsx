@@ -14,6 +14,7 @@ import { TripOptions } from '@/components/plan/TripOptions';
 import { whereaboutsOf, whereaboutsOfFix } from '@/components/plan/whereabouts';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/components/ui/layout';
+import { holdKeys } from '@/lib/device/type-ahead';
 import type { EndField } from '@/lib/domain/places/refusal-help';
 import { useMapBase } from '@/providers/places/atlas';
 import { locate, useLocating, useLocation } from '@/providers/places/location';
@@ -45,7 +46,8 @@ export default function PlanScreen(): ReactElement {
 
   function open(field: EndField, typed?: string): void {
     actions.focusEnd(field);
-    router.navigate({ pathname: '/place-search', params: { field, ...(typed && { q: typed }) } });
+    holdKeys(typed);
+    router.navigate({ pathname: '/place-search', params: { field } });
   }
 
   async function search(): Promise<void> {

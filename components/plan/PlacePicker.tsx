@@ -12,7 +12,7 @@ import {
 } from '@mdi/js';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
 import { matchesSearch } from '@/lib/domain/places/name';
 import { MAX_SEARCH_LENGTH, type PlaceKind, type PlaceMatch, type PlaceSearch } from '@/lib/domain/places/place';
@@ -30,6 +30,7 @@ import { EmptyState } from '../feedback/EmptyState';
 import { LoadingState } from '../feedback/LoadingState';
 import { labelIcon } from '../saved/label-icon';
 import { Text } from '../ui/Text';
+import { useTypedAhead } from './use-typed-ahead';
 
 interface Props {
   search: PlaceSearch;
@@ -80,6 +81,11 @@ export function PlacePicker({ search, onPick, saved, recent, children }: Props):
   });
   useEffect(() => (status === 'done' ? onReply() : undefined), [status]);
 
+  useTypedAhead(field, (typed) => {
+    search.setText(typed.text);
+    if (typed.entered) submitted.current = typed.text;
+  });
+
   const row = (place: PlaceMatch, icon: string): ReactElement => (
     <ListRow
       key={`${place.name} ${place.lat} ${place.lon}`}
@@ -104,7 +110,7 @@ export function PlacePicker({ search, onPick, saved, recent, children }: Props):
         onChangeText={search.setText}
         onSubmitEditing={pickBest}
         maxLength={MAX_SEARCH_LENGTH}
-        autoFocus
+        autoFocus={Platform.OS !== 'web'}
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"

@@ -10,8 +10,8 @@ import { ASKED_ONCE } from '../server/query-client';
 const TYPING_PAUSE_MS = 120;
 
 /** Searches as the traveller types. */
-export function usePlaceSearch(initialText = ''): PlaceSearch {
-  const [text, setText] = useState(initialText);
+export function usePlaceSearch(): PlaceSearch {
+  const [text, setText] = useState('');
   const typed = text.trim();
   const wanted = typed.length >= MIN_SEARCH_LENGTH;
   const { data, error, isFetching, refetch } = useQuery({
