@@ -46,7 +46,7 @@ const storedProfile = z.object({
   assistance: z.array(word<AssistanceNeed>()),
   defaultModes: modes,
 });
-const profileFormat = storedFormat(storedProfile, (profile): UserProfile => profile);
+const profileFormat = storedFormat(storedProfile, (profile): UserProfile => ({ preferences: {}, ...profile }));
 export const profileFile = kept('profile', profileFormat);
 
 const storedSavedPlace = place.extend(each(text, 'id', 'uid', 'label', 'createdAt'));

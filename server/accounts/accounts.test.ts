@@ -237,6 +237,15 @@ describe('the profile', () => {
     });
   });
 
+  test('remembers search preferences, and refuses impossible ones', async () => {
+    const user = await register();
+    const preferences = { stepFree: true, maxWalkMin: 10, walkSpeed: 'slow', extraChangeMin: 5 };
+    await call('PATCH /me', { preferences }, user);
+    await call('PATCH /me', { displayName: 'Łucja' }, user);
+    expect((await me(user)).body.preferences).toEqual(preferences);
+    expect((await call('PATCH /me', { preferences: { maxWalkMin: 0 } }, user)).status).toBe(422);
+  });
+
   test('refuses texts to a landline, and no modes', async () => {
     const user = await register();
     await call('PATCH /me', { phone: '0131 496 0123' }, user);
@@ -259,6 +268,19 @@ describe.each([
     expect((await call(`DELETE ${path}/${body.id}`, undefined, owner)).status).toBe(204);
     expect((await call(`GET ${path}`, undefined, owner)).body).toEqual([]);
   });
+});
+
+test('a saved passenger keeps their needs, and is edited by their owner alone', async () => {
+  const [owner, other] = [await register(), await register()];
+  const gran = { name: 'Gran', phone: '+447400123456', reachBy: 'text', assistance: ['wheelchair'], note: 'Ramp' };
+  const { id } = (await call('POST /me/passengers', gran, owner)).body;
+  await call('POST /me/passengers', { name: 'Gran', phone: '07400 123456' }, owner);
+  const edit = (change, user = owner) => call(`PATCH /me/passengers/${id}`, change, user);
+
+  expect((await edit({ note: 'Side door' })).status).toBe(200);
+  expect((await edit({ phone: '0131 496 0123' })).body).toMatchObject({ code: 'text_needs_mobile', field: 'phone' });
+  expect((await edit({ name: 'Mine' }, other)).status).toBe(404);
+  expect((await call('GET /me/passengers', undefined, owner)).body).toEqual([{ ...gran, id, note: 'Side door' }]);
 });
 
 test('a place is renamed by its owner alone, to 1–40 characters', async () => {

@@ -1,9 +1,9 @@
-import { canBeReached, optionalPhoneSchema, TEXT_NEEDS_MOBILE } from '@/lib/domain/contact/phone';
+import { optionalPhoneSchema } from '@/lib/domain/contact/phone';
 import { profileChangeSchema, userProfileSchema } from '@/lib/domain/contact/profile';
 
 import type { Api } from '../http/api';
-import { Refusal } from '../refusal';
 import type { AccountsContext } from './context';
+import { requireReachable } from './reachable';
 import { profileOf, readUser, updateUser } from './users';
 
 const response = { 200: userProfileSchema };
@@ -20,10 +20,7 @@ export function registerProfileRoutes(api: Api, { db, sessions }: AccountsContex
     const change = request.body;
     return db.transaction(async (tx) => {
       const changed = { ...(await readUser(tx, uid)), ...change };
-      if (!canBeReached(changed)) {
-        const field = change.reachBy ? 'reachBy' : 'phone';
-        throw new Refusal(422, { code: 'text_needs_mobile', message: TEXT_NEEDS_MOBILE, field });
-      }
+      requireReachable(changed, change);
       if (Object.keys(change).length > 0) await updateUser(tx, uid, change);
       return profileOf(changed);
     });

@@ -105,6 +105,136 @@ describe('the driver', () => {
   });
 });
 
+describe('a pickup note', () => {
+  const TWO_FIRMS = 'taxi 860 borders, rail 1410, taxi 700 city';
+  const contact = { name: 'Ailsa Example', phone: '0131 496 0123' };
+  const notesAt = async (id: string) => (await received(id)).map((traveller) => traveller?.pickup?.note);
+  const pickupNotes = [
+    { legId: 'leg-0', note: 'Green door' },
+    { legId: 'leg-2', note: 'By the rank' },
+  ];
+
+  it('goes to its own pickup’s operator alone, and so does a change to it', async () => {
+    const { id } = await ailsa.book(TWO_FIRMS, { contact, pickupNotes });
+    expect(await notesAt(id)).toEqual(['Green door', undefined, 'By the rank']);
+    expect(JSON.stringify((await ailsa.atOperators(id))[2])).not.toContain('Green door');
+
+    const { body } = await ailsa.call(`PUT /bookings/${id}/contact`, { contact, pickupNotes: [pickupNotes[1]] });
+    expect(await received(id)).toMatchObject([{ version: 2, pickup: { note: '' } }, { version: 1 }, { version: 1 }]);
+    expect(body.parts[2].pickups).toMatchObject([{ note: 'By the rank', driverNote: 'By the rank' }]);
+  });
+
+  it('on the contact is for the first pickup, and moves on only if it is rewritten', async () => {
+    const { id } = await ailsa.book(TWO_FIRMS, { contact: { ...contact, note: 'Green door' } }, HOUR_MS);
+    rig.clock.advance(HOUR_MS + MINUTE_MS);
+    const edit = (note: string) => ailsa.call(`PUT /bookings/${id}/contact`, { contact: { ...contact, note } });
+    await edit('Green door');
+    expect(await notesAt(id)).toEqual(['Green door', undefined, '']);
+    await edit('By the rank');
+    expect(await notesAt(id)).toEqual(['Green door', undefined, 'By the rank']);
+  });
+
+  it('says which pickup it is about, where one operator has two', async () => {
+    const { id } = await ailsa.book('taxi 860, rail 1410, taxi 700', { contact, pickupNotes });
+    expect((await received(id))[0]?.pickup).toMatchObject({
+      note: 'Pickup 1: Green door / Pickup 2: By the rank',
+      legs: [{ note: 'Green door' }, { note: 'By the rank' }],
+    });
+  });
+
+  it('is refused for a leg that is no pickup', async () => {
+    const { status, body } = await ailsa.place(await ailsa.order('rail 1410, taxi 860', { pickupNotes }));
+    expect([status, body.field]).toEqual([422, 'pickupNotes']);
+  });
+});
+
+it('keeps the traveller’s own name for a place from every operator', async () => {
+  const booking = await ailsa.book('taxi 860', { fromName: '6 km north of Ettrickbridge', fromLabel: 'Home' });
+  expect(booking.parts[0].pickups).toMatchObject([{ placeLabel: 'Home', placeName: '6 km north of Ettrickbridge' }]);
+  expect(JSON.stringify(await ailsa.atOperators(booking.id))).not.toContain('Home');
+});
+
+describe('a booking in another person’s name', () => {
+  const gran = { name: 'Morag Example', phone: '0131 496 0456' };
+  async function followProfile(id: string) {
+    await setPhone('+441314960789');
+    await ailsa.call('POST /bookings/contact');
+    const [traveller] = await received(id);
+    return [traveller?.name, traveller?.pickup?.phone];
+  }
+
+  it('is left alone by the profile, though nobody said whose it was', async () => {
+    const { id } = await ailsa.book('taxi 860', { contact: gran });
+    expect(await followProfile(id)).toEqual(['Morag Example', '+441314960456']);
+  });
+
+  it('is left alone once they have been put on it, until the holder takes it back', async () => {
+    const { id } = await ailsa.book('taxi 860');
+    await ailsa.call(`PUT /bookings/${id}/contact`, { contact: gran });
+    expect(await followProfile(id)).toEqual(['Morag Example', '+441314960456']);
+    await editContact(id, '0131 496 0001');
+    expect(await followProfile(id)).toEqual(['Ailsa Example', '+441314960789']);
+  });
+
+  it('is left alone when they share the holder’s name', async () => {
+    const contact = { ...gran, name: 'Ailsa Example' };
+    const { id } = await ailsa.book('taxi 860', { contact, forSomeoneElse: true });
+    await editContact(id, '0131 496 0001');
+    expect(await followProfile(id)).toEqual(['Ailsa Example', '+441314960001']);
+  });
+});
+
+describe('“Who has my details”', () => {
+  it('gives both ends of a ride, and tells what is still being sent from what never will be', async () => {
+    const { id } = await ailsa.book('taxi 860', { fromName: 'High Street', toName: 'Borders General' });
+    standIns.faults.set('down');
+    await editContact(id, '0131 496 0001');
+    await editContact(id, '0131 496 0002');
+    expect(await disclosures()).toMatchObject([
+      { deliveredAt: null, retrying: true },
+      { deliveredAt: null, retrying: false },
+      { replaced: false, rides: [{ fromName: 'High Street', toName: 'Borders General' }] },
+    ]);
+    standIns.faults.clear();
+    await rig.pass(5 * MINUTE_MS);
+    expect(await disclosures()).toMatchObject([{ retrying: false, replaced: false }, {}, { replaced: true }]);
+  });
+
+  it('says that an operator has erased them only once it has', async () => {
+    await ailsa.book('taxi 860');
+    standIns.faults.set('down');
+    await rig.pass(31 * DAY_MS);
+    expect(await disclosures()).toMatchObject([{ contact: null, rides: [], erasedByOperator: false }]);
+    standIns.faults.clear();
+    await rig.pass(5 * MINUTE_MS);
+    expect(await disclosures()).toMatchObject([{ erasedByOperator: true }]);
+  });
+});
+
+it('an account with many bookings is read in pages, and follows its profile by job', async () => {
+  const past = await ailsa.book('taxi 860', {}, HOUR_MS);
+  const ids: string[] = [];
+  for (let days = 7; days > 0; days -= 1) ids.unshift((await ailsa.book('taxi 860', {}, days * DAY_MS)).id);
+  rig.clock.advance(5 * HOUR_MS);
+  const list = async (query: string) =>
+    (await ailsa.call<Booking[]>(`GET /bookings?${query}`)).body.map(({ id }) => id);
+  expect(await list('')).toEqual([...ids, past.id]);
+  expect(await list('when=upcoming&limit=4')).toEqual(ids.slice(0, 4));
+  expect(await list(`when=upcoming&limit=4&after=${ids[3]}`)).toEqual(ids.slice(4));
+  expect(await list('when=past')).toEqual([past.id]);
+  const sent = await ailsa.call<Disclosure[]>(`GET /bookings/disclosures?limit=2&after=${ids[5]}`);
+  expect(sent.body.map(({ bookingId }) => bookingId)).toEqual([ids[6], past.id]);
+
+  await setPhone('+441314960789');
+  const { body } = await ailsa.call<Booking[]>('POST /bookings/contact');
+  expect(body.map(({ parts }) => parts[0].contactUndelivered)).toEqual([false, false, false, false, false, true, true]);
+  // What is put on one booking meanwhile stands.
+  await editContact(ids[6], '0131 496 0001');
+  await rig.pass();
+  expect(await received(ids[5])).toMatchObject([{ pickup: { phone: '+441314960789' } }]);
+  expect(await received(ids[6])).toMatchObject([{ pickup: { phone: '+441314960001' } }]);
+});
+
 describe('a changed contact', () => {
   it('is retried until the operator has it, and only the latest counts', async () => {
     const { id } = await ailsa.book('rail 1410, taxi 860');

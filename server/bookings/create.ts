@@ -3,17 +3,17 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 
 import { newBookingSchema } from '@/lib/domain/booking/booking';
-import { type Contact, CONTACT_KEPT_DAYS } from '@/lib/domain/contact/contact';
+import type { Contact } from '@/lib/domain/contact/contact';
 import { contactInputSchema } from '@/lib/domain/contact/phone';
-import { DAY_MS } from '@/lib/domain/instant';
 import { hasPickup } from '@/lib/domain/mode';
 
-import { readUser } from '../accounts/users';
+import { readUser, type User } from '../accounts/users';
 import { Refusal } from '../refusal';
 import type { BookingContext } from './context';
 import { FIRST_LOOK_MS } from './orders/watch';
 import { chosenLegs, quoteFor } from './quote';
-import { nameOnly, newDisclosure, requirePhone } from './record/disclosures';
+import { isSomeoneElse, newDisclosure, requirePhone, withNotes } from './record/disclosures';
+import { eraseAtAfter } from './record/erasure';
 import type { BookingRecord } from './record/record';
 
 export const bookingRequestSchema = newBookingSchema.extend({ contact: contactInputSchema.nullish() });
@@ -32,12 +32,11 @@ function idOfRepeat(earlier: BookingRecord, requestHash: string): string {
 }
 
 /** Assistance needs are never taken from the profile: they go only where the traveller has put them. */
-async function contactFor(context: BookingContext, uid: string, request: BookingRequest): Promise<Contact> {
+function contactFor({ displayName, phone, reachBy }: User, request: BookingRequest): Contact {
   if (request.contact) return request.contact;
   if (request.forSomeoneElse) {
     throw new Refusal(422, { code: 'invalid_input', message: 'Say who is travelling.', field: 'contact' });
   }
-  const { displayName, phone, reachBy } = await readUser(context.storage.db, uid);
   return { name: displayName, phone, reachBy, assistance: [], note: '' };
 }
 
@@ -50,15 +49,20 @@ export async function createBooking(context: BookingContext, caller: Caller, req
   if (earlier) return idOfRepeat(earlier, requestHash);
 
   const legs = chosenLegs(context, request);
-  const contact = await contactFor(context, uid, request);
-  if (legs.some((leg) => hasPickup(leg.mode))) requirePhone(contact);
+  const holder = await readUser(context.storage.db, uid);
+  const given = contactFor(holder, request);
+  const pickupIds = legs.filter((leg) => hasPickup(leg.mode)).map((leg) => leg.id);
+  if (pickupIds.length > 0) requirePhone(given);
+  const notes = request.pickupNotes ?? pickupIds.slice(0, 1).map((legId) => ({ legId, note: given.note }));
+  const contact = withNotes(given, notes, pickupIds);
+  const forSomeoneElse = request.forSomeoneElse || isSomeoneElse(contact, [holder.displayName]);
   const { quote, parts } = await quoteFor(context, request, legs);
   if (quote.totalPence !== request.totalPence) {
     const message = 'The price has changed. Check the new one before you pay.';
     throw new Refusal(409, { code: 'price_changed', message, quote });
   }
 
-  const { journey, fromName, toName, forSomeoneElse } = request;
+  const { journey, fromName, toName, fromLabel = '', toLabel = '' } = request;
   const returnBase = context.urls.returnBase(request.returnTo, caller.origin);
   return context.storage.db.transaction(async (tx) => {
     const store = context.store.within(tx);
@@ -77,9 +81,9 @@ export async function createBooking(context: BookingContext, caller: Caller, req
         requestHash,
         status: 'pending',
         totalPence: quote.totalPence,
-        travel: { journey, fromName, toName, party: quote.party, forSomeoneElse, returnBase },
-        contact: quote.needsPhone ? contact : nameOnly(contact),
-        eraseAt: new Date(Date.parse(journey.arriveAt) + CONTACT_KEPT_DAYS * DAY_MS),
+        travel: { journey, fromName, toName, fromLabel, toLabel, party: quote.party, forSomeoneElse, returnBase },
+        contact,
+        eraseAt: eraseAtAfter(Date.parse(journey.arriveAt)),
         createdAt: now,
         updatedAt: now,
       },
@@ -88,7 +92,7 @@ export async function createBooking(context: BookingContext, caller: Caller, req
         id: randomUUID(),
         bookingId: id,
         position,
-        disclosures: [newDisclosure(contact, part.hasPickup)],
+        disclosures: [newDisclosure(contact, part, part.hasPickup)],
       })),
     );
     await context.watchFrom(tx, id, new Date(now.getTime() + FIRST_LOOK_MS));

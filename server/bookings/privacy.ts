@@ -3,9 +3,10 @@ import { and, isNull, lt } from 'drizzle-orm';
 import type { BookingPrivacy } from '../accounts/privacy-routes';
 import { bookings } from '../storage/schema/bookings';
 import type { BookingContext } from './context';
-import { anonymise } from './record/erasure';
+import { disclosuresOf } from './disclosure-view';
+import { stillOpen } from './record/listings';
 import { isUpcoming } from './record/record';
-import { bookingView, disclosuresOf } from './view';
+import { bookingView } from './view';
 
 const ACCOUNTING_YEARS = 7;
 
@@ -17,10 +18,10 @@ export function bookingPrivacy(context: BookingContext): BookingPrivacy {
       return { bookings: owned.map((booking) => bookingView(context, booking)), disclosures: disclosuresOf(owned) };
     },
     blockingDeletion: async (tx, uid) =>
-      (await store.within(tx).allOwned(uid)).filter((booking) => isUpcoming(booking, clock.now())).map(({ id }) => id),
-    anonymise: async (tx, uid) => {
-      for (const { id } of await store.within(tx).allOwned(uid)) await store.within(tx).change(id, anonymise);
-    },
+      (await store.within(tx).allOwned(uid, stillOpen(clock.now())))
+        .filter((booking) => isUpcoming(booking, clock.now()))
+        .map(({ id }) => id),
+    anonymise: (tx, uid) => store.within(tx).anonymiseAll(uid),
   };
 }
 

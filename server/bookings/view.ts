@@ -1,9 +1,10 @@
-import type { Booking, BookingPart, Disclosure } from '@/lib/domain/booking/booking';
+import type { Booking, BookingPart } from '@/lib/domain/booking/booking';
 import { partySize } from '@/lib/domain/journey/party';
 
 import { isClosed } from '../operators/protocol';
 import { STAND_IN_ID } from '../operators/settings';
 import type { BookingContext } from './context';
+import { noteFor } from './record/disclosures';
 import {
   cancelBy,
   expiresAt,
@@ -27,6 +28,7 @@ function partView(booking: OwnedBooking, part: Part): BookingPart {
   const isConfirmed = status === 'confirmed';
   const pickups = pickupsOf(booking, part);
   const hasDriver = isConfirmed && pickups.length > 0 && booking.contact !== null;
+  const driverContact = (hasDriver && part.disclosures.findLast(({ deliveredAt }) => deliveredAt)?.contact) || null;
   return {
     id,
     operatorId,
@@ -42,16 +44,20 @@ function partView(booking: OwnedBooking, part: Part): BookingPart {
     tickets: isConfirmed ? part.tickets : [],
     notice: (isConfirmed && part.cancelRefusal) || part.notice,
     orderUrl: part.orderUrl,
-    pickups,
-    driverContact: (hasDriver && part.disclosures.findLast(({ deliveredAt }) => deliveredAt)?.contact) || null,
-    contactUndelivered: hasDriver && !part.disclosures.at(-1)?.deliveredAt,
+    pickups: pickups.map((pickup) => ({
+      ...pickup,
+      note: noteFor(booking.contact, pickup.legId),
+      driverNote: noteFor(driverContact, pickup.legId),
+    })),
+    driverContact,
+    contactUndelivered: hasDriver && (booking.nextContact !== null || !part.disclosures.at(-1)?.deliveredAt),
   };
 }
 
 /** A booking as its traveller sees it. */
 export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooking): Booking {
   const { id, uid, status, totalPence, failureReason, contact } = booking;
-  const { journey, fromName, toName, party, forSomeoneElse } = booking.travel;
+  const { journey, fromName, toName, fromLabel, toLabel, party, forSomeoneElse } = booking.travel;
   const now = clock.now();
   const parts = booking.parts.map((part) => partView(booking, part));
   const leading = parts.find((part) => part.status === 'confirmed') ?? parts[0];
@@ -68,6 +74,8 @@ export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooki
     journeySnapshot: journey,
     fromName,
     toName,
+    fromLabel,
+    toLabel,
     legIds: journey.legs.map((leg) => leg.id).filter((legId) => booked.has(legId)),
     passengers: partySize(party),
     party,
@@ -91,17 +99,4 @@ export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooki
     createdAt: booking.createdAt.toISOString(),
     updatedAt: booking.updatedAt.toISOString(),
   };
-}
-
-/** Newest first. */
-export function disclosuresOf(bookings: OwnedBooking[]): Disclosure[] {
-  const all = bookings.flatMap(({ id: bookingId, parts, eraseAt }) =>
-    parts.flatMap(({ operatorName, disclosures }) =>
-      disclosures.toReversed().flatMap(({ id, fields, contact, sentAt, deliveredAt }) => {
-        if (!sentAt) return [];
-        return { id, bookingId, operatorName, fields, contact, sentAt, deliveredAt, eraseAt: eraseAt.toISOString() };
-      }),
-    ),
-  );
-  return all.sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt));
 }

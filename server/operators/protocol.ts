@@ -71,7 +71,9 @@ export const travellerSchema = z.object({
   /** Only for an order with a taxi or DRT leg. */
   pickup: contactSchema
     .omit({ name: true })
-    .extend({ legs: z.array(z.object({ id: z.string(), from: orderPlaceSchema, to: orderPlaceSchema })) })
+    .extend({
+      legs: z.array(orderLegSchema.pick({ id: true, from: true, to: true }).extend({ note: z.string().optional() })),
+    })
     .nullable(),
 });
 export type Traveller = z.infer<typeof travellerSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { contactSchema } from '../contact/contact';
+import { contactSchema, pickupNotesSchema } from '../contact/contact';
 import { latLonSchema } from '../geo';
 import { instantSchema, MINUTE_MS } from '../instant';
 import { journeyOptionSchema, penceSchema, priceLineSchema } from '../journey/journey';
@@ -61,10 +61,15 @@ const placeNameSchema = z
 /** `POST /bookings`, less the `contact`, which the server reads with `contactInputSchema`. */
 export const newBookingSchema = quoteRequestSchema.extend({
   totalPence: penceSchema,
-  /** What the traveller calls the journey's two ends, which its legs leave blank. A driver may see them. */
+  /** The journey's two ends, which its legs leave blank, as a driver is told them. */
   fromName: placeNameSchema.default(''),
   toName: placeNameSchema.default(''),
-  /** The contact is not the account's holder, so a change to the profile leaves it alone. */
+  /** The traveller's own names for them, such as Home. No operator gets these. */
+  fromLabel: placeNameSchema.optional(),
+  toLabel: placeNameSchema.optional(),
+  /** In place of the contact's one `note`, which is for the first pickup. */
+  pickupNotes: pickupNotesSchema.optional(),
+  /** The contact is not the account's holder, so a change to the profile leaves it alone. Another's name implies it. */
   forSomeoneElse: z.boolean().default(false),
   /** Where checkout ends: `/booking/:id` on the web, or `forthway://booking/:id`. */
   returnTo: z.enum(['web', 'app']).default('web'),
@@ -89,7 +94,13 @@ const pickupSchema = z.object({
   moved: z.boolean(),
   /** Empty when the traveller gave the place no name. */
   placeName: z.string(),
+  /** The traveller's own name for it, or empty. */
+  placeLabel: z.string(),
   place: latLonSchema,
+  /** As the traveller last gave it. */
+  note: z.string(),
+  /** As the operator has acknowledged it. */
+  driverNote: z.string(),
 });
 export type Pickup = z.infer<typeof pickupSchema>;
 
@@ -131,6 +142,8 @@ export const bookingSchema = z.object({
   journeySnapshot: journeyOptionSchema,
   fromName: z.string(),
   toName: z.string(),
+  fromLabel: z.string(),
+  toLabel: z.string(),
   legIds: z.array(z.string()),
   passengers: z.number().int(),
   party: partySchema,
@@ -164,6 +177,19 @@ export const bookingSchema = z.object({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
+export const MAX_PAGE_SIZE = 100;
+
+/** Without a `limit` a list comes whole. `after` is the id of the last booking on the page before. */
+export const pageSchema = z.object({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional(),
+  after: z.guid().optional(),
+});
+export type Page = z.infer<typeof pageSchema>;
+
+/** `GET /bookings`. Upcoming ones come soonest first, and past ones latest first. Together, the newest made lead. */
+export const bookingsQuerySchema = pageSchema.extend({ when: z.enum(['upcoming', 'past']).optional() });
+export type BookingsQuery = z.infer<typeof bookingsQuerySchema>;
+
 /** `GET /bookings/:id/cancellation`: what cancelling now would give back. */
 export const cancellationTermsSchema = z.object({
   paidPence: penceSchema,
@@ -183,13 +209,22 @@ export const disclosureSchema = z.object({
   id: z.uuid(),
   bookingId: z.uuid(),
   operatorName: z.string(),
+  /** `phone` comes with call or text, and `pickup_point` with the set-down. */
   fields: z.array(z.enum(DISCLOSED_FIELDS)),
   /** The values sent. Null once erased. */
   contact: contactSchema.nullable(),
+  /** The rides whose exact ends were sent, each with its note. Empty once erased. */
+  rides: z.array(z.object({ legId: z.string(), fromName: z.string(), toName: z.string(), note: z.string() })),
   sentAt: instantSchema,
   /** Null until the operator acknowledges it. */
   deliveredAt: instantSchema.nullable(),
+  /** It is still being sent. One that is neither this nor delivered may have arrived all the same. */
+  retrying: z.boolean(),
+  /** The operator has since acknowledged a later one. */
+  replaced: z.boolean(),
   /** When the values go, or went, from the booking, and the operator is told to erase them too. */
   eraseAt: instantSchema,
+  /** The operator has said that it has. */
+  erasedByOperator: z.boolean(),
 });
 export type Disclosure = z.infer<typeof disclosureSchema>;

@@ -6,7 +6,7 @@ import { MODES } from '../mode';
 import type { Booking, BookingPart, Pickup } from './booking';
 
 /** A late bus must not move its ticket out of reach. */
-const UPCOMING_AFTER_ARRIVAL_MS = 3 * HOUR_MS;
+export const UPCOMING_AFTER_ARRIVAL_MS = 3 * HOUR_MS;
 /** A ticket is still wanted first for this long after its ride. */
 const TO_THE_BARRIER_MS = 15 * MINUTE_MS;
 

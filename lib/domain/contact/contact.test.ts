@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { assistanceSchema, personNameSchema, pickupNoteSchema } from './contact';
+import { assistanceSchema, namesSamePerson, personNameSchema, pickupNoteSchema } from './contact';
 
 describe('a name', () => {
   it.each(['O’Example', 'Seònaid Nic an Tòisich', 'Seo\u0300naid', 'Łucja', '李', 'علی\u200Cرضا', '𠮷'.repeat(80)])(
@@ -38,4 +38,17 @@ describe('a pickup note', () => {
 
 it('lists each assistance need once, in one order', () => {
   expect(assistanceSchema.parse(['sight_loss', 'wheelchair', 'sight_loss'])).toEqual(['wheelchair', 'sight_loss']);
+});
+
+it.each([
+  ['Ailsa Reid', 'ailsa  reid', true],
+  ['A. Reid', 'Ailsa Reid', true],
+  ['Ailsa Reid', 'Ailsa', true],
+  ['Seonaid', 'Seònaid Reid', true],
+  ['Morag Reid', 'Ailsa Reid', false],
+  ['Al Reid', 'Alison Reid', false],
+  ['Gran', 'Ailsa Reid', false],
+  ['🚌', 'Ailsa Reid', false],
+])('%s and %s name one person: %s', (one, other, same) => {
+  expect(namesSamePerson(one, other)).toBe(same);
 });

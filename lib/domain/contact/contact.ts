@@ -23,12 +23,33 @@ export const personNameSchema = z
   .refine((name) => characterCount(name) <= MAX_NAME_LENGTH, `Shorten the name to ${MAX_NAME_LENGTH} characters.`)
   .refine((name) => !CONTROL_CHARACTER.test(name), 'A name can’t hold line breaks or other control characters.');
 
+function wordsOf(name: string): string[] {
+  return (
+    name
+      .normalize('NFKD')
+      .replace(/\p{M}/gu, '')
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+/gu) ?? [name]
+  );
+}
+
+/** Whether one name is the other, or a short form of it, as "A. Reid" and "Ailsa" are of "Ailsa Reid". */
+export function namesSamePerson(one: string, other: string): boolean {
+  const shortens = (short: string, full: string): boolean =>
+    wordsOf(short).every((word) => wordsOf(full).some((whole) => (word.length === 1 ? whole[0] : whole) === word));
+  return shortens(one, other) || shortens(other, one);
+}
+
 /** One line for the driver. Empty when there is none. */
 export const pickupNoteSchema = z
   .string()
   .overwrite((note) => note.replace(DIRECTION_CONTROLS, '').replace(/\s+/g, ' ').trim())
   .refine((note) => characterCount(note) <= MAX_NOTE_LENGTH, `Shorten the note to ${MAX_NOTE_LENGTH} characters.`)
   .refine((note) => !CONTROL_CHARACTER.test(note), 'A note can’t hold control characters.');
+
+/** A note is about one place, so only that pickup's operator gets it. */
+export const pickupNotesSchema = z.array(z.object({ legId: z.string(), note: pickupNoteSchema })).max(40);
+export type PickupNotes = z.infer<typeof pickupNotesSchema>;
 
 export const reachBySchema = z.enum(['call', 'text']);
 export type ReachBy = z.infer<typeof reachBySchema>;
@@ -49,6 +70,7 @@ export const contactSchema = z.object({
   reachBy: reachBySchema,
   /** Only the needs that the traveller chose to share for this booking. */
   assistance: z.array(z.enum(ASSISTANCE_NEEDS)),
+  /** For the first pickup. */
   note: z.string(),
 });
 export type Contact = z.infer<typeof contactSchema>;

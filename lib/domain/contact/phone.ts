@@ -7,7 +7,7 @@ import {
 import { z } from 'zod';
 
 import { assistanceSchema, personNameSchema, pickupNoteSchema, reachBySchema, type ReachBy } from './contact';
-import { newPassengerSchema } from './profile';
+import { passengerFields } from './profile';
 
 const HOME_COUNTRY = 'GB';
 const HOME_CALLING_CODE = '44';
@@ -169,4 +169,4 @@ export const detailsSchema = z
   })
   .refine(canBeReached, REACH_BY_ISSUE);
 
-export const passengerSchema = newPassengerSchema.extend({ phone: phoneSchema });
+export const passengerSchema = passengerFields.extend({ phone: phoneSchema });

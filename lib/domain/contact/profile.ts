@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { instantSchema } from '../instant';
+import { preferencesSchema } from '../journey/preferences';
 import { MODES, modeSchema } from '../mode';
-import { assistanceSchema, personNameSchema, reachBySchema } from './contact';
+import { assistanceSchema, contactSchema, personNameSchema, pickupNoteSchema, reachBySchema } from './contact';
 
 export const userProfileSchema = z.object({
   uid: z.string(),
@@ -17,6 +18,8 @@ export const userProfileSchema = z.object({
   /** Offered at Checkout. An operator gets them only when the traveller says so there. */
   assistance: assistanceSchema,
   defaultModes: z.array(modeSchema),
+  /** What a search starts from. */
+  preferences: preferencesSchema,
   createdAt: instantSchema,
 });
 export type UserProfile = z.infer<typeof userProfileSchema>;
@@ -33,15 +36,25 @@ export const profileChangeSchema = z
       .array(modeSchema)
       .min(1, 'Keep at least one way to travel on.')
       .overwrite((modes) => MODES.filter((mode) => modes.includes(mode))),
+    /** Replaced whole. */
+    preferences: preferencesSchema,
   })
   .partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 export const MAX_SAVED_PASSENGERS = 20;
 
-/** `POST /me/passengers`: someone whom the user books for. The phone is as typed. */
-export const newPassengerSchema = z.object({ name: personNameSchema, phone: z.string('Enter a phone number.') });
-export type NewPassenger = z.infer<typeof newPassengerSchema>;
+/** `PATCH /me/passengers/:id` takes any of these, and `POST /me/passengers` needs the first two. */
+export const passengerFields = z.object({
+  name: personNameSchema,
+  /** As typed. */
+  phone: z.string('Enter a phone number.'),
+  reachBy: reachBySchema.optional(),
+  assistance: assistanceSchema.optional(),
+  note: pickupNoteSchema.optional(),
+});
+export type NewPassenger = z.infer<typeof passengerFields>;
 
-export const savedPassengerSchema = z.object({ id: z.uuid(), name: z.string(), phone: z.string() });
+/** Someone whom the user books for. */
+export const savedPassengerSchema = contactSchema.extend({ id: z.uuid(), phone: z.string() });
 export type SavedPassenger = z.infer<typeof savedPassengerSchema>;

@@ -58,12 +58,20 @@ export function upgradeQuotedLeg(leg: z.infer<typeof storedQuotedLeg>): QuotedLe
 }
 
 function upgradePart(part: z.infer<typeof storedPart>): BookingPart {
-  const { legs, driverContact } = part;
-  return { ...part, legs: legs.map(upgradeQuotedLeg), driverContact: driverContact && upgradeContact(driverContact) };
+  const { legs, pickups, driverContact } = part;
+  const note = driverContact?.note ?? '';
+  return {
+    ...part,
+    legs: legs.map(upgradeQuotedLeg),
+    pickups: pickups.map((pickup) => ({ placeLabel: '', note, driverNote: note, ...pickup })),
+    driverContact: driverContact && upgradeContact(driverContact),
+  };
 }
 
 export function upgradeBooking(booking: z.infer<typeof storedBooking>): Booking {
   return {
+    fromLabel: '',
+    toLabel: '',
     ...booking,
     journeySnapshot: upgradeJourney(booking.journeySnapshot),
     parts: booking.parts.map(upgradePart),

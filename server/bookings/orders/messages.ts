@@ -1,9 +1,10 @@
-import type { Contact } from '@/lib/domain/contact/contact';
 import type { LatLon } from '@/lib/domain/geo';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup } from '@/lib/domain/mode';
 
 import type { Hold, OrderLeg, Traveller } from '../../operators/protocol';
+import type { BookedContact } from '../../storage/schema/formats';
+import { noteFor } from '../record/disclosures';
 import { expiresAt, legsOf, type OwnedBooking, type Part } from '../record/record';
 import type { BookingUrls } from '../urls';
 
@@ -47,8 +48,13 @@ export function holdMessage(booking: OwnedBooking, part: Part, urls: BookingUrls
   };
 }
 
-export function travellerMessage(booking: OwnedBooking, part: Part, contact: Contact, version: number): Traveller {
-  const { name, ...forDriver } = contact;
+export function travellerMessage(
+  booking: OwnedBooking,
+  part: Part,
+  contact: BookedContact,
+  version: number,
+): Traveller {
+  const { name, phone, reachBy, assistance } = contact;
   const { fromName, toName } = booking.travel;
   const legs = legsOf(booking, part)
     .filter((leg) => hasPickup(leg.mode))
@@ -56,6 +62,15 @@ export function travellerMessage(booking: OwnedBooking, part: Part, contact: Con
       id: leg.id,
       from: { ...leg.from, name: leg.fromName || fromName, stopId: null },
       to: { ...leg.to, name: leg.toName || toName, stopId: null },
+      note: noteFor(contact, leg.id),
     }));
-  return { version, name, pickup: legs.length > 0 ? { ...forDriver, legs } : null };
+  // An operator may show its drivers this line alone.
+  const note = legs.flatMap(({ note }, index) =>
+    note && legs.length > 1 ? `Pickup ${index + 1}: ${note}` : note || [],
+  );
+  return {
+    version,
+    name,
+    pickup: legs.length > 0 ? { phone, reachBy, assistance, note: note.join(' / '), legs } : null,
+  };
 }

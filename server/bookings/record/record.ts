@@ -1,10 +1,11 @@
-import { BOOKING_EXPIRY_MS, type Pickup } from '@/lib/domain/booking/booking';
+import { BOOKING_EXPIRY_MS, type Pickup as PickupShown } from '@/lib/domain/booking/booking';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup } from '@/lib/domain/mode';
 
 import { isClosed } from '../../operators/protocol';
 import type { bookingParts, bookings } from '../../storage/schema/bookings';
 
+type Pickup = Omit<PickupShown, 'note' | 'driverNote'>;
 export type Part = typeof bookingParts.$inferSelect;
 export type BookingRecord = typeof bookings.$inferSelect & { parts: Part[] };
 /** A booking whose account has not been deleted. */
@@ -84,7 +85,8 @@ export function pickupsOf(booking: OwnedBooking, part: Part): Pickup[] {
     .map((leg) => {
       const at = departureOf(part, leg);
       const placeName = leg.fromName || booking.travel.fromName;
-      return { legId: leg.id, mode: leg.mode, at, moved: at !== leg.departAt, placeName, place: leg.from };
+      const placeLabel = leg.fromName ? '' : booking.travel.fromLabel;
+      return { legId: leg.id, mode: leg.mode, at, moved: at !== leg.departAt, placeName, placeLabel, place: leg.from };
     });
 }
 

@@ -1,16 +1,25 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+
+import type { Page } from '@/lib/domain/booking/booking';
 
 import type { Clock } from '../../clock';
 import { recordNotFound } from '../../http/records';
 import type { Database } from '../../storage/database';
 import type { Enqueue } from '../../storage/jobs';
 import { bookingParts, bookings } from '../../storage/schema/bookings';
+import { NO_OWNER, NO_TRAVEL_DETAILS } from './erasure';
 import { eventsBetween, type Follower } from './events';
+import { type Listing, NEWEST_FIRST } from './listings';
 import { type BookingRecord, expiresAt, isOwned, type OwnedBooking } from './record';
 import { judge } from './states';
 import { stepKey, stepsOwed } from './steps';
+
+/** However many bookings an account had, its operators are told at a pace that holds nobody up. */
+const ERASURE_GAP_MS = 100;
+const READ_AT_ONCE = 25;
 
 function changedFields<Row extends object>(before: Row, after: Row): Partial<Row> | null {
   const changed = Object.entries(after).filter(([key, value]) => !isDeepStrictEqual(value, before[key as keyof Row]));
@@ -45,9 +54,30 @@ export class BookingStore {
     return booking;
   }
 
-  /** Newest first. */
-  async allOwned(uid: string): Promise<OwnedBooking[]> {
-    return (await this.select(eq(bookings.uid, uid))).filter(isOwned);
+  /** A long list is read in pieces, so that other queries get their turn. */
+  async allOwned(uid: string, listing: Listing = NEWEST_FIRST, page: Page = {}): Promise<OwnedBooking[]> {
+    const ids = await this.idsOwned(uid, listing, page);
+    const found: BookingRecord[] = [];
+    for (let start = 0; start < ids.length; start += READ_AT_ONCE) {
+      const some = ids.slice(start, start + READ_AT_ONCE);
+      const records = await this.select(inArray(bookings.id, some));
+      found.push(...records.sort((a, b) => some.indexOf(a.id) - some.indexOf(b.id)));
+      await setImmediate();
+    }
+    return found.filter(isOwned);
+  }
+
+  async idsOwned(uid: string, { where, by, descending }: Listing, { limit, after }: Page = {}): Promise<string[]> {
+    const own = eq(bookings.uid, uid);
+    const key = sql.join(by, sql`, `);
+    const last = sql`select ${key} from ${bookings} where ${own} and ${bookings.id} = ${after}`;
+    const beyond = after ? sql`(${key}) ${descending ? sql`<` : sql`>`} (${last})` : undefined;
+    const listed = this.db
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(and(own, where, beyond))
+      .orderBy(...by.map(descending ? desc : asc));
+    return (await (limit ? listed.limit(limit) : listed)).map(({ id }) => id);
   }
 
   async bookingIdOfOrder(sellerId: string, orderId: string): Promise<string | undefined> {
@@ -65,7 +95,7 @@ export class BookingStore {
   }
 
   /**
-   * The one way in which a booking changes: `edit` alters it in place, under the row's lock. Its events, and the job
+   * The one way in which a booking moves on: `edit` alters it in place, under the row's lock. Its events, and the job
    * for any call that is newly owed to an operator, are part of the same transaction.
    */
   change(id: string, edit: (booking: BookingRecord, now: Date) => void): Promise<BookingRecord> {
@@ -112,6 +142,27 @@ export class BookingStore {
     });
   }
 
+  /** All of an account's at once, so without `change`. No state moves, so there is no event. */
+  async anonymiseAll(uid: string): Promise<void> {
+    const own = eq(bookings.uid, uid);
+    const now = this.clock.now();
+    const rows = await this.db
+      .select({ id: bookings.id, isHeld: isNotNull(bookings.contact) })
+      .from(bookings)
+      .where(own)
+      .orderBy(desc(bookings.position))
+      .for('no key update');
+    const ids = this.db.select({ id: bookings.id }).from(bookings).where(own);
+    await this.db.update(bookingParts).set(NO_TRAVEL_DETAILS).where(inArray(bookingParts.bookingId, ids));
+    await this.db
+      .update(bookings)
+      .set({ ...NO_OWNER, eraseAt: now, updatedAt: now })
+      .where(own);
+    for (const [index, { id }] of rows.filter(({ isHeld }) => isHeld).entries()) {
+      await this.settleLater(this.db, id, new Date(now.getTime() + index * ERASURE_GAP_MS));
+    }
+  }
+
   private async select(where: SQL | undefined): Promise<BookingRecord[]> {
     // One statement, so that a booking and its parts are seen at the same moment.
     const rows = await this.db
@@ -119,7 +170,7 @@ export class BookingStore {
       .from(bookings)
       .innerJoin(bookingParts, eq(bookingParts.bookingId, bookings.id))
       .where(where)
-      .orderBy(desc(bookings.position), bookingParts.position);
+      .orderBy(bookingParts.position);
 
     const found = new Map<string, BookingRecord>();
     for (const { row, part } of rows) {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   bookingSchema,
+  bookingsQuerySchema,
   createdBookingSchema,
   priceChangedSchema,
   quoteRequestSchema,
@@ -14,6 +15,7 @@ import { recordParams as params } from '../../http/records';
 import type { BookingContext } from '../context';
 import { bookingRequestSchema, createBooking } from '../create';
 import { chosenLegs, quoteFor } from '../quote';
+import { listingOf } from '../record/listings';
 import { bookingView } from '../view';
 
 const NEEDS_KEY = 'Send an Idempotency-Key header of up to 255 characters, new for each booking.';
@@ -41,8 +43,10 @@ export function registerBookingRoutes(api: Api, context: BookingContext): void {
     return { id, checkoutUrl: urls.checkout(id), status: (await store.owned(uid, id)).status };
   });
 
-  api.get('/bookings', { schema: { response: { 200: z.array(bookingSchema) } } }, async (request) => {
-    const bookings = await store.allOwned(await authenticate(request));
+  const list = { querystring: bookingsQuerySchema, response: { 200: z.array(bookingSchema) } };
+  api.get('/bookings', { schema: list }, async (request) => {
+    const { when, ...page } = request.query;
+    const bookings = await store.allOwned(await authenticate(request), listingOf(when, context.clock.now()), page);
     return bookings.map((booking) => bookingView(context, booking));
   });
 

@@ -1,10 +1,14 @@
-import { boolean, index, integer, pgTable, text, doublePrecision, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, doublePrecision, uuid } from 'drizzle-orm/pg-core';
 
 import type { LinkResult } from '@/lib/domain/contact/account';
 import type { AssistanceNeed, ReachBy } from '@/lib/domain/contact/contact';
+import type { Preferences } from '@/lib/domain/journey/preferences';
 import type { Mode } from '@/lib/domain/mode';
 
 import { instant } from './columns';
+
+const reachBy = text('reach_by').$type<ReachBy>().notNull().default('call');
+const assistance = text('assistance').array().$type<AssistanceNeed[]>().notNull().default([]);
 
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
@@ -13,9 +17,10 @@ export const users = pgTable('users', {
   passwordHash: text('password_hash'),
   displayName: text('display_name').notNull(),
   phone: text('phone'),
-  reachBy: text('reach_by').$type<ReachBy>().notNull().default('call'),
-  assistance: text('assistance').array().$type<AssistanceNeed[]>().notNull().default([]),
+  reachBy,
+  assistance,
   defaultModes: text('default_modes').array().$type<Mode[]>().notNull(),
+  preferences: jsonb('preferences').$type<Preferences>().notNull().default({}),
   createdAt: instant('created_at').notNull(),
 });
 
@@ -84,6 +89,13 @@ export const savedPlaces = pgTable(
 
 export const savedPassengers = pgTable(
   'saved_passengers',
-  { ...owned, name: text('name').notNull(), phone: text('phone').notNull() },
+  {
+    ...owned,
+    name: text('name').notNull(),
+    phone: text('phone').notNull(),
+    reachBy,
+    assistance,
+    note: text('note').notNull().default(''),
+  },
   (table) => [index('saved_passengers_uid').on(table.uid)],
 );

@@ -1,7 +1,8 @@
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import type { BookingStatus } from '@/lib/domain/booking/booking';
-import { upgradeContact, upgradeQuotedLeg } from '@/lib/domain/stored/booking';
+import type { Contact } from '@/lib/domain/contact/contact';
+import { upgradeQuotedLeg } from '@/lib/domain/stored/booking';
 
 import { users } from './accounts';
 import { instant, upgraded, upgradedList } from './columns';
@@ -22,7 +23,9 @@ export const bookings = pgTable(
     /** Null once the account is deleted. */
     travel: upgraded('itinerary', formats.upgradeTravel),
     /** Null once erased. */
-    contact: upgraded('contact', upgradeContact),
+    contact: upgraded('contact', formats.upgradeBookedContact),
+    /** The profile's details, which a job has yet to put on the booking. */
+    nextContact: jsonb('next_contact').$type<Pick<Contact, 'name' | 'phone' | 'reachBy'>>(),
     eraseAt: instant('erase_at').notNull(),
     confirmedAt: instant('confirmed_at'),
     createdAt: instant('created_at').notNull(),

@@ -1,6 +1,6 @@
 // The JSON in bookings and stand-in orders, as it was first released. lib/domain/stored/format.ts has the rule.
 import type { DisclosedField, Ticket } from '@/lib/domain/booking/booking';
-import type { Contact } from '@/lib/domain/contact/contact';
+import type { Contact, PickupNotes } from '@/lib/domain/contact/contact';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import type { Mode } from '@/lib/domain/mode';
 import { type StoredContact, upgradeContact } from '@/lib/domain/stored/booking';
@@ -20,8 +20,14 @@ interface StoredTravel extends Record<'fromName' | 'toName' | 'returnBase', stri
   party: Party;
   forSomeoneElse: boolean;
 }
-type Travel = Omit<StoredTravel, 'journey'> & { journey: JourneyOption };
-export const upgradeTravel = (was: StoredTravel): Travel => ({ ...was, journey: upgradeJourney(was.journey) });
+type Travel = Omit<StoredTravel, 'journey'> & Record<'fromLabel' | 'toLabel', string> & { journey: JourneyOption };
+export function upgradeTravel(was: StoredTravel): Travel {
+  return { fromLabel: '', toLabel: '', ...was, journey: upgradeJourney(was.journey) };
+}
+
+/** Without `pickupNotes`, its one note is for every pickup. */
+export type BookedContact = Contact & { pickupNotes?: PickupNotes };
+export const upgradeBookedContact: (stored: StoredContact) => BookedContact = upgradeContact;
 
 /** One version of the traveller's details, for one operator. */
 interface StoredDisclosure<Held = StoredContact> {
@@ -34,7 +40,7 @@ interface StoredDisclosure<Held = StoredContact> {
   sentAt: string | null;
   deliveredAt: string | null;
 }
-export function upgradeDisclosure(disclosure: StoredDisclosure): StoredDisclosure<Contact> {
+export function upgradeDisclosure(disclosure: StoredDisclosure): StoredDisclosure<BookedContact> {
   return { ...disclosure, contact: disclosure.contact && upgradeContact(disclosure.contact) };
 }
 
@@ -52,5 +58,5 @@ export type StoredHold = Record<'operatorId' | 'operatorName' | 'expiresAt' | 'c
 export interface StoredTraveller {
   version: number;
   name: string;
-  pickup: (Omit<StoredContact, 'name'> & { legs: Ride[] }) | null;
+  pickup: (Omit<StoredContact, 'name'> & { legs: (Ride & { note?: string })[] }) | null;
 }
