@@ -81,7 +81,7 @@ export function swapEnds(): void {
 
 /** An end that only the traveller should know exactly, with the public place that stands for it in links. */
 function personalEnd(name: string, { lat, lon }: LatLon, atlas: Atlas | null): SearchEnd {
-  return { name, lat, lon, personal: true, near: atlas?.settlementNear({ lat, lon }) ?? undefined };
+  return { name, lat, lon, personal: true, near: atlas?.placeNear({ lat, lon }) ?? undefined };
 }
 
 export function endOfSaved({ label, lat, lon }: SavedPlace): SearchEnd {
@@ -104,7 +104,7 @@ export function tappedField({ focused, from }: Plan, location: LocationState): E
 }
 
 export function nameOfPoint(point: LatLon, atlas: Atlas | null): string {
-  const near = atlas?.settlementNear(point);
+  const near = atlas?.placeNear(point);
   return near ? t('plan.near', { place: near.name }) : t('plan.pin');
 }
 

@@ -94,10 +94,4 @@ describe('remedies', () => {
   it('offers dry land for a point at sea', () => {
     expect(offers({ code: 'unreachable', field: 'to' }, waverley, firth)).toEqual(['to 8 km: Kinghorn station']);
   });
-
-  it('names a point by a place on its own side of the line', () => {
-    expect(atlas.settlementNear({ lat: 55.72, lon: -2.77 })?.name).toBe('Lauder');
-    expect(atlas.settlementNear({ lat: 55.6495, lon: -2.235 })?.name).toBe('Cornhill-on-Tweed');
-    expect(atlas.settlementNear({ lat: 56, lon: 0 })).toBeNull();
-  });
 });

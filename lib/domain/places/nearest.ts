@@ -9,7 +9,7 @@ export class NearestPlace<T extends LatLon> {
     this.byLatitude = [...places].sort((a, b) => a.lat - b.lat);
   }
 
-  to(point: LatLon, withinM = Infinity): T | null {
+  to(point: LatLon, withinM = Infinity, accepts: (place: T) => boolean = () => true): T | null {
     const { byLatitude } = this;
     const start = firstWhere(byLatitude.length, (i) => byLatitude[i].lat >= point.lat);
     let nearest: T | null = null;
@@ -19,7 +19,7 @@ export class NearestPlace<T extends LatLon> {
         const place = byLatitude[i];
         if (Math.abs(place.lat - point.lat) * METRES_PER_DEGREE > nearestM) break;
         const placeM = distanceM(point, place);
-        if (placeM < nearestM) [nearest, nearestM] = [place, placeM];
+        if (placeM < nearestM && accepts(place)) [nearest, nearestM] = [place, placeM];
       }
     }
     return nearest;

@@ -15,7 +15,8 @@ export interface Remedy {
 
 function placeInstead({ code, nearest }: PlaceRefusal, end: LatLon, atlas: Atlas): NamedPoint | null {
   if (code === 'outside_coverage') return nearest ?? null;
-  return code === 'unreachable' ? (atlas.settlementNear(end) ?? atlas.nearestInside(end)) : atlas.nearestInside(end);
+  if (code === 'outside_region') return atlas.nearestInside(end);
+  return atlas.nearestSettlement(end, atlas.region.locate(end) ? 'inside' : 'outside') ?? atlas.nearestInside(end);
 }
 
 /** One remedy for each end at fault. With both ends outside the region, either remedy is enough. */

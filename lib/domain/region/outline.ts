@@ -10,91 +10,176 @@ import type { Polygons } from './boundaries';
 
 /** Edges are stored as four numbers, with the southern end first. */
 const [SOUTH_LON, SOUTH_LAT, NORTH_LON, NORTH_LAT, STRIDE] = [0, 1, 2, 3, 4];
-const EDGES_PER_BAND = 8;
-const MAX_BANDS = 4096;
+/** An outline is a line, so most cells hold none of it. */
+const CELLS_PER_EDGE = 4;
+
+/** A point on an edge. Edges are numbered in the order of the shapes, their rings and the rings' corners. */
+export interface OnEdge {
+  edge: number;
+  at: LatLon;
+}
+
+/** Equal steps of latitude or longitude. The first and last take in everything beyond them. */
+class Axis {
+  private readonly perDegree: number;
+
+  constructor(
+    private readonly least: number,
+    most: number,
+    readonly steps: number,
+  ) {
+    this.perDegree = most > least ? steps / (most - least) : 0;
+  }
+
+  stepAt(degrees: number): number {
+    return Math.max(0, Math.min(this.steps - 1, Math.floor((degrees - this.least) * this.perDegree) || 0));
+  }
+
+  middleOf(step: number): number {
+    return this.least + (step + 0.5) / this.perDegree;
+  }
+}
 
 /**
- * Up to 31 shapes, indexed for point queries. Edges are filed in bands of latitude, so a ray cast
- * meets a few dozen of them however detailed the shapes are.
+ * Up to 31 shapes, indexed for point queries. Edges are filed in a grid, and a cell without any knows which shapes it
+ * is in, so a ray cast ends at the first such cell however detailed the shapes are.
  */
 export class Outline {
   private readonly edges: Float64Array;
   private readonly shapeOfEdge: Uint8Array;
-  private readonly bands: number[][];
-  private readonly south: number;
-  private readonly bandsPerDegree: number;
+  private readonly rows: Axis;
+  private readonly columns: Axis;
+  /** The edges of a cell are `filed[first[cell]]` up to `filed[first[cell + 1]]`. */
+  private readonly first: Int32Array;
+  private readonly filed: Int32Array;
+  /** For each cell without edges, a bit for each shape that it is in. */
+  private readonly shapesOfCell: Int32Array;
 
   constructor(shapes: readonly Polygons[]) {
-    const edges: number[] = [];
-    const shapeOfEdge: number[] = [];
-    let [south, north] = [90, -90];
+    const count = shapes.flat(2).reduce((sum, ring) => sum + ring.length, 0);
+    this.edges = new Float64Array(count * STRIDE);
+    this.shapeOfEdge = new Uint8Array(count);
+    let [edge, south, west, north, east] = [0, 90, 180, -90, -180];
     shapes.forEach((polygons, shape) => {
       for (const ring of polygons.flat()) {
         ring.forEach((start, i) => {
           const end = ring[(i + 1) % ring.length];
           // Neighbours run along a shared edge in opposite directions. One order gives both the same arithmetic.
           const [low, high] = start[1] <= end[1] ? [start, end] : [end, start];
-          edges.push(low[0], low[1], high[0], high[1]);
-          shapeOfEdge.push(shape);
-          south = Math.min(south, low[1]);
-          north = Math.max(north, high[1]);
+          this.edges.set([low[0], low[1], high[0], high[1]], edge * STRIDE);
+          this.shapeOfEdge[edge++] = shape;
+          [west, east] = [Math.min(west, start[0]), Math.max(east, start[0])];
+          [south, north] = [Math.min(south, start[1]), Math.max(north, start[1])];
         });
       }
     });
-    this.edges = Float64Array.from(edges);
-    this.shapeOfEdge = Uint8Array.from(shapeOfEdge);
-    this.bands = Array.from({ length: Math.min(MAX_BANDS, 1 + shapeOfEdge.length / EDGES_PER_BAND) }, () => []);
-    this.south = south;
-    this.bandsPerDegree = north > south ? this.bands.length / (north - south) : 0;
-    for (let edge = 0; edge < shapeOfEdge.length; edge++) {
-      const last = this.bandAt(edges[edge * STRIDE + NORTH_LAT]);
-      for (let band = this.bandAt(edges[edge * STRIDE + SOUTH_LAT]); band <= last; band++) this.bands[band].push(edge);
+    const side = Math.ceil(Math.sqrt(CELLS_PER_EDGE * count)) || 1;
+    this.rows = new Axis(south, north, side);
+    this.columns = new Axis(west, east, side);
+
+    const first = (this.first = new Int32Array(side * side + 1));
+    this.forEachCellOfEdges((cell) => first[cell]++);
+    for (let cell = 1; cell < first.length; cell++) first[cell] += first[cell - 1];
+    this.filed = new Int32Array(first[side * side]);
+    this.forEachCellOfEdges((cell, filed) => (this.filed[--first[cell]] = filed));
+
+    // From the east, so that each ray ends at a cell that is already known.
+    this.shapesOfCell = new Int32Array(side * side);
+    for (let row = 0; row < side; row++) {
+      for (let column = side - 2; column >= 0; column--) {
+        const cell = row * side + column;
+        if (first[cell] < first[cell + 1]) continue;
+        this.shapesOfCell[cell] = this.castEast(this.rows.middleOf(row), -Infinity, row, column + 1);
+      }
     }
   }
 
   /** The first shape that holds the point, or -1. A point on an edge between two shapes is in one of them. */
   indexAt({ lat, lon }: LatLon): number {
-    const { edges } = this;
-    let oddCrossings = 0;
-    for (const edge of this.bands[this.bandAt(lat)]) {
-      const at = edge * STRIDE;
-      if (lat < edges[at + SOUTH_LAT] || lat >= edges[at + NORTH_LAT]) continue;
-      const share = (lat - edges[at + SOUTH_LAT]) / (edges[at + NORTH_LAT] - edges[at + SOUTH_LAT]);
-      if (lon < edges[at + SOUTH_LON] + share * (edges[at + NORTH_LON] - edges[at + SOUTH_LON])) {
-        oddCrossings ^= 1 << this.shapeOfEdge[edge];
-      }
-    }
-    return 31 - Math.clz32(oddCrossings & -oddCrossings);
+    const shapes = this.castEast(lat, lon, this.rows.stepAt(lat), this.columns.stepAt(lon));
+    return 31 - Math.clz32(shapes & -shapes);
   }
 
   /** The nearest point on any edge, and its shape, if one is within `limitM` on a flat plan centred on the point. */
-  nearestEdge({ lat, lon }: LatLon, limitM: number): { index: number; at: LatLon } | null {
+  nearestEdge({ lat, lon }: LatLon, limitM: number): (OnEdge & { index: number; awayM: number }) | null {
     const { edges } = this;
     const metresPerLon = metresPerDegreeOfLongitude(lat);
-    const lastBand = this.bandAt(lat + limitM / METRES_PER_DEGREE);
-    let nearest = null;
-    let nearestM = limitM;
-    for (let band = this.bandAt(lat - limitM / METRES_PER_DEGREE); band <= lastBand; band++) {
-      for (const edge of this.bands[band]) {
-        const at = edge * STRIDE;
-        const southX = (edges[at + SOUTH_LON] - lon) * metresPerLon;
-        const northX = (edges[at + NORTH_LON] - lon) * metresPerLon;
-        if (Math.min(southX, northX) > nearestM || Math.max(southX, northX) < -nearestM) continue;
-        const southY = (edges[at + SOUTH_LAT] - lat) * METRES_PER_DEGREE;
-        const northY = (edges[at + NORTH_LAT] - lat) * METRES_PER_DEGREE;
-        const distanceM = segmentDistanceM(southX, southY, northX, northY);
-        if (distanceM >= nearestM) continue;
-        const south = { lat: edges[at + SOUTH_LAT], lon: edges[at + SOUTH_LON] };
-        const north = { lat: edges[at + NORTH_LAT], lon: edges[at + NORTH_LON] };
-        const share = nearestShare(southX, southY, northX, northY);
-        nearest = { index: this.shapeOfEdge[edge], at: between(south, north, share) };
-        nearestM = distanceM;
-      }
-    }
-    return nearest;
+    const [up, across] = [limitM / METRES_PER_DEGREE, limitM / metresPerLon];
+    let [nearest, awayM, share] = [-1, limitM, 0];
+    this.forEachEdgeIn({ lat: lat - up, lon: lon - across }, { lat: lat + up, lon: lon + across }, (edge) => {
+      const at = edge * STRIDE;
+      const southX = (edges[at + SOUTH_LON] - lon) * metresPerLon;
+      const northX = (edges[at + NORTH_LON] - lon) * metresPerLon;
+      const southY = (edges[at + SOUTH_LAT] - lat) * METRES_PER_DEGREE;
+      const northY = (edges[at + NORTH_LAT] - lat) * METRES_PER_DEGREE;
+      const edgeM = segmentDistanceM(southX, southY, northX, northY);
+      if (edgeM < awayM) [nearest, awayM, share] = [edge, edgeM, nearestShare(southX, southY, northX, northY)];
+    });
+    if (nearest < 0) return null;
+    return { edge: nearest, index: this.shapeOfEdge[nearest], at: between(...this.endsOf(nearest), share), awayM };
   }
 
-  private bandAt(lat: number): number {
-    return Math.max(0, Math.min(this.bands.length - 1, Math.floor((lat - this.south) * this.bandsPerDegree) || 0));
+  /** Where a short straight line meets the edges, in order. */
+  crossings(from: LatLon, to: LatLon): OnEdge[] {
+    const leftOf = (a: LatLon, b: LatLon, point: LatLon): number =>
+      (b.lon - a.lon) * (point.lat - a.lat) - (b.lat - a.lat) * (point.lon - a.lon);
+    const shares = new Map<number, number>();
+    this.forEachEdgeIn(from, to, (edge) => {
+      const [south, north] = this.endsOf(edge);
+      if (leftOf(from, to, south) > 0 === leftOf(from, to, north) > 0) return;
+      const [before, after] = [leftOf(south, north, from), leftOf(south, north, to)];
+      if (before > 0 !== after > 0) shares.set(edge, before / (before - after));
+    });
+    return [...shares].sort((a, b) => a[1] - b[1]).map(([edge, share]) => ({ edge, at: between(from, to, share) }));
+  }
+
+  /** A bit for each shape whose edges a ray meets an odd number of times. An edge counts in the cell where it is met. */
+  private castEast(lat: number, lon: number, row: number, firstColumn: number): number {
+    const { edges, first, filed, columns } = this;
+    let shapes = 0;
+    for (let column = firstColumn; column < columns.steps; column++) {
+      const cell = row * columns.steps + column;
+      if (first[cell] === first[cell + 1]) return shapes ^ this.shapesOfCell[cell];
+      for (let i = first[cell]; i < first[cell + 1]; i++) {
+        const at = filed[i] * STRIDE;
+        if (lat < edges[at + SOUTH_LAT] || lat >= edges[at + NORTH_LAT]) continue;
+        const share = (lat - edges[at + SOUTH_LAT]) / (edges[at + NORTH_LAT] - edges[at + SOUTH_LAT]);
+        const metAt = edges[at + SOUTH_LON] + share * (edges[at + NORTH_LON] - edges[at + SOUTH_LON]);
+        if (lon < metAt && columns.stepAt(metAt) === column) shapes ^= 1 << this.shapeOfEdge[filed[i]];
+      }
+    }
+    return shapes;
+  }
+
+  private endsOf(edge: number): [LatLon, LatLon] {
+    const [southLon, southLat, northLon, northLat] = this.edges.subarray(edge * STRIDE, (edge + 1) * STRIDE);
+    return [
+      { lat: southLat, lon: southLon },
+      { lat: northLat, lon: northLon },
+    ];
+  }
+
+  /** The edges near the box that has these opposite corners, some more than once. */
+  private forEachEdgeIn(a: LatLon, b: LatLon, visit: (edge: number) => void): void {
+    const { rows, columns, first, filed } = this;
+    const [west, east] = [columns.stepAt(Math.min(a.lon, b.lon)), columns.stepAt(Math.max(a.lon, b.lon))];
+    const lastRow = rows.stepAt(Math.max(a.lat, b.lat));
+    for (let row = rows.stepAt(Math.min(a.lat, b.lat)); row <= lastRow; row++) {
+      const end = first[row * columns.steps + east + 1];
+      for (let i = first[row * columns.steps + west]; i < end; i++) visit(filed[i]);
+    }
+  }
+
+  private forEachCellOfEdges(visit: (cell: number, edge: number) => void): void {
+    const { edges, rows, columns } = this;
+    for (let at = 0; at < edges.length; at += STRIDE) {
+      const [a, b] = [columns.stepAt(edges[at + SOUTH_LON]), columns.stepAt(edges[at + NORTH_LON])];
+      const lastRow = rows.stepAt(edges[at + NORTH_LAT]);
+      for (let row = rows.stepAt(edges[at + SOUTH_LAT]); row <= lastRow; row++) {
+        for (let column = Math.min(a, b); column <= Math.max(a, b); column++) {
+          visit(row * columns.steps + column, at / STRIDE);
+        }
+      }
+    }
   }
 }
