@@ -14,7 +14,7 @@ import {
   tickets,
 } from './booking-steps';
 import { expectFitsAndAccessible, setTextSize } from './display-steps';
-import { test } from './fixtures';
+import { test, WITH_MAP } from './fixtures';
 import { endField } from './plan-steps';
 
 const MOST_TABS = 40;
@@ -37,7 +37,7 @@ async function press(page: Page, control: Locator, key = 'Enter'): Promise<void>
   throw new Error(`The keyboard does not reach ${control}`);
 }
 
-test('the keyboard alone goes from Plan to a ticket', async ({ page, server }) => {
+test('the keyboard alone goes from Plan to a ticket', WITH_MAP, async ({ page, server }) => {
   await register(server);
   await page.goto('/');
   await press(page, button(page, 'Search'));
@@ -85,7 +85,7 @@ test('the keyboard alone goes from Plan to a ticket', async ({ page, server }) =
 test.describe('on a small phone, in the dark, with text at 200%', () => {
   test.use({ viewport: { width: 320, height: 568 }, colorScheme: 'dark' });
 
-  test('each screen fits, and is accessible', async ({ page, server }) => {
+  test('each screen fits, and is accessible', WITH_MAP, async ({ page, server }) => {
     async function visit(control: Locator, heading: string, leave: 'Back' | 'Close'): Promise<void> {
       await control.click();
       await expect(status(page, heading)).toBeVisible();

@@ -1,15 +1,14 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Booking, CreatedBooking, Quote } from '@/lib/domain/booking/booking';
 import type { Tokens } from '@/lib/domain/contact/account';
 import type { ContactInput } from '@/lib/domain/contact/phone';
+import type { UserProfile } from '@/lib/domain/contact/profile';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import type { Mode } from '@/lib/domain/mode';
 
 import { callerOf } from '../server/testing/api-caller';
 import type { TestServer } from '../server/testing/test-server';
-import { sheetsSettled } from './display-steps';
 import { expectAccessible } from './fixtures';
 
 export const PASSWORD = 'last bus home';
@@ -51,10 +50,9 @@ export function openTab(page: Page, name: string): Promise<void> {
 }
 
 export async function expectAccessibleInBothThemes(page: Page): Promise<void> {
-  await sheetsSettled(page);
   await page.emulateMedia({ colorScheme: 'dark' });
   // Only the colours differ.
-  expect((await new AxeBuilder({ page }).withRules('color-contrast').analyze()).violations).toEqual([]);
+  await expectAccessible(page, ['color-contrast']);
   await page.emulateMedia({ colorScheme: 'light' });
   await expectAccessible(page);
 }
@@ -73,7 +71,19 @@ export async function fillSignIn(page: Page, { email, password } = SEONAID): Pro
   await field(page, 'Password').press('Enter');
 }
 
-/** Ends on Account. */
+/** Before the first page loads: gives the browser what a sign-in would leave there, at a fraction of the cost. */
+export async function startSignedIn(page: Page, server: TestServer, person = SEONAID): Promise<void> {
+  const call = callerOf(server.api);
+  const tokens = (await call('POST /auth/login', person)).body as Tokens;
+  const profile = (await call('GET /me', undefined, tokens)).body as UserProfile;
+  const localStorage = Object.entries({ tokens: { ...tokens, uid: profile.uid }, profile }).map(([name, value]) => ({
+    name: `forthway.${name}`,
+    value: JSON.stringify(value),
+  }));
+  await page.context().setStorageState({ cookies: [], origins: [{ origin: server.url, localStorage }] });
+}
+
+/** Through the form. Ends on Account. */
 export async function signIn(page: Page, person = SEONAID): Promise<void> {
   await page.goto('/sign-in');
   await fillSignIn(page, person);

@@ -15,10 +15,11 @@ import {
   SEONAID,
   shown,
   signIn,
+  startSignedIn,
   status,
   tickets,
 } from './booking-steps';
-import { test } from './fixtures';
+import { test, WITH_MAP } from './fixtures';
 
 test('a guest signs in, keeps the journey, pays for a train with no phone, and cancels', async ({ page, server }) => {
   await register(server);
@@ -62,7 +63,7 @@ test('a guest signs in, keeps the journey, pays for a train with no phone, and c
 
 test('a missing phone is asked for in place, and reaches the taxi alone', async ({ page, server }) => {
   await register(server);
-  await signIn(page);
+  await startSignedIn(page, server);
   await chooseJourney(page, 'trainAndTaxi');
   const phone = field(page, 'Phone');
 
@@ -110,7 +111,7 @@ test('a booking for someone else fails, is tried again as it was typed, and outg
   server,
 }) => {
   const device = await register(server, SEONAID, '0131 496 0123');
-  await signIn(page);
+  await startSignedIn(page, server);
   await chooseJourney(page, 'trainAndTaxi');
   await button(page, 'Someone else').click();
   await expect(field(page, 'Phone')).toHaveValue('');
@@ -155,7 +156,7 @@ test('a booking for someone else fails, is tried again as it was typed, and outg
 
 test('a lost reply books once, and a late callback turns Pending into Confirmed', async ({ page, server }) => {
   const device = await register(server);
-  await signIn(page);
+  await startSignedIn(page, server);
   await chooseJourney(page, 'train');
   await page.route('**/bookings', async (route) => {
     if (route.request().method() !== 'POST') return route.fallback();
@@ -182,7 +183,7 @@ test('a lost reply books once, and a late callback turns Pending into Confirmed'
 
 test('a booking with no callback for 20 minutes shows in Trips as expired', async ({ page, server }) => {
   await register(server);
-  await signIn(page);
+  await startSignedIn(page, server);
   await chooseJourney(page, 'train');
   await button(page, /^Pay £/).click();
   await button(page, 'Leave without an answer').click();
@@ -197,7 +198,7 @@ test('a booking with no callback for 20 minutes shows in Trips as expired', asyn
 
 test('old results are fetched again, and a change is agreed to before paying', async ({ page, server }) => {
   await register(server);
-  await signIn(page);
+  await startSignedIn(page, server);
   await chooseJourney(page, 'train');
   await expect(button(page, /^Pay £/)).toBeEnabled();
   const before = await shown(page, /^Today .* to Tweedbank$/).innerText();
@@ -249,52 +250,52 @@ test('a booked trip follows its train, and a ticket that the operator cancels go
 test.describe('with no network', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('tickets and the pickup card open from a cold start, for their owner alone', async ({
-    context,
-    page,
-    server,
-  }) => {
-    const device = await register(server, SEONAID, '0131 496 0123');
-    const { parts } = await bookElsewhere(server, device, 'trainAndTaxi');
-    await signIn(page);
-    await expect
-      .poll(() => page.evaluate('!!(navigator.serviceWorker.controller && localStorage["forthway.tickets"])'))
-      .toBe(true);
+  test(
+    'tickets and the pickup card open from a cold start, for their owner alone',
+    WITH_MAP,
+    async ({ context, page, server }) => {
+      const device = await register(server, SEONAID, '0131 496 0123');
+      const { parts } = await bookElsewhere(server, device, 'trainAndTaxi');
+      await signIn(page);
+      await expect
+        .poll(() => page.evaluate('!!(navigator.serviceWorker.controller && localStorage["forthway.tickets"])'))
+        .toBe(true);
 
-    await context.setOffline(true);
-    // Going offline does not bind a service worker, so the server goes too.
-    server.api.server.close().closeAllConnections();
-    await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
-    await page.goto('/trips');
-    await expect(tickets(page)).toHaveCount(2);
-    await expect(shown(page, /^Pickup at \d\d:\d\d$/)).toBeVisible();
-    await expect(shown(page, '0131 496 0123')).toBeVisible();
-    await expect(button(page, `Call ${parts[1].operatorName}`)).toBeEnabled();
-    await expect(button(page, 'Change contact details')).toBeHidden();
-    expect(await page.evaluate('[...document.fonts].filter((font) => font.status === "loaded").length')).toBe(2);
-    await expectAccessibleInBothThemes(page);
-    await button(page, /Edinburgh to Selkirk.*Confirmed/).click();
-    await expect(status(page, 'Confirmed')).toBeVisible();
-    await expect(button(page, 'Cancel booking')).toBeHidden();
-    await button(page, 'Back').click();
-    await openTab(page, 'Plan');
-    await expect(page.getByRole('status').filter({ hasText: 'No connection' })).toContainText('Searching needs');
+      await context.setOffline(true);
+      // Going offline does not bind a service worker, so the server goes too.
+      server.api.server.close().closeAllConnections();
+      await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+      await page.goto('/trips');
+      await expect(tickets(page)).toHaveCount(2);
+      await expect(shown(page, /^Pickup at \d\d:\d\d$/)).toBeVisible();
+      await expect(shown(page, '0131 496 0123')).toBeVisible();
+      await expect(button(page, `Call ${parts[1].operatorName}`)).toBeEnabled();
+      await expect(button(page, 'Change contact details')).toBeHidden();
+      expect(await page.evaluate('[...document.fonts].filter((font) => font.status === "loaded").length')).toBe(2);
+      await expectAccessibleInBothThemes(page);
+      await button(page, /Edinburgh to Selkirk.*Confirmed/).click();
+      await expect(status(page, 'Confirmed')).toBeVisible();
+      await expect(button(page, 'Cancel booking')).toBeHidden();
+      await button(page, 'Back').click();
+      await openTab(page, 'Plan');
+      await expect(page.getByRole('status').filter({ hasText: 'No connection' })).toContainText('Searching needs');
 
-    server.api.server.listen(Number(new URL(server.url).port), '127.0.0.1');
-    await context.setOffline(false);
-    await expect(shown(page, 'No connection')).toHaveCount(0);
+      server.api.server.listen(Number(new URL(server.url).port), '127.0.0.1');
+      await context.setOffline(false);
+      await expect(shown(page, 'No connection')).toHaveCount(0);
 
-    const other = { ...SEONAID, displayName: 'Łucja', email: 'lucja@example.com' };
-    await register(server, other);
-    await openTab(page, 'Account');
-    await button(page, 'Sign out').click();
-    await button(page.getByRole('dialog'), 'Sign out').click();
-    expect(
-      await page.evaluate('Object.keys(localStorage).filter((key) => /tickets|profile|tokens|places/.test(key))'),
-    ).toEqual([]);
-    await button(page, 'Sign in').click();
-    await fillSignIn(page, other);
-    await openTab(page, 'Trips');
-    await expect(shown(page, 'No bookings yet.')).toBeVisible();
-  });
+      const other = { ...SEONAID, displayName: 'Łucja', email: 'lucja@example.com' };
+      await register(server, other);
+      await openTab(page, 'Account');
+      await button(page, 'Sign out').click();
+      await button(page.getByRole('dialog'), 'Sign out').click();
+      expect(
+        await page.evaluate('Object.keys(localStorage).filter((key) => /tickets|profile|tokens|places/.test(key))'),
+      ).toEqual([]);
+      await button(page, 'Sign in').click();
+      await fillSignIn(page, other);
+      await openTab(page, 'Trips');
+      await expect(shown(page, 'No bookings yet.')).toBeVisible();
+    },
+  );
 });

@@ -3,7 +3,7 @@ import { type Locator, type Page, expect } from '@playwright/test';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import type { TestServer } from '../server/testing/test-server';
 import { expectFitsAndAccessible, setTextSize } from './display-steps';
-import { expectAccessible, test } from './fixtures';
+import { expectAccessible, test, WITH_MAP } from './fixtures';
 
 const TO_MELROSE = '/results?from=Edinburgh&fromAt=55.9521,-3.1965&to=Melrose&toAt=55.59907,-2.72768';
 const AT_TEN = `${TO_MELROSE}&depart=2027-06-01T09:00:00Z`;
@@ -171,7 +171,7 @@ test('a comparison reopens from its link, shows its working and leads to booking
   await expect(page).toHaveURL(/\/sign-in/);
 });
 
-test('the keyboard alone can swap the ends, tick an option and open it', async ({ page }) => {
+test('the keyboard alone can swap the ends, tick an option and open it', WITH_MAP, async ({ page }) => {
   await open(page, AT_TEN);
   await page.getByRole('button', { name: 'Swap From and To' }).press('Enter');
   await expect(page.getByRole('heading', { name: 'Melrose to Edinburgh' })).toBeVisible();
@@ -209,7 +209,7 @@ for (const [name, { textSize, ...display }] of Object.entries(DISPLAYS)) {
   test.describe(name, () => {
     test.use(display);
 
-    test('Results, Compare and Journey Detail fit, and are accessible', async ({ page }) => {
+    test('Results, Compare and Journey Detail fit, and are accessible', WITH_MAP, async ({ page }) => {
       await setTextSize(page, textSize);
       await open(page, AT_TEN);
       await expectFitsAndAccessible(page);

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { JourneyOption } from '@/lib/domain/journey/journey';
-import { expectAccessible, test } from './fixtures';
+import { expectAccessible, test, WITH_MAP } from './fixtures';
 import { chooseEnd, endField, search } from './plan-steps';
 
 const cards = (page: Page) => page.getByRole('button', { name: /; leaves / });
@@ -23,23 +23,27 @@ async function tapMap(page: Page, across: number, down: number): Promise<void> {
 test.describe('with location allowed in Edinburgh', () => {
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 55.9533, longitude: -3.1883, accuracy: 15 } });
 
-  test('acceptance 1: a tap in the Borders gives options, each with its duration and modes', async ({ page }) => {
-    await page.goto('/');
-    await expect(endField(page, 'From')).toHaveAccessibleName('From: Current location, City of Edinburgh');
-    await expect(page.getByText('Sample timetables: not for real travel')).toBeVisible();
-    await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(9);
-    await tapMap(page, 0.6, 0.62);
-    await expect(endField(page, 'To')).toHaveAccessibleName(/^To: Near .+, Scottish Borders$/);
-    await expectAccessible(page);
+  test(
+    'acceptance 1: a tap in the Borders gives options, each with its duration and modes',
+    WITH_MAP,
+    async ({ page }) => {
+      await page.goto('/');
+      await expect(endField(page, 'From')).toHaveAccessibleName('From: Current location, City of Edinburgh');
+      await expect(page.getByText('Sample timetables: not for real travel')).toBeVisible();
+      await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(9);
+      await tapMap(page, 0.6, 0.62);
+      await expect(endField(page, 'To')).toHaveAccessibleName(/^To: Near .+, Scottish Borders$/);
+      await expectAccessible(page);
 
-    await search(page);
-    await expect(cards(page).first()).toBeVisible();
-    for (const card of await cards(page).all()) {
-      await expect(card).toContainText(/\d+ (min|h)/);
-      await expect(card.locator('svg').first()).toBeVisible();
-    }
-    expect(page.url()).not.toContain('55.9533');
-  });
+      await search(page);
+      await expect(cards(page).first()).toBeVisible();
+      for (const card of await cards(page).all()) {
+        await expect(card).toContainText(/\d+ (min|h)/);
+        await expect(card.locator('svg').first()).toBeVisible();
+      }
+      expect(page.url()).not.toContain('55.9533');
+    },
+  );
 
   test('acceptance 4: with only walk and cycle on, every option is one of them and free', async ({ page }) => {
     await page.goto('/');
@@ -70,7 +74,7 @@ test.describe('with location allowed in Edinburgh', () => {
     await expect(cards(page).first()).toBeVisible();
   });
 
-  test('keeps the boundaries, and says when there is no connection', async ({ page, context }) => {
+  test('keeps the boundaries, and says when there is no connection', WITH_MAP, async ({ page, context }) => {
     const first = page.waitForResponse('**/region');
     await page.goto('/');
     expect((await first).status()).toBe(200);
@@ -128,21 +132,25 @@ test.describe('with location denied', () => {
     await expect(cards(page).first()).toBeVisible();
   });
 
-  test('acceptance 2: two ends outside send no request, and one tap makes a journey of it', async ({ page }) => {
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await page.goto('/');
-    await chooseEnd(page, 'From', 'stirling');
-    await chooseEnd(page, 'To', 'glasgow');
-    const searches: string[] = [];
-    page.on('request', (request) => request.url().includes('/journeys') && searches.push(request.url()));
+  test(
+    'acceptance 2: two ends outside send no request, and one tap makes a journey of it',
+    WITH_MAP,
+    async ({ page }) => {
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await page.goto('/');
+      await chooseEnd(page, 'From', 'stirling');
+      await chooseEnd(page, 'To', 'glasgow');
+      const searches: string[] = [];
+      page.on('request', (request) => request.url().includes('/journeys') && searches.push(request.url()));
 
-    await search(page);
-    await expect(page.getByText('Journeys must start or end in the region', { exact: true })).toBeVisible();
-    await expect(page.getByRole('alert')).toContainText('Your destination (Glasgow) is 21 km outside it.');
-    await expectAccessible(page);
-    expect(searches).toEqual([]);
+      await search(page);
+      await expect(page.getByText('Journeys must start or end in the region', { exact: true })).toBeVisible();
+      await expect(page.getByRole('alert')).toContainText('Your destination (Glasgow) is 21 km outside it.');
+      await expectAccessible(page);
+      expect(searches).toEqual([]);
 
-    await page.getByRole('button', { name: /^Start from / }).click();
-    await expect(cards(page).first()).toBeVisible();
-  });
+      await page.getByRole('button', { name: /^Start from / }).click();
+      await expect(cards(page).first()).toBeVisible();
+    },
+  );
 });

@@ -8,4 +8,4 @@ console.log(server.url);
 process.stdin.setEncoding('utf8').on('data', (address: string) => {
   void server.mailbox.code(address.trim()).then(console.log);
 });
-process.stdin.on('end', () => void server.close());
+process.stdin.on('end', () => void server.close().then(() => process.exit()));

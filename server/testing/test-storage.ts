@@ -55,11 +55,27 @@ async function migratedSnapshot(): Promise<Blob> {
   return new Blob([await readFile(path)]);
 }
 
+/** PostgreSQL's timer for this log never stops under PGlite, and a spare's would keep the process from ending. */
+const START_PARAMS = [...PGlite.defaultStartParams, '-c', 'log_startup_progress_interval=0'];
+
+/** Databases that earlier tests have finished with. Emptying one is far quicker than starting another. */
+const spares: PGlite[] = [];
+
+async function emptyPglite(): Promise<PGlite> {
+  const spare = spares.pop();
+  if (!spare) return new PGlite({ loadDataDir: await migratedSnapshot(), startParams: START_PARAMS });
+  const { rows } = await spare.query<{ name: string }>(
+    `select quote_ident(tablename) as name from pg_tables where schemaname = 'public'`,
+  );
+  await spare.exec(`truncate ${rows.map(({ name }) => name).join()}, pgboss.job, pgboss.archive restart identity`);
+  return spare;
+}
+
 async function onPglite(dump?: string): Promise<TestDatabase> {
-  const pglite = new PGlite({ loadDataDir: await migratedSnapshot() });
+  const pglite = await emptyPglite();
   if (dump) await pglite.exec(`drop schema public, drizzle, pgboss cascade; create schema public; ${dump}; reset all`);
   const shared = { ...embeddedConnection(pglite), close: () => Promise.resolve() };
-  return { open: opener(() => shared), drop: () => pglite.close() };
+  return { open: opener(() => shared), drop: async () => (dump ? pglite.close() : void spares.push(pglite)) };
 }
 
 async function runOn(url: string, statements: string): Promise<void> {
