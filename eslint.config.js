@@ -4,6 +4,7 @@ import globals from 'globals';
 import { configs as typescript } from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+const REACT_RULES = expo.flatMap(({ rules = {} }) => Object.keys(rules)).filter((rule) => rule.startsWith('react'));
 
 export default defineConfig(
   globalIgnores(['dist', '.data', '.expo', 'ios', 'android', 'public/maplibre', 'test-results']),
@@ -25,6 +26,9 @@ export default defineConfig(
   { files: ['**/*.{mjs,cjs}'], languageOptions: { globals: globals.node } },
   // Only the app's variables are inlined by Metro.
   { files: ['server/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
-  // Playwright calls a fixture's `use`, which is not React's.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // These folders hold no React, whose rules are the slowest.
+  {
+    files: ['{bench,e2e,lib,scripts,server}/**'],
+    rules: Object.fromEntries(REACT_RULES.map((rule) => [rule, 'off'])),
+  },
 );

@@ -5,7 +5,6 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     globalSetup: 'server/testing/real-data-notice.ts',
-    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     unstubEnvs: true,
