@@ -36,7 +36,7 @@ export class Column {
   text(): string {
     if (this.isBlank()) return '';
     const { rows, index } = this;
-    const text = rows.bytes.toString('utf8', rows.starts[index], rows.ends[index]);
+    const text = rows.bytes.toString(undefined, rows.starts[index], rows.ends[index]);
     if (text.includes('\uFFFD') && !isUtf8(rows.bytes.subarray(rows.starts[index], rows.ends[index]))) {
       throw rows.refusal(`${this.name} "${text}" is not UTF-8 text: save the file as CSV in UTF-8`);
     }

@@ -63,13 +63,50 @@ export class CsvRows {
     this.ended = true;
   }
 
-  /** Moves to the next row that is not blank. False when more bytes are needed. It can go on after a `RowError`. */
+  /**
+   * Moves to the next row that is not blank. False when more bytes are needed. It can go on after a `RowError`.
+   * The usual row is split here, several times as fast as any other: it has commas, and no quotes or spaces round cells.
+   */
   next(): boolean {
+    if (this.separator !== COMMA) return this.nextOfAnyForm();
+    const { bytes, words, starts, ends } = this;
+    let at = this.offset;
+    let cell = 0;
+    let byte: number;
+    starts[0] = at;
+    for (;;) {
+      // Every byte that matters is a comma or below it. This marks the first such of four, and perhaps some after it.
+      const word = words.getInt32(at, true);
+      const marks = (word - 0x2d2d2d2d) & ~word & 0x80808080;
+      if (marks === 0) {
+        at += WORD_BYTES;
+        continue;
+      }
+      at += (31 - Math.clz32(marks & -marks)) >> 3;
+      byte = bytes[at++];
+      if (byte === COMMA) {
+        ends[cell++] = at - 1;
+        starts[cell] = at;
+        if (cell === MAX_CELLS - 1) break;
+      } else if (byte < SPACE || byte === QUOTE) break;
+      else if (byte === SPACE && (at - 1 === starts[cell] || bytes[at] === COMMA || bytes[at] <= SPACE)) break;
+    }
+    ends[cell++] = at - 1;
+    if (byte === CR) byte = bytes[at++];
+    while (cell > 0 && starts[cell - 1] === ends[cell - 1]) cell--;
+    if (byte !== LF || cell === 0 || at - this.offset > MAX_ROW_BYTES) return this.nextOfAnyForm();
+    this.cellCount = cell;
+    this.isPlain = true;
+    this.line = this.nextLine++;
+    this.offset = at;
+    return true;
+  }
+
+  private nextOfAnyForm(): boolean {
     if (this.separator === 0 && !this.readStart()) return false;
     while (this.offset < this.length) {
       this.line = this.nextLine;
-      let rowEnd = this.splitPlainRow();
-      if (rowEnd === INCOMPLETE) rowEnd = this.splitRow();
+      let rowEnd = this.splitRow();
       const isTooLong = (rowEnd === INCOMPLETE ? this.length : rowEnd) - this.offset > MAX_ROW_BYTES;
       if (isTooLong || (rowEnd === INCOMPLETE && this.ended)) rowEnd = this.dropLine('a quote is never closed');
       if (rowEnd === INCOMPLETE) return false;
@@ -119,41 +156,6 @@ export class CsvRows {
     if (header.includes('\0')) throw this.refusal('it is not UTF-8 text: save it as CSV in UTF-8');
     this.separator = (/[,;\t]/.exec(header)?.[0] ?? ',').charCodeAt(0);
     return true;
-  }
-
-  /** As `splitRow`, but several times as fast, for the usual row: commas, no quotes, and no spaces round cells. */
-  private splitPlainRow(): number {
-    if (this.separator !== COMMA) return INCOMPLETE;
-    const { bytes, words, starts, ends } = this;
-    let at = this.offset;
-    let cell = 0;
-    let byte: number;
-    starts[0] = at;
-    for (;;) {
-      // Every byte that matters is a comma or below it. This marks the first such of four, and perhaps some after it.
-      const word = words.getInt32(at, true);
-      const marks = (word - 0x2d2d2d2d) & ~word & 0x80808080;
-      if (marks === 0) {
-        at += WORD_BYTES;
-        continue;
-      }
-      at += (31 - Math.clz32(marks & -marks)) >> 3;
-      byte = bytes[at++];
-      if (byte === COMMA) {
-        ends[cell++] = at - 1;
-        if (cell === MAX_CELLS) return INCOMPLETE;
-        starts[cell] = at;
-      } else if (byte < SPACE || byte === QUOTE) break;
-      else if (byte === SPACE && (at - 1 === starts[cell] || bytes[at] === COMMA || bytes[at] <= SPACE)) break;
-    }
-    ends[cell++] = at - 1;
-    if (byte === CR) byte = bytes[at++];
-    if (byte !== LF) return INCOMPLETE;
-    while (cell > 0 && starts[cell - 1] === ends[cell - 1]) cell--;
-    this.cellCount = cell;
-    this.isPlain = true;
-    this.nextLine++;
-    return at;
   }
 
   /** Fills in the cells of the row at `offset`, and returns where the next row starts. */

@@ -8,6 +8,7 @@ import type { Feed, FeedStop, Reading } from './feed';
 import { readExtraRows } from './tables';
 
 const KINDS = ['recommended', 'timed', 'minimum_time', 'forbidden', 'stay_aboard', 'must_alight'] as const;
+const ANY_TRIPS = { fromRoute: NONE, toRoute: NONE, fromTrip: NONE, toTrip: NONE };
 const MAX_TRANSFERS = 5_000_000;
 const MAX_TRANSFER_SEC = 86_400;
 
@@ -58,6 +59,15 @@ export async function readTransfers(reading: Reading, feed: Feed): Promise<Trans
         };
       }),
     );
+    const namesSubjects = [fromRouteId, toRouteId, fromTripId, toTripId].some(({ name }) => table.has(name));
+    const subjectsOfRow = (): typeof ANY_TRIPS | null => {
+      const fromRoute = indexIn(fromRouteId, feed.routes);
+      const toRoute = indexIn(toRouteId, feed.routes);
+      const fromTrip = indexIn(fromTripId, feed.trips);
+      const toTrip = indexIn(toTripId, feed.trips);
+      if (fromRoute === null || toRoute === null || fromTrip === null || toTrip === null) return null;
+      return { fromRoute, toRoute, fromTrip, toTrip };
+    };
 
     return () => {
       const kind = KINDS[type.code(KINDS.length - 1)];
@@ -68,11 +78,8 @@ export async function readTransfers(reading: Reading, feed: Feed): Promise<Trans
       if (fromId.isBlank() || toId.isBlank())
         throw table.error(`a transfer of this type needs ${fromId.name} and ${toId.name}`);
 
-      const fromRoute = indexIn(fromRouteId, feed.routes);
-      const toRoute = indexIn(toRouteId, feed.routes);
-      const fromTrip = indexIn(fromTripId, feed.trips);
-      const toTrip = indexIn(toTripId, feed.trips);
-      if (fromRoute === null || toRoute === null || fromTrip === null || toTrip === null) return;
+      const subjects = namesSubjects ? subjectsOfRow() : ANY_TRIPS;
+      if (subjects === null) return;
       const from = fromOfRow.value();
       const to = toOfRow.value();
       if (from === null || to === null) return;
@@ -87,6 +94,7 @@ export async function readTransfers(reading: Reading, feed: Feed): Promise<Trans
       if (ofStops.length + ofStations.length + pairCount > MAX_TRANSFERS) {
         throw table.refusal(`there are more than ${MAX_TRANSFERS} transfers`);
       }
+      const { fromRoute, toRoute, fromTrip, toTrip } = subjects;
       const transfers = pairCount > 1 ? ofStations : ofStops;
       for (let pair = 0; pair < pairCount; pair++) {
         const fromStop = fromStops[Math.floor(pair / toStops.length)];

@@ -5,9 +5,16 @@ import type { Run } from '../feed';
 export class RunPool {
   private readonly byHash = new Map<number, Run[]>();
   private readonly shapeNumbers = new Map<string, number>();
+  private last: Run | undefined;
 
   /** `calls` is copied if it is new, so the caller may reuse it. */
   intern(calls: Int32Array, shapeId: string): Run {
+    // A trip is most often like the one before it.
+    if (this.last?.shapeId !== shapeId || !areEqual(this.last.calls, calls)) this.last = this.find(calls, shapeId);
+    return this.last;
+  }
+
+  private find(calls: Int32Array, shapeId: string): Run {
     let hash = this.shapeNumbers.get(shapeId) ?? this.shapeNumbers.size;
     this.shapeNumbers.set(shapeId, hash);
     for (let at = 0; at < calls.length; at++) hash = Math.imul((hash ^ (hash >>> 15)) + calls[at], 0x9e3779b1);

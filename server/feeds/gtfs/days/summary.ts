@@ -20,22 +20,16 @@ export function summaryOf(feed: Feed, serviceDays: ServiceDays): FeedSummary {
   const tripsByService = new Map<number, number>();
   const tripsByOperator = new Map<string, number>();
   const modes = new Set<FeedSummary['modes'][number]>();
-  const count = ({ route }: FeedTrip, departures: readonly Departure[]): void => {
+  const count = ({ route }: FeedTrip, departures: readonly Departure[], mode: FeedSummary['modes'][number]): void => {
+    modes.add(mode);
     tripsByOperator.set(route.agency.name, (tripsByOperator.get(route.agency.name) ?? 0) + departures.length);
-    for (const departure of departures) {
-      const service = serviceDays.indexOf(departure.service);
+    for (let at = 0; at < departures.length; at++) {
+      const service = serviceDays.indexOf(departures[at].service);
       tripsByService.set(service, (tripsByService.get(service) ?? 0) + 1);
     }
   };
-  for (const trip of feed.trips.values()) {
-    if (trip.run === null || trip.route.kind === null) continue;
-    count(trip, trip.departures);
-    modes.add(trip.route.kind.mode);
-  }
-  for (const trip of feed.onDemandTrips) {
-    count(trip, trip.onDemand);
-    modes.add('drt');
-  }
+  feed.trips.forEach((trip) => trip.run && trip.route.kind && count(trip, trip.departures, trip.route.kind.mode));
+  feed.onDemandTrips.forEach((trip) => count(trip, trip.onDemand, 'drt'));
 
   const { firstDay, lastDay } = serviceDays.rangeOf(tripsByService.keys());
   if (lastDay < firstDay) throw new FeedError(`${feed.id}/calendar.txt`, null, 'no trip runs on any day');
