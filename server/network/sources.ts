@@ -24,11 +24,6 @@ export function ownFiles(file: NetworkFile): LocalFiles {
   return files;
 }
 
-/** For a network with nothing to download. */
-export function fetchSources(file: NetworkFile, ..._unused: unknown[]): Promise<LocalFiles> {
-  return Promise.resolve(ownFiles(file));
-}
-
 /** Those that it gives as URLs. One that is named twice is fetched once. */
 export function downloadsOf(file: NetworkFile, folder: string): Map<Source, Download> {
   const byUrl = new Map<string, Download>();

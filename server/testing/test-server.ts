@@ -2,7 +2,7 @@ import { createLog } from '../log';
 import { buildNetwork, type NetworkData } from '../network/build-network';
 import { Network } from '../network/network';
 import { readNetworkFile, type NetworkFile } from '../network/network-file';
-import { fetchSources } from '../network/sources';
+import { ownFiles } from '../network/sources';
 import { startServer, type Server } from '../server';
 import { readSettings } from '../settings';
 import { takeSnapshot, type Snapshot } from '../snapshot';
@@ -36,7 +36,7 @@ const imports = new Map<string | undefined, Promise<Snapshot<NetworkData>>>();
 
 async function importHere(file: NetworkFile): Promise<Snapshot<NetworkData>> {
   const quiet = (): void => undefined;
-  const files = await fetchSources(file, '', quiet);
+  const files = ownFiles(file);
   return takeSnapshot(await buildNetwork({ file, files, stamp: '' }, quiet));
 }
 
