@@ -11,6 +11,7 @@ const ZERO = 48;
 const COLON = 58;
 const MAX_INTEGER = 2 ** 31 - 1;
 const EXACT_DIGITS = 15;
+const CONTROLS = /\p{Cc}+/u;
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 /** One column of a table, read at the current row. A cell of the wrong form throws a `RowError`. */
@@ -43,6 +44,12 @@ export class Column {
     return (rows.wasQuoted(index) ? text.replaceAll('""', '"') : text).trim();
   }
 
+  /** Text for travellers to read: one line, with nothing in it that a terminal would obey or a database refuse. */
+  label(): string {
+    const text = this.text();
+    return CONTROLS.test(text) ? text.split(CONTROLS).join(' ').trim() : text;
+  }
+
   required(): string {
     const text = this.text();
     if (text === '') throw this.invalid('');
@@ -55,7 +62,7 @@ export class Column {
   }
 
   private unusualNumber(): number {
-    const text = this.text();
+    const text = this.text().replace('\u2212', '-');
     const value = Number(text);
     if (!DECIMAL.test(text) || !Number.isFinite(value)) throw this.invalid('a number such as 12.5');
     return value;
@@ -100,7 +107,7 @@ export class Column {
 
   /** Days from 1970-01-01, from YYYYMMDD or YYYY-MM-DD. */
   day(): number {
-    const date = this.text().replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
+    const date = this.text().replace(/^(\d{4})(\d\d)(\d\d)(?:\.0)?$/, '$1-$2-$3');
     const day = /^\d{4}-\d\d-\d\d$/.test(date) ? dayOfDate(date) : NaN;
     if (Number.isNaN(day) || dateOfDay(day) !== date) throw this.invalid('a date such as 20270131');
     return day;

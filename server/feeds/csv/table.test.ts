@@ -141,14 +141,35 @@ describe('cells', () => {
 
   it('reads real dates only, in the two forms that cannot be misread', async () => {
     expect(await cell('19700102', (column) => column.day())).toBe(1);
+    expect(await cell('19700102.0', (column) => column.day())).toBe(1);
     expect(await cell('1970-01-02', (column) => column.day())).toBe(1);
     for (const text of ['20270229', '01/02/2027', '270131']) {
       await expect(cell(text, (column) => column.day())).rejects.toThrow('is not a date');
     }
   });
 
+  it('reads any time or decimal just as the slow way does', async () => {
+    const digit = fc.constantFrom(...'0123456789012345:/ .-');
+    const time = fc
+      .tuple(digit, digit, digit, digit, digit, digit)
+      .map((d) => `${d[0]}${d[1]}:${d[2]}${d[3]}:${d[4]}${d[5]}`);
+    const decimal = fc.stringMatching(/^-?\d{1,4}\.\d{1,14}$/);
+    const property = fc.asyncProperty(time, decimal, async (clock, number) => {
+      const [, hours, minutes, seconds] = /^(\d\d?):([0-5]\d):([0-5]\d)$/.exec(clock.trim()) ?? [];
+      const expected = Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
+      expect(await cell(clock, (column) => column.time()).catch(() => NaN)).toBe(expected);
+      expect(await cell(number, (column) => column.number())).toBe(Number(number));
+    });
+    await fc.assert(property, { seed: 1, numRuns: 400 });
+  });
+
+  it('makes a label one plain line', async () => {
+    expect(await cell('"High\r\nSt\0"', (column) => column.label())).toBe('High St');
+  });
+
   it('reads decimal numbers only', async () => {
     expect(await cell('-3.25', (column) => column.number())).toBe(-3.25);
+    expect(await cell('\u22123.25', (column) => column.number())).toBe(-3.25);
     expect(await cell('1.2E+03', (column) => column.integer())).toBe(1200);
     expect(await cell('3.0', (column) => column.integer())).toBe(3);
     for (const text of ['0x10', 'Infinity', '1e999', '"55,9"', '']) {

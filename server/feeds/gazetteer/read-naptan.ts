@@ -44,13 +44,13 @@ export async function readNaptan(file: TableFile, reading: Reading): Promise<Pla
         return note(report.skipped, file.name, 'stops with no name or usable position', atcoCode.text());
       }
       if (!covers(at.lat, at.lon)) return note(report.skipped, file.name, 'stops beyond the coverage');
-      const site = { ...at, locality: locality.text() || undefined };
-      stops.push({ ...site, kind: STATION_TYPES.includes(type.text()) ? 'station' : 'stop', name: name.text() });
-      if (STREET_NAME.test(street.text())) streets.push({ ...site, kind: 'street', name: street.text() });
+      const site = { ...at, locality: locality.label() || undefined };
+      stops.push({ ...site, kind: STATION_TYPES.includes(type.text()) ? 'station' : 'stop', name: name.label() });
+      if (STREET_NAME.test(street.label())) streets.push({ ...site, kind: 'street', name: street.label() });
       if (locality.isBlank()) return;
       // Names recur across the country. An ATCO code starts with the number of its council.
-      const id = `${atcoCode.text().slice(0, 3)} ${parent.text()} ${locality.text()}`;
-      const known = localities.get(id) ?? { name: locality.text(), parent: parent.text(), stops: [] };
+      const id = `${atcoCode.text().slice(0, 3)} ${parent.label()} ${locality.label()}`;
+      const known = localities.get(id) ?? { name: locality.label(), parent: parent.label(), stops: [] };
       localities.set(id, known);
       known.stops.push(at);
     };

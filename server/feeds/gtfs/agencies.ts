@@ -34,8 +34,8 @@ export async function readAgencies(reading: Reading): Promise<Map<string, FeedAg
       const agency: FeedAgency = {
         id,
         operatorId: `${feedId}:${id}`,
-        name: name.text() || id || feedId,
-        phone: phone.text() || null,
+        name: name.label() || id || feedId,
+        phone: phone.label() || null,
         url: url(),
         nationalCode: nationalCode.text() || null,
         timeZone: zoneOfRow() ?? '',

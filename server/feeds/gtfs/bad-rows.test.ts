@@ -55,6 +55,7 @@ describe('a bad row costs that row, and is reported', () => {
 
   it.each([
     ['calendar_dates.txt', 'service_id,date,exception_type\ndaily,someday,2', 'line 2: date "someday"'],
+    ['calendar_dates.txt', 'service_id,date,exception_type\nDaily,20270601,2', 'but none to remove them from'],
     ['transfers.txt', 'from_stop_id,to_stop_id,transfer_type\nC,C,9', 'line 2: transfer_type "9"'],
     ['transfers.txt', 'from,to\nC,C', 'line 1: there is no transfer_type column'],
     ['feed_info.txt', 'feed_end_date\nsoon', 'line 2: feed_end_date "soon"'],

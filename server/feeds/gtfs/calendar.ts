@@ -39,8 +39,6 @@ export async function readCalendar(reading: Reading): Promise<Map<string, FeedSe
     return () => {
       const [day, exception] = [dayOfRow(), type.integer()];
       if (exception !== ADDED && exception !== REMOVED) throw type.invalid('1 (added) or 2 (removed)');
-      // Days taken from a service that has none must not make it look sound, when its own row was bad.
-      if (exception === REMOVED && weekly.lost > 0 && !services.has(id.required())) return;
       const { exceptions } = serviceOf(id.required());
       const isContradicted = exceptions.get(day) === (exception === REMOVED);
       if (isContradicted) {
@@ -56,6 +54,12 @@ export async function readCalendar(reading: Reading): Promise<Map<string, FeedSe
   });
 
   const [weeklyFile, datesFile] = [archive.nameOf('calendar.txt'), archive.nameOf('calendar_dates.txt')];
+  for (const [id, { weeks, exceptions }] of services) {
+    if (weeks.length > 0 || exceptions.size === 0 || [...exceptions.values()].includes(true)) continue;
+    // Its id is misspelt, or its own row was bad, and then its trips are lost.
+    note(report.skipped, datesFile, 'services that have days removed, but none to remove them from', id);
+    if (weekly.lost > 0) services.delete(id);
+  }
   refuseIfMisleading(datesFile, 'dates', dates, badRowsIn(report, datesFile));
   if (services.size === 0) {
     const causes = causesIn([weeklyFile, datesFile].flatMap((file) => badRowsIn(report, file)));

@@ -78,7 +78,7 @@ export async function readRoutes(
       const agency = needsNoId ? firstAgency : agencyId.reference(agencies, 'agency.txt');
       routes.set(id, {
         id,
-        name: lineName(id, shortName.text(), longName.text(), agency.name),
+        name: lineName(id, shortName.label(), longName.label(), agency.name),
         agency,
         kind: kindOf(type.integer()) ?? (options.allRouteTypes ? bus() : null),
         mustBeBooked: type.integer() === DEMAND_RESPONSIVE_BUS,

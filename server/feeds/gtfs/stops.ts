@@ -31,14 +31,14 @@ export async function readStops(reading: Reading, timeZone: string): Promise<Map
       const lon = lonOfRow();
       const type = typeOfRow();
       const earlier = stops.get(id);
-      const isRepeat = earlier && earlier.name === name.text() && earlier.lat === lat && earlier.lon === lon;
+      const isRepeat = earlier && earlier.name === name.label() && earlier.lat === lat && earlier.lon === lon;
       if (isRepeat) return note(report.skipped, file, 'rows that repeat a stop', earlier.id);
       if (earlier) idColumn.newId(stops);
       const stop: FeedStop = {
         id,
-        name: name.text(),
+        name: name.label(),
         code: code.text(),
-        platform: platform.text(),
+        platform: platform.label(),
         lat,
         lon,
         ordinal: stops.size,

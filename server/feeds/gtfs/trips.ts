@@ -26,7 +26,7 @@ export async function readTrips(
     );
     const routeOfRow = routeId.cached(() => routeId.reference(routes, 'routes.txt'));
     const serviceOfRow = serviceId.cached(() => services.get(serviceId.required()) ?? NEVER);
-    const headsignOfRow = headsign.cached(() => headsign.text());
+    const headsignOfRow = headsign.cached(() => headsign.label());
     const shapeIdOfRow = shapeId.cached(() => shapeId.text());
     return () => {
       if (trips.size === MAX_TRIPS) throw table.refusal(`there are more than ${MAX_TRIPS} trips`);
@@ -39,7 +39,7 @@ export async function readTrips(
         route,
         service,
         headsign: headsignOfRow(),
-        shortName: shortName.text(),
+        shortName: shortName.label(),
         direction: direction(),
         blockId: blockId.text(),
         shapeId: shapeIdOfRow(),

@@ -73,7 +73,7 @@ export class CallReader {
     if (!DETAIL_COLUMNS.some((name) => table.has(name))) return () => 0;
     const [headsign, pickupRule, dropOffRule] = DETAIL_COLUMNS.map((name) => table.optionalColumn(name));
     const indexOfRow = (): number => {
-      const detail = { headsign: headsign.text(), pickupRuleId: pickupRule.text(), dropOffRuleId: dropOffRule.text() };
+      const detail = { headsign: headsign.label(), pickupRuleId: pickupRule.text(), dropOffRuleId: dropOffRule.text() };
       const key = Object.values(detail).join('\n');
       if (this.details.length === MAX_DETAILS) throw table.refusal(`there are over ${MAX_DETAILS} stop headsigns`);
       if (!this.detailIndexes.has(key)) this.detailIndexes.set(key, this.details.push(detail) - 1);

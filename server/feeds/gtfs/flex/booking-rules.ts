@@ -29,7 +29,7 @@ export async function readBookingRules(reading: Reading, tables: OnDemandTables)
       rules.set(id.newId(rules), {
         noticeMin: kind === BookingType.sameDay || !notice.isBlank() ? notice.integer() : 0,
         deadline: kind === BookingType.priorDays || !lastDay.isBlank() ? deadline() : null,
-        phone: phone.text() || null,
+        phone: phone.label() || null,
       });
     };
   });
