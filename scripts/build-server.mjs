@@ -1,18 +1,20 @@
-// Bundles the server into dist/server, so that an install needs only the packages that hold binaries or threads.
+// Bundles the server into dist/server, or the folder given, so that an install needs only the packages that hold
+// binaries or threads.
 import { cpSync, readFileSync, rmSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
+const folder = process.argv[2] ?? 'dist/server';
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
-rmSync('dist/server', { recursive: true, force: true });
+if (!process.argv[2]) rmSync(folder, { recursive: true, force: true });
 await build({
   entryPoints: {
     forthway: 'server/cli/forthway.ts',
     'search-worker': 'server/journeys/search-thread.ts',
     'import-worker': 'server/network/import-thread.ts',
   },
-  outdir: 'dist/server',
+  outdir: folder,
   outExtension: { '.js': '.mjs' },
   bundle: true,
   splitting: true,
@@ -30,4 +32,4 @@ await build({
   },
   logLevel: 'warning',
 });
-cpSync('server/storage/migrations', 'dist/server/migrations', { recursive: true });
+cpSync('server/storage/migrations', `${folder}/migrations`, { recursive: true });

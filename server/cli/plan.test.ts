@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
@@ -9,7 +9,10 @@ import { scratchFolder } from '../testing/scratch-folder';
 import { gtfsOf } from '../testing/timetable-text';
 import { readTime } from './plan';
 
-const FORTHWAY = ['--import', './server/typescript-in-thread.mjs', 'server/cli/forthway.ts'];
+// The bundle is what users run, and starts in half the time of the source.
+const BUNDLE = 'node_modules/.cache/forthway';
+const FORTHWAY = ['--liftoff-only', `${BUNDLE}/forthway.mjs`];
+execFileSync(process.execPath, ['scripts/build-server.mjs', BUNDLE]);
 
 function forthway(args, env) {
   const command = [...FORTHWAY, ...args];
