@@ -1,3 +1,5 @@
+import proj4 from 'proj4';
+
 import type { LatLon } from '@/lib/domain/geo';
 
 import { inBritishIsles, inNorthSea } from '../british-isles';
@@ -5,7 +7,7 @@ import { badRowsIn, causesIn, readGoodRows, refuseIfMisleading } from '../csv/ba
 import type { Column } from '../csv/column';
 import type { Table, TableReader } from '../csv/table';
 import type { TableFile } from '../csv/table-file';
-import { FeedError } from '../feed-error';
+import { FeedError, RowError } from '../feed-error';
 import type { ImportReport } from '../import-report';
 
 export interface Reading {
@@ -14,9 +16,20 @@ export interface Reading {
   covers: (lat: number, lon: number) => boolean;
 }
 
+/** EPSG:27700, with the Ordnance Survey's seven-figure shift of datum, which is good to about 3 m. */
+const NATIONAL_GRID = proj4(
+  '+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy +units=m ' +
+    '+towgs84=446.448,-125.157,542.06,0.15,0.247,0.842,-20.489',
+);
+const GRID_SIZE_M = { east: 700_000, north: 1_300_000 };
+
 const DEGREES = [
   ['latitude', 'lat'],
   ['longitude', 'long', 'lon', 'lng'],
+];
+const GRID = [
+  ['easting', 'eastings', 'oseast1m', 'east1m'],
+  ['northing', 'northings', 'osnrth1m', 'north1m'],
 ];
 
 /** The column that goes by any of these names. The first name is the one that an error asks for. */
@@ -49,8 +62,33 @@ function inDegrees(table: Table, [latitude, longitude]: Column[]): LatLon | null
   return inBritishIsles(lat, lon) ? { lat, lon } : null;
 }
 
-/** Reads a row's position. It is null where the cells are blank or hold a stand-in, such as the ONS's 99.999999. */
+function onGrid([easting, northing]: Column[]): LatLon | null {
+  if (easting.isBlank() || northing.isBlank()) return null;
+  const [east, north] = [easting.number(), northing.number()];
+  if (east <= 0 || north <= 0 || east > GRID_SIZE_M.east || north > GRID_SIZE_M.north) return null;
+  const [lon, lat] = NATIONAL_GRID.inverse([east, north]);
+  return { lat, lon };
+}
+
+/**
+ * Reads a row's position: in degrees, or failing that on the National Grid. It is null where the cells are blank or hold
+ * a stand-in, such as the ONS's 99.999999.
+ */
 export function positionReader(table: Table): () => LatLon | null {
-  const degrees = DEGREES.map((names) => columnNamed(table, ...names));
-  return () => inDegrees(table, degrees);
+  const columnsOf = (pair: string[][]): Column[] => pair.map((names) => columnNamed(table, ...names));
+  const has = (pair: string[][]): boolean => pair.every((names) => names.some((name) => table.has(name)));
+  const grid = has(GRID) ? columnsOf(GRID) : null;
+  const degrees = has(DEGREES) || !grid ? columnsOf(DEGREES) : null;
+  const gridType = table.optionalColumn('GridType');
+  // NaPTAN can name an Irish grid instead.
+  const fromGrid = (): LatLon | null => (grid && /^(UKOS|U|)$/i.test(gridType.text()) ? onGrid(grid) : null);
+  return () => {
+    try {
+      return (degrees && inDegrees(table, degrees)) ?? fromGrid();
+    } catch (error) {
+      const position = error instanceof RowError && fromGrid();
+      if (!position) throw error;
+      return position;
+    }
+  };
 }

@@ -80,6 +80,20 @@ describe('reading postcodes', () => {
 });
 
 describe('reading NaPTAN', () => {
+  it('places a stop by its grid reference where it has no usable latitude', async () => {
+    // The Ordnance Survey's worked example, Caister water tower, is at 52.65798 N, 1.71605 E.
+    const text = `CommonName,GridType,Easting,Northing,Longitude,Latitude
+      Blank,UKOS,651410,313177,,
+      Unreadable,,651410,313177,n/a,n/a
+      Lost,,0,0,n/a,n/a
+      Irish,ITM,651410,813177,,`;
+    const places = await readNaptan(fileOf('Stops.csv', text), { report: emptyReport(), covers: () => true });
+    expect(places.map(({ name, lat, lon }) => `${name} ${lat.toFixed(4)} ${lon.toFixed(4)}`)).toEqual([
+      'Blank 52.6580 1.7161',
+      'Unreadable 52.6580 1.7161',
+    ]);
+  });
+
   it('gives stops in use, with their streets and localities', async () => {
     const text = `ATCOCode,CommonName,Street,LocalityName,ParentLocalityName,Longitude,Latitude,StopType,Status
       6901,Kirk,Main Street,Yarrow,,-3.02,55.54,BCT,active
