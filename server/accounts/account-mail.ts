@@ -1,4 +1,4 @@
-import { LINK_LASTS_MINUTES } from '@/lib/domain/contact/account';
+import { CODE_PREFIXES, LINK_LASTS_MINUTES } from '@/lib/domain/contact/account';
 
 import type { Clock } from '../clock';
 import type { Words } from '../mail/mailer';
@@ -12,6 +12,10 @@ const IF_NOT_YOU = 'If that was not you, sign in with an e-mail link now and cho
 // No mail holds anything that a user typed, so nobody can put their words in front of a stranger.
 const WORDS = {
   sign_in: { subject: 'Sign in to Forthway', text: 'Open this link to sign in. You can then choose a new password.' },
+  reset_password: {
+    subject: 'Sign in to Forthway and reset your password',
+    text: 'Open this link to choose a new password.',
+  },
   confirm_email: { subject: 'Confirm your address for Forthway', text: 'Open this link to confirm your address.' },
   change_email: {
     subject: 'Confirm your new address for Forthway',
@@ -28,6 +32,8 @@ const WORDS = {
 } satisfies Record<string, Words>;
 export type AccountMail = keyof typeof WORDS;
 
+export const LINK_MAILS = Object.keys(CODE_PREFIXES);
+
 export function linkMail(kind: AccountMail, code: string, publicUrl: string): Words {
   const paragraphs = [
     WORDS[kind].text,
@@ -42,9 +48,9 @@ export function defineAccountMail(outbox: Outbox, db: Database, clock: Clock, ur
   return outbox.define(Object.keys(WORDS) as AccountMail[], async ({ uid, address, kind }) => {
     if (kind === 'email_change_asked' || kind === 'password_changed') return WORDS[kind];
     // A link's code is made as the mail leaves, so that it is stored nowhere and its minutes start then.
-    const code = newToken();
-    const link = { uid, address, purpose: kind, codeHash: hashToken(code), createdAt: clock.now() };
-    await db.insert(emailLinks).values(link);
+    const code = CODE_PREFIXES[kind] + newToken();
+    const purpose = kind === 'reset_password' ? 'sign_in' : kind;
+    await db.insert(emailLinks).values({ uid, address, purpose, codeHash: hashToken(code), createdAt: clock.now() });
     return linkMail(kind, code, url());
   });
 }

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
 
 import { MINUTE_MS } from '@/lib/domain/instant';
@@ -48,6 +49,8 @@ async function signInByLink(email) {
 
 const login = (email, password = PASSWORD) => call('POST /auth/login', { email, password });
 const refresh = ({ refreshToken }) => call('POST /auth/refresh', { refreshToken });
+const verify = (code, device?, more = {}) => call('POST /auth/link/verify', { code, ...more }, device);
+const preview = (code, device?) => call('POST /auth/link/preview', { code }, device);
 const me = (device) => call('GET /me', undefined, device);
 
 describe('signing in with a password', () => {
@@ -119,6 +122,13 @@ describe('tokens', () => {
     expect((await refresh(first)).status).toBe(401);
   });
 
+  test('a device can learn that its account has gone', async () => {
+    const { uid } = (await me(await register())).body;
+    expect((await call('POST /auth/standing', { uid })).body).toEqual({ deleted: false });
+    await storage.db.delete(users).where(eq(users.id, uid));
+    expect((await call('POST /auth/standing', { uid })).body).toEqual({ deleted: true });
+  });
+
   test('signing out ends that device alone', async () => {
     const phone = await register();
     const laptop = (await login(phone.email)).body;
@@ -141,6 +151,43 @@ describe('an e-mail link', () => {
     const late = await mailbox.code(email);
     clock.advance(10 * MINUTE_MS);
     expect((await call('POST /auth/link/verify', { code: late })).body.code).toBe('link_invalid');
+  });
+
+  test('ends the others, sent or not, when it is used', async () => {
+    const { email } = await confirmed();
+    await call('POST /auth/link', { email });
+    const earlier = await mailbox.code(email);
+    await call('POST /auth/link', { email });
+    const later = await mailbox.code(email);
+    await call('POST /auth/link', { email });
+
+    expect((await verify(later)).status).toBe(200);
+    expect((await verify(earlier)).status).toBe(422);
+    expect(await mailbox.code(email)).toBe(later);
+  });
+
+  test('asks another device for the password of an unconfirmed account, and then keeps it', async () => {
+    const laptop = await register();
+    const code = await mailbox.code(laptop.email);
+    expect((await preview(code, laptop)).body.asksPassword).toBe(false);
+    expect((await preview(code)).body).toMatchObject({ email: laptop.email, asksPassword: true });
+    expect((await verify(code, undefined, { password: 'a guess' })).body.code).toBe('wrong_password');
+
+    expect((await verify(code, undefined, { password: PASSWORD })).body.mustChoosePassword).toBe(false);
+    expect((await me(laptop)).body).toMatchObject({ emailConfirmed: true, hasPassword: true });
+    expect((await login(laptop.email)).status).toBe(200);
+  });
+
+  test('for a reset says so on any device, and the new password is not locked out', async () => {
+    const { email } = await confirmed();
+    for (let guess = 0; guess < 10; guess += 1) await login(email, 'a guess');
+    await call('POST /auth/link', { email, reset: true });
+    const phone = (await verify(await mailbox.code(email, /reset/))).body;
+    expect(phone.mustChoosePassword).toBe(true);
+    expect((await login(email)).status).toBe(429);
+
+    await call('POST /me/password', { newPassword: 'a new password' }, phone);
+    expect((await login(email, 'a new password')).status).toBe(200);
   });
 
   test('confirms the address on the device that registered, and changes nothing else', async () => {
@@ -193,6 +240,16 @@ describe('changing the address', () => {
     await call('POST /auth/link/verify', { code: await mailbox.code('moved@example.com') }, user);
 
     expect([(await login('moved@example.com')).status, (await login(user.email)).status]).toEqual([200, 401]);
+  });
+
+  test.each(['this', 'another'])('on %s device keeps the password, and ends other sign-ins', async (where) => {
+    const user = await confirmed();
+    const laptop = (await login(user.email)).body;
+    const email = `${where}@example.com`;
+    await call('POST /me/email', { email, password: PASSWORD }, user);
+    const moved = (await verify(await mailbox.code(email), where === 'this' ? user : undefined)).body;
+    const replies = [await me(moved), await login(email), await refresh(laptop), await refresh(user)];
+    expect(replies.map(({ status }) => status)).toEqual([200, 200, 401, 401]);
   });
 
   test('does not tell that an address is taken', async () => {

@@ -7,6 +7,8 @@ import { Refusal } from '../refusal';
 import { keyedHash } from '../secrets';
 import type { Database } from '../storage/database';
 import { attempts } from '../storage/schema/accounts';
+import { passwordMatches } from './passwords';
+import type { User } from './users';
 
 const WINDOW_MINUTES = 15;
 
@@ -19,6 +21,7 @@ const LIMITS = {
   requests_here: 200,
 };
 type Kind = keyof typeof LIMITS;
+type Guarded = Pick<User, 'email' | 'passwordHash'>;
 
 /** Limits on guessing passwords and on sending mail, shared by every instance. */
 export class Attempts {
@@ -51,16 +54,18 @@ export class Attempts {
     }
   }
 
-  /** Runs a check of `email`'s password. Only wrong ones add up. */
-  async guess(email: string, ip: string, check: () => Promise<boolean>): Promise<boolean> {
-    await this.spend('password_here', `${email} ${ip}`);
-    await this.spend('password_anywhere', email);
-    if (!(await check())) return false;
-    await this.db.delete(attempts).where(eq(attempts.key, this.key('password_here', `${email} ${ip}`)));
+  /** Checks a password. Only wrong ones add up, and only against the one they missed, so a reset ends a lock-out. */
+  async guess({ email, passwordHash }: Guarded, password: string, ip: string): Promise<boolean> {
+    const anywhere = `${email} ${passwordHash}`;
+    const here = `${anywhere} ${ip}`;
+    await this.spend('password_here', here);
+    await this.spend('password_anywhere', anywhere);
+    if (!(await passwordMatches(passwordHash, password))) return false;
+    await this.db.delete(attempts).where(eq(attempts.key, this.key('password_here', here)));
     await this.db
       .update(attempts)
       .set({ count: sql`${attempts.count} - 1` })
-      .where(eq(attempts.key, this.key('password_anywhere', email)));
+      .where(eq(attempts.key, this.key('password_anywhere', anywhere)));
     return true;
   }
 

@@ -3,6 +3,7 @@ import type { Post } from '../mail/outbox';
 import type { Database } from '../storage/database';
 import type { AccountMail } from './account-mail';
 import type { Attempts } from './attempts';
+import type { HashingTurns } from './passwords';
 import type { Sessions } from './sessions';
 
 /** What the account routes share. */
@@ -11,5 +12,6 @@ export interface AccountsContext {
   clock: Clock;
   sessions: Sessions;
   attempts: Attempts;
+  hashing: HashingTurns;
   mail: Post<AccountMail>;
 }

@@ -9,11 +9,11 @@ import { requireProof } from './proof';
 import { findUserByEmail, updateUser } from './users';
 
 export function registerCredentialRoutes(api: Api, context: AccountsContext): void {
-  const { db, sessions, attempts, mail } = context;
+  const { db, sessions, attempts, hashing, mail } = context;
 
   api.post('/me/password', { schema: { body: passwordChangeSchema, response: NO_CONTENT } }, async (request) => {
     const { session, user } = await requireProof(context, request, request.body);
-    const passwordHash = await hashPassword(request.body.newPassword);
+    const passwordHash = await hashing.take(request.ip, () => hashPassword(request.body.newPassword));
     await db.transaction(async (tx) => {
       await updateUser(tx, user.id, { passwordHash });
       await sessions.endAll(tx, user.id, session);

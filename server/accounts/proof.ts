@@ -1,21 +1,32 @@
 import type { FastifyRequest } from 'fastify';
 
-import type { Proof } from '@/lib/domain/contact/account';
+import { LINK_LASTS_MS, type Proof } from '@/lib/domain/contact/account';
 
 import { agoBy } from '../clock';
 import { Refusal } from '../refusal';
 import type { AccountsContext } from './context';
-import { LINK_LASTS_MS } from './email-links';
-import { passwordMatches } from './passwords';
 import type { Session } from './sessions';
 import { readUser, type User } from './users';
 
-/** A borrowed phone is signed in too. These refusals are 403s, since a 401 would sign its owner out. */
+// These refusals are 403s, since a 401 would sign the device out.
+
+export async function requirePassword(
+  context: AccountsContext,
+  user: User,
+  password: string,
+  ip: string,
+): Promise<void> {
+  if (await context.hashing.take(ip, () => context.attempts.guess(user, password, ip))) return;
+  throw new Refusal(403, { code: 'wrong_password', message: 'That is not your password.', field: 'password' });
+}
+
+/** A borrowed phone is signed in too. */
 export async function requireProof(
-  { db, clock, sessions, attempts }: AccountsContext,
+  context: AccountsContext,
   request: FastifyRequest,
   { password }: Proof,
 ): Promise<{ session: Session; user: User }> {
+  const { db, clock, sessions } = context;
   const session = await sessions.of(request);
   const user = await readUser(db, session.uid);
   if (password === undefined) {
@@ -25,8 +36,6 @@ export async function requireProof(
       : 'Sign in again with an e-mail link, then try again.';
     throw new Refusal(403, { code: 'proof_required', message, field: 'password' });
   }
-  if (!(await attempts.guess(user.email, request.ip, () => passwordMatches(user.passwordHash, password)))) {
-    throw new Refusal(403, { code: 'wrong_password', message: 'That is not your password.', field: 'password' });
-  }
+  await requirePassword(context, user, password, request.ip);
   return { session, user };
 }

@@ -1,8 +1,17 @@
 import { z } from 'zod';
 
+import { MINUTE_MS } from '../instant';
 import { personNameSchema } from './contact';
 
 export const LINK_LASTS_MINUTES = 10;
+export const LINK_LASTS_MS = LINK_LASTS_MINUTES * MINUTE_MS;
+
+/** A code starts with what it is for, so that any browser knows, and can ask for the same again once it has lapsed. */
+export const CODE_PREFIXES = { sign_in: '', confirm_email: '', reset_password: 'reset-', change_email: 'move-' };
+
+export function isResetCode(code: string): boolean {
+  return code.startsWith(CODE_PREFIXES.reset_password);
+}
 
 export const emailSchema = z
   .string('Enter your e-mail address.')
@@ -36,9 +45,30 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 export type Tokens = z.infer<typeof tokensSchema>;
 
+/** `POST /auth/link`. With `reset`, the link leads to choosing a new password, wherever it is opened. */
+export const linkRequestSchema = z.object({ email: emailSchema, reset: z.boolean().optional() });
+
+const purposeSchema = z.enum(['sign_in', 'confirm_email', 'change_email']);
+
+/** The reply to `POST /auth/link/preview`, which leaves the link unused. */
+export const linkPreviewSchema = z.object({
+  purpose: purposeSchema,
+  /** The address that the link proves. */
+  email: z.string(),
+  /** The account's address until then. */
+  accountEmail: z.string(),
+  /** Using the link without the account's password removes that password, and ends every other sign-in. */
+  asksPassword: z.boolean(),
+});
+export type LinkPreview = z.infer<typeof linkPreviewSchema>;
+
+/** `POST /auth/link/verify`. */
+export const linkUseSchema = z.object({ code: z.string(), password: knownPasswordSchema.optional() });
+export type LinkUse = z.infer<typeof linkUseSchema>;
+
 /** The reply to `POST /auth/link/verify`. */
 export const linkResultSchema = tokensSchema.extend({
-  purpose: z.enum(['sign_in', 'confirm_email', 'change_email']),
+  purpose: purposeSchema,
   mustChoosePassword: z.boolean(),
 });
 export type LinkResult = z.infer<typeof linkResultSchema>;
