@@ -10,18 +10,17 @@ import { JourneyChange } from '@/components/checkout/JourneyChange';
 import { PassengerCard } from '@/components/checkout/PassengerCard';
 import { PurchaseCard } from '@/components/checkout/PurchaseCard';
 import { QuoteNotice } from '@/components/checkout/QuoteNotice';
-import { usePassengerForm } from '@/components/checkout/passenger-form';
+import { useCheckoutForm } from '@/components/checkout/checkout-form';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { FailureNotice, OfflineNotice } from '@/components/feedback/Notice';
 import { usePhoneRules, type PhoneRules } from '@/components/forms/phone-rules';
 import { Screen } from '@/components/screen/Screen';
-import { purchasedLegs, type CheckoutDraft, type QuoteState } from '@/lib/domain/booking/purchase';
+import { type CheckoutDraft, type QuoteState } from '@/lib/domain/booking/purchase';
 import type { UserProfile } from '@/lib/domain/contact/profile';
-import { hasPickup } from '@/lib/domain/mode';
 import { savedPassengers } from '@/providers/account/passengers';
-import { changePurchase, keepTyped, useBackToJourney } from '@/providers/checkout/checkout';
+import { changePurchase, keepTyped, savesOwnNumber, useBackToJourney } from '@/providers/checkout/checkout';
 import { pay } from '@/providers/checkout/payment';
 import { requote, useQuote } from '@/providers/checkout/quote';
 import { usePageAccess } from '@/providers/navigation/page-access';
@@ -72,15 +71,15 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
   const online = useOnline();
   const sample = useSampleNotice();
   const now = useNow(60_000);
-  const passengers = savedPassengers.useFresh().data;
+  const saved = savedPassengers.useFresh().data;
   const quote = quoteState.is === 'quoted' ? quoteState.quote : null;
-  const pickups = purchasedLegs(draft).filter((leg) => hasPickup(leg.mode));
-  const passenger = usePassengerForm({
+  const passenger = useCheckoutForm({
     rules,
     profile,
-    earlier: draft.earlier,
-    pickup: pickups.length > 0,
-    onLeave: (typed) => keepTyped(profile.uid, typed),
+    saved,
+    draft,
+    savesOwn: { on: savesOwnNumber.use(), set: savesOwnNumber.set },
+    onType: (typed) => keepTyped(profile.uid, typed),
     async onSubmit(who) {
       const id = await pay(who);
       if (id) router.replace(`/booking/${id}`);
@@ -102,11 +101,12 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
       />
     </>
   );
+  const to = draft.toLabel || draft.toName;
   const when = dayAndTime(draft.journey.departAt, now);
   return (
     <Screen
       title={t('booking.checkout.title')}
-      subtitle={draft.toName ? t('booking.between', { from: when, to: draft.toName }) : when}
+      subtitle={to ? t('booking.between', { from: when, to }) : when}
       onBack={onBack}
       sample={sample}
       footer={footer}
@@ -128,13 +128,7 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
             quoteState={quoteState}
             onChange={(change) => !passenger.busy && changePurchase(change)}
           />
-          <PassengerCard
-            passenger={passenger}
-            rules={rules}
-            profile={profile}
-            saved={passengers}
-            pickupOperators={[...new Set(pickups.map((leg) => leg.operatorName ?? t('booking.contact.operator')))]}
-          />
+          <PassengerCard passenger={passenger} />
           {quote && quote.payments > 1 && (
             <Banner
               tone="neutral"

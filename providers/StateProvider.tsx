@@ -9,6 +9,7 @@ import { savedPlaces } from './places/saved-places';
 import { useOnline } from './server/connection';
 import { queryClient } from './server/query-client';
 import { serviceQuery } from './server/service';
+import { useStandingOfLapsed } from './session/lapse';
 import { followOtherTabs, userProfile } from './session/session';
 import { signedInUid } from './session/signed-in';
 import { trips } from './trips/trips';
@@ -22,6 +23,7 @@ function BackgroundSync(): null {
   useQuery(userProfile.queryOf(uid));
   useQuery(savedPlaces.queryOf(uid));
   useQuery(trips.queryOf(uid));
+  useStandingOfLapsed();
 
   useEffect(keepAppOffline, []);
   useEffect(followOtherTabs, []);

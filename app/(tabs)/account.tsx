@@ -49,10 +49,15 @@ export default function AccountScreen(): ReactElement {
 
 function Account({ page, profile, rules }: { page: Page; profile: UserProfile; rules: PhoneRules }): ReactElement {
   const router = useRouter();
-  const { save, question } = useOwnDetails();
+  const { save, question, ...news } = useOwnDetails();
   const details = useDetailsForm(profile, rules, save);
   return (
-    <AccountPage {...page} footer={(details.edited || details.justSaved) && <SaveBar details={details} />}>
+    <AccountPage
+      {...page}
+      footer={
+        (details.edited || details.justSaved || news.untold.length > 0) && <SaveBar details={details} {...news} />
+      }
+    >
       <DetailsFields details={details} rules={rules} />
       <DefaultModes modes={profile.defaultModes} onChange={(defaultModes) => updateProfile({ defaultModes })} />
       <AccountMenus

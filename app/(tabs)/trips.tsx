@@ -1,6 +1,6 @@
 import { mdiTicketOutline } from '@mdi/js';
 import { useRouter } from 'expo-router';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
@@ -15,9 +15,8 @@ import { currentTrip, pollEveryMs, sortTrips } from '@/lib/domain/booking/trips'
 import { usePageAccess } from '@/providers/navigation/page-access';
 import { useLiveJourney } from '@/providers/results/live';
 import { useNow } from '@/providers/server/service';
-import { changeContact, trips } from '@/providers/trips/trips';
-
-const PAST_PAGE = 20;
+import { useContactChanger } from '@/providers/account/contact-changer';
+import { pastTrips, trips, upcomingTrips } from '@/providers/trips/trips';
 
 export default function TripsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,9 +25,11 @@ export default function TripsScreen(): ReactElement {
   const online = access.offline === null;
   const now = useNow(30_000);
   const { data: bookings, ...status } = trips.useFresh((held) => pollEveryMs(held, now));
-  const [pastShown, setPastShown] = useState(PAST_PAGE);
+  const changer = useContactChanger();
 
-  const { upcoming, past } = sortTrips(bookings, now);
+  const sorted = sortTrips(bookings, now);
+  const { items: upcoming, showMore: showLater } = upcomingTrips.useShown(sorted.upcoming, trips);
+  const { items: past, showMore: showEarlier } = pastTrips.useShown(sorted.past, trips);
   const current = currentTrip(upcoming, now);
   const others = upcoming.filter((booking) => booking !== current);
   const rowOf = (booking: Booking): ComponentProps<typeof TripRow> => ({
@@ -49,26 +50,17 @@ export default function TripsScreen(): ReactElement {
         )}
         {upcoming.length > 0 && <Heading text={t('booking.trips.upcoming')} />}
         {current && <LiveTripRow {...rowOf(current)} />}
-        {current && (
-          <TravelPapers
-            key={current.id}
-            booking={current}
-            now={now}
-            online={online}
-            onChangeContact={(contact) => changeContact(current.id, contact)}
-          />
-        )}
+        {current && <TravelPapers key={current.id} booking={current} now={now} online={online} changer={changer} />}
         {current && others.length > 0 && <Heading text={t('booking.trips.others')} />}
         {others.map((booking) => (
           <LiveTripRow key={booking.id} {...rowOf(booking)} />
         ))}
+        {showLater && <Button kind="quiet" label={t('booking.trips.more.upcoming')} onPress={showLater} />}
         {past.length > 0 && <Heading text={t('booking.trips.past')} />}
-        {past.slice(0, pastShown).map((booking) => (
+        {past.map((booking) => (
           <TripRow key={booking.id} {...rowOf(booking)} />
         ))}
-        {past.length > pastShown && (
-          <Button kind="quiet" label={t('booking.trips.more')} onPress={() => setPastShown(pastShown + PAST_PAGE)} />
-        )}
+        {showEarlier && <Button kind="quiet" label={t('booking.trips.more.past')} onPress={showEarlier} />}
       </ListState>
     </AccountPage>
   );

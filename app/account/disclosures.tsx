@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
 import { DisclosureCard } from '@/components/account/DisclosureCard';
+import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListState } from '@/components/feedback/ListState';
 import { CONTACT_KEPT_DAYS } from '@/lib/domain/contact/contact';
-import { disclosures } from '@/providers/account/disclosures';
+import { useDisclosures } from '@/providers/account/disclosures';
 import { useGoBack } from '@/providers/navigation/go-back';
 import { usePageAccess } from '@/providers/navigation/page-access';
 
@@ -17,7 +18,7 @@ export default function DisclosuresScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const access = usePageAccess('account', t('account.disclosures.offline'));
-  const { data: sent, ...status } = disclosures.useFresh();
+  const { sent, showMore, ...status } = useDisclosures();
   const intro = t('account.disclosures.intro', { days: CONTACT_KEPT_DAYS });
   return (
     <AccountPage title={t('account.disclosures.title')} onBack={useGoBack('/account')} {...access}>
@@ -34,6 +35,7 @@ export default function DisclosuresScreen(): ReactElement {
             onOpenBooking={() => router.push(`/booking/${disclosure.bookingId}`)}
           />
         ))}
+        {showMore && <Button kind="quiet" label={t('account.disclosures.more')} onPress={showMore} />}
       </ListState>
     </AccountPage>
   );

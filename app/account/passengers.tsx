@@ -6,7 +6,7 @@ import { PassengerForm, PassengerList } from '@/components/account/Passengers';
 import { Banner } from '@/components/feedback/Banner';
 import { ListState } from '@/components/feedback/ListState';
 import { WithPhoneRules } from '@/components/forms/WithPhoneRules';
-import { removePassenger, savedPassengers, savePassenger } from '@/providers/account/passengers';
+import { editPassenger, removePassenger, savedPassengers, savePassenger } from '@/providers/account/passengers';
 import { useGoBack } from '@/providers/navigation/go-back';
 import { usePageAccess } from '@/providers/navigation/page-access';
 
@@ -20,8 +20,14 @@ export default function PassengersScreen(): ReactElement {
         {passengers.length === 0 && (
           <Banner title={t('account.passengers.empty')} message={t('account.passengers.emptyMessage')} />
         )}
-        <PassengerList passengers={passengers} onRemove={removePassenger} />
-        <WithPhoneRules>{(rules) => <PassengerForm rules={rules} onSubmit={savePassenger} />}</WithPhoneRules>
+        <WithPhoneRules>
+          {(rules) => (
+            <>
+              <PassengerList rules={rules} passengers={passengers} onEdit={editPassenger} onRemove={removePassenger} />
+              <PassengerForm rules={rules} onSubmit={savePassenger} />
+            </>
+          )}
+        </WithPhoneRules>
       </ListState>
     </AccountPage>
   );

@@ -26,7 +26,8 @@ import { usePageAccess } from '@/providers/navigation/page-access';
 import { useLiveJourney, useWithDelays } from '@/providers/results/live';
 import { useNow } from '@/providers/server/service';
 import { replanTrip, useBooking } from '@/providers/trips/booking';
-import { cancelBooking, changeContact } from '@/providers/trips/trips';
+import { useContactChanger } from '@/providers/account/contact-changer';
+import { cancelBooking } from '@/providers/trips/trips';
 
 export default function BookingRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -40,6 +41,7 @@ function BookingScreen({ id }: { id: string }): ReactElement {
   const online = access.offline === null;
   const now = useNow(15_000);
   const { booking, failure, refresh } = useBooking(id, now);
+  const changer = useContactChanger();
   const refreshing = useTask(refresh);
   const payment = useTask((url: string) => openPayment(id, url));
 
@@ -86,12 +88,7 @@ function BookingScreen({ id }: { id: string }): ReactElement {
             {checkoutUrl && (
               <Button kind="quiet" label={t('booking.result.openPayment')} onPress={() => payment.run(checkoutUrl)} />
             )}
-            <TravelPapers
-              booking={booking}
-              now={now}
-              online={online}
-              onChangeContact={(contact) => changeContact(id, contact)}
-            />
+            <TravelPapers booking={booking} now={now} online={online} changer={changer} />
             {travelling ? <LiveSummary booking={booking} /> : <BookingSummary booking={booking} />}
             <Cancellation
               offered={online && canCancel(booking, now)}

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatList } from '@/lib/format/words';
 import { space } from '@/lib/theme';
 
 import { Button } from '../controls/Button';
@@ -32,11 +33,26 @@ export function DetailsFields({ details, rules }: { details: DetailsForm; rules:
   );
 }
 
-/** Stays in view while there is something to save, and for a moment after. */
-export function SaveBar({ details }: { details: DetailsForm }): ReactElement {
+const OUTCOMES = {
+  saved: { tone: 'success', words: 'account.details.saved' },
+  told: { tone: 'success', words: 'account.pickups.told' },
+  left: { tone: 'info', words: 'account.pickups.left' },
+} as const;
+
+interface BarProps {
+  details: DetailsForm;
+  outcome: keyof typeof OUTCOMES;
+  untold: readonly string[];
+}
+
+/** Stays in view while there is something to save, for a moment after, and while an operator has yet to hear of it. */
+export function SaveBar({ details, outcome, untold }: BarProps): ReactElement {
   const { t } = useTranslation();
   const { run, busy, edited, failure, discard } = details;
-  if (!edited) return <Banner tone="success" message={t('account.details.saved')} />;
+  if (!edited && untold.length > 0) {
+    return <Banner tone="warning" message={t('account.pickups.untold', { operators: formatList(untold) })} />;
+  }
+  if (!edited) return <Banner tone={OUTCOMES[outcome].tone} message={t(OUTCOMES[outcome].words)} />;
   return (
     <>
       <FailureNotice title={t('account.details.notSaved')} message={failure} />

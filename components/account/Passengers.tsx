@@ -1,8 +1,10 @@
-import { mdiAccountOutline, mdiTrashCanOutline } from '@mdi/js';
+import { mdiAccountOutline, mdiPencilOutline, mdiTrashCanOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { NOBODY } from '@/lib/domain/contact/contact';
+import type { ContactInput } from '@/lib/domain/contact/phone';
 import type { NewPassenger, SavedPassenger } from '@/lib/domain/contact/profile';
 
 import { Button } from '../controls/Button';
@@ -10,21 +12,24 @@ import { IconButton } from '../controls/IconButton';
 import { ListRow } from '../controls/ListRow';
 import { Rows } from '../controls/Menu';
 import { FailureNotice } from '../feedback/Notice';
-import { useFormatPhone } from '../forms/WithPhoneRules';
-import { NameField, PhoneField } from '../forms/fields';
+import { NeedsField, ReachByField } from '../forms/choices';
+import { Field, NameField, PhoneField } from '../forms/fields';
 import { useSchemaForm, useTask } from '../forms/form';
 import type { PhoneRules } from '../forms/phone-rules';
 import { ConfirmDialog } from '../screen/ConfirmDialog';
+import { EditSheet } from '../screen/EditSheet';
 import { Section } from '../screen/Section';
 
 interface ListProps {
   passengers: readonly SavedPassenger[];
+  rules: PhoneRules;
+  onEdit: (id: string, passenger: NewPassenger) => Promise<void>;
   onRemove: (id: string) => Promise<void>;
 }
 
-export function PassengerList({ passengers, onRemove }: ListProps): ReactElement {
+export function PassengerList({ passengers, rules, onEdit, onRemove }: ListProps): ReactElement {
   const { t } = useTranslation();
-  const formatPhone = useFormatPhone();
+  const [editing, setEditing] = useState<SavedPassenger | null>(null);
   const [leaving, setLeaving] = useState<SavedPassenger | null>(null);
   const removal = useTask(onRemove);
   return (
@@ -37,18 +42,40 @@ export function PassengerList({ passengers, onRemove }: ListProps): ReactElement
               key={passenger.id}
               icon={mdiAccountOutline}
               title={passenger.name}
-              detail={formatPhone(passenger.phone)}
+              detail={[
+                rules.formatPhone(passenger.phone),
+                passenger.reachBy === 'text' && t('account.fields.text'),
+                ...passenger.assistance.map((need) => t(`account.needs.${need}`)),
+                passenger.note,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
               trailing={
-                <IconButton
-                  icon={mdiTrashCanOutline}
-                  label={t('account.passengers.remove', { name: passenger.name })}
-                  disabled={removal.busy}
-                  onPress={() => setLeaving(passenger)}
-                />
+                <>
+                  <IconButton
+                    icon={mdiPencilOutline}
+                    label={t('account.passengers.edit', { name: passenger.name })}
+                    onPress={() => setEditing(passenger)}
+                  />
+                  <IconButton
+                    icon={mdiTrashCanOutline}
+                    label={t('account.passengers.remove', { name: passenger.name })}
+                    disabled={removal.busy}
+                    onPress={() => setLeaving(passenger)}
+                  />
+                </>
               }
             />
           ))}
         </Rows>
+      )}
+      {editing && (
+        <PassengerSheet
+          passenger={editing}
+          rules={rules}
+          onSubmit={(typed) => onEdit(editing.id, typed)}
+          onClose={() => setEditing(null)}
+        />
       )}
       {leaving && (
         <ConfirmDialog
@@ -75,7 +102,11 @@ interface FormProps {
 
 export function PassengerForm({ rules, onSubmit }: FormProps): ReactElement {
   const { t } = useTranslation();
-  const { form, run, busy, failure } = useSchemaForm(rules.passengerSchema, { name: '', phone: '' }, save);
+  const { form, run, busy, failure } = useSchemaForm<ContactInput, NewPassenger>(
+    rules.pickupContactSchema,
+    { ...NOBODY, phone: '' },
+    save,
+  );
 
   async function save(passenger: NewPassenger): Promise<void> {
     await onSubmit(passenger);
@@ -84,11 +115,49 @@ export function PassengerForm({ rules, onSubmit }: FormProps): ReactElement {
   return (
     <FormProvider {...form}>
       <Section title={t('account.passengers.add')} hint={t('account.passengers.consent')}>
-        <NameField someoneElse />
-        <PhoneField someoneElse rules={rules} onSubmitEditing={() => run()} />
+        <PersonFields rules={rules} onSubmit={run} />
         <FailureNotice message={failure} />
         <Button label={t('common.save')} busy={busy} onPress={run} />
       </Section>
     </FormProvider>
+  );
+}
+
+function PassengerSheet({
+  passenger,
+  rules,
+  onSubmit,
+  onClose,
+}: FormProps & { passenger: SavedPassenger; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { form, ...task } = useSchemaForm<ContactInput, NewPassenger>(
+    rules.pickupContactSchema,
+    { ...passenger, phone: rules.formatPhone(passenger.phone) },
+    (typed) => onSubmit(typed).then(onClose),
+  );
+  return (
+    <EditSheet
+      title={t('account.passengers.edit', { name: passenger.name })}
+      edited={form.formState.isDirty}
+      onClose={onClose}
+      {...task}
+    >
+      <FormProvider {...form}>
+        <PersonFields rules={rules} onSubmit={task.run} />
+      </FormProvider>
+    </EditSheet>
+  );
+}
+
+function PersonFields({ rules, onSubmit }: { rules: PhoneRules; onSubmit: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <NameField someoneElse />
+      <PhoneField someoneElse rules={rules} onSubmitEditing={() => onSubmit()} />
+      <ReachByField someoneElse />
+      <NeedsField label={t('booking.contact.needs')} />
+      <Field name="note" label={t('booking.contact.note')} hint={t('account.passengers.noteHint')} autoComplete="off" />
+    </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/lib/domain/booking/booking';
-import { nextPickup } from '@/lib/domain/booking/trips';
+import { pickupsAhead } from '@/lib/domain/booking/trips';
 import { formatClock, formatDay } from '@/lib/format/time';
 
 import { pickupPlace } from '../booking/words';
@@ -17,22 +17,25 @@ interface Pickups {
   now: number;
 }
 
-function PickupLines({ bookings, now }: Pickups): (ReactElement | undefined)[] {
+const MOST_LINES = 5;
+
+function PickupLines({ bookings, now }: Pickups): ReactElement {
   const { t } = useTranslation();
-  return bookings.map((booking) => {
-    const pickup = nextPickup(booking, now);
-    return (
-      pickup && (
-        <Text key={booking.id} bold>
+  const pickups = bookings.flatMap((booking) => pickupsAhead(booking, now));
+  return (
+    <>
+      {pickups.slice(0, MOST_LINES).map((pickup, index) => (
+        <Text key={index} bold>
           {t('account.pickups.line', {
             day: formatDay(pickup.at, now),
             time: formatClock(pickup.at),
             place: pickupPlace(pickup),
           })}
         </Text>
-      )
-    );
-  });
+      ))}
+      {pickups.length > MOST_LINES && <Text>{t('account.pickups.later')}</Text>}
+    </>
+  );
 }
 
 export function ClearPhoneDialog({

@@ -1,59 +1,45 @@
 import { useState, type ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Booking } from '@/lib/domain/booking/booking';
+import { notesOf, type Passenger } from '@/lib/domain/booking/purchase';
+import { pickupsAhead } from '@/lib/domain/booking/trips';
 import type { Contact } from '@/lib/domain/contact/contact';
 
 import { Button } from '../controls/Button';
-import { Banner } from '../feedback/Banner';
-import { FailureNotice } from '../feedback/Notice';
-import { NameField } from '../forms/fields';
-import { useSchemaForm } from '../forms/form';
 import type { PhoneRules } from '../forms/phone-rules';
-import { Sheet } from '../screen/Sheet';
-import { contactAsTyped, DriverFields } from './DriverFields';
+import { EditSheet } from '../screen/EditSheet';
+import { PassengerFields } from './passenger/PassengerFields';
+import { usePassengerForm, type People } from './passenger/passenger-form';
+
+export interface ContactChanger extends People {
+  save: (booking: Booking, passenger: Passenger) => Promise<void>;
+}
 
 interface Props {
+  booking: Booking;
   contact: Contact;
-  someoneElse: boolean;
+  now: number;
   rules: PhoneRules;
-  onSave: (contact: Contact) => Promise<void>;
+  changer: ContactChanger;
   onClose: () => void;
 }
 
-export function ContactSheet({ contact, someoneElse, rules, onSave, onClose }: Props): ReactElement {
+export function ContactSheet({ booking, contact, now, rules, changer, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const [asked, setAsked] = useState(false);
-  const { form, run, busy, failure } = useSchemaForm(
-    rules.pickupContactSchema,
-    contactAsTyped(contact, rules),
-    (typed) => onSave(typed).then(onClose),
-  );
-  const { isDirty } = form.formState;
-  const footer = (
-    <>
-      {asked && (
-        <Banner
-          tone="warning"
-          message={t('booking.contact.unsaved')}
-          action={{ label: t('account.details.discard'), onPress: onClose }}
-        />
-      )}
-      <FailureNotice title={t('account.details.notSaved')} message={failure} />
-      <Button label={t('common.save')} busy={busy} onPress={run} />
-    </>
-  );
+  // As they were on opening, so that a pickup that passes meanwhile takes no field from under the thumb.
+  const [pickups] = useState(() => pickupsAhead(booking, now));
+  const passenger = usePassengerForm({
+    ...changer,
+    rules,
+    pickups,
+    start: { contact, forSomeoneElse: booking.forSomeoneElse, notes: notesOf(pickups) },
+    onSubmit: (typed) => changer.save(booking, typed).then(onClose),
+  });
   return (
-    <Sheet
-      visible
-      title={t('booking.contact.forDriver')}
-      onClose={() => (isDirty && !asked ? setAsked(true) : onClose())}
-      footer={footer}
-    >
-      <FormProvider {...form}>
-        <NameField someoneElse={someoneElse} />
-        <DriverFields rules={rules} someoneElse={someoneElse} knownNeeds={contact.assistance} />
-      </FormProvider>
-    </Sheet>
+    <EditSheet title={t('booking.contact.forDriver')} onClose={onClose} {...passenger}>
+      <Button kind="secondary" {...passenger.swap} />
+      <PassengerFields passenger={passenger} />
+    </EditSheet>
   );
 }

@@ -43,7 +43,8 @@ export function PickupCard({ part, pickup, now, onEdit }: Props): ReactElement {
             label: t(`booking.pickup.${contact?.reachBy ?? 'call'}`),
             value: contact?.phone && formatPhone(contact.phone),
           },
-          { label: t('booking.pickup.note'), value: contact?.note },
+          { label: t('booking.pickup.toldPlace'), value: contact && pickup.placeLabel && pickup.placeName },
+          { label: t('booking.pickup.note'), value: pickup.driverNote },
           {
             label: t('booking.pickup.needs'),
             value: contact && formatList(contact.assistance.map((need) => t(`account.needs.${need}`))),

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/lib/domain/booking/booking';
 import { canEditContact, partsToHand } from '@/lib/domain/booking/trips';
-import type { Contact } from '@/lib/domain/contact/contact';
 
 import { Banner } from '../feedback/Banner';
 import { usePhoneRules } from '../forms/phone-rules';
-import { ContactSheet } from './ContactSheet';
+import { ContactSheet, type ContactChanger } from './ContactSheet';
 import { PickupCard } from './PickupCard';
 import { TicketCard } from './TicketCard';
 
@@ -15,11 +14,11 @@ interface Props {
   booking: Booking;
   now: number;
   online: boolean;
-  onChangeContact: (contact: Contact) => Promise<void>;
+  changer: ContactChanger | null;
 }
 
 /** What the traveller needs on the day. All of it comes from the copy on the device. */
-export function TravelPapers({ booking, now, online, onChangeContact }: Props): ReactElement | null {
+export function TravelPapers({ booking, now, online, changer }: Props): ReactElement | null {
   const { t } = useTranslation();
   const rules = usePhoneRules();
   const [editing, setEditing] = useState(false);
@@ -54,12 +53,10 @@ export function TravelPapers({ booking, now, online, onChangeContact }: Props): 
           </Fragment>
         );
       })}
-      {editing && rules && booking.contact && (
+      {editing && rules && changer && booking.contact && (
         <ContactSheet
+          {...{ booking, now, rules, changer }}
           contact={booking.contact}
-          someoneElse={booking.forSomeoneElse}
-          rules={rules}
-          onSave={onChangeContact}
           onClose={() => setEditing(false)}
         />
       )}

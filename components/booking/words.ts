@@ -5,27 +5,36 @@ import { formatPence } from '@/lib/format/amounts';
 import { formatClock, formatDay } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
 
-/** What the traveller calls a journey's two ends. */
+/** A journey's two ends. The traveller's own label for one, such as Home, is shown in place of its name. */
 export interface Ends {
   fromName: string;
   toName: string;
+  fromLabel?: string;
+  toLabel?: string;
 }
 
-export function between({ fromName, toName }: Ends): string {
-  return t('booking.between', { from: fromName || t('booking.start'), to: toName || t('booking.destination') });
+export function between({ fromName, toName, fromLabel, toLabel }: Ends): string {
+  return t('booking.between', {
+    from: fromLabel || fromName || t('booking.start'),
+    to: toLabel || toName || t('booking.destination'),
+  });
 }
 
 /** A leg leaves the journey's own ends unnamed. Legs that share a ticket read as one ride. */
 export function rideName(legs: readonly Leg[], ends: Ends): string {
-  return between({ fromName: legs[0]?.fromName || ends.fromName, toName: legs.at(-1)?.toName || ends.toName });
+  return between({
+    ...ends,
+    fromLabel: legs[0]?.fromName || ends.fromLabel,
+    toLabel: legs.at(-1)?.toName || ends.toLabel,
+  });
 }
 
 export function dayAndTime(instant: string, now: number): string {
   return t('booking.dayAndTime', { day: formatDay(instant, now), time: formatClock(instant) });
 }
 
-export function pickupPlace({ placeName }: Pickup): string {
-  return placeName || t('booking.pickup.unnamed');
+export function pickupPlace({ placeName, placeLabel }: Pick<Pickup, 'placeName' | 'placeLabel'>): string {
+  return placeLabel || placeName || t('booking.pickup.unnamed');
 }
 
 export function quotedPrice({ included, pricePence }: QuotedLeg): string {

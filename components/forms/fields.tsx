@@ -17,7 +17,7 @@ export function Field({ name, ...props }: FieldProps): ReactElement {
     field: { ref, value, onChange },
     fieldState,
   } = useController<Record<string, string>>({ name });
-  return <TextField ref={ref} value={value} onChangeText={onChange} error={errorOf(fieldState)} {...props} />;
+  return <TextField ref={ref} value={value ?? ''} onChangeText={onChange} error={errorOf(fieldState)} {...props} />;
 }
 
 /** The device would fill in its owner's details, which are wrong for someone else. */

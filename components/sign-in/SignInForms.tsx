@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   credentialsSchema,
+  linkRequestSchema,
   registrationSchema,
   type Credentials,
   type Registration,
@@ -81,14 +82,12 @@ export function RegisterForm({ email, onSubmit, onSwitch }: Props<Registration>)
   );
 }
 
-const linkRequestSchema = credentialsSchema.pick({ email: true });
-
 export function LinkForm({
   method,
   email,
   onSubmit,
   onSwitch,
-}: Props<string> & { method: 'link' | 'reset' }): ReactElement {
+}: Omit<Props<string>, 'onSwitch'> & Partial<Props<string>> & { method: 'link' | 'reset' }): ReactElement {
   const { t } = useTranslation();
   const [sentTo, setSentTo] = useState<string | null>(null);
   const { form, run, busy, failure } = useSchemaForm(linkRequestSchema, { email }, async (values) => {
@@ -110,11 +109,13 @@ export function LinkForm({
           onPress={run}
         />
       </Card>
-      <Button
-        kind="quiet"
-        label={t('account.signIn.usePassword')}
-        onPress={() => onSwitch('password', form.getValues('email'))}
-      />
+      {onSwitch && (
+        <Button
+          kind="quiet"
+          label={t('account.signIn.usePassword')}
+          onPress={() => onSwitch('password', form.getValues('email'))}
+        />
+      )}
     </FormProvider>
   );
 }

@@ -39,6 +39,10 @@ export function postPassenger(passenger: NewPassenger): Promise<SavedPassenger> 
   return request({ method: 'POST', url: '/me/passengers', data: passenger, signedIn: true });
 }
 
+export function patchPassenger(id: string, passenger: NewPassenger): Promise<SavedPassenger> {
+  return request({ method: 'PATCH', url: `/me/passengers/${id}`, data: passenger, signedIn: true });
+}
+
 export function deletePassenger(id: string): Promise<void> {
   return request({ method: 'DELETE', url: `/me/passengers/${id}`, signedIn: true });
 }

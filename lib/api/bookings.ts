@@ -1,12 +1,15 @@
 import type {
   Booking,
+  BookingsQuery,
   CancellationTerms,
   CreatedBooking,
   Disclosure,
   NewBooking,
+  Page,
   Quote,
   QuoteRequest,
 } from '../domain/booking/booking';
+import type { PickupNotes } from '../domain/contact/contact';
 import type { ContactInput } from '../domain/contact/phone';
 import { request } from './client';
 
@@ -23,8 +26,8 @@ export function postBooking(booking: NewBooking & { contact: ContactInput }, key
   return request({ method: 'POST', url: '/bookings', data: booking, headers, signedIn: true });
 }
 
-export function fetchBookings(): Promise<Booking[]> {
-  return request({ url: '/bookings', signedIn: true });
+export function fetchBookings(params: BookingsQuery): Promise<Booking[]> {
+  return request({ url: '/bookings', params, signedIn: true });
 }
 
 export function fetchBooking(id: string): Promise<Booking> {
@@ -39,15 +42,18 @@ export function postCancellation(id: string, refundPence: number): Promise<Booki
   return request({ method: 'POST', url: `${pathOf(id)}/cancel`, data: { refundPence }, signedIn: true });
 }
 
-export function putContact(id: string, contact: ContactInput): Promise<Booking> {
-  return request({ method: 'PUT', url: `${pathOf(id)}/contact`, data: { contact }, signedIn: true });
+export function putContact(
+  id: string,
+  change: { contact: ContactInput; pickupNotes: PickupNotes; forSomeoneElse: boolean },
+): Promise<Booking> {
+  return request({ method: 'PUT', url: `${pathOf(id)}/contact`, data: change, signedIn: true });
 }
 
-/** Gives the profile's details to the traveller's own upcoming pickups, and resolves to those that changed. */
-export function postOwnContact(): Promise<Booking[]> {
-  return request({ method: 'POST', url: '/bookings/contact', data: {}, signedIn: true });
+/** Gives the profile's details to the traveller's own upcoming pickups, and resolves to the soonest of them. */
+export function postOwnContact(limit: number): Promise<Booking[]> {
+  return request({ method: 'POST', url: '/bookings/contact', params: { limit }, data: {}, signedIn: true });
 }
 
-export function fetchDisclosures(): Promise<Disclosure[]> {
-  return request({ url: '/bookings/disclosures', signedIn: true });
+export function fetchDisclosures(params: Page): Promise<Disclosure[]> {
+  return request({ url: '/bookings/disclosures', params, signedIn: true });
 }

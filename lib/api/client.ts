@@ -16,8 +16,8 @@ export interface Call extends AxiosRequestConfig {
 
 /** Whether the last call reached the server. */
 export const reachability = createSignal<boolean>();
-/** The server refused the refresh token, and the tokens are gone. */
-export const signInEnded = createSignal();
+/** The server refused this user's refresh token, and the tokens are gone. */
+export const signInEnded = createSignal<string>();
 
 function failureOf(error: unknown): unknown {
   if (isCancel(error)) return new ApiFailure('cancelled');
@@ -76,7 +76,7 @@ async function rotate({ uid, refreshToken }: HeldTokens): Promise<void> {
     if (!stillHeld()) return;
     if (isUnauthorised(error)) {
       clearTokens();
-      signInEnded.emit();
+      signInEnded.emit(uid);
     }
     throw error;
   }

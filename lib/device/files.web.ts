@@ -19,11 +19,15 @@ export function listFiles(): string[] {
   return Object.keys(localStorage).flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []));
 }
 
-/** Hears of writes from the app's other tabs. */
+/** Hears of writes from the app's other tabs. A page that Back brings out of the browser's cache has missed them. */
 export function watchFile(name: string, onChange: () => void): () => void {
   function listener(event: StorageEvent): void {
     if (event.key === keyOf(name) || event.key === null) onChange();
   }
   addEventListener('storage', listener);
-  return () => removeEventListener('storage', listener);
+  addEventListener('pageshow', onChange);
+  return () => {
+    removeEventListener('storage', listener);
+    removeEventListener('pageshow', onChange);
+  };
 }

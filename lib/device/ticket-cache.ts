@@ -18,6 +18,8 @@ const file = kept(
   z.object({ version: z.literal(VERSION), uid: z.string(), bookings: z.array(z.unknown()) }),
 );
 
+export const clearTickets = file.clear;
+
 export function ticketsOwner(): string | undefined {
   return file.read()?.uid;
 }

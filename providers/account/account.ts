@@ -5,7 +5,7 @@ import type { EmailChange, PasswordChange, Proof } from '@/lib/domain/contact/ac
 
 import { EXPORT_FILE } from '../personal/store';
 import { signOut, userProfile } from '../session/session';
-import { askForLink, expectLink, useProvedByLink, type Errand } from '../session/sign-in-link';
+import { askForLink, useProvedByLink, type Errand } from '../session/sign-in-link';
 
 export async function downloadData(): Promise<void> {
   await saveDownload(EXPORT_FILE, JSON.stringify(await fetchExport(), null, 2));
@@ -16,9 +16,8 @@ export async function changePassword(change: PasswordChange): Promise<void> {
   void userProfile.refresh();
 }
 
-export async function changeEmail(change: EmailChange): Promise<void> {
-  await postEmail(change);
-  expectLink({ screen: '/account' });
+export function changeEmail(change: EmailChange): Promise<void> {
+  return postEmail(change);
 }
 
 export async function closeAccount(proof: Proof): Promise<void> {
@@ -31,5 +30,9 @@ export function useProving(screen: Errand['screen']): Proving {
   const profile = userProfile.use();
   const email = profile?.email ?? '';
   const asked = profile?.hasPassword ? 'password' : 'link';
-  return { by: useProvedByLink() ? 'given' : asked, email, sendLink: () => askForLink(email, { screen }) };
+  return {
+    by: useProvedByLink() ? 'given' : asked,
+    email,
+    sendLink: () => askForLink({ screen, email }, screen === '/account/password'),
+  };
 }

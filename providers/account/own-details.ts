@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { Booking } from '@/lib/domain/booking/booking';
-import { differsFromProfile, ownPickups } from '@/lib/domain/booking/trips';
+import { differsFromProfile, operatorsUntold, ownPickups, pollEveryMs } from '@/lib/domain/booking/trips';
 import type { ProfileChange } from '@/lib/domain/contact/profile';
 
 import { serverNow } from '../server/service';
@@ -11,6 +11,9 @@ import { trips, updateOwnPickups } from '../trips/trips';
 export type PickupQuestion =
   | { about: 'clearing'; bookings: Booking[]; answer: (goAhead: boolean) => void }
   | { about: 'updating'; bookings: Booking[]; phone: string; update: () => Promise<void>; close: () => void };
+
+/** What the last save did for the pickups already booked. `told` holds only while `untold` is empty. */
+type Outcome = 'saved' | 'told' | 'left';
 
 /** Read afresh, since a taxi may have been booked on another device. */
 async function upcomingPickups(): Promise<Booking[]> {
@@ -22,9 +25,17 @@ async function upcomingPickups(): Promise<Booking[]> {
 export function useOwnDetails(): {
   save: (change: ProfileChange) => Promise<boolean>;
   question: PickupQuestion | null;
+  outcome: Outcome;
+  /** Operators that have yet to acknowledge a change. */
+  untold: string[];
 } {
   const [question, setQuestion] = useState<PickupQuestion | null>(null);
+  const [outcome, setOutcome] = useState<Outcome>('saved');
   const close = (): void => setQuestion(null);
+  const untoldIn = (bookings: Booking[]): string[] => operatorsUntold(bookings, serverNow());
+  const untold = untoldIn(
+    trips.useFresh((held) => (untoldIn(held).length > 0 ? pollEveryMs(held, serverNow()) : undefined)).data,
+  );
 
   async function mayClear(): Promise<boolean> {
     const bookings = await upcomingPickups();
@@ -32,20 +43,23 @@ export function useOwnDetails(): {
     return new Promise<boolean>((answer) => setQuestion({ about: 'clearing', bookings, answer })).finally(close);
   }
 
-  async function offerUpdate(): Promise<void> {
+  async function offerUpdate(): Promise<Outcome> {
     const profile = userProfile.get();
-    if (!profile?.phone) return;
+    if (!profile?.phone) return 'saved';
     const { phone } = profile;
     const bookings = (await upcomingPickups()).filter((booking) => differsFromProfile(booking, profile));
-    const update = (): Promise<void> => updateOwnPickups().then(close);
-    if (bookings.length > 0) setQuestion({ about: 'updating', bookings, phone, update, close });
+    if (bookings.length === 0) return 'saved';
+    return new Promise<Outcome>((answer) => {
+      const update = (): Promise<void> => updateOwnPickups().then(() => answer('told'));
+      setQuestion({ about: 'updating', bookings, phone, update, close: () => answer('left') });
+    }).finally(close);
   }
 
   async function save(change: ProfileChange): Promise<boolean> {
     if (change.phone === null && !(await mayClear())) return false;
     await updateProfile(change);
-    if (change.phone || change.reachBy || change.displayName) await offerUpdate();
+    setOutcome(change.phone || change.reachBy || change.displayName ? await offerUpdate() : 'saved');
     return true;
   }
-  return { save, question };
+  return { save, question, outcome, untold };
 }

@@ -1,4 +1,4 @@
-import { deletePassenger, fetchPassengers, postPassenger } from '@/lib/api/account';
+import { deletePassenger, fetchPassengers, patchPassenger, postPassenger } from '@/lib/api/account';
 import type { NewPassenger, SavedPassenger } from '@/lib/domain/contact/profile';
 
 import { including, ownRecord, removeFrom } from '../session/own-record';
@@ -7,6 +7,10 @@ export const savedPassengers = ownRecord<SavedPassenger[]>({ name: 'passengers',
 
 export function savePassenger(passenger: NewPassenger): Promise<void> {
   return savedPassengers.change(async () => including(await postPassenger(passenger)));
+}
+
+export function editPassenger(id: string, passenger: NewPassenger): Promise<void> {
+  return savedPassengers.change(async () => including(await patchPassenger(id, passenger)));
 }
 
 export function removePassenger(id: string): Promise<void> {

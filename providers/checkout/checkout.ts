@@ -1,29 +1,44 @@
 import type { Href } from 'expo-router';
+import { z } from 'zod';
 
+import { kept } from '@/lib/device/kept';
 import type { Booking } from '@/lib/domain/booking/booking';
-import type { CheckoutDraft, Purchase } from '@/lib/domain/booking/purchase';
+import { isSearchedParty, notesOf, pickupKey, type CheckoutDraft, type Purchase } from '@/lib/domain/booking/purchase';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { queryFinding } from '@/lib/domain/journey/recheck';
 import { publicEnd, type Search } from '@/lib/domain/journey/search-link';
 
 import { useGoBack } from '../navigation/go-back';
 import { checkoutDraft } from '../personal/checkout-draft';
+import { personal } from '../personal/store';
 import { linkTo } from '../results/opened';
 import type { Found } from '../results/results';
+import { userProfile } from '../session/session';
 import { signedInUid } from '../session/signed-in';
 import { holdDraft } from './quote';
 
+/** Whether to save the number that the traveller gives for themselves. A no stands for every later checkout. */
+export const savesOwnNumber = personal<boolean>(true, kept('saves-number', z.boolean()));
+
+function endsOf({ legs }: JourneyOption): string {
+  return [legs[0].from, legs[legs.length - 1].to].map(pickupKey).join();
+}
+
 /** Takes the journey in hand, and says which screen comes next. */
 export function bookOption(search: Search, found: Found): Href {
-  const draft = checkoutDraft.get();
+  const held = checkoutDraft.get();
+  // Another look at the same two places loses nothing that was chosen or typed.
+  const draft = held && endsOf(held.journey) === endsOf(found.journey) ? held : null;
+  const isSameSearch = draft && isSearchedParty({ ...draft, party: found.journey.party });
   holdDraft({
     ...found,
     // The ends go by their public names, as drivers see them and tickets show them.
     fromName: publicEnd(search.from).name,
     toName: publicEnd(search.to).name,
     link: linkTo(search, [found]),
-    party: found.journey.party,
-    skippedLegIds: [],
-    earlier: draft?.journey.id === found.journey.id ? draft.earlier : null,
+    party: isSameSearch ? draft.party : found.journey.party,
+    skippedLegIds: draft?.journey.id === found.journey.id ? draft.skippedLegIds : [],
+    earlier: draft?.earlier ?? null,
   });
   return signedInUid.get() ? '/checkout' : '/sign-in?next=checkout';
 }
@@ -33,7 +48,7 @@ export function changePurchase(change: Partial<Purchase>): void {
   if (draft) holdDraft({ ...draft, ...change });
 }
 
-/** Going back for another look at the journey loses nothing that was typed. */
+/** Neither a reload nor going back loses what was typed. */
 export function keepTyped(uid: string, earlier: CheckoutDraft['earlier']): void {
   const draft = checkoutDraft.get();
   if (draft && uid === signedInUid.get()) checkoutDraft.set({ ...draft, earlier });
@@ -47,8 +62,21 @@ export function useBackToJourney(): () => void {
 
 /** Takes a failed or expired booking in hand again, with everything that was chosen and typed for it. */
 export function retryCheckout(booking: Booking): void {
-  const { journeySnapshot: journey, fromName, toName, party, legIds, contact, forSomeoneElse } = booking;
+  const {
+    journeySnapshot: journey,
+    fromName,
+    toName,
+    fromLabel,
+    toLabel,
+    party,
+    legIds,
+    contact,
+    forSomeoneElse,
+  } = booking;
   const skippedLegIds = journey.legs.map((leg) => leg.id).filter((id) => !legIds.includes(id));
-  const earlier = contact && { contact, forSomeoneElse };
-  holdDraft({ journey, query: queryFinding(journey), fromName, toName, party, skippedLegIds, earlier });
+  const earlier = contact && { contact, forSomeoneElse, notes: notesOf(booking.parts.flatMap((part) => part.pickups)) };
+  // A number that was to be saved is on the account by now, whichever device the booking was made on.
+  if (contact?.phone && !forSomeoneElse && !userProfile.get()?.phone) savesOwnNumber.set(false);
+  const ends = { fromName, toName, fromLabel, toLabel };
+  holdDraft({ journey, query: queryFinding(journey), ...ends, party, skippedLegIds, earlier });
 }

@@ -2,7 +2,13 @@ import { postBooking } from '@/lib/api/bookings';
 import { failureKind, refusalOf } from '@/lib/api/failure';
 import { openCheckoutPage, RETURN_TO } from '@/lib/device/browser';
 import { priceChangedSchema, type CreatedBooking } from '@/lib/domain/booking/booking';
-import { quoteRequestOf, type CheckoutDraft, type Passenger } from '@/lib/domain/booking/purchase';
+import {
+  pickupNotesOf,
+  purchasedPickups,
+  quoteRequestOf,
+  type CheckoutDraft,
+  type Passenger,
+} from '@/lib/domain/booking/purchase';
 import { isStale } from '@/lib/domain/journey/recheck';
 
 import { savePassenger } from '../account/passengers';
@@ -19,17 +25,20 @@ const unanswered = personal<{ body: string; key: string } | null>(null);
 const created = personal<CreatedBooking | null>(null);
 
 function bodyOf(draft: CheckoutDraft, totalPence: number, passenger: Passenger): Parameters<typeof postBooking>[0] {
-  const { fromName, toName } = draft;
+  const { fromName, toName, fromLabel, toLabel } = draft;
   const { contact, forSomeoneElse } = passenger;
-  return { ...quoteRequestOf(draft), totalPence, fromName, toName, contact, forSomeoneElse, returnTo: RETURN_TO };
+  const pickupNotes = pickupNotesOf(
+    passenger,
+    purchasedPickups(draft).map(({ id, from }) => ({ legId: id, place: from })),
+  );
+  const ends = { fromName, toName, fromLabel, toLabel };
+  return { ...quoteRequestOf(draft), totalPence, ...ends, contact, pickupNotes, forSomeoneElse, returnTo: RETURN_TO };
 }
 
-async function rememberNumber({
-  contact: { name, phone, reachBy },
-  forSomeoneElse,
-  remember,
-}: Passenger): Promise<void> {
-  if (remember && phone) await (forSomeoneElse ? savePassenger({ name, phone }) : updateProfile({ phone, reachBy }));
+async function rememberNumber({ contact, forSomeoneElse, remember }: Passenger): Promise<void> {
+  const { phone, reachBy } = contact;
+  if (remember && phone)
+    await (forSomeoneElse ? savePassenger({ ...contact, phone }) : updateProfile({ phone, reachBy }));
 }
 
 /** Books at the price on show. Resolves to the booking's id, or to null when `useQuote` has something to say first. */

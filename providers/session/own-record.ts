@@ -18,7 +18,7 @@ interface Source<T> {
   copy?: Pick<Kept<{ uid: string; items: T }>, 'read' | 'write'>;
 }
 
-interface Reading<T> {
+export interface Reading<T> {
   data: T;
   /** False until the server, or the copy on the device, has said what the record holds. */
   loaded: boolean;

@@ -1,15 +1,14 @@
 import { fetchProfile, fetchProfileOf, patchProfile } from '@/lib/api/account';
 import { logIn, logOut, register } from '@/lib/api/auth';
-import { signInEnded } from '@/lib/api/client';
 import { profileFile } from '@/lib/device/kept-files';
-import { TICKETS_FILE, ticketsOwner } from '@/lib/device/ticket-cache';
+import { clearTickets, ticketsOwner } from '@/lib/device/ticket-cache';
 import { clearTokens, readTokens, watchTokens, writeTokens } from '@/lib/device/tokens';
 import type { Credentials, Registration, Tokens } from '@/lib/domain/contact/account';
 import type { ProfileChange, UserProfile } from '@/lib/domain/contact/profile';
 
-import { checkoutDraft } from '../personal/checkout-draft';
-import { erasePersonal, forgetPersonal, personal } from '../personal/store';
+import { erasePersonal, forgetPersonal } from '../personal/store';
 import { queryClient } from '../server/query-client';
+import { resumeAfterLapse } from './lapse';
 import { ownRecord } from './own-record';
 import { restoredProfile, signedInUid } from './signed-in';
 
@@ -27,26 +26,17 @@ export const userProfile = ownRecord<UserProfile | null>({
   },
 });
 
-/** The server ended the sign-in, rather than the traveller. */
-export const signInLapsed = personal(false);
-
-/** Whoever signs in next is the one who chose the journey in hand, but may not be the one who typed its contact. */
-function eraseAllButJourney(sparedFiles?: string[]): void {
-  const draft = checkoutDraft.get();
-  erasePersonal(sparedFiles);
-  checkoutDraft.set(draft && { ...draft, earlier: null });
-}
-
 function become(profile: UserProfile): void {
   queryClient.setQueryData(userProfile.queryOf(profile.uid).queryKey, profile);
   signedInUid.set(profile.uid);
-  signInLapsed.set(false);
+  resumeAfterLapse(profile.uid);
 }
 
 export async function beginSession(tokens: Tokens): Promise<void> {
   const profile = await fetchProfileOf(tokens);
-  const owners = [signedInUid.get(), profileFile.read()?.uid, ticketsOwner()];
-  if (owners.some((uid) => uid && uid !== profile.uid)) eraseAllButJourney();
+  // A guest's journey and places become theirs. Tickets that wait for someone else do not.
+  if (signedInUid.get() !== null && signedInUid.get() !== profile.uid) erasePersonal();
+  if (ticketsOwner() !== profile.uid) clearTickets();
   writeTokens({ uid: profile.uid, accessToken: tokens.accessToken, refreshToken: tokens.refreshToken });
   profileFile.write(profile);
   void queryClient.cancelQueries(userProfile.queryOf(profile.uid));
@@ -68,12 +58,6 @@ export function signOut(): void {
   erasePersonal();
   if (tokens) logOut(tokens.refreshToken).catch(() => undefined);
 }
-
-// The tickets wait, unseen, for their owner, who may next sign in where the signal is too weak to fetch them.
-signInEnded.listen(() => {
-  eraseAllButJourney([TICKETS_FILE]);
-  signInLapsed.set(true);
-});
 
 /** Follows a sign-in, a sign-out or an edit in another of the browser's tabs. */
 export function followOtherTabs(): () => void {

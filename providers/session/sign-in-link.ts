@@ -1,31 +1,23 @@
 import { z } from 'zod';
 
-import { requestLink, verifyLink } from '@/lib/api/auth';
+import { previewLink, requestLink, verifyLink, type OpenedLink } from '@/lib/api/auth';
 import { kept } from '@/lib/device/kept';
-import { LINK_LASTS_MINUTES, type LinkResult } from '@/lib/domain/contact/account';
-import { MINUTE_MS } from '@/lib/domain/instant';
+import { LINK_LASTS_MS, type LinkResult, type LinkUse } from '@/lib/domain/contact/account';
 
 import { personal } from '../personal/store';
 import { serverNow, useNow } from '../server/service';
-import { beginSession } from './session';
+import { beginSession, userProfile } from './session';
 import { signedInUid } from './signed-in';
-
-const LINK_LASTS_MS = LINK_LASTS_MINUTES * MINUTE_MS;
 
 const errandSchema = z.object({
   screen: z.enum(['/checkout', '/account', '/account/email', '/account/password', '/account/delete']),
-  /** The password was forgotten, so a new one is chosen on the way. */
-  reset: z.boolean().optional(),
+  email: z.string(),
 });
-/** Why a link was asked for. */
+/** Why a link was asked for, and to where. */
 export type Errand = z.infer<typeof errandSchema>;
 
 // On the device, since the link opens a new tab, or an app that has been closed meanwhile.
 const keptErrand = kept('link-errand', errandSchema.extend({ at: z.number() }));
-
-export function expectLink(errand: Errand): void {
-  keptErrand.write({ ...errand, at: serverNow() });
-}
 
 export function expectedLink(): Errand | null {
   const errand = keptErrand.read();
@@ -33,40 +25,49 @@ export function expectedLink(): Errand | null {
   return errand && serverNow() - errand.at < 2 * LINK_LASTS_MS ? errand : null;
 }
 
-export async function askForLink(email: string, errand: Errand): Promise<void> {
-  expectLink(errand);
-  await requestLink(email);
+export async function askForLink(errand: Errand, reset: boolean): Promise<void> {
+  keptErrand.write({ ...errand, at: serverNow() });
+  await requestLink(errand.email, reset);
 }
 
-const provedAt = personal<number | null>(null);
+const usedLinkSchema = z.object({ code: z.string(), purpose: z.custom<LinkResult['purpose']>(), at: z.number() });
+const usedLinkFile = kept('used-link', usedLinkSchema);
+/** The link that signed this device in. It is kept, so that a reload neither forgets the proof nor calls the link dead. */
+const usedLink = personal<z.infer<typeof usedLinkSchema> | null>(null, usedLinkFile);
 
 /** For a while, a link stands in for the password. */
 export function useProvedByLink(): boolean {
-  const at = provedAt.use();
+  const used = usedLink.use();
   const now = useNow(5000);
-  return at !== null && now - at < LINK_LASTS_MS;
+  return used !== null && now - used.at < LINK_LASTS_MS;
+}
+
+export async function openLink(code: string): Promise<OpenedLink> {
+  const used = usedLink.get();
+  if (used?.code === code && serverNow() - used.at < LINK_LASTS_MS) return { is: 'used', purpose: used.purpose };
+
+  const signedIn = signedInUid.get() !== null;
+  const preview = await previewLink(code, signedIn).catch((error: unknown) => {
+    // The device's own sign-in had ended, so the link was not looked at.
+    if (signedIn && signedInUid.get() === null) return previewLink(code, false);
+    throw error;
+  });
+  // The address may have changed on another device.
+  await userProfile.refresh();
+  const own = userProfile.get()?.email;
+  const replaces = own === undefined || own === preview.accountEmail ? null : own;
+  return { is: 'unused', ...preview, replaces, expected: own ? !replaces : expectedLink()?.email === preview.email };
 }
 
 /** A link works once, so its answer is held in case the signal fails before the sign-in is complete. */
 let verified: { code: string; result: LinkResult } | null = null;
 
-async function verify(code: string): Promise<LinkResult> {
-  const signedIn = signedInUid.get() !== null;
-  try {
-    return await verifyLink(code, signedIn);
-  } catch (error) {
-    // The device's own sign-in had ended, so the link was not looked at.
-    if (signedIn && signedInUid.get() === null) return verifyLink(code, false);
-    throw error;
-  }
-}
-
-export async function followLink(code: string): Promise<LinkResult['purpose']> {
-  if (verified?.code !== code) verified = { code, result: await verify(code) };
+export async function followLink(use: LinkUse): Promise<void> {
+  const { code } = use;
+  if (verified?.code !== code) verified = { code, result: await verifyLink(use, signedInUid.get() !== null) };
   const { result } = verified;
   await beginSession(result);
   verified = null;
   keptErrand.clear();
-  provedAt.set(serverNow());
-  return result.purpose;
+  usedLink.set({ code, purpose: result.purpose, at: serverNow() });
 }

@@ -46,13 +46,15 @@ export function refreshBooking(id: string): Promise<void> {
 
 /** One booking, from the device at once, and then from the server for as long as it may change. */
 export function useBooking(id: string, now: number): WatchedBooking {
-  const booking = trips.use().find((each) => each.id === id);
+  const listed = trips.use().find((each) => each.id === id);
   const signedIn = signedInUid.use() !== null;
-  const { error } = useQuery({
+  const { data, error } = useQuery({
     ...bookingQuery(id),
     enabled: useIsFocused() && signedIn,
-    refetchInterval: booking && pollEveryMs([booking], now),
+    refetchInterval: ({ state }) => pollEveryMs([listed ?? state.data ?? []].flat(), now),
   });
+  // It may lie beyond the pages that Trips has read.
+  const booking = listed ?? data;
   return { booking, failure: error && whyUnread(error), refresh: () => refreshBooking(id) };
 }
 

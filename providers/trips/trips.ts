@@ -1,17 +1,24 @@
 import { fetchBookings, postCancellation, postOwnContact, putContact } from '@/lib/api/bookings';
 import { ticketCache } from '@/lib/device/ticket-cache';
 import type { Booking } from '@/lib/domain/booking/booking';
-import { isUpcoming } from '@/lib/domain/booking/trips';
-import type { ContactInput } from '@/lib/domain/contact/phone';
+import { pickupNotesOf, type Passenger } from '@/lib/domain/booking/purchase';
+import { isUpcoming, pickupsAhead } from '@/lib/domain/booking/trips';
 
 import { queryClient } from '../server/query-client';
 import { serverNow } from '../server/service';
 import { including, ownRecord } from '../session/own-record';
+import { pagedList } from '../session/paged-list';
+
+const idOf = ({ id }: Booking): string => id;
+/** The first page is what is kept for when there is no signal. */
+export const upcomingTrips = pagedList(50, (page) => fetchBookings({ when: 'upcoming', ...page }), idOf);
+export const pastTrips = pagedList(20, (page) => fetchBookings({ when: 'past', ...page }), idOf);
 
 export const trips = ownRecord<Booking[]>({
   name: 'trips',
   blank: [],
-  fetch: fetchBookings,
+  // In this order, since a booking can become past between the two reads, and never upcoming.
+  fetch: async () => including(...(await upcomingTrips.read()), ...(await pastTrips.read()))([]),
   copy: ticketCache((booking) => isUpcoming(booking, serverNow())),
 });
 
@@ -34,10 +41,12 @@ export function cancelBooking(id: string, refundPence: number): Promise<void> {
   return changeBookings(() => postCancellation(id, refundPence));
 }
 
-export function changeContact(id: string, contact: ContactInput): Promise<void> {
-  return changeBookings(() => putContact(id, contact));
+export function changeContact(booking: Booking, passenger: Passenger): Promise<void> {
+  const { contact, forSomeoneElse } = passenger;
+  const pickupNotes = pickupNotesOf(passenger, pickupsAhead(booking, serverNow()));
+  return changeBookings(() => putContact(booking.id, { contact, pickupNotes, forSomeoneElse }));
 }
 
 export function updateOwnPickups(): Promise<void> {
-  return changeBookings(postOwnContact);
+  return changeBookings(() => postOwnContact(upcomingTrips.pageSize));
 }

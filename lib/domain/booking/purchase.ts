@@ -1,9 +1,11 @@
-import type { Contact } from '../contact/contact';
+import type { Contact, PickupNotes } from '../contact/contact';
+import type { LatLon } from '../geo';
 import type { JourneyOption, Leg } from '../journey/journey';
 import { partySize, type Party } from '../journey/party';
 import { priceOf } from '../journey/price';
 import type { JourneyQuery } from '../journey/query';
-import type { Quote, QuoteRequest } from './booking';
+import { hasPickup } from '../mode';
+import type { Pickup, Quote, QuoteRequest } from './booking';
 
 /** What the traveller is asking to buy. */
 export interface Purchase {
@@ -18,6 +20,9 @@ export interface CheckoutDraft extends Purchase {
   query: JourneyQuery;
   fromName: string;
   toName: string;
+  /** The traveller's own names for those, such as Home. */
+  fromLabel?: string;
+  toLabel?: string;
   /** The query string of its Journey Detail, for a Back that has nothing behind it. */
   link?: string;
   /** From the booking that is being tried again, or from an earlier visit to Checkout. */
@@ -28,6 +33,8 @@ export interface CheckoutDraft extends Purchase {
 export interface Passenger {
   contact: Contact;
   forSomeoneElse: boolean;
+  /** By `pickupKey`. */
+  notes?: Record<string, string>;
   /** Keep the number for next time: on the account, or as a saved passenger. */
   remember?: boolean;
 }
@@ -42,6 +49,23 @@ export type QuoteState =
 
 export function purchasedLegs({ journey, skippedLegIds }: Purchase): Leg[] {
   return journey.legs.filter((leg) => leg.bookable && !skippedLegIds.includes(leg.id));
+}
+
+export function purchasedPickups(purchase: Purchase): Leg[] {
+  return purchasedLegs(purchase).filter((leg) => hasPickup(leg.mode));
+}
+
+/** A note is about a place, so it stays with the place when the journey's legs change. Fit to name a form's field. */
+export function pickupKey({ lat, lon }: LatLon): string {
+  return `at_${lat.toFixed(5)}_${lon.toFixed(5)}`.replaceAll('.', '_');
+}
+
+export function notesOf(pickups: readonly Pickup[]): Record<string, string> {
+  return Object.fromEntries(pickups.map(({ place, note }) => [pickupKey(place), note]));
+}
+
+export function pickupNotesOf({ notes }: Passenger, pickups: Pick<Pickup, 'legId' | 'place'>[]): PickupNotes {
+  return pickups.map(({ legId, place }) => ({ legId, note: notes?.[pickupKey(place)] ?? '' }));
 }
 
 export function quoteRequestOf(purchase: Purchase): QuoteRequest {

@@ -64,8 +64,19 @@ export function canEditContact({ contactEditableUntil }: Booking, nowMs: number)
   return contactEditableUntil !== null && nowMs < Date.parse(contactEditableUntil);
 }
 
-export function nextPickup(booking: Booking, nowMs: number): Pickup | undefined {
-  return booking.parts.flatMap((part) => part.pickups).find((pickup) => Date.parse(pickup.at) > nowMs);
+/** In the order of travel. */
+export function pickupsAhead({ parts }: Booking, nowMs: number): (Pickup & { operatorName: string })[] {
+  return parts
+    .filter(({ status }) => status !== 'cancelled')
+    .flatMap(({ pickups, operatorName }) => pickups.map((pickup) => ({ ...pickup, operatorName })))
+    .filter(({ at }) => Date.parse(at) > nowMs)
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+}
+
+/** Those that have yet to acknowledge a change to the holder's own contact. */
+export function operatorsUntold(bookings: readonly Booking[], nowMs: number): string[] {
+  const parts = ownPickups(bookings, nowMs).flatMap((booking) => booking.parts);
+  return [...new Set(parts.filter((part) => part.contactUndelivered).map((part) => part.operatorName))];
 }
 
 /** Bookings whose driver is still to fetch the account's holder. */
@@ -80,12 +91,12 @@ export function differsFromProfile({ contact }: Booking, { displayName, phone, r
 }
 
 /** The search that a booking answers, by any mode. Its ends may be someone's door, so they stay out of links. */
-export function searchBehind({ journeySnapshot, fromName, toName }: Booking): Search {
+export function searchBehind({ journeySnapshot, fromName, toName, fromLabel, toLabel }: Booking): Search {
   const { from, to, ...query } = queryFinding(journeySnapshot);
   return {
     ...query,
-    from: { ...from, name: fromName, personal: true },
-    to: { ...to, name: toName, personal: true },
+    from: { ...from, name: fromLabel || fromName, personal: true },
+    to: { ...to, name: toLabel || toName, personal: true },
     modes: [...MODES],
   };
 }

@@ -74,3 +74,5 @@ export const contactSchema = z.object({
   note: z.string(),
 });
 export type Contact = z.infer<typeof contactSchema>;
+
+export const NOBODY: Contact = { name: '', phone: null, reachBy: 'call', assistance: [], note: '' };

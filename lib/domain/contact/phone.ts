@@ -6,7 +6,14 @@ import {
 } from 'libphonenumber-js/max';
 import { z } from 'zod';
 
-import { assistanceSchema, personNameSchema, pickupNoteSchema, reachBySchema, type ReachBy } from './contact';
+import {
+  assistanceSchema,
+  personNameSchema,
+  pickupNoteSchema,
+  reachBySchema,
+  type Contact,
+  type ReachBy,
+} from './contact';
 import { passengerFields } from './profile';
 
 const HOME_COUNTRY = 'GB';
@@ -153,11 +160,20 @@ const contactFields = z.object({
 export const contactInputSchema = contactFields.refine(canBeReached, REACH_BY_ISSUE);
 export type ContactInput = z.input<typeof contactInputSchema>;
 
-/** The same, where a driver needs the number. */
-export const pickupContactSchema = contactFields.extend({ phone: phoneSchema }).refine(canBeReached, REACH_BY_ISSUE);
+const reachableFields = contactFields.extend({ phone: phoneSchema });
 
-/** The same, where nobody needs more than a name. Whatever else was typed stays on the device. */
-export const nameOnlySchema = contactFields.pick({ name: true }).transform((named) => contactFields.parse(named));
+/** The same, where a driver needs the number. */
+export const pickupContactSchema = reachableFields.refine(canBeReached, REACH_BY_ISSUE);
+
+export type TypedPassenger = Omit<Contact, 'note'> & { notes: Record<string, string> };
+
+/** Who travels, with a note for each of these pickups. With none, all but the name stays on the device. */
+export function travellingSchema(pickupKeys: readonly string[]): z.ZodType<TypedPassenger, TypedPassenger> {
+  const notes = z.object(Object.fromEntries(pickupKeys.map((key) => [key, pickupNoteSchema.default('')])));
+  const named = contactFields.pick({ name: true }).transform((name) => ({ ...contactFields.parse(name), notes: {} }));
+  const schema = pickupKeys.length > 0 ? reachableFields.extend({ notes }).refine(canBeReached, REACH_BY_ISSUE) : named;
+  return schema as z.ZodType<TypedPassenger, TypedPassenger>;
+}
 
 /** The part of a profile that says how to reach its owner. */
 export const detailsSchema = z
