@@ -89,7 +89,7 @@ function CompareScreen({
       ? {
           label: t('compare.book', { letter }),
           disabled: !online,
-          onPress: () => router.navigate(bookOption(search, found[index])),
+          onPress: () => void bookOption(search, found[index]).then(router.navigate),
         }
       : null,
   );

@@ -102,7 +102,7 @@ function JourneyScreen({
             <Button
               label={t('journey.book')}
               disabled={!online}
-              onPress={() => router.navigate(bookOption(search, found[0]))}
+              onPress={() => void bookOption(search, found[0]).then(router.navigate)}
             />
           )
         )

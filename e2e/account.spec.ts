@@ -122,6 +122,8 @@ test('a new number reaches a taxi whose operator was down', async ({ page, serve
   await expect(page.getByRole('dialog')).toContainText('0131 496 0456');
   await expectAccessibleInBothThemes(page);
   await button(page, 'Update booking').click();
+  await expect(shown(page, `have not reached ${parts[1].operatorName} yet`)).toBeVisible();
+  await expect(shown(page, 'are saved')).toBeHidden();
   await openTab(page, 'Trips');
   await expect(shown(page, `has not reached ${parts[1].operatorName} yet`)).toBeVisible();
   await expect(shown(page, '0131 496 0123')).toBeVisible();

@@ -6,7 +6,14 @@ import { beginSession } from '@/providers/session/session';
 export async function signInAs(uid: string, defaultModes: Mode[] = [...MODES]): Promise<void> {
   jest.mocked(fetchProfileOf).mockResolvedValue({
     ...{ uid, displayName: 'Ann', email: 'ann@example.com', emailConfirmed: true, hasPassword: true },
-    ...{ phone: null, reachBy: 'call', assistance: [], defaultModes, createdAt: '2027-06-01T08:00:00Z' },
+    ...{
+      phone: null,
+      reachBy: 'call',
+      assistance: [],
+      defaultModes,
+      preferences: {},
+      createdAt: '2027-06-01T08:00:00Z',
+    },
   });
   await beginSession({ accessToken: 'access', refreshToken: 'refresh' });
 }

@@ -6,7 +6,7 @@ import type { Booking } from '@/lib/domain/booking/booking';
 import { isSearchedParty, notesOf, pickupKey, type CheckoutDraft, type Purchase } from '@/lib/domain/booking/purchase';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { queryFinding } from '@/lib/domain/journey/recheck';
-import { publicEnd, type Search } from '@/lib/domain/journey/search-link';
+import type { Search } from '@/lib/domain/journey/search-link';
 
 import { useGoBack } from '../navigation/go-back';
 import { checkoutDraft } from '../personal/checkout-draft';
@@ -15,6 +15,7 @@ import { linkTo } from '../results/opened';
 import type { Found } from '../results/results';
 import { userProfile } from '../session/session';
 import { signedInUid } from '../session/signed-in';
+import { bookedEnds } from './ends';
 import { holdDraft } from './quote';
 
 /** Whether to save the number that the traveller gives for themselves. A no stands for every later checkout. */
@@ -25,16 +26,15 @@ function endsOf({ legs }: JourneyOption): string {
 }
 
 /** Takes the journey in hand, and says which screen comes next. */
-export function bookOption(search: Search, found: Found): Href {
+export async function bookOption(search: Search, found: Found): Promise<Href> {
+  const ends = await bookedEnds(search);
   const held = checkoutDraft.get();
   // Another look at the same two places loses nothing that was chosen or typed.
   const draft = held && endsOf(held.journey) === endsOf(found.journey) ? held : null;
   const isSameSearch = draft && isSearchedParty({ ...draft, party: found.journey.party });
   holdDraft({
     ...found,
-    // The ends go by their public names, as drivers see them and tickets show them.
-    fromName: publicEnd(search.from).name,
-    toName: publicEnd(search.to).name,
+    ...ends,
     link: linkTo(search, [found]),
     party: isSameSearch ? draft.party : found.journey.party,
     skippedLegIds: draft?.journey.id === found.journey.id ? draft.skippedLegIds : [],
