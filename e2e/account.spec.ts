@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
+import type { Tokens } from '@/lib/domain/contact/account';
+
 import { callerOf } from '../server/testing/api-caller';
 import {
   bookElsewhere,
@@ -190,7 +192,7 @@ test('the address changes by a link, and a sign-in that is ended elsewhere retur
   page,
   server,
 }) => {
-  const device = await register(server);
+  await register(server);
   const email = 'seonaid@example.org';
   await signIn(page);
   await button(page, /^E-mail address/).click();
@@ -207,7 +209,9 @@ test('the address changes by a link, and a sign-in that is ended elsewhere retur
   await button(page, 'Continue').click();
   await expect(button(page, `E-mail address ${email}`)).toBeVisible();
 
-  await callerOf(server.api)('POST /me/password', { password: PASSWORD, newPassword: 'first train out' }, device);
+  const call = callerOf(server.api);
+  const device = (await call('POST /auth/login', { ...SEONAID, email })).body as Tokens;
+  await call('POST /me/password', { password: PASSWORD, newPassword: 'first train out' }, device);
   await openTab(page, 'Trips');
   await expect(shown(page, 'You have been signed out.')).toBeVisible();
   await fillSignIn(page, { ...SEONAID, email, password: 'first train out' });

@@ -50,7 +50,7 @@ export function DisclosureCard({ disclosure, onOpenBooking }: Props): ReactEleme
   const { operatorName, contact, sentAt, deliveredAt, retrying, replaced, eraseAt, erasedByOperator } = disclosure;
   const at = deliveredAt ?? sentAt;
   const state = deliveredAt ? 'sent' : retrying ? 'sending' : 'unconfirmed';
-  const gone = t(erasedByOperator ? 'account.disclosures.erased' : 'account.disclosures.erasedHere');
+  const gone = t(erasedByOperator ? 'account.disclosures.erased' : 'account.disclosures.unerased');
   const rows = contact
     ? rowsSent(contact, disclosure, formatPhone)
     : disclosure.fields.flatMap((field) => ROWS_OF_FIELD[field]).map((row): Row => [row, gone]);

@@ -75,7 +75,9 @@ export function usePassengerForm({ start, onSubmit, ...options }: Options): Pass
   const setAside = useRef({ typed: new Map<string, TypedPassenger>(), lastOther: NEWCOMER });
   function choose(next: string): void {
     const { typed } = setAside.current;
-    typed.set(who, { ...form.getValues(), notes: { ...form.getValues('notes') } });
+    // Choosing the same person again brings back what is saved for them.
+    if (next === who) typed.delete(who);
+    else typed.set(who, { ...form.getValues(), notes: { ...form.getValues('notes') } });
     if (who !== HOLDER) setAside.current.lastOther = who;
     form.reset(typed.get(next) ?? asTyped(next === HOLDER ? holder : (saved.find(({ id }) => id === next) ?? NOBODY)));
     setChosen(next);

@@ -181,7 +181,7 @@ export const account = {
     more: 'Show earlier bookings',
     eraseOn: 'To be erased on {{day}}',
     erased: 'Erased',
-    erasedHere: 'Erased here only',
+    unerased: 'Not yet erased',
     erasing: '{{operator}} has not yet confirmed that it has erased these. We keep asking.',
     booking: 'See the booking',
     bookingWith: 'See the booking with {{operator}}',
