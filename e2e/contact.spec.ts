@@ -68,47 +68,51 @@ async function expectNothingPersonal(page: Page): Promise<void> {
   expect(JSON.stringify(storage)).not.toMatch(/se[oò]naid|Morag|496 ?0|Ramp|Gifford|cottage|55\.5605|hearing|Token/i);
 }
 
-for (const [how, leave] of Object.entries({
-  'signing out': async (page: Page) => {
-    await button(page, 'Sign out').click();
-    await button(page.getByRole('dialog'), 'Sign out').click();
-    await expect(button(page, 'Sign in')).toBeVisible();
-  },
-  'deleting the account': async (page: Page) => {
-    await button(page, /^Delete account/).click();
-    await field(page, 'Current password').fill(PASSWORD);
-    await button(page, 'Delete my account').click();
-    await expect(shown(page, 'Your account is deleted')).toBeVisible();
-  },
-  'deleting it on another device': async (page: Page, elsewhere: () => Promise<unknown>) => {
-    await elsewhere();
-    await page.goto('/');
-    await expect(shown(page, 'Your account has been deleted')).toBeVisible();
-  },
-})) {
-  test(`after a cold start, ${how} leaves nothing personal in any of the browser’s stores`, async ({
-    page,
-    server,
-  }) => {
-    const device = await settleIn(page, server);
-    const call = callerOf(server.api);
-    await call(`POST /bookings/${(await bookElsewhere(server, device, 'train')).id}/cancel`, {}, device);
-    await reachCheckout(page);
-    await button(page, 'Someone else').click();
-    await button(page, 'Book for Morag').click();
-    await expect
-      .poll(() => storageOf(page))
-      .toMatchObject({
-        'forthway.checkout': expect.stringContaining('Ramp'),
-        'forthway.recent-places': expect.stringContaining('Gifford'),
-        'forthway.tickets': expect.stringContaining('Seònaid'),
-      });
+test('from a cold start, signing out or deleting the account, here or elsewhere, leaves nothing', async ({
+  context,
+  page,
+  server,
+}) => {
+  const device = await settleIn(page, server);
+  const call = callerOf(server.api);
+  await call(`POST /bookings/${(await bookElsewhere(server, device, 'train')).id}/cancel`, {}, device);
+  await reachCheckout(page);
+  await button(page, 'Someone else').click();
+  await button(page, 'Book for Morag').click();
+  await expect
+    .poll(() => storageOf(page))
+    .toMatchObject({
+      'forthway.checkout': expect.stringContaining('Ramp'),
+      'forthway.recent-places': expect.stringContaining('Gifford'),
+      'forthway.tickets': expect.stringContaining('Seònaid'),
+    });
 
-    await page.goto('/account');
-    await leave(page, () => call('DELETE /account', { password: PASSWORD }, device));
-    await expectNothingPersonal(page);
-  });
-}
+  const used = JSON.stringify(await context.storageState());
+  const held: Tokens = JSON.parse((await storageOf(page))['forthway.tokens']);
+  async function startCold(path: string, { accessToken, refreshToken } = held): Promise<void> {
+    await page.goto('about:blank');
+    await context.setStorageState(
+      JSON.parse(used.replace(held.accessToken, accessToken).replace(held.refreshToken, refreshToken)),
+    );
+    await page.goto(path);
+  }
+
+  await startCold('/account', device);
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expectNothingPersonal(page);
+
+  await startCold('/account/delete');
+  await field(page, 'Current password').fill(PASSWORD);
+  await button(page, 'Delete my account').click();
+  await expect(shown(page, 'Your account is deleted')).toBeVisible();
+  await expectNothingPersonal(page);
+
+  await startCold('/');
+  await expect(shown(page, 'Your account has been deleted')).toBeVisible();
+  await expectNothingPersonal(page);
+});
 
 test('each driver gets the right person, their needs, and that pickup’s note alone', async ({ page, server }) => {
   const device = await settleIn(page, server);

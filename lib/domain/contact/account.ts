@@ -13,7 +13,7 @@ export function isResetCode(code: string): boolean {
   return code.startsWith(CODE_PREFIXES.reset_password);
 }
 
-export const emailSchema = z
+const emailSchema = z
   .string('Enter your e-mail address.')
   .overwrite((email) =>
     email
