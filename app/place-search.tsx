@@ -11,7 +11,8 @@ import { useGoBack } from '@/providers/navigation/go-back';
 import { usePlaceSearch } from '@/providers/places/place-search';
 import { forgetPlaces, recentPlaces, rememberPlace } from '@/providers/places/recent-places';
 import { savedPlaces } from '@/providers/places/saved-places';
-import { endOfSaved, focusEnd, setEnd, type PlanEnd } from '@/providers/plan/plan';
+import type { PlanEnd } from '@/providers/plan/ends';
+import { focusEnd, setEnd } from '@/providers/plan/plan';
 
 export default function PlaceSearchScreen(): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +43,7 @@ export default function PlaceSearchScreen(): ReactElement {
       <PlacePicker
         search={search}
         onPick={chooseMatch}
-        saved={{ places: saved, onPick: (place) => choose(endOfSaved(place)) }}
+        saved={{ places: saved, onPick: (place) => choose({ saved: place }) }}
         recent={{ places: recent, onForget: forgetPlaces }}
       >
         <ListRow icon={mdiCrosshairsGps} title={t('plan.currentLocation')} onPress={() => choose('here')} />

@@ -16,3 +16,9 @@ export async function chooseEnd(page: Page, field: 'From' | 'To', text: string):
 export async function search(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Search', exact: true }).click();
 }
+
+/** A share of the way across and down the region, which the map fits to its height. */
+export async function mapPoint(page: Page, across: number, down: number): Promise<{ x: number; y: number }> {
+  const { width, height } = (await page.getByRole('region', { name: /^Map of the eight/ }).boundingBox())!;
+  return { x: width * across, y: height * down };
+}

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { expectAccessible, test, WITH_MAP } from './fixtures';
-import { chooseEnd, endField, search } from './plan-steps';
+import { chooseEnd, endField, mapPoint, search } from './plan-steps';
 
 const cards = (page: Page) => page.getByRole('button', { name: /; leaves / });
 
@@ -13,11 +13,8 @@ async function searchFor(page: Page): Promise<{ query: { time: string }; options
   return { query: response.request().postDataJSON(), options: await response.json() };
 }
 
-/** Taps a share of the way across and down the region, which the map fits to its height. */
 async function tapMap(page: Page, across: number, down: number): Promise<void> {
-  const map = page.getByRole('region', { name: /^Map of the eight/ });
-  const { width, height } = (await map.boundingBox())!;
-  await map.click({ position: { x: width * across, y: height * down } });
+  await page.getByRole('region', { name: /^Map/ }).click({ position: await mapPoint(page, across, down) });
 }
 
 test.describe('with location allowed in Edinburgh', () => {
@@ -32,7 +29,7 @@ test.describe('with location allowed in Edinburgh', () => {
       await expect(page.getByText('Sample timetables: not for real travel')).toBeVisible();
       await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(9);
       await tapMap(page, 0.6, 0.62);
-      await expect(endField(page, 'To')).toHaveAccessibleName(/^To: Near .+, Scottish Borders$/);
+      await expect(endField(page, 'To')).toHaveAccessibleName(/^To: (Near|\d+ km \S+ of) .+, Scottish Borders$/);
       await expectAccessible(page);
 
       await search(page);

@@ -100,6 +100,8 @@ export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 
 /** The least size of anything that can be tapped, in points. */
 export const TARGET = 44;
+/** A second tap this soon is part of the first. */
+export const DOUBLE_TAP_MS = 400;
 
 export const fonts = { regular: 'AtkinsonHyperlegibleNext-Regular', bold: 'AtkinsonHyperlegibleNext-Bold' } as const;
 

@@ -11,10 +11,12 @@ function writeAsset(name: string, value: unknown): void {
 }
 
 installSources();
-const { areas, land, waters } = buildOutlines();
+const { areas, land, waters, otherShores, cuts } = buildOutlines();
 writeAsset('areas.json', { type: 'FeatureCollection', features: areas });
 writeAsset('land.json', land);
 writeAsset('waters.json', waters);
+writeAsset('other-shores.json', otherShores);
+writeAsset('cuts.json', cuts);
 const towns = buildTowns();
 writeAsset('towns.json', towns);
 writeAsset('stations.json', buildStations(towns));

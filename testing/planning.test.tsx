@@ -6,7 +6,7 @@ import PlanRoute from '@/app/(tabs)/index';
 import PlaceSearchRoute from '@/app/place-search';
 import { reachability } from '@/lib/api/client';
 import { searchJourneys } from '@/lib/api/journeys';
-import { fetchBoundaries, searchPlaces } from '@/lib/api/region';
+import { fetchBoundaries, fetchPlaceKinds, searchPlaces } from '@/lib/api/region';
 import { fetchPlaces } from '@/lib/api/saved-places';
 import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
 import { erasePersonal } from '@/providers/personal/store';
@@ -80,6 +80,7 @@ beforeEach(() => {
   jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(true);
   jest.mocked(searchJourneys).mockResolvedValue([]);
   jest.mocked(searchPlaces).mockResolvedValue([KIRKCALDY]);
+  jest.mocked(fetchPlaceKinds).mockResolvedValue(['town', 'station']);
   deviceAt(55.953, -3.188);
 });
 
@@ -155,6 +156,19 @@ describe('place search', () => {
     expect(screen.getByText('Kirkcaldy')).toBeTruthy();
   });
 
+  it('blames no spelling for a postcode or a street that the network could never have found', async () => {
+    jest.mocked(searchPlaces).mockResolvedValue([]);
+    await open();
+    await press(/^To:/);
+    for (const postcode of ['EH45 8AG', 'td1', 'ky169aa']) {
+      await type(postcode);
+      expect(screen.getByText('This service has no postcodes')).toBeTruthy();
+    }
+    await type('12 Mill Wynd');
+    expect(screen.getByText(/^This service has no streets/)).toBeTruthy();
+    expect(button('Choose on the map')).toBeTruthy();
+  });
+
   it('puts saved places first, keeps their labels out of the link, and offers recent places before typing', async () => {
     await open();
     const saved = { id: 'a', label: 'Gran', name: 'Kirkcaldy Esplanade', lat: 56.107, lon: -3.158, area: fife };
@@ -173,6 +187,32 @@ describe('place search', () => {
     await press('Search');
     expect(lastQuery()?.to).toEqual({ lat: 56.107, lon: -3.158 });
     expect(JSON.stringify(screen.getSearchParams())).not.toMatch(/Gran|56\.107/);
+  });
+});
+
+describe('the map', () => {
+  it('goes back to the place that was typed, however often the pin has moved', async () => {
+    await open();
+    await press(/^To:/);
+    await type('kirk');
+    await press(/Kirkcaldy/);
+    await tapMap(55.72, -2.77);
+    await tapMap(55.5605, -2.938);
+    expect(button('To: 6 km north of Ettrickbridge, Scottish Borders')).toBeTruthy();
+    await press('Undo: keep “Kirkcaldy”');
+    expect(button('To: Kirkcaldy, Fife')).toBeTruthy();
+    expect(screen.queryByText(/^Undo/)).toBeNull();
+  });
+
+  it('says that it is unsure of a pin just past a rough line, and offers the edge', async () => {
+    deviceAt(55.865, -4.258);
+    await open();
+    await tapMap(56.1936, -3.58);
+    expect(button(/^To: .*, Probably just outside the region$/)).toBeTruthy();
+    await press('Search');
+    expect(screen.getByText(/We aren’t sure about your destination .* can be 1.2 km out/)).toBeTruthy();
+    await press(/^Go to Edge of Clackmannanshire/);
+    expect(lastQuery()?.to.lon).toBeCloseTo(-3.589, 2);
   });
 });
 

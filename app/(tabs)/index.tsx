@@ -15,9 +15,11 @@ import { whereaboutsOf, whereaboutsOfFix } from '@/components/plan/whereabouts';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/components/ui/layout';
 import { holdKeys } from '@/lib/device/type-ahead';
+import type { SearchEnd } from '@/lib/domain/journey/search-link';
 import type { EndField } from '@/lib/domain/places/refusal-help';
 import { useMapBase } from '@/providers/places/atlas';
-import { locate, useLocating, useLocation } from '@/providers/places/location';
+import { locate, useLocating } from '@/providers/places/location';
+import { isBlank, resolveEnd, type PlanEnd } from '@/providers/plan/ends';
 import * as actions from '@/providers/plan/plan';
 import { useNow, useSampleNotice } from '@/providers/server/service';
 
@@ -26,20 +28,21 @@ export default function PlanScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const plan = actions.usePlan();
-  const location = useLocation((state) => state.location);
+  const around = actions.useSurroundings();
   const sample = useSampleNotice();
   const nowMs = useNow(30_000);
   const { largeText } = useLayout();
   const base = useMapBase();
-  const { atlas } = base;
-  const { refusal } = plan;
+  const { atlas, location } = around;
+  const refusal = actions.standingRefusal(plan, around);
   const fix = location.status === 'found' ? location.fix : null;
-  const [from, to] = [plan.from, plan.to].map((end) => actions.resolveEnd(end, location, atlas));
-  const tapped = actions.tappedField(plan, location);
+  const [from, to, replaced] = [plan.from, plan.to, plan.replaced?.end ?? null].map((end) => resolveEnd(end, around));
+  const tapped = actions.tappedField(plan, around);
 
-  function shown(end: actions.PlanEnd): ShownEnd | null {
-    if (!end || actions.isBlank(end, location)) return null;
-    if (end !== 'here') return { name: end.name, detail: atlas ? whereaboutsOf(end, atlas.region) : '', isHere: false };
+  function shown(end: PlanEnd, at: SearchEnd | null): ShownEnd | null {
+    if (end !== 'here')
+      return at && { name: at.name, detail: atlas ? whereaboutsOf(at, atlas.region, !at.personal) : '', isHere: false };
+    if (isBlank(end, around)) return null;
     const detail = fix && atlas ? whereaboutsOfFix(fix, atlas.region) : t('plan.location.finding');
     return { name: t('plan.currentLocation'), detail, isHere: true };
   }
@@ -81,8 +84,9 @@ export default function PlanScreen(): ReactElement {
           covered={covered}
           position={fix}
           pins={{ from: plan.from === 'here' ? null : from, to: plan.to === 'here' ? null : to }}
-          inviting={plan.focused || actions.isBlank(plan[tapped], location) ? tapped : null}
-          onPress={(point) => actions.dropPin(point, atlas)}
+          inviting={plan.focused || isBlank(plan[tapped], around) ? tapped : null}
+          undo={replaced && { name: replaced.name, onPress: actions.undoPin }}
+          onPress={actions.dropPin}
           onCredits={() => router.push('/credits')}
         />
       )}
@@ -100,7 +104,11 @@ export default function PlanScreen(): ReactElement {
     >
       {!base.online && <OfflineNotice message={t('plan.offline')} />}
       {!largeText && notice}
-      <EndFields ends={{ from: shown(plan.from), to: shown(plan.to) }} onOpen={open} onSwap={actions.swapEnds} />
+      <EndFields
+        ends={{ from: shown(plan.from, from), to: shown(plan.to, to) }}
+        onOpen={open}
+        onSwap={actions.swapEnds}
+      />
       {largeText && notice}
       <TripOptions value={plan} nowMs={nowMs} onChange={actions.setOptions} />
     </PlanLayout>

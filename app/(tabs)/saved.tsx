@@ -13,21 +13,21 @@ import { SavedPlaceList } from '@/components/saved/SavedPlaceList';
 import { ConfirmDialog } from '@/components/screen/ConfirmDialog';
 import type { SavedPlace } from '@/lib/domain/places/saved-place';
 import { usePageAccess } from '@/providers/navigation/page-access';
-import { isUnsaved, removePlace, renamePlace, savedPlaces, setbacks } from '@/providers/places/saved-places';
-import { endOfSaved, setEnd } from '@/providers/plan/plan';
+import { changePlace, isUnsaved, removePlace, savedPlaces, useSetbacks } from '@/providers/places/saved-places';
+import { setEnd } from '@/providers/plan/plan';
 
 export default function SavedScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const access = usePageAccess('saved', t('account.saved.offline'));
+  const access = usePageAccess('saved', t('saved.offline'));
   const offline = access.offline !== null;
   const { data: places, ...status } = savedPlaces.useFresh();
-  const failed = setbacks.use();
+  const failed = useSetbacks();
   const [renaming, setRenaming] = useState<SavedPlace | null>(null);
   const [deleting, setDeleting] = useState<SavedPlace | null>(null);
 
   function planTo(place: SavedPlace): void {
-    setEnd('to', endOfSaved(place));
+    setEnd('to', { saved: place });
     router.navigate('/');
   }
   return (
@@ -35,25 +35,16 @@ export default function SavedScreen(): ReactElement {
       inTabs
       title={t('common.tabs.saved')}
       footer={
-        <Button
-          icon={mdiPlus}
-          label={t('account.saved.add')}
-          disabled={offline}
-          onPress={() => router.push('/add-place')}
-        />
+        <Button icon={mdiPlus} label={t('saved.add')} disabled={offline} onPress={() => router.push('/add-place')} />
       }
       {...access}
     >
-      {failed.map(({ what, label, message, retry }) => (
-        <FailureNotice key={label} title={t(`account.saved.${what}`, { label })} message={message} onRetry={retry} />
+      {failed.map(({ key, ...notice }) => (
+        <FailureNotice key={key} {...notice} />
       ))}
       <ListState {...status} offline={offline}>
         {places.length === 0 ? (
-          <EmptyState
-            icon={mdiBookmarkOutline}
-            title={t('account.saved.empty')}
-            message={t('account.saved.emptyMessage')}
-          />
+          <EmptyState icon={mdiBookmarkOutline} title={t('saved.empty')} message={t('saved.emptyMessage')} />
         ) : (
           <SavedPlaceList
             places={places}
@@ -66,13 +57,13 @@ export default function SavedScreen(): ReactElement {
       </ListState>
       {renaming && (
         <PlaceLabelSheet
-          title={t('account.saved.renameTitle')}
+          title={t('saved.renameTitle')}
           place={renaming}
-          others={places}
+          others={places.filter(({ id }) => id !== renaming.id)}
           onClose={() => setRenaming(null)}
           onSave={(label) => {
             setRenaming(null);
-            renamePlace(renaming, label);
+            changePlace(renaming, { label });
           }}
         />
       )}
@@ -80,9 +71,9 @@ export default function SavedScreen(): ReactElement {
         <ConfirmDialog
           visible
           destructive
-          title={t('account.saved.deleteTitle', { label: deleting.label })}
+          title={t('saved.deleteTitle', { label: deleting.label })}
           message={deleting.name}
-          confirmLabel={t('account.saved.deleteConfirm')}
+          confirmLabel={t('saved.deleteConfirm')}
           onCancel={() => setDeleting(null)}
           onConfirm={() => {
             setDeleting(null);

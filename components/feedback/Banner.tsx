@@ -16,6 +16,7 @@ interface Props {
   title?: string;
   message?: string;
   action?: Action;
+  dismiss?: Action;
 }
 
 const ICONS: Record<MessageTone, string> = {
@@ -26,7 +27,7 @@ const ICONS: Record<MessageTone, string> = {
   success: mdiCheckCircleOutline,
 };
 
-export function Banner({ tone = 'info', icon = ICONS[tone], title, message, action }: Props): ReactElement {
+export function Banner({ tone = 'info', icon = ICONS[tone], title, message, action, dismiss }: Props): ReactElement {
   const { colors } = useTheme();
   const { text, ground } = MESSAGE_TONES[tone];
   return (
@@ -42,7 +43,10 @@ export function Banner({ tone = 'info', icon = ICONS[tone], title, message, acti
           {message ? <Text variant="label">{message}</Text> : null}
         </View>
       </View>
-      {action && <Button kind="quiet" {...action} style={styles.action} />}
+      <View style={styles.actions}>
+        {dismiss && <Button kind="quiet" {...dismiss} />}
+        {action && <Button kind="quiet" {...action} style={styles.action} />}
+      </View>
     </View>
   );
 }
@@ -57,5 +61,6 @@ const styles = StyleSheet.create({
   },
   main: { flexGrow: 1, flexShrink: 1, flexBasis: 200, flexDirection: 'row', gap: space.sm, paddingVertical: 10 },
   words: { flex: 1 },
-  action: { marginLeft: 'auto', maxWidth: '100%' },
+  actions: { flexDirection: 'row', marginLeft: 'auto', maxWidth: '100%' },
+  action: { flexShrink: 1 },
 });

@@ -8,9 +8,10 @@ interface FailureProps {
   title?: string;
   message: string | null;
   onRetry?: () => void;
+  onDismiss?: () => void;
 }
 
-export function FailureNotice({ title, message, onRetry }: FailureProps): ReactElement | null {
+export function FailureNotice({ title, message, onRetry, onDismiss }: FailureProps): ReactElement | null {
   const { t } = useTranslation();
   if (!message) return null;
   return (
@@ -19,6 +20,7 @@ export function FailureNotice({ title, message, onRetry }: FailureProps): ReactE
       title={title}
       message={message}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
+      dismiss={onDismiss && { label: t('common.close'), onPress: onDismiss }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { mdiMinus, mdiPlus } from '@mdi/js';
-import type { Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -14,6 +14,7 @@ import { paddingOf } from './framing';
 import type { MapProps } from './map-props';
 import { useMapLibre, useTileStyle } from './maplibre';
 import { useFraming, type Camera } from './use-framing';
+import { useSingleClick } from './use-single-click';
 import { atlasSources } from './web-sources';
 import { styleOf } from './web-style';
 
@@ -57,7 +58,7 @@ export function RegionMap(props: MapProps): ReactElement {
   );
   const { onMoved, onResized } = useFraming(props, camera);
 
-  const onClick = useEffectEvent(({ lngLat }: MapMouseEvent) => onPress?.({ lat: lngLat.lat, lon: lngLat.lng }));
+  useSingleClick(map, onPress);
   const onResize = useEffectEvent(onResized);
   const onMoveEnd = useEffectEvent((moved: MapLibreMap) => {
     if (!framedPose.current || framedPose.current === poseOf(moved)) return;
@@ -66,11 +67,7 @@ export function RegionMap(props: MapProps): ReactElement {
   });
   useEffect(() => {
     if (!map) return;
-    const listeners = [
-      map.on('click', (event) => onClick(event)),
-      map.on('resize', () => onResize()),
-      map.on('moveend', () => onMoveEnd(map)),
-    ];
+    const listeners = [map.on('resize', () => onResize()), map.on('moveend', () => onMoveEnd(map))];
     return () => listeners.forEach((listener) => listener.unsubscribe());
   }, [map]);
 

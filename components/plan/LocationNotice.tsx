@@ -37,11 +37,17 @@ export function LocationNotice({ location, region, onRetry }: Props): ReactEleme
 
   const kind = region && fixInRegion(location.fix, region).kind;
   if (!kind || kind === 'inside') return null;
-  const help = { approximate: 'approximateHelp', on_edge: 'edgeHelp', outside: 'outsideHelp' } as const;
+  const help = {
+    approximate: 'approximateHelp',
+    on_edge: 'edgeHelp',
+    outside: 'outsideHelp',
+    unsure: 'unsureHelp',
+  } as const;
+  const isRough = kind === 'approximate' || kind === 'on_edge';
   return (
     <Banner
-      tone={kind === 'outside' ? 'info' : 'warning'}
-      icon={kind === 'outside' ? undefined : mdiCrosshairsQuestion}
+      tone={isRough ? 'warning' : 'info'}
+      icon={isRough ? mdiCrosshairsQuestion : undefined}
       title={t(`plan.location.${kind}`)}
       message={t(`plan.location.${help[kind]}`, { distance: formatDistance(location.fix.accuracyM) })}
     />

@@ -14,9 +14,15 @@ import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } 
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 
-import { matchesSearch } from '@/lib/domain/places/name';
-import { MAX_SEARCH_LENGTH, type PlaceKind, type PlaceMatch, type PlaceSearch } from '@/lib/domain/places/place';
+import {
+  MAX_SEARCH_LENGTH,
+  whyNotFound,
+  type PlaceKind,
+  type PlaceMatch,
+  type PlaceSearch,
+} from '@/lib/domain/places/place';
 import type { SavedPlace } from '@/lib/domain/places/saved-place';
+import { searchSaved } from '@/lib/domain/places/saved-search';
 import { joinFacts } from '@/lib/format/journey';
 import { t as translate } from '@/lib/i18n';
 import { space } from '@/lib/theme';
@@ -37,7 +43,7 @@ interface Props {
   onPick: (place: PlaceMatch) => void;
   saved?: { places: readonly SavedPlace[]; onPick: (place: SavedPlace) => void };
   recent?: { places: readonly PlaceMatch[]; onForget: () => void };
-  /** Rows to offer before anything is typed. */
+  /** Rows to offer before anything is typed, and when nothing is found. */
   children?: ReactNode;
 }
 
@@ -64,15 +70,18 @@ export function PlacePicker({ search, onPick, saved, recent, children }: Props):
   const { text, status, matches, error } = search;
   const field = useRef<TextInput>(null);
   const idle = status === 'idle';
-  const savedShown = (saved?.places ?? []).filter(({ label, name }) => idle || matchesSearch(`${label} ${name}`, text));
+  const { listed, best } = searchSaved(saved?.places ?? [], text, status === 'done' ? matches : null);
+  const savedShown = idle ? (saved?.places ?? []) : listed;
   const count = savedShown.length + matches.length;
+  const isFruitless = status === 'done' && count === 0 && !error;
+  const reason = whyNotFound(text, search.kinds);
 
   // The return key takes the best match, waiting for it if the fingers were quicker than the server.
   const submitted = useRef<string | null>(null);
   function pickBest(): void {
-    if (savedShown[0] && !idle) saved?.onPick(savedShown[0]);
-    else if (status === 'done' && matches[0]) onPick(matches[0]);
-    else if (status === 'loading') submitted.current = text;
+    if (!best) submitted.current = status === 'loading' ? text : null;
+    else if ('label' in best) saved?.onPick(best);
+    else onPick(best);
   }
   const onReply = useEffectEvent(() => {
     const awaited = submitted.current === text;
@@ -118,7 +127,7 @@ export function PlacePicker({ search, onPick, saved, recent, children }: Props):
       />
       {error && <Banner tone="warning" message={error} action={{ label: t('common.retry'), onPress: search.retry }} />}
       <View>
-        {idle && children}
+        {(idle || isFruitless) && children}
         {savedShown.map((place) => (
           <ListRow
             key={place.id}
@@ -147,8 +156,12 @@ export function PlacePicker({ search, onPick, saved, recent, children }: Props):
         </View>
       )}
       {status === 'loading' && count === 0 && <LoadingState label={t('plan.places.searching')} />}
-      {status === 'done' && count === 0 && !error && (
-        <EmptyState icon={mdiMapSearchOutline} title={t('plan.places.none')} message={t('plan.places.noneHelp')} />
+      {isFruitless && (
+        <EmptyState
+          icon={mdiMapSearchOutline}
+          title={t(`plan.places.${reason}.title`)}
+          message={t(`plan.places.${reason}.help`)}
+        />
       )}
       <Text variant="caption" tone="muted" role="status" aria-live="polite" style={styles.count}>
         {status === 'done' && count > 0 ? t('plan.places.found', { count }) : ''}

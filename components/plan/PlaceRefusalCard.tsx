@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UNNAMED_POINT } from '@/lib/domain/places/describe';
 import type { NamedPoint } from '@/lib/domain/places/place';
 import type { PlaceRefusal } from '@/lib/domain/places/refusal';
 import { remediesFor, type EndField } from '@/lib/domain/places/refusal-help';
@@ -33,11 +34,14 @@ export function PlaceRefusalCard({ refusal, ends, atlas, onReplace }: Props): Re
   const { colors } = useTheme();
   const { code } = refusal;
   const remedies = atlas ? remediesFor(refusal, ends, atlas) : [];
-  const nameOf = (field: EndField): string => ends[field].name || t('plan.pin');
+  const nameOf = (field: EndField): string => ends[field].name || UNNAMED_POINT;
   const distances = remedies
     .filter(({ outsideM }) => code === 'outside_region' && outsideM > 0)
-    .map(({ field, outsideM }) =>
-      t(`plan.refusal.where.${field}`, { place: nameOf(field), distance: formatDistance(Math.max(10, outsideM)) }),
+    .map(({ field, outsideM, doubtM }) =>
+      t(`plan.refusal.${doubtM > 0 ? 'unsure' : 'where'}.${field}`, {
+        place: nameOf(field),
+        distance: formatDistance(Math.max(10, doubtM || outsideM)),
+      }),
     );
 
   return (

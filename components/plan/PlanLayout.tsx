@@ -9,6 +9,7 @@ import { Text } from '../ui/Text';
 import { PANEL_WIDTH, useLayout } from '../ui/layout';
 import { usePage } from '../ui/page';
 import { makeStyles } from '../ui/theme';
+import { TapShield } from './TapShield';
 
 interface Props {
   /** Given the points at its top and bottom that the status bar and the form cover. */
@@ -60,6 +61,7 @@ export function PlanLayout({ map, children, footer, alert }: Props): ReactElemen
       >
         {map({ top, bottom: wide ? 0 : CORNER })}
       </View>
+      <TapShield />
     </View>
   );
 }

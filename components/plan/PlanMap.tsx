@@ -1,4 +1,4 @@
-import { mdiInformationOutline } from '@mdi/js';
+import { mdiInformationOutline, mdiUndo } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +8,10 @@ import type { EndField } from '@/lib/domain/places/refusal-help';
 import { radius, space } from '@/lib/theme';
 
 import { IconButton } from '../controls/IconButton';
+import { Touchable } from '../controls/Touchable';
 import { RegionMap } from '../map/RegionMap';
 import type { MapProps } from '../map/map-props';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useLayout } from '../ui/layout';
 import { makeStyles, useTheme } from '../ui/theme';
@@ -19,14 +21,17 @@ interface Props extends Pick<MapProps, 'base' | 'position' | 'onPress'>, Require
   pins: Record<EndField, LatLon | null>;
   /** The field to invite a tap for, where the words would not hide the map. */
   inviting: EndField | null;
+  /** The end that a tap has replaced, and how to have it back. */
+  undo: { name: string; onPress: () => void } | null;
   onCredits: () => void;
 }
 
-export function PlanMap({ pins, inviting, onCredits, ...map }: Props): ReactElement {
+export function PlanMap({ pins, inviting, undo, onCredits, ...map }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { wide, largeText } = useLayout();
+  const bottom = map.covered.bottom + space.sm;
   const markers = (['from', 'to'] as const).flatMap((field) => {
     const pin = pins[field];
     return pin ? [{ id: field, kind: field, at: { lat: pin.lat, lon: pin.lon } }] : [];
@@ -43,8 +48,16 @@ export function PlanMap({ pins, inviting, onCredits, ...map }: Props): ReactElem
           onPress={onCredits}
         />
       </View>
-      {inviting && (wide || !largeText) && (
-        <View style={[styles.invitation, { bottom: map.covered.bottom + space.sm }]}>
+      {undo && (
+        <Touchable style={[styles.pill, styles.undo, { bottom }]} onPress={undo.onPress}>
+          <Icon path={mdiUndo} size={20} color={colors.brand} />
+          <Text variant="label" bold tone="brand" numberOfLines={1} style={styles.words}>
+            {t('plan.undo', { place: undo.name })}
+          </Text>
+        </Touchable>
+      )}
+      {!undo && inviting && (wide || !largeText) && (
+        <View style={[styles.pill, styles.invitation, { bottom }]}>
           <Text variant="caption" numberOfLines={1}>
             {t(`plan.${inviting}.tap`)}
           </Text>
@@ -56,7 +69,7 @@ export function PlanMap({ pins, inviting, onCredits, ...map }: Props): ReactElem
 
 const useStyles = makeStyles(({ colors }) => ({
   credits: { position: 'absolute', right: 0 },
-  invitation: {
+  pill: {
     position: 'absolute',
     alignSelf: 'center',
     maxWidth: '94%',
@@ -66,6 +79,8 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.surface,
-    pointerEvents: 'none',
   },
+  invitation: { pointerEvents: 'none' },
+  undo: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flexShrink: 1 },
 }));

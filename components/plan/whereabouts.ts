@@ -4,12 +4,12 @@ import type { Region } from '@/lib/domain/region/region';
 import { formatDistance } from '@/lib/format/amounts';
 import { t } from '@/lib/i18n';
 
-/** A point's council area, or how far outside the region it is. */
-export function whereaboutsOf(point: LatLon, region: Region): string {
-  const area = region.locate(point);
-  return (
-    area?.name ?? t('plan.distanceOutside', { distance: formatDistance(Math.max(10, region.distanceOutsideM(point))) })
-  );
+/** A point's council area, or how far outside the region it is. The rough lines keep each known place on its own side. */
+export function whereaboutsOf(point: LatLon, region: Region, isKnownPlace = false): string {
+  const area = region.locate(point)?.name;
+  if (area) return isKnownPlace || region.doubtM(point) === 0 ? area : t('plan.probably', { area });
+  if (region.doubtM(point) > 0) return t('plan.probablyOutside');
+  return t('plan.distanceOutside', { distance: formatDistance(Math.max(10, region.distanceOutsideM(point))) });
 }
 
 /** The same for the device's position, which may be too rough to give one answer. */

@@ -33,13 +33,13 @@ export function SavedPlaceList({ places, canChange, onPlan, onRename, onDelete }
             <>
               <IconButton
                 icon={mdiPencilOutline}
-                label={t('account.saved.rename', { label: place.label })}
+                label={t('saved.rename', { label: place.label })}
                 disabled={!canChange(place)}
                 onPress={() => onRename(place)}
               />
               <IconButton
                 icon={mdiTrashCanOutline}
-                label={t('account.saved.delete', { label: place.label })}
+                label={t('saved.delete', { label: place.label })}
                 disabled={!canChange(place)}
                 onPress={() => onDelete(place)}
               />

@@ -3,6 +3,6 @@ import { mdiBriefcaseOutline, mdiHomeOutline, mdiStarOutline } from '@mdi/js';
 import { t } from '@/lib/i18n';
 
 export function labelIcon(label: string): string {
-  if (label.toLowerCase() === t('account.saved.home').toLowerCase()) return mdiHomeOutline;
-  return label.toLowerCase() === t('account.saved.work').toLowerCase() ? mdiBriefcaseOutline : mdiStarOutline;
+  if (label.toLowerCase() === t('saved.home').toLowerCase()) return mdiHomeOutline;
+  return label.toLowerCase() === t('saved.work').toLowerCase() ? mdiBriefcaseOutline : mdiStarOutline;
 }

@@ -1,4 +1,4 @@
-import type { PlaceMatch } from '../domain/places/place';
+import type { PlaceKind, PlaceMatch } from '../domain/places/place';
 import type { Boundaries } from '../domain/region/boundaries';
 import { request, send } from './client';
 
@@ -19,4 +19,8 @@ export async function fetchBoundaries(etag?: string): Promise<{ boundaries: Boun
 
 export function searchPlaces(text: string, signal: AbortSignal): Promise<PlaceMatch[]> {
   return request({ url: '/places/search', params: { q: text }, signal });
+}
+
+export function fetchPlaceKinds(): Promise<PlaceKind[]> {
+  return request({ url: '/places/kinds' });
 }

@@ -5,10 +5,15 @@ import type { LocationOutcome } from '../domain/places/position';
 
 const RECENT = { maxAge: 30_000, requiredAccuracy: 100 };
 
-/** Asks for permission the first time. It may never settle, as a phone indoors can wait for ever for a fix. */
-export async function findLocation(): Promise<LocationOutcome> {
+/**
+ * With `mayAsk`, it asks for permission the first time. It may never settle, as a phone indoors can wait for ever
+ * for a fix.
+ */
+export async function findLocation(mayAsk: boolean): Promise<LocationOutcome> {
   try {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
+    const { granted } = await (mayAsk
+      ? Location.requestForegroundPermissionsAsync()
+      : Location.getForegroundPermissionsAsync());
     if (!(await Location.hasServicesEnabledAsync())) return { status: 'off' };
     if (!granted) return { status: 'denied' };
     const { coords } =
@@ -20,9 +25,14 @@ export async function findLocation(): Promise<LocationOutcome> {
   }
 }
 
-/** Never asks. */
-export async function locationAllowed(): Promise<boolean> {
-  return (await Location.getForegroundPermissionsAsync()).granted;
+/** Whether `findLocation` can answer without asking. */
+export async function isLocationDecided(): Promise<boolean> {
+  return true;
+}
+
+/** On a phone, the permission changes only while the app is away. */
+export function watchPermission(_onChange: () => void): () => void {
+  return () => undefined;
 }
 
 /** Null where the app can't open them. */

@@ -12,8 +12,19 @@ export function findLocation(): Promise<LocationOutcome> {
   });
 }
 
-export async function locationAllowed(): Promise<boolean> {
-  return (await navigator.permissions?.query({ name: 'geolocation' }))?.state === 'granted';
+function permission(): Promise<PermissionStatus> | undefined {
+  return navigator.permissions?.query({ name: 'geolocation' });
+}
+
+export async function isLocationDecided(): Promise<boolean> {
+  return ((await permission())?.state ?? 'prompt') !== 'prompt';
+}
+
+/** A browser's settings for a site open over the page, which never loses the foreground. */
+export function watchPermission(onChange: () => void): () => void {
+  const watched = permission();
+  void watched?.then((status) => status.addEventListener('change', onChange));
+  return () => void watched?.then((status) => status.removeEventListener('change', onChange));
 }
 
 export const openLocationSettings: (() => void) | null = null;

@@ -8,8 +8,9 @@ import { journey } from './en/journey';
 import { map } from './en/map';
 import { plan } from './en/plan';
 import { results } from './en/results';
+import { saved } from './en/saved';
 
-const en = { account, booking, common, compare, journey, map, plan, results };
+const en = { account, booking, common, compare, journey, map, plan, results, saved };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { failureMessage } from '@/lib/api/failure';
-import { searchPlaces } from '@/lib/api/region';
+import { fetchPlaceKinds, searchPlaces } from '@/lib/api/region';
 import { MIN_SEARCH_LENGTH, type PlaceMatch, type PlaceSearch } from '@/lib/domain/places/place';
 
-import { ASKED_ONCE } from '../server/query-client';
+import { ASKED_ONCE, PUBLIC } from '../server/query-client';
 
 const TYPING_PAUSE_MS = 120;
 
@@ -26,11 +26,13 @@ export function usePlaceSearch(): PlaceSearch {
     // The last list stays while the next loads, so that rows don't jump under the thumb.
     placeholderData: (last, query) => (wanted && query?.queryKey[1][0] === typed[0] ? last : undefined),
   });
+  const kinds = useQuery({ queryKey: [PUBLIC, 'place-kinds'], queryFn: fetchPlaceKinds });
   return {
     text,
     setText,
     status: isFetching ? 'loading' : wanted ? 'done' : 'idle',
     matches: data ?? [],
+    kinds: kinds.data ?? null,
     error: error && failureMessage(error),
     retry: () => void refetch(),
   };

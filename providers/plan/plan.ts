@@ -1,33 +1,34 @@
 import type { Href } from 'expo-router';
+import { useMemo } from 'react';
 
 import { reachability } from '@/lib/api/client';
 import type { UserProfile } from '@/lib/domain/contact/profile';
 import type { LatLon } from '@/lib/domain/geo';
 import { ONE_ADULT } from '@/lib/domain/journey/party';
 import { checkQuery, type QueryRefusal } from '@/lib/domain/journey/query-check';
-import type { Search, SearchEnd } from '@/lib/domain/journey/search-link';
+import type { Search } from '@/lib/domain/journey/search-link';
 import { MODES } from '@/lib/domain/mode';
-import type { LocationState } from '@/lib/domain/places/position';
 import type { EndField } from '@/lib/domain/places/refusal-help';
-import type { SavedPlace } from '@/lib/domain/places/saved-place';
 import type { Atlas } from '@/lib/domain/region/atlas';
-import { t } from '@/lib/i18n';
 
 import { personal } from '../personal/store';
-import { loadAtlas, settledAtlas } from '../places/atlas';
+import { loadAtlas, settledAtlas, useAtlas } from '../places/atlas';
 import { freshenLocation, locate, useLocation } from '../places/location';
+import { savedPlaces } from '../places/saved-places';
 import { startSearch } from '../results/results';
 import { serverNow } from '../server/service';
 import { userProfile } from '../session/session';
+import { isBlank, isPin, resolveEnd, type PlanEnd, type Surroundings } from './ends';
 
-/** `here` follows the device's position. */
-export type PlanEnd = SearchEnd | 'here' | null;
 type PlanOptions = Pick<Search, 'time' | 'timeType' | 'modes' | 'party'>;
 
 interface Plan extends PlanOptions, Record<EndField, PlanEnd> {
   /** The field that the traveller last opened and has yet to fill, which a tap on the map sets. */
   focused: EndField | null;
-  refusal: QueryRefusal | null;
+  /** What a tap on the map has taken the place of. */
+  replaced: { field: EndField; end: PlanEnd } | null;
+  /** Why Search was last refused. See `standingRefusal`. */
+  refused: QueryRefusal['code'] | null;
   submitting: boolean;
 }
 
@@ -42,7 +43,8 @@ const form = personal<PlanForm>({
   modes: [...MODES],
   party: ONE_ADULT,
   focused: null,
-  refusal: null,
+  replaced: null,
+  refused: null,
   submitting: false,
 });
 
@@ -55,18 +57,27 @@ export function usePlan(): Plan {
   return planOf(form.use(), userProfile.use());
 }
 
+function surroundings(atlas: Atlas | null): Surroundings {
+  return { location: useLocation.getState().location, places: savedPlaces.get(), atlas };
+}
+
+export function useSurroundings(): Surroundings {
+  const [location, places, atlas] = [useLocation((state) => state.location), savedPlaces.use(), useAtlas()];
+  return useMemo(() => ({ location, places, atlas }), [location, places, atlas]);
+}
+
 function update(change: Partial<Plan>): void {
   form.set({ ...planOf(), ...change });
 }
 
 function edit(change: Partial<Plan>): void {
-  update({ ...change, refusal: null });
+  update({ ...change, refused: null });
 }
 
 export const setOptions: (options: Partial<PlanOptions>) => void = edit;
 
 export function setEnd(field: EndField, end: PlanEnd): void {
-  edit({ [field]: end, focused: null });
+  edit({ [field]: end, focused: null, replaced: null });
   if (end === 'here') void locate();
 }
 
@@ -76,63 +87,52 @@ export function focusEnd(field: EndField): void {
 
 export function swapEnds(): void {
   const { from, to } = planOf();
-  edit({ from: to, to: from, focused: null });
-}
-
-/** An end that only the traveller should know exactly, with the public place that stands for it in links. */
-function personalEnd(name: string, { lat, lon }: LatLon, atlas: Atlas | null): SearchEnd {
-  return { name, lat, lon, personal: true, near: atlas?.placeNear({ lat, lon }) ?? undefined };
-}
-
-export function endOfSaved({ label, lat, lon }: SavedPlace): SearchEnd {
-  return { name: label, lat, lon, personal: true };
-}
-
-/** Where an end is now. Null when it is blank, or follows a position that isn't known. */
-export function resolveEnd(end: PlanEnd, location: LocationState, atlas: Atlas | null): SearchEnd | null {
-  if (end !== 'here') return end?.personal ? personalEnd(end.name, end, atlas) : end;
-  return location.status === 'found' ? personalEnd(t('plan.currentLocation'), location.fix, atlas) : null;
-}
-
-export function isBlank(end: PlanEnd, { status }: LocationState): boolean {
-  return end === 'here' ? status !== 'found' && status !== 'locating' : end === null;
+  edit({ from: to, to: from, focused: null, replaced: null });
 }
 
 /** The field that a tap on the map sets. */
-export function tappedField({ focused, from }: Plan, location: LocationState): EndField {
-  return focused ?? (isBlank(from, location) ? 'from' : 'to');
+export function tappedField({ focused, from }: Plan, around: Surroundings): EndField {
+  return focused ?? (isBlank(from, around) ? 'from' : 'to');
 }
 
-export function nameOfPoint(point: LatLon, atlas: Atlas | null): string {
-  const near = atlas?.placeNear(point);
-  return near ? t('plan.near', { place: near.name }) : t('plan.pin');
-}
-
-export function dropPin(point: LatLon, atlas: Atlas | null): void {
-  const name = nameOfPoint(point, atlas);
-  const plan = planOf();
-  const { location } = useLocation.getState();
-  const field = tappedField(plan, location);
+export function dropPin({ lat, lon }: LatLon): void {
+  const [plan, around] = [planOf(), surroundings(null)];
+  const field = tappedField(plan, around);
+  const end = plan[field];
+  // However often the pin is moved, Undo goes back to the place that was chosen by name.
+  const named = plan.replaced?.field === field && !isPin(plan.replaced.end) ? plan.replaced : null;
+  const replaced = named ?? (isBlank(end, around) ? null : { field, end });
   // Another tap moves the same pin, once there is no other field to fill.
-  const otherIsBlank = isBlank(plan[field === 'from' ? 'to' : 'from'], location);
-  edit({ [field]: { name, ...point, personal: true }, focused: otherIsBlank ? null : field });
+  const otherIsBlank = isBlank(plan[field === 'from' ? 'to' : 'from'], around);
+  edit({ [field]: { pin: { lat, lon } }, focused: otherIsBlank ? null : field, replaced });
 }
 
-function judge(atlas: Atlas): Search | QueryRefusal {
-  const { time, timeType, modes, party, ...plan } = planOf();
-  const { location } = useLocation.getState();
-  const [from, to] = [plan.from, plan.to].map((end) => resolveEnd(end, location, atlas));
+export function undoPin(): void {
+  const { replaced } = planOf();
+  if (replaced) setEnd(replaced.field, replaced.end);
+}
+
+function judge(plan: Plan, around: Surroundings, { region }: Atlas): Search | QueryRefusal {
+  const { time, timeType, modes, party } = plan;
+  const [from, to] = [plan.from, plan.to].map((end) => resolveEnd(end, around));
   const now = new Date(serverNow());
-  const refusal = checkQuery({ from, to, modes, time: time ?? now.toISOString() }, { region: atlas.region, now });
+  const refusal = checkQuery({ from, to, modes, time: time ?? now.toISOString() }, { region, now });
   return refusal ?? ({ from, to, time, timeType, modes, party } as Search);
+}
+
+/** The last refusal, for as long as it is still so: a position or new boundaries may cure it with no edit. */
+export function standingRefusal(plan: Plan, around: Surroundings): QueryRefusal | null {
+  const outcome = plan.refused && around.atlas && judge(plan, around, around.atlas);
+  return outcome && 'code' in outcome && outcome.code === plan.refused ? outcome : null;
 }
 
 async function verdict(): Promise<Search | QueryRefusal | null> {
   const { from, to } = planOf();
   const [atlas] = await Promise.all([loadAtlas(), from === 'here' || to === 'here' ? freshenLocation() : null]);
   if (!atlas) return null;
-  const first = judge(atlas);
-  return 'code' in first && first.code === 'outside_region' ? judge((await settledAtlas()) ?? atlas) : first;
+  const judgeOn = (on: Atlas): Search | QueryRefusal => judge(planOf(), surroundings(on), on);
+  const first = judgeOn(atlas);
+  return 'code' in first && first.code === 'outside_region' ? judgeOn((await settledAtlas()) ?? atlas) : first;
 }
 
 /** Starts the search and gives the link to its results, or records why not and sends nothing. */
@@ -140,8 +140,7 @@ export async function submitPlan(): Promise<Href | null> {
   if (planOf().submitting) return null;
   edit({ submitting: true });
   const outcome = await verdict();
-  const refusal = outcome && 'code' in outcome ? outcome : null;
-  update({ submitting: false, refusal });
+  update({ submitting: false, replaced: null, refused: outcome && 'code' in outcome ? outcome.code : null });
   if (!outcome) reachability.emit(false);
   return outcome && !('code' in outcome) ? startSearch(outcome) : null;
 }

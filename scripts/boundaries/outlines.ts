@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { distanceM } from '@/lib/domain/geo';
-import type { AreaFeature, Polygons, Shape } from '@/lib/domain/region/boundaries';
+import type { AreaFeature, Lines, Polygons, Shape } from '@/lib/domain/region/boundaries';
 import { COUNCIL_AREAS } from '@/lib/domain/region/council-area';
 
 import { type Constituency, readConstituencies } from './constituencies';
@@ -64,6 +64,17 @@ function read(name: string): Map<string, Shape> {
   );
 }
 
+function readLines(...names: string[]): Lines {
+  type Geometry = Lines | { type: 'LineString'; coordinates: number[][] };
+  const geometries = names.flatMap(
+    (name) => (JSON.parse(readFileSync(join(WORK_FOLDER, name), 'utf8')) as { geometries: Geometry[] }).geometries,
+  );
+  return {
+    type: 'MultiLineString',
+    coordinates: geometries.flatMap((line) => (line.type === 'LineString' ? [line.coordinates] : line.coordinates)),
+  };
+}
+
 function shapeOf(shapes: Map<string, Shape>, part: string): Shape {
   const shape = shapes.get(part);
   if (!shape) throw new Error(`The sources gave no shape for ${part}.`);
@@ -71,7 +82,7 @@ function shapeOf(shapes: Map<string, Shape>, part: string): Shape {
 }
 
 /** Everything is cut and simplified in one topology, so neighbours share their edges exactly. */
-export function buildOutlines(): { areas: AreaFeature[]; land: Shape; waters: Shape } {
+export function buildOutlines(): { areas: AreaFeature[]; land: Shape; waters: Shape; otherShores: Lines; cuts: Lines } {
   const britain = readConstituencies().filter(({ code }) => !code.startsWith('N'));
   write('britain.json', britain.map(constituencyFeature));
   write(
@@ -101,10 +112,27 @@ export function buildOutlines(): { areas: AreaFeature[]; land: Shape; waters: Sh
     -each part='waters' -dissolve part -simplify dp interval=20 -filter-slivers min-area=10000
     -o waters.json precision=0.0001 format=geojson`);
 
+  // A shore can be the nearer one only within twice the reach of the tidal sands.
+  mapshaper(`
+    -i parts.json land.json combine-files
+    -filter target=parts part!='near'&&part!='far' + name=region -dissolve
+    -buffer target=region 3500m + name=reach -buffer target=region 5m + name=own
+    -lines target=land -clip source=reach -erase source=own -simplify dp interval=20
+    -o other-shores.json precision=0.0001 format=geojson drop-table`);
+  const cutFiles = cuts().map(({ constituency }) => {
+    mapshaper(`
+      -i britain.json cuts.json combine-files -filter target=britain code=='${constituency}'
+      -filter target=cuts constituency=='${constituency}' -lines -clip source=britain
+      -o ${constituency}.json precision=0.0001 format=geojson drop-table`);
+    return `${constituency}.json`;
+  });
+
   const parts = read('parts.json');
   return {
     areas: COUNCIL_AREAS.map((area) => ({ type: 'Feature', properties: area, geometry: shapeOf(parts, area.name) })),
     land: shapeOf(read('land.json'), 'land'),
     waters: shapeOf(read('waters.json'), 'waters'),
+    otherShores: readLines('other-shores.json'),
+    cuts: readLines(...cutFiles),
   };
 }

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { BUNDLED_PLACES } from '@/lib/domain/places/bundled';
-import { matchesSearch, slipsOf } from '@/lib/domain/places/name';
+import { slipsOf } from '@/lib/domain/places/name';
+import { PLACE_KINDS } from '@/lib/domain/places/place';
 import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
 import { Region } from '@/lib/domain/region/region';
 
@@ -117,18 +118,6 @@ describe('searching by name', () => {
     );
     expect(['constructor', '.*', '%%', '李小龙'].flatMap(names)).toEqual([]);
   });
-
-  it('matches saved places on the device as forgivingly', () => {
-    const matches = (text: string) => matchesSearch("Gran's St Andrews", text);
-    expect(['gr', 'grans', 'saint and', 'andrwes', 'home', '..'].map(matches)).toEqual([
-      true,
-      true,
-      true,
-      true,
-      false,
-      false,
-    ]);
-  });
 });
 
 describe('searching by postcode', () => {
@@ -162,6 +151,11 @@ describe('GET /places/search', () => {
     expect((await api.inject('/places/search?q=KY16+9AA')).json()).toMatchObject([
       { name: 'KY16 9AA', lat: 56.34, lon: -2.79, area: { code: 'S12000047', name: 'Fife' } },
     ]);
+  });
+
+  it('says what kinds of place it has', async () => {
+    expect((await api.inject('/places/kinds')).json()).toEqual(PLACE_KINDS);
+    expect((await gazetteerOf({})).kinds()).toEqual(['town', 'suburb', 'station', 'landmark']);
   });
 
   it.each(['', '?q=a', '?q=+a+', `?q=${'a'.repeat(201)}`, '?q=ab&q=cd'])('refuses "%s"', async (query) => {

@@ -1,5 +1,5 @@
 import { wordsOf } from '@/lib/domain/places/name';
-import { PLACE_KINDS, type PlaceMatch } from '@/lib/domain/places/place';
+import { PLACE_KINDS, type PlaceKind, type PlaceMatch } from '@/lib/domain/places/place';
 import type { Region } from '@/lib/domain/region/region';
 
 import type { GazetteerData } from '../feeds/gazetteer/build-gazetteer';
@@ -13,6 +13,11 @@ export class Gazetteer {
     private readonly data: GazetteerData,
     private readonly region: Region,
   ) {}
+
+  kinds(): PlaceKind[] {
+    const { kinds, postcodes } = this.data;
+    return PLACE_KINDS.filter((kind, i) => (kind === 'postcode' ? postcodes.numbers.length > 0 : kinds.includes(i)));
+  }
 
   /** Best first. */
   search(text: string): PlaceMatch[] {

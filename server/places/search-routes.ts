@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, placeMatchSchema } from '@/lib/domain/places/place';
+import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH, PLACE_KINDS, placeMatchSchema } from '@/lib/domain/places/place';
 
 import type { Api } from '../http/api';
 import type { Gazetteer } from './gazetteer';
@@ -24,5 +24,11 @@ export function registerPlaceSearch(api: Api, { gazetteer }: { gazetteer: () => 
       },
     },
     (request) => gazetteer().search(request.query.q),
+  );
+
+  api.get(
+    '/places/kinds',
+    { schema: { summary: 'The kinds of place that can be found', response: { 200: z.array(z.enum(PLACE_KINDS)) } } },
+    () => gazetteer().kinds(),
   );
 }

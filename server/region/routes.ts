@@ -34,6 +34,12 @@ function degrees(name: string, limit: number): z.ZodType<number, string> {
     .refine((value) => Math.abs(value) <= limit, message);
 }
 
+const locatedSchema = z.object({
+  inside: z.boolean(),
+  area: councilAreaSchema.nullable(),
+  unsure: z.literal(true).optional().describe('The point is within the known error of the bundled boundaries.'),
+});
+
 export function registerRegionRoutes(api: Api, { region }: { region: () => Region }): void {
   api.get('/region', { schema: { summary: 'The boundaries in force, as GeoJSON' } }, (request, reply) => {
     const { json, etag } = publish(region());
@@ -48,12 +54,12 @@ export function registerRegionRoutes(api: Api, { region }: { region: () => Regio
       schema: {
         summary: 'The council area that a point is in',
         querystring: z.object({ lat: degrees('latitude', 90), lon: degrees('longitude', 180) }),
-        response: { 200: z.object({ inside: z.boolean(), area: councilAreaSchema.nullable() }) },
+        response: { 200: locatedSchema },
       },
     },
     (request) => {
       const area = region().locate(request.query);
-      return { inside: area !== null, area };
+      return { inside: area !== null, area, ...(region().doubtM(request.query) > 0 && { unsure: true as const }) };
     },
   );
 }

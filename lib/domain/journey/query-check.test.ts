@@ -16,6 +16,7 @@ const [waverley, glasgow, perth, firth] = [
 const northOf = ({ lat, lon }, metres: number) => ({ lat: lat + metres / METRES_PER_DEGREE, lon });
 const valid = { from: waverley, to: glasgow, time: now.toISOString(), modes: ['rail'] };
 const check = (change: object) => checkQuery({ ...valid, ...change }, { region: atlas.region, now });
+const rumblingBridge = { lat: 56.176, lon: -3.584 };
 
 describe('checking a search', () => {
   it.each([
@@ -62,6 +63,15 @@ describe('checking a search', () => {
   it("uses the specification's sentence", () => {
     expect(check({ from: perth })?.message).toBe('Journeys must start or end in the region');
   });
+
+  it('says so when an end that it refuses may be inside after all', () => {
+    expect(check({ from: perth })).not.toHaveProperty('unsure');
+    expect(check({ from: rumblingBridge })).toMatchObject({
+      code: 'outside_region',
+      unsure: true,
+      message: expect.stringMatching(/^Journeys must .* unsure of the From point, .* 1200 m out\.$/),
+    });
+  });
 });
 
 describe('remedies', () => {
@@ -75,6 +85,16 @@ describe('remedies', () => {
       'from 21 km: Camelon station',
       'to 11 km: Newburgh',
     ]);
+  });
+
+  it('offers the edge itself for an end that may be inside, and keeps it out of links', () => {
+    const [{ instead }] = remediesFor(
+      { code: 'outside_region', message: '' },
+      { from: rumblingBridge, to: perth },
+      atlas,
+    );
+    expect(instead).toMatchObject({ name: 'Edge of Clackmannanshire', personal: true });
+    expect(check({ from: instead })).toBeNull();
   });
 
   it('offers places that pass the region rule', () => {

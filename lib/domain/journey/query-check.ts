@@ -22,12 +22,23 @@ export type QueryRefusal = {
   code: keyof typeof QUERY_MESSAGES;
   message: string;
   field?: 'from' | 'to' | 'time' | 'modes';
+  /** With `outside_region`: an end is within the known error of the boundaries, and may be inside. */
+  unsure?: true;
 };
 
 type DraftQuery = Pick<JourneyQuery, 'time' | 'modes' | 'replanOf'> & { from: LatLon | null; to: LatLon | null };
 
 function refusal(code: QueryRefusal['code'], field?: QueryRefusal['field']): QueryRefusal {
   return { code, message: QUERY_MESSAGES[code], field };
+}
+
+function outsideRegion(from: LatLon, to: LatLon, region: Region): QueryRefusal {
+  const doubts = Object.entries({ From: from, To: to }).flatMap(([label, end]) => {
+    const doubtM = region.doubtM(end);
+    return doubtM > 0 ? `We are unsure of the ${label} point, as our boundary there can be ${doubtM} m out.` : [];
+  });
+  const plain = refusal('outside_region');
+  return doubts.length > 0 ? { ...plain, message: `${plain.message}. ${doubts.join(' ')}`, unsure: true } : plain;
 }
 
 export function isTimeInRange(timeMs: number, nowMs: number): boolean {
@@ -42,7 +53,7 @@ export function checkQuery(query: DraftQuery, { region, now }: { region: Region;
   const { from, to } = query;
   if (!from) return refusal('missing_from', 'from');
   if (!to) return refusal('missing_to', 'to');
-  if (!query.replanOf && !region.locate(from) && !region.locate(to)) return refusal('outside_region');
+  if (!query.replanOf && !region.locate(from) && !region.locate(to)) return outsideRegion(from, to, region);
   if (distanceM(from, to) < MIN_DISTANCE_M - ROUNDING_M) return refusal('too_close', 'to');
   if (!isTimeInRange(Date.parse(query.time), now.getTime())) return refusal('time_out_of_range', 'time');
   if (query.modes.length === 0) return refusal('no_modes', 'modes');

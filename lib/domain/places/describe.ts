@@ -19,8 +19,8 @@ function direction(from: LatLon, to: LatLon): string {
  * A point in words that are true, and that place it no closer than to a kilometre or so:
  * "Near Peebles", or "6 km north of Ettrickbridge".
  */
-export function describePoint(point: LatLon, atlas: Atlas): string {
-  const place = atlas.placeNear(point);
+export function describePoint(point: LatLon, atlas: Atlas | null): string {
+  const place = atlas?.placeNear(point);
   if (!place) return UNNAMED_POINT;
   const awayM = distanceM(place, point);
   if (awayM < NEAR_M) return `Near ${place.name}`;

@@ -52,14 +52,3 @@ export function slipsOf(word: string): Set<string> {
   slips.delete(word);
   return slips;
 }
-
-/** Whether every word typed starts a word of the text, but for one slip. For short lists, such as saved places. */
-export function matchesSearch(text: string, search: string): boolean {
-  const words = wordsOf(text);
-  const spellings = [...spellingsOf(words), keyOf(words)];
-  const startsAWord = (typed: string): boolean => spellings.some((word) => word.startsWith(typed));
-  const typed = wordsOf(search);
-  const [missed, ...alsoMissed] = typed.filter((word) => !startsAWord(word));
-  if (missed === undefined) return typed.length > 0;
-  return alsoMissed.length === 0 && [...slipsOf(missed)].some(startsAWord);
-}

@@ -34,6 +34,18 @@ export function isSettlement({ kind }: Place): boolean {
   return kind === 'town' || kind === 'suburb';
 }
 
+const ENDS_IN_POSTCODE = /(^|[\s,])[a-z]{1,2}\d[a-z\d]?(\s*\d[a-z]{0,2})?$/i;
+
+/** The likeliest reason why a search found nothing, given the kinds of place that the server has, where known. */
+export function whyNotFound(
+  text: string,
+  kinds: readonly PlaceKind[] | null,
+): 'noPostcodes' | 'unknownPostcode' | 'noStreets' | 'unknownName' {
+  const lacks = (kind: PlaceKind): boolean => kinds !== null && !kinds.includes(kind);
+  if (ENDS_IN_POSTCODE.test(text.trim())) return lacks('postcode') ? 'noPostcodes' : 'unknownPostcode';
+  return lacks('street') ? 'noStreets' : 'unknownName';
+}
+
 /** A search for places as it is typed. */
 export interface PlaceSearch {
   text: string;
@@ -41,6 +53,8 @@ export interface PlaceSearch {
   /** `idle`: too little has been typed. */
   status: 'idle' | 'loading' | 'done';
   matches: PlaceMatch[];
+  /** What the server can find. Null until it has said. */
+  kinds: PlaceKind[] | null;
   error: string | null;
   retry: () => void;
 }

@@ -29,3 +29,16 @@ export const savedPlaceSchema = newPlaceSchema.extend({
   createdAt: instantSchema,
 });
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
+
+function labelKey(label: string): string {
+  return label
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\p{Cf}]+/gu, ' ')
+    .trim();
+}
+
+/** Whether two labels read the same. No two of a traveller's places may have such. */
+export function isSameLabel(a: string, b: string): boolean {
+  return labelKey(a) === labelKey(b);
+}

@@ -94,6 +94,11 @@ export class Outline {
     }
   }
 
+  /** Lines, as rings that go there and back and so hold no point. */
+  static ofLines(lines: readonly number[][][]): Outline {
+    return new Outline([[lines.map((line) => [...line, ...line.slice(1, -1).reverse()])]]);
+  }
+
   /** The first shape that holds the point, or -1. A point on an edge between two shapes is in one of them. */
   indexAt({ lat, lon }: LatLon): number {
     const shapes = this.castEast(lat, lon, this.rows.stepAt(lat), this.columns.stepAt(lon));

@@ -14,6 +14,7 @@ import { FeedError } from '../feed-error';
 import { boundariesFrom, readBoundaries } from './read-boundaries';
 
 const { features } = BUNDLED_BOUNDARIES;
+const AS_READ = { ...BUNDLED_BOUNDARIES, knownError: null };
 const collection = (list: object[]) => ({ type: 'FeatureCollection', features: list });
 const read = (list: object[]) => boundariesFrom(collection(list), 'councils.geojson');
 const readText = (text: string) => readBoundaries(join(scratchFolder({ 'c.geojson': text }), 'c.geojson'));
@@ -31,7 +32,7 @@ describe('reading a boundary file', () => {
       { properties: null, geometry: null },
     ];
     const ons = relabelled(({ code, name }) => ({ FID: 1, LAD24CD: code, LAD24NM: name, LAD24NMW: ' ' })).reverse();
-    expect(read([...others, ...ons])).toEqual(BUNDLED_BOUNDARIES);
+    expect(read([...others, ...ons])).toEqual(AS_READ);
   });
 
   it.each([
@@ -39,18 +40,18 @@ describe('reading a boundary file', () => {
     ['names alone', ({ name }) => ({ NAME: name.replace('City of Edinburgh', 'Edinburgh, City of').toUpperCase() })],
     ['codes typed loosely', ({ code }) => ({ code: ` ${code.toLowerCase()} ` })],
   ])('knows the areas by %s', (_how, properties) => {
-    expect(read(relabelled(properties))).toEqual(BUNDLED_BOUNDARIES);
+    expect(read(relabelled(properties))).toEqual(AS_READ);
   });
 
   it('joins an area that comes as several features, or twice, and drops heights', () => {
     const pieces = moved((position) => [...position, 0]).flatMap(({ properties, geometry }) =>
       geometry.coordinates.map((coordinates) => ({ properties, geometry: { type: 'Polygon', coordinates } })),
     );
-    expect(read([...pieces, ...pieces])).toEqual(BUNDLED_BOUNDARIES);
+    expect(read([...pieces, ...pieces])).toEqual(AS_READ);
   });
 
   it('reads a file with a byte-order mark', async () => {
-    expect(await readText(`\uFEFF${JSON.stringify(collection(features))}`)).toEqual(BUNDLED_BOUNDARIES);
+    expect(await readText(`\uFEFF${JSON.stringify(collection(features))}`)).toEqual(AS_READ);
   });
 
   it.each([

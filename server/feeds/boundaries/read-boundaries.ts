@@ -89,7 +89,7 @@ export function boundariesFrom(geoJson: unknown, file: string): Boundaries {
     const names = lacking.map(({ properties }) => `${properties.name} (${properties.code})`);
     throw new FeedError(file, null, `it has no boundary for ${names.join(', ')}`);
   }
-  return { ...BUNDLED_BOUNDARIES, features };
+  return { ...BUNDLED_BOUNDARIES, features, knownError: null };
 }
 
 export async function readBoundaries(path: string): Promise<Boundaries> {
