@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/controls/ListRow';
-import { PlacePicker } from '@/components/plan/PlacePicker';
+import { PlacePicker } from '@/components/places/PlacePicker';
 import { Screen } from '@/components/screen/Screen';
 import type { PlaceMatch } from '@/lib/domain/places/place';
 import { useGoBack } from '@/providers/navigation/go-back';

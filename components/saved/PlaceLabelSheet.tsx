@@ -10,9 +10,9 @@ import { Button } from '../controls/Button';
 import { Chip } from '../controls/Chip';
 import { Field } from '../forms/fields';
 import { useSchemaForm } from '../forms/form';
+import { labelIcon } from '../places/label-icon';
 import { Sheet } from '../screen/Sheet';
 import { Text } from '../ui/Text';
-import { labelIcon } from './label-icon';
 
 interface Props {
   title: string;

@@ -11,7 +11,7 @@ import { radius } from '@/lib/theme';
 
 import { Button } from '../controls/Button';
 import { RegionMap } from '../map/RegionMap';
-import { whereaboutsOf } from '../plan/whereabouts';
+import { whereaboutsOf } from '../places/whereabouts';
 import { Screen } from '../screen/Screen';
 import { Text } from '../ui/Text';
 

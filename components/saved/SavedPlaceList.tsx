@@ -8,7 +8,7 @@ import { joinFacts } from '@/lib/format/journey';
 import { IconButton } from '../controls/IconButton';
 import { ListRow } from '../controls/ListRow';
 import { Rows } from '../controls/Menu';
-import { labelIcon } from './label-icon';
+import { labelIcon } from '../places/label-icon';
 
 interface Props {
   places: readonly SavedPlace[];

@@ -14,7 +14,7 @@ export interface Lines {
 }
 
 /** How far from the official lines a file's own may be. */
-export interface KnownError {
+interface KnownError {
   metres: number;
   /** Stretches that were drawn without a survey, and may be out by `cutMetres`. */
   cuts: Lines;

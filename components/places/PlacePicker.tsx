@@ -34,8 +34,8 @@ import { TextField } from '../controls/TextField';
 import { Banner } from '../feedback/Banner';
 import { EmptyState } from '../feedback/EmptyState';
 import { LoadingState } from '../feedback/LoadingState';
-import { labelIcon } from '../saved/label-icon';
 import { Text } from '../ui/Text';
+import { labelIcon } from './label-icon';
 import { useTypedAhead } from './use-typed-ahead';
 
 interface Props {
