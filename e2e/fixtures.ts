@@ -9,6 +9,10 @@ import type { TestServer } from '../server/testing/test-server';
 /** Without a GPU, the map costs more than the rest of a test. It loads only in a test with this tag. */
 export const WITH_MAP = { tag: '@map' };
 
+/** No test reads the map's pixels, so where nobody will look at them the map does everything but paint. */
+const SKIP_PAINTING = `for (const name of ['clear', 'drawArrays', 'drawElements'])
+  WebGL2RenderingContext.prototype[name] = () => {}`;
+
 const AXE_SOURCE = readFileSync(fileURLToPath(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 declare const axe: typeof Axe;
 
@@ -32,6 +36,7 @@ export const test = base.extend<{ server: TestServer }>({
   baseURL: ({ server }, use) => use(server.url),
   page: async ({ page }, use, { tags }) => {
     if (!tags.includes(WITH_MAP.tag)) await blockMap(page);
+    else if (process.env.CI) await page.addInitScript(SKIP_PAINTING);
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     await use(page);
