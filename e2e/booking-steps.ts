@@ -5,7 +5,7 @@ import type { Tokens } from '@/lib/domain/contact/account';
 import type { ContactInput } from '@/lib/domain/contact/phone';
 import type { UserProfile } from '@/lib/domain/contact/profile';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
-import type { Mode } from '@/lib/domain/mode';
+import { type Mode, MODES } from '@/lib/domain/mode';
 
 import { callerOf } from '../server/testing/api-caller';
 import type { TestServer } from '../server/testing/test-server';
@@ -115,7 +115,12 @@ export async function bookingsOf(server: TestServer, device: Tokens): Promise<Bo
   return (await callerOf(server.api)('GET /bookings', undefined, device)).body as Booking[];
 }
 
-/** A confirmed booking, made from another device. */
+/** Has every stand-in sell on a checkout of its own, where a test can read its orders and break it. */
+export function keepOwnCheckouts(server: TestServer): void {
+  server.standIns!.checkoutModes = MODES;
+}
+
+/** A confirmed booking with operators that have their own checkouts, made from another device. */
 export async function bookElsewhere(
   server: TestServer,
   device: Tokens,
@@ -123,6 +128,7 @@ export async function bookElsewhere(
   contact?: ContactInput,
 ): Promise<Booking> {
   const call = callerOf(server.api);
+  keepOwnCheckouts(server);
   const { to, toName, modes } = JOURNEYS[name];
   const query = { from: WAVERLEY, to, modes, time: '2027-06-01T08:30:00Z', timeType: 'depart' };
   const options = (await call('POST /journeys/search', query)).body as JourneyOption[];

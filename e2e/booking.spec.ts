@@ -8,6 +8,7 @@ import {
   expectAccessibleInBothThemes,
   field,
   fillSignIn,
+  keepOwnCheckouts,
   openTab,
   passMinutes,
   payEveryone,
@@ -20,6 +21,8 @@ import {
   tickets,
 } from './booking-steps';
 import { test, WITH_MAP } from './fixtures';
+
+test.beforeEach(({ server }) => keepOwnCheckouts(server));
 
 test('a guest signs in, keeps the journey, pays for a train with no phone, and cancels', async ({ page, server }) => {
   await register(server);

@@ -10,6 +10,7 @@ import {
   field,
   passMinutes,
   PASSWORD,
+  keepOwnCheckouts,
   payEveryone,
   register,
   SEONAID,
@@ -67,6 +68,8 @@ async function expectNothingPersonal(page: Page): Promise<void> {
   expect(own.filter((name) => !['forthway.service', 'forthway.boundaries'].includes(name))).toEqual([]);
   expect(JSON.stringify(storage)).not.toMatch(/se[oò]naid|Morag|496 ?0|Ramp|Gifford|cottage|55\.5605|hearing|Token/i);
 }
+
+test.beforeEach(({ server }) => keepOwnCheckouts(server));
 
 test('from a cold start, signing out or deleting the account, here or elsewhere, leaves nothing', async ({
   context,

@@ -22,6 +22,7 @@ import { registerInfoRoute } from './network/info-route';
 import type { Network } from './network/network';
 import type { NetworkFile } from './network/network-file';
 import { registerNetworkMetrics } from './network/network-metrics';
+import { checkServed } from './operators/hosted/firms';
 import type { StandIns } from './operators/stand-in/stand-ins';
 import { registerSavedPlaces } from './places/saved-place-routes';
 import { SavedPlaces } from './places/saved-places';
@@ -74,7 +75,8 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const metrics = registerMonitoring(api, storage, settings.METRICS_TOKEN);
 
   registerNetworkMetrics(metrics, { file, network, clock });
-  registerInfoRoute(api, { file, network, clock });
+  const support = { email: settings.SUPPORT_EMAIL ?? null, phone: settings.SUPPORT_PHONE ?? null };
+  registerInfoRoute(api, { file, network, clock, support });
   registerRegionRoutes(api, { region: () => network().region });
   registerPlaceSearch(api, { gazetteer: () => network().gazetteer });
   registerJourneyRoutes(api, { network, clock, signingKey });
@@ -84,13 +86,21 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const accounts = await registerAccounts(api, { storage, clock, outbox, publicUrl, limitsRate });
   const { authenticate } = accounts;
   const places = new SavedPlaces(storage.db, clock, (point) => network().region.locate(point));
+  const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret, STRIPE_API_URL: apiUrl } = settings;
+  checkServed(file.operators, network().operators);
   const { privacy, standIns } = await registerBookings(api, {
     storage,
     clock,
     publicUrl,
     authenticate,
     log,
+    outbox,
+    metrics,
+    support,
+    limitsRate,
+    stripe: secretKey && webhookSecret ? { secretKey, webhookSecret, apiUrl } : undefined,
     operators: file.operators,
+    knownOperators: () => network().operators,
     standIns: file.standIns,
     followers: [],
     verifyJourney: (journey) => isAuthentic(journey, signingKey),

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { operatorsSchema } from './operators/settings';
 import { checkFitForRealOperators, readSettings } from './settings';
 
 test('the defaults are local and limited, and a blank variable is unset', () => {
@@ -21,19 +22,40 @@ test.each([
   [{ RATE_LIMIT: 'maybe' }, 'RATE_LIMIT must be "on" or "off".'],
   [{ DATABASE_URL: 'mysql://db' }, 'DATABASE_URL must be an address like postgres://'],
   [{ SMTP_URL: 'smtp://mail.example' }, 'MAIL_FROM must be set with SMTP_URL'],
+  [{ STRIPE_SECRET_KEY: 'pk_test_1' }, 'STRIPE_SECRET_KEY must be a secret key'],
+  [{ STRIPE_SECRET_KEY: 'sk_test_1' }, 'STRIPE_WEBHOOK_SECRET must be set together'],
+  [{ STRIPE_API_URL: 'https://elsewhere.example' }, 'STRIPE_API_URL must be the loopback'],
   [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY must list'],
 ])('%j is refused by name', (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);
 });
 
-test('real operators need a real database, real mail and no stand-ins', () => {
-  expect(() => checkFitForRealOperators(readSettings({}), true)).toThrow(/standIns.*DATABASE_URL.*SMTP_URL/s);
+const networkOf = (operator: object, standIns = false) => ({
+  operators: operatorsSchema.parse([{ id: 'eildon', ...operator }]),
+  standIns,
+});
+const LIVE = {
+  DATABASE_URL: 'postgres://db/forthway',
+  SMTP_URL: 'smtps://mail.example',
+  MAIL_FROM: 'mail@forthway.example',
+  PUBLIC_URL: 'https://forthway.example/',
+};
+const check = (environment: Record<string, string>, network: ReturnType<typeof networkOf>) => () =>
+  checkFitForRealOperators(readSettings(environment), network);
 
-  const settings = readSettings({
-    DATABASE_URL: 'postgres://db/forthway',
-    SMTP_URL: 'smtps://mail.example',
-    MAIL_FROM: 'mail@forthway.example',
-    PUBLIC_URL: 'https://forthway.example/',
-  });
-  expect(() => checkFitForRealOperators(settings, false)).not.toThrow();
+test('real operators need a real database, real mail and no stand-ins', () => {
+  const own = { url: 'https://eildon.example', secret: 'A'.repeat(32) };
+  expect(check({}, networkOf(own, true))).toThrow(/standIns.*DATABASE_URL.*SMTP_URL/s);
+  expect(check(LIVE, networkOf(own))).not.toThrow();
+  expect(check({}, networkOf({ bookingLink: 'https://eildon.example' }, true))).not.toThrow();
+});
+
+test('a hosted operator needs Stripe unless it is paid in the vehicle, and stand-ins never get a live key', () => {
+  const [email, SUPPORT_EMAIL] = ['jobs@eildon.example', 'help@forthway.example'];
+  const keys = { STRIPE_SECRET_KEY: 'sk_live_1', STRIPE_WEBHOOK_SECRET: 'whsec_1' };
+  const byCard = networkOf({ email, stripeAccount: 'acct_1' });
+  expect(check(LIVE, byCard)).toThrow(/STRIPE_SECRET_KEY.*eildon is paid by card.*SUPPORT_EMAIL/s);
+  expect(check({ ...LIVE, SUPPORT_EMAIL, ...keys }, byCard)).not.toThrow();
+  expect(check({ ...LIVE, SUPPORT_EMAIL }, networkOf({ email, paidInVehicle: true }))).not.toThrow();
+  expect(check(keys, { operators: [], standIns: true })).toThrow('live key');
 });

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { typedInstantSchema } from '@/lib/domain/instant';
 
+import { isHosted, isLoopback, type OperatorSettings, sellsHere } from './operators/settings';
 import { SetupError } from './setup-error';
 
 function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
@@ -54,6 +55,20 @@ const settingsSchema = z
     SEARCH_WORKERS: wholeNumber(0, 256).default(Math.min(4, Math.max(1, availableParallelism() - 1))),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example').optional(),
     MAIL_FROM: z.string().optional(),
+    SUPPORT_EMAIL: z.email('must be an address like help@forthway.example').optional(),
+    SUPPORT_PHONE: z
+      .string()
+      .regex(/^\+?[\d ()-]{7,20}$/, 'must be a number like 0131 496 0000')
+      .optional(),
+    STRIPE_SECRET_KEY: z
+      .string()
+      .regex(/^[sr]k_(test|live)_\w+$/, 'must be a secret key, which starts sk_ or rk_')
+      .optional(),
+    STRIPE_WEBHOOK_SECRET: z
+      .string()
+      .startsWith('whsec_', 'must be the endpoint’s signing secret, which starts whsec_')
+      .optional(),
+    STRIPE_API_URL: z.string().refine(isLoopback, 'must be the loopback address of a stand-in for Stripe').optional(),
     METRICS_TOKEN: z.string().min(16, 'must be 16 characters or more').optional(),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
@@ -62,6 +77,10 @@ const settingsSchema = z
   .refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
     path: ['MAIL_FROM'],
     message: 'must be set with SMTP_URL, as the address that mail comes from',
+  })
+  .refine((settings) => !settings.STRIPE_SECRET_KEY === !settings.STRIPE_WEBHOOK_SECRET, {
+    path: ['STRIPE_SECRET_KEY'],
+    message: 'and STRIPE_WEBHOOK_SECRET must be set together',
   });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -75,12 +94,26 @@ export function readSettings(environment: Record<string, string | undefined>): S
 }
 
 /** Real money needs storage that syncs to disk, mail that arrives, and no pretend checkout beside the real ones. */
-export function checkFitForRealOperators(settings: Settings, hasStandIns: boolean): void {
+export function checkFitForRealOperators(
+  settings: Settings,
+  { operators, standIns }: { operators: OperatorSettings[]; standIns: boolean },
+): void {
+  if (standIns && settings.STRIPE_SECRET_KEY?.includes('_live_')) {
+    throw new SetupError('STRIPE_SECRET_KEY is a live key, and the stand-ins’ tickets are not valid. Use a test key.');
+  }
+  if (!operators.some(sellsHere)) return;
+  const byCard = operators.filter(isHosted).find(({ paidInVehicle }) => !paidInVehicle);
   const faults = [
-    hasStandIns && 'Remove "standIns" from the network file: its checkouts give tickets for no payment.',
+    standIns && 'Remove "standIns" from the network file: its checkouts give tickets for no payment.',
     !settings.DATABASE_URL && 'Set DATABASE_URL: the embedded database can lose a paid booking in a power cut.',
     !settings.SMTP_URL && 'Set SMTP_URL: without it, sign-in links are printed on this console.',
     !settings.PUBLIC_URL && 'Set PUBLIC_URL: operators send their callbacks, and travellers, to it.',
+    byCard &&
+      !settings.STRIPE_SECRET_KEY &&
+      `Set STRIPE_SECRET_KEY and STRIPE_WEBHOOK_SECRET: ${byCard.id} is paid by card.`,
+    operators.some(isHosted) &&
+      !settings.SUPPORT_EMAIL &&
+      'Set SUPPORT_EMAIL: travellers need someone to ask about a booking.',
     settings.CLOCK_START && 'Unset CLOCK_START: bookings need the real time.',
   ].filter(Boolean);
   if (faults.length > 0) throw new SetupError(['The network file names real operators.', ...faults].join('\n'));

@@ -33,7 +33,11 @@ const storedInfo = z.object({
   mapStyleUrl: text.nullable(),
   credits: z.array(text),
 });
-const infoFormat = storedFormat(storedInfo, (info): ServiceInfo => ({ timetables: [], ...info }));
+const infoFormat = storedFormat(storedInfo, (info): ServiceInfo => ({
+  timetables: [],
+  support: { email: null, phone: null },
+  ...info,
+}));
 export const serviceFile: Kept<Service> = kept('service', z.object({ info: infoFormat, clockOffsetMs: number }));
 
 export const boundariesFile = kept('boundaries', z.object({ etag: text.optional(), packed: packedBoundariesSchema }));

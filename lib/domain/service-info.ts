@@ -3,6 +3,10 @@ import { z } from 'zod';
 import { instantSchema } from './instant';
 import { timetableSchema } from './timetables';
 
+/** Whom to ask for help with the service itself. */
+const supportSchema = z.object({ email: z.string().nullable(), phone: z.string().nullable() });
+export type SupportContact = z.infer<typeof supportSchema>;
+
 /** `GET /info`: what the app needs to know about the server that it talks to. */
 export const serviceInfoSchema = z.object({
   now: instantSchema,
@@ -13,6 +17,7 @@ export const serviceInfoSchema = z.object({
   timetables: z.array(timetableSchema),
   /** Taxis, hire vehicles and checkouts include invented ones. */
   standIns: z.boolean(),
+  support: supportSchema,
   mapStyleUrl: z.string().nullable(),
   credits: z.array(z.string()),
 });

@@ -4,6 +4,7 @@ import type { Party } from '@/lib/domain/journey/party';
 import type { Clock } from '../clock';
 import type { Authenticate } from '../http/signed-in';
 import type { OperatorDirectory } from '../operators/directory';
+import type { Gateways } from '../payments/gateways';
 import type { StorageLog } from '../storage/database';
 import type { Enqueue } from '../storage/jobs';
 import type { Storage } from '../storage/storage';
@@ -25,6 +26,7 @@ export interface BookingDeps {
 /** What the booking routes share. */
 export interface BookingContext extends BookingDeps {
   operators: OperatorDirectory;
+  gateways: Gateways;
   store: BookingStore;
   settler: Settler;
   urls: BookingUrls;

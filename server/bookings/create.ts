@@ -8,8 +8,11 @@ import { contactInputSchema } from '@/lib/domain/contact/phone';
 import { hasPickup } from '@/lib/domain/mode';
 
 import { readUser, type User } from '../accounts/users';
+import { newReference } from '../operators/conduct';
 import { Refusal } from '../refusal';
+import { checkNotBooked } from './already-booked';
 import type { BookingContext } from './context';
+import { paymentFor } from './money/ledger';
 import { FIRST_LOOK_MS } from './orders/watch';
 import { chosenLegs, quoteFor } from './quote';
 import { isSomeoneElse, newDisclosure, requirePhone, withNotes } from './record/disclosures';
@@ -71,29 +74,34 @@ export async function createBooking(context: BookingContext, caller: Caller, req
     const twin = await store.findByKey(uid, idempotencyKey);
     if (twin) return idOfRepeat(twin, requestHash);
 
+    if (!request.bookAgain) await checkNotBooked(store, { uid, name: contact.name, forSomeoneElse }, legs);
+
     const id = randomUUID();
     const now = context.clock.now();
+    const rows = parts.map((part, position) => ({
+      ...part,
+      id: randomUUID(),
+      bookingId: id,
+      position,
+      disclosures: [newDisclosure(contact, part, part.hasPickup)],
+    }));
     await store.insert(
       {
         id,
+        reference: newReference(),
         uid,
         idempotencyKey,
         requestHash,
         status: 'pending',
         totalPence: quote.totalPence,
+        payments: paymentFor(rows, context.gateways.current),
         travel: { journey, fromName, toName, fromLabel, toLabel, party: quote.party, forSomeoneElse, returnBase },
         contact,
         eraseAt: eraseAtAfter(Date.parse(journey.arriveAt)),
         createdAt: now,
         updatedAt: now,
       },
-      parts.map((part, position) => ({
-        ...part,
-        id: randomUUID(),
-        bookingId: id,
-        position,
-        disclosures: [newDisclosure(contact, part, part.hasPickup)],
-      })),
+      rows,
     );
     await context.watchFrom(tx, id, new Date(now.getTime() + FIRST_LOOK_MS));
     return id;

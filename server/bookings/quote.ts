@@ -5,9 +5,12 @@ import { type Party, partySize } from '@/lib/domain/journey/party';
 import { knownPricePence } from '@/lib/domain/journey/totals';
 import { hasPickup, isTimetabled } from '@/lib/domain/mode';
 
-import { type OperatorClient, OperatorSilence } from '../operators/client';
+import type { Sale } from '../operators/directory';
 import { leavesAtMs } from '../operators/protocol';
+import { OperatorSilence, type Seller } from '../operators/seller';
 import { STAND_IN_ID } from '../operators/settings';
+import { pounds } from '../pages/words';
+import { LEAST_CHARGE_PENCE } from '../payments/gateway';
 import { Refusal } from '../refusal';
 import type { BookingContext } from './context';
 import { askOperator } from './orders/ask-operator';
@@ -16,9 +19,10 @@ import type { Part } from './record/record';
 
 const ON_DEMAND_GRACE_MS = 15 * MINUTE_MS;
 
-type QuotedPart = Pick<Part, 'sellerId' | 'operatorId' | 'operatorName' | 'legs' | 'pricePence'> & {
-  hasPickup: boolean;
-};
+type QuotedPart = Sale &
+  Pick<Part, 'operatorName' | 'legs' | 'pricePence'> & {
+    hasPickup: boolean;
+  };
 
 function invalid(code: string, field: string, message: string): Refusal {
   return new Refusal(422, { code, message, field });
@@ -50,7 +54,7 @@ function checkNotGone(leg: Leg, now: Date): void {
   throw new Refusal(409, { code: 'journey_unavailable', message, legId: leg.id, cause: 'departed' });
 }
 
-async function firmPrices(seller: OperatorClient, operatorId: string, legs: Leg[], party: Party): Promise<QuotedLeg[]> {
+async function firmPrices(seller: Seller, operatorId: string, legs: Leg[], party: Party): Promise<QuotedLeg[]> {
   const asked = legs.map((leg) => orderLeg(leg, { ...leg, included: leg.priceKind === 'included' }));
   const prices = await seller.quote({ operatorId, party, legs: asked });
   return legs.map((leg) => {
@@ -69,11 +73,11 @@ export async function quoteFor(
   legs: Leg[],
 ): Promise<{ quote: Quote; parts: QuotedPart[] }> {
   const party = partyOf(request);
-  const sellers = new Map<string, OperatorClient>();
-  for (const { bookable, operatorId } of legs) {
-    const seller = bookable && operatorId && context.operators.sellerOf(operatorId);
-    if (!seller) throw invalid('not_bookable', 'legIds', 'Part of this journey can’t be booked here. Pay on the day.');
-    sellers.set(operatorId, seller);
+  const sales = new Map<string, Sale>();
+  for (const { bookable, operatorId, mode } of legs) {
+    const sale = bookable && operatorId && context.operators.saleOf(operatorId, mode);
+    if (!sale) throw invalid('not_bookable', 'legIds', 'Part of this journey can’t be booked here. Pay on the day.');
+    sales.set(operatorId, sale);
   }
 
   for (const leg of legs) checkNotGone(leg, context.clock.now());
@@ -81,15 +85,14 @@ export async function quoteFor(
   const legIds = legs.map(({ id }) => id);
   const repriced = await context.reprice(request.journey, legIds, party);
   const parts = await Promise.all(
-    [...sellers].map(async ([operatorId, seller]): Promise<QuotedPart> => {
+    [...sales].map(async ([operatorId, sale]): Promise<QuotedPart> => {
       const own = repriced.filter((leg) => leg.operatorId === operatorId);
       const operatorName = own[0].operatorName ?? operatorId;
       const quoted = await askOperator(context.log, operatorName, 'operator_refused', () =>
-        firmPrices(seller, operatorId, own, party),
+        firmPrices(context.operators.seller(sale), operatorId, own, party),
       );
       return {
-        sellerId: seller.id,
-        operatorId,
+        ...sale,
         operatorName,
         legs: quoted,
         pricePence: knownPricePence(quoted),
@@ -98,13 +101,25 @@ export async function quoteFor(
     }),
   );
 
+  const paidTo = (payee: Sale['paidTo']): QuotedPart[] =>
+    parts.filter((part) => part.paidTo === payee && part.pricePence > 0);
+  const cardPence = knownPricePence(paidTo('forthway'));
+  if (cardPence > 0 && cardPence < LEAST_CHARGE_PENCE) {
+    throw invalid(
+      'not_bookable',
+      'legIds',
+      `A card can’t be charged less than ${pounds(LEAST_CHARGE_PENCE)}. Pay on the day.`,
+    );
+  }
+
   const quote: Quote = {
     totalPence: knownPricePence(parts),
     currency: 'GBP',
     party,
     legs: parts.flatMap((part) => part.legs).sort((a, b) => legIds.indexOf(a.legId) - legIds.indexOf(b.legId)),
     needsPhone: parts.some((part) => part.hasPickup),
-    payments: parts.filter((part) => part.pricePence > 0).length,
+    payments: Math.sign(cardPence) + paidTo('operator').length,
+    inVehiclePence: knownPricePence(paidTo('driver')),
     standIn: parts.some((part) => part.sellerId === STAND_IN_ID),
   };
   return { quote, parts };

@@ -10,10 +10,10 @@ export class BookingUrls {
     private readonly key: string,
   ) {}
 
-  /** With `afterPartId`, it is where that part's operator sends the browser back to. */
-  checkout(bookingId: string, afterPartId?: string): string {
+  /** With `afterId`, it is where that payment's or that part's page sends the browser back to. */
+  checkout(bookingId: string, afterId?: string): string {
     const url = `${this.publicUrl()}/bookings/${bookingId}/checkout?token=${keyedHash(this.key, bookingId)}`;
-    return afterPartId ? `${url}&after=${afterPartId}` : url;
+    return afterId ? `${url}&after=${afterId}` : url;
   }
 
   opensCheckout(bookingId: string, token: string): boolean {

@@ -4,22 +4,27 @@ import { partySize } from '@/lib/domain/journey/party';
 import { isClosed } from '../operators/protocol';
 import { STAND_IN_ID } from '../operators/settings';
 import type { BookingContext } from './context';
+import { isSecured, refundOwedPence, sumOf, totalOf } from './money/ledger';
 import { noteFor } from './record/disclosures';
 import {
   cancelBy,
   expiresAt,
   isCancelling,
+  isPaid,
   legsOf,
   openParts,
   type OwnedBooking,
   type Part,
   pickupsOf,
-  refundDuePence,
   upcomingPickup,
+  wasDeclined,
 } from './record/record';
 
-export function sumOf<Item>(items: Item[], pence: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + pence(item), 0);
+function toPayPence(booking: OwnedBooking, part: Part): number {
+  if (booking.status !== 'pending') return 0;
+  if (part.paidTo === 'operator') return isPaid(part) ? 0 : part.pricePence;
+  const shares = booking.payments.flatMap((payment) => (isSecured(payment) ? [] : payment.shares));
+  return sumOf(shares, ({ partId, pence }) => (partId === part.id ? pence : 0));
 }
 
 function partView(booking: OwnedBooking, part: Part): BookingPart {
@@ -38,6 +43,10 @@ function partView(booking: OwnedBooking, part: Part): BookingPart {
     status,
     legs,
     pricePence,
+    paidTo: part.paidTo,
+    toPayPence: toPayPence(booking, part),
+    answerBy: (status === 'pending' && part.status === 'offered' && part.answerBy?.toISOString()) || null,
+    declined: wasDeclined(part),
     paidPence,
     refundedPence,
     reference: booking.confirmedAt && part.reference,
@@ -56,7 +65,7 @@ function partView(booking: OwnedBooking, part: Part): BookingPart {
 
 /** A booking as its traveller sees it. */
 export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooking): Booking {
-  const { id, uid, status, totalPence, failureReason, contact } = booking;
+  const { id, uid, status, totalPence, failureReason, contact, payments } = booking;
   const { journey, fromName, toName, fromLabel, toLabel, party, forSomeoneElse } = booking.travel;
   const now = clock.now();
   const parts = booking.parts.map((part) => partView(booking, part));
@@ -69,6 +78,7 @@ export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooki
     .map(({ at }) => Date.parse(at));
   return {
     id,
+    reference: booking.reference,
     uid,
     status,
     journeySnapshot: journey,
@@ -81,9 +91,13 @@ export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooki
     party,
     totalPence,
     currency: 'GBP',
+    heldPence: sumOf(payments, (payment) => (payment.status === 'authorised' ? totalOf(payment) : 0)),
+    releasedPence: sumOf(payments, (payment) =>
+      payment.status === 'released' && payment.authorisedAt ? totalOf(payment) : 0,
+    ),
     paidPence: sumOf(parts, (part) => part.paidPence),
     refundedPence: sumOf(parts, (part) => part.refundedPence),
-    refundDuePence: sumOf(booking.parts, (part) => refundDuePence(booking, part)),
+    refundDuePence: sumOf(booking.parts, (part) => refundOwedPence(booking, part)),
     operatorRef: leading.reference,
     ticketCode: leading.tickets[0]?.code ?? null,
     failureReason,

@@ -1,9 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { afterAll, expect, it, vi } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { MINUTE_MS } from '@/lib/domain/instant';
+import { MODES } from '@/lib/domain/mode';
 
 import { Customer, GALASHIELS, LEITH, MELROSE, PASSWORD, WAVERLEY } from '../testing/bookings/customer';
+import { serveOnLoopback } from '../testing/loopback-server';
+import { StripeApi } from '../testing/stripe/api';
 import { startTestServer } from '../testing/test-server';
 
 const server = await startTestServer();
@@ -17,6 +20,8 @@ async function dumpOf(schemas: string[]): Promise<string> {
 }
 
 it('gives the phone to the taxi operator alone, and keeps nothing of a deleted account', async () => {
+  const { checkoutModes } = server.standIns!;
+  server.standIns!.checkoutModes = MODES;
   const home = { lat: 55.593531, lon: -2.713753 };
   const phones = /496.{0,3}0(777|888)/;
   const personal =
@@ -32,6 +37,17 @@ it('gives the phone to the taxi operator alone, and keeps nothing of a deleted a
   const booking = await customer.book(order);
   const taxi = booking.parts.find(({ pickups }) => pickups.length > 0);
 
+  // The same again with hosted firms, which are mailed, and keep records of their own.
+  server.standIns!.checkoutModes = checkoutModes;
+  const hosted = await customer.book({ ...order, bookAgain: true });
+  expect(hosted).toMatchObject({ status: 'confirmed', parts: [{ paidTo: 'forthway' }, { paidTo: 'forthway' }] });
+  expect(await (await fetch(hosted.parts[0].orderUrl)).text()).not.toMatch(phones);
+  expect(await (await fetch(hosted.parts[1].orderUrl)).text()).toMatch(phones);
+  expect((await fetch(hosted.parts[1].orderUrl.replace(/=.*/, hosted.parts[0].orderUrl.match(/=.*/)[0]))).status).toBe(
+    401,
+  );
+  await customer.call(`POST /bookings/${hosted.id}/cancel`);
+
   // A change that can't be delivered leaves a job in the queue and a warning in the log.
   server.standIns!.faults.set('down');
   const edit = (phone: string) =>
@@ -43,7 +59,7 @@ it('gives the phone to the taxi operator alone, and keeps nothing of a deleted a
     await customer.call(`POST /bookings/${booking.id}/cancel`),
     await customer.call('DELETE /account', { password: PASSWORD }),
   ];
-  expect(errors.map(({ status }) => status)).toEqual([422, 503, 503, 409]);
+  expect(errors.map(({ status }) => status)).toEqual([422, 409, 503, 409]);
   await server.storage.jobs.runDue();
   const queue = await dumpOf(['pgboss']);
   expect(queue).toContain(booking.id);
@@ -64,10 +80,12 @@ it('gives the phone to the taxi operator alone, and keeps nothing of a deleted a
   const { body: profile } = await customer.call('GET /me');
   await customer.call(`POST /bookings/${booking.id}/cancel`);
   expect((await customer.call('DELETE /account', { password: PASSWORD })).status).toBe(204);
+  server.clock.advance(MINUTE_MS);
   await server.storage.jobs.runDue();
   const dump = await dumpOf(['public', 'pgboss']);
   expect(dump).not.toMatch(personal);
-  for (const trace of [profile.uid, booking.ticketCode, order.journey.signature]) expect(dump).not.toContain(trace);
+  for (const trace of [profile.uid, booking.ticketCode, hosted.ticketCode, order.journey.signature])
+    expect(dump).not.toContain(trace);
   expect(dump).toContain(booking.operatorRef);
 });
 
@@ -87,6 +105,7 @@ it.each([
     status: 'confirmed',
     totalPence: totalPricePence,
     paidPence: totalPricePence,
+    parts: [{ paidTo: /hire|club/.test(mode) ? 'operator' : 'forthway' }],
     ticketCode: expect.stringContaining('NOT-VALID-FOR-TRAVEL'),
     journeySnapshot: order.journey,
   });
@@ -98,4 +117,41 @@ it('charges each fare type for a party that differs from the search’s', async 
   const { passengers, totalPence, parts } = await customer.book(order);
   expect([passengers, totalPence]).toEqual([6, 3 * 240 + 2 * 120]);
   expect(parts[0].legs[0].priceLines.map(({ kind }) => kind)).toEqual(['adult', 'child', 'bus_pass']);
+});
+
+it('fails on the stand-in payment page’s say, and asks Fife’s taxi firm by hand', async () => {
+  const customer = await new Customer(server).register();
+  const order = await customer.order({ lat: 56.375, lon: -2.8935 }, { lat: 56.3398, lon: -2.7967 }, ['taxi']);
+  expect(await customer.book(order, 'fail')).toMatchObject({
+    status: 'failed',
+    failureReason: 'The payment was declined.',
+  });
+  expect(await customer.book(order)).toMatchObject({ status: 'pending', heldPence: order.totalPence });
+  expect(await server.mailbox.to('lomond-taxis@sample.invalid')).toMatchObject([
+    { subject: expect.stringMatching(/^New job/) },
+  ]);
+});
+
+it('pays at Stripe, over HTTP, when it has keys, and then has no stand-in page to pay on', async () => {
+  let url = '';
+  const stripe = new StripeApi(server.clock, () => url);
+  url = await serveOnLoopback(stripe.listener);
+  const { secretKey, webhookSecret } = stripe.keys;
+  const keyed = await startTestServer({
+    settings: { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret, STRIPE_API_URL: url },
+  });
+  onTestFinished(keyed.close);
+  stripe.webhookUrl = `${keyed.url}/payments/stripe`;
+  const customer = await new Customer(keyed).register();
+  const { id, checkoutUrl } = (
+    await customer.call('POST /bookings', await customer.order(WAVERLEY, GALASHIELS, ['rail']))
+  ).body;
+  expect((await fetch(checkoutUrl)).url).toContain(url);
+  expect(keyed.api.hasRoute({ method: 'POST', url: '/stand-in/pay/:id' })).toBe(false);
+  expect(server.api.hasRoute({ method: 'POST', url: '/stand-in/pay/:id' })).toBe(true);
+
+  stripe.salesOf(id)[0].pay('tok_visa');
+  await stripe.sendWebhooks((message) => fetch(message.url, message));
+  await keyed.storage.jobs.runDue();
+  expect((await customer.call(`GET /bookings/${id}`)).body.status).toBe('confirmed');
 });

@@ -8,6 +8,7 @@ import { Refusal } from '../refusal';
 import { readSettings } from '../settings';
 import { SetupError } from '../setup-error';
 import type { PlanOptions } from './plan';
+import { addStaffCommands } from './staff-commands';
 
 const program = new Command('forthway')
   .description('Plan, compare and book journeys in south-east Scotland. NETWORK names the timetables to use.')
@@ -48,6 +49,8 @@ program
   .action(async (from: string, to: string, options: PlanOptions) =>
     (await import('./plan')).plan(readSettings(process.env), from, to, options),
   );
+
+addStaffCommands(program);
 
 try {
   await program.parseAsync();

@@ -5,6 +5,8 @@ import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
 import { priceOf } from '@/lib/domain/journey/price';
 import type { JourneyQuery } from '@/lib/domain/journey/query';
 
+import { tableOf } from '../pages/table';
+
 const HEADINGS = ['Leaves', 'Arrives', 'Minutes', 'Price', 'Changes', 'CO₂ kg', 'By', 'Also at'];
 const MAX_OTHER_TIMES = 3;
 
@@ -46,14 +48,5 @@ export function optionsTable(options: JourneyOption[], query: JourneyQuery, time
   const assessed = options.map((option) => assess(option));
   const fastest = orderBy('fastest');
   const ways = foldWays(assessed, query.timeType).sort((a, b) => fastest(a.shown, b.shown));
-  const rows = [HEADINGS, ...ways.map(row)];
-  const widths = HEADINGS.map((_, column) => Math.max(...rows.map((cells) => cells[column].length)));
-  return rows
-    .map((cells) =>
-      cells
-        .map((cell, column) => cell.padEnd(widths[column]))
-        .join('  ')
-        .trimEnd(),
-    )
-    .join('\n');
+  return tableOf([HEADINGS, ...ways.map(row)]);
 }

@@ -11,6 +11,8 @@ import { startServer } from '../server';
 import { checkFitForRealOperators, type Settings } from '../settings';
 import { SetupError } from '../setup-error';
 import { openStorage } from '../storage/storage';
+import { Desk } from '../support/desk';
+import { openStaffLine } from './staff-line';
 import { terminalProgress } from './terminal-progress';
 
 /** The build puts it beside the server's own folder. */
@@ -20,7 +22,7 @@ const SHUTDOWN_MS = 25_000;
 export async function serve(settings: Settings): Promise<void> {
   const { DATABASE_URL, DATA_DIR, SMTP_URL, MAIL_FROM } = settings;
   const file = await readNetworkFile(settings.NETWORK);
-  if (file.operators.length > 0) checkFitForRealOperators(settings, file.standIns);
+  checkFitForRealOperators(settings, file);
   const clock = runningClock(settings.CLOCK_START);
   const log = createLog(settings.LOG_LEVEL);
 
@@ -47,6 +49,7 @@ export async function serve(settings: Settings): Promise<void> {
     webFolder: existsSync(WEB_FOLDER) ? WEB_FOLDER : undefined,
   });
   await storage.jobs.start();
+  if (!DATABASE_URL) await openStaffLine(DATA_DIR, (request) => new Desk(storage, clock).answer(request));
   console.log(`Forthway is at ${server.url}${file.sample ? ' (sample timetables: not for real travel)' : ''}`);
 
   // The cache may be older than the last refresh would have left it.

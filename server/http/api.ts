@@ -45,9 +45,15 @@ export function httpRefusal(status: number): Refusal {
   return new Refusal(status, { code, message });
 }
 
+/** What to tell the caller of any error. One that is our own fault is logged. */
+export function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
+  const refusal = error instanceof Refusal ? error : httpRefusal(Math.min(error.statusCode ?? 500, 500));
+  if (refusal.status === 500) request.log.error({ err: error }, 'request failed');
+  return refusal;
+}
+
 function refuse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, body } = error instanceof Refusal ? error : httpRefusal(Math.min(error.statusCode ?? 500, 500));
-  if (status === 500) request.log.error({ err: error }, 'request failed');
+  const { status, body } = refusalFor(error, request);
   if (status === 503) reply.header('retry-after', 1);
   void reply.status(status).type('application/json').send(body);
 }

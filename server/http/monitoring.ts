@@ -16,7 +16,7 @@ function mayReadMetrics(request: FastifyRequest, token: string | undefined): boo
   return isSameSecret(request.headers.authorization ?? '', `Bearer ${token}`);
 }
 
-/** The request log, metrics, health and readiness. */
+/** The request log, metrics, health and readiness. Features add their own metrics to what it returns. */
 export function registerMonitoring(api: Api, { db, jobs }: Storage, metricsToken: string | undefined): Registry {
   const metrics = Registry.merge([processMetrics]);
   const seconds = new Histogram({

@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 
-export type Words = { subject: string; text: string };
+export type Attachment = { filename: string; contentType: string; content: string };
+export type Words = { subject: string; text: string; html?: string; attachments?: Attachment[] };
 export type Mail = Words & { to: string };
 export type Mailer = (mail: Mail) => Promise<void>;
 
@@ -14,6 +15,8 @@ export function smtpMailer(url: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return async ({ to, ...mail }) => {
+    // The stand-in firms' addresses are reserved ones, which no server would take.
+    if (to.endsWith('.invalid')) return;
     await transport.sendMail({ ...mail, from, to: { name: '', address: to } }).catch((error: Error) => {
       // A mail server's refusal quotes the address, and this error is logged.
       throw new Error(error.message.replaceAll(to, '[address]'));

@@ -1,5 +1,5 @@
 import { REGION_CREDITS } from '@/lib/domain/region/credits';
-import { serviceInfoSchema } from '@/lib/domain/service-info';
+import { serviceInfoSchema, type SupportContact } from '@/lib/domain/service-info';
 
 import type { Clock } from '../clock';
 import type { Api } from '../http/api';
@@ -10,7 +10,10 @@ import { ownFeeds, timetablesOf } from './timetable-dates';
 
 const STREETS_CREDIT = 'Streets © OpenStreetMap contributors, ODbL';
 
-export function registerInfoRoute(api: Api, deps: { file: NetworkFile; network(): Network; clock: Clock }): void {
+export function registerInfoRoute(
+  api: Api,
+  deps: { file: NetworkFile; network(): Network; clock: Clock; support: SupportContact },
+): void {
   const { file } = deps;
   api.get('/info', { schema: { response: { 200: serviceInfoSchema } } }, (_, reply) => {
     reply.header('cache-control', 'no-store');
@@ -21,6 +24,7 @@ export function registerInfoRoute(api: Api, deps: { file: NetworkFile; network()
       timetables: timetablesOf(schedule, file),
       sampleTimetables: file.sample,
       standIns: file.standIns,
+      support: deps.support,
       mapStyleUrl: file.mapStyle ?? null,
       credits: [
         ...REGION_CREDITS,

@@ -13,6 +13,7 @@ import { HirePoller } from '../live/hire-poller';
 import { LiveFeeds } from '../live/live-feeds';
 import { liveSourceAt, type LiveSource } from '../live/live-source';
 import type { Schedule } from '../model/schedule';
+import { sellsHere } from '../operators/settings';
 import { Gazetteer } from '../places/gazetteer';
 import type { PlanningContext } from '../planning/context';
 import { Planner } from '../planning/planner';
@@ -20,6 +21,7 @@ import { SampleHireFeeds } from '../sample/hire-feeds';
 import { SampleLiveFeed } from '../sample/live-feed';
 import { openSnapshot, type Snapshot } from '../snapshot';
 import type { NetworkData } from './build-network';
+import { knownOperators } from './known-operators';
 import { locate, type NetworkFile } from './network-file';
 
 export interface NetworkDeps {
@@ -35,6 +37,7 @@ export class Network {
   readonly schedule: Schedule;
   readonly region: Region;
   readonly gazetteer: Gazetteer;
+  readonly operators: ReturnType<typeof knownOperators>;
   readonly live: LiveFeeds;
   readonly hire: HirePoller;
   readonly sampleHire: SampleHireFeeds;
@@ -55,8 +58,11 @@ export class Network {
     this.schedule = schedule;
     this.region = new Region(planning.boundaries);
     this.gazetteer = new Gazetteer(gazetteer, this.region);
+    this.operators = knownOperators(planning);
     this.planner = new Planner(planning);
-    this.connected = file.standIns ? 'all' : new Set(file.operators.flatMap((operator) => operator.serves));
+    this.connected = file.standIns
+      ? 'all'
+      : new Set(file.operators.filter(sellsHere).flatMap((operator) => operator.serves));
 
     const sources: LiveSource[] = file.timetables.flatMap(({ id, realtime }) =>
       realtime.map((source) => liveSourceAt(id, locate(file, source))),

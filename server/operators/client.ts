@@ -14,15 +14,10 @@ import {
   refundOfferSchema,
   type Traveller,
 } from './protocol';
+import { OperatorRefusal, OperatorSilence, type Seller } from './seller';
 
 /** Two calls in a row must fit in the 15 s that the app waits. */
 export const OPERATOR_TIMEOUT_MS = 5000;
-
-/** The operator said no, in words meant for the traveller. */
-export class OperatorRefusal extends Error {}
-
-/** No usable answer came, so the call may or may not have taken effect. Its message holds nothing that was sent. */
-export class OperatorSilence extends Error {}
 
 export interface OperatorAddress {
   id: string;
@@ -30,8 +25,8 @@ export interface OperatorAddress {
   secret: string;
 }
 
-/** Our side of the operator protocol. Every call is safe to repeat. */
-export class OperatorClient {
+/** Our side of the operator protocol. */
+export class OperatorClient implements Seller {
   readonly id: string;
   private readonly webhook: Webhook;
 

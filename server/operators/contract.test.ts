@@ -13,7 +13,8 @@ import { ONE_ADULT } from '@/lib/domain/journey/party';
 import { orderLeg } from '../bookings/orders/messages';
 import { journeyOf } from '../testing/bookings/journeys';
 import { startStandaloneOperator } from '../testing/bookings/standalone-stand-ins';
-import { type OperatorAddress, OperatorClient, OperatorRefusal } from './client';
+import { type OperatorAddress, OperatorClient } from './client';
+import { OperatorRefusal } from './seller';
 import { type Hold, type Order, orderEventSchema, priceRequestSchema, type Traveller } from './protocol';
 
 // The contract that docs/operators.md describes. It runs against OPERATOR_URL, or else a stand-in on its own server.

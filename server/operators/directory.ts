@@ -1,32 +1,69 @@
-import { type OperatorAddress, OperatorClient, OperatorSilence } from './client';
-import { type OperatorSettings, STAND_IN_ID } from './settings';
+import type { PaidTo } from '@/lib/domain/booking/booking';
+import type { Mode } from '@/lib/domain/mode';
 
-/** Who sells whose legs. A seller is one address that speaks the protocol, for one operator or for several. */
+import { type OperatorAddress, OperatorClient } from './client';
+import { type Firms, standInFirmId } from './hosted/firms';
+import type { HostedOrders } from './hosted/orders';
+import { HostedSeller } from './hosted/seller';
+import { OperatorSilence, type Seller } from './seller';
+import { isHosted, type OperatorSettings, sellsHere, STAND_IN_ID } from './settings';
+
+/** How one operator's legs are sold. A booking's part records it, and keeps to it if the network file changes. */
+export interface Sale {
+  sellerId: string;
+  operatorId: string;
+  paidTo: PaidTo;
+}
+
+interface DirectoryDeps {
+  operators: OperatorSettings[];
+  firms: Firms;
+  hostedOrders: HostedOrders;
+  /** It sells every leg that nobody else does: on its own checkout for these modes, and else as a hosted firm. */
+  standIn?: { address: OperatorAddress; checkoutModes: readonly Mode[] };
+  send?: typeof fetch;
+}
+
+/** Who sells whose legs. A seller may act for one operator or for several. */
 export class OperatorDirectory {
-  private readonly sellers = new Map<string, OperatorClient>();
-  private readonly sellerIds = new Map<string, string>();
+  private readonly clients = new Map<string, OperatorClient>();
 
-  /** The stand-in, where there is one, sells every leg that nobody else does. */
-  constructor(operators: OperatorSettings[], standIn?: OperatorAddress, send?: typeof fetch) {
-    for (const { id, url, secret, serves } of operators) {
-      this.sellers.set(id, new OperatorClient({ id, url: () => url, secret }, send));
-      for (const operatorId of serves) this.sellerIds.set(operatorId, id);
+  constructor(private readonly deps: DirectoryDeps) {
+    const own = deps.operators.flatMap((one) => ('url' in one ? { ...one, url: () => one.url } : []));
+    for (const address of [...own, ...(deps.standIn ? [deps.standIn.address] : [])]) {
+      this.clients.set(address.id, new OperatorClient(address, deps.send));
     }
-    if (standIn) this.sellers.set(STAND_IN_ID, new OperatorClient(standIn, send));
   }
 
-  sellerOf(operatorId: string): OperatorClient | undefined {
-    return this.find(this.sellerIds.get(operatorId) ?? STAND_IN_ID);
+  saleOf(operatorId: string, mode: Mode): Sale | undefined {
+    const { operators, standIn } = this.deps;
+    const seller = operators.find(({ serves }) => serves.includes(operatorId));
+    if (seller) {
+      const paidTo = !isHosted(seller) ? 'operator' : seller.paidInVehicle ? 'driver' : 'forthway';
+      return sellsHere(seller) ? { sellerId: seller.id, operatorId, paidTo } : undefined;
+    }
+    const paidTo = standIn?.checkoutModes.includes(mode) ? 'operator' : 'forthway';
+    return standIn && { sellerId: STAND_IN_ID, operatorId, paidTo };
   }
 
-  find(sellerId: string): OperatorClient | undefined {
-    return this.sellers.get(sellerId);
+  seller(sale: Sale): Seller {
+    return sale.paidTo === 'operator' ? this.client(sale) : this.hosted(sale);
+  }
+
+  findClient(sellerId: string): OperatorClient | undefined {
+    return this.clients.get(sellerId);
   }
 
   /** One that has left the network file while it has open orders is as good as silent. */
-  seller(sellerId: string): OperatorClient {
-    const seller = this.find(sellerId);
-    if (!seller) throw new OperatorSilence(`${sellerId} is not among the network file’s operators`);
-    return seller;
+  client({ sellerId }: Sale): OperatorClient {
+    const client = this.findClient(sellerId);
+    if (!client) throw new OperatorSilence(`${sellerId} is not among the network file’s operators`);
+    return client;
+  }
+
+  /** Its orders can be cancelled even once it has left the network file. */
+  hosted({ sellerId, operatorId }: Sale): HostedSeller {
+    const firmId = sellerId === STAND_IN_ID ? standInFirmId(operatorId) : sellerId;
+    return new HostedSeller(firmId, this.deps.firms.find(firmId), this.deps.hostedOrders);
   }
 }

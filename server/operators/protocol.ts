@@ -81,7 +81,7 @@ export type Traveller = z.infer<typeof travellerSchema>;
 const orderStatusSchema = z.enum(['held', 'paid', 'committed', 'failed', 'released', 'cancelled']);
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
 
-export function isClosed(status: OrderStatus | null): boolean {
+export function isClosed(status: string | null): boolean {
   return status === 'failed' || status === 'released' || status === 'cancelled';
 }
 

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { checkServed } from './hosted/firms';
 import { operatorsSchema } from './settings';
 
 const secret = Buffer.alloc(32, 1).toString('base64');
@@ -20,4 +21,25 @@ it.each([
   [{ serves: ['feed:1'] }, 'served twice'],
 ])('refuses an operator with %j', (change, cause) => {
   expect(operatorsSchema.safeParse([tweed, { ...other, ...change }]).error?.issues[0].message).toContain(cause);
+});
+
+it('reads a hosted firm, which by default sells for the service with its id', () => {
+  const [firm] = operatorsSchema.parse([{ id: 'eildon', email: ' Jobs@Eildon.example', stripeAccount: 'acct_1 ' }]);
+  expect(firm).toMatchObject({ serves: ['eildon'], email: 'jobs@eildon.example', stripeAccount: 'acct_1' });
+  const known = new Map([['eildon-cabs', { name: 'Eildon Cabs', hasPickups: true }]]);
+  expect(() => checkServed([firm], known)).toThrow('no taxi or hire service has that id');
+  expect(() => checkServed([{ ...firm, serves: ['eildon-cabs'] }], known)).not.toThrow();
+});
+
+it.each([
+  [{}, 'Give an "email"'],
+  [{ email: 'jobs@eildon.example' }, 'Say how it is paid'],
+  [{ email: 'jobs', paidInVehicle: true }, 'e-mail address like'],
+  [{ email: 'jobs@eildon.example', stripeAccount: 'sk_live_1' }, 'connected account'],
+  [{ email: 'jobs@eildon.example', paidInVehical: true }, 'paidInVehical'],
+  [{ bookingLink: 'javascript:alert(1)' }, 'starts https://'],
+  [{ bookingLink: 'https://{from}/book' }, 'no blank in its host'],
+  [{ bookingLink: 'https://eildon.example/?on={day}' }, '{date}'],
+])('refuses a firm with %j', (keys, cause) => {
+  expect(operatorsSchema.safeParse([{ id: 'eildon', ...keys }]).error?.issues[0].message).toContain(cause);
 });

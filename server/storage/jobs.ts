@@ -46,6 +46,11 @@ export class Jobs {
 
   define<Data>(name: string, handler: Handler<Data>): Enqueue<Data> {
     this.handlers.set(name, handler);
+    return this.queueFor(name);
+  }
+
+  /** For a job that is defined elsewhere, perhaps by another process. */
+  queueFor<Data>(name: string): Enqueue<Data> {
     return (db, data, runAt) =>
       runAt
         ? this.setTimer(db, { name, data }, runAt)

@@ -39,8 +39,10 @@ export const quoteSchema = z.object({
   legs: z.array(quotedLegSchema),
   /** A taxi or DRT leg is among them. */
   needsPhone: z.boolean(),
-  /** How many operators' payment pages the traveller will pass through. */
+  /** How many payment pages the traveller will pass through. */
   payments: z.number().int(),
+  /** This much of the total is paid to a driver, and not now. */
+  inVehiclePence: penceSchema,
   /** A stand-in operator is among them, so no money moves and its ticket is not valid for travel. */
   standIn: z.boolean(),
 });
@@ -51,6 +53,13 @@ export const priceChangedSchema = z.object({
   code: z.literal('price_changed'),
   message: z.string(),
   quote: quoteSchema,
+});
+
+/** The other 409 of `POST /bookings`. `bookAgain` overrides it. */
+export const alreadyBookedSchema = z.object({
+  code: z.literal('already_booked'),
+  message: z.string(),
+  bookingId: z.uuid(),
 });
 
 const placeNameSchema = z
@@ -71,6 +80,8 @@ export const newBookingSchema = quoteRequestSchema.extend({
   pickupNotes: pickupNotesSchema.optional(),
   /** The contact is not the account's holder, so a change to the profile leaves it alone. Another's name implies it. */
   forSomeoneElse: z.boolean().default(false),
+  /** Books it although the same person already has one of its rides. */
+  bookAgain: z.boolean().optional(),
   /** Where checkout ends: `/booking/:id` on the web, or `forthway://booking/:id`. */
   returnTo: z.enum(['web', 'app']).default('web'),
 });
@@ -104,6 +115,10 @@ const pickupSchema = z.object({
 });
 export type Pickup = z.infer<typeof pickupSchema>;
 
+/** Forthway's one card payment, the operator's own checkout, or the driver in the vehicle. */
+const paidToSchema = z.enum(['forthway', 'operator', 'driver']);
+export type PaidTo = z.infer<typeof paidToSchema>;
+
 /** One operator's share of a booking. */
 const bookingPartSchema = z.object({
   id: z.uuid(),
@@ -116,6 +131,13 @@ const bookingPartSchema = z.object({
   status: bookingStatusSchema,
   legs: z.array(quotedLegSchema),
   pricePence: penceSchema,
+  paidTo: paidToSchema,
+  /** What checkout still wants for it. */
+  toPayPence: penceSchema,
+  /** While its firm is being asked. */
+  answerBy: instantSchema.nullable(),
+  /** Its firm said no, or nothing. Another may say yes. */
+  declined: z.boolean(),
   paidPence: penceSchema,
   refundedPence: penceSchema,
   reference: z.string().nullable(),
@@ -136,6 +158,8 @@ export type BookingPart = z.infer<typeof bookingPartSchema>;
 
 export const bookingSchema = z.object({
   id: z.uuid(),
+  /** For support. A booking has one in every state. */
+  reference: z.string(),
   uid: z.string(),
   status: bookingStatusSchema,
   /** Exactly as it was signed. The prices paid are on `parts`. */
@@ -149,6 +173,10 @@ export const bookingSchema = z.object({
   party: partySchema,
   totalPence: penceSchema,
   currency: z.literal('GBP'),
+  /** Authorised on the card, and neither taken nor let go yet. */
+  heldPence: penceSchema,
+  /** Was authorised, and has been let go. */
+  releasedPence: penceSchema,
   paidPence: penceSchema,
   refundedPence: penceSchema,
   /** Owed for a booking that fell through or was cancelled, and not yet confirmed as refunded. */

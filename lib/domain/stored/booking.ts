@@ -61,6 +61,10 @@ function upgradePart(part: z.infer<typeof storedPart>): BookingPart {
   const { legs, pickups, driverContact } = part;
   const note = driverContact?.note ?? '';
   return {
+    paidTo: 'operator',
+    toPayPence: part.status === 'pending' ? Math.max(0, part.pricePence - part.paidPence) : 0,
+    answerBy: null,
+    declined: false,
     ...part,
     legs: legs.map(upgradeQuotedLeg),
     pickups: pickups.map((pickup) => ({ placeLabel: '', note, driverNote: note, ...pickup })),
@@ -70,6 +74,10 @@ function upgradePart(part: z.infer<typeof storedPart>): BookingPart {
 
 export function upgradeBooking(booking: z.infer<typeof storedBooking>): Booking {
   return {
+    // As the server's migration made it.
+    reference: booking.id.slice(0, 8).toUpperCase(),
+    heldPence: 0,
+    releasedPence: 0,
     fromLabel: '',
     toLabel: '',
     ...booking,

@@ -1,4 +1,4 @@
-import { OperatorRefusal, OperatorSilence } from '../../operators/client';
+import { OperatorRefusal, OperatorSilence } from '../../operators/seller';
 import { Refusal } from '../../refusal';
 import type { StorageLog } from '../../storage/database';
 

@@ -3,12 +3,13 @@ import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup } from '@/lib/domain/mode';
 
 import type { Hold, OrderLeg, Traveller } from '../../operators/protocol';
+import type { HostedHold } from '../../operators/seller';
 import type { BookedContact } from '../../storage/schema/formats';
 import { noteFor } from '../record/disclosures';
 import { expiresAt, legsOf, type OwnedBooking, type Part } from '../record/record';
 import type { BookingUrls } from '../urls';
 
-// Everything that an operator is told is put together here.
+// Everything that an operator is told is put together here, or for a hosted firm's offer, in offer.ts.
 
 /** To about 100 m: enough to price a ride, and too little to find a front door. */
 function roughly({ lat, lon }: LatLon): LatLon {
@@ -35,17 +36,27 @@ export function orderLeg(leg: Leg, price: Pick<OrderLeg, 'pricePence' | 'include
   };
 }
 
-export function holdMessage(booking: OwnedBooking, part: Part, urls: BookingUrls): Hold {
+function whatIsHeld(booking: OwnedBooking, part: Part): Omit<Hold, 'expiresAt' | 'callbackUrl' | 'returnUrl'> {
   return {
     operatorId: part.operatorId,
     operatorName: part.operatorName,
     party: booking.travel.party,
     legs: legsOf(booking, part).map((leg, index) => orderLeg(leg, part.legs[index])),
     totalPence: part.pricePence,
+  };
+}
+
+export function holdMessage(booking: OwnedBooking, part: Part, urls: BookingUrls): Hold {
+  return {
+    ...whatIsHeld(booking, part),
     expiresAt: expiresAt(booking).toISOString(),
     callbackUrl: urls.callback(part.sellerId),
     returnUrl: urls.checkout(booking.id, part.id),
   };
+}
+
+export function hostedHoldMessage(booking: OwnedBooking, part: Part): HostedHold {
+  return { ...whatIsHeld(booking, part), reference: booking.reference, paidInVehicle: part.paidTo === 'driver' };
 }
 
 export function travellerMessage(

@@ -1,19 +1,23 @@
-import { OperatorRefusal, OperatorSilence } from '../../operators/client';
 import type { OperatorDirectory } from '../../operators/directory';
-import type { Order, Traveller } from '../../operators/protocol';
+import type { Traveller } from '../../operators/protocol';
+import { OperatorRefusal, OperatorSilence, type OrderState } from '../../operators/seller';
+import { GatewaySilence } from '../../payments/gateway';
 import type { StorageLog } from '../../storage/database';
-import { type BookingRecord, isOwned, type Part, partOf } from '../record/record';
+import type { Cashier } from '../money/cashier';
+import { type BookingRecord, isOwned, type OwnedBooking, type Part, partOf } from '../record/record';
 import { noteOrder } from '../record/states';
-import { type Step, stepKey, stepsOwed } from '../record/steps';
+import { allOwed, type Step, stepKey, stepsOwed } from '../record/steps';
 import type { BookingStore } from '../record/store';
 import type { BookingUrls } from '../urls';
-import { holdMessage, travellerMessage } from './messages';
+import { holdMessage, hostedHoldMessage, travellerMessage } from './messages';
+import { offerMessage, recordNeedsOffered } from './offer';
 
-/** Makes the calls that a booking owes its operators. No lock is held during a call, and each is safe to repeat. */
+/** Makes the calls that a booking owes. No lock is held during a call, and each is safe to repeat. */
 export class Settler {
   constructor(
     private readonly store: BookingStore,
     private readonly operators: OperatorDirectory,
+    private readonly cashier: Cashier,
     private readonly urls: BookingUrls,
     private readonly log: StorageLog,
   ) {}
@@ -21,13 +25,17 @@ export class Settler {
   /** Tries once each call that is owed, and each that those lead to. Says whether nothing is left. */
   async settle(id: string): Promise<boolean> {
     const tried = new Set<string>();
-    for (let booking; (booking = await this.store.find(id));) {
-      const owed = stepsOwed(booking);
+    for (let found; (found = await this.store.find(id));) {
+      const booking = found;
+      const owed = allOwed(booking);
       const untried = owed.filter((step) => !tried.has(stepKey(step)));
       if (untried.length === 0) return owed.length === 0;
       for (const step of untried) tried.add(stepKey(step));
-      const current = booking;
-      await Promise.all(untried.map((step) => this.attempt(() => this.take(current, step))));
+      await Promise.all(
+        untried.map((step) =>
+          this.attempt('part' in step ? this.take(booking, step) : this.cashier.take(booking, step)),
+        ),
+      );
     }
     return true;
   }
@@ -35,28 +43,44 @@ export class Settler {
   /** Asks how the parts' orders stand, in case a callback was lost. */
   async refresh(parts: Part[]): Promise<void> {
     const refreshOne = async (part: Part): Promise<void> => {
-      const order = await this.operators.seller(part.sellerId).order(part.id);
+      const order = await this.operators.seller(part).order(part.id);
       if (order.version > part.version) await this.note(part, order);
     };
-    await Promise.all(parts.filter((part) => part.status).map((part) => this.attempt(() => refreshOne(part))));
+    await Promise.all(parts.filter((part) => part.status).map((part) => this.attempt(refreshOne(part))));
   }
 
-  private async attempt(call: () => Promise<void>): Promise<void> {
+  /** Asks whether the card has been given yet. */
+  async refreshPayments(booking: BookingRecord): Promise<void> {
+    const open = booking.payments.filter(({ status }) => status === 'open');
+    await Promise.all(open.map((payment) => this.attempt(this.cashier.read(booking, payment))));
+  }
+
+  /** A hosted order's callback. */
+  async hearOf(orderId: string): Promise<void> {
+    const part = await this.store.findPart(orderId);
+    if (!part) return;
+    await this.refresh([part]);
+    await this.settle(part.bookingId);
+  }
+
+  private async attempt(call: Promise<unknown>): Promise<void> {
     try {
-      await call();
+      await call;
     } catch (error) {
-      if (!(error instanceof OperatorSilence || error instanceof OperatorRefusal)) throw error;
-      const reason = error instanceof OperatorSilence ? error.message : 'a 409 where the protocol allows none';
-      this.log.warn({ reason }, 'an operator’s answer is unknown');
+      const isSilence = error instanceof OperatorSilence || error instanceof GatewaySilence;
+      if (!isSilence && !(error instanceof OperatorRefusal)) throw error;
+      const reason = isSilence ? error.message : 'a 409 where the protocol allows none';
+      this.log.warn({ reason }, `${error instanceof GatewaySilence ? 'a gateway' : 'an operator'}’s answer is unknown`);
     }
   }
 
   private async take(booking: BookingRecord, { kind, part }: Step): Promise<void> {
-    const seller = this.operators.seller(part.sellerId);
+    const seller = this.operators.seller(part);
     switch (kind) {
       case 'hold':
-        if (!isOwned(booking)) return;
-        return this.note(part, await seller.hold(part.id, holdMessage(booking, part, this.urls)));
+        return isOwned(booking) ? this.hold(booking, part) : undefined;
+      case 'offer':
+        return isOwned(booking) ? this.offer(booking, part) : undefined;
       case 'commit':
         return this.disclose({ kind, part }, (traveller) => seller.commit(part.id, traveller));
       case 'update_traveller':
@@ -71,10 +95,25 @@ export class Settler {
     }
   }
 
+  private async hold(booking: OwnedBooking, part: Part): Promise<void> {
+    const order = await (part.paidTo === 'operator'
+      ? this.operators.client(part).hold(part.id, holdMessage(booking, part, this.urls))
+      : this.operators.hosted(part).hold(part.id, hostedHoldMessage(booking, part)));
+    await this.note(part, order);
+  }
+
+  private async offer(booking: OwnedBooking, part: Part): Promise<void> {
+    const [seller, offer] = [this.operators.hosted(part), offerMessage(booking, part)];
+    if (offer.assistance.length > 0 && !seller.firm?.acceptsAutomatically) {
+      await this.store.change(booking.id, (current, now) => recordNeedsOffered(partOf(current, part.id), offer, now));
+    }
+    await this.note(part, await seller.offer(part.id, offer));
+  }
+
   private async cancel(part: Part): Promise<void> {
     if (!part.cancelRequest) return;
     try {
-      await this.note(part, await this.operators.seller(part.sellerId).cancel(part.id, part.cancelRequest));
+      await this.note(part, await this.operators.seller(part).cancel(part.id, part.cancelRequest));
     } catch (error) {
       if (!(error instanceof OperatorRefusal)) throw error;
       await this.store.change(part.bookingId, (booking) => {
@@ -87,7 +126,10 @@ export class Settler {
   }
 
   /** Personal details are put on record before they are sent, and go only if the step is still owed under the lock. */
-  private async disclose({ kind, part }: Step, send: (traveller: Traveller) => Promise<Order | void>): Promise<void> {
+  private async disclose(
+    { kind, part }: Step,
+    send: (traveller: Traveller) => Promise<OrderState | void>,
+  ): Promise<void> {
     let traveller: Traveller | undefined;
     await this.store.change(part.bookingId, (booking, now) => {
       const step = stepsOwed(booking).find((owed) => owed.kind === kind && owed.part.id === part.id);
@@ -107,7 +149,7 @@ export class Settler {
     });
   }
 
-  private async note(part: Part, order: Order): Promise<void> {
+  private async note(part: Part, order: OrderState): Promise<void> {
     await this.store.change(part.bookingId, (booking) => noteOrder(booking, order));
   }
 }

@@ -36,6 +36,6 @@ export async function watch({ store, settler, clock }: BookingContext, id: strin
     await store.change(id, eraseContact);
     return;
   }
-  await settler.refresh(openParts(seen));
+  await Promise.all([settler.refresh(openParts(seen)), settler.refreshPayments(seen)]);
   return nextLook(seen, clock.now().getTime());
 }

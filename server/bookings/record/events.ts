@@ -6,7 +6,7 @@ import { type BookingRecord, type Part, partOf } from './record';
 
 /** It holds no personal data, so it can be a job's. */
 export type BookingEvent = { bookingId: string } & (
-  | { type: 'confirmed' | 'cancelled' | 'failed' | 'expired' }
+  | { type: 'confirmed' | 'cancelled' | 'failed' | 'expired' | 'refund_failed' }
   | { type: 'changed' | 'part_cancelled'; partId: string }
   | { type: 'refunded'; partId: string; pence: number }
 );
@@ -16,6 +16,12 @@ export type Follower = (tx: Database, event: BookingEvent) => Promise<void>;
 
 function arrangements({ tickets, movedPickups, notice, disclosures }: Part): unknown[] {
   return [tickets, movedPickups, notice, disclosures.at(-1)?.version];
+}
+
+/** A refund that is withdrawn or refused never left, and is no news to the traveller. */
+export function bouncedRefunds({ payments }: BookingRecord): number {
+  const entries = payments.flatMap((payment) => payment.entries);
+  return entries.filter(({ kind, status, ref }) => kind === 'refund' && status === 'failed' && ref).length;
 }
 
 export function* eventsBetween(before: BookingRecord, after: BookingRecord): Generator<BookingEvent> {
@@ -31,5 +37,6 @@ export function* eventsBetween(before: BookingRecord, after: BookingRecord): Gen
     const pence = part.refundedPence - was.refundedPence;
     if (pence > 0) yield { type: 'refunded', ...about, pence };
   }
+  if (bouncedRefunds(after) > bouncedRefunds(before)) yield { type: 'refund_failed', bookingId };
   if (after.status !== before.status && after.status !== 'pending') yield { type: after.status, bookingId };
 }

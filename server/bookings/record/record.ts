@@ -30,7 +30,17 @@ export function fellThrough(booking: BookingRecord): boolean {
   return booking.status !== 'pending' && booking.confirmedAt === null;
 }
 
-/** What an operator is bound to give back, and has not yet said that it has. */
+/** By an operator's own checkout. */
+export function isPaid(part: Part): boolean {
+  return part.status === 'paid' || part.status === 'committed';
+}
+
+/** A firm was asked by hand, and said no or nothing. */
+export function wasDeclined({ status, answerBy }: Part): boolean {
+  return status === 'failed' && answerBy !== null;
+}
+
+/** What an operator with its own checkout is bound to give back, and has not yet said that it has. */
 export function refundDuePence(booking: BookingRecord, part: Part): number {
   const agreedPence = isClosed(part.status) ? (part.cancelRequest?.refundPence ?? 0) : 0;
   return Math.max(0, (fellThrough(booking) ? part.paidPence : agreedPence) - part.refundedPence);

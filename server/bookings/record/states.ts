@@ -1,8 +1,11 @@
 import type { BookingStatus } from '@/lib/domain/booking/booking';
 
-import { isClosed, type Order } from '../../operators/protocol';
+import { isClosed } from '../../operators/protocol';
+import type { OrderState } from '../../operators/seller';
+import type { Payment } from '../../storage/schema/payments';
+import { balance } from '../money/balancing';
 import { dropTravelDetails } from './erasure';
-import { type BookingRecord, expiresAt, isOwned, type Part, partOf } from './record';
+import { type BookingRecord, expiresAt, isOwned, isPaid, type Part, partOf } from './record';
 
 const EXPIRED = 'The booking was not completed within 20 minutes.';
 
@@ -11,28 +14,34 @@ function end(booking: BookingRecord, status: BookingStatus, reason: string | nul
   booking.failureReason = reason;
 }
 
-export function isPaid(part: Part): boolean {
-  return part.status === 'paid' || part.status === 'committed';
-}
-
 function failureOf(part: Part): string | null {
   if (isClosed(part.status)) return `${part.operatorName}: ${part.notice ?? 'The booking was not accepted.'}`;
-  const isMispaid = isPaid(part) && part.paidPence - part.refundedPence !== part.pricePence;
+  const isMispaid =
+    part.paidTo === 'operator' && isPaid(part) && part.paidPence - part.refundedPence !== part.pricePence;
   return isMispaid ? `${part.operatorName} took a different amount from the price agreed.` : null;
 }
 
+function failureToPay({ status, authorisedAt }: Payment): string | null {
+  if (status !== 'released') return null;
+  return authorisedAt ? 'The payment could not be taken.' : 'The payment was declined.';
+}
+
 function judgePending(booking: BookingRecord, now: Date): void {
-  const failure = booking.parts.map(failureOf).find((reason) => reason !== null);
+  const { parts, payments } = booking;
+  const failure = [...parts.map(failureOf), ...payments.map(failureToPay)].find((reason) => reason !== null);
   if (now >= expiresAt(booking)) end(booking, 'expired', EXPIRED);
   else if (failure) end(booking, 'failed', failure);
-  else if (booking.parts.every((part) => part.status === 'committed')) {
+  else if (
+    parts.every(({ status }) => status === 'committed') &&
+    payments.every(({ status }) => status === 'captured')
+  ) {
     booking.status = 'confirmed';
     booking.confirmedAt = now;
   }
 }
 
 /**
- * Moves a booking on by the time and by its parts. The only moves are from pending to any other
+ * Moves a booking on by the time, its parts and its payments. The only moves are from pending to any other
  * state, and from confirmed to cancelled.
  */
 export function judge(booking: BookingRecord, now: Date): void {
@@ -41,10 +50,11 @@ export function judge(booking: BookingRecord, now: Date): void {
     const byOperator = booking.parts.find((part) => !part.cancelRequest && part.notice);
     end(booking, 'cancelled', byOperator ? failureOf(byOperator) : null);
   }
+  balance(booking, now);
 }
 
 /** Takes an operator's word on an order, unless it is old news. */
-export function noteOrder(booking: BookingRecord, order: Order): void {
+export function noteOrder(booking: BookingRecord, order: OrderState): void {
   const part = partOf(booking, order.id);
   if (order.version <= part.version) return;
   // Until confirmation anything goes, since a payment on a closed order must be seen to be refunded.

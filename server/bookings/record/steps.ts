@@ -1,24 +1,40 @@
 import { isClosed } from '../../operators/protocol';
+import type { LedgerEntry, Payment } from '../../storage/schema/payments';
+import { isDisputed, isSecured } from '../money/ledger';
 import { wantsPickupDetails } from './disclosures';
-import { type BookingRecord, fellThrough, type Part, refundDuePence } from './record';
-import { isPaid } from './states';
+import { type BookingRecord, fellThrough, isPaid, type Part, refundDuePence } from './record';
+
+// What is owed follows from the record alone, so any instance can take up a booking after any fault.
 
 /** A call that is owed to an operator. */
 export interface Step {
-  kind: 'hold' | 'commit' | 'release' | 'cancel' | 'update_traveller' | 'erase_traveller';
+  kind: 'hold' | 'offer' | 'commit' | 'release' | 'cancel' | 'update_traveller' | 'erase_traveller';
   part: Part;
 }
 
-function stepsWhilePending({ parts }: BookingRecord): Step[] {
-  if (!parts.every(isPaid)) return parts.filter((part) => part.status === null).map((part) => ({ kind: 'hold', part }));
+/** A call that is owed to a payment's gateway. */
+export type MoneyStep = { payment: Payment } & (
+  { kind: 'open' | 'capture' | 'release' } | { kind: 'move'; entry: LedgerEntry }
+);
+
+/** Hold all, secure all the money, ask the hosted firms, and commit all. Only then is the card charged. */
+function stepsWhilePending({ parts, payments }: BookingRecord): Step[] {
+  const stepsFor = (kind: Step['kind'], status: Part['status']): Step[] =>
+    parts.filter((part) => part.status === status).map((part) => ({ kind, part }));
+  const has = (status: Part['status']): boolean => parts.some((part) => part.status === status);
+
+  if (has(null)) return stepsFor('hold', null);
+  if (!payments.every(isSecured) || parts.some((part) => part.paidTo === 'operator' && !isPaid(part))) return [];
+  if (has('held') || has('offered')) return stepsFor('offer', 'held');
   // One at a time and pickups last, so that a driver gets no phone number for a booking that then fails.
-  const uncommitted = parts.filter((part) => part.status === 'paid');
-  const part = uncommitted.find((candidate) => !wantsPickupDetails(candidate)) ?? uncommitted[0];
-  return [{ kind: 'commit', part }];
+  // Among equals, those that may yet refuse go first.
+  const turn = (part: Part): number => 2 * Number(wantsPickupDetails(part)) + Number(part.paidTo !== 'operator');
+  const [part] = parts.filter(({ status }) => status !== 'committed').sort((a, b) => turn(a) - turn(b));
+  return part ? [{ kind: 'commit', part }] : [];
 }
 
 function kindOwed(booking: BookingRecord, part: Part): Step['kind'] | null {
-  const isRefundDue = refundDuePence(booking, part) > 0;
+  const isRefundDue = part.paidTo === 'operator' && refundDuePence(booking, part) > 0;
   if (fellThrough(booking)) {
     if (!isClosed(part.status) || isRefundDue) return 'release';
   } else if (isClosed(part.status)) {
@@ -30,7 +46,6 @@ function kindOwed(booking: BookingRecord, part: Part): Step['kind'] | null {
   return null;
 }
 
-/** What is owed follows from the record alone, so any instance can take up a booking after any fault. */
 export function stepsOwed(booking: BookingRecord): Step[] {
   if (booking.status === 'pending') return stepsWhilePending(booking);
   return booking.parts.flatMap((part) => {
@@ -41,7 +56,27 @@ export function stepsOwed(booking: BookingRecord): Step[] {
   });
 }
 
+function moneyStepsOwed(booking: BookingRecord): MoneyStep[] {
+  const isAgreed = booking.parts.every(({ status }) => status === 'committed');
+  return booking.payments.flatMap((payment): MoneyStep[] => {
+    const { status, entries } = payment;
+    if (status === 'new') return [{ kind: 'open', payment }];
+    if (status === 'released' || isDisputed(payment)) return [];
+    if (status === 'captured') {
+      return entries.filter((entry) => entry.status === 'owed').map((entry) => ({ kind: 'move', payment, entry }));
+    }
+    if (fellThrough(booking)) return [{ kind: 'release', payment }];
+    return status === 'authorised' && isAgreed ? [{ kind: 'capture', payment }] : [];
+  });
+}
+
+export function allOwed(booking: BookingRecord): (Step | MoneyStep)[] {
+  return [...stepsOwed(booking), ...moneyStepsOwed(booking)];
+}
+
 /** Equal for two steps that would send the same thing. */
-export function stepKey({ kind, part }: Step): string {
-  return `${kind} ${part.id} ${part.disclosures.at(-1)?.version} ${part.paidPence}`;
+export function stepKey(step: Step | MoneyStep): string {
+  if ('part' in step)
+    return `${step.kind} ${step.part.id} ${step.part.disclosures.at(-1)?.version} ${step.part.paidPence}`;
+  return `${step.kind} ${step.kind === 'move' ? step.entry.id : step.payment.id} ${step.payment.status}`;
 }

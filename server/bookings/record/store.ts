@@ -8,14 +8,21 @@ import type { Page } from '@/lib/domain/booking/booking';
 import type { Clock } from '../../clock';
 import { recordNotFound } from '../../http/records';
 import type { Database } from '../../storage/database';
-import type { Enqueue } from '../../storage/jobs';
-import { bookingParts, bookings } from '../../storage/schema/bookings';
+import type { Enqueue, Jobs } from '../../storage/jobs';
+import { bookingHistory, bookingParts, bookings } from '../../storage/schema/bookings';
+import { nextLookAtMoney } from '../money/balancing';
 import { NO_OWNER, NO_TRAVEL_DETAILS } from './erasure';
 import { eventsBetween, type Follower } from './events';
+import { historyBetween } from './history';
 import { type Listing, NEWEST_FIRST } from './listings';
-import { type BookingRecord, expiresAt, isOwned, type OwnedBooking } from './record';
+import { type BookingRecord, expiresAt, isOwned, type OwnedBooking, type Part } from './record';
 import { judge } from './states';
-import { stepKey, stepsOwed } from './steps';
+import { allOwed, stepKey } from './steps';
+
+/** Makes the calls that a booking owes. */
+export const SETTLE_JOB = 'settle-booking';
+/** Reads a booking's payments from their gateway. */
+export const MONEY_JOB = 'read-payments';
 
 /** However many bookings an account had, its operators are told at a pace that holds nobody up. */
 const ERASURE_GAP_MS = 100;
@@ -28,16 +35,22 @@ function changedFields<Row extends object>(before: Row, after: Row): Partial<Row
 
 /** Reads and changes bookings. Whatever it returns has been judged by the clock. */
 export class BookingStore {
+  readonly lookAtMoney: Enqueue<string>;
+  private readonly settleLater: Enqueue<string>;
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-    private readonly settleLater: Enqueue<string>,
+    private readonly jobs: Jobs,
     private readonly followers: Follower[],
-  ) {}
+  ) {
+    this.settleLater = jobs.queueFor(SETTLE_JOB);
+    this.lookAtMoney = jobs.queueFor(MONEY_JOB);
+  }
 
   /** The same store, inside someone else's transaction. */
   within(tx: Database): BookingStore {
-    return new BookingStore(tx, this.clock, this.settleLater, this.followers);
+    return new BookingStore(tx, this.clock, this.jobs, this.followers);
   }
 
   async find(id: string): Promise<BookingRecord | undefined> {
@@ -54,16 +67,9 @@ export class BookingStore {
     return booking;
   }
 
-  /** A long list is read in pieces, so that other queries get their turn. */
   async allOwned(uid: string, listing: Listing = NEWEST_FIRST, page: Page = {}): Promise<OwnedBooking[]> {
-    const ids = await this.idsOwned(uid, listing, page);
     const found: BookingRecord[] = [];
-    for (let start = 0; start < ids.length; start += READ_AT_ONCE) {
-      const some = ids.slice(start, start + READ_AT_ONCE);
-      const records = await this.select(inArray(bookings.id, some));
-      found.push(...records.sort((a, b) => some.indexOf(a.id) - some.indexOf(b.id)));
-      await setImmediate();
-    }
+    for await (const booking of this.inPieces(await this.idsOwned(uid, listing, page))) found.push(booking);
     return found.filter(isOwned);
   }
 
@@ -80,12 +86,14 @@ export class BookingStore {
     return (await (limit ? listed.limit(limit) : listed)).map(({ id }) => id);
   }
 
-  async bookingIdOfOrder(sellerId: string, orderId: string): Promise<string | undefined> {
-    const [part] = await this.db
-      .select({ bookingId: bookingParts.bookingId })
-      .from(bookingParts)
-      .where(and(eq(bookingParts.id, orderId), eq(bookingParts.sellerId, sellerId)));
-    return part?.bookingId;
+  /** Any number of them, in the order in which they were made. */
+  async *each(where: SQL | undefined): AsyncGenerator<BookingRecord> {
+    const ids = await this.db.select({ id: bookings.id }).from(bookings).where(where).orderBy(bookings.position);
+    yield* this.inPieces(ids.map(({ id }) => id));
+  }
+
+  async findPart(id: string): Promise<Part | undefined> {
+    return (await this.db.select().from(bookingParts).where(eq(bookingParts.id, id)))[0];
   }
 
   async insert(booking: typeof bookings.$inferInsert, parts: (typeof bookingParts.$inferInsert)[]): Promise<void> {
@@ -95,8 +103,8 @@ export class BookingStore {
   }
 
   /**
-   * The one way in which a booking moves on: `edit` alters it in place, under the row's lock. Its events, and the job
-   * for any call that is newly owed to an operator, are part of the same transaction.
+   * The one way in which a booking moves on: `edit` alters it in place, under the row's lock. Its history, its
+   * events, and the job for any call that is newly owed, are part of the same transaction.
    */
   change(id: string, edit: (booking: BookingRecord, now: Date) => void): Promise<BookingRecord> {
     return this.db.transaction(async (tx) => {
@@ -109,7 +117,7 @@ export class BookingStore {
         .orderBy(bookingParts.position);
 
       const before = { ...row, parts };
-      const booking = { ...row, parts: structuredClone(parts) };
+      const booking = { ...row, parts: structuredClone(parts), payments: structuredClone(row.payments) };
       const now = this.clock.now();
       judge(booking, now);
       edit(booking, now);
@@ -127,8 +135,12 @@ export class BookingStore {
         const partChanges = changedFields(parts[index], part);
         if (partChanges) await tx.update(bookingParts).set(partChanges).where(eq(bookingParts.id, part.id));
       }
-      const alreadyOwed = new Set(stepsOwed(before).map(stepKey));
-      if (stepsOwed(booking).some((step) => !alreadyOwed.has(stepKey(step)))) await this.settleLater(tx, id);
+      const alreadyOwed = new Set(allOwed(before).map(stepKey));
+      if (allOwed(booking).some((step) => !alreadyOwed.has(stepKey(step)))) await this.settleLater(tx, id);
+      const nextLook = nextLookAtMoney(booking);
+      if (nextLook) await this.lookAtMoney(tx, id, nextLook);
+      const history = [...historyBetween(before, booking)].map((text) => ({ bookingId: id, at: now, text }));
+      if (history.length > 0) await tx.insert(bookingHistory).values(history);
       for (const event of eventsBetween(before, booking)) for (const follow of this.followers) await follow(tx, event);
       return booking;
     });
@@ -160,6 +172,16 @@ export class BookingStore {
       .where(own);
     for (const [index, { id }] of rows.filter(({ isHeld }) => isHeld).entries()) {
       await this.settleLater(this.db, id, new Date(now.getTime() + index * ERASURE_GAP_MS));
+    }
+  }
+
+  /** A long list is read in pieces, so that other queries get their turn. */
+  private async *inPieces(ids: string[]): AsyncGenerator<BookingRecord> {
+    for (let start = 0; start < ids.length; start += READ_AT_ONCE) {
+      const some = ids.slice(start, start + READ_AT_ONCE);
+      const records = await this.select(inArray(bookings.id, some));
+      yield* records.sort((a, b) => some.indexOf(a.id) - some.indexOf(b.id));
+      await setImmediate();
     }
   }
 

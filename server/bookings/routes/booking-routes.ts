@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  alreadyBookedSchema,
   bookingSchema,
   bookingsQuerySchema,
   createdBookingSchema,
@@ -33,7 +34,10 @@ export function registerQuoteRoute(api: Api, context: BookingContext): void {
 export function registerBookingRoutes(api: Api, context: BookingContext): void {
   const { authenticate, store, settler, urls } = context;
 
-  const response = { 200: createdBookingSchema, 409: z.union([priceChangedSchema, refusalSchema]) };
+  const response = {
+    200: createdBookingSchema,
+    409: z.union([priceChangedSchema, alreadyBookedSchema, refusalSchema]),
+  };
   const schema = { headers, body: bookingRequestSchema, response };
   api.post('/bookings', { schema }, async (request) => {
     const uid = await authenticate(request);

@@ -9,9 +9,10 @@ import type { Api } from '../../http/api';
 import { recordParams as params } from '../../http/records';
 import { Refusal } from '../../refusal';
 import type { BookingContext } from '../context';
+import { refundablePence, sumOf } from '../money/ledger';
 import { askOperator } from '../orders/ask-operator';
 import { cancelBy, isCancelling, isOpen, openParts, type OwnedBooking, type Part, partOf } from '../record/record';
-import { bookingView, sumOf } from '../view';
+import { bookingView } from '../view';
 
 type Offer = { part: Part; refundPence: number };
 
@@ -37,9 +38,10 @@ function refundOffers(context: BookingContext, booking: OwnedBooking): Promise<O
     openParts(booking).map(async (part) => {
       if (booking.status === 'pending') return { part, refundPence: part.paidPence };
       const { refundPence } = await askOperator(context.log, part.operatorName, 'cancel_refused', () =>
-        context.operators.seller(part.sellerId).refundOffer(part.id),
+        context.operators.seller(part).refundOffer(part.id),
       );
-      return { part, refundPence };
+      const mostPence = part.paidTo === 'operator' ? Infinity : refundablePence(booking, part);
+      return { part, refundPence: Math.min(refundPence, mostPence) };
     }),
   );
 }

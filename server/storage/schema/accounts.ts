@@ -63,8 +63,12 @@ export const emailLinks = pgTable(
 /** Mail not yet sent. Its job names a row here, so that the queue holds no address. */
 export const outbox = pgTable('outbox', {
   ...owned,
+  /** Null for mail to an operator. */
+  uid: uuid('uid').references(() => users.id, { onDelete: 'cascade' }),
   address: text('address').notNull(),
   kind: text('kind').notNull(),
+  /** The ids from which it will be worded. */
+  about: jsonb('about'),
 });
 
 /** Counts tries at signing in, across instances. The key is a keyed hash, and names nobody. */

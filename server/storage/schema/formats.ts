@@ -11,6 +11,7 @@ type Place = { lat: number; lon: number; name: string; stopId: string | null };
 type Ride = { id: string; from: Place; to: Place };
 
 export type StoredOrderStatus = 'held' | 'paid' | 'committed' | 'failed' | 'released' | 'cancelled';
+export type StoredHostedStatus = Exclude<StoredOrderStatus, 'paid'> | 'offered' | 'accepted';
 export type StoredMovedPickup = { legId: string; at: string };
 export const upgradeTicket = (ticket: { code: string; legIds: string[] }): Ticket => ticket;
 

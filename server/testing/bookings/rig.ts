@@ -1,40 +1,56 @@
 import type { InjectOptions } from 'fastify';
+import { Registry } from 'prom-client';
+
+import { MODES } from '@/lib/domain/mode';
 
 import type { BookingPrivacy } from '../../accounts/privacy-routes';
 import type { BookingEvent } from '../../bookings/record/events';
 import { registerBookings } from '../../bookings/register';
 import { type Api, createApi } from '../../http/api';
 import { isAuthentic } from '../../journeys/signature';
-import type { OperatorSettings } from '../../operators/settings';
+import type { Mail } from '../../mail/mailer';
+import { Outbox } from '../../mail/outbox';
+import { type OperatorSettings, operatorsSchema } from '../../operators/settings';
 import type { StandIns } from '../../operators/stand-in/stand-ins';
+import { Desk } from '../../support/desk';
 import { SettableClock } from '../settable-clock';
+import { type Message, StripeApi } from '../stripe/api';
 import { createTestDatabase, type TestDatabase, type TestStorage } from '../test-storage';
 import { repriced, SIGNING_KEY } from './journeys';
 
 export const RIG_URL = 'https://forthway.invalid';
 
-/** A call to an operator, or a callback from one. */
-export interface Message {
-  method: string;
-  url: string;
-  headers: Record<string, string>;
-  body?: string;
-}
+export type { Message };
+export const STRIPE_URL = 'http://stripe.invalid:8000';
 
-export const isCallback = ({ url }: Message): boolean => url.endsWith('/callbacks');
+/** Any other operator is a stand-in with a checkout of its own. */
+const HOSTED = operatorsSchema.parse(
+  [
+    { id: 'railway', stripeAccount: 'acct_railway' },
+    { id: 'coaches', stripeAccount: 'acct_coaches' },
+    { id: 'handcabs', stripeAccount: 'acct_handcabs' },
+    { id: 'othercabs', stripeAccount: 'acct_othercabs' },
+    { id: 'autocabs', stripeAccount: 'acct_autocabs', acceptsAutomatically: true },
+    { id: 'cashcabs', paidInVehicle: true },
+  ].map((firm) => ({ ...firm, email: `${firm.id}@example.org` })),
+);
+const KNOWN = new Map(HOSTED.map(({ id }) => [id, { name: `The ${id} company`, hasPickups: id.endsWith('cabs') }]));
+
+export const isCallback = ({ url }: Message): boolean => url.endsWith('/callbacks') || url.endsWith('/payments/stripe');
 
 interface Instance {
   api: Api;
   storage: TestStorage;
   standIns: StandIns;
   privacy: BookingPrivacy;
+  metrics: Registry;
   crash(): void;
   crashed: Promise<never>;
 }
 
 export class Crash extends Error {}
 
-/** Bookings and the stand-ins alone, joined by a wire that a test controls. A request's user is its `uid` header. */
+/** Bookings, the stand-ins and a stand-in for Stripe, joined by a wire that a test controls. A request's user is its `uid` header. */
 export class Rig {
   readonly clock = new SettableClock('2027-06-01T08:00:00Z');
   /** Added to every published price. */
@@ -43,6 +59,8 @@ export class Rig {
   instance!: Instance;
   /** As a job that follows them was given them. */
   readonly events: BookingEvent[] = [];
+  readonly mails: Mail[] = [];
+  readonly stripe = new StripeApi(this.clock, () => STRIPE_URL, `${RIG_URL}/payments/stripe`);
 
   private constructor(
     private readonly database: TestDatabase,
@@ -53,6 +71,10 @@ export class Rig {
     const rig = new Rig(await createTestDatabase(), operators);
     await rig.boot();
     return rig;
+  }
+
+  get desk(): Desk {
+    return new Desk(this.instance.storage, this.clock);
   }
 
   /** As after `kill -9`: whatever the old instance was doing stops dead at its next message. */
@@ -69,7 +91,9 @@ export class Rig {
   }
 
   /** A request that is in hand when its instance crashes throws `Crash`. */
-  async deliver({ method, url, headers, body }: Message): Promise<Response> {
+  async deliver(message: Message): Promise<Response> {
+    const { method, url, headers, body } = message;
+    if (url.startsWith(STRIPE_URL)) return this.stripe.answer(message);
     const { api, crashed } = this.instance;
     const request = { method: method as InjectOptions['method'], url: url.replace(RIG_URL, ''), headers, body };
     const reply = await Promise.race([api.inject(request), crashed]);
@@ -79,11 +103,14 @@ export class Rig {
     });
   }
 
-  /** Lets time pass, and runs the jobs that fall due. */
+  /** Lets time pass, sends Stripe's webhooks, and runs the jobs that fall due. */
   async pass(ms = 0): Promise<void> {
     this.clock.advance(ms);
     const { storage, crashed } = this.instance;
-    await Promise.race([storage.jobs.runDue(), crashed.catch(() => undefined)]);
+    do {
+      await this.stripe.sendWebhooks((message) => this.wire(message));
+      await Promise.race([storage.jobs.runDue(), crashed.catch(() => undefined)]);
+    } while (this.stripe.hasNews);
   }
 
   private async boot(): Promise<void> {
@@ -96,11 +123,18 @@ export class Rig {
     crashed.catch(() => (isDead = true));
     const forever = new Promise<never>(() => undefined);
 
+    const metrics = new Registry();
     const { standIns, privacy } = await registerBookings(api, {
       storage,
       clock,
       log: api.log,
-      operators: this.operators,
+      metrics,
+      outbox: new Outbox(storage, clock, async (mail) => void this.mails.push(mail)),
+      support: { email: 'help@example.org', phone: null },
+      limitsRate: false,
+      stripe: { ...this.stripe.keys, apiUrl: STRIPE_URL },
+      operators: [...this.operators, ...HOSTED],
+      knownOperators: () => KNOWN,
       standIns: true,
       followers: [storage.jobs.define('note-event', async (event: BookingEvent) => void this.events.push(event))],
       publicUrl: () => RIG_URL,
@@ -109,10 +143,14 @@ export class Rig {
       reprice: async (journey, legIds, party) => repriced(journey, legIds, party, this.risePence),
       send: async (url, init) => {
         if (isDead) return forever;
-        return this.wire({ ...(init as Message), url: String(url) }).finally(() => (isDead ? forever : undefined));
+        const headers = Object.fromEntries(new Headers(init?.headers));
+        return this.wire({ ...(init as Message), headers, url: String(url) }).finally(() =>
+          isDead ? forever : undefined,
+        );
       },
     });
+    standIns!.checkoutModes = MODES;
     await api.ready();
-    this.instance = { api, storage, standIns: standIns!, privacy, crash, crashed };
+    this.instance = { api, storage, standIns: standIns!, privacy, metrics, crash, crashed };
   }
 }

@@ -1,9 +1,14 @@
 import type { Booking } from '@/lib/domain/booking/booking';
-import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
-import { Crash, isCallback, type Message, type Rig } from './rig';
-import { type BookingRequest, type Outcome, Traveller } from './traveller';
+import { clockTime } from '../../pages/words';
+import { SetupError } from '../../setup-error';
+import { ApiError, type Card } from '../stripe/account';
+import { FirmUser } from './firm';
+import { Crash, isCallback, type Message, type Rig, STRIPE_URL } from './rig';
+import { type BookingRequest, isPaymentPage, type Outcome, Traveller } from './traveller';
 
+/** A leg that names no operator is sold on its operator's own checkout. */
 const JOURNEYS = [
   'rail 1410',
   'taxi ?',
@@ -11,8 +16,22 @@ const JOURNEYS = [
   'rail 1410, taxi 860',
   'drt 300, rail 1080, bike_hire 150',
   'car_club 2200, walk, bus ?',
+  'rail 1310 railway',
+  'rail 1310 railway, taxi 1865 handcabs',
+  'rail 1310 railway, taxi 1865 autocabs',
+  'taxi 700 handcabs, bus 240 coaches, taxi 900 handcabs',
+  'taxi 700 autocabs, rail 1080 railway, taxi 900 handcabs',
+  'bus 0 coaches, taxi 1200 cashcabs',
+  'rail 1080 railway, bike_hire 150',
+  'rail 1410, taxi 860 handcabs',
+  'car_club 2200, rail 1080 railway, taxi 900 cashcabs',
 ];
+const FIRMS = ['handcabs', 'autocabs', 'cashcabs'];
+const ODD_CARDS: Card[] = ['tok_threeDSecure2Required', 'tok_pendingRefund', 'tok_refundFail'];
 const ROUNDS = 7;
+/** After the booking itself: the days in which operators are paid, and banks change their minds. */
+const TROUBLED_DAYS = 2;
+const CALM_DAYS = [1, 1, 2, 4];
 const LEAVES_IN_MS = 8 * HOUR_MS;
 
 /** One traveller's attempt at one booking, and all that they saw of it. */
@@ -23,12 +42,19 @@ export interface Attempt {
   seen: Booking[];
   /** A payment page left open, whose button may be pressed at any time. */
   openPage?: string;
+  /** The parts on which a firm pressed Accept. */
+  accepted: string[];
+  cancelledByFirm?: boolean;
+  /** What staff gave back, by part, and in Stripe's Dashboard. */
+  goodwill: Map<string, number>;
+  byHandPence: number;
 }
 
 /** Travellers who tap twice, wander off and change their minds, over a wire that loses, repeats and delays. */
 export class Simulation {
   /** How often each thing happened. */
   readonly tally: Record<string, number> = {};
+  private readonly firms: FirmUser[];
   private delayed: Message[] = [];
   private messagesUntilRestart = 0;
   private restarting?: Promise<void>;
@@ -36,30 +62,53 @@ export class Simulation {
   constructor(
     private readonly rig: Rig,
     private readonly random: () => number,
-  ) {}
+  ) {
+    this.firms = FIRMS.map((id) => new FirmUser(rig, id));
+  }
 
-  count(event: string): void {
-    this.tally[event] = (this.tally[event] ?? 0) + 1;
+  count(event: string, by = 1): void {
+    this.tally[event] = (this.tally[event] ?? 0) + by;
   }
 
   /** Runs that many attempts side by side. Then it mends the wire, and leaves time for everything to settle. */
   async wave(size: number): Promise<Attempt[]> {
     const { rig } = this;
+    for (const firm of this.firms) await firm.signIn();
     const attempts = await Promise.all(Array.from({ length: size }, () => this.newAttempt()));
-    this.messagesUntilRestart = Math.ceil(this.random() * size * 10);
+    this.messagesUntilRestart = Math.ceil(this.random() * size * 15);
     rig.wire = (message) => this.unreliably(message);
+    rig.stripe.breaks = () =>
+      this.random() < 0.02 && (this.count('Stripe answers 500'), this.pick(['before', 'after'] as const));
     for (let round = 0; round < ROUNDS; round += 1) {
-      const work = [...attempts.map((attempt) => this.act(attempt)), this.deliverDelayed(0.5), rig.pass()];
-      await Promise.all(work.map((promise) => promise.catch(ignoreCrash)));
-      await this.restarting;
-      rig.clock.advance(this.random() * 8 * MINUTE_MS);
+      await this.together(attempts.map((attempt) => this.act(attempt)));
+      rig.clock.advance(this.random() * 6 * MINUTE_MS);
     }
     rig.wire = rig.deliver;
     for (const attempt of attempts) if (attempt.acknowledgedIds.length === 0) await this.place(attempt);
+
+    rig.wire = (message) => this.unreliably(message);
+    if (this.random() < 0.3) rig.stripe.blockedAccounts.add('acct_handcabs');
+    for (let day = 0; day < TROUBLED_DAYS; day += 1) {
+      await this.together(attempts.filter(({ seen }) => seen.length > 0).map((attempt) => this.meddle(attempt)));
+      await this.deliverDelayedCalls();
+      rig.clock.advance(1.5 * DAY_MS);
+    }
+    await this.together([]);
+
+    rig.wire = rig.deliver;
+    rig.stripe.breaks = () => false;
+    rig.stripe.blockedAccounts.clear();
     await this.deliverDelayed(1);
-    await rig.pass(2 * MINUTE_MS);
-    await rig.pass(LEAVES_IN_MS / 2);
+    for (const attempt of attempts) this.calmDown(attempt);
+    for (const days of [0, ...CALM_DAYS]) await rig.pass(days * DAY_MS);
     return attempts;
+  }
+
+  private async together(acts: Promise<void>[]): Promise<void> {
+    await Promise.all(
+      [...acts, this.deliverDelayed(0.5), this.rig.pass()].map((promise) => promise.catch(ignoreCrash)),
+    );
+    await this.restarting;
   }
 
   private pick<Item>(items: readonly Item[]): Item {
@@ -70,7 +119,7 @@ export class Simulation {
     const [line, passengers] = [this.pick(JOURNEYS), this.pick([1, 1, 2, 6])];
     const traveller = await Traveller.of(this.rig);
     const order = await traveller.order(line, { passengers }, LEAVES_IN_MS);
-    return { traveller, order, acknowledgedIds: [], seen: [] };
+    return { traveller, order, acknowledgedIds: [], seen: [], accepted: [], goodwill: new Map(), byHandPence: 0 };
   }
 
   private async unreliably(message: Message): Promise<Response> {
@@ -90,6 +139,13 @@ export class Simulation {
     // An operator that believes its callback arrived never sends it again.
     else if (kind === 'callback') return new Response(null, { status: 204 });
     throw new Error('timed out');
+  }
+
+  /** A callback can be days late, as its sender keeps it. A call in transit can't outlast Stripe's idempotency keys. */
+  private async deliverDelayedCalls(): Promise<void> {
+    const calls = this.delayed.filter((message) => !isCallback(message));
+    this.delayed = this.delayed.filter(isCallback);
+    await Promise.all(calls.map((message) => this.rig.deliver(message)));
   }
 
   private async deliverDelayed(share: number): Promise<void> {
@@ -114,14 +170,92 @@ export class Simulation {
   private async pay(attempt: Attempt, checkoutUrl: string): Promise<void> {
     const { traveller } = attempt;
     const page = attempt.openPage ?? (await traveller.follow(checkoutUrl));
-    if (!page.includes('/stand-in/')) return;
+    if (!isPaymentPage(page)) return;
     attempt.openPage = this.random() < 0.2 ? page : undefined;
     if (attempt.openPage) return;
+    if (page.startsWith(STRIPE_URL) && this.random() < 0.3) return this.payWithOddCard(attempt);
     const outcome = this.random() < 0.9 ? 'succeed' : this.pick<Outcome>(['fail', 'silent']);
     let returnUrl = '';
     await this.tap(async () => (returnUrl = await traveller.follow(page, outcome)));
     const closesBrowser = this.random() < 0.3;
     if (!closesBrowser) await this.pay(attempt, returnUrl);
+  }
+
+  /** The browser never comes back. A 3-D Secure challenge is passed later, or never. */
+  private payWithOddCard({ acknowledgedIds }: Attempt): void {
+    const card = this.pick(ODD_CARDS);
+    const sale = this.rig.stripe.salesOf(acknowledgedIds[0]).find(({ session }) => session.status === 'open');
+    if (sale) this.count(`card ${card}`);
+    sale?.pay(card);
+  }
+
+  private async actAsFirm(
+    attempt: Attempt,
+    { id, operatorId, answerBy, status, pickups }: Booking['parts'][number],
+  ): Promise<void> {
+    const firm = this.firms.find((each) => each.id === operatorId);
+    const dice = this.random();
+    if (!firm) return;
+    if (answerBy && dice < 0.85) {
+      const action = dice < 0.75 ? 'accept' : 'decline';
+      this.count(`firm: ${action}`);
+      if (action === 'accept') attempt.accepted.push(id);
+      await this.tap(() => firm.act(id, action));
+    } else if (dice > 0.98) {
+      this.count(`firm: cancel while ${status}`);
+      attempt.cancelledByFirm = true;
+      await firm.act(id, 'cancel');
+    } else if (status === 'confirmed' && dice > 0.95) {
+      this.count('firm: move');
+      await firm.act(id, 'move', {
+        legId: pickups[0].legId,
+        time: clockTime(Date.parse(pickups[0].at) + 20 * MINUTE_MS),
+      });
+    }
+  }
+
+  /** What banks and staff do, at any time after payment. */
+  private async meddle(attempt: Attempt): Promise<void> {
+    const [id] = attempt.acknowledgedIds;
+    const sale = this.rig.stripe.salesOf(id).find(({ intent }) => intent);
+    if (sale?.intent?.status === 'requires_action' && this.random() < 0.6) sale.authorise();
+    if (sale?.intent?.status !== 'succeeded') return;
+    if (this.random() < 0.3) sale.settleRefunds();
+    const dice = this.random();
+    try {
+      if (dice < 0.015 && sale.disputes.length === 0) {
+        sale.dispute();
+        this.count('dispute');
+      } else if (dice < 0.3 && sale.disputes[0]?.status === 'needs_response') {
+        sale.closeDispute(this.pick(['won', 'lost'] as const));
+      } else if (dice > 0.99) {
+        attempt.byHandPence += sale.refund(100).amount;
+        this.count('refund in the Dashboard');
+      } else if (dice > 0.96) {
+        const part = this.pick(attempt.seen[0].parts);
+        await this.rig.desk.answer({
+          command: 'refund',
+          reference: id,
+          operator: part.operatorName,
+          pence: 150,
+          by: 'a',
+          reason: 'b',
+        });
+        attempt.goodwill.set(part.id, (attempt.goodwill.get(part.id) ?? 0) + 150);
+        this.count('refund by staff');
+      }
+    } catch (error) {
+      if (!(error instanceof ApiError || error instanceof SetupError)) throw error;
+    }
+  }
+
+  /** Every dispute ends, every card works, and the last webhooks of the wave arrive. */
+  private calmDown({ acknowledgedIds }: Attempt): void {
+    for (const sale of this.rig.stripe.salesOf(acknowledgedIds[0])) {
+      if (sale.disputes[0]?.status === 'needs_response') sale.closeDispute(this.pick(['won', 'lost'] as const));
+      sale.settleRefunds();
+      sale.card = 'tok_visa';
+    }
   }
 
   private async send(attempt: Attempt, route: string, body?: object): Promise<void> {
@@ -145,6 +279,7 @@ export class Simulation {
       this.count(`cancel while ${booking.status}`);
       actions.push(this.tap(() => this.send(attempt, `POST /bookings/${id}/cancel`)));
     }
+    actions.push(this.meddle(attempt), ...booking.parts.map((part) => this.actAsFirm(attempt, part)));
     if (this.random() < 0.02) {
       this.count('operator cancels');
       actions.push(this.rig.instance.standIns.cancel(this.pick(booking.parts).id, 'It has broken down.'));

@@ -8,13 +8,17 @@ import type { RefusalBody } from '@/lib/domain/refusal';
 import type { StandInOrder } from '../../operators/stand-in/order-rules';
 import { users } from '../../storage/schema/accounts';
 import { journeyOf } from './journeys';
-import { type Rig, RIG_URL } from './rig';
+import { type Rig, RIG_URL, STRIPE_URL } from './rig';
 
 export type Outcome = 'succeed' | 'fail' | 'silent';
 export type BookingRequest = NewBooking & { contact?: ContactInput };
 export interface Reply<Body> {
   status: number;
   body: Body & Partial<RefusalBody>;
+}
+
+export function isPaymentPage(url: string): boolean {
+  return url.startsWith(`${RIG_URL}/stand-in/`) || url.startsWith(STRIPE_URL);
 }
 
 /** A signed-in user of a `Rig`, with a browser. */
@@ -86,7 +90,7 @@ export class Traveller {
   /** Goes through checkout, pressing these buttons and then Pay, and gives the address at which it ends. */
   async checkOut(checkoutUrl: string, ...outcomes: Outcome[]): Promise<string> {
     const next = await this.follow(checkoutUrl);
-    if (!next.startsWith(`${RIG_URL}/stand-in/`)) return next;
+    if (!isPaymentPage(next)) return next;
     return this.checkOut(await this.follow(next, outcomes[0] ?? 'succeed'), ...outcomes.slice(1));
   }
 

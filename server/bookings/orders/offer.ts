@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import { MINUTE_MS } from '@/lib/domain/instant';
+import type { Leg } from '@/lib/domain/journey/journey';
+import { hasPickup, isTimetabled } from '@/lib/domain/mode';
+
+import { leavesAtMs } from '../../operators/protocol';
+import type { Offer } from '../../operators/seller';
+import { clockTime } from '../../pages/words';
+import { expiresAt, legsOf, type OwnedBooking, type Part } from '../record/record';
+
+/** Left after the last answer, to commit and to take the money. */
+const TIME_TO_FINISH_MS = MINUTE_MS;
+
+function connectionOf(legs: Leg[], leg: Leg): string | null {
+  const rides = legs.filter(({ mode }) => mode !== 'walk');
+  const [before, after] = [rides[rides.indexOf(leg) - 1], rides[rides.indexOf(leg) + 1]];
+  if (before && isTimetabled(before.mode)) return `meets the ${clockTime(before.departAt)} from ${before.fromName}`;
+  return after && isTimetabled(after.mode) ? `for the ${clockTime(after.departAt)} to ${after.toName}` : null;
+}
+
+/** An answer is of no use once the booking has expired, or one of its services has left. */
+export function offerMessage(booking: OwnedBooking, part: Part): Offer {
+  const { journey, fromName, toName } = booking.travel;
+  const services = booking.parts.flatMap((each) => legsOf(booking, each)).filter(({ mode }) => isTimetabled(mode));
+  const lastMs = Math.min(expiresAt(booking).getTime(), ...services.map(leavesAtMs));
+  const rides = legsOf(booking, part)
+    .filter(({ mode }) => hasPickup(mode))
+    .map((leg) => ({
+      legId: leg.id,
+      fromName: leg.fromName || fromName,
+      toName: leg.toName || toName,
+      connection: connectionOf(journey.legs, leg),
+    }));
+  const assistance = rides.length > 0 ? (booking.contact?.assistance ?? []) : [];
+  return { usefulUntil: new Date(lastMs - TIME_TO_FINISH_MS).toISOString(), assistance, rides };
+}
+
+/** A firm can't say yes without knowing of a wheelchair. So needs go first, nameless, and are on record as version 0. */
+export function recordNeedsOffered(part: Part, { assistance }: Offer, now: Date): void {
+  if (part.disclosures.some(({ version }) => version === 0)) return;
+  const contact = { name: '', phone: null, reachBy: 'call' as const, assistance, note: '' };
+  const at = now.toISOString();
+  part.disclosures.unshift({
+    id: randomUUID(),
+    version: 0,
+    fields: ['assistance'],
+    contact,
+    sentAt: at,
+    deliveredAt: at,
+  });
+}
