@@ -152,7 +152,10 @@ test('a cancelled train offers a re-plan from its station', async ({ page, serve
 
 test('a comparison reopens from its link, shows its working and leads to booking', async ({ page }) => {
   await open(page, AT_TEN);
-  await page.getByRole('button', { name: /^Show the working for Bus X62/ }).click();
+  await page
+    .getByRole('button', { name: /^Show the working for Bus X62/ })
+    .first()
+    .click();
   await expect(page.getByRole('dialog').getByText('Price for 1 adult')).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).click();
   await compareTwo(page);

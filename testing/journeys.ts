@@ -35,6 +35,8 @@ function legOf(text: string, index: number, all: readonly string[]): Leg {
     id: `leg-${index}`,
     mode,
     vehicle: null,
+    fromPence: null,
+    availabilityUnknown: false,
     operatorId: operated ? `sample:${mode}` : null,
     operatorName: operated ? 'Tweed Travel' : null,
     operatorPhone: null,
@@ -84,7 +86,10 @@ export function journeyOf(text: string, changes: Partial<JourneyOption> = {}): J
   const modes = legs.map((leg) => leg.mode);
   return {
     id,
+    ref: id,
     wayId,
+    marginal: false,
+    askedFor: departAt,
     legs,
     departAt,
     arriveAt,

@@ -1,5 +1,5 @@
 import type { JourneyOption } from '../domain/journey/journey';
-import type { Outlook, OutlookRequest } from '../domain/journey/outlook';
+import type { Outlook, OutlookRequestBody } from '../domain/journey/outlook';
 import type { JourneyQuery } from '../domain/journey/query';
 import type { RealtimeUpdate } from '../domain/journey/realtime';
 import { request } from './client';
@@ -8,7 +8,7 @@ export function searchJourneys(query: JourneyQuery): Promise<JourneyOption[]> {
   return request({ method: 'POST', url: '/journeys/search', data: query });
 }
 
-export function fetchOutlooks(data: OutlookRequest): Promise<Outlook[]> {
+export function fetchOutlooks(data: OutlookRequestBody): Promise<Outlook[]> {
   return request({ method: 'POST', url: '/journeys/outlook', data });
 }
 

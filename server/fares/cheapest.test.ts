@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { EMPTY_BASKET, type Pricing, UNKNOWN_PENCE } from '../routing/transit/pricing';
+import { type FareStep, NO_TICKETS, type Pricing, UNKNOWN_PENCE } from '../routing/transit/pricing';
 import { faresOf, type PricedNetwork } from '../testing/priced-rides';
 import type { TripRide } from './fare-ride';
 import { pricingFor } from './search/search-pricing';
@@ -154,23 +154,25 @@ function shownPence(network: PricedNetwork, rides: Ride[]): number {
 
 /** In both orders: the search's price is the shown one, and the bounds that it prunes by hold. */
 function checkSearchPricing(network: PricedNetwork, rides: Ride[], expected: number): void {
-  const add = (pricing: Pricing, basket: number, more: TripRide[]) =>
-    more.reduce((b, r) => pricing.add(b, r.trip, r.fromPosition, r.toPosition, r.departAt, r.arriveAt), basket);
+  const add = (pricing: Pricing, from: FareStep, more: TripRide[]) =>
+    more.reduce(({ state, pence }, r) => {
+      const step = pricing.ride(state, r.trip, r.fromPosition, r.toPosition, r.departAt, r.arriveAt);
+      return { state: step.state, pence: pence + step.pence };
+    }, from);
   for (const order of ['first_to_last', 'last_to_first'] as const) {
     const pricing = pricingFor(network.fares, network.schedule, { adults: 1, children: 1, busPass: 0 })(order);
     const met = network.rides(written(order === 'first_to_last' ? rides : rides.toReversed()));
-    expect(pricing.pence(add(pricing, EMPTY_BASKET, met))).toBe(2 * expected);
+    expect(add(pricing, { state: NO_TICKETS, pence: 0 }, met).pence).toBe(2 * expected);
 
     const starts = [0, 1, 2, 3, 4, 5, 6, 7].map((bits) => met.slice(0, 3).filter((_, at) => bits & (1 << at)));
-    const baskets = starts.map((start) => add(pricing, EMPTY_BASKET, start));
+    const states = starts.map((start) => add(pricing, { state: NO_TICKETS, pence: 0 }, start).state);
     for (const rest of [[], [met[3]], [met[4]], met.slice(3)]) {
-      const totals = baskets.map((basket) => pricing.pence(add(pricing, basket, rest)));
-      const flatRides = rest.filter(({ trip }) => pricing.isFlat(network.schedule.trips.route[trip])).length;
-      const isBounded = baskets.every(
+      const added = states.map((state) => add(pricing, { state, pence: 0 }, rest).pence);
+      const least = rest.reduce((sum, { trip }) => sum + pricing.leastPence(network.schedule.trips.route[trip]), 0);
+      const isBounded = states.every(
         (a, at) =>
-          pricing.worstGap(a, a) === 0 &&
-          pricing.floor(a, flatRides) <= totals[at] &&
-          baskets.every((b, other) => totals[at] - totals[other] <= pricing.worstGap(a, b)),
+          least - pricing.refundPence(a) <= added[at] &&
+          states.every((b, other) => added[at] - added[other] <= pricing.handicapPence(a, b)),
       );
       expect(isBounded).toBe(true);
     }

@@ -1,13 +1,9 @@
 import type { LegPrice, PriceLine } from '@/lib/domain/journey/journey';
 
-/** What a meter would measure. */
-export interface MeteredTrip {
-  seconds: number;
-  distanceM: number;
-}
+export const FREE_LEG: LegPrice = { pricePence: 0, fromPence: null, priceKind: 'exact', priceLines: [] };
 
 export function unknownPrice(): LegPrice {
-  return { pricePence: null, priceKind: 'unknown', priceLines: [] };
+  return { pricePence: null, fromPence: null, priceKind: 'unknown', priceLines: [] };
 }
 
 export function priceLine(
@@ -19,7 +15,7 @@ export function priceLine(
   return { kind, name, quantity, unitPence, pence: Math.round(quantity * unitPence) };
 }
 
-export function sumPence(lines: readonly PriceLine[]): number {
+function sumPence(lines: readonly PriceLine[]): number {
   return lines.reduce((sum, line) => sum + line.pence, 0);
 }
 
@@ -27,7 +23,7 @@ export function sumPence(lines: readonly PriceLine[]): number {
 export function estimatedPrice(lines: readonly PriceLine[]): LegPrice {
   if (sumPence(lines) < 0) return unknownPrice();
   const priceLines = lines.filter((line) => line.pence !== 0);
-  return { pricePence: sumPence(priceLines), priceKind: 'estimate', priceLines };
+  return { pricePence: sumPence(priceLines), fromPence: null, priceKind: 'estimate', priceLines };
 }
 
 /** To one decimal, as the working shows it, so that the traveller's own multiplication agrees. */

@@ -58,8 +58,8 @@ function priceFareRides(fares: Fares, rides: readonly FareRide[], party: Party):
       pricePence += pence;
       isEstimate ||= price.isEstimate;
     }
-    if (isCovered && pricePence === 0) return { pricePence, priceKind: 'included', priceLines: [] };
-    return { pricePence, priceKind: isEstimate ? 'estimate' : 'exact', priceLines: lines };
+    if (isCovered && pricePence === 0) return { pricePence, fromPence: null, priceKind: 'included', priceLines: [] };
+    return { pricePence, fromPence: null, priceKind: isEstimate ? 'estimate' : 'exact', priceLines: lines };
   });
 }
 

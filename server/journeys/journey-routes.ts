@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { distanceM } from '@/lib/domain/geo';
 import { journeyOptionSchema, type JourneyOption } from '@/lib/domain/journey/journey';
 import { outlookRequestSchema, outlookSchema } from '@/lib/domain/journey/outlook';
-import { journeyQuerySchema, type JourneyQuery } from '@/lib/domain/journey/query';
+import { journeyQuerySchema, type JourneyQuery, openRequestSchema } from '@/lib/domain/journey/query';
 import { checkQuery } from '@/lib/domain/journey/query-check';
 import type { Region } from '@/lib/domain/region/region';
 
@@ -59,6 +59,12 @@ export function registerJourneyRoutes(api: Api, { network, clock, signingKey }: 
       if (refusal) throw new Refusal(422, refusal);
       return send(reply, await network().answer({ query, signingKey }));
     },
+  );
+
+  api.post(
+    '/journeys/open',
+    { schema: { body: openRequestSchema, response: { 200: journeyOptionSchema } }, config: SEARCH_RATE },
+    async ({ body: open }, reply) => send(reply, await network().answer({ open, signingKey })),
   );
 
   api.post(

@@ -1,7 +1,7 @@
 import { Piscina } from 'piscina';
 
-import type { PlanningContext } from '../planning/context';
 import type { PlanningData } from '../planning/planning-data';
+import type { PlanningContext } from '../planning/request';
 import { Refusal } from '../refusal';
 import type { Snapshot } from '../snapshot';
 import type { SearchReply, SearchTask } from './search-task';

@@ -1,8 +1,8 @@
 import { workerData } from 'piscina';
 
-import type { PlanningContext } from '../planning/context';
-import type { PlanningData } from '../planning/planning-data';
 import { Planner } from '../planning/planner';
+import type { PlanningData } from '../planning/planning-data';
+import type { PlanningContext } from '../planning/request';
 import { openSnapshot, type Snapshot } from '../snapshot';
 import type { PostedTask } from './search-pool';
 import { answer, type SearchReply } from './search-task';

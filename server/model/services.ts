@@ -65,6 +65,8 @@ const taxiOperatorSchema = z.strictObject({
   areas: z.array(areaSchema).min(1),
   /** Passenger seats in its largest vehicle. */
   seats: seatsSchema.default(4),
+  /** Whether it can take someone in a wheelchair. Null when that is not known. */
+  wheelchair: z.boolean().nullable().default(null),
   /** Null when the operator publishes none. */
   tariff: taxiTariffSchema.nullable().default(null),
 });
@@ -100,15 +102,36 @@ const hireSchemeSchema = z.strictObject({
 });
 export type HireScheme = z.output<typeof hireSchemeSchema>;
 
-const parkAndRideSiteSchema = z.strictObject({ name: nameSchema, ...latLonSchema.shape });
-export type ParkAndRideSite = z.output<typeof parkAndRideSiteSchema>;
+const parkingTariffSchema = z
+  .strictObject({
+    /** For each hour begun. Without it, any stay costs `dayPence`. */
+    perHourPence: rateSchema(10).optional(),
+    /** The most that one day costs. */
+    dayPence: chargeSchema.unwrap().optional(),
+    /** When it charges, each day. Without it, at all hours. */
+    hours: z.strictObject({ from: clockTimeSchema, to: clockTimeSchema }).optional(),
+  })
+  .refine(
+    ({ perHourPence, dayPence }) => (perHourPence ?? dayPence) !== undefined,
+    'Give perHourPence or dayPence. Free parking is "dayPence": 0.',
+  );
+
+/** `tariff` is null when it is not known. */
+const carParkSchema = z.strictObject({ name: nameSchema, tariff: parkingTariffSchema.nullable().default(null) });
+export type CarPark = z.output<typeof carParkSchema>;
+
+const parkAndRideSiteSchema = carParkSchema.extend(latLonSchema.shape);
+
+const parkingZoneSchema = carParkSchema.extend({
+  /** Its corners, in order. */
+  outline: z.array(z.strictObject(latLonSchema.shape)).min(3).max(10_000),
+});
 
 const ownCarSchema = z.strictObject({
-  /** Fuel, tyres and servicing. Parking is not included. */
+  /** Fuel, tyres and servicing. Parking is added to it. */
   runningCostPerKmPence: rateSchema(1).positive().default(16),
   seats: seatsSchema.default(5),
 });
-export type OwnCar = z.output<typeof ownCarSchema>;
 
 function withUniqueIds<Item extends z.ZodType<{ id: string }>>(item: Item): z.ZodDefault<z.ZodArray<Item>> {
   return z
@@ -128,6 +151,8 @@ export const serviceSettingsSchema = z.object({
   taxis: withUniqueIds(taxiOperatorSchema),
   hire: withUniqueIds(hireSchemeSchema),
   parkAndRide: z.array(parkAndRideSiteSchema).max(10_000).default([]),
+  /** Where two overlap, the first counts. */
+  parkingZones: z.array(parkingZoneSchema).max(1000).default([]),
   car: ownCarSchema.prefault({}),
 });
 export type ServiceSettings = z.output<typeof serviceSettingsSchema>;

@@ -1,11 +1,12 @@
-import { distanceM } from '@/lib/domain/geo';
+import { distanceM, type LatLon } from '@/lib/domain/geo';
+import type { NamedPoint } from '@/lib/domain/places/place';
 import type { PlaceRefusal } from '@/lib/domain/places/refusal';
 
 import { dateOfDay } from '../model/schedule';
 import { serviceDayAt, serviceDayStart } from '../model/service-day';
 import { Refusal } from '../refusal';
-import type { Search } from './search';
-import type { End } from './stop-index';
+import { sitesNear } from '../routing/streets/sites';
+import type { End, PlanRequest } from './request';
 import { LOOK_AHEAD_SEC } from './time';
 
 /** A place this far from every stop is beyond the timetables. */
@@ -17,39 +18,39 @@ const ENDS = [
 ] as const;
 type NamedEnd = (typeof ENDS)[number];
 
-function nearestOf(search: Search, end: End, stops: Iterable<number>): number | undefined {
-  const distances = search.stopDistancesM(end);
-  let nearest: number | undefined;
-  for (const stop of stops) if (nearest === undefined || distances[stop] < distances[nearest]) nearest = stop;
-  return nearest;
+function isCovered(request: PlanRequest, end: End): boolean {
+  const { data, drt } = request.network;
+  return sitesNear(data.stopSites, request.doorAt(end), COVERED_M).length > 0 || drt.serves(request.doorAt(end));
 }
 
-function isCovered(search: Search, end: End): boolean {
-  return (
-    search.stopDistancesM(end).some((metres) => metres <= COVERED_M) || search.network.drt.serves(search.pointAt(end))
+/** The nearest station, or stop where there are no trains. */
+function nearestCovered({ network: { stops } }: PlanRequest, door: LatLon): NamedPoint | null {
+  const wanted = stops.isStation.includes(1) ? stops.isStation : stops.isServed;
+  const points = [...wanted.keys()].filter((stop) => wanted[stop]).map((stop) => stops.point(stop));
+  return points.reduce<NamedPoint | null>(
+    (best, point) => (best && distanceM(best, door) <= distanceM(point, door) ? best : point),
+    null,
   );
 }
 
-function outsideCoverage(search: Search, { end, field, label }: NamedEnd): Refusal {
-  const { stops } = search.network;
-  const stop = nearestOf(search, end, stops.stations.length > 0 ? stops.stations : stops.stopOfCall);
-  const nearest = stop === undefined ? null : stops.point(stop);
-  const km = nearest && Math.round(distanceM(nearest, search.pointAt(end)) / 1000);
+function outsideCoverage(request: PlanRequest, { end, field, label }: NamedEnd): Refusal {
+  const nearest = nearestCovered(request, request.doorAt(end));
+  const km = nearest && Math.round(distanceM(nearest, request.doorAt(end)) / 1000);
   const offer = nearest ? ` The nearest place that they cover is ${nearest.name}, ${km} km away.` : '';
   const message = `Our timetable coverage ends before the ${label} point.${offer}`;
   return new Refusal(422, { code: 'outside_coverage', field, message, nearest } satisfies PlaceRefusal);
 }
 
 /** Within the region a car or taxi can still be offered where no stop is near, so only places outside it are refused. */
-export function checkEnds(search: Search): void {
-  const { region, streets } = search.network;
+export function checkReachable(request: PlanRequest): void {
+  const { region, streets } = request.network;
   for (const named of ENDS) {
-    const point = search.pointAt(named.end);
+    const point = request.doorAt(named.end);
     if (!streets.reaches(point)) {
       const message = `No road or path reaches the ${named.label} point. Choose somewhere on land nearby.`;
       throw new Refusal(422, { code: 'unreachable', field: named.field, message } satisfies PlaceRefusal);
     }
-    if (!isCovered(search, named.end) && !region.locate(point)) throw outsideCoverage(search, named);
+    if (!region.locate(point) && !isCovered(request, named.end)) throw outsideCoverage(request, named);
   }
 }
 
@@ -58,7 +59,7 @@ function dayInWords(day: number): string {
 }
 
 /** Where bus or rail was asked for and none was found, refuses if the cause is that the timetables don't run then. */
-export function checkTimetableDates({ network: { schedule }, window, timeType }: Search): void {
+export function checkTimetableDates({ network: { schedule }, window, timeType }: PlanRequest): void {
   const { timeZone, services } = schedule;
   const refuse = (code: string, fact: string, advice: string): never => {
     throw new Refusal(422, {
@@ -77,7 +78,7 @@ export function checkTimetableDates({ network: { schedule }, window, timeType }:
 }
 
 /** Where nothing at all was found by bus or rail, refuses if the cause is that no stop is anywhere near. */
-export function checkCoverage(search: Search): void {
-  const uncovered = ENDS.find(({ end }) => !isCovered(search, end));
-  if (uncovered) throw outsideCoverage(search, uncovered);
+export function checkCoverage(request: PlanRequest): void {
+  const uncovered = ENDS.find(({ end }) => !isCovered(request, end));
+  if (uncovered) throw outsideCoverage(request, uncovered);
 }

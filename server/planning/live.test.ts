@@ -19,7 +19,7 @@ describe('live data', () => {
                 2  B 11:25  C 11:45`;
   const outlookOf = (network, journey, live) =>
     network.planner.outlook(
-      { journeys: [journey], ...TRANSIT },
+      { journeys: [journey], refs: [], ...TRANSIT },
       { ...network.context(on('09:50')), ...(live && { live }) },
     )[0];
 
@@ -42,7 +42,9 @@ describe('live data', () => {
     const network = await networkOf(TEXT, { A, B, C });
     const [journey] = network.search(A, C, on('09:50'), TRANSIT);
     const legId = journey.legs[1].id;
-    expect(outlookOf(network, journey).missedChanges).toEqual([{ legId, arriveAt: on('11:45') }]);
+    expect(outlookOf(network, journey).missedChanges).toEqual([
+      { legId, arriveAt: on('11:45'), extraPence: null, walkMin: 0 },
+    ]);
     expect(outlookOf(network, journey, liveRun(network, '2-2', { delayMin: 7 })).missedChanges[0].arriveAt).toBe(
       on('11:52'),
     );

@@ -1,41 +1,57 @@
 import { describe, expect, test } from 'vitest';
 
 import { modesOf, told } from '../testing/sample-planner';
-import { A, at, B, D, every, networkOf, on, TAXIS } from '../testing/text-network';
+import { A, at, B, every, networkOf, on, TAXIS } from '../testing/text-network';
 
-describe('park and ride', () => {
-  const viaSite = async (site, to, modes = ['car', 'rail', 'walk']) => {
-    const text = every(20, 10, 6, (time) => `T [rail]  Site ${time(0)}  Town ${time(8)}`);
-    const network = await networkOf(
-      text,
-      { Site: site, Town: to },
-      { parkAndRide: [{ name: 'Car park', ...site }], fares: [{ adultPence: 200 }] },
+describe('the car', () => {
+  const [SITE, TOWN] = [at(7), at(12)];
+  const TRAINS = every(
+    20,
+    10,
+    6,
+    (time) => `T [rail]  Site ${time(0)}  Town ${time(8)}\nT [rail]  Town ${time(10)}  Site ${time(18)}`,
+  );
+  const outline = [at(11, -1), at(13, -1), at(13, 1), at(11, 1)];
+  const networkWith = (tariff, siteTariff = { dayPence: 0 }) =>
+    networkOf(
+      TRAINS,
+      { Site: SITE, Town: TOWN },
+      {
+        parkAndRide: [{ name: 'Car park', ...SITE, tariff: siteTariff }],
+        parkingZones: [{ name: 'Centre', outline, tariff }],
+        fares: [{ adultPence: 200 }],
+      },
     );
-    return network.search(A, to, on('10:00'), { modes });
-  };
-
-  test('is offered when the drive is a real part of the way', async () => {
-    const out = await viaSite(at(7), at(12));
-    const option = out.find((each) => modesOf(each) === 'car rail');
-    expect(option).toMatchObject({ needs: 'own_car', changes: 1 });
-    expect(option.co2Grams).toBe(Math.round((option.legs[0].distanceM * 170 + option.legs[1].distanceM * 35) / 1000));
-  });
+  const CAR = { modes: ['car', 'rail', 'walk'] };
+  const drive = (options, modes = 'car') => options.find((option) => modesOf(option) === modes);
 
   test.each([
-    ['longer than going all the way', at(14), at(12)],
-    ['300 m', at(0.3), at(12)],
-  ])('is not offered when the drive is %s', async (_, site, to) => {
-    expect((await viaSite(site, to)).map(modesOf)).not.toContain('car rail');
+    [
+      'is by the hour, for a stay that is not known',
+      { perHourPence: 400 },
+      { pricePence: null, fromPence: 240, priceKind: 'unknown' },
+    ],
+    ['is not known', null, { pricePence: null, fromPence: 240, priceKind: 'unknown' }],
+    ['is by the day', { dayPence: 900 }, { pricePence: 1140, fromPence: null, priceKind: 'estimate' }],
+  ])('pays to park in a zone whose tariff %s', async (_, tariff, price) => {
+    expect(drive((await networkWith(tariff)).search(A, TOWN, on('10:00'), CAR)).legs[0]).toMatchObject(price);
   });
 
-  test('a car comes last only from a park-and-ride site, and says so', async () => {
-    const text = 'T [rail]  D 10:10  Station 10:25  Site 10:30';
-    const places = { D, Station: at(12), Site: at(8) };
-    const network = await networkOf(text, places, { parkAndRide: [{ name: 'Car park', ...places.Site }] });
-    const combined = network.search(D, A, on('10:00'), { modes: ['car', 'rail'] }).filter(({ changes }) => changes > 0);
-    expect(combined.map((option) => [told(option), option.needs])).toEqual([
-      [expect.stringMatching(/^10:10 T Car park car/), 'parked_car'],
-    ]);
+  test('goes to a park-and-ride site when town is dear to park in, and pays there too', async () => {
+    const option = drive(
+      (await networkWith({ dayPence: 2000 }, { dayPence: 150 })).search(A, TOWN, on('10:00'), CAR),
+      'car rail',
+    );
+    expect(option).toMatchObject({ needs: 'own_car', changes: 1, totalPricePence: 144 + 150 + 200 });
+    expect(option.legs[0].toName).toBe('Car park');
+  });
+
+  test('comes last only from where the traveller says that it is parked, and then never first', async () => {
+    const network = await networkWith({ dayPence: 2000 });
+    expect(network.search(TOWN, A, on('10:00'), CAR).map(modesOf)).toEqual(['car']);
+    const [option, ...others] = network.search(TOWN, A, on('10:00'), { ...CAR, parked: { ...SITE, mode: 'car' } });
+    expect([told(option), option.needs]).toEqual([expect.stringMatching(/^10:10 T Car park car/), 'parked_car']);
+    expect(others.map(modesOf)).not.toContain('car');
   });
 });
 
@@ -93,7 +109,7 @@ describe('bikes, taxis and walks', () => {
 
   test("even a few minutes' walk doesn't hide what arrives sooner", async () => {
     const network = await networkOf('1  A 10:00  B 10:20', { A, B }, { taxis: TAXIS });
-    expect(network.search(A, at(0.3), on('10:00')).map(modesOf).sort()).toEqual(['cycle', 'taxi', 'walk']);
+    expect(network.search(A, at(0.3), on('10:00')).map(modesOf).sort()).toEqual(['car', 'cycle', 'taxi', 'walk']);
   });
 
   test('only connected operators are bookable', async () => {

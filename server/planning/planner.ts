@@ -1,19 +1,21 @@
 import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
 import type { Outlook, OutlookRequest } from '@/lib/domain/journey/outlook';
 import type { Party } from '@/lib/domain/journey/party';
-import type { JourneyQuery } from '@/lib/domain/journey/query';
+import type { JourneyQuery, OpenRequest } from '@/lib/domain/journey/query';
 
-import type { PlanningContext } from './context';
-import { checkCoverage, checkEnds, checkTimetableDates } from './coverage';
-import { directItineraries } from './itineraries/direct';
-import { transitItineraries } from './itineraries/transit';
+import { checkCoverage, checkReachable, checkTimetableDates } from './coverage';
+import { directItineraries } from './direct';
 import { type OpenNetwork, openNetwork } from './network';
-import { optionsOf } from './options/options';
-import { outlooksOf } from './outlook/outlook';
+import { Options } from './options/options';
+import { outlooksOf } from './outlook';
 import type { PlanningData } from './planning-data';
+import { reopen } from './reopen';
 import { reprice } from './reprice';
-import { Search } from './search';
-import { shortlist } from './shortlist/shortlist';
+import { type PlanningContext, PlanRequest } from './request';
+import { departuresOf } from './transit/departures';
+import { withTransitItineraries } from './transit/itineraries';
+import { TransitSearch } from './transit/transit-search';
+import { waysOf } from './ways';
 
 /** Plans on one network. It holds the routers' scratch space, so each thread keeps its own. It throws `Refusal`s. */
 export class Planner {
@@ -23,17 +25,28 @@ export class Planner {
     this.network = openNetwork(data);
   }
 
-  /** The ways that really differ, each with all its departures in the window. */
+  /** The ways that really differ, in Best order, each with all its departures in the window. */
   search(query: JourneyQuery, context: PlanningContext): UnsignedOption[] {
-    const search = new Search(this.network, query, context);
-    checkEnds(search);
-    const byTransit = transitItineraries(search);
-    const direct = directItineraries(search);
-    if (search.transitModes.length > 0 && byTransit.length === 0) {
-      checkTimetableDates(search);
-      if (direct.length === 0) checkCoverage(search);
+    const request = new PlanRequest(this.network, query, context);
+    checkReachable(request);
+
+    const direct = directItineraries(request);
+    const transit = new TransitSearch(request);
+    const wantsTransit = request.filter.modes.length > 0;
+    const found = wantsTransit ? withTransitItineraries(transit, direct) : direct;
+    if (wantsTransit && found.length === direct.length) {
+      checkTimetableDates(request);
+      if (direct.length === 0) checkCoverage(request);
     }
-    return optionsOf(search, shortlist(search, [...byTransit, ...direct]));
+
+    const ways = waysOf(request, found, (model) => departuresOf(transit, model));
+    const options = new Options(request, query.replanOf !== undefined);
+    return ways.flatMap((way) => way.departures.map((departure) => options.of(departure, way)));
+  }
+
+  /** The journey that a `ref` names, as it now stands. */
+  open(request: OpenRequest, context: PlanningContext): UnsignedOption {
+    return reopen(this.network, request, context);
   }
 
   /** What a missed change would cost, how often each way runs, and the last one back. */

@@ -12,7 +12,7 @@ import { serviceSettingsSchema } from '../model/services';
 import { expectSoundOptions } from '../testing/option-rules';
 import { Dice } from '../testing/random-network';
 import { realData, withoutRealData } from '../testing/real-data';
-import { modesOf, plannerOf, samplePlanner } from '../testing/sample-planner';
+import { lothianPlanner, modesOf, plannerOf } from '../testing/sample-planner';
 import { gtfsOf } from '../testing/timetable-text';
 
 const feed = (id) => ({ id, path: realData(`gtfs/${id}.zip`) });
@@ -54,7 +54,7 @@ function searchAtRandom(network, time, count, isNear = () => true) {
 
 describe.skipIf(withoutRealData)('real networks', () => {
   test("Lothian's timetable with central Edinburgh's streets", async () => {
-    const network = await samplePlanner(feed('lothian'), await streets('edinburgh-centre'));
+    const network = await lothianPlanner();
     const time = '2027-06-01T09:00:00+01:00';
 
     const toTweedbank = network.search({ lat: 55.9519, lon: -3.1904 }, { lat: 55.6059, lon: -2.759 }, time);
@@ -125,7 +125,13 @@ describe.skipIf(withoutRealData)('real networks', () => {
     const timetable = { id: 'test', files: gtfsOf('1  A 10:00  B 10:10', { places: { A: start, B: dock } }) };
     const network = await plannerOf([timetable], { hire: [{ ...fleet, stations: [...fleet.stations, dock] }] });
 
-    const options = network.search(start, dock, '2027-06-01T10:00:00Z', { modes: ['bike_hire'] });
+    const options = network.search(
+      start,
+      dock,
+      '2027-06-01T10:00:00Z',
+      { modes: ['bike_hire'] },
+      { now: Date.parse('2027-06-01T10:00:00Z') },
+    );
     expect(options.map(({ legs }) => legs[0].stationId)).toEqual(hasBikes ? [start.id] : []);
   });
 });

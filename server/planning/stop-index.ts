@@ -1,86 +1,84 @@
-import { type LatLon, METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 import type { NamedPoint } from '@/lib/domain/places/place';
+import type { AreaCode } from '@/lib/domain/region/council-area';
+import type { Region } from '@/lib/domain/region/region';
 
-import { type Groups, groupIndexes, membersOf } from '../model/groups';
-import { CallRule, isTrain, type Route, type Schedule } from '../model/schedule';
-import type { Timetable } from '../routing/transit/timetable/timetable';
-
-/** Which end of a journey: the way to its first ride, or the way from its last. */
-export type End = 'access' | 'egress';
+import { append, type Groups, groupIndexes, membersOf } from '../model/groups';
+import { isTrain, NONE, type Schedule } from '../model/schedule';
+import type { Ride } from '../routing/transit/request';
+import { PatternKind, type Timetable } from '../routing/transit/timetable/timetable';
+import { nameOfStop } from './options/ref-text';
+import { lineOf } from './transit/lines';
 
 /** What the planner asks about stops: where they are, and what calls at them. */
 export class StopIndex {
-  /** The stop of each of the timetable's pattern calls. */
-  readonly stopOfCall: Int32Array;
-  /** The stops at which a train calls. */
-  readonly stations: number[];
+  /** By stop: 1 if anything calls there, and 1 if a train does. */
+  readonly isServed: Uint8Array;
+  readonly isStation: Uint8Array;
+  /** By pattern: the line of its first trip. */
+  readonly lineOfPattern: string[];
+  readonly takesBikes: boolean;
   private readonly schedule: Schedule;
-  private readonly callsByStop: Groups;
-  private readonly points = new Map<number, NamedPoint>();
+  private readonly callsByStation: Groups;
+  private readonly points: NamedPoint[];
+  private byName?: Map<string, number[]>;
+  private readonly areas: (AreaCode | null | undefined)[];
 
-  constructor(private readonly timetable: Timetable) {
-    this.schedule = timetable.schedule;
-    this.stopOfCall = timetable.forward.callNode.map((node) => timetable.nodes.stop[node]);
-    this.callsByStop = groupIndexes(this.stopOfCall, this.schedule.stops.count);
-    this.stations = [
-      ...new Set(this.stopOfCall.filter((_, call) => isTrain(this.routeOf(timetable.patterns.ofCall[call])))),
-    ];
+  constructor(
+    private readonly timetable: Timetable,
+    private readonly region: Region,
+  ) {
+    const { schedule, patterns, workings, nodes, forward } = timetable;
+    const { stops, trips, routes } = (this.schedule = schedule);
+    const routeOf = (pattern: number): number =>
+      trips.route[workings.trip[workings.firstTrip[patterns.firstWorking[pattern]]]];
+    const stopOfCall = forward.callNode.map((node) => nodes.stop[node]);
+    this.isServed = new Uint8Array(stops.count);
+    this.isStation = new Uint8Array(stops.count);
+    stopOfCall.forEach((stop, call) => {
+      this.isServed[stop] = stops.located[stop];
+      if (isTrain(routes[routeOf(patterns.ofCall[call])])) this.isStation[stop] = stops.located[stop];
+    });
+    this.lineOfPattern = Array.from(patterns.kind, (_, pattern) => lineOf(schedule, routeOf(pattern)));
+    this.takesBikes = patterns.kind.some((kind) => (kind & PatternKind.refusesBikes) === 0);
+    this.callsByStation = groupIndexes(
+      stopOfCall.map((stop) => this.stationOf(stop)),
+      stops.count,
+    );
+    this.points = stops.name.map((name, stop) => ({ name, lat: stops.lat[stop], lon: stops.lon[stop] }));
+    this.areas = this.points.map(() => undefined);
   }
 
   /** Always the same object for one stop, so that work can be kept by its identity. */
   point(stop: number): NamedPoint {
-    let point = this.points.get(stop);
-    if (!point) {
-      const { name, lat, lon } = this.schedule.stops;
-      point = { name: name[stop], lat: lat[stop], lon: lon[stop] };
-      this.points.set(stop, point);
+    return this.points[stop];
+  }
+
+  areaOf(stop: number): AreaCode | null {
+    if (this.areas[stop] === undefined) this.areas[stop] = this.region.locate(this.points[stop])?.code ?? null;
+    return this.areas[stop];
+  }
+
+  /** The stops that a ref could mean. */
+  named(name: string): number[] {
+    if (!this.byName) {
+      const byName = (this.byName = new Map<string, number[]>());
+      this.points.forEach((_, stop) => append(byName, nameOfStop(this.schedule, stop), stop));
     }
-    return point;
+    return this.byName.get(name) ?? [];
   }
 
-  /** Whether a pattern's call can be the first boarding of a journey, or its last alighting. */
-  serves(call: number, end: End): boolean {
-    const { patterns, forward } = this.timetable;
-    const pattern = patterns.ofCall[call];
-    return end === 'access'
-      ? call < patterns.firstCall[pattern + 1] - 1 && !(forward.callRules[call] & CallRule.noPickup)
-      : call > patterns.firstCall[pattern] && !(forward.callRules[call] & CallRule.noDropOff);
+  /** The stop itself, unless it is a platform or stance. */
+  stationOf(stop: number): number {
+    const parent = this.schedule.stops.parent[stop];
+    return parent === NONE ? stop : parent;
   }
 
-  patternsAt(stop: number, end: End): number[] {
-    const found: number[] = [];
-    for (const call of membersOf(this.callsByStop, stop)) {
-      if (this.serves(call, end)) found.push(this.timetable.patterns.ofCall[call]);
-    }
-    return found;
-  }
-
-  /** The routes that pick up at one stop and set down at another, in either order. */
-  routesBetween(fromStop: number, toStop: number): number[] {
-    const settingDown = this.patternsAt(toStop, 'egress');
-    const patterns = this.patternsAt(fromStop, 'access').filter((pattern) => settingDown.includes(pattern));
-    return [...new Set(patterns.map((pattern) => this.routeIndexOf(pattern)))];
-  }
-
-  routeOf(pattern: number): Route {
-    return this.schedule.routes[this.routeIndexOf(pattern)];
-  }
-
-  /** To every stop as the crow flies, on a flat plan: good enough to choose among them. Infinite where misplaced. */
-  distancesM(point: LatLon): Float32Array {
-    const { count, lat, lon, located } = this.schedule.stops;
-    const metresPerLon = metresPerDegreeOfLongitude(point.lat);
-    const distances = new Float32Array(count);
-    for (let stop = 0; stop < count; stop++) {
-      const north = (lat[stop] - point.lat) * METRES_PER_DEGREE;
-      const east = (lon[stop] - point.lon) * metresPerLon;
-      distances[stop] = located[stop] ? Math.sqrt(north * north + east * east) : Infinity;
-    }
-    return distances;
-  }
-
-  private routeIndexOf(pattern: number): number {
-    const { patterns, workings } = this.timetable;
-    return this.schedule.trips.route[workings.trip[workings.firstTrip[patterns.firstWorking[pattern]]]];
+  /** The patterns that call where a ride is boarded, and later where it is left. */
+  patternsLike({ fromStop, toStop }: Pick<Ride, 'fromStop' | 'toStop'>): number[] {
+    const { ofCall } = this.timetable.patterns;
+    const leaving = membersOf(this.callsByStation, this.stationOf(toStop));
+    return [...membersOf(this.callsByStation, this.stationOf(fromStop))]
+      .filter((call) => leaving.some((later) => later > call && ofCall[later] === ofCall[call]))
+      .map((call) => ofCall[call]);
   }
 }

@@ -49,9 +49,23 @@ describe('the window', () => {
     const pages = ['09:00', '11:00', '13:00'].flatMap((time) =>
       network.search(at(0.3), C, on(time), { ...TRANSIT, timeType }),
     );
-    const arrivals = pages.map(({ arriveAt }) => Date.parse(arriveAt));
+    const arrivals = pages.map(({ arriveAt }) => Date.parse(arriveAt)).sort((a, b) => a - b);
     expect(new Set(arrivals.slice(1).map((time, i) => time - arrivals[i]))).toEqual(new Set([20 * 60_000]));
     expect(new Set(pages.map(({ wayId }) => wayId)).size).toBe(1);
+  });
+
+  test('arrive-by leads with the last that is in time', async () => {
+    const network = await networkOf('1  A 07:10  C 07:50\n2  A 08:10  B 08:30  C 08:50', { A, B, C });
+    expect(network.search(A, C, on('09:00'), { ...TRANSIT, timeType: 'arrive' }).map(told)[0]).toBe('08:10 2 08:50');
+  });
+
+  test('nobody rides or walks to meet a bus that passes the door just after the window', async () => {
+    const network = await networkOf(
+      'Out  B 10:05  A 10:20\nIn  A 10:30  Near 10:43  B 10:45  D 11:20',
+      { A, Near: at(8.5), B, D: at(30) },
+      { fares: [{ adultPence: 200 }] },
+    );
+    expect(network.search(B, at(30), on('08:25'), TRANSIT).map(told)).toEqual(['10:45 In 11:20']);
   });
 
   test('a journey has one id, whenever and for whomever it is asked', async () => {

@@ -1,7 +1,10 @@
 import { knownDelay, runKey } from '../model/live';
 import { Allowed, CallRule, NONE, runsOn, type Schedule } from '../model/schedule';
 import { serviceDayAt, serviceDayStart } from '../model/service-day';
-import type { Link, RangeRequest } from '../routing/transit/request';
+import type { TransitRequest } from '../routing/transit/request';
+import type { TestPath } from './text-router';
+
+type Request = TransitRequest<TestPath> & { maxVehicles: number };
 
 export interface PricedRide {
   route: number;
@@ -21,7 +24,6 @@ export interface Found {
   arriveAt: number;
   vehicles: number;
   pence: number;
-  needs: number;
 }
 
 interface Run {
@@ -31,15 +33,16 @@ interface Run {
   calls: { stop: number; arriveAt: number; departAt: number; picksUp: boolean; setsDown: boolean }[];
 }
 
-function runsOf({ timeZone, trips, calls, routes, services }: Schedule, request: RangeRequest): Run[] {
+function runsOf({ timeZone, trips, calls, routes, services }: Schedule, request: Request): Run[] {
   const [first, last] = [request.time, request.limit].map((instant) => serviceDayAt(timeZone, instant)).sort();
   const runs: Run[] = [];
   for (let day = first - 2; day <= last + 1; day++) {
     for (let trip = 0; trip < trips.count; trip++) {
-      const live = request.live?.get(runKey(trip, day));
+      const live = request.filter.live?.get(runKey(trip, day));
       const route = trips.route[trip];
       const isAllowed =
-        request.modes.includes(routes[route].mode) && (!request.withBike || trips.bikes[trip] === Allowed.yes);
+        request.filter.modes.includes(routes[route].mode) &&
+        (!request.filter.withBike || trips.bikes[trip] === Allowed.yes);
       if (!isAllowed || live?.cancelled || !runsOn(services, trips.service[trip], day)) continue;
 
       const start = serviceDayStart(timeZone, day) + trips.startSec[trip];
@@ -75,12 +78,12 @@ function changeSec({ schedule, walkSec }: SmallNetwork, last: PricedRide, route:
   return (stop === last.toStop ? 0 : (walkSec(last.toStop, stop) ?? Infinity)) + usualChangeSec(schedule, route);
 }
 
-function hoursOf({ hours }: Link): NonNullable<Link['hours']> {
+function hoursOf({ hours }: TestPath): NonNullable<TestPath['hours']> {
   return hours ?? [{ from: -Infinity, until: Infinity }];
 }
 
 /** Every journey between a request's `time` and `limit`, found by trying every ride in every order. */
-export function everyJourney(network: SmallNetwork, request: RangeRequest): Found[] {
+export function everyJourney(network: SmallNetwork, request: Request): Found[] {
   const { schedule } = network;
   const [earliest, latest] = [request.time, request.limit].sort((a, b) => a - b);
   const runs = runsOf(schedule, request).filter(({ calls }) =>
@@ -89,7 +92,7 @@ export function everyJourney(network: SmallNetwork, request: RangeRequest): Foun
   const found: Found[] = [];
 
   const ride = (
-    access: Link,
+    access: TestPath,
     departAt: number,
     vehicles: number,
     before: PricedRide[],
@@ -110,26 +113,21 @@ export function everyJourney(network: SmallNetwork, request: RangeRequest): Foun
     }
   };
 
-  const alight = (access: Link, departAt: number, vehicles: number, rides: PricedRide[], time: number): void => {
+  const alight = (access: TestPath, departAt: number, vehicles: number, rides: PricedRide[], time: number): void => {
     const last = rides[rides.length - 1];
     for (const egress of request.egress) {
-      const mostVehicles = Math.min(
-        request.maxVehicles,
-        request.mostVehicles?.(access.needs, egress.needs) ?? Infinity,
-      );
       if (egress.stop !== last.toStop) continue;
       const startAt = Math.min(
         ...hoursOf(egress).map(({ from, until }) => (time <= until ? Math.max(from, time) : Infinity)),
       );
       const arriveAt = startAt + egress.seconds;
-      if (arriveAt > latest || vehicles + egress.vehicles > mostVehicles) continue;
+      if (arriveAt > latest || vehicles + egress.vehicles > request.maxVehicles) continue;
       const pence = access.pence + network.fare(rides) + egress.pence;
       found.push({
         departAt,
         arriveAt,
         vehicles: vehicles + egress.vehicles,
         pence,
-        needs: access.needs | egress.needs,
       });
     }
     if (vehicles >= request.maxVehicles) return;

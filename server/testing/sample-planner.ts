@@ -14,15 +14,17 @@ import type { HireData } from '../model/hire';
 import { NO_LIVE_RUNS } from '../model/live';
 import { type ServiceSettings, serviceSettingsSchema } from '../model/services';
 import type { Geography } from '../model/streets/geography';
-import type { PlanningContext } from '../planning/context';
+import { readStreets } from '../network/read-streets';
 import { Planner } from '../planning/planner';
 import { buildPlanningData, type PlanningData } from '../planning/planning-data';
+import type { PlanningContext } from '../planning/request';
 import type { StreetGraph } from '../routing/streets/graph/street-graph';
 import { buildStreetData } from '../routing/streets/street-data';
 import { SampleHireFeeds } from '../sample/hire-feeds';
 import { sampleOnDemand } from '../sample/on-demand-feed';
 import { SAMPLE_SERVICES } from '../sample/services';
 import { sampleTimetables } from '../sample/timetable-feed';
+import { realData } from './real-data';
 
 export interface TestPlanner {
   planner: Planner;
@@ -94,6 +96,15 @@ export async function samplePlanner(timetables = sampleTimetables(), graph?: Str
     graph,
     hire: await sampleHire(),
   });
+}
+
+let lothian: Promise<TestPlanner> | undefined;
+
+/** Lothian's timetable with central Edinburgh's streets, read once for all the tests of a process. */
+export function lothianPlanner(): Promise<TestPlanner> {
+  return (lothian ??= readStreets(realData('osm/edinburgh-centre.osm.pbf')).then(({ graph }) =>
+    samplePlanner({ id: 'lothian', path: realData('gtfs/lothian.zip') }, graph),
+  ));
 }
 
 /** The vehicles of an option in order, such as `taxi rail bus`. A walk all the way is `walk`. */

@@ -26,7 +26,7 @@ export const TAXIS = [
   { id: 'cab', name: 'Cab', areas: ['Scottish Borders'], tariff: { basePence: 300, perKmPence: 150 } },
 ];
 
-export function clock(minutes: number): string {
+function clock(minutes: number): string {
   return [Math.floor(minutes / 60), minutes % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
 

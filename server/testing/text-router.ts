@@ -3,7 +3,8 @@ import { format } from 'date-fns';
 
 import { concatenated, offsetsOf } from '../model/groups';
 import type { Schedule } from '../model/schedule';
-import type { Link, RangeRequest, TransitJourney } from '../routing/transit/request';
+import { firstOpen, lastOpen, type Span } from '../model/span';
+import type { AccessEgress, RideFilter, TransitJourney, TransitRequest } from '../routing/transit/request';
 import { buildTimetable } from '../routing/transit/timetable/build-timetable';
 import type { Footpaths } from '../routing/transit/timetable/timetable';
 import { TransitRouter } from '../routing/transit/transit-router';
@@ -27,6 +28,20 @@ function footpathsOf({ stops }: Schedule, walks: readonly Walk[]): Footpaths {
     seconds: concatenated(paths.map((own) => own.map(([, , minutes]) => 60 * minutes))),
   };
 }
+
+export interface TestPath extends AccessEgress {
+  hours?: Span[];
+}
+
+/** A walk, unless `rest` says otherwise. */
+export function testPath(stop: number, minutes: number, rest: Partial<TestPath> = {}): TestPath {
+  const seconds = 60 * minutes;
+  const firstStart = (instant: number): number => firstOpen(rest.hours, instant);
+  const lastStart = (instant: number): number => lastOpen(rest.hours, instant);
+  return { stop, seconds, effortSec: seconds, pence: 0, isPriced: true, vehicles: 0, firstStart, lastStart, ...rest };
+}
+
+type Asked = Partial<TransitRequest> & Partial<RideFilter>;
 
 /** The router over a timetable written as text, asked and answered in words. */
 export class TextRouter {
@@ -55,37 +70,39 @@ export class TextRouter {
     return format(new TZDate(instant * 1000, this.schedule.timeZone), 'HH:mm');
   }
 
-  /** A walk, unless `rest` says otherwise. */
-  link(stopId: string, minutes = 0, rest: Partial<Link> = {}): Link {
-    const seconds = 60 * minutes;
-    return {
-      stop: this.schedule.stops.id.indexOf(stopId),
-      seconds,
-      walkSec: seconds,
-      pence: 0,
-      vehicles: 0,
-      needs: 0,
-      ...rest,
-    };
+  path(stopId: string, minutes = 0, rest: Partial<TestPath> = {}): TestPath {
+    return testPath(this.schedule.stops.id.indexOf(stopId), minutes, rest);
   }
 
-  request(from: string, to: string, when: string, rest: Partial<RangeRequest> = {}): RangeRequest {
+  request(from: string, to: string, when: string, rest: Asked = {}): TransitRequest {
     const time = this.instant(when);
     return {
       timeType: 'depart',
       time,
       limit: time + (rest.timeType === 'arrive' ? -24 : 24) * HOUR_SEC,
       windowSec: 2 * HOUR_SEC,
-      access: [this.link(from)],
-      egress: [this.link(to)],
-      maxVehicles: 5,
-      modes: ['bus', 'rail'],
+      access: [this.path(from)],
+      egress: [this.path(to)],
+      filter: { modes: ['bus', 'rail'], ...rest },
+      weights: { second: 1, secondAtDoor: 0, effort: 1, vehicle: 60, penny: 0, unknownFarePence: 0 },
+      slack: () => Infinity,
       ...rest,
     };
   }
 
+  /** Those that no other beats on departure, arrival and vehicles, in order of departure. */
   journeys(...asked: Parameters<TextRouter['request']>): TransitJourney[] {
-    return this.router.journeys(this.request(...asked));
+    const all = this.router.journeys(this.request(...asked));
+    const beats = (a: TransitJourney, b: TransitJourney): boolean =>
+      a.cost < b.cost && a.departAt >= b.departAt && a.arriveAt <= b.arriveAt && a.patterns.length <= b.patterns.length;
+    return all.filter((journey) => !all.some((other) => beats(other, journey))).sort((a, b) => a.departAt - b.departAt);
+  }
+
+  /** The earliest arrival, or the latest departure, however long the wait for it. */
+  bestTime(from: string, to: string, when: string, rest: Asked = {}): number | null {
+    const weights = { second: 1, secondAtDoor: 1, effort: 0, vehicle: 0, penny: 0, unknownFarePence: 0 };
+    const [best] = this.router.journeys(this.request(from, to, when, { weights, windowSec: undefined, ...rest }));
+    return best ? (rest.timeType === 'arrive' ? best.departAt : best.arriveAt) : null;
   }
 
   /** Each journey as `Peebles 10:00 ~ X62 ~ Galashiels ~ 67 ~ Melrose 11:05`. A `+` joins trips that one sits through. */

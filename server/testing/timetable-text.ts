@@ -87,6 +87,7 @@ export function gtfsOf(
       route_id: line,
       service_id: tags.find((tag) => SERVICES.includes(tag)) ?? 'daily',
       block_id: valueOf('block'),
+      wheelchair_accessible: 2 * Number(tags.includes('no_wheelchairs')),
       bikes_allowed: Number(tags.includes('bikes')),
     });
     for (const [index, cell] of cells.entries()) {

@@ -22,7 +22,18 @@ export type LegStop = z.infer<typeof legStopSchema>;
 
 /** One line of the working behind a price: `quantity` × `unitPence` ≈ `pence`. A leg's lines add up to its price. */
 export const priceLineSchema = z.object({
-  kind: z.enum(['adult', 'child', 'bus_pass', 'base', 'per_km', 'per_minute', 'per_hour', 'night_rate', 'minimum']),
+  kind: z.enum([
+    'adult',
+    'child',
+    'bus_pass',
+    'base',
+    'per_km',
+    'per_minute',
+    'per_hour',
+    'night_rate',
+    'minimum',
+    'parking',
+  ]),
   /** The ticket's or tariff's own name, where it has one. */
   name: z.string().nullable(),
   quantity: z.number(),
@@ -34,6 +45,8 @@ export type PriceLine = z.infer<typeof priceLineSchema>;
 export const legPriceSchema = z.object({
   /** For the whole party. Null when unknown, which is never zero. */
   pricePence: penceSchema.nullable(),
+  /** Where only a part of the price is unknown, such as parking: the rest, which its lines add up to. */
+  fromPence: penceSchema.nullable(),
   /** `included`: a ticket priced on an earlier leg covers this one, so it costs 0. */
   priceKind: z.enum(['exact', 'estimate', 'included', 'unknown']),
   priceLines: z.array(priceLineSchema),
@@ -70,6 +83,8 @@ const legSchema = legPriceSchema.extend({
   bookable: z.boolean(),
   /** The last moment at which an on-demand leg can be booked. */
   bookBy: instantSchema.nullable(),
+  /** A hire so far ahead that nobody knows yet what will be at its stations. */
+  availabilityUnknown: z.boolean(),
   vehicleRef: z.string().nullable(),
   stationId: z.string().nullable(),
   tripId: z.string().nullable(),
@@ -87,11 +102,17 @@ const legSchema = legPriceSchema.extend({
 });
 export type Leg = z.infer<typeof legSchema>;
 
+export const refSchema = z.string().max(600);
+
 export const journeyOptionSchema = z.object({
   /** The same journey has the same id in every search. */
   id: z.string(),
+  /** Names its rides, and holds no private point. `POST /journeys/open` rebuilds the journey from it. */
+  ref: refSchema,
   /** Shared by the departures of one way of going, which fold into one card. */
   wayId: z.string(),
+  /** It is listed only for being the soonest, cheapest or most direct of its kind, and few would choose it. */
+  marginal: z.boolean(),
   legs: z.array(legSchema).min(1).max(40),
   departAt: instantSchema,
   arriveAt: instantSchema,
@@ -101,10 +122,12 @@ export const journeyOptionSchema = z.object({
   changes: z.number().int().min(0),
   co2Grams: z.number().int().min(0),
   party: partySchema,
-  /** `parked_car`: the traveller's car must already be at a park-and-ride site. */
+  /** `parked_car`: it ends in the car, from where the search said that it was parked. */
   needs: z.enum(['own_car', 'own_bike', 'parked_car']).nullable(),
   /** The council areas crossed, in order. */
   areas: z.array(councilAreaSchema),
+  /** The time that the search asked about, which may be on another day. */
+  askedFor: instantSchema,
   fetchedAt: instantSchema,
   /** The server's signature over every other field. Send the option back exactly as it came. */
   signature: z.string(),

@@ -2,20 +2,39 @@ import { z } from 'zod';
 
 import { instantSchema } from '../instant';
 import { modeSchema } from '../mode';
-import { journeyOptionSchema } from './journey';
+import { journeyOptionSchema, penceSchema, refSchema } from './journey';
+import { journeyQuerySchema, openRequestSchema } from './query';
 
-/** `POST /journeys/outlook`: what takes further searches to know, so it is loaded after the list. */
-export const outlookRequestSchema = z.object({
-  journeys: z.array(journeyOptionSchema).min(1).max(20),
-  modes: z.array(modeSchema).max(50),
-});
+const MAX_OUTLOOKS = 20;
+
+/**
+ * `POST /journeys/outlook`: what takes further searches to know, so it is loaded after the list. It takes whole
+ * `journeys`, or `refs` with the rest of what opens them. `time` is the one that their search asked about.
+ */
+export const outlookRequestSchema = openRequestSchema
+  .omit({ ref: true })
+  .extend({
+    journeys: z.array(journeyOptionSchema).max(MAX_OUTLOOKS).default([]),
+    refs: z.array(refSchema).max(MAX_OUTLOOKS).default([]),
+    time: journeyQuerySchema.shape.time.optional(),
+    modes: z.array(modeSchema).max(50),
+  })
+  .refine(({ journeys, refs }) => journeys.length + refs.length > 0, {
+    path: ['journeys'],
+    message: 'Give at least one journey.',
+  });
 export type OutlookRequest = z.infer<typeof outlookRequestSchema>;
+export type OutlookRequestBody = z.input<typeof outlookRequestSchema>;
 
 const missedChangeSchema = z.object({
   /** The timetabled leg that would be missed. */
   legId: z.string(),
   /** When the traveller would then reach the destination. Null: it is the last connection today. */
   arriveAt: instantSchema.nullable(),
+  /** What the whole journey would then cost, over its price. Null where that is not known. */
+  extraPence: penceSchema.nullable(),
+  /** The longest walk on that way. */
+  walkMin: z.number().int(),
 });
 
 export const outlookSchema = z.object({
@@ -23,7 +42,14 @@ export const outlookSchema = z.object({
   missedChanges: z.array(missedChangeSchema),
   /** The usual gap between departures of this way. Null when it has no timetable, or runs once. */
   everyMin: z.number().int().nullable(),
-  /** When the last return by public transport leaves the destination that day. Null: none after arrival. */
+  /** When the last way back leaves the destination, on the day asked about. Null: none after arrival. */
   lastBackAt: instantSchema.nullable(),
+  /** The stop that it goes back to, where the journey leaves a car or bike there. */
+  lastBackTo: z.string().nullable(),
+  /** Its vehicles, in order. */
+  lastBackBy: z.array(modeSchema),
+  lastBackWalkMin: z.number().int(),
+  /** The trips that all this relies on. When one is late or cancelled, ask again. */
+  tripIds: z.array(z.string()),
 });
 export type Outlook = z.infer<typeof outlookSchema>;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-export const WALK_SPEEDS = ['slow', 'normal', 'fast'] as const;
+const WALK_SPEEDS = ['slow', 'normal', 'fast'] as const;
 
 /** Where other modes are on and the traveller has set no limit of their own. */
 export const USUAL_LONGEST_WALK_MIN = 45;
-export const MAX_WALK_MIN = 240;
+const MAX_WALK_MIN = 240;
 
 /** How one traveller gets about. They change what a search finds. */
 export const preferencesSchema = z.object({

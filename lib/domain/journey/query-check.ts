@@ -45,6 +45,12 @@ export function isTimeInRange(timeMs: number, nowMs: number): boolean {
   return timeMs >= nowMs - GRACE_MS && timeMs <= nowMs + MAX_DAYS_AHEAD * DAY_MS;
 }
 
+/** Without a region, only the distance between them is checked. */
+export function checkEnds(from: LatLon, to: LatLon, region: Region | null): QueryRefusal | null {
+  if (region && !region.locate(from) && !region.locate(to)) return outsideRegion(from, to, region);
+  return distanceM(from, to) < MIN_DISTANCE_M - ROUNDING_M ? refusal('too_close', 'to') : null;
+}
+
 /**
  * The first thing wrong with a search, or null. A re-plan is the rest of a journey that has passed
  * the region rule, so the server must verify the signature of `replanOf` before it trusts a pass.
@@ -53,8 +59,8 @@ export function checkQuery(query: DraftQuery, { region, now }: { region: Region;
   const { from, to } = query;
   if (!from) return refusal('missing_from', 'from');
   if (!to) return refusal('missing_to', 'to');
-  if (!query.replanOf && !region.locate(from) && !region.locate(to)) return outsideRegion(from, to, region);
-  if (distanceM(from, to) < MIN_DISTANCE_M - ROUNDING_M) return refusal('too_close', 'to');
+  const ends = checkEnds(from, to, query.replanOf ? null : region);
+  if (ends) return ends;
   if (!isTimeInRange(Date.parse(query.time), now.getTime())) return refusal('time_out_of_range', 'time');
   if (query.modes.length === 0) return refusal('no_modes', 'modes');
   return null;

@@ -18,8 +18,10 @@ export function co2Grams(legs: readonly Pick<Leg, 'mode' | 'distanceM'>[]): numb
   return Math.round(legs.reduce((sum, leg) => sum + leg.distanceM * CO2_GRAMS_PER_KM[leg.mode], 0) / 1000);
 }
 
-export function knownPricePence(legs: readonly Pick<Leg, 'pricePence'>[]): number {
-  return legs.reduce((sum, leg) => sum + (leg.pricePence ?? 0), 0);
+type KnownPrice = Pick<Leg, 'pricePence'> & Partial<Pick<Leg, 'fromPence'>>;
+
+export function knownPricePence(legs: readonly KnownPrice[]): number {
+  return legs.reduce((sum, leg) => sum + (leg.pricePence ?? leg.fromPence ?? 0), 0);
 }
 
 export function totalPricePence(legs: readonly Pick<Leg, 'pricePence'>[]): number | null {

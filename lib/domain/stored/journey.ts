@@ -45,10 +45,10 @@ export function upgradePriceLine(line: z.infer<typeof storedPriceLine>): PriceLi
 }
 
 function upgradeLeg(leg: z.infer<typeof storedLeg>): Leg {
-  return { ...leg, priceLines: leg.priceLines.map(upgradePriceLine) };
+  return { fromPence: null, availabilityUnknown: false, ...leg, priceLines: leg.priceLines.map(upgradePriceLine) };
 }
 
 /** A journey that has gained a field no longer matches its signature, so it is searched for again to be booked. */
 export function upgradeJourney(journey: StoredJourney): JourneyOption {
-  return { ...journey, legs: journey.legs.map(upgradeLeg) };
+  return { ref: '', marginal: false, askedFor: journey.departAt, ...journey, legs: journey.legs.map(upgradeLeg) };
 }

@@ -66,6 +66,7 @@ export const journey = {
       per_hour: 'Time',
       night_rate: 'Night rate',
       minimum: 'Up to the minimum charge',
+      parking: 'Parking',
     },
     named: '{{kind}}, {{name}}',
     sums: {

@@ -17,6 +17,7 @@ const MANY_PRICES = 400;
  * does not depend on that sum, so journeys of many different prices share one node.
  */
 export interface FareNode {
+  id: number;
   states: (readonly FareState[])[];
   steps: Map<FareRide, Step>;
 }
@@ -27,12 +28,13 @@ export interface Step {
   pence: number[];
 }
 
-/** FareNodes and the steps between them, kept from one search to the next. They hold for any numbers of these riders. */
+/** Nodes and the steps between them, kept from one search to the next. They hold for any numbers of these riders. */
 export class FareGraph {
   readonly best: BestStates[];
   readonly kinds: RideKinds;
-  readonly empty: FareNode;
-  private readonly nodes = new Map<string, FareNode>();
+  /** By id. The first holds no tickets. */
+  readonly nodes: FareNode[] = [];
+  private readonly byKey = new Map<string, FareNode>();
   private stepCount = 0;
 
   constructor(published: Fares, schedule: Schedule, riders: readonly Rider[], order: RideOrder) {
@@ -45,7 +47,7 @@ export class FareGraph {
       schedule,
       isMirrored ? mirroredRide : (ride) => ride,
     );
-    this.empty = this.intern(riders.map(() => BestStates.AT_START));
+    this.intern(riders.map(() => BestStates.AT_START));
   }
 
   get isFull(): boolean {
@@ -72,8 +74,11 @@ export class FareGraph {
 
   private intern(states: FareNode['states']): FareNode {
     const key = states.map((own) => own.map(keyOf).join(';')).join('|');
-    const node = this.nodes.get(key) ?? { states, steps: new Map<FareRide, Step>() };
-    this.nodes.set(key, node);
+    let node = this.byKey.get(key);
+    if (!node) {
+      this.nodes.push((node = { id: this.nodes.length, states, steps: new Map<FareRide, Step>() }));
+      this.byKey.set(key, node);
+    }
     return node;
   }
 }

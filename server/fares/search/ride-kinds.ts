@@ -6,9 +6,11 @@ import { type FareRide, fareRideOf, type TripRide } from '../fare-ride';
 /** What a fare depends on, beyond the route: nothing, the two ends, the way between them and the hour, or exact times. */
 type Detail = 'route' | 'ends' | 'course' | 'times';
 
+const DEPENDS_ON = { route: 'route', ends: 'stops', course: 'times', times: 'times' } as const;
+
 const NOWHERE = { place: 0, timeframes: [] };
 
-/** Gives rides that cost alike the same `FareRide` object, so that what one adds to a basket is worked out once. */
+/** Gives rides that cost alike the same `FareRide` object, so that what one adds to a price is worked out once. */
 export class RideKinds {
   private readonly fares: Fares;
   private readonly details: Detail[];
@@ -30,8 +32,8 @@ export class RideKinds {
     return this.kinds.size;
   }
 
-  isFlat(route: number): boolean {
-    return this.details[this.fares.classOfRoute[route]] === 'route';
+  dependsOn(route: number): 'route' | 'stops' | 'times' {
+    return DEPENDS_ON[this.details[this.fares.classOfRoute[route]]];
   }
 
   kindOf(trip: number, fromPosition: number, toPosition: number, departAt: number, arriveAt: number): FareRide {

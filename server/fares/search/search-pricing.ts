@@ -2,100 +2,98 @@ import type { Party } from '@/lib/domain/journey/party';
 
 import { type Fares, RIDERS } from '../../model/fares';
 import type { Schedule } from '../../model/schedule';
-import type { Pricing, RideOrder } from '../../routing/transit/pricing';
-import { type FareNode, FareGraph } from './fare-graph';
+import { type FareStep, type Pricing, type RideOrder, UNKNOWN_PENCE } from '../../routing/transit/pricing';
+import type { FareBook } from '../fare-book';
+import { FareGraph } from './fare-graph';
 
-/** One search's view of a memo. A basket is a node and a price so far, numbered as the search meets it. */
-class SearchPricing implements Pricing {
-  /** By basket. */
-  private readonly nodes: FareNode[] = [];
-  private readonly paidPence: number[] = [];
-  private readonly baskets = new Map<FareNode, Map<number, number>>();
+/** What a ride adds at least, for one rider. Where one ticket can cover two rides, it may add nothing. */
+function leastPence(book: FareBook, routeClass: number): number {
+  const { tickets, routeClasses, transfers } = book.fares;
+  if (book.rider === 'busPass' && routeClasses[routeClass].isBus) return 0;
+  let least = UNKNOWN_PENCE;
+  for (const { prices, maxRides, group } of routeClasses[routeClass].tickets.map((ticket) => tickets[ticket])) {
+    if (maxRides > 1 || transfers.some(({ toGroup }) => toGroup === group)) return 0;
+    for (const products of prices.values()) {
+      for (const product of products) least = Math.min(least, book.price(product)?.pence ?? least);
+    }
+  }
+  return least;
+}
+
+/** A fare graph's prices for one party. The router's fare states are the graph's nodes. */
+class PartyPricing implements Pricing {
+  private readonly leastByClass: number[];
+  private readonly handicaps: number[][] = [];
+  private readonly refunds: number[] = [];
 
   constructor(
-    private readonly memo: FareGraph,
+    readonly graph: FareGraph,
+    private readonly fares: Fares,
     private readonly headcounts: readonly number[],
   ) {
-    this.basketOf(memo.empty, 0);
+    this.leastByClass = fares.routeClasses.map((_, routeClass) =>
+      this.forParty((rider) => leastPence(graph.best[rider].book, routeClass)),
+    );
   }
 
-  add(
-    basket: number,
-    trip: number,
-    fromPosition: number,
-    toPosition: number,
-    departAt: number,
-    arriveAt: number,
-  ): number {
-    const { memo, headcounts } = this;
-    const step = memo.step(this.nodes[basket], memo.kinds.kindOf(trip, fromPosition, toPosition, departAt, arriveAt));
-    let pence = this.paidPence[basket];
-    for (let rider = 0; rider < headcounts.length; rider++) pence += headcounts[rider] * step.pence[rider];
-    return this.basketOf(step.node, pence);
+  ride(state: number, trip: number, from: number, to: number, departAt: number, arriveAt: number): FareStep {
+    const { graph } = this;
+    const step = graph.step(graph.nodes[state], graph.kinds.kindOf(trip, from, to, departAt, arriveAt));
+    let pence = 0;
+    for (let rider = 0; rider < this.headcounts.length; rider++) pence += this.headcounts[rider] * step.pence[rider];
+    return { state: step.node.id, pence };
   }
 
-  private basketOf(node: FareNode, pence: number): number {
-    let byPence = this.baskets.get(node);
-    if (!byPence) this.baskets.set(node, (byPence = new Map<number, number>()));
-    let basket = byPence.get(pence);
-    if (basket === undefined) {
-      this.nodes.push(node);
-      byPence.set(pence, (basket = this.paidPence.push(pence) - 1));
-    }
-    return basket;
+  dependsOn(route: number): ReturnType<Pricing['dependsOn']> {
+    return this.graph.kinds.dependsOn(route);
   }
 
-  isFlat(route: number): boolean {
-    return this.memo.kinds.isFlat(route);
+  leastPence(route: number): number {
+    return this.leastByClass[this.fares.classOfRoute[route]];
   }
 
-  pence(basket: number): number {
-    return this.paidPence[basket];
+  refundPence(state: number): number {
+    if (this.refunds[state] !== undefined) return this.refunds[state];
+    const { best, nodes } = this.graph;
+    return (this.refunds[state] ??= this.forParty(
+      (rider) => -Math.min(...nodes[state].states[rider].map((own) => best[rider].floor(own, 0))),
+    ));
   }
 
-  /** Whichever of `b`'s fare states turns out best, `a` can follow with the one of its own that is nearest. */
-  worstGap(a: number, b: number): number {
-    let total = this.paidPence[a] - this.paidPence[b];
-    for (let rider = 0; rider < this.headcounts.length; rider++) {
-      let worst = -Infinity;
-      for (const theirs of this.nodes[b].states[rider]) {
+  /** Whichever of `b`'s ways to pay turns out best, `a` can follow with the one of its own that is nearest. */
+  handicapPence(a: number, b: number): number {
+    const { best, nodes } = this.graph;
+    return ((this.handicaps[a] ??= [])[b] ??= this.forParty((rider) => {
+      let worst = 0;
+      for (const theirs of nodes[b].states[rider]) {
         let nearest = Infinity;
-        for (const ours of this.nodes[a].states[rider]) {
-          nearest = Math.min(nearest, this.memo.best[rider].worstGap(ours, theirs));
-        }
-        if (nearest === Infinity) return Infinity;
+        for (const ours of nodes[a].states[rider]) nearest = Math.min(nearest, best[rider].worstGap(ours, theirs));
         worst = Math.max(worst, nearest);
       }
-      total += this.headcounts[rider] * worst;
-    }
-    return total;
+      return worst;
+    }));
   }
 
-  floor(basket: number, flatRides: number): number {
-    let total = this.paidPence[basket];
-    for (let rider = 0; rider < this.headcounts.length; rider++) {
-      let least = Infinity;
-      for (const state of this.nodes[basket].states[rider]) {
-        least = Math.min(least, this.memo.best[rider].floor(state, flatRides));
-      }
-      total += this.headcounts[rider] * least;
-    }
-    return total;
+  private forParty(pence: (rider: number) => number): number {
+    return this.headcounts.reduce((sum, headcount, rider) => sum + headcount * pence(rider), 0);
   }
 }
 
-const memosByFares = new WeakMap<Fares, Map<string, FareGraph>>();
+const keptByFares = new WeakMap<Fares, Map<string, PartyPricing>>();
 
-/** Prices for the router. Each rider on each ride with no known fare counts one `UNKNOWN_PENCE`. */
+/** Prices for the router, kept from one search to the next. */
 export function pricingFor(fares: Fares, schedule: Schedule, party: Party): (order: RideOrder) => Pricing {
   const riders = RIDERS.filter((rider) => party[rider] > 0);
   const headcounts = riders.map((rider) => party[rider]);
-  const memos = memosByFares.get(fares) ?? new Map<string, FareGraph>();
-  memosByFares.set(fares, memos);
+  const kept = keptByFares.get(fares) ?? new Map<string, PartyPricing>();
+  keptByFares.set(fares, kept);
   return (order) => {
-    const key = `${order} ${riders.join()}`;
-    let memo = memos.get(key);
-    if (!memo || memo.isFull) memos.set(key, (memo = new FareGraph(fares, schedule, riders, order)));
-    return new SearchPricing(memo, headcounts);
+    const key = `${order} ${riders.join()} ${headcounts.join()}`;
+    let pricing = kept.get(key);
+    if (!pricing || pricing.graph.isFull) {
+      pricing = new PartyPricing(new FareGraph(fares, schedule, riders, order), fares, headcounts);
+      kept.set(key, pricing);
+    }
+    return pricing;
   };
 }

@@ -7,7 +7,7 @@ import { legPriceSchema } from '@/lib/domain/journey/journey';
 import { ONE_ADULT } from '@/lib/domain/journey/party';
 
 import { serviceSettingsSchema } from '../../model/services';
-import { canReturn, canTake, hirePrice, liveFleets } from '../../planning/services/hire';
+import { Hire } from '../../planning/modes/hire';
 import { realData, withoutRealData } from '../../testing/real-data';
 import { FeedError } from '../feed-error';
 import { type GbfsDocuments, readGbfs } from './read-gbfs';
@@ -48,6 +48,15 @@ function documentsOf({ station, status, types, plans }: Case): GbfsDocuments {
   };
 }
 
+const hirerOf = (fleet, party, now = NOW) => ({ context: { now, hire: [fleet] }, party, staySec: null });
+const hireOf = (fleet, party) => new Hire(fleet, hirerOf(fleet, party), NOW / 1000);
+const canTake = (fleet, station, party) => hireOf(fleet, party).canTake(station);
+const canReturn = (fleet, station, party) => hireOf(fleet, party).canReturn(station);
+const liveFleets = ([fleet], mode, now) => Hire.of(mode, hirerOf(fleet, ONE_ADULT, now), now / 1000);
+/** A leg's time includes the handover. */
+const hirePrice = (fleet, station, { seconds, distanceM }, party) =>
+  hireOf(fleet, party).price(station, { seconds: seconds + (fleet.mode === 'car_club' ? 300 : 120), distanceM });
+
 function fleetOf(given: Case) {
   const fleet = readGbfs(schemeOf(given.scheme), documentsOf(given), NOW);
   const [station] = fleet.stations;
@@ -55,7 +64,7 @@ function fleetOf(given: Case) {
   return {
     fleet,
     takes: most((size) => canTake(fleet, station, partyOf(size))),
-    returns: most((size) => canReturn(station, partyOf(size))),
+    returns: most((size) => canReturn(fleet, station, partyOf(size))),
     price: (minutes: number, km: number, size = 1) =>
       hirePrice(fleet, station, { seconds: minutes * 60, distanceM: km * 1000 }, partyOf(size)),
   };
@@ -175,7 +184,9 @@ it('reads a damaged feed soundly, or refuses it by name', () => {
         expect(Number.isFinite(fleet.staleAt)).toBe(true);
         for (const station of fleet.stations) {
           const price = legPriceSchema.parse(hirePrice(fleet, station, { seconds: 3000, distanceM: 9000 }, partyOf(2)));
-          expect(price.priceLines.reduce((sum, line) => sum + line.pence, 0)).toBe(price.pricePence ?? 0);
+          expect(price.priceLines.reduce((sum, line) => sum + line.pence, 0)).toBe(
+            price.pricePence ?? price.fromPence ?? 0,
+          );
         }
       } catch (error) {
         if (!(error instanceof FeedError)) throw error;

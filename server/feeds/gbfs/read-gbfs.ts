@@ -118,7 +118,7 @@ function stockAt(status: Status, vehicles: Vehicles): HireStock[] {
     ? status.vehicle_types_available
     : [{ vehicle_type_id: null, count: status.num_vehicles_available ?? status.num_bikes_available ?? 0 }];
   return counts
-    .filter(({ vehicle_type_id: typeId, count }) => count > 0 && vehicles.suits(typeId))
+    .filter(({ vehicle_type_id: typeId }) => vehicles.suits(typeId))
     .map(({ vehicle_type_id: typeId, count }) => vehicles.stock(typeId, count));
 }
 

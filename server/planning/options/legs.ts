@@ -1,148 +1,197 @@
+import polyline from '@mapbox/polyline';
+
 import type { Leg, LegPrice, LegStop } from '@/lib/domain/journey/journey';
 import { delayMinutes } from '@/lib/domain/journey/realtime';
-import type { Mode } from '@/lib/domain/mode';
 import type { NamedPoint } from '@/lib/domain/places/place';
+import type { CouncilArea } from '@/lib/domain/region/council-area';
 
-import { rideDistanceM } from '../../model/ride-path';
+import { runKey } from '../../model/live';
+import { rideDistanceM, ridePath } from '../../model/ride-path';
 import { Allowed, dateOfDay, NONE } from '../../model/schedule';
+import type { PathPoint } from '../../routing/streets/street-route';
 import type { JourneyRide, Ride } from '../../routing/transit/request';
-import type { OpenNetwork } from '../network';
-import { type Hop, STREET_MODE } from '../passages/passage';
-import type { Search } from '../search';
-import type { Track } from './tracks';
+import { STREET_MODES } from '../modes/modes';
+import type { PlanRequest } from '../request';
+import { priceOf, type Service, type StreetLeg } from '../streets/street-path';
 
-const FREE: LegPrice = { pricePence: 0, priceKind: 'exact', priceLines: [] };
+/** Where a leg goes on the ground. */
+interface Track extends Pick<Leg, 'polyline' | 'estimated' | 'stepFree' | 'distanceM'> {
+  areas: CouncilArea[];
+}
+
+/** A leg, and the council areas that it crosses. */
+export interface TrackedLeg {
+  leg: Leg;
+  areas: CouncilArea[];
+}
 
 interface Course {
-  mode: Mode;
+  mode: Leg['mode'];
   from: NamedPoint;
   to: NamedPoint;
   departAt: number;
   arriveAt: number;
-  distanceM: number;
   changeSec: number;
   track: Track;
   price: LegPrice;
-  operator?: { id: string; name: string; phone: string | null };
+  operator: Service['operator'];
 }
 
-function baseLeg({ network: { instants }, context: { connected } }: Search, course: Course): Leg {
-  const { from, to, price, track, operator } = course;
-  return {
-    id: '',
-    mode: course.mode,
-    vehicle: null,
-    operatorId: operator?.id ?? null,
-    operatorName: operator?.name ?? null,
-    operatorPhone: operator?.phone ?? null,
-    from: { lat: from.lat, lon: from.lon },
-    to: { lat: to.lat, lon: to.lon },
-    fromName: from.name,
-    toName: to.name,
-    departAt: instants.of(course.departAt),
-    arriveAt: instants.of(course.arriveAt),
-    delayMin: null,
-    arrivalDelayMin: null,
-    cancelled: false,
-    distanceM: Math.round(course.distanceM),
-    polyline: track.polyline,
-    estimated: track.estimated,
-    stepFree: 'unknown',
-    pricePence: price.pricePence,
-    priceKind: price.priceKind,
-    priceLines: price.priceLines,
-    bookable: operator !== undefined && (connected === 'all' || connected.has(operator.id)),
-    bookBy: null,
-    vehicleRef: null,
-    stationId: null,
-    tripId: null,
-    serviceDate: null,
-    routeId: null,
-    line: null,
-    headsign: null,
-    staysAboard: false,
-    changeSec: course.changeSec,
-    stops: [],
-  };
-}
+/** Builds the legs of one reply. The departures of a way all share their tracks, so each is worked out once. */
+export class Legs {
+  private readonly tracks = new Map<string, Track>();
 
-export function hopLeg(search: Search, hop: Hop, departAt: number, changeSec: number, track: Track): Leg {
-  const { mode, from, to, distanceM, service } = hop;
-  const price = service?.price(departAt) ?? FREE;
-  const arriveAt = departAt + hop.seconds;
-  const leg = baseLeg(search, {
-    mode,
-    from,
-    to,
-    departAt,
-    arriveAt,
-    distanceM,
-    changeSec,
-    track,
-    price,
-    operator: service?.operator,
-  });
-  if (STREET_MODE[mode] !== 'drive') leg.stepFree = search.route(STREET_MODE[mode], from, to)?.stepFree ?? 'unknown';
-  if (mode === 'car') leg.stepFree = 'yes';
-  if (service?.bookBy) leg.bookBy = search.network.instants.of(service.bookBy(departAt));
-  leg.stationId = service?.stationId ?? null;
-  leg.routeId = service?.routeId ?? null;
-  leg.line = service?.line ?? null;
-  return leg;
-}
+  constructor(private readonly request: PlanRequest) {}
 
-function stopsOf({ schedule: { trips, calls, stops }, instants }: OpenNetwork, ride: Ride): LegStop[] {
-  const first = trips.firstCall[ride.trip];
-  const startAt = ride.departAt - calls.departSec[first + ride.fromPosition];
-  const list: LegStop[] = [];
-  for (let call = first + ride.fromPosition; call <= first + ride.toPosition; call++) {
-    const stop = calls.stop[call];
-    list.push({
-      stopId: stops.id[stop],
-      name: stops.name[stop],
-      lat: stops.lat[stop],
-      lon: stops.lon[stop],
-      arriveAt: instants.of(startAt + calls.arriveSec[call]),
-      departAt: instants.of(startAt + calls.departSec[call]),
+  /** A change between stops comes with no distance. Where the streets know of no such walk, it is drawn straight. */
+  byStreet(street: StreetLeg, departAt: number, changeSec: number): TrackedLeg {
+    const { network, walker } = this.request;
+    const { from, to, service } = street;
+    const streets = service ? STREET_MODES[service.mode].streets : walker.streets;
+    const track = this.track(`${streets} ${from.lat} ${from.lon} ${to.lat} ${to.lon}`, () => {
+      const route = network.streets.route(streets, from, to);
+      const path = route?.path() ?? [from, to].map(({ lat, lon }): PathPoint => [lat, lon]);
+      const stepFree = (streets !== 'drive' && route?.stepFree) || 'unknown';
+      return { path, estimated: route?.estimated ?? true, stepFree, distanceM: route?.distanceM ?? street.distanceM };
     });
+    const price = priceOf(street, departAt);
+    const arriveAt = departAt + street.seconds;
+    const built = this.leg({
+      mode: service?.mode ?? 'walk',
+      from,
+      to,
+      departAt,
+      arriveAt,
+      changeSec,
+      track,
+      price,
+      operator: service?.operator,
+    });
+    Object.assign(built.leg, service?.facts);
+    if (service?.bookBy) built.leg.bookBy = network.instants.of(service.bookBy(departAt));
+    return built;
   }
-  return list;
-}
 
-function stepFreeOf({ schedule: { trips, stops } }: OpenNetwork, { trip, fromStop, toStop }: Ride): Leg['stepFree'] {
-  const parts = [trips.wheelchair[trip], stops.wheelchair[fromStop], stops.wheelchair[toStop]];
-  if (parts.includes(Allowed.no)) return 'no';
-  return parts.includes(Allowed.unknown) ? 'unknown' : 'yes';
-}
+  byRide(ride: JourneyRide, price: LegPrice): TrackedLeg {
+    const { network, context } = this.request;
+    const { schedule, stops } = network;
+    const { trips, routes, agencies } = schedule;
+    const { trip, fromPosition, toPosition, departAt, arriveAt, changeSec } = ride;
+    const route = routes[trips.route[trip]];
+    const { operatorId, name, phone } = agencies[route.agency];
+    const track = this.track(`${trips.firstCall[trip]} ${fromPosition} ${toPosition}`, () => ({
+      path: ridePath(schedule, trip, fromPosition, toPosition),
+      estimated: false,
+      stepFree: 'unknown',
+      distanceM: rideDistanceM(schedule, trip, fromPosition, toPosition),
+    }));
+    const [from, to] = [stops.point(ride.fromStop), stops.point(ride.toStop)];
+    const built = this.leg({
+      mode: route.mode,
+      from,
+      to,
+      departAt,
+      arriveAt,
+      changeSec,
+      track,
+      price,
+      operator: { id: operatorId, name, phone },
+    });
+    const { leg } = built;
+    const run = context.live.get(runKey(trip, ride.day));
+    leg.vehicle = route.vehicle;
+    leg.delayMin = delayMinutes(ride.departDelaySec);
+    leg.arrivalDelayMin = delayMinutes(ride.arriveDelaySec);
+    leg.cancelled = run !== undefined && (run.cancelled || run.skipped[fromPosition] + run.skipped[toPosition] > 0);
+    leg.stepFree = this.stepFreeOf(ride);
+    leg.tripId = trips.id[trip];
+    leg.serviceDate = dateOfDay(ride.day);
+    leg.routeId = route.id;
+    leg.line = route.name;
+    leg.headsign = trips.headsign[trip] === NONE ? null : trips.headsigns[trips.headsign[trip]];
+    leg.staysAboard = ride.staysAboard;
+    leg.stops = this.stopsOf(ride);
+    return built;
+  }
 
-export function rideLeg(search: Search, ride: JourneyRide, price: LegPrice, track: Track): Leg {
-  const { network } = search;
-  const { trips, routes, agencies } = network.schedule;
-  const { trip, departAt, arriveAt, changeSec } = ride;
-  const route = routes[trips.route[trip]];
-  const { operatorId, name, phone } = agencies[route.agency];
-  const leg = baseLeg(search, {
-    mode: route.mode,
-    from: network.stops.point(ride.fromStop),
-    to: network.stops.point(ride.toStop),
-    departAt,
-    arriveAt,
-    distanceM: rideDistanceM(network.schedule, trip, ride.fromPosition, ride.toPosition),
-    changeSec,
-    track,
-    price,
-    operator: { id: operatorId, name, phone },
-  });
-  leg.vehicle = route.vehicle;
-  leg.delayMin = delayMinutes(ride.departDelaySec);
-  leg.arrivalDelayMin = delayMinutes(ride.arriveDelaySec);
-  leg.stepFree = stepFreeOf(network, ride);
-  leg.tripId = trips.id[trip];
-  leg.serviceDate = dateOfDay(ride.day);
-  leg.routeId = route.id;
-  leg.line = route.name;
-  leg.headsign = trips.headsign[trip] === NONE ? null : trips.headsigns[trips.headsign[trip]];
-  leg.staysAboard = ride.staysAboard;
-  leg.stops = stopsOf(network, ride);
-  return leg;
+  private track(key: string, trace: () => Omit<Track, 'polyline' | 'areas'> & { path: PathPoint[] }): Track {
+    let track = this.tracks.get(key);
+    if (!track) {
+      const { path, ...facts } = trace();
+      const areas = this.request.network.region.areasAlong(path.map(([lat, lon]) => ({ lat, lon })));
+      this.tracks.set(key, (track = { ...facts, polyline: polyline.encode(path), areas }));
+    }
+    return track;
+  }
+
+  private leg({ mode, from, to, departAt, arriveAt, changeSec, track, price, operator }: Course): TrackedLeg {
+    const { instants } = this.request.network;
+    const { connected } = this.request.context;
+    const leg: Leg = {
+      pricePence: price.pricePence,
+      fromPence: price.fromPence,
+      priceKind: price.priceKind,
+      priceLines: price.priceLines,
+      id: '',
+      mode,
+      vehicle: null,
+      operatorId: operator?.id ?? null,
+      operatorName: operator?.name ?? null,
+      operatorPhone: operator?.phone ?? null,
+      from: { lat: from.lat, lon: from.lon },
+      to: { lat: to.lat, lon: to.lon },
+      fromName: from.name,
+      toName: to.name,
+      departAt: instants.of(departAt),
+      arriveAt: instants.of(arriveAt),
+      delayMin: null,
+      arrivalDelayMin: null,
+      cancelled: false,
+      distanceM: Math.round(track.distanceM),
+      polyline: track.polyline,
+      estimated: track.estimated,
+      stepFree: track.stepFree,
+      bookable: operator !== undefined && (connected === 'all' || connected.has(operator.id)),
+      bookBy: null,
+      availabilityUnknown: false,
+      vehicleRef: null,
+      stationId: null,
+      tripId: null,
+      serviceDate: null,
+      routeId: null,
+      line: null,
+      headsign: null,
+      staysAboard: false,
+      changeSec,
+      stops: [],
+    };
+    return { leg, areas: track.areas };
+  }
+
+  private stopsOf(ride: Ride): LegStop[] {
+    const { schedule, instants } = this.request.network;
+    const { trips, calls, stops } = schedule;
+    const first = trips.firstCall[ride.trip];
+    const startAt = ride.departAt - calls.departSec[first + ride.fromPosition];
+    const list: LegStop[] = [];
+    for (let call = first + ride.fromPosition; call <= first + ride.toPosition; call++) {
+      const stop = calls.stop[call];
+      list.push({
+        stopId: stops.id[stop],
+        name: stops.name[stop],
+        lat: stops.lat[stop],
+        lon: stops.lon[stop],
+        arriveAt: instants.of(startAt + calls.arriveSec[call]),
+        departAt: instants.of(startAt + calls.departSec[call]),
+      });
+    }
+    return list;
+  }
+
+  private stepFreeOf({ trip, fromStop, toStop }: Ride): Leg['stepFree'] {
+    const { trips, stops } = this.request.network.schedule;
+    const parts = [trips.wheelchair[trip], stops.wheelchair[fromStop], stops.wheelchair[toStop]];
+    if (parts.includes(Allowed.no)) return 'no';
+    return parts.includes(Allowed.unknown) ? 'unknown' : 'yes';
+  }
 }

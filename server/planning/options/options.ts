@@ -2,18 +2,17 @@ import { hash } from 'node:crypto';
 
 import { distanceM } from '@/lib/domain/geo';
 import { MINUTE_MS } from '@/lib/domain/instant';
-import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
+import type { UnsignedOption } from '@/lib/domain/journey/journey';
 import { co2Grams, countChanges, totalPricePence } from '@/lib/domain/journey/totals';
-import type { CouncilArea } from '@/lib/domain/region/council-area';
 
 import type { JourneyRide } from '../../routing/transit/request';
-import type { Itinerary } from '../itineraries/itinerary';
-import { NEEDS } from '../links/stop-link';
-import type { Hop, Passage } from '../passages/passage';
-import type { Search } from '../search';
-import type { ListedWay } from '../shortlist/shortlist';
-import { hopLeg, rideLeg } from './legs';
-import { type Track, Tracks } from './tracks';
+import type { Itinerary } from '../itinerary';
+import type { PlanRequest } from '../request';
+import type { StreetLeg } from '../streets/street-path';
+import { secondsOf } from '../time';
+import type { Way } from '../ways';
+import { Legs, type TrackedLeg } from './legs';
+import { refOf } from './ref-text';
 
 const ID_LENGTH = 16;
 
@@ -21,80 +20,69 @@ function digest(text: string): string {
   return hash('sha256', text, 'base64url').slice(0, ID_LENGTH);
 }
 
-/** Leaves out what live delays, the party and the time of asking can change. */
-function identityOf({ from, to }: Search, { lines, transit }: Itinerary, legs: readonly Leg[]): string {
-  const rides = legs.filter((leg) => leg.tripId !== null);
-  const parts = rides.map((leg) => [
-    leg.tripId,
-    leg.departAt,
-    leg.stops[0].stopId,
-    leg.arriveAt,
-    leg.stops.at(-1)?.stopId,
-  ]);
-  return [from.lat, from.lon, to.lat, to.lon, lines, transit ? parts : legs[0].departAt].join();
+function needsOf({ access, egress }: Itinerary, { parked }: PlanRequest): UnsignedOption['needs'] {
+  const modes = [access.mode, egress?.mode];
+  if (modes.includes('car')) return parked?.mode === 'car' ? 'parked_car' : 'own_car';
+  return modes.includes('cycle') ? 'own_bike' : null;
 }
 
-function needsOf({ needs, transit }: Itinerary): UnsignedOption['needs'] {
-  if (transit?.egress.needs === NEEDS.car) return 'parked_car';
-  if (needs & NEEDS.car) return 'own_car';
-  return needs & NEEDS.cycle ? 'own_bike' : null;
-}
+/** Turns one request's itineraries into the options of its reply. */
+export class Options {
+  private readonly legs: Legs;
 
-function walkBetween(search: Search, before: JourneyRide, ride: JourneyRide): Hop | null {
-  const [from, to] = [before.toStop, ride.fromStop].map((stop) => search.network.stops.point(stop));
-  if (ride.staysAboard || (from.lat === to.lat && from.lon === to.lon)) return null;
-  const metres = search.route('walk', from, to)?.distanceM ?? distanceM(from, to);
-  return { mode: 'walk', from, to, seconds: ride.walkSec, distanceM: metres };
-}
+  constructor(
+    private readonly request: PlanRequest,
+    private readonly isReplan: boolean,
+  ) {
+    this.legs = new Legs(request);
+  }
 
-function optionOf(search: Search, tracks: Tracks, wayId: string, itinerary: Itinerary): UnsignedOption {
-  const legs: Leg[] = [];
-  const areas = new Set<CouncilArea>();
-  const add = (leg: Leg, track: Track): void => {
-    leg.id = `leg-${legs.push(leg)}`;
-    for (const area of track.areas) areas.add(area);
-  };
-  const addHops = (hops: Passage['hops'], startAt: number, changeSec = 0): void => {
-    hops.reduce((departAt, hop, i) => {
-      const track = tracks.ofHop(hop);
-      add(hopLeg(search, hop, departAt, i === 0 ? changeSec : 0, track), track);
-      return departAt + hop.seconds;
-    }, startAt);
-  };
+  of(itinerary: Itinerary, way: Omit<Way, 'departures'> = { key: itinerary.lines, isMarginal: false }): UnsignedOption {
+    const { network, from, to, party, context, query } = this.request;
+    const tracked = this.legsOf(itinerary);
+    const legs = tracked.map(({ leg }, index) => Object.assign(leg, { id: `leg-${index + 1}` }));
+    const { departAt } = legs[0];
+    const { arriveAt } = legs[legs.length - 1];
+    const ref = refOf(network.schedule, itinerary, this.isReplan);
+    return {
+      id: digest([ref, from.lat, from.lon, to.lat, to.lon].join()),
+      ref,
+      wayId: digest(way.key),
+      marginal: way.isMarginal,
+      legs,
+      departAt,
+      arriveAt,
+      durationMin: Math.max(0, Math.round((Date.parse(arriveAt) - Date.parse(departAt)) / MINUTE_MS)),
+      totalPricePence: totalPricePence(legs),
+      changes: countChanges(legs),
+      co2Grams: co2Grams(legs),
+      party,
+      needs: needsOf(itinerary, this.request),
+      areas: [...new Set(tracked.flatMap(({ areas }) => areas))],
+      askedFor: network.instants.of(Math.floor(secondsOf(query.time))),
+      fetchedAt: network.instants.of(Math.floor(context.now / 1000)),
+    };
+  }
 
-  const { first, transit } = itinerary;
-  addHops(first.hops, itinerary.departAt);
-  transit?.rides.forEach((ride, i, rides) => {
-    const walk = i > 0 ? walkBetween(search, rides[i - 1], ride) : null;
-    if (walk) addHops([walk], rides[i - 1].arriveAt);
-    const track = tracks.ofRide(ride);
-    add(rideLeg(search, ride, transit.fares[i], track), track);
-  });
-  if (transit) addHops(transit.egress.passage.hops, transit.egressAt, transit.egress.leadSec);
+  private legsOf({ access, rides, fares, egress, departAt, egressAt }: Itinerary): TrackedLeg[] {
+    const legs: TrackedLeg[] = [];
+    const addStreets = (streets: StreetLeg[], startAt: number, changeSec = 0): void =>
+      streets.forEach((street, index) => {
+        legs.push(this.legs.byStreet(street, startAt, index === 0 ? changeSec : 0));
+        startAt += street.seconds;
+      });
+    addStreets(access.legs, departAt);
+    rides.forEach((ride, index) => {
+      if (index > 0) addStreets(this.walkBetween(rides[index - 1], ride), rides[index - 1].arriveAt);
+      legs.push(this.legs.byRide(ride, fares[index]));
+    });
+    if (egress) addStreets(egress.legs, egressAt, egress.changeSec);
+    return legs;
+  }
 
-  const { departAt } = legs[0];
-  const { arriveAt } = legs[legs.length - 1];
-  return {
-    id: digest(identityOf(search, itinerary, legs)),
-    wayId,
-    legs,
-    departAt,
-    arriveAt,
-    durationMin: Math.max(0, Math.round((Date.parse(arriveAt) - Date.parse(departAt)) / MINUTE_MS)),
-    totalPricePence: totalPricePence(legs),
-    changes: countChanges(legs),
-    co2Grams: co2Grams(legs),
-    party: search.party,
-    needs: needsOf(itinerary),
-    areas: [...areas],
-    fetchedAt: search.network.instants.of(Math.floor(search.context.now / 1000)),
-  };
-}
-
-export function optionsOf(search: Search, ways: readonly ListedWay[]): UnsignedOption[] {
-  const tracks = new Tracks(search);
-  return ways.flatMap(({ key, departures }) => {
-    const wayId = digest(key);
-    return departures.map((itinerary) => optionOf(search, tracks, wayId, itinerary));
-  });
+  private walkBetween(before: JourneyRide, ride: JourneyRide): StreetLeg[] {
+    const [from, to] = [before.toStop, ride.fromStop].map((stop) => this.request.network.stops.point(stop));
+    if (ride.staysAboard || (from.lat === to.lat && from.lon === to.lon)) return [];
+    return [{ from, to, seconds: ride.walkSec, distanceM: distanceM(from, to), service: null }];
+  }
 }

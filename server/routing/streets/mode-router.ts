@@ -1,7 +1,6 @@
 import { distanceM } from '@/lib/domain/geo';
 
 import { WALK_KMH, secondsAt } from '../../model/streets/speeds';
-import type { StreetMode } from '../../model/streets/street-mode';
 import { Trait } from '../../model/streets/street-ways';
 import { AStar } from './graph/a-star';
 import { Dijkstra } from './graph/dijkstra';
@@ -10,7 +9,9 @@ import type { Snap } from './graph/snap';
 import { COST_PER_SECOND, type Geometry, type ModeGraph, UNREACHED } from './graph/street-graph';
 import { trailPath } from './graph/trail-path';
 import { ROADSIDE_M, type SnappedPoint } from './snapped-point';
-import type { StepFree, StreetRoute, Travel } from './street-route';
+import type { RouteMode, StepFree, StreetRoute, Travel } from './street-route';
+
+const SAME_STREET_M = 10;
 
 /** Two points on streets that join up. */
 export interface Ends {
@@ -55,13 +56,18 @@ function shortcut({ from, to, start, end }: Ends): StreetRoute | null {
   };
 }
 
+/** Whether a point joins the streets further off than a walker would, who may have steps to climb on the way. */
+function skipsSteps(point: SnappedPoint, snap: Snap): boolean {
+  return snap.gapM > (point.snap('walk')?.gapM ?? 0) + SAME_STREET_M;
+}
+
 /** One mode's searches over loaded streets. */
 export class ModeRouter {
   private readonly aStar: AStar;
   private readonly dijkstra: Dijkstra;
 
   constructor(
-    private readonly mode: StreetMode,
+    private readonly mode: RouteMode,
     private readonly graph: ModeGraph,
     private readonly geometry: Geometry,
   ) {
@@ -89,7 +95,7 @@ export class ModeRouter {
       seconds,
       distanceM,
       estimated,
-      stepFree: this.stepFree(trail.steps, estimated),
+      stepFree: this.stepFree(trail.steps, estimated || skipsSteps(from, start) || skipsSteps(to, end)),
       path: () => [
         [from.lat, from.lon],
         ...trailPath(this.graph.edges, this.geometry, trail.steps, start, end),
@@ -99,7 +105,7 @@ export class ModeRouter {
   }
 
   /** One search for many pairs that all leave the same point, or else all arrive at it. It stops when all are settled. */
-  travelsOf(pairs: readonly Ends[], leaving: boolean, maxSeconds: number): (Travel | null)[] {
+  travelsOf(pairs: readonly Ends[], leaving: boolean, maxSeconds: (ends: Ends) => number): (Travel | null)[] {
     if (pairs.length === 0) return [];
     const { graph, dijkstra } = this;
     if (leaving) dijkstra.start(rampsOn(graph, pairs[0].start), 'forward');
@@ -107,7 +113,7 @@ export class ModeRouter {
     return pairs.map((ends) => {
       const straight = shortcut(ends);
       if (straight) return straight;
-      const limit = costLimit(ends, maxSeconds);
+      const limit = costLimit(ends, maxSeconds(ends));
       const direct = rampBetween(graph, ends.start, ends.end);
       let cost = direct ? direct.cost : UNREACHED;
       let streetM = direct ? direct.distanceM : 0;

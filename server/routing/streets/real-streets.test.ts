@@ -77,8 +77,8 @@ describe.skipIf(withoutRealData).each(['newport', 'edinburgh-centre'])('the stre
         expect([route.path()[0], route.path().at(-1)]).toEqual([from, to].map(({ lat, lon }) => [lat, lon]));
         expect(route.distanceM).toBeGreaterThanOrEqual(distanceM(from, to) - 1);
         if (!route.estimated) expect(Math.abs(pathLengthM(route) - route.distanceM)).toBeLessThan(2);
-        expect(router.route(mode, from, to, route.seconds)?.seconds).toBe(route.seconds);
-        expect(router.route(mode, from, to, route.seconds - 1)).toBeNull();
+        expect(router.route(mode, from, to, { maxSeconds: route.seconds })?.seconds).toBe(route.seconds);
+        expect(router.route(mode, from, to, { maxSeconds: route.seconds - 1 })).toBeNull();
       }),
       { seed: 8, numRuns: 600 },
     );
@@ -91,11 +91,11 @@ describe.skipIf(withoutRealData).each(['newport', 'edinburgh-centre'])('the stre
       fc.property(modes, pointsIn(graph, 0.25), fc.integer({ min: 300, max: 3000 }), (mode, hub, maxSeconds) => {
         const table = (trips: { site: number; seconds: number }[]) =>
           points.map((_, site) => trips.find((trip) => trip.site === site)?.seconds);
-        expect(table(router.fromPoint(mode, hub, sites, { maxSeconds }))).toEqual(
-          points.map((point) => router.route(mode, hub, point, maxSeconds)?.seconds),
+        expect(table(router.trips(mode, hub, sites, true, { maxSeconds }))).toEqual(
+          points.map((point) => router.route(mode, hub, point, { maxSeconds })?.seconds),
         );
-        expect(table(router.toPoint(mode, sites, hub, { maxSeconds }))).toEqual(
-          points.map((point) => router.route(mode, point, hub, maxSeconds)?.seconds),
+        expect(table(router.trips(mode, hub, sites, false, { maxSeconds }))).toEqual(
+          points.map((point) => router.route(mode, point, hub, { maxSeconds })?.seconds),
         );
       }),
       { seed: 8, numRuns: 60 },
@@ -106,11 +106,14 @@ describe.skipIf(withoutRealData).each(['newport', 'edinburgh-centre'])('the stre
     const stops = fc.sample(pointsIn(graph), { seed: 5, numRuns: 120 });
     const located = stops.map((_, stop) => Number(stop !== 7));
     const columns = { lat: stops.map(({ lat }) => lat), lon: stops.map(({ lon }) => lon), located };
-    const { first, toStop, seconds } = buildFootpaths(router, router.link(columns));
+    const { first, toStop, seconds } = buildFootpaths(router, router.link(columns), 'walk');
     expect(toStop.length).toBeGreaterThan(50);
     stops.forEach((from, stop) => {
       const expected = stops.flatMap((to, other) => {
-        const route = other !== stop && located[stop] && located[other] ? router.route('walk', from, to, 750) : null;
+        const route =
+          other !== stop && located[stop] && located[other]
+            ? router.route('walk', from, to, { maxSeconds: 750 })
+            : null;
         return route && route.distanceM <= 800 ? [[other, route.seconds] as const] : [];
       });
       const found = [...toStop.subarray(first[stop], first[stop + 1])];

@@ -1,11 +1,11 @@
 import { type LatLon, METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import { NONE } from '../../model/schedule';
-import { type StreetMode, byMode } from '../../model/streets/street-mode';
 import type { Snap } from './graph/snap';
 import { type Grid, buildGrid, forEachNear, stretchBox } from './grid';
 import { SnappedPoint } from './snapped-point';
 import type { StreetData } from './street-data';
+import { byRouteMode, type RouteMode } from './street-route';
 
 interface PointColumns {
   lat: ArrayLike<number>;
@@ -22,7 +22,7 @@ export interface Sites {
   /** Of the located sites, in degrees. */
   grid: Grid;
   /** Three numbers a site: a `Snap`'s edge (or `NONE`), share and gap. */
-  snaps: Record<StreetMode, Float64Array>;
+  snaps: Record<RouteMode, Float64Array>;
 }
 
 const GRID_CELL_DEGREES = 0.005;
@@ -39,10 +39,10 @@ export function linkSites(data: StreetData, points: Points): Sites {
   );
   grid.items = grid.items.map((at) => located[at]);
 
-  const snaps = byMode(() => new Float64Array(3 * lat.length).fill(NONE));
+  const snaps = byRouteMode(() => new Float64Array(3 * lat.length).fill(NONE));
   for (const site of located) {
     const snappedPoint = new SnappedPoint(data, lat[site], lon[site]);
-    byMode((mode) => {
+    byRouteMode((mode) => {
       const snap = snappedPoint.snap(mode);
       if (snap) snaps[mode].set([snap.edge, snap.share, snap.gapM], 3 * site);
     });
@@ -51,11 +51,11 @@ export function linkSites(data: StreetData, points: Points): Sites {
 }
 
 export function pointOfSite(data: StreetData, { lat, lon, snaps }: Sites, site: number): SnappedPoint {
-  const snapFor = (mode: StreetMode): Snap | null => {
+  const snapFor = (mode: RouteMode): Snap | null => {
     const [edge, share, gapM] = snaps[mode].subarray(3 * site);
     return edge === NONE ? null : { edge: edge | 0, share, gapM };
   };
-  return new SnappedPoint(data, lat[site], lon[site], byMode(snapFor));
+  return new SnappedPoint(data, lat[site], lon[site], byRouteMode(snapFor));
 }
 
 /** Every located site within `radiusM`, and perhaps some just beyond. */

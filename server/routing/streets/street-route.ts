@@ -1,3 +1,17 @@
+import { STREET_MODES, type StreetMode } from '../../model/streets/street-mode';
+
+/** A step-free walk has streets of its own, and is otherwise a walk. */
+export type RouteMode = StreetMode | 'step_free';
+
+export function byRouteMode<Value>(valueFor: (mode: RouteMode) => Value): Record<RouteMode, Value> {
+  const modes = [...STREET_MODES, 'step_free'] as const;
+  return Object.fromEntries(modes.map((mode) => [mode, valueFor(mode)])) as Record<RouteMode, Value>;
+}
+
+export function streetModeOf(mode: RouteMode): StreetMode {
+  return mode === 'step_free' ? 'walk' : mode;
+}
+
 export type PathPoint = [lat: number, lon: number];
 
 export type StepFree = 'yes' | 'no' | 'unknown';
@@ -18,4 +32,8 @@ export interface StreetRoute extends Travel {
 export interface TravelLimit {
   maxSeconds: number;
   maxDistanceM?: number;
+  /** Whatever is this near, as the crow flies, is within the limit however long it takes. */
+  orWithinM?: number;
 }
+
+export const NO_LIMIT: TravelLimit = { maxSeconds: Infinity };

@@ -1,13 +1,21 @@
 import type { LatLon } from '@/lib/domain/geo';
 
 import { KMH_PER_METRE_A_SECOND, TOP_KMH } from '../../model/streets/speeds';
-import { type StreetMode, byMode } from '../../model/streets/street-mode';
-import { estimateRoute } from './land/estimate';
+import { chordM } from './globe';
+import { estimateRoute, estimateTravel } from './land/estimate';
 import { type Ends, ModeRouter } from './mode-router';
 import { type Points, type Sites, linkSites, sitesNear, pointOfSite } from './sites';
 import { SnappedPoint } from './snapped-point';
 import type { StreetData } from './street-data';
-import type { StreetRoute, Travel, TravelLimit } from './street-route';
+import {
+  byRouteMode,
+  NO_LIMIT,
+  type RouteMode,
+  streetModeOf,
+  type StreetRoute,
+  type Travel,
+  type TravelLimit,
+} from './street-route';
 
 export interface SiteTrip extends Travel {
   /** Its index in the points that were linked. */
@@ -16,24 +24,34 @@ export interface SiteTrip extends Travel {
 
 /** Enough for the points of one search, which asks about each of them many times. */
 const RECENT_POINTS = 256;
+/** About as many as it takes for a look round the horizon to pay. */
+const MANY_SITES = 500;
 
 /** A route at an extract's edge that takes longer than this is going round a street that the extract lacks. */
 const DETOUR_FACTOR = 3;
 const DETOUR_ALLOWANCE_SEC = 300;
 
-function mayBeCutOff(mode: StreetMode, from: SnappedPoint, to: SnappedPoint): boolean {
+function mayBeCutOff(mode: RouteMode, from: SnappedPoint, to: SnappedPoint): boolean {
   return from.isAtExtractEdge(mode) && to.isAtExtractEdge(mode);
+}
+
+function limitBetween(limit: TravelLimit, from: SnappedPoint, to: SnappedPoint): TravelLimit {
+  return limit.orWithinM && chordM(from.globe, to.globe) <= limit.orWithinM ? NO_LIMIT : limit;
+}
+
+function isWithin({ seconds, distanceM }: Travel, { maxSeconds, maxDistanceM = Infinity }: TravelLimit): boolean {
+  return seconds <= maxSeconds && distanceM <= maxDistanceM;
 }
 
 /** Routes on the loaded streets where they join two points, and by estimate over land elsewhere. Keep one a thread. */
 export class StreetRouter {
-  private readonly streets: Record<StreetMode, ModeRouter> | null;
+  private readonly streets: Record<RouteMode, ModeRouter> | null;
   private readonly recentPoints = new Map<number, SnappedPoint>();
   private readonly sitePoints = new WeakMap<Sites, SnappedPoint[]>();
 
   constructor(private readonly data: StreetData) {
     const { graph } = data;
-    this.streets = graph && byMode((mode) => new ModeRouter(mode, graph.modes[mode], graph.geometry));
+    this.streets = graph && byRouteMode((mode) => new ModeRouter(mode, graph.modes[mode], graph.geometry));
   }
 
   /** False in open water, and on an island that has no bridge. */
@@ -42,28 +60,63 @@ export class StreetRouter {
     return snappedPoint.landPoint !== null || snappedPoint.snap('walk') !== null;
   }
 
-  /** The quickest way, or null if there is none within `maxSeconds`. */
-  route(mode: StreetMode, fromPoint: LatLon, toPoint: LatLon, maxSeconds = Infinity): StreetRoute | null {
+  /** The quickest way, or null if there is none within the limit. */
+  route(mode: RouteMode, fromPoint: LatLon, toPoint: LatLon, limit = NO_LIMIT): StreetRoute | null {
     const [from, to] = [this.snappedAt(fromPoint), this.snappedAt(toPoint)];
-    const route = this.routeBetween(mode, from, to, from.timesAsked >= to.timesAsked ? from : to, maxSeconds);
-    return route && route.seconds <= maxSeconds ? route : null;
+    const own = limitBetween(limit, from, to);
+    const route = this.routeBetween(mode, from, to, from.timesAsked >= to.timesAsked ? from : to, own.maxSeconds);
+    return route && isWithin(route, own) ? route : null;
   }
 
   link(points: Points): Sites {
     return linkSites(this.data, points);
   }
 
-  /** The trips from a point to each site within the limit, in no order. `route` gives each the same time. */
-  fromPoint(mode: StreetMode, point: LatLon, sites: Sites, limit: TravelLimit): SiteTrip[] {
-    return this.trips(mode, this.snappedAt(point), sites, true, limit);
-  }
+  /** The trips from a point to each site within the limit, or else to it, in no order. `route` gives each the same time. */
+  trips(mode: RouteMode, point: LatLon, sites: Sites, leaving: boolean, limit: TravelLimit): SiteTrip[] {
+    const { maxSeconds, maxDistanceM = Infinity, orWithinM = 0 } = limit;
+    const hub = this.snappedAt(point);
+    const trips: SiteTrip[] = [];
+    const offer = (site: number, travel: Travel | null, own: TravelLimit): void => {
+      if (travel && isWithin(travel, own)) trips.push({ site, seconds: travel.seconds, distanceM: travel.distanceM });
+    };
 
-  toPoint(mode: StreetMode, sites: Sites, point: LatLon, limit: TravelLimit): SiteTrip[] {
-    return this.trips(mode, this.snappedAt(point), sites, false, limit);
+    const streets = hub.snap(mode) ? this.streets?.[mode] : undefined;
+    const streetMode = streetModeOf(mode);
+    const snapped = this.pointsOf(sites);
+    const joinedSites: number[] = [];
+    const joinedEnds: Ends[] = [];
+    const timeM = ((maxSeconds + 1) * TOP_KMH[streetMode]) / KMH_PER_METRE_A_SECOND;
+    const near = sitesNear(sites, hub, Math.max(orWithinM, Math.min(maxDistanceM + 1, timeM)));
+    if (near.length > MANY_SITES) hub.landPoint?.scanHorizon();
+    for (const site of near) {
+      const other = (snapped[site] ??= pointOfSite(this.data, sites, site));
+      const from = leaving ? hub : other;
+      const to = leaving ? other : hub;
+      const ends = streets?.endsOf(from, to);
+      if (ends && !mayBeCutOff(mode, from, to)) {
+        joinedSites.push(site);
+        joinedEnds.push(ends);
+      } else {
+        const own = limitBetween(limit, from, to);
+        offer(
+          site,
+          ends
+            ? this.routeBetween(mode, from, to, hub, own.maxSeconds)
+            : estimateTravel(this.data.land, streetMode, hub, other, own.maxSeconds),
+          own,
+        );
+      }
+    }
+    const limitOf = ({ from, to }: Ends): TravelLimit => limitBetween(limit, from, to);
+    streets
+      ?.travelsOf(joinedEnds, leaving, (ends) => limitOf(ends).maxSeconds)
+      .forEach((travel, at) => offer(joinedSites[at], travel, limitOf(joinedEnds[at])));
+    return trips;
   }
 
   private routeBetween(
-    mode: StreetMode,
+    mode: RouteMode,
     from: SnappedPoint,
     to: SnappedPoint,
     hub: SnappedPoint,
@@ -72,38 +125,9 @@ export class StreetRouter {
     const streets = this.streets?.[mode];
     const ends = streets?.endsOf(from, to);
     if (streets && ends && !mayBeCutOff(mode, from, to)) return streets.route(ends, maxSeconds);
-    const estimate = estimateRoute(this.data.land, mode, from, to, hub);
+    const estimate = estimateRoute(this.data.land, streetModeOf(mode), from, to, hub);
     const plausibleSeconds = estimate ? DETOUR_FACTOR * estimate.seconds + DETOUR_ALLOWANCE_SEC : maxSeconds;
     return (ends && streets?.route(ends, plausibleSeconds)) ?? estimate;
-  }
-
-  private trips(mode: StreetMode, hub: SnappedPoint, sites: Sites, leaving: boolean, limit: TravelLimit): SiteTrip[] {
-    const { maxSeconds, maxDistanceM = Infinity } = limit;
-    const trips: SiteTrip[] = [];
-    const offer = (site: number, travel: Travel | null): void => {
-      if (!travel || travel.seconds > maxSeconds || travel.distanceM > maxDistanceM) return;
-      trips.push({ site, seconds: travel.seconds, distanceM: travel.distanceM });
-    };
-
-    const streets = this.streets?.[mode];
-    const snapped = this.pointsOf(sites);
-    const joinedSites: number[] = [];
-    const joinedEnds: Ends[] = [];
-    const radiusM = Math.min(maxDistanceM + 1, ((maxSeconds + 1) * TOP_KMH[mode]) / KMH_PER_METRE_A_SECOND);
-    for (const site of sitesNear(sites, hub, radiusM)) {
-      const snappedPoint = (snapped[site] ??= pointOfSite(this.data, sites, site));
-      const from = leaving ? hub : snappedPoint;
-      const to = leaving ? snappedPoint : hub;
-      const ends = streets?.endsOf(from, to);
-      if (ends && !mayBeCutOff(mode, from, to)) {
-        joinedSites.push(site);
-        joinedEnds.push(ends);
-      } else {
-        offer(site, this.routeBetween(mode, from, to, hub, maxSeconds));
-      }
-    }
-    streets?.travelsOf(joinedEnds, leaving, maxSeconds).forEach((travel, at) => offer(joinedSites[at], travel));
-    return trips;
   }
 
   private pointsOf(sites: Sites): SnappedPoint[] {

@@ -1,34 +1,37 @@
 /**
- * What the search needs to know of fares, for one party, in one search. A basket is a small whole number that stands
- * for all that matters about the price of the rides so far. The fewer distinct baskets, the quicker the search.
+ * What the search needs to know of fares, for one party. A fare state is a small whole number that stands for the
+ * tickets in hand, as far as they bear on later rides. The fewer distinct states, the quicker the search.
  */
 export interface Pricing {
-  /** The basket after one more ride. Positions count from 0 within the trip, and times are scheduled epoch seconds. */
-  add(
-    basket: number,
+  /** One more ride. Positions count from 0 within the trip, and times are scheduled epoch seconds. */
+  ride(
+    state: number,
     trip: number,
     fromPosition: number,
     toPosition: number,
     departAt: number,
     arriveAt: number,
-  ): number;
-  /** True if `add` gives the same basket for every ride on this route, whatever its trip, stops and times. */
-  isFlat(route: number): boolean;
-  /** The price of a journey with just these rides, plus `UNKNOWN_PENCE` if any of it is unknown. */
-  pence(basket: number): number;
-  /**
-   * An upper bound on `pence(a + rest) - pence(b + rest)`, over every rest of the journey, the empty one included.
-   * It must be 0 where `a` is `b`, and should be at most 0 wherever `a` can never end up dearer.
-   */
-  worstGap(a: number, b: number): number;
-  /** A lower bound on `pence` after `flatRides` or more further rides on flat routes, which may be 0, and any others. */
-  floor(basket: number, flatRides: number): number;
+  ): FareStep;
+  /** What the fare of a ride on this route depends on: nothing more, its two stops, or its times too. */
+  dependsOn(route: number): 'route' | 'stops' | 'times';
+  /** No ride on this route adds less, whatever came before it, apart from a `refundPence`. */
+  leastPence(route: number): number;
+  /** The most that further rides can take off the price so far, as when a through ticket costs less than its first part. */
+  refundPence(state: number): number;
+  /** The most that any further rides can cost someone in state `a`, over what they cost someone in state `b`. */
+  handicapPence(a: number, b: number): number;
 }
 
-/** An arrive-by search meets the rides last to first, so there `add` puts its ride before those in the basket. */
+export interface FareStep {
+  state: number;
+  /** What the ride adds to the price, with `UNKNOWN_PENCE` for each fare that is not known. It can be below 0. */
+  pence: number;
+}
+
+/** An arrive-by search meets the rides last to first, so there each ride comes before those already priced. */
 export type RideOrder = 'first_to_last' | 'last_to_first';
 
-export const EMPTY_BASKET = 0;
+export const NO_TICKETS = 0;
 
 /** More than any real journey, so that every known price comes before an unknown one. */
 export const UNKNOWN_PENCE = 10_000_000;

@@ -1,17 +1,20 @@
 import { type LiveRuns, NO_LIVE_RUNS } from '../../model/live';
+import { NONE } from '../../model/schedule';
 import { serviceDayStart } from '../../model/service-day';
-import { basketAfter, type Hop, ridesOf } from './hops';
-import { EMPTY_BASKET, type Pricing } from './pricing';
-import type { JourneyRide } from './request';
+import { NO_TICKETS, type Pricing } from './pricing';
+import type { AccessEgress, JourneyRide, RideFilter } from './request';
 import type { Runs } from './runs/runs';
-import type { Timetable } from './timetable/timetable';
+import { fareAfter, ridesOf, type Stretch } from './stretches';
+import type { Changes, Timetable } from './timetable/timetable';
 import { liveTiming, type Timing } from './timetable/timing';
 import { partsOf } from './timetable/workings';
 
-/** Time in hand beyond this makes a change no safer, so the shorter walk wins. */
+/** Time in hand beyond this makes a change no safer. */
 const AMPLE_SPARE_SEC = 10 * 60;
+/** A second's more walking must buy more than this many in hand. */
+const SPARE_PER_WALK = 2;
 
-/** A hop's whole working, with live times. */
+/** A stretch's whole working, with live times. */
 interface Course extends Timing {
   firstCall: number;
   start: number;
@@ -21,13 +24,10 @@ interface Change {
   /** Positions along the two workings. */
   leaveAt: number;
   boardAt: number;
-  walkSec: number;
-  changeSec: number;
-  spareSec: number;
+  merit: number;
 }
 
-function courseOf(timetable: Timetable, { working, day }: Hop, live: LiveRuns): Course {
-  const { schedule, workings, patterns } = timetable;
+function courseOf({ schedule, workings, patterns }: Timetable, { working, day }: Stretch, live: LiveRuns): Course {
   const timing = liveTiming(schedule, partsOf(workings, working), day, live);
   if (!timing) throw new RangeError('A journey was found on a run that is cancelled');
   return {
@@ -38,77 +38,113 @@ function courseOf(timetable: Timetable, { working, day }: Hop, live: LiveRuns): 
   };
 }
 
-function merit({ spareSec, walkSec }: Change): number {
-  return Math.min(spareSec, AMPLE_SPARE_SEC) - walkSec;
-}
-
 /** Every way to get from one vehicle, boarded at `from`, onto the next, to be left at `to`. The best is first. */
-function changesBetween({ forward }: Timetable, first: Course, from: number, second: Course, to: number): Change[] {
-  const { changes, boardings, callNode } = forward;
+function changesBetween(
+  { forward }: Timetable,
+  changes: Changes,
+  first: Course,
+  from: number,
+  second: Course,
+  to: number,
+): Change[] {
+  const { boardings, callNode } = forward;
+  const boardable = new Set(callNode.subarray(second.firstCall, second.firstCall + to));
   const found: Change[] = [];
   for (let leaveAt = from + 1; leaveAt < first.arriveSec.length; leaveAt++) {
     const node = callNode[first.firstCall + leaveAt];
     const arrival = first.start + first.arriveSec[leaveAt];
     for (let change = changes.first[node]; change < changes.first[node + 1]; change++) {
       const toNode = changes.toNode[change];
+      if (!boardable.has(toNode)) continue;
       for (let boarding = boardings.first[toNode]; boarding < boardings.first[toNode + 1]; boarding++) {
         const boardAt = boardings.member[boarding] - second.firstCall;
         if (boardAt < 0 || boardAt >= to) continue;
         const spareSec = second.start + second.departSec[boardAt] - arrival - changes.seconds[change];
-        const walkSec = changes.walkSec[change];
-        if (spareSec >= 0)
-          found.push({ leaveAt, boardAt, walkSec, changeSec: changes.seconds[change] - walkSec, spareSec });
+        const merit = Math.min(spareSec, AMPLE_SPARE_SEC) - SPARE_PER_WALK * changes.walkSec[change];
+        if (spareSec >= 0) found.push({ leaveAt, boardAt, merit });
       }
     }
   }
-  return found.sort((a, b) => merit(b) - merit(a) || b.spareSec - a.spareSec);
+  return found.sort((a, b) => b.merit - a.merit);
 }
 
-function fareOf(runs: Runs, pricing: Pricing, hops: readonly Hop[]): number {
-  const met = runs.sign > 0 ? hops : hops.toReversed();
-  return pricing.pence(met.reduce((basket, hop) => basketAfter(runs, pricing, basket, hop), EMPTY_BASKET));
+function fareOf(runs: Runs, pricing: Pricing, stretches: readonly Stretch[]): number {
+  let [state, pence] = [NO_TICKETS, 0];
+  for (const stretch of runs.sign > 0 ? stretches : stretches.toReversed()) {
+    const step = fareAfter(runs, pricing, state, stretch);
+    [state, pence] = [step.state, pence + step.pence];
+  }
+  return pence;
 }
 
 /**
  * The search settles which vehicles to take. This moves each change between them to where it has most time in hand
  * and least walking, among the places that leave the fare as it is.
  */
-export function safestRides(
+export function withSafestChanges(
   runs: Runs,
-  found: readonly Hop[],
+  found: readonly Stretch[],
+  changes: Changes,
   pricing: Pricing,
-  firstChangeSec: number,
   live = NO_LIVE_RUNS,
-): JourneyRide[] {
-  const { timetable } = runs;
-  const ways = [{ walkSec: 0, changeSec: firstChangeSec }];
-  let hops = found;
-
-  if (hops.length > 1) {
-    const courses = hops.map((hop) => courseOf(timetable, hop, live));
-    const fare = fareOf(runs, pricing, hops);
-    for (let next = 1; next < hops.length; next++) {
-      const [before, after] = [hops[next - 1], hops[next]];
-      for (const change of changesBetween(timetable, courses[next - 1], before.from, courses[next], after.to)) {
-        const moved = hops.toSpliced(
-          next - 1,
-          2,
-          { ...before, to: change.leaveAt },
-          { ...after, from: change.boardAt },
-        );
-        const isAsFound = change.leaveAt === before.to && change.boardAt === after.from;
-        if (!isAsFound && fareOf(runs, pricing, moved) !== fare) continue;
-        hops = moved;
-        ways.push(change);
-        break;
-      }
+): readonly Stretch[] {
+  if (found.length === 1) return found;
+  const courses = found.map((stretch) => courseOf(runs.timetable, stretch, live));
+  const fare = fareOf(runs, pricing, found);
+  let stretches = found;
+  for (let next = 1; next < found.length; next++) {
+    const [before, after] = [stretches[next - 1], stretches[next]];
+    for (const { leaveAt, boardAt } of changesBetween(
+      runs.timetable,
+      changes,
+      courses[next - 1],
+      before.from,
+      courses[next],
+      after.to,
+    )) {
+      if (leaveAt === before.to && boardAt === after.from) break;
+      const moved = stretches.toSpliced(next - 1, 2, { ...before, to: leaveAt }, { ...after, from: boardAt });
+      if (fareOf(runs, pricing, moved) !== fare) continue;
+      stretches = moved;
+      break;
     }
   }
+  return stretches;
+}
 
-  return hops.flatMap((hop, index) =>
-    ridesOf(timetable, hop, live).map((ride, part) => {
-      const { walkSec, changeSec } = part === 0 ? ways[index] : { walkSec: 0, changeSec: 0 };
-      return Object.assign(ride, { staysAboard: part > 0, walkSec, changeSec });
-    }),
-  );
+/** Each ride, with the change that leads to it. Null where two stretches have no change between them. */
+export function journeyRides(
+  timetable: Timetable,
+  stretches: readonly Stretch[],
+  changes: Changes,
+  access: AccessEgress,
+  { live, changeRule }: RideFilter,
+): JourneyRide[] | null {
+  const { forward, patterns, workings, nodes } = timetable;
+  const nodeAt = ({ working }: Stretch, position: number): number =>
+    forward.callNode[patterns.firstCall[workings.pattern[working]] + position];
+  const rides: JourneyRide[] = [];
+  for (const [index, stretch] of stretches.entries()) {
+    const node = nodeAt(stretch, stretch.from);
+    let walkSec = 0;
+    let changeSec = access.vehicles > 0 ? nodes.changeSec[node] + (changeRule?.extraSec ?? 0) : 0;
+    if (index > 0) {
+      const from = nodeAt(stretches[index - 1], stretches[index - 1].to);
+      const change = changes.toNode.indexOf(node, changes.first[from]);
+      if (change === NONE || change >= changes.first[from + 1]) return null;
+      walkSec = changes.walkSec[change];
+      changeSec = changes.seconds[change] - walkSec;
+    }
+    for (const [part, ride] of ridesOf(timetable, stretch, live).entries()) {
+      const staysAboard = part > 0;
+      rides.push(
+        Object.assign(ride, {
+          staysAboard,
+          walkSec: staysAboard ? 0 : walkSec,
+          changeSec: staysAboard ? 0 : changeSec,
+        }),
+      );
+    }
+  }
+  return rides;
 }

@@ -1,104 +1,145 @@
-import { EMPTY_BASKET, type Pricing } from './pricing';
-import { EarliestArrival } from './raptor/earliest-arrival';
-import { type Problem, problemOf, type RangeProblem } from './raptor/problem';
-import { RangeSearch, type Solution } from './raptor/range-search';
-import type { RangeRequest, Ride, TransitJourney, TransitRequest } from './request';
-import { ridesBetween, type RidesRequest } from './rides-between';
-import { instantOf } from './runs/runs';
+import { type ChangesBothWays, ownChanges } from './own-changes';
+import { NO_TICKETS, type Pricing } from './pricing';
+import type { AccessEgress, ChangeRule, JourneyRide, RideFilter, TransitJourney, TransitRequest } from './request';
+import { type Stretch, stretchesBetween, type StretchesRequest } from './stretches';
+import { instantOf, type Runs, timeOf } from './runs/runs';
 import { RunsCache } from './runs/runs-cache';
-import { safestRides } from './safest-changes';
-import type { Timetable } from './timetable/timetable';
+import { journeyRides, withSafestChanges } from './safest-changes';
+import { JourneySearch, type Solution } from './search/journey-search';
+import { LowerBounds, wholeWeights } from './search/lower-bounds';
+import { isWithinReach, type Problem } from './search/problem';
+import { PatternKind, type Timetable } from './timetable/timetable';
+import { NEVER } from './timetable/timing';
 
+const NO_FARE = { state: NO_TICKETS, pence: 0 };
 const FREE_RIDES: Pricing = {
-  add: () => EMPTY_BASKET,
-  isFlat: () => true,
-  pence: () => 0,
-  worstGap: () => 0,
-  floor: () => 0,
+  ride: () => NO_FARE,
+  dependsOn: () => 'route',
+  leastPence: () => 0,
+  refundPence: () => 0,
+  handicapPence: () => 0,
 };
-
-/** About ten times what a search across a city takes. */
-const LABEL_BUDGET = 1_000_000;
 
 /** Searches one timetable. It holds scratch space, so each thread keeps its own. */
 export class TransitRouter {
   private readonly runs: RunsCache;
-  private readonly earliestArrival: EarliestArrival;
-  private readonly rangeSearch: RangeSearch;
+  private readonly bounds: LowerBounds;
+  private readonly search: JourneySearch;
+  private readonly changes = new WeakMap<ChangeRule, ChangesBothWays>();
+  /** What the bounds were measured for. */
+  private measured = { key: [] as unknown[], maxCost: -Infinity };
 
   constructor(private readonly timetable: Timetable) {
     this.runs = new RunsCache(timetable);
-    this.earliestArrival = new EarliestArrival(timetable);
-    this.rangeSearch = new RangeSearch(timetable);
+    this.bounds = new LowerBounds(timetable);
+    this.search = new JourneySearch(timetable, this.bounds);
   }
 
   /**
-   * Every journey in the window, with at least one ride, that no other beats on departure, arrival, vehicles, price
-   * and needs at once. One that is beaten by a journey past the window is left out. The nearest to `time` is first.
+   * The journey of least cost that has at least one ride, or none. With `slack`, it is followed by the best way of
+   * arriving by each other run, where that costs little enough.
    */
-  journeys(request: RangeRequest): TransitJourney[] {
-    const { windowSec, maxVehicles, pricing, keepBeside = 0, labelBudget = LABEL_BUDGET } = request;
-    const isForward = request.timeType === 'depart';
-    const allowed = (access: number, egress: number): number =>
-      Math.min(maxVehicles, request.mostVehicles?.(access, egress) ?? maxVehicles);
-    const base = this.problemOf(request);
-    const problem: RangeProblem = {
-      ...base,
-      windowEnd: base.time + Math.ceil(windowSec),
-      pricing: pricing?.(isForward ? 'first_to_last' : 'last_to_first') ?? FREE_RIDES,
-      keepBeside,
-      labelBudget,
-      mostVehicles: (entry, exit) => (isForward ? allowed(entry, exit) : allowed(exit, entry)),
-    };
-    return this.rangeSearch
-      .solve(problem)
-      .reverse()
-      .map((solution) => this.journeyOf(solution, problem, request));
-  }
-
-  /** The earliest arrival of a depart-at request, or the latest departure of an arrive-by. Null if there is none. */
-  bestTime(request: TransitRequest): number | null {
+  journeys<Path extends AccessEgress>(request: TransitRequest<Path>): TransitJourney<Path>[] {
+    if (request.access.length === 0 || request.egress.length === 0) return [];
     const problem = this.problemOf(request);
-    const time = this.earliestArrival.solve(problem);
-    return time === null ? null : instantOf(problem.runs, time);
+    if (!problem.entries.some((entry) => isWithinReach(problem, entry))) return [];
+    this.measure(problem, request);
+    return this.search.solve(problem).map((solution) => this.journeyOf(solution, problem, request.filter));
   }
 
-  /** When the journey that arrives first leaves. For an arrive-by request, when the one that leaves last arrives. */
-  nextDeparture(request: TransitRequest): number | null {
-    const time = this.bestTime(request);
-    const timeType = request.timeType === 'depart' ? 'arrive' : 'depart';
-    return time === null ? null : this.bestTime({ ...request, timeType, time, limit: request.time });
+  /** Every timetabled run from one stop to another. */
+  stretchesBetween(request: StretchesRequest): Stretch[] {
+    return stretchesBetween(this.runs.between(request.from, request.until, 1), request);
   }
 
-  /** Every run of a route from one stop to another, in order of scheduled departure. */
-  ridesBetween(request: RidesRequest): Ride[] {
-    return ridesBetween(this.runs.between(request.from, request.until, 1, request.live), request);
+  /** The rides of a journey whose stretches are already chosen, or null if they don't join up. */
+  rides(stretches: readonly Stretch[], access: AccessEgress, filter: RideFilter): JourneyRide[] | null {
+    return journeyRides(this.timetable, stretches, this.changesOf(filter).forward, access, filter);
   }
 
-  private problemOf(request: TransitRequest): Problem {
-    const sign = request.timeType === 'depart' ? 1 : -1;
+  private problemOf<Path extends AccessEgress>(request: TransitRequest<Path>): Problem<Path> {
+    const { filter } = request;
+    const isForward = request.timeType === 'depart';
+    const sign = isForward ? 1 : -1;
     // Timetables count in whole seconds, so the two bounds move inwards to the nearest.
     const time = sign * Math.ceil(sign * request.time);
     const limit = sign * Math.floor(sign * request.limit);
-    const runs = this.runs.between(Math.min(time, limit), Math.max(time, limit), sign, request.live);
-    return problemOf(runs, { ...request, time, limit });
+    const runs = this.runs.between(Math.min(time, limit), Math.max(time, limit), sign, filter.live);
+    const [entries, exits] = isForward ? [request.access, request.egress] : [request.egress, request.access];
+    const { forward, mirrored } = this.changesOf(filter);
+
+    return {
+      weights: request.weights,
+      admits: request.admits,
+      slack: request.slack,
+      isExactInPrice: request.isExactInPrice ?? false,
+      // Costs stay far enough below `NEVER` for the bounds to be whole numbers of 31 bits.
+      maxCost: Math.min(request.maxCost ?? Infinity, NEVER / 2),
+      maxLabels: request.maxLabels ?? Infinity,
+      maxVehicles: request.maxVehicles ?? Infinity,
+      extraChangeSec: filter.changeRule?.extraSec ?? 0,
+      runs,
+      time: timeOf(runs, time),
+      windowEnd: timeOf(runs, time) + Math.ceil(request.windowSec ?? Infinity),
+      limit: timeOf(runs, limit),
+      entries,
+      exits,
+      changes: isForward ? forward : mirrored,
+      changesBack: isForward ? mirrored : forward,
+      pricing: request.pricing?.(isForward ? 'first_to_last' : 'last_to_first') ?? FREE_RIDES,
+    };
   }
 
-  private journeyOf(solution: Solution, { runs, pricing }: RangeProblem, { live }: RangeRequest): TransitJourney {
-    const { schedule, workings, nodes } = this.timetable;
-    const { hops, vehicles, pence } = solution;
+  /** Bounds that reach further than is needed will do. */
+  private measure(problem: Problem, { filter, pricing }: TransitRequest): void {
+    const weights = wholeWeights(problem.weights);
+    const key = [problem.exits, problem.runs, filter, weights.penny > 0 && pricing, ...Object.values(weights)];
+    const { measured } = this;
+    if (problem.maxCost <= measured.maxCost && key.every((part, at) => part === measured.key[at])) return;
+    this.measured = { key, maxCost: problem.maxCost };
+    this.bounds.measure(problem, this.usablePatterns(problem.runs, filter));
+  }
+
+  private changesOf({ changeRule }: RideFilter): ChangesBothWays {
+    const { forward, mirrored } = this.timetable;
+    if (!changeRule) return { forward: forward.changes, mirrored: mirrored.changes };
+    const changes = this.changes.get(changeRule) ?? ownChanges(this.timetable, changeRule);
+    this.changes.set(changeRule, changes);
+    return changes;
+  }
+
+  private usablePatterns({ firstLane }: Runs, { modes, withBike, withWheelchair, patterns }: RideFilter): number[] {
+    const { count, kind } = this.timetable.patterns;
+    const tolerated = (withBike ? 0 : PatternKind.refusesBikes) | (withWheelchair ? 0 : PatternKind.refusesWheelchairs);
+    const barred = ~modes.reduce((bits, mode) => bits | PatternKind[mode], tolerated);
+    const usable: number[] = [];
+    for (let at = 0; at < (patterns?.length ?? count); at++) {
+      const pattern = patterns?.[at] ?? at;
+      if ((kind[pattern] & barred) === 0 && firstLane[pattern] < firstLane[pattern + 1]) usable.push(pattern);
+    }
+    return usable;
+  }
+
+  private journeyOf<Path extends AccessEgress>(
+    solution: Solution,
+    problem: Problem<Path>,
+    filter: RideFilter,
+  ): TransitJourney<Path> {
+    const { runs, entries, exits, pricing } = problem;
     const isForward = runs.sign > 0;
-    const [access, egress] = isForward ? [solution.entry, solution.exit] : [solution.exit, solution.entry];
-    const firstChangeSec = access.vehicles > 0 ? nodes.changeSec[access.node] : 0;
+    const ends = [entries[solution.entry], exits[solution.exit]];
+    const times = [instantOf(runs, solution.departure), instantOf(runs, solution.arrival)];
+    const [[access, egress], [departAt, arriveAt]] = isForward ? [ends, times] : [ends.reverse(), times.reverse()];
+    const stretches = isForward ? solution.stretches : solution.stretches.reverse();
+    const { forward } = this.changesOf(filter);
     return {
-      access: access.link,
-      egress: egress.link,
-      departAt: instantOf(runs, isForward ? solution.departure : solution.arrival),
-      arriveAt: instantOf(runs, isForward ? solution.arrival : solution.departure),
-      vehicles,
-      pence,
-      routes: hops.map(({ working }) => schedule.trips.route[workings.trip[workings.firstTrip[working]]]),
-      rides: () => safestRides(runs, hops, pricing, firstChangeSec, live),
+      access,
+      egress,
+      departAt,
+      arriveAt,
+      cost: solution.cost,
+      patterns: stretches.map(({ working }) => this.timetable.workings.pattern[working]),
+      rides: () => this.rides(withSafestChanges(runs, stretches, forward, pricing, filter.live), access, filter) ?? [],
     };
   }
 }

@@ -21,6 +21,8 @@ function legOf(text: string, index: number, count: number, departMs: number): Le
     id: `leg-${index}`,
     mode: mode as Mode,
     vehicle: null,
+    fromPence: null,
+    availabilityUnknown: false,
     operatorId: bookable ? operatorId : null,
     operatorName: bookable ? `The ${operatorId} company` : null,
     operatorPhone: bookable ? '0131 496 0999' : null,
@@ -63,6 +65,8 @@ export function journeyOf(line: string, departAt: Date): JourneyOption {
   const legs = line.split(',').map((text, index, all) => legOf(text, index, all.length, departAt.getTime()));
   const option = {
     id: line,
+    ref: '',
+    marginal: false,
     wayId: line,
     legs,
     departAt: legs[0].departAt,
@@ -74,6 +78,7 @@ export function journeyOf(line: string, departAt: Date): JourneyOption {
     party: ONE_ADULT,
     needs: null,
     areas: [],
+    askedFor: departAt.toISOString(),
     fetchedAt: departAt.toISOString(),
   };
   return JSON.parse(signedJson(option, SIGNING_KEY)) as JourneyOption;

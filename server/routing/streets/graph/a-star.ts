@@ -1,5 +1,5 @@
 import { NONE } from '../../../model/schedule';
-import { MinHeap } from '../min-heap';
+import { MinHeap } from '../../min-heap';
 import { Compass } from './compass';
 import { type Ramp, rampBetween, rampsOff, rampsOn } from './ramps';
 import type { Snap } from './snap';

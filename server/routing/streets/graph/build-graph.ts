@@ -1,6 +1,6 @@
 import type { Box } from '../../../model/streets/geography';
 import type { StreetMode } from '../../../model/streets/street-mode';
-import { E7, type StreetWays } from '../../../model/streets/street-ways';
+import { E7, type StreetWays, Trait } from '../../../model/streets/street-ways';
 import { buildGrid, stretchBox } from '../grid';
 import { type ArrayType, sharedArray } from '../shared-array';
 import { barIslands } from './components';
@@ -92,6 +92,13 @@ function buildModeGraphs(ways: StreetWays, geometry: Geometry, modes: readonly S
   });
 }
 
+/** The walking streets without their steps. No route on them is quicker, so the same landmarks bound it. */
+function withoutSteps(walk: ModeGraph): ModeGraph {
+  const cost = sharedArray(Int32Array, walk.cost.length);
+  walk.cost.forEach((each, step) => (cost[step] = walk.edges.traits[step >> 1] & Trait.steps ? BARRED : each));
+  return { ...walk, cost, component: barIslands(walk.edges, walk.exits, cost) };
+}
+
 function boundsOf({ latE7, lonE7 }: Geometry): Box {
   const stride = Math.ceil(latE7.length / BOUNDS_SAMPLE);
   const range = (values: Int32Array): [number, number] => {
@@ -111,5 +118,5 @@ export function buildStreetGraph(ways: StreetWays): StreetGraph {
   // A bike can be wheeled wherever one can walk. Cars have far fewer junctions, and are quicker with their own.
   const [walk, cycle] = buildModeGraphs(ways, geometry, ['walk', 'cycle']);
   const [drive] = buildModeGraphs(ways, geometry, ['drive']);
-  return { geometry, bounds: boundsOf(geometry), modes: { walk, cycle, drive } };
+  return { geometry, bounds: boundsOf(geometry), modes: { walk, step_free: withoutSteps(walk), cycle, drive } };
 }

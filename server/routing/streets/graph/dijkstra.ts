@@ -1,4 +1,4 @@
-import { MinHeap } from '../min-heap';
+import { MinHeap } from '../../min-heap';
 import type { Ramp } from './ramps';
 import { BARRED, type ModeGraph, UNREACHED } from './street-graph';
 

@@ -1,6 +1,6 @@
 import type { Box } from '../../../model/streets/geography';
-import type { StreetMode } from '../../../model/streets/street-mode';
 import type { Grid } from '../grid';
+import type { RouteMode } from '../street-route';
 
 /** Costs are whole hundredths of a second, so that every search adds up a route to exactly the same time. */
 export const COST_PER_SECOND = 100;
@@ -70,5 +70,5 @@ export interface StreetGraph {
   geometry: Geometry;
   /** In degrees: where the extract's streets are, leaving out the few ways that trail past its edge. */
   bounds: Box;
-  modes: Record<StreetMode, ModeGraph>;
+  modes: Record<RouteMode, ModeGraph>;
 }

@@ -2,12 +2,14 @@ import { type LatLon, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import type { Box, Geography } from '../../../model/streets/geography';
 import type { StreetMode } from '../../../model/streets/street-mode';
+import { type GlobePoint, onGlobe } from '../globe';
 import { type Coast, STEP_INLAND_M, buildCoast, isLand, nearestLand, staysOnLand } from './coast';
-import { type Position, apartM, leftOf, project, signedArea } from './plane';
+import { type Position, apartM, leftOf, project, signedArea, unproject } from './plane';
 import { simplifyRings } from './simplify';
 
 /** A place where a way round the water can bend: the head of a bay, or the end of a bridge. */
 export interface Waypoint extends Position {
+  globe: GlobePoint;
   /** The corner of the shore that it stands just inland of, between the corners on either side. Null at a bridge. */
   shore: { before: Position; corner: Position; after: Position } | null;
   /** The waypoints that it has a straight way to, over land or by a bridge. */
@@ -25,7 +27,8 @@ export interface LandMap {
   coast: Coast;
   waypoints: Waypoint[];
   bridges: Bridge[];
-  towns: (Position & { radiusM: number })[];
+  /** Three numbers each: its position, and its radius. */
+  towns: Float64Array;
 }
 
 /** The outline's own error, and the piers and beaches that lie beyond it. */
@@ -49,7 +52,11 @@ function landRings({ coasts }: Geography, bounds: Box, xScale: number): Position
   return simplifyRings(rings, SHORE_DETAIL_M2);
 }
 
-function bayHeads(ring: readonly Position[]): Waypoint[] {
+function waypointAt({ x, y }: Position, shore: Waypoint['shore'], xScale: number): Waypoint {
+  return { x, y, globe: onGlobe(unproject({ x, y }, xScale)), shore, neighbours: [] };
+}
+
+function bayHeads(ring: readonly Position[], xScale: number): Waypoint[] {
   return ring.flatMap((corner, at) => {
     const before = ring[(at + ring.length - 1) % ring.length];
     const after = ring[(at + 1) % ring.length];
@@ -59,7 +66,7 @@ function bayHeads(ring: readonly Position[]): Waypoint[] {
     const inlandY = (corner.y - before.y) / inM + (corner.y - after.y) / outM;
     const step = STEP_INLAND_M / Math.hypot(inlandX, inlandY);
     const shore = { before, corner, after };
-    return [{ x: corner.x + inlandX * step, y: corner.y + inlandY * step, shore, neighbours: [] }];
+    return [waypointAt({ x: corner.x + inlandX * step, y: corner.y + inlandY * step }, shore, xScale)];
   });
 }
 
@@ -89,11 +96,11 @@ export function buildLandMap(geography: Geography): LandMap {
   const rivers = geography.rivers.map(({ from, to }) => [project(from, xScale), project(to, xScale)]);
   const coast = buildCoast([...rings, ...rivers], bounds);
 
-  const waypoints = rings.flatMap(bayHeads);
+  const waypoints = rings.flatMap((ring) => bayHeads(ring, xScale));
   const addEnd = (end: LatLon): number => {
     const position = project(end, xScale);
     const ashore = isLand(coast, position) ? position : (nearestLand(coast, position, SHORE_TOLERANCE_M) ?? position);
-    return waypoints.push({ x: ashore.x, y: ashore.y, shore: null, neighbours: [] }) - 1;
+    return waypoints.push(waypointAt(ashore, null, xScale)) - 1;
   };
   const bridges = geography.crossings.map(({ from, to, modes }): Bridge => ({
     ends: [addEnd(from), addEnd(to)],
@@ -101,6 +108,8 @@ export function buildLandMap(geography: Geography): LandMap {
   }));
   joinInSight(waypoints, coast);
 
-  const towns = geography.towns.map((town) => ({ ...project(town, xScale), radiusM: town.radiusM }));
+  const towns = Float64Array.from(
+    geography.towns.flatMap((town) => [...Object.values(project(town, xScale)), town.radiusM]),
+  );
   return { xScale, coast, waypoints, bridges, towns };
 }

@@ -2,6 +2,7 @@ import type { LatLon } from '@/lib/domain/geo';
 
 import type { StreetMode } from '../../../model/streets/street-mode';
 import { isLand, nearestLand, staysOnLand } from './coast';
+import { Horizon } from './horizon';
 import { type LandMap, SHORE_TOLERANCE_M, grazes } from './land-map';
 import { type Position, apartM, nearestOnSegment, project } from './plane';
 import { WaysRound } from './ways-round';
@@ -12,7 +13,8 @@ const NONE = -1;
 /** Where a point stands on the land map: itself, or the shore or bridge beside it. It keeps what it works out. */
 export class LandPoint {
   private inSight: number[] | undefined;
-  private readonly waysRound: Partial<Record<StreetMode, WaysRound>> = {};
+  private horizon: Horizon | undefined = undefined;
+  private readonly ways: Partial<Record<StreetMode, WaysRound>> = {};
 
   private constructor(
     private readonly map: LandMap,
@@ -43,16 +45,19 @@ export class LandPoint {
 
   sees(other: LandPoint): boolean {
     if (this.bridge !== NONE || other.bridge !== NONE) return this.bridge === other.bridge;
-    return staysOnLand(this.map.coast, this.position, other.position);
+    return this.horizon?.holds(other.position) || staysOnLand(this.map.coast, this.position, other.position);
   }
 
-  /** The bends in the shortest way to a point that is out of sight, or null if there is no way. */
-  bendsTo(other: LandPoint, mode: StreetMode): Position[] | null {
-    const ways = (this.waysRound[mode] ??= new WaysRound(this.map, mode, this.position, this.waypointsInSight()));
-    return ways.bendsTo(other.position, other.waypointsInSight());
+  /** Worth the work before asking what it sees of many others. */
+  scanHorizon(): void {
+    this.horizon ??= new Horizon(this.map.coast, this.position);
   }
 
-  private waypointsInSight(): readonly number[] {
+  waysRound(mode: StreetMode): WaysRound {
+    return (this.ways[mode] ??= new WaysRound(this.map, mode, this.position, this.waypointsInSight()));
+  }
+
+  waypointsInSight(): readonly number[] {
     const { waypoints, bridges, coast } = this.map;
     if (this.bridge !== NONE) return bridges[this.bridge].ends;
     if (!this.inSight) {

@@ -15,7 +15,7 @@ export function unproject({ x, y }: Position, xScale: number): LatLon {
 }
 
 export function apartM(a: Position, b: Position): number {
-  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+  return Math.sqrt((a.x - b.x) * (a.x - b.x) + (a.y - b.y) * (a.y - b.y));
 }
 
 /** Twice the triangle's area: positive when `c` is left of the line from `a` to `b`. */

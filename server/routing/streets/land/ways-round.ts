@@ -1,6 +1,8 @@
 import type { StreetMode } from '../../../model/streets/street-mode';
-import { MinHeap } from '../min-heap';
+import { MinHeap } from '../../min-heap';
+import { chordM } from '../globe';
 import type { LandMap } from './land-map';
+import { townMetres } from './pace';
 import { type Position, apartM } from './plane';
 
 const NONE = -1;
@@ -10,54 +12,82 @@ const FIRST_RADIUS_M = 2000;
 
 /** The shortest ways from one position round the water: Dijkstra's search, which goes only as far as it must. */
 export class WaysRound {
-  private readonly metres: Int32Array;
+  /** By waypoint, for the way there: its length on the plan, how much is built up, and where it first bends. */
+  readonly metres: Int32Array;
+  readonly townM: Float64Array;
+  readonly firstBend: Int32Array;
+  /** Its true length from that first bend on. */
+  readonly betweenBendsM: Float64Array;
   private readonly previous: Int32Array;
   private readonly queue = new MinHeap();
 
   constructor(
     private readonly map: LandMap,
     private readonly mode: StreetMode,
-    start: Position,
+    private readonly start: Position,
     inSight: readonly number[],
   ) {
     this.metres = new Int32Array(map.waypoints.length).fill(UNREACHED);
+    this.townM = new Float64Array(map.waypoints.length);
+    this.firstBend = new Int32Array(map.waypoints.length);
+    this.betweenBendsM = new Float64Array(map.waypoints.length);
     this.previous = new Int32Array(map.waypoints.length);
     for (const waypoint of inSight) this.relax(waypoint, NONE, start, 0);
   }
 
-  /** The bends on the way to a position that has these waypoints in sight, or null if there is no way. */
-  bendsTo(end: Position, inSight: readonly number[]): Position[] | null {
+  /** The last waypoint on the way to a position that has these in sight, or null if there is no way. */
+  lastBendTo(end: Position, inSight: readonly number[]): number | null {
     const { waypoints } = this.map;
     let last = NONE;
     let leastM = UNREACHED;
-    for (let radiusM = FIRST_RADIUS_M; ; radiusM = Math.min(2 * radiusM, leastM)) {
+    for (let radiusM = Math.max(FIRST_RADIUS_M, apartM(this.start, end)); ; radiusM = Math.min(2 * radiusM, leastM)) {
       this.settleWithin(radiusM);
       for (const waypoint of inSight) {
+        if (this.metres[waypoint] >= leastM) continue;
         const totalM = this.metres[waypoint] + apartM(waypoints[waypoint], end);
         if (totalM >= leastM) continue;
         last = waypoint;
         leastM = totalM;
       }
-      if (this.queue.size === 0 || this.queue.leastKey >= leastM) break;
+      if (this.queue.size === 0 || this.queue.leastKey > leastM) break;
     }
+    return last === NONE ? null : last;
+  }
+
+  bendsTo(end: Position, inSight: readonly number[]): Position[] {
     const bends: Position[] = [];
-    for (let waypoint = last; waypoint !== NONE; waypoint = this.previous[waypoint]) bends.push(waypoints[waypoint]);
-    return bends.length > 0 ? bends.reverse() : null;
+    for (let at = this.lastBendTo(end, inSight) ?? NONE; at !== NONE; at = this.previous[at])
+      bends.push(this.map.waypoints[at]);
+    return bends.reverse();
   }
 
   private settleWithin(radiusM: number): void {
     const { queue, map } = this;
-    while (queue.size > 0 && queue.leastKey < radiusM) {
+    while (queue.size > 0 && queue.leastKey <= radiusM) {
       const soFarM = queue.leastKey;
       const from = queue.pop();
       if (soFarM > this.metres[from]) continue;
       const here = map.waypoints[from];
+      this.measureTo(from);
       for (const waypoint of here.neighbours) this.relax(waypoint, from, here, soFarM);
       if (here.shore) continue;
       for (const { ends, modes } of map.bridges) {
         if (ends.includes(from) && modes.includes(this.mode)) this.relax(ends[0] + ends[1] - from, from, here, soFarM);
       }
     }
+  }
+
+  private measureTo(waypoint: number): void {
+    const before = this.previous[waypoint];
+    const here = this.map.waypoints[waypoint];
+    const isFirst = before === NONE;
+    this.firstBend[waypoint] = isFirst ? waypoint : this.firstBend[before];
+    this.betweenBendsM[waypoint] = isFirst
+      ? 0
+      : this.betweenBendsM[before] + chordM(this.map.waypoints[before].globe, here.globe);
+    this.townM[waypoint] = isFirst
+      ? townMetres(this.map, this.start, here)
+      : this.townM[before] + townMetres(this.map, this.map.waypoints[before], here);
   }
 
   private relax(waypoint: number, from: number, start: Position, soFarM: number): void {

@@ -29,7 +29,7 @@ export class RunsCache {
     const lastEnded = serviceDayAt(schedule.timeZone, from - workings.lastEndSec - live.driftSec - 1);
     const firstDay = Math.min(lastEnded + 1, lastDay);
 
-    const kept = spans.findIndex((span) => span.firstDay === firstDay && span.lastDay === lastDay);
+    const kept = spans.findLastIndex((span) => span.firstDay <= firstDay && span.lastDay >= lastDay);
     const [span] =
       kept >= 0
         ? spans.splice(kept, 1)

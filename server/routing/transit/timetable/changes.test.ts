@@ -28,8 +28,7 @@ describe('the time to change', () => {
       (_, minute) => `2 [${tags}]  ${stop} 10:${20 + minute}  D 11:${20 + minute}`,
     );
     const network = await TextRouter.of(['1  A 10:00  B 10:20', ...onward].join('\n'), options);
-    const request = network.request('A', 'D', '10:00', { limit: network.instant('12:00') });
-    const arrival = network.router.bestTime(request);
+    const arrival = network.bestTime('A', 'D', '10:00', { limit: network.instant('12:00') });
     return arrival && (arrival - network.instant('11:20')) / 60;
   }
 
@@ -139,7 +138,7 @@ describe('staying aboard', () => {
     const network = await TextRouter.of(throughBus('block=7', 'block=7'));
     expect(network.plan('Peebles', 'Melrose', '10:00')).toEqual(THROUGH);
     expect(network.plan('Peebles', 'Melrose', '11:00', ARRIVE)).toEqual(THROUGH);
-    expect(network.journeys('Peebles', 'Melrose', '10:00')[0].vehicles).toBe(1);
+    expect(network.journeys('Peebles', 'Melrose', '10:00')[0].patterns).toHaveLength(1);
   });
 
   it('needs both trips to run that day', async () => {

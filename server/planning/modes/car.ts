@@ -1,0 +1,81 @@
+import { type Party, partySize } from '@/lib/domain/journey/party';
+import type { NamedPoint } from '@/lib/domain/places/place';
+
+import { kilometres } from '../../fares/price-lines';
+import { NONE } from '../../model/schedule';
+import type { CarPark } from '../../model/services';
+import type { SiteTrip } from '../../routing/streets/street-router';
+import { COST } from '../cost';
+import type { PlanRequest } from '../request';
+import type { Service, StreetLeg, StreetPath } from '../streets/street-path';
+import type { StreetSearch } from '../streets/street-search';
+import { MINUTE_SEC } from '../time';
+import type { StreetModeRules } from './mode';
+import { ownVehiclePaths } from './own-vehicle';
+
+/** The party has a seat each, and someone old enough to drive. */
+export function canDrive(seats: number, party: Party): boolean {
+  return partySize(party) <= seats && party.children < partySize(party);
+}
+
+/** A car's service, for a drive that ends in a car park: what it cost anyway, and the parking. */
+function parkedIn(service: Service, carPark: CarPark, { network, staySec, time }: PlanRequest): Service {
+  const charge: Service['charge'] = (bill, leg, departAt = time) => {
+    service.charge?.(bill, leg, departAt);
+    const from = departAt + leg.seconds;
+    const pence = network.parking.penceAt(carPark, staySec === null ? null : { from, until: from + staySec });
+    if (pence === null) bill.isWhole = false;
+    else bill.add('parking', 1, pence, carPark.name);
+  };
+  return { ...service, charge, unknownPence: COST.unknownPence.parking };
+}
+
+/** Drives from one place to the search's targets, where the car is left. A club's price is for the hire alone. */
+export function drivesToPark(
+  search: StreetSearch,
+  service: Service,
+  start: NamedPoint,
+  walk: StreetLeg | null,
+  paysParking = true,
+): StreetPath[] {
+  const { request } = search;
+  const { parking, stops } = request.network;
+  const byCarPark = new Map<CarPark | null, Service[]>();
+  const pathBy = (trip: SiteTrip): StreetPath => {
+    const point = search.pointOf(trip.site);
+    const carPark = paysParking ? parking.carParkAt(point) : null;
+    let services = byCarPark.get(carPark);
+    if (!services) {
+      const parked = carPark ? parkedIn(service, carPark, request) : service;
+      byCarPark.set(carPark, (services = [parked, { ...parked, botherSec: COST.kerbsideSec }]));
+    }
+    const site = trip.site === NONE ? null : parking.siteAt(point);
+    const isKerbside = trip.site !== NONE && !site && !stops.isStation[trip.site];
+    const end = site ? { ...point, name: site.name } : point;
+    return search.path(trip.site, walk, search.leg(services[Number(isKerbside)], start, end, trip));
+  };
+  return search.drivesFrom(start).map(pathBy);
+}
+
+/** It comes last only from where it is known to be parked, and is then home, where parking costs nothing. */
+export const car: StreetModeRules = {
+  tier: 'own',
+  streets: 'drive',
+  paths(search) {
+    const { network, party } = search.request;
+    const { seats, runningCostPerKmPence } = network.data.services.car;
+    if (!canDrive(seats, party)) return [];
+    const service: Service = {
+      mode: 'car',
+      facts: { stepFree: 'yes' },
+      handlingSec: 3 * MINUTE_SEC,
+      isDriven: false,
+      charge: (bill, { distanceM }) => bill.add('per_km', kilometres(distanceM), runningCostPerKmPence),
+    };
+    return ownVehiclePaths(search, 'car', {
+      limit: { maxSeconds: Infinity },
+      fromDoor: () => (search.end === 'access' ? drivesToPark(search, service, search.door, null) : []),
+      serviceTo: () => service,
+    });
+  },
+};

@@ -1,0 +1,197 @@
+import { distanceM } from '@/lib/domain/geo';
+import type { Leg, LegPrice } from '@/lib/domain/journey/journey';
+import { partySize } from '@/lib/domain/journey/party';
+
+import { Bill } from '../../fares/bill';
+import { chargeHire } from '../../fares/hire-price';
+import { append } from '../../model/groups';
+import type { HireFleet, HireMode, HireStation, HireStock } from '../../model/hire';
+import type { Travel } from '../../routing/streets/street-route';
+import type { PlanRequest } from '../request';
+import type { Service, StreetLeg, StreetPath } from '../streets/street-path';
+import type { StreetSearch } from '../streets/street-search';
+import { HOUR_SEC, MINUTE_SEC, NOTICE_SEC, secondsOf, upToMinute } from '../time';
+import { canDrive, drivesToPark } from './car';
+import { type StreetModeRules, travelOf, unavailable } from './mode';
+import { LONGEST_RIDE_SEC, longestRideSec } from './own-power';
+
+/** Unlocking and locking together. It is a part of the leg's time, and of the time that is charged for. */
+const HANDOVER_SEC: Record<HireMode, number> = { bike_hire: 2 * MINUTE_SEC, car_club: 5 * MINUTE_SEC };
+/** What is at a station now says nothing of what will be there after this long. */
+const COUNTS_HOLD_SEC = 3 * HOUR_SEC;
+/** A feed may move a station a little without its being another. */
+const SAME_STATION_M = 30;
+
+type Hirer = Pick<PlanRequest, 'context' | 'party' | 'staySec' | 'arrangedAt'>;
+
+/** One fleet, as one party would find it at one time. */
+export class Hire {
+  private readonly isCounted: boolean;
+  private readonly wanted: number;
+
+  constructor(
+    readonly fleet: HireFleet,
+    private readonly request: Hirer,
+    time: number,
+  ) {
+    this.isCounted = time < request.context.now / 1000 + COUNTS_HOLD_SEC;
+    this.wanted = fleet.mode === 'car_club' ? 1 : partySize(request.party);
+  }
+
+  static of(mode: HireMode, request: Hirer, time: number): Hire[] {
+    const { hire, now } = request.context;
+    return hire
+      .filter((fleet) => fleet.mode === mode && now <= fleet.staleAt)
+      .map((fleet) => new Hire(fleet, request, time));
+  }
+
+  /** A bike for everyone, or one car with a seat for everyone. */
+  canTake(station: HireStation): boolean {
+    return this.stockAt(station).reduce((sum, { count }) => sum + count, 0) >= this.wanted;
+  }
+
+  canReturn({ docks, stock }: HireStation): boolean {
+    return docks === null || docks >= this.wanted || (!this.isCounted && stock.length > 0);
+  }
+
+  price(station: HireStation, leg: Travel): LegPrice {
+    return Bill.itemised((bill) => this.charge(bill, this.stockAt(station), leg));
+  }
+
+  /** A club car is also charged for the stay, where that is known, and for the drive back to its bay. */
+  private charge(bill: Bill, stock: readonly HireStock[], leg: Travel): void {
+    const { mode, minimumMinutes } = this.fleet;
+    const isCar = mode === 'car_club';
+    const seconds = isCar ? 2 * leg.seconds - HANDOVER_SEC[mode] + (this.request.staySec ?? 0) : leg.seconds;
+    chargeHire(bill, stock, this.wanted, { seconds, distanceM: (isCar ? 2 : 1) * leg.distanceM, minimumMinutes });
+  }
+
+  serviceFrom(station: HireStation): Service {
+    const { mode, operator } = this.fleet;
+    const stock = this.stockAt(station);
+    const noticeUntil = upToMinute(this.request.arrangedAt + NOTICE_SEC);
+    return {
+      mode,
+      operator,
+      facts: { stationId: station.id, availabilityUnknown: !this.isCounted },
+      hours: mode === 'car_club' ? [{ from: noticeUntil, until: Infinity }] : undefined,
+      handlingSec: HANDOVER_SEC[mode],
+      isDriven: false,
+      charge: (bill, leg) => this.charge(bill, stock, leg),
+    };
+  }
+
+  private stockAt({ stock }: HireStation): HireStock[] {
+    const fit =
+      this.fleet.mode === 'car_club' ? stock.filter(({ seats }) => canDrive(seats, this.request.party)) : stock;
+    return this.isCounted ? fit : fit.map((each) => ({ ...each, count: this.wanted }));
+  }
+}
+
+function reprice(mode: HireMode, leg: Leg, request: PlanRequest): LegPrice {
+  const { party } = request;
+  const hire = Hire.of(mode, request, secondsOf(leg.departAt)).find(
+    ({ fleet }) => fleet.operator.id === leg.operatorId,
+  );
+  const station = hire?.fleet.stations.find(({ id }) => id === leg.stationId);
+  if (!hire || !station)
+    throw unavailable(leg, 'no_vehicle', `${leg.operatorName} can't say what is at ${leg.fromName} just now.`);
+  if (!hire.canTake(station)) {
+    const size = partySize(party);
+    if (mode === 'car_club' && station.stock.some(({ count }) => count > 0)) {
+      const why = canDrive(size, party)
+        ? `No car at ${station.name} has ${size} seats.`
+        : 'A club car needs an adult to drive it.';
+      throw unavailable(leg, 'seats', why);
+    }
+    const lack = mode === 'car_club' ? 'is no car' : size === 1 ? 'is no bike' : `are fewer than ${size} bikes`;
+    throw unavailable(leg, 'no_vehicle', `There ${lack} left at ${station.name}.`);
+  }
+  const hasRoom = hire.fleet.stations.some((dock) => distanceM(dock, leg.to) <= SAME_STATION_M && hire.canReturn(dock));
+  if (mode === 'bike_hire' && !hasRoom)
+    throw unavailable(leg, 'no_dock', `There is no room to return a bike at ${leg.toName}.`);
+  return hire.price(station, travelOf(leg));
+}
+
+/** A ride and the walk before it, or a whole path. The price goes with the time on the bike. */
+interface Timed {
+  seconds: number;
+  vehicle: StreetLeg | null;
+}
+
+/** Keeps, for each key, only what nothing else beats on both time and price. */
+function addUnbeaten<Item extends Timed>(sets: Map<number, Item[]>, key: number, item: Item): void {
+  const beats = (a: Timed, b: Timed): boolean =>
+    a.seconds <= b.seconds && (a.vehicle?.seconds ?? 0) <= (b.vehicle?.seconds ?? 0);
+  const set = sets.get(key);
+  if (!set) append(sets, key, item);
+  else if (!set.some((other) => beats(other, item)))
+    sets.set(key, [...set.filter((other) => !beats(item, other)), item]);
+}
+
+function bikePaths(search: StreetSearch, hire: Hire): StreetPath[] {
+  const { stations, operator } = hire.fleet;
+  const isTaking = search.end === 'access';
+  const suits = (station: HireStation, takes: boolean): boolean =>
+    takes ? hire.canTake(station) : hire.canReturn(station);
+  const services: Service[] = [];
+  const toStations = new Map<number, (Timed & { walk: StreetLeg | null })[]>();
+  for (const { place: near, walk } of search.nearDoor(stations).filter(({ place }) => suits(place, isTaking))) {
+    const at = stations.indexOf(near);
+    for (const ride of search.request.network.depots.ridesBetween(
+      operator.id,
+      stations,
+      at,
+      isTaking,
+      LONGEST_RIDE_SEC,
+    )) {
+      const far = stations[ride.site];
+      if (far === near || !suits(far, !isTaking)) continue;
+      const start = isTaking ? at : ride.site;
+      const vehicle = search.leg((services[start] ??= hire.serviceFrom(stations[start])), near, far, ride);
+      if (vehicle.seconds > longestRideSec(search)) continue;
+      addUnbeaten(toStations, ride.site, { seconds: vehicle.seconds + (walk?.seconds ?? 0), vehicle, walk });
+    }
+  }
+
+  const paths = new Map<number, StreetPath[]>();
+  for (const [station, rides] of toStations) {
+    for (const { place: target, walk: onward } of search.walksFrom(stations[station])) {
+      for (const { walk, vehicle } of rides) addUnbeaten(paths, target, search.path(target, walk, vehicle, onward));
+    }
+  }
+  return [...paths.values()].flat();
+}
+
+export const bikeHire: StreetModeRules = {
+  tier: 'hired',
+  streets: 'cycle',
+  paths: (search) =>
+    Hire.of('bike_hire', search.request, search.request.window.from).flatMap((hire) => bikePaths(search, hire)),
+  reprice: (leg, request) => reprice('bike_hire', leg, request),
+};
+
+function clubCarPaths(search: StreetSearch, hire: Hire): StreetPath[] {
+  const { network } = search.request;
+  const bays = hire.fleet.stations.filter((bay) => hire.canTake(bay));
+  if (search.end === 'access') {
+    return search
+      .nearDoor(bays)
+      .flatMap(({ place, walk }) => drivesToPark(search, hire.serviceFrom(place), place, walk, false));
+  }
+  const sites = network.depots.sitesOf(hire.fleet.operator.id, hire.fleet.stations);
+  return network.streets.trips('drive', search.door, sites, false, search.driveLimit).flatMap((trip) => {
+    const bay = hire.fleet.stations[trip.site];
+    if (!hire.canTake(bay)) return [];
+    const drive = search.leg(hire.serviceFrom(bay), search.door, bay, trip);
+    return search.walksFrom(bay).map(({ place, walk }) => search.path(place, null, drive, walk));
+  });
+}
+
+export const carClub: StreetModeRules = {
+  tier: 'hired',
+  streets: 'drive',
+  paths: (search) =>
+    Hire.of('car_club', search.request, search.request.window.from).flatMap((hire) => clubCarPaths(search, hire)),
+  reprice: (leg, request) => reprice('car_club', leg, request),
+};

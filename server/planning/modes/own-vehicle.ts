@@ -1,0 +1,34 @@
+import type { NamedPoint } from '@/lib/domain/places/place';
+
+import { NONE } from '../../model/schedule';
+import type { TravelLimit } from '../../routing/streets/street-route';
+import type { Service, StreetPath } from '../streets/street-path';
+import type { StreetSearch } from '../streets/street-search';
+
+interface OwnVehicle {
+  limit: TravelLimit;
+  /** Its paths while the traveller has it with them. */
+  fromDoor(): StreetPath[];
+  serviceTo(destination: NamedPoint): Service;
+}
+
+/** A car or bike sets out from the door, unless it is parked somewhere. It is then fetched, on the way to the door. */
+export function ownVehiclePaths(search: StreetSearch, mode: 'car' | 'cycle', vehicle: OwnVehicle): StreetPath[] {
+  const { parked, network, to } = search.request;
+  if (parked?.mode !== mode) return vehicle.fromDoor();
+  if (search.end === 'access' && !search.isDoorToDoor) return [];
+
+  const place = {
+    name: network.parking.siteAt(parked)?.name ?? `Your ${mode === 'car' ? 'car' : 'bike'}`,
+    lat: parked.lat,
+    lon: parked.lon,
+  };
+  const route = network.streets.route(mode === 'car' ? 'drive' : 'cycle', place, to, vehicle.limit);
+  if (!route) return [];
+  const service = vehicle.serviceTo(to);
+  if (search.isDoorToDoor) {
+    return search.nearDoor([place]).map(({ walk }) => search.path(NONE, walk, search.leg(service, place, to, route)));
+  }
+  const leg = search.leg(service, to, place, route);
+  return search.walksFrom(place).map(({ place: stop, walk }) => search.path(stop, null, leg, walk));
+}

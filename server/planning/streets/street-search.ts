@@ -1,0 +1,131 @@
+import { distanceM, type LatLon, METRES_PER_DEGREE } from '@/lib/domain/geo';
+import type { NamedPoint } from '@/lib/domain/places/place';
+import type { AreaCode } from '@/lib/domain/region/council-area';
+
+import { NONE } from '../../model/schedule';
+import { LONGEST_CHANGE_WALK_M, SHORT_WALK } from '../../routing/streets/footpaths';
+import { NO_LIMIT, type RouteMode, type Travel, type TravelLimit } from '../../routing/streets/street-route';
+import type { SiteTrip } from '../../routing/streets/street-router';
+import type { End, PlanRequest } from '../request';
+import { MINUTE_SEC, upToMinute } from '../time';
+import { type Service, type StreetLeg, StreetPath } from './street-path';
+
+/** Closer than this, the traveller is already there. */
+const THERE_M = 15;
+const CHANGE_SEC = 2 * MINUTE_SEC;
+
+/** A place or a target, and the walk between it and somewhere else. No walk at all, if it is a few steps. */
+export interface Walked<Place> {
+  place: Place;
+  walk: StreetLeg | null;
+}
+
+/**
+ * The streets between the door at one end of a journey and its targets: every stop, or one, or the other door. Modes
+ * work outwards from the door at either end, and this turns their legs the way that they are travelled.
+ */
+export class StreetSearch {
+  readonly door: NamedPoint;
+  /** No drive beyond this could be part of a winner. */
+  driveLimit = NO_LIMIT;
+  private readonly drives = new Map<LatLon, SiteTrip[]>();
+
+  constructor(
+    readonly request: PlanRequest,
+    readonly end: End,
+    private readonly targets: 'stops' | 'door' | number,
+  ) {
+    this.door = request.doorAt(end);
+  }
+
+  get isDoorToDoor(): boolean {
+    return this.targets === 'door';
+  }
+
+  /** A target is a stop, or `NONE` for the other door. */
+  pointOf(target: number): NamedPoint {
+    return target === NONE ? this.request.to : this.request.network.stops.point(target);
+  }
+
+  areaOf(target: number): AreaCode | null {
+    const { network, to } = this.request;
+    return target === NONE ? (network.region.locate(to)?.code ?? null) : network.stops.areaOf(target);
+  }
+
+  /** Between a place and each target within the limit, by one search. */
+  trips(mode: RouteMode, place: LatLon, limit: TravelLimit): SiteTrip[] {
+    const { streets, data } = this.request.network;
+    if (this.targets === 'stops') return streets.trips(mode, place, data.stopSites, this.end === 'access', limit);
+    const site = this.targets === 'door' ? NONE : this.targets;
+    const route = this.route(mode, place, this.pointOf(site), limit);
+    return route ? [{ site, seconds: route.seconds, distanceM: route.distanceM }] : [];
+  }
+
+  /** As `trips`, within the `driveLimit`. Taxis and cars share the search. */
+  drivesFrom(place: LatLon): SiteTrip[] {
+    const trips = this.drives.get(place) ?? this.trips('drive', place, this.driveLimit);
+    this.drives.set(place, trips);
+    return trips;
+  }
+
+  /** Between the place nearer the door and the one further out. */
+  route(mode: RouteMode, inner: LatLon, outer: LatLon, limit = NO_LIMIT): Travel | null {
+    const { streets } = this.request.network;
+    return this.end === 'access' ? streets.route(mode, inner, outer, limit) : streets.route(mode, outer, inner, limit);
+  }
+
+  leg(service: Service | null, inner: NamedPoint, outer: NamedPoint, travel: Travel): StreetLeg {
+    const isOutward = this.end === 'access';
+    const seconds = service ? travel.seconds + service.handlingSec : travel.seconds * this.request.walker.pace;
+    return {
+      from: isOutward ? inner : outer,
+      to: isOutward ? outer : inner,
+      seconds: upToMinute(Math.max(1, seconds)),
+      distanceM: travel.distanceM,
+      service,
+    };
+  }
+
+  /** The walks between a place and the targets, as far as the traveller will go. Only a door's may be long. */
+  walksFrom(place: NamedPoint, limit = SHORT_WALK): Walked<number>[] {
+    const { network, walker, longestWalkSec } = this.request;
+    const trips =
+      this.targets === 'stops' && place !== this.door
+        ? network.depots.walksToStops(walker.streets, place, this.end === 'access')
+        : this.trips(walker.streets, place, limit);
+    const walks: Walked<number>[] = [];
+    for (const trip of trips) {
+      const walk = this.leg(null, place, this.pointOf(trip.site), trip);
+      if (walk.seconds <= longestWalkSec)
+        walks.push({ place: trip.site, walk: trip.distanceM < THERE_M ? null : walk });
+    }
+    return walks;
+  }
+
+  /** Those of some places that are a short walk from the door. */
+  nearDoor<Place extends NamedPoint>(places: readonly Place[]): Walked<Place>[] {
+    const { door, request } = this;
+    const isNear = (place: Place): boolean =>
+      Math.abs(place.lat - door.lat) * METRES_PER_DEGREE <= LONGEST_CHANGE_WALK_M &&
+      distanceM(place, door) <= LONGEST_CHANGE_WALK_M;
+    return places.filter(isNear).flatMap((place) => {
+      const trip = this.route(request.walker.streets, door, place, SHORT_WALK);
+      const walk = trip && this.leg(null, door, place, trip);
+      return walk && walk.seconds <= request.longestWalkSec
+        ? [{ place, walk: walk.distanceM < THERE_M ? null : walk }]
+        : [];
+    });
+  }
+
+  /** Its legs are given from the door outwards. */
+  path(
+    target: number,
+    inner: StreetLeg | null,
+    vehicle: StreetLeg | null = null,
+    outer: StreetLeg | null = null,
+  ): StreetPath {
+    if (this.end === 'access') return new StreetPath(target, 0, inner, vehicle, outer);
+    const changeSec = vehicle ? CHANGE_SEC + (this.request.walker.changeRule?.extraSec ?? 0) : 0;
+    return new StreetPath(target, changeSec, outer, vehicle, inner);
+  }
+}

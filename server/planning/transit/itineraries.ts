@@ -1,0 +1,141 @@
+import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
+import type { TravelLimit } from '../../routing/streets/street-route';
+import { COST, type Objective, OBJECTIVES } from '../cost';
+import { isInWindow, type Itinerary, needsNoMore, needsOf, rankOf, waitSec } from '../itinerary';
+import { TIERS } from '../modes/mode';
+import { STREET_LEG_MODES, STREET_MODES } from '../modes/modes';
+import type { StreetLegMode } from '../streets/street-path';
+import { type Ends, ENOUGH_LABELS, type TransitSearch } from './transit-search';
+import { findWinner, scoreOf, winnerOf } from './winners';
+
+/** Gathers the journeys by bus and train that may deserve a card. Each search is bounded by what the others have found. */
+class Itineraries {
+  readonly found: Itinerary[];
+  private readonly modes: StreetLegMode[];
+
+  constructor(
+    private readonly search: TransitSearch,
+    direct: readonly Itinerary[],
+  ) {
+    this.found = [...direct];
+    this.modes = STREET_LEG_MODES.filter((mode) => mode === 'walk' || search.request.modes.has(mode));
+  }
+
+  addWinner(objective: Objective, tier: number): void {
+    const modes = this.modes.filter((mode) => TIERS.indexOf(STREET_MODES[mode].tier) <= tier);
+    const added = modes.filter((mode) => STREET_MODES[mode].tier === TIERS[tier]);
+    if (added.length === 0) return;
+    // A search by price ranges far, so it leaves out the journeys that the tier below has ruled out.
+    const isNew = objective === 'cheapest' && tier > 0;
+    const lower = modes.filter((mode) => !added.includes(mode));
+    const searches = isNew
+      ? [
+          { near: added, far: modes },
+          { near: lower, far: added },
+        ]
+      : [{ near: modes, far: modes }];
+    for (const ends of searches) {
+      const winner = findWinner(
+        this.search,
+        ends,
+        objective,
+        winnerOf(this.search.request, this.found, objective, tier),
+      );
+      if (winner) this.found.push(winner);
+    }
+  }
+
+  /** Every way that walks to and from its stops, and costs little more than the best. */
+  addWaysOnFoot(): void {
+    const { request } = this.search;
+    const soonest = winnerOf(request, this.found, 'soonest', 0);
+    const maxCost = soonest?.needs === 0 ? COST.slack(rankOf(request, soonest)) : Infinity;
+    // Searching on past the window lets a later departure displace a roundabout way to catch the same vehicle.
+    const goal = { weights: request.weights, maxCost, slack: COST.slack, windowSec: undefined };
+    const isNext = soonest !== undefined && !isInWindow(request, soonest);
+    const start = request.time + (isNext ? (request.timeType === 'depart' ? 1 : -1) * waitSec(request, soonest) : 0);
+    this.addWays(
+      { near: ['walk'], far: ['walk'] },
+      { ...goal, time: start, limit: this.search.limitFor({ from: start, until: start }) },
+    );
+  }
+
+  /** Those who would rather take the train, or would rather not, are shown the best by each alone unless it is far worse. */
+  addWaysByOneMode(): void {
+    const { request } = this.search;
+    const onFoot = this.found.filter(({ rides, needs }) => rides.length > 0 && needs === 0);
+    const maxCost = COST.slack(COST.slack(Math.min(...onFoot.map((other) => rankOf(request, other)))));
+    for (const mode of request.filter.modes) {
+      if (onFoot.length === 0 || onFoot.some(({ lineMode }) => lineMode === mode)) continue;
+      this.addWays(
+        { near: ['walk'], far: ['walk'] },
+        { weights: request.weights, maxCost, filter: { ...request.filter, modes: [mode] } },
+      );
+    }
+  }
+
+  /** For each vehicle, or pair of them, the best way that it feeds, if that beats every way that needs less. */
+  addWaysWithVehicles(): void {
+    const { request } = this.search;
+    for (const far of this.modes) {
+      const pairs = this.modes.map((near) => ({ near: [near], far: [far] })).slice(far === 'walk' ? 1 : 0);
+      for (const ends of pairs) {
+        const needs = needsOf([ends.near[0], far]);
+        const rivals = this.found.filter((other) => needsNoMore(other, { needs }) && other.vehicles > 0);
+        const maxCost = Math.min(...rivals.map((other) => rankOf(request, other)));
+        this.addWays(ends, { weights: request.weights, maxCost });
+      }
+    }
+  }
+
+  /**
+   * A drive to or from a stop can win only if it takes less time than the soonest whole journey, or costs less than
+   * the cheapest. With no more direct way in hand than two vehicles, any drive might.
+   */
+  driveLimit(): TravelLimit {
+    const { request } = this.search;
+    const { taxis, car } = request.network.data.services;
+    const score = (objective: Objective, tier: number): number => {
+      const winner = winnerOf(request, this.found, objective, tier);
+      return winner ? scoreOf(request, objective, winner) : Infinity;
+    };
+    const [hired, own] = [TIERS.indexOf('hired'), TIERS.indexOf('own')];
+    const lowest = this.modes.includes('taxi') || this.modes.includes('car_club') ? hired : own;
+    if (score('mostDirect', lowest) > 2) return { maxSeconds: Infinity };
+    const tariffs = request.context.hire.flatMap(({ mode, stations }) =>
+      mode === 'car_club' && stations.length > 0 ? [0] : [],
+    );
+    const leastPerKm = Math.min(
+      ...taxis.map(({ tariff }) => tariff?.perKmPence ?? Infinity),
+      ...tariffs.map(() => car.runningCostPerKmPence),
+    );
+    const km = Math.max(
+      lowest === hired ? score('cheapest', hired) / leastPerKm : 0,
+      this.modes.includes('car') ? score('cheapest', own) / car.runningCostPerKmPence : 0,
+    );
+    return { maxSeconds: score('soonest', lowest), orWithinM: Math.min(UNKNOWN_PENCE, 1000 * (km || 0)) };
+  }
+
+  private addWays(ends: Ends, goal: Parameters<TransitSearch['journeys']>[1]): void {
+    const { lineOfPattern } = this.search.request.network.stops;
+    const seen = new Set<string>();
+    for (const journey of this.search.journeys(ends, { maxLabels: ENOUGH_LABELS, ...goal })) {
+      const lines = journey.patterns.map((pattern) => lineOfPattern[pattern]).join();
+      if (!seen.has(lines)) this.found.push(this.search.itineraryOf(journey));
+      seen.add(lines);
+    }
+  }
+}
+
+export function withTransitItineraries(search: TransitSearch, direct: readonly Itinerary[]): Itinerary[] {
+  const itineraries = new Itineraries(search, direct);
+  itineraries.addWinner('soonest', 0);
+  itineraries.addWaysOnFoot();
+  search.streets.access.driveLimit = search.streets.egress.driveLimit = itineraries.driveLimit();
+  itineraries.addWaysWithVehicles();
+  itineraries.addWaysByOneMode();
+  for (const objective of OBJECTIVES) {
+    TIERS.forEach((_, tier) => (objective !== 'soonest' || tier > 0) && itineraries.addWinner(objective, tier));
+  }
+  return itineraries.found;
+}

@@ -1,0 +1,151 @@
+import { CallRule, NONE } from '../../../model/schedule';
+import type { Weights } from '../request';
+import type { Timetable } from '../timetable/timetable';
+import { NEVER } from '../timetable/timing';
+import { costOfFare, isWithinReach, type Problem, secondsAt, surchargeOf } from './problem';
+
+const { noPickup: NO_PICKUP, noDropOff: NO_DROP_OFF } = CallRule;
+/** When this share of the nodes has improved, scanning every pattern is quicker than finding which to scan. */
+const MANY_IMPROVED = 1 / 8;
+
+/** `Math.min` without its branch, which the processor could not predict. */
+function least(a: number, b: number): number {
+  return (b + ((a - b) & ((a - b) >> 31))) | 0;
+}
+
+/** Bounds are whole numbers, so they take no account of the fractions that settle ties. */
+export function wholeWeights({ second, effort, vehicle, penny, unknownFarePence }: Weights): Weights {
+  const [wholeSecond, wholeEffort] = [Math.floor(second), Math.floor(effort)];
+  const eighths = Math.floor(8 * penny) / 8;
+  const rest = { vehicle: Math.floor(vehicle), penny: eighths, unknownFarePence: eighths && unknownFarePence };
+  return { second: wholeSecond, secondAtDoor: 0, effort: wholeEffort, ...rest };
+}
+
+/**
+ * The least cost from each place to the destination, if nobody ever had to wait. It is RAPTOR (Delling, Pajor and
+ * Werneck, 2012) run backwards with no timetable: each round adds a ride. A bound of `maxCost` or more says only that.
+ */
+export class LowerBounds {
+  /** By transfer node: for someone just set down, and for someone ready to board. */
+  readonly arrived: Int32Array;
+  readonly ready: Int32Array;
+  /** By call: for someone who boards there, this ride included. */
+  readonly boarding: Int32Array;
+  /** By pattern: what boarding it adds at least. */
+  readonly toBoard: Int32Array;
+  /** The exits at each stop, as a list: indexes into the problem's, ended by `NONE`. */
+  readonly firstExit: Int32Array;
+  nextExit = new Int32Array(0);
+  private maxCost = 0;
+  private weights!: Weights;
+  /** What the last round started from. */
+  private readonly arrivedBefore: Int32Array;
+  private readonly readyBefore: Int32Array;
+  private readonly isMarked: Uint8Array;
+
+  constructor(private readonly timetable: Timetable) {
+    const { nodes, patterns, schedule } = timetable;
+    [this.arrived, this.ready, this.arrivedBefore, this.readyBefore] = [0, 1, 2, 3].map(
+      () => new Int32Array(nodes.count),
+    );
+    this.boarding = new Int32Array(patterns.ofCall.length);
+    this.toBoard = new Int32Array(patterns.count);
+    this.isMarked = new Uint8Array(patterns.count);
+    this.firstExit = new Int32Array(schedule.stops.count);
+  }
+
+  measure(problem: Problem, patterns: readonly number[]): void {
+    const { pricing, maxCost } = problem;
+    const weights = (this.weights = wholeWeights(problem.weights));
+    this.maxCost = maxCost;
+    for (const bounds of [this.arrived, this.ready, this.arrivedBefore, this.readyBefore, this.boarding])
+      bounds.fill(NEVER);
+    for (const pattern of patterns) {
+      const route = this.timetable.patterns.route[pattern];
+      const fare = route === NONE || weights.penny === 0 ? 0 : costOfFare(weights, pricing.leastPence(route));
+      this.toBoard[pattern] = weights.vehicle + fare;
+    }
+    this.leaveByExits(problem);
+    while (this.markPatterns(problem)) {
+      for (const pattern of patterns)
+        if (this.isMarked[pattern] && this.toBoard[pattern] < maxCost) this.rideBack(problem, pattern);
+      this.changeBack(problem);
+    }
+  }
+
+  private leaveByExits(problem: Problem): void {
+    const { arrived, firstExit, weights } = this;
+    const { exits } = problem;
+    const { first, member } = this.timetable.nodes.byStop;
+    if (this.nextExit.length < exits.length) this.nextExit = new Int32Array(2 * exits.length);
+    firstExit.fill(NONE);
+    for (let index = 0; index < exits.length; index++) {
+      const exit = exits[index];
+      if (!isWithinReach(problem, exit)) continue;
+      const surcharge = surchargeOf(weights, exit);
+      this.nextExit[index] = firstExit[exit.stop];
+      firstExit[exit.stop] = index;
+      for (let at = first[exit.stop]; at < first[exit.stop + 1]; at++) {
+        const node = member[at];
+        arrived[node] = Math.min(arrived[node], surcharge + weights.second * secondsAt(problem, exit, node, false));
+      }
+    }
+  }
+
+  /** Marks the patterns that set down where the last round improved. False if it improved nothing. */
+  private markPatterns({ runs }: Problem): boolean {
+    const { arrived, arrivedBefore, isMarked } = this;
+    const { ofCall } = this.timetable.patterns;
+    // Where one can board in the mirror, one can alight here.
+    const { first, member } = (runs.sign > 0 ? this.timetable.mirrored : this.timetable.forward).boardings;
+    // Whoever is set down has been on a vehicle.
+    const maxCost = this.maxCost - this.weights.vehicle;
+    const many = MANY_IMPROVED * arrived.length;
+    let improved = 0;
+    isMarked.fill(0);
+    for (let node = 0; node < arrived.length && improved <= many; node++) {
+      if (arrived[node] === arrivedBefore[node] || arrived[node] >= maxCost) continue;
+      improved++;
+      for (let at = first[node], end = first[node + 1]; at < end; at++) isMarked[ofCall[member[at]]] = 1;
+    }
+    if (improved > many) isMarked.fill(1);
+    arrivedBefore.set(arrived);
+    return improved > 0;
+  }
+
+  private rideBack({ runs }: Problem, pattern: number): void {
+    const { arrived, ready, boarding } = this;
+    const { callNode, callRules, leastHopSec } = runs.side;
+    const { firstCall } = this.timetable.patterns;
+    const toBoard = this.toBoard[pattern];
+    const perSecond = this.weights.second | 0;
+    let aboard = NEVER;
+    for (let call = firstCall[pattern + 1] - 1, first = firstCall[pattern]; call >= first; call--) {
+      const node = callNode[call];
+      const rules = callRules[call];
+      boarding[call] = aboard;
+      ready[node] = least(ready[node], (aboard + (rules & NO_PICKUP) * NEVER) | 0);
+      aboard = least(aboard, (arrived[node] + toBoard + (rules & NO_DROP_OFF) * NEVER) | 0);
+      aboard = (aboard + Math.imul(perSecond, leastHopSec[call])) | 0;
+    }
+  }
+
+  private changeBack({ changesBack }: Problem): void {
+    const { arrived, ready, readyBefore } = this;
+    const { first, toNode, seconds, walkSec } = changesBack;
+    const [second, effort] = [this.weights.second | 0, this.weights.effort | 0];
+    const maxCost = this.maxCost - this.weights.vehicle;
+    for (let node = 0; node < ready.length; node++) {
+      const onward = ready[node];
+      if (onward === readyBefore[node] || onward >= maxCost) continue;
+      for (let change = first[node], end = first[node + 1]; change < end; change++) {
+        const from = toNode[change];
+        arrived[from] = least(
+          arrived[from],
+          (onward + Math.imul(second, seconds[change]) + Math.imul(effort, walkSec[change])) | 0,
+        );
+      }
+    }
+    readyBefore.set(ready);
+  }
+}
