@@ -9,6 +9,8 @@ import { requirePhone } from './record/disclosures';
 import { AWAITING_PROFILE, ownPickups } from './record/listings';
 
 const BOOKINGS_PER_TURN = 5;
+/** Leaves the database and the operators to other travellers for most of the time. */
+const REST_MS = 600;
 
 /** Gives the profile's name and number to its holder's upcoming pickups, a few at a time and the soonest first. */
 export class ProfileFollower {
@@ -16,7 +18,7 @@ export class ProfileFollower {
 
   constructor(private readonly context: BookingContext) {
     this.carryOn = context.storage.jobs.define('follow-profile', async (uid: string) =>
-      (await this.takeTurn(uid)).length > 0 ? context.clock.now() : undefined,
+      (await this.takeTurn(uid)).length > 0 ? new Date(context.clock.now().getTime() + REST_MS) : undefined,
     );
   }
 
