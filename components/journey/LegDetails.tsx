@@ -3,19 +3,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openWebsite } from '@/lib/device/browser';
 import { dial } from '@/lib/device/dialler';
 import type { Change, TimedLeg } from '@/lib/domain/comparison/timing';
+import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup, isTimetabled } from '@/lib/domain/mode';
 import { formatDistance } from '@/lib/format/amounts';
 import { changeText, joinFacts, legMinutes, serviceName } from '@/lib/format/journey';
 import { formatClock, formatDuration, formatWhen } from '@/lib/format/time';
 import { legPriceText } from '@/lib/format/working';
+import { t as translate } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 
 import { TextLink } from '../controls/TextLink';
 import { Text } from '../ui/Text';
 import { LiveBadge } from './LiveBadge';
 import { Note } from './Note';
+import { RideNotes } from './RideNotes';
 import { RiskNote } from './RiskNote';
 import { StopList } from './StopList';
 
@@ -23,18 +27,30 @@ interface Props {
   timed: TimedLeg;
   place: string;
   change: Change | undefined;
+  /** The traveller stays aboard at its end. */
+  goesOn: boolean;
   alerts: readonly string[];
   nowMs: number;
 }
 
-export function LegDetails({ timed: { leg, arriveMs }, place, change, alerts, nowMs }: Props): ReactElement {
+/** Some feeds give the word with the number, as in "Bay 3". */
+function platformName({ mode, vehicle }: Leg, code: string | undefined): string | undefined {
+  if (code === undefined || /[a-z]{3}/i.test(code)) return code;
+  return translate(`journey.ride.${mode === 'rail' ? 'platform' : vehicle === 'ferry' ? 'berth' : 'stance'}`, {
+    name: code,
+  });
+}
+
+export function LegDetails({ timed: { leg, arriveMs }, place, change, goesOn, alerts, nowMs }: Props): ReactElement {
   const { t } = useTranslation();
   const timetabled = isTimetabled(leg.mode);
   const service = leg.headsign
     ? t('journey.towards', { vehicle: serviceName(leg), headsign: leg.headsign })
     : serviceName(leg);
   const duration = formatDuration(legMinutes(leg));
-  const phone = leg.operatorPhone;
+  const mustPhone = (leg.boarding === 'phone' && !leg.staysAboard) || (leg.alighting === 'phone' && !goesOn);
+  const { operatorPhone: phone, infoUrl } = leg;
+  const operator = joinFacts(leg.operatorName, leg.vehicleRef, leg.tripName);
 
   return (
     <>
@@ -52,25 +68,40 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, alerts, no
         {joinFacts(
           leg.staysAboard && t('journey.stayAboard'),
           service,
+          !leg.staysAboard && platformName(leg, leg.platform),
           !timetabled && formatDistance(leg.distanceM),
           leg.estimated && !timetabled ? t('results.precision.about', { amount: duration }) : duration,
         )}
       </Text>
-      {leg.operatorName && (
-        <Text variant="label" tone="muted">
-          {joinFacts(leg.operatorName, leg.vehicleRef)}
-        </Text>
+      {infoUrl ? (
+        <View style={styles.link}>
+          <TextLink
+            label={operator}
+            aria-label={t('journey.ride.website', { operator })}
+            onPress={() => openWebsite(infoUrl)}
+          />
+        </View>
+      ) : (
+        leg.operatorName && (
+          <Text variant="label" tone="muted">
+            {operator}
+          </Text>
+        )
       )}
-      {timetabled && (
+      {timetabled && !goesOn && (
         <Text variant="label" tone="muted">
-          {t('journey.getOff', { stop: leg.toName || leg.stops.at(-1)?.name || '', time: formatClock(arriveMs) })}
+          {joinFacts(
+            t('journey.getOff', { stop: leg.toName || leg.stops.at(-1)?.name || '', time: formatClock(arriveMs) }),
+            platformName(leg, leg.arrivalPlatform),
+          )}
         </Text>
       )}
       {leg.stops.length > 2 && <StopList stops={leg.stops} />}
       {alerts.map((alert) => (
         <Note key={alert} icon={mdiAlertOutline} tone="warning" text={alert} />
       ))}
-      {leg.mode === 'drt' && leg.bookBy && (
+      {timetabled && <RideNotes leg={leg} goesOn={goesOn} />}
+      {(leg.mode === 'drt' || timetabled) && leg.bookBy && (
         <Note
           icon={mdiClockAlertOutline}
           tone="warning"
@@ -78,7 +109,7 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, alerts, no
         />
       )}
       {hasPickup(leg.mode) && <Note icon={mdiPhoneOutline} text={t('journey.needsPhone')} />}
-      {hasPickup(leg.mode) && phone && (
+      {(hasPickup(leg.mode) || mustPhone) && phone && (
         <TextLink label={t('journey.call', { phone })} onPress={() => void dial(phone)} />
       )}
     </>
@@ -96,5 +127,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
+  link: { marginVertical: -space.sm },
   shrink: { flexShrink: 1 },
 });

@@ -26,7 +26,7 @@ export function Timeline({ option, fromName, toName, nowMs, alertsFor }: Props):
   const { modes } = useTheme();
   return (
     <View role="list" aria-label={t('journey.legsLabel')}>
-      {option.legs.map((timed) => {
+      {option.legs.map((timed, index) => {
         const { leg } = timed;
         return (
           <Step
@@ -41,6 +41,7 @@ export function Timeline({ option, fromName, toName, nowMs, alertsFor }: Props):
               timed={timed}
               place={leg.fromName || fromName}
               change={option.changes.find((change) => change.leg === leg)}
+              goesOn={option.legs.at(index + 1)?.leg.staysAboard ?? false}
               alerts={alertsFor(leg)}
               nowMs={nowMs}
             />

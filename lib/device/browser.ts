@@ -1,4 +1,4 @@
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
 
 /** Tells the server which of the booking's two addresses ends a checkout. */
 export const RETURN_TO: 'app' | 'web' = 'app';
@@ -9,4 +9,8 @@ export const RETURN_TO: 'app' | 'web' = 'app';
  */
 export async function openCheckoutPage(url: string, bookingId: string): Promise<void> {
   await openAuthSessionAsync(url, `forthway://booking/${bookingId}`, { preferEphemeralSession: true });
+}
+
+export function openWebsite(url: string): void {
+  openBrowserAsync(url).catch(() => undefined);
 }

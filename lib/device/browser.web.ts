@@ -5,3 +5,7 @@ export function openCheckoutPage(url: string, _bookingId: string): Promise<void>
   location.assign(url);
   return Promise.resolve();
 }
+
+export function openWebsite(url: string): void {
+  open(url, '_blank', 'noopener,noreferrer');
+}

@@ -53,6 +53,28 @@ export const legPriceSchema = z.object({
 });
 export type LegPrice = z.infer<typeof legPriceSchema>;
 
+/** `phone`: it must be arranged with the operator. `ask`: a request stop. */
+const arrangementSchema = z.enum(['phone', 'ask']);
+
+/** What a timetable says of a ride, beyond its times. Most rides have none of it, so each is left out unless it holds. */
+const rideFactsSchema = z
+  .object({
+    platform: z.string(),
+    arrivalPlatform: z.string(),
+    /** Such as a train's number. */
+    tripName: z.string(),
+    boarding: arrangementSchema,
+    alighting: arrangementSchema,
+    /** The boarding stop is no timing point, so the vehicle may come before `departAt`. */
+    approximate: z.literal(true),
+    /** Only a vehicle about this often is promised, and not these very times. */
+    headwayMin: z.number().int(),
+    /** The route's page, or else the operator's. */
+    infoUrl: z.url({ protocol: /^https?$/ }),
+  })
+  .partial();
+export type RideFacts = z.infer<typeof rideFactsSchema>;
+
 const legSchema = legPriceSchema.extend({
   /** Unique within its journey. */
   id: z.string(),
@@ -81,7 +103,7 @@ const legSchema = legPriceSchema.extend({
   estimated: z.boolean(),
   stepFree: z.enum(['yes', 'no', 'unknown']),
   bookable: z.boolean(),
-  /** The last moment at which an on-demand leg can be booked. */
+  /** The last moment at which a leg that needs notice can be booked. */
   bookBy: instantSchema.nullable(),
   /** A hire so far ahead that nobody knows yet what will be at its stations. */
   availabilityUnknown: z.boolean(),
@@ -99,6 +121,7 @@ const legSchema = legPriceSchema.extend({
   /** The time needed between reaching the boarding point and departure, after another vehicle. */
   changeSec: z.number().int().min(0),
   stops: z.array(legStopSchema),
+  ...rideFactsSchema.shape,
 });
 export type Leg = z.infer<typeof legSchema>;
 

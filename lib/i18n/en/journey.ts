@@ -11,6 +11,23 @@ export const journey = {
   train: 'Train',
   towards: '{{vehicle}} to {{headsign}}',
   getOff: 'Get off at {{stop}}, {{time}}',
+  ride: {
+    platform: 'Platform {{name}}',
+    stance: 'Stance {{name}}',
+    berth: 'Berth {{name}}',
+    boarding: {
+      phone: 'Phone the operator first, or it will not stop for you.',
+      ask: 'Request stop: signal to the driver.',
+    },
+    alighting: {
+      phone: 'Phone the operator first, to be set down at your stop.',
+      ask: 'You get off at a request stop: tell the driver or crew when you board.',
+    },
+    headway: 'Runs about every {{count}} min, so these times are approximate.',
+    approximate: 'This time is approximate: be at the stop a few minutes early.',
+    divides: 'The train may divide at {{stop}}. Ask which coaches go your way.',
+    website: '{{operator}}: open the website',
+  },
   stayAboard: 'Stay aboard',
   stops_one: '{{count}} stop',
   stops_other: '{{count}} stops',
