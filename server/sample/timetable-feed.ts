@@ -25,7 +25,6 @@ export function agencyRow(id: string, { name, phone }: { name: string; phone: st
   return {
     agency_id: id,
     agency_name: name,
-    agency_url: 'https://example.org',
     agency_timezone: SAMPLE_TIME_ZONE,
     agency_phone: phone,
   };
