@@ -40,5 +40,5 @@ test('a search after the end of a timetable, by the network’s clock, names its
   render(<MissingServices timetables={timetables} query={{ time: '2027-06-01T22:59:00Z', modes: ['bus'] }} />);
   expect(screen.queryByText(/Borders Buses/)).toBeNull();
   render(<MissingServices timetables={timetables} query={{ time: '2027-06-01T23:00:00Z', modes: ['bus'] }} />);
-  expect(screen.getByText(/^Our timetable for Borders Buses and 2 more ends on Tue 1 Jun/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Our timetable for Borders Buses and 2 more runs only to Tue 1 Jun/)).toBeOnTheScreen();
 });

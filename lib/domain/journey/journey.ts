@@ -70,7 +70,7 @@ const rideFactsSchema = z
     /** Only a vehicle about this often is promised, and not these very times. */
     headwayMin: z.number().int(),
     /** The route's page, or else the operator's. */
-    infoUrl: z.url({ protocol: /^https?$/ }),
+    infoUrl: z.string().regex(/^https?:/i),
   })
   .partial();
 export type RideFacts = z.infer<typeof rideFactsSchema>;

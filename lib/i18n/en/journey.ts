@@ -16,7 +16,7 @@ export const journey = {
     stance: 'Stance {{name}}',
     berth: 'Berth {{name}}',
     boarding: {
-      phone: 'Phone the operator first, or it will not stop for you.',
+      phone: 'Phone the operator first, or you will not be picked up.',
       ask: 'Request stop: signal to the driver.',
     },
     alighting: {

@@ -7,7 +7,7 @@ export const results = {
   empty: 'No options found. Try other modes or times.',
   missing: {
     title: 'Services may be missing',
-    ended: 'Our timetable for {{operators}} ends on {{date}}. Check with the operator.',
+    ended: 'Our timetable for {{operators}} runs only to {{date}}. Check with the operator.',
     not_begun: 'Our timetable for {{operators}} begins on {{date}}. Check with the operator.',
     others: '{{names}} and {{count}} more',
   },
