@@ -1,12 +1,13 @@
 import { type LatLon, METRES_PER_DEGREE, distanceM } from '@/lib/domain/geo';
 import { Outline } from '@/lib/domain/region/outline';
 
-import type { BookingRule, DrtCall, DrtPlace, DrtStop, DrtTrip, FlexFeed } from '../../model/flex';
+import { bookingTerms } from '../../model/booking-terms';
+import type { DrtCall, DrtPlace, DrtStop, DrtTrip, FlexFeed } from '../../model/flex';
 import { append } from '../../model/groups';
 import { type Schedule, runsOn } from '../../model/schedule';
 import { DAY_SEC, serviceDayAt, serviceDayStart } from '../../model/service-day';
 import type { Span } from '../../model/span';
-import { MINUTE_SEC, NOTICE_SEC } from '../time';
+import { NOTICE_SEC } from '../time';
 
 /** When one trip can pick up, on one service day. */
 export interface DrtWindow {
@@ -35,7 +36,6 @@ interface Ride {
 
 /** A point this close to a named stop is at it. */
 const AT_STOP_M = 30;
-const LONGEST_CLOSURE_DAYS = 31;
 
 /** Answers for the demand responsive services of a network. Keep one: it indexes their zones. */
 export class DrtTimetable {
@@ -110,33 +110,22 @@ export class DrtTimetable {
   private windowOn(serviceDay: number, { trip, pickup, dropOff }: Ride, driveSeconds: number): DrtWindow {
     const seconds = Math.max(driveSeconds, Math.round(driveSeconds * trip.duration.factor + trip.duration.offsetSec));
     const dayStart = serviceDayStart(this.schedule.timeZone, serviceDay);
-    const rules = [pickup.pickupRule, dropOff.dropOffRule].filter((rule) => rule !== null);
-    const deadlines = rules.flatMap(({ deadline }) => (deadline ? [this.deadlineFor(serviceDay, deadline)] : []));
+    const { phone, noticeSec, deadline } = bookingTerms(this.schedule, serviceDay, [
+      pickup.pickupRule,
+      dropOff.dropOffRule,
+    ]);
     return {
       trip,
-      operator: { ...trip.operator, phone: rules.find((rule) => rule.phone)?.phone ?? trip.operator.phone },
+      operator: { ...trip.operator, phone: phone ?? trip.operator.phone },
       fromId: pickup.place.id,
       toId: dropOff.place.id,
       serviceDay,
       from: dayStart + Math.max(pickup.fromSec, dropOff.fromSec - seconds),
       until: dayStart + Math.min(pickup.untilSec, dropOff.untilSec - seconds),
       seconds,
-      noticeSec: Math.max(0, ...rules.map((rule) => rule.noticeMin)) * MINUTE_SEC,
-      deadline: deadlines.length > 0 ? Math.min(...deadlines) : null,
+      noticeSec,
+      deadline,
     };
-  }
-
-  private deadlineFor(serviceDay: number, deadline: NonNullable<BookingRule['deadline']>): number {
-    const { daysBefore, timeSec, countedDays } = deadline;
-    const { timeZone, services } = this.schedule;
-    const isClosed = (day: number): boolean => countedDays !== null && !runsOn(services, countedDays, day);
-    let day = serviceDay;
-    for (let counted = 0; counted < daysBefore; counted++) {
-      const earliest = day - LONGEST_CLOSURE_DAYS;
-      do day--;
-      while (isClosed(day) && day > earliest);
-    }
-    return serviceDayStart(timeZone, day) + timeSec;
   }
 
   private add(ride: Ride): void {

@@ -6,8 +6,9 @@ import type { NamedPoint } from '@/lib/domain/places/place';
 import type { CouncilArea } from '@/lib/domain/region/council-area';
 
 import { runKey } from '../../model/live';
+import { rideFacts } from '../../model/ride-facts';
 import { rideDistanceM, ridePath } from '../../model/ride-path';
-import { Allowed, dateOfDay, NONE } from '../../model/schedule';
+import { Allowed, dateOfDay } from '../../model/schedule';
 import type { PathPoint } from '../../routing/streets/street-route';
 import type { JourneyRide, Ride } from '../../routing/transit/request';
 import { STREET_MODES } from '../modes/modes';
@@ -108,7 +109,7 @@ export class Legs {
     leg.serviceDate = dateOfDay(ride.day);
     leg.routeId = route.id;
     leg.line = route.name;
-    leg.headsign = trips.headsign[trip] === NONE ? null : trips.headsigns[trips.headsign[trip]];
+    Object.assign(leg, rideFacts(schedule, ride));
     leg.staysAboard = ride.staysAboard;
     leg.stops = this.stopsOf(ride);
     return built;
