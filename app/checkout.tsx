@@ -1,4 +1,4 @@
-import { mdiCreditCardOutline, mdiMapSearchOutline } from '@mdi/js';
+import { mdiMapSearchOutline } from '@mdi/js';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { dayAndTime } from '@/components/booking/words';
 import { CheckoutAction } from '@/components/checkout/CheckoutAction';
 import { JourneyChange } from '@/components/checkout/JourneyChange';
 import { PassengerCard } from '@/components/checkout/PassengerCard';
+import { PaymentNotes } from '@/components/checkout/PaymentNotes';
 import { PurchaseCard } from '@/components/checkout/PurchaseCard';
 import { QuoteNotice } from '@/components/checkout/QuoteNotice';
 import { useCheckoutForm } from '@/components/checkout/checkout-form';
@@ -17,7 +18,8 @@ import { LoadingState } from '@/components/feedback/LoadingState';
 import { FailureNotice, OfflineNotice } from '@/components/feedback/Notice';
 import { usePhoneRules, type PhoneRules } from '@/components/forms/phone-rules';
 import { Screen } from '@/components/screen/Screen';
-import { type CheckoutDraft, type QuoteState } from '@/lib/domain/booking/purchase';
+import { purchasedLegs, type CheckoutDraft, type QuoteState } from '@/lib/domain/booking/purchase';
+import { alreadyHeld } from '@/lib/domain/booking/same-ride';
 import type { UserProfile } from '@/lib/domain/contact/profile';
 import { savedPassengers } from '@/providers/account/passengers';
 import { changePurchase, keepTyped, savesOwnNumber, useBackToJourney } from '@/providers/checkout/checkout';
@@ -28,6 +30,7 @@ import { checkoutDraft } from '@/providers/personal/checkout-draft';
 import { useOnline } from '@/providers/server/connection';
 import { useNow, useSampleNotice } from '@/providers/server/service';
 import { userProfile } from '@/providers/session/session';
+import { trips } from '@/providers/trips/trips';
 
 export default function CheckoutScreen(): ReactElement {
   const { t } = useTranslation();
@@ -73,6 +76,8 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
   const now = useNow(60_000);
   const saved = savedPassengers.useFresh().data;
   const quote = quoteState.is === 'quoted' ? quoteState.quote : null;
+  const held = alreadyHeld(trips.use(), purchasedLegs(draft));
+  const openBooking = (id: string): void => router.replace(`/booking/${id}`);
   const passenger = useCheckoutForm({
     rules,
     profile,
@@ -82,7 +87,7 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
     onType: (typed) => keepTyped(profile.uid, typed),
     async onSubmit(who) {
       const id = await pay(who);
-      if (id) router.replace(`/booking/${id}`);
+      if (id) openBooking(id);
     },
   });
 
@@ -97,6 +102,8 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
         onPay={passenger.run}
         onAccept={(journey) => changePurchase({ journey })}
         onPriceAgain={(again) => void requote({ again })}
+        onOpenBooking={openBooking}
+        onBookAgain={() => changePurchase({ bookAgain: true })}
         onFindAnother={() => router.dismissTo('/')}
       />
     </>
@@ -123,20 +130,20 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
       )}
       {quoteState.is !== 'gone' && quoteState.is !== 'changed' && (
         <>
+          {held && quoteState.is !== 'booked' && (
+            <Banner
+              tone="warning"
+              title={t('booking.checkout.booked')}
+              action={{ label: t('booking.checkout.seeBooking'), onPress: () => openBooking(held.id) }}
+            />
+          )}
           <PurchaseCard
             purchase={draft}
             quoteState={quoteState}
             onChange={(change) => !passenger.busy && changePurchase(change)}
           />
           <PassengerCard passenger={passenger} />
-          {quote && quote.payments > 1 && (
-            <Banner
-              tone="neutral"
-              icon={mdiCreditCardOutline}
-              message={t('booking.checkout.payments', { count: quote.payments })}
-            />
-          )}
-          {quote?.standIn && <Banner tone="warning" message={t('booking.checkout.standIn')} />}
+          {quote && <PaymentNotes quote={quote} />}
         </>
       )}
     </Screen>

@@ -17,10 +17,12 @@ export const SEONAID = { displayName: 'Seònaid Nic an Tòisich', email: 'seonai
 const WAVERLEY = { lat: 55.952, lon: -3.189 };
 const TWEEDBANK = { lat: 55.6058, lon: -2.7589 };
 const SELKIRK = { lat: 55.547, lon: -2.839 };
+const ST_ANDREWS = { lat: 56.3398, lon: -2.7967 };
 
 const JOURNEYS = {
   train: { toName: 'Tweedbank', to: TWEEDBANK, modes: ['rail', 'walk'] as Mode[], card: /Train/ },
   trainAndTaxi: { toName: 'Selkirk', to: SELKIRK, modes: ['rail', 'taxi', 'walk'] as Mode[], card: /Train.*Taxi/ },
+  toFife: { toName: 'St Andrews', to: ST_ANDREWS, modes: ['rail', 'taxi', 'walk'] as Mode[], card: /Train.*Taxi/ },
 };
 type JourneyName = keyof typeof JOURNEYS;
 
@@ -91,10 +93,10 @@ export async function signIn(page: Page, person = SEONAID): Promise<void> {
 }
 
 /** From a link to Results, through Journey Detail, to a tap on Book. */
-export async function chooseJourney(page: Page, name: JourneyName): Promise<void> {
+export async function chooseJourney(page: Page, name: JourneyName, depart = '2027-06-01T08:30:00Z'): Promise<void> {
   const { to, toName, modes, card } = JOURNEYS[name];
   const ends = `from=Edinburgh&fromAt=${WAVERLEY.lat},${WAVERLEY.lon}&to=${toName}&toAt=${to.lat},${to.lon}`;
-  await page.goto(`/results?${ends}&modes=${modes.join()}&depart=2027-06-01T08:30:00Z`);
+  await page.goto(`/results?${ends}&modes=${modes.join()}&depart=${depart}`);
   await page.getByRole('listitem').getByRole('button', { name: card }).first().click();
   await button(page, 'Book').click();
 }

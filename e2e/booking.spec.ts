@@ -184,19 +184,26 @@ test('a lost reply books once, and a late callback turns Pending into Confirmed'
   await expect(status(page, 'Confirmed')).toBeVisible();
 });
 
-test('a booking with no callback for 20 minutes shows in Trips as expired', async ({ page, server }) => {
-  await register(server);
+test('a booking that is left half paid says so, and after 20 minutes shows in Trips as expired', async ({
+  page,
+  server,
+}) => {
+  await register(server, SEONAID, '0131 496 0123');
   await startSignedIn(page, server);
-  await chooseJourney(page, 'train');
+  await chooseJourney(page, 'trainAndTaxi');
   await button(page, /^Pay £/).click();
+  await expect(status(page, 'Pay Saltire Rail')).toBeVisible();
+  await button(page, /^Pay £/).click();
+  await expect(status(page, 'Pay Reiver Taxis')).toBeVisible();
   await button(page, 'Leave without an answer').click();
   await expect(status(page, 'Pending')).toBeVisible();
+  await expect(shown(page, /^£[\d.]+ still to pay to Reiver Taxis\.$/)).toBeVisible();
 
   await passMinutes(page, server, 20);
   await expect(status(page, 'Expired')).toBeVisible();
   await expectAccessibleInBothThemes(page);
   await button(page, 'Back').click();
-  await expect(button(page, /Edinburgh to Tweedbank.*Expired/)).toBeVisible();
+  await expect(button(page, /refunded.*Edinburgh to Selkirk.*Expired/)).toBeVisible();
 });
 
 test('old results are fetched again, and a change is agreed to before paying', async ({ page, server }) => {

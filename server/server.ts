@@ -28,6 +28,7 @@ import { registerSavedPlaces } from './places/saved-place-routes';
 import { SavedPlaces } from './places/saved-places';
 import { registerPlaceSearch } from './places/search-routes';
 import { registerRegionRoutes } from './region/routes';
+import { SAMPLE_SUPPORT } from './sample/support';
 import type { Settings } from './settings';
 import { SetupError } from './setup-error';
 import type { Storage } from './storage/storage';
@@ -75,7 +76,8 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const metrics = registerMonitoring(api, storage, settings.METRICS_TOKEN);
 
   registerNetworkMetrics(metrics, { file, network, clock });
-  const support = { email: settings.SUPPORT_EMAIL ?? null, phone: settings.SUPPORT_PHONE ?? null };
+  const { SUPPORT_EMAIL: email = null, SUPPORT_PHONE: phone = null } = settings;
+  const support = file.sample && !email && !phone ? SAMPLE_SUPPORT : { email, phone };
   registerInfoRoute(api, { file, network, clock, support });
   registerRegionRoutes(api, { region: () => network().region });
   registerPlaceSearch(api, { gazetteer: () => network().gazetteer });

@@ -1,4 +1,4 @@
-import { mdiInformationOutline } from '@mdi/js';
+import { mdiHelpCircleOutline, mdiInformationOutline } from '@mdi/js';
 import { useRouter } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,11 +32,20 @@ export default function AccountScreen(): ReactElement {
     title: t('common.tabs.account'),
     subtitle: profile?.displayName,
     actions: (
-      <IconButton
-        icon={mdiInformationOutline}
-        label={t('account.credits.title')}
-        onPress={() => router.push('/credits')}
-      />
+      <>
+        {!profile && (
+          <IconButton
+            icon={mdiHelpCircleOutline}
+            label={t('booking.help.title')}
+            onPress={() => router.push('/account/help')}
+          />
+        )}
+        <IconButton
+          icon={mdiInformationOutline}
+          label={t('account.credits.title')}
+          onPress={() => router.push('/credits')}
+        />
+      </>
     ),
   };
   if (profile && rules) return <Account key={profile.uid} page={page} profile={profile} rules={rules} />;

@@ -9,14 +9,14 @@ import { TripRow } from '@/components/booking/TripRow';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListState } from '@/components/feedback/ListState';
-import { Text } from '@/components/ui/Text';
+import { ListHeading } from '@/components/screen/ListHeading';
 import type { Booking } from '@/lib/domain/booking/booking';
-import { currentTrip, pollEveryMs, sortTrips } from '@/lib/domain/booking/trips';
+import { currentTrip, isCalledOff, pollEveryMs, sortTrips } from '@/lib/domain/booking/trips';
 import { usePageAccess } from '@/providers/navigation/page-access';
 import { useLiveJourney } from '@/providers/results/live';
 import { useNow } from '@/providers/server/service';
 import { useContactChanger } from '@/providers/account/contact-changer';
-import { pastTrips, trips, upcomingTrips } from '@/providers/trips/trips';
+import { pastTrips, trips, upcomingTrips, useTicketsKept } from '@/providers/trips/trips';
 
 export default function TripsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -25,11 +25,14 @@ export default function TripsScreen(): ReactElement {
   const online = access.offline === null;
   const now = useNow(30_000);
   const { data: bookings, ...status } = trips.useFresh((held) => pollEveryMs(held, now));
+  const isKept = useTicketsKept();
   const changer = useContactChanger();
 
   const sorted = sortTrips(bookings, now);
   const { items: upcoming, showMore: showLater } = upcomingTrips.useShown(sorted.upcoming, trips);
-  const { items: past, showMore: showEarlier } = pastTrips.useShown(sorted.past, trips);
+  const { items: ended, showMore: showEarlier } = pastTrips.useShown(sorted.past, trips);
+  const calledOff = ended.filter((booking) => isCalledOff(booking, now)).reverse();
+  const past = ended.filter((booking) => !isCalledOff(booking, now));
   const current = currentTrip(upcoming, now);
   const others = upcoming.filter((booking) => booking !== current);
   const rowOf = (booking: Booking): ComponentProps<typeof TripRow> => ({
@@ -48,29 +51,25 @@ export default function TripsScreen(): ReactElement {
             action={{ label: t('common.planJourney'), onPress: () => router.navigate('/') }}
           />
         )}
-        {upcoming.length > 0 && <Heading text={t('booking.trips.upcoming')} />}
+        {upcoming.length > 0 && <ListHeading text={t('booking.trips.upcoming')} />}
         {current && <LiveTripRow {...rowOf(current)} />}
-        {current && <TravelPapers key={current.id} booking={current} now={now} online={online} changer={changer} />}
-        {current && others.length > 0 && <Heading text={t('booking.trips.others')} />}
+        {current && <TravelPapers key={current.id} booking={current} {...{ now, online, isKept, changer }} />}
+        {current && others.length > 0 && <ListHeading text={t('booking.trips.others')} />}
         {others.map((booking) => (
           <LiveTripRow key={booking.id} {...rowOf(booking)} />
         ))}
         {showLater && <Button kind="quiet" label={t('booking.trips.more.upcoming')} onPress={showLater} />}
-        {past.length > 0 && <Heading text={t('booking.trips.past')} />}
+        {calledOff.length > 0 && <ListHeading text={t('booking.trips.calledOff')} />}
+        {calledOff.map((booking) => (
+          <TripRow key={booking.id} {...rowOf(booking)} />
+        ))}
+        {past.length > 0 && <ListHeading text={t('booking.trips.past')} />}
         {past.map((booking) => (
           <TripRow key={booking.id} {...rowOf(booking)} />
         ))}
         {showEarlier && <Button kind="quiet" label={t('booking.trips.more.past')} onPress={showEarlier} />}
       </ListState>
     </AccountPage>
-  );
-}
-
-function Heading({ text }: { text: string }): ReactElement {
-  return (
-    <Text heading bold tone="muted">
-      {text}
-    </Text>
   );
 }
 

@@ -27,7 +27,7 @@ import { useLiveJourney, useWithDelays } from '@/providers/results/live';
 import { useNow } from '@/providers/server/service';
 import { replanTrip, useBooking } from '@/providers/trips/booking';
 import { useContactChanger } from '@/providers/account/contact-changer';
-import { cancelBooking } from '@/providers/trips/trips';
+import { cancelBooking, useTicketsKept } from '@/providers/trips/trips';
 
 export default function BookingRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -41,6 +41,7 @@ function BookingScreen({ id }: { id: string }): ReactElement {
   const online = access.offline === null;
   const now = useNow(15_000);
   const { booking, failure, refresh } = useBooking(id, now);
+  const isKept = useTicketsKept();
   const changer = useContactChanger();
   const refreshing = useTask(refresh);
   const payment = useTask((url: string) => openPayment(id, url));
@@ -70,7 +71,8 @@ function BookingScreen({ id }: { id: string }): ReactElement {
   }
 
   const travelling = booking !== undefined && isUpcoming(booking, now);
-  const checkoutUrl = online && booking?.checkoutUrl;
+  const checkoutUrl = online && booking?.parts.some(({ toPayPence }) => toPayPence > 0) && booking.checkoutUrl;
+  const trial = online && booking?.parts.find(({ standIn, answerBy }) => standIn && answerBy);
   return (
     <AccountPage
       title={booking ? between(booking) : t('booking.result.title')}
@@ -82,19 +84,33 @@ function BookingScreen({ id }: { id: string }): ReactElement {
       <ListState loaded={booking !== undefined} failure={failure} offline={!online} onRetry={refresh}>
         {booking && (
           <>
-            <StatusCard booking={booking} now={now} />
+            <StatusCard {...{ booking, now, isKept }} />
             {travelling && <Trouble booking={booking} />}
             <FailureNotice message={payment.failure} />
             {checkoutUrl && (
-              <Button kind="quiet" label={t('booking.result.openPayment')} onPress={() => payment.run(checkoutUrl)} />
+              <Button
+                kind="secondary"
+                label={t('booking.result.openPayment')}
+                onPress={() => payment.run(checkoutUrl)}
+              />
             )}
-            <TravelPapers booking={booking} now={now} online={online} changer={changer} />
+            {trial && (
+              <Banner
+                message={t('booking.result.trialFirm', { operator: trial.operatorName })}
+                action={{
+                  label: t('booking.result.answerAsFirm'),
+                  onPress: () => trial.orderUrl && payment.run(trial.orderUrl),
+                }}
+              />
+            )}
+            <TravelPapers {...{ booking, now, online, changer }} isKept={isKept || !travelling} />
             {travelling ? <LiveSummary booking={booking} /> : <BookingSummary booking={booking} />}
             <Cancellation
               offered={online && canCancel(booking, now)}
               onAskTerms={() => fetchCancellationTerms(id)}
               onCancel={(refundPence) => cancelBooking(id, refundPence)}
             />
+            <Button kind="quiet" label={t('booking.help.open')} onPress={() => router.push('/account/help')} />
           </>
         )}
       </ListState>

@@ -1,6 +1,7 @@
 import {
   mdiAccountMultipleOutline,
   mdiEmailOutline,
+  mdiHelpCircleOutline,
   mdiLockOutline,
   mdiShieldAccountOutline,
   mdiTrashCanOutline,
@@ -19,7 +20,7 @@ import { ConfirmDialog } from '../screen/ConfirmDialog';
 
 interface Props {
   profile: UserProfile;
-  onOpen: (page: 'passengers' | 'email' | 'password' | 'disclosures' | 'delete') => void;
+  onOpen: (page: 'passengers' | 'email' | 'password' | 'disclosures' | 'delete' | 'help') => void;
   onDownload: () => Promise<void>;
   onSignOut: () => void;
 }
@@ -30,6 +31,16 @@ export function AccountMenus({ profile, onOpen, onDownload, onSignOut }: Props):
   const [leaving, setLeaving] = useState(false);
   return (
     <>
+      <Menu
+        items={[
+          {
+            icon: mdiHelpCircleOutline,
+            title: t('booking.help.title'),
+            detail: t('booking.help.hint'),
+            onPress: () => onOpen('help'),
+          },
+        ]}
+      />
       <Menu
         items={[
           {

@@ -10,12 +10,14 @@ import { Section } from '../screen/Section';
 import { Divider } from '../ui/Divider';
 import { Facts } from '../ui/Facts';
 import { LegRow } from './LegRow';
+import { toDriverPence } from './money';
 import { quotedPrice, ridesOf } from './words';
 
 /** The legs, with their live times, and what was paid for each. */
 export function BookingSummary({ booking, live }: { booking: Booking; live?: JourneyOption }): ReactElement {
   const { t } = useTranslation();
   const { parts, totalPence, paidPence, refundedPence } = booking;
+  const toDriver = toDriverPence(booking);
   const prices = parts.flatMap((part) => part.legs);
   return (
     <Section title={t('booking.result.journey')}>
@@ -41,11 +43,13 @@ export function BookingSummary({ booking, live }: { booking: Booking; live?: Jou
           { label: t('booking.result.travellers'), value: formatParty(booking.party) },
           { label: t('booking.checkout.total'), value: formatPence(totalPence) },
           { label: t('booking.result.paid'), value: paidPence > 0 && formatPence(paidPence) },
+          { label: t('booking.result.toDriverLabel'), value: toDriver > 0 && formatPence(toDriver) },
           { label: t('booking.result.refundedLabel'), value: refundedPence > 0 && formatPence(refundedPence) },
+          { label: t('booking.result.bookingReference'), value: booking.reference },
           // A confirmed part's reference is on its ticket.
           ...parts.map(({ operatorName: operator, reference, status }) => ({
             label: t('booking.result.referenceWith', { operator }),
-            value: status !== 'confirmed' && reference,
+            value: status !== 'confirmed' && reference !== booking.reference && reference,
           })),
         ]}
       />

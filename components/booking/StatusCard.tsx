@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import type { Booking } from '@/lib/domain/booking/booking';
-import { formatPence } from '@/lib/format/amounts';
+import { isUpcoming } from '@/lib/domain/booking/trips';
 import { formatClock } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
 import { translateSentence } from '@/lib/i18n/sentence';
@@ -12,32 +12,41 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { MESSAGE_TONES } from '../ui/tones';
+import { moneyNews, stillToPay } from './money';
 import { statusOf } from './status';
 
-function explanation({ status, failureReason, expiresAt, cancelling, parts }: Booking, now: number): string {
-  if (cancelling) return t('booking.cancel.waiting');
-  if (status === 'pending') {
-    return now < Date.parse(expiresAt)
-      ? t('booking.result.pending', { time: formatClock(expiresAt) })
-      : t('booking.result.pendingLate');
-  }
-  if (status !== 'confirmed') return failureReason ? translateSentence(failureReason) : t(`booking.result.${status}`);
-  const references = parts.flatMap((part) => (part.status === 'confirmed' && part.reference) || []);
-  return t('booking.result.confirmed', { count: references.length, references: references.join(', ') });
+interface Props {
+  booking: Booking;
+  now: number;
+  /** The tickets will open without a signal. */
+  isKept: boolean;
 }
 
-function money({ status, paidPence, refundedPence, refundDuePence }: Booking): string | null {
-  if (refundDuePence > 0) return t('booking.result.refundDue', { amount: formatPence(refundDuePence) });
-  if (refundedPence > 0) return t('booking.result.refunded', { amount: formatPence(refundedPence) });
-  if (paidPence > 0 || status === 'pending' || status === 'confirmed') return null;
-  return t('booking.result.notCharged');
+function whatIsAwaited(booking: Booking, now: number): string[] {
+  if (now >= Date.parse(booking.expiresAt)) return [t('booking.result.pendingLate')];
+  const toPay = stillToPay(booking);
+  if (toPay.length > 0) return [...toPay, t('booking.result.unpaid', { time: formatClock(booking.expiresAt) })];
+  const asked = booking.parts.flatMap(({ operatorName: operator, answerBy }) =>
+    answerBy ? t('booking.result.asking', { operator, time: formatClock(answerBy) }) : [],
+  );
+  return asked.length > 0 ? asked : [t('booking.result.finishing')];
 }
 
-export function StatusCard({ booking, now }: { booking: Booking; now: number }): ReactElement {
+function explanation({ booking, now, isKept }: Props): string[] {
+  const { status, failureReason, cancelling, parts } = booking;
+  if (cancelling) return [t('booking.cancel.waiting')];
+  if (status === 'pending') return whatIsAwaited(booking, now);
+  if (status !== 'confirmed') return [failureReason ? translateSentence(failureReason) : t(`booking.result.${status}`)];
+  const references = [...new Set(parts.flatMap((part) => (part.status === 'confirmed' && part.reference) || []))];
+  const named = t('booking.result.confirmed', { count: references.length, references: references.join(', ') });
+  const count = parts.flatMap(({ tickets }) => tickets).length;
+  return [isKept && isUpcoming(booking, now) ? `${named} ${t('booking.result.kept', { count })}` : named];
+}
+
+export function StatusCard({ booking, now, isKept }: Props): ReactElement {
   const { colors } = useTheme();
   const { tone, icon, label: title } = statusOf(booking);
   const { text, ground } = MESSAGE_TONES[tone];
-  const aboutMoney = money(booking);
   // VoiceOver has no live regions.
   useEffect(() => {
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
@@ -50,8 +59,9 @@ export function StatusCard({ booking, now }: { booking: Booking; now: number }):
           {title}
         </Text>
       </View>
-      <Text>{explanation(booking, now)}</Text>
-      {aboutMoney && <Text>{aboutMoney}</Text>}
+      {[...explanation({ booking, now, isKept }), ...moneyNews(booking)].map((line) => (
+        <Text key={line}>{line}</Text>
+      ))}
     </View>
   );
 }

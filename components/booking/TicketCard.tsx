@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Booking, BookingPart, Ticket } from '@/lib/domain/booking/booking';
+import type { Leg } from '@/lib/domain/journey/journey';
 import { joinFacts } from '@/lib/format/journey';
 import { formatParty } from '@/lib/format/words';
 import { radius, space } from '@/lib/theme';
@@ -12,7 +13,7 @@ import { Badge } from '../ui/Badge';
 import { Facts } from '../ui/Facts';
 import { Text } from '../ui/Text';
 import { useQrLibrary } from './qr-code';
-import { dayAndTime, rideName } from './words';
+import { dayAndTime, rideName, unbrokenRides } from './words';
 
 const QR_SIZE = 184;
 
@@ -20,16 +21,19 @@ interface Props {
   booking: Booking;
   part: BookingPart;
   ticket: Ticket;
+  legs: Leg[];
   now: number;
 }
 
-export function TicketCard({ booking, part, ticket, now }: Props): ReactElement {
+export function TicketCard({ booking, part, ticket, legs, now }: Props): ReactElement {
   const { t } = useTranslation();
   const qr = useQrLibrary();
-  const legs = booking.journeySnapshot.legs.filter((leg) => ticket.legIds.includes(leg.id));
-  const leaves = part.pickups.find(({ legId }) => legId === legs[0]?.id)?.at ?? legs[0]?.departAt;
+  const rides = unbrokenRides(booking.journeySnapshot, legs);
+  const leaves = ([{ id, departAt }]: Leg[]): string =>
+    dayAndTime(part.pickups.find(({ legId }) => legId === id)?.at ?? departAt, now);
+  const title = rides.map((ride) => rideName(ride, booking)).join(t('booking.ticket.then')) || part.operatorName;
   return (
-    <Section title={rideName(legs, booking)} hint={joinFacts(leaves && dayAndTime(leaves, now), part.operatorName)}>
+    <Section title={title} hint={joinFacts(rides.map(leaves).join(t('booking.ticket.then')), part.operatorName)}>
       <View style={styles.middle}>
         {part.standIn && (
           <View>

@@ -1,8 +1,8 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/lib/domain/booking/booking';
-import { canEditContact, partsToHand } from '@/lib/domain/booking/trips';
+import { canEditContact, papersToHand } from '@/lib/domain/booking/trips';
 
 import { Banner } from '../feedback/Banner';
 import { usePhoneRules } from '../forms/phone-rules';
@@ -14,11 +14,13 @@ interface Props {
   booking: Booking;
   now: number;
   online: boolean;
+  /** The tickets will open without a signal. */
+  isKept: boolean;
   changer: ContactChanger | null;
 }
 
 /** What the traveller needs on the day. All of it comes from the copy on the device. */
-export function TravelPapers({ booking, now, online, changer }: Props): ReactElement | null {
+export function TravelPapers({ booking, now, online, isKept, changer }: Props): ReactElement | null {
   const { t } = useTranslation();
   const rules = usePhoneRules();
   const [editing, setEditing] = useState(false);
@@ -27,32 +29,30 @@ export function TravelPapers({ booking, now, online, changer }: Props): ReactEle
   const onEdit = online && canEditContact(booking, now) ? (): void => setEditing(true) : undefined;
   return (
     <>
-      {partsToHand(booking, now).map((part) => {
-        const { operatorName: operator, notice } = part;
-        if (part.status === 'cancelled') {
-          return (
-            <Banner
-              key={part.id}
-              tone="danger"
-              title={t('booking.result.partCancelled', { operator })}
-              message={notice ?? undefined}
-            />
-          );
-        }
-        return (
-          <Fragment key={part.id}>
-            {notice ? (
-              <Banner tone="warning" title={t('booking.result.partNotice', { operator })} message={notice} />
-            ) : null}
-            {part.pickups.map((pickup) => (
-              <PickupCard key={pickup.legId} part={part} pickup={pickup} now={now} onEdit={onEdit} />
-            ))}
-            {part.tickets.map((ticket) => (
-              <TicketCard key={ticket.code} booking={booking} part={part} ticket={ticket} now={now} />
-            ))}
-          </Fragment>
-        );
-      })}
+      {!isKept && (
+        <Banner tone="warning" title={t('booking.ticket.notKept')} message={t('booking.ticket.notKeptMessage')} />
+      )}
+      {booking.parts.map(({ id, status, operatorName: operator, notice }) =>
+        status === 'cancelled' ? (
+          <Banner
+            key={id}
+            tone="danger"
+            title={t('booking.result.partCancelled', { operator })}
+            message={notice ?? undefined}
+          />
+        ) : (
+          !!notice && (
+            <Banner key={id} tone="warning" title={t('booking.result.partNotice', { operator })} message={notice} />
+          )
+        ),
+      )}
+      {papersToHand(booking, now).map((paper) =>
+        'pickup' in paper ? (
+          <PickupCard key={paper.pickup.legId} part={paper.part} pickup={paper.pickup} now={now} onEdit={onEdit} />
+        ) : (
+          <TicketCard key={paper.ticket.code} {...paper} booking={booking} now={now} />
+        ),
+      )}
       {editing && rules && changer && booking.contact && (
         <ContactSheet
           {...{ booking, now, rules, changer }}

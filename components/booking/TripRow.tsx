@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Booking } from '@/lib/domain/booking/booking';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
-import { formatPence } from '@/lib/format/amounts';
 import { legLabel } from '@/lib/format/journey';
 import { formatDay, formatTimeRange } from '@/lib/format/time';
 import { radius, space } from '@/lib/theme';
@@ -17,6 +16,7 @@ import { Icon } from '../ui/Icon';
 import { ModePill } from '../ui/ModePill';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
+import { moneyInBrief } from './money';
 import { statusOf } from './status';
 import { between, ridesOf } from './words';
 
@@ -30,7 +30,8 @@ interface Props {
 
 export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
   const { colors } = useTheme();
-  const { totalPence, journeySnapshot } = booking;
+  const { journeySnapshot } = booking;
+  const { headline, detail } = moneyInBrief(booking);
   const { departAt, arriveAt } = journeySnapshot;
   return (
     <Touchable onPress={onPress} style={styles.target}>
@@ -38,9 +39,14 @@ export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
         <View style={styles.words}>
           <View style={[styles.line, styles.apart]}>
             <Text variant="heading">{`${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`}</Text>
-            <Text bold>{formatPence(totalPence)}</Text>
+            <Text bold>{headline}</Text>
           </View>
           <Text>{between(booking)}</Text>
+          {detail && (
+            <Text variant="label" tone="muted">
+              {detail}
+            </Text>
+          )}
           <View style={styles.line}>
             {ridesOf(live ?? journeySnapshot).map((leg) => (
               <Fragment key={leg.id}>

@@ -20,7 +20,7 @@ export function between({ fromName, toName, fromLabel, toLabel }: Ends): string 
   });
 }
 
-/** A leg leaves the journey's own ends unnamed. Legs that share a ticket read as one ride. */
+/** A leg leaves the journey's own ends unnamed. Legs that follow one another read as one ride. */
 export function rideName(legs: readonly Leg[], ends: Ends): string {
   return between({
     ...ends,
@@ -44,4 +44,14 @@ export function quotedPrice({ included, pricePence }: QuotedLeg): string {
 /** The legs that an operator is paid for, here or on the day. */
 export function ridesOf({ legs }: JourneyOption): Leg[] {
   return legs.filter(({ mode }) => !needsNoOperator(mode));
+}
+
+/** These legs, split wherever another ride of the journey comes between two of them. */
+export function unbrokenRides(journey: JourneyOption, legs: readonly Leg[]): Leg[][] {
+  const rides: Leg[][] = [[]];
+  for (const leg of ridesOf(journey)) {
+    if (legs.includes(leg)) rides[rides.length - 1].push(leg);
+    else rides.push([]);
+  }
+  return rides.filter((ride) => ride.length > 0);
 }

@@ -15,6 +15,8 @@ interface Props {
   onAccept: (journey: JourneyOption) => void;
   onPriceAgain: (searchAgain: boolean) => void;
   onFindAnother: () => void;
+  onOpenBooking: (id: string) => void;
+  onBookAgain: () => void;
 }
 
 /** Checkout's one main button. It offers to pay only beside a firm price. */
@@ -26,6 +28,8 @@ export function CheckoutAction({
   onAccept,
   onPriceAgain,
   onFindAnother,
+  onOpenBooking,
+  onBookAgain,
 }: Props): ReactElement {
   const { t } = useTranslation();
   if (!online) return <Button disabled label={t('booking.checkout.payUnpriced')} onPress={onPay} />;
@@ -36,6 +40,13 @@ export function CheckoutAction({
       return <Button label={t('booking.checkout.accept')} onPress={() => onAccept(quoteState.journey)} />;
     case 'gone':
       return <Button label={t('booking.checkout.findAnother')} onPress={onFindAnother} />;
+    case 'booked':
+      return (
+        <>
+          <Button label={t('booking.checkout.seeBooking')} onPress={() => onOpenBooking(quoteState.bookingId)} />
+          <Button kind="quiet" label={t('booking.checkout.bookAgain')} onPress={onBookAgain} />
+        </>
+      );
     case 'failed':
       return (
         <Button
@@ -44,10 +55,14 @@ export function CheckoutAction({
         />
       );
     case 'quoted': {
-      const { totalPence } = quoteState.quote;
-      const label = t(totalPence > 0 ? 'booking.checkout.pay' : 'booking.checkout.bookFree', {
-        amount: formatPence(totalPence),
-      });
+      const { totalPence, inVehiclePence } = quoteState.quote;
+      const nowPence = totalPence - inVehiclePence;
+      const label =
+        nowPence > 0
+          ? t('booking.checkout.pay', { amount: formatPence(nowPence) })
+          : t(inVehiclePence > 0 ? 'booking.checkout.bookInVehicle' : 'booking.checkout.bookFree', {
+              amount: formatPence(totalPence),
+            });
       return <Button label={label} busy={paying} onPress={onPay} />;
     }
   }

@@ -18,6 +18,9 @@ export function QuoteNotice({ quoteState }: { quoteState: QuoteState }): ReactEl
       />
     );
   }
+  if (quoteState.is === 'booked') {
+    return <Banner tone="warning" title={t('booking.checkout.booked')} message={t('booking.checkout.bookedMessage')} />;
+  }
   if (quoteState.is !== 'quoted' || quoteState.wasPence === null) return null;
   const amounts = { was: formatPence(quoteState.wasPence), now: formatPence(quoteState.quote.totalPence) };
   return (

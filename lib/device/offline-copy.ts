@@ -1,2 +1,6 @@
 /** An installed app is on the device already. */
 export function keepAppOffline(): void {}
+
+export function opensOffline(): boolean {
+  return true;
+}

@@ -43,7 +43,7 @@ export async function bookOption(search: Search, found: Found): Promise<Href> {
   return signedInUid.get() ? '/checkout' : '/sign-in?next=checkout';
 }
 
-export function changePurchase(change: Partial<Purchase>): void {
+export function changePurchase(change: Partial<Purchase & Pick<CheckoutDraft, 'bookAgain'>>): void {
   const draft = checkoutDraft.get();
   if (draft) holdDraft({ ...draft, ...change });
 }

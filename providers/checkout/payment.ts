@@ -1,7 +1,7 @@
 import { postBooking } from '@/lib/api/bookings';
 import { failureKind, refusalOf } from '@/lib/api/failure';
 import { openCheckoutPage, RETURN_TO } from '@/lib/device/browser';
-import { priceChangedSchema, type CreatedBooking } from '@/lib/domain/booking/booking';
+import { alreadyBookedSchema, priceChangedSchema } from '@/lib/domain/booking/booking';
 import {
   pickupNotesOf,
   purchasedPickups,
@@ -17,22 +17,31 @@ import { personal } from '../personal/store';
 import { serverNow } from '../server/service';
 import { updateProfile } from '../session/session';
 import { refreshBooking } from '../trips/booking';
-import { holdDraft, quoted, quotedPence, requote, showQuote, unquoted } from './quote';
+import { holdDraft, firmQuote, quoted, requote, showQuote, unquoted } from './quote';
 
 /** A request whose outcome is unknown. Sent again with the same key, it can't book twice. */
 const unanswered = personal<{ body: string; key: string } | null>(null);
 /** Made, and its payment page not yet opened. */
-const created = personal<CreatedBooking | null>(null);
+const created = personal<{ id: string; pageUrl: string | null } | null>(null);
 
 function bodyOf(draft: CheckoutDraft, totalPence: number, passenger: Passenger): Parameters<typeof postBooking>[0] {
-  const { fromName, toName, fromLabel, toLabel } = draft;
+  const { fromName, toName, fromLabel, toLabel, bookAgain } = draft;
   const { contact, forSomeoneElse } = passenger;
   const pickupNotes = pickupNotesOf(
     passenger,
     purchasedPickups(draft).map(({ id, from }) => ({ legId: id, place: from })),
   );
   const ends = { fromName, toName, fromLabel, toLabel };
-  return { ...quoteRequestOf(draft), totalPence, ...ends, contact, pickupNotes, forSomeoneElse, returnTo: RETURN_TO };
+  return {
+    ...quoteRequestOf(draft),
+    totalPence,
+    ...ends,
+    contact,
+    pickupNotes,
+    forSomeoneElse,
+    bookAgain,
+    returnTo: RETURN_TO,
+  };
 }
 
 async function rememberNumber({ contact, forSomeoneElse, remember }: Passenger): Promise<void> {
@@ -43,15 +52,16 @@ async function rememberNumber({ contact, forSomeoneElse, remember }: Passenger):
 
 /** Books at the price on show. Resolves to the booking's id, or to null when `useQuote` has something to say first. */
 export async function pay(passenger: Passenger): Promise<string | null> {
-  const agreedPence = quotedPence();
+  const agreed = firmQuote();
   let draft = checkoutDraft.get();
-  if (!draft || agreedPence === null) return null;
+  if (!draft || !agreed) return null;
+  const agreedPence = agreed.totalPence;
 
   let request = unanswered.get();
   if (request?.body !== JSON.stringify(bodyOf(draft, agreedPence, passenger))) {
     if (isStale(draft.journey, serverNow())) await requote({ seenPence: agreedPence });
     draft = checkoutDraft.get();
-    if (!draft || quotedPence() !== agreedPence) return null;
+    if (!draft || firmQuote()?.totalPence !== agreedPence) return null;
     await rememberNumber(passenger);
     // A key need only be unique to its user, and `crypto.randomUUID` is missing from pages served over plain HTTP.
     const key = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
@@ -61,7 +71,8 @@ export async function pay(passenger: Passenger): Promise<string | null> {
 
   try {
     const booking = await postBooking(bodyOf(draft, agreedPence, passenger), request.key);
-    created.set(booking);
+    const hasPage = booking.status === 'pending' && agreed.payments > 0;
+    created.set({ id: booking.id, pageUrl: hasPage ? booking.checkoutUrl : null });
     unanswered.set(null);
     return booking.id;
   } catch (error) {
@@ -70,7 +81,9 @@ export async function pay(passenger: Passenger): Promise<string | null> {
     const refusal = refusalOf(error);
     if (refusal?.field?.startsWith('contact.')) throw error;
     const changed = priceChangedSchema.safeParse(refusal).data;
-    showQuote(changed ? quoted(changed.quote, agreedPence) : unquoted(error));
+    const booked = alreadyBookedSchema.safeParse(refusal).data;
+    if (booked) showQuote({ is: 'booked', bookingId: booked.bookingId });
+    else showQuote(changed ? quoted(changed.quote, agreedPence) : unquoted(error));
     return null;
   }
 }
@@ -90,5 +103,5 @@ export function takePaymentPage(bookingId: string): string | null {
   if (booking?.id !== bookingId) return null;
   created.set(null);
   holdDraft(null);
-  return booking.status === 'pending' ? booking.checkoutUrl : null;
+  return booking.pageUrl;
 }

@@ -68,9 +68,9 @@ export function requote(options: QuoteOptions): Promise<void> {
   return refresh(quoteQuery(options));
 }
 
-export function quotedPence(): number | null {
+export function firmQuote(): Quote | null {
   const state = queryClient.isFetching({ queryKey }) ? WAITING : queryClient.getQueryData<QuoteState>(queryKey);
-  return state?.is === 'quoted' ? state.quote.totalPence : null;
+  return state?.is === 'quoted' ? state.quote : null;
 }
 
 export function showQuote(state: QuoteState): void {

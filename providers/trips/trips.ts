@@ -1,9 +1,11 @@
 import { fetchBookings, postCancellation, postOwnContact, putContact } from '@/lib/api/bookings';
+import { opensOffline } from '@/lib/device/offline-copy';
 import { ticketCache } from '@/lib/device/ticket-cache';
 import type { Booking } from '@/lib/domain/booking/booking';
 import { pickupNotesOf, type Passenger } from '@/lib/domain/booking/purchase';
 import { isUpcoming, pickupsAhead } from '@/lib/domain/booking/trips';
 
+import { personal } from '../personal/store';
 import { queryClient } from '../server/query-client';
 import { serverNow } from '../server/service';
 import { including, ownRecord } from '../session/own-record';
@@ -14,12 +16,26 @@ const idOf = ({ id }: Booking): string => id;
 export const upcomingTrips = pagedList(50, (page) => fetchBookings({ when: 'upcoming', ...page }), idOf);
 export const pastTrips = pagedList(20, (page) => fetchBookings({ when: 'past', ...page }), idOf);
 
+const cache = ticketCache((booking) => isUpcoming(booking, serverNow()));
+const lastWriteWorked = personal(true);
+
+/** False when the device would not take the tickets, or can't open the app without a signal. */
+export function useTicketsKept(): boolean {
+  return lastWriteWorked.use() && opensOffline();
+}
+
 export const trips = ownRecord<Booking[]>({
   name: 'trips',
   blank: [],
   // In this order, since a booking can become past between the two reads, and never upcoming.
   fetch: async () => including(...(await upcomingTrips.read()), ...(await pastTrips.read()))([]),
-  copy: ticketCache((booking) => isUpcoming(booking, serverNow())),
+  copy: {
+    read: cache.read,
+    write(held) {
+      lastWriteWorked.set(cache.write(held));
+      return lastWriteWorked.get();
+    },
+  },
 });
 
 /** Starts the key of each booking's own read. */

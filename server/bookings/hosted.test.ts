@@ -191,6 +191,7 @@ describe('a job', () => {
 
   it('shows its firm what the passenger changes, and forgets them when they cancel', async () => {
     const { id, parts } = await accepted();
+    await rig.pass();
     await traveller.call(`PUT /bookings/${id}/contact`, {
       contact: { ...CONTACT, phone: '07400 123888', reachBy: 'text' },
     });
@@ -299,7 +300,7 @@ describe('the traveller', () => {
     const { id, reference } = await accepted();
     const [receipt] = await ownMails();
     expect(receipt.text).toMatch(
-      /Taxi from Stop 1 to Selkirk · The handcabs company, 0131 496 0999 · £18.65.*Paid to Forthway: £31.75.*help@example.org/s,
+      /Taxi from Stop 1 to Selkirk\s+The handcabs company, 0131 496 0999\s+£18.65.*Paid to Forthway: £31.75.*help@example.org/s,
     );
     expect(receipt.subject).toContain(reference);
     await traveller.call(`POST /bookings/${id}/cancel`);

@@ -20,7 +20,7 @@ function markupOf({ subject, title, opening, link, rows = [], closing = [] }: Le
     ([label, value]) =>
       html`<tr>
         <td style="${CELL}padding-right:12px;color:#55616b;width:38%">${label}</td>
-        <td style="${CELL}">${value}</td>
+        <td style="${CELL}">${value.split('\n').map((line) => html`<div>${line}</div>`)}</td>
       </tr>`,
   );
   return html`<!doctype html>
@@ -52,7 +52,7 @@ function markupOf({ subject, title, opening, link, rows = [], closing = [] }: Le
 
 export function wordsOf(letter: Letter): Words {
   const { subject, opening, link, rows = [], closing = [] } = letter;
-  const table = rows.map(([label, value]) => `${label}: ${value}`).join('\n');
+  const table = rows.map(([label, value]) => `${label}: ${value.replaceAll('\n', '\n  ')}`).join('\n');
   const paragraphs = [...opening, link && `${link.label}:\n${link.url}`, table, ...closing];
   return { subject, text: paragraphs.filter(Boolean).join('\n\n'), html: markupOf(letter).markup };
 }

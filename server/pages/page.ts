@@ -18,7 +18,7 @@ const STYLE = new Html(`<style>
   header > div, main { max-width: 32rem; margin: auto; padding: 0.75rem; }
   header > div { padding: 0.75rem 1rem; }
   main > * + *, .stack > * + * { margin-top: 0.625rem; }
-  h1, h3, .large { font-size: 1.25rem; line-height: 1.25; font-weight: 700; }
+  h1, .large { padding: 0; font-size: 1.25rem; line-height: 1.25; font-weight: 700; }
   h2 { font-size: 1rem; padding: 0.375rem 0.25rem 0; }
   a { color: var(--brand); }
   small, dt, .small { display: block; font-size: 0.875rem; color: var(--muted); }

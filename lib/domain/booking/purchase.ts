@@ -25,6 +25,8 @@ export interface CheckoutDraft extends Purchase {
   toLabel?: string;
   /** The query string of its Journey Detail, for a Back that has nothing behind it. */
   link?: string;
+  /** The traveller knows that they already have this journey. */
+  bookAgain?: boolean;
   /** From the booking that is being tried again, or from an earlier visit to Checkout. */
   earlier: Passenger | null;
 }
@@ -45,6 +47,7 @@ export type QuoteState =
   | { is: 'quoted'; quote: Quote; wasPence: number | null }
   | { is: 'changed'; journey: JourneyOption }
   | { is: 'gone' }
+  | { is: 'booked'; bookingId: string }
   | { is: 'failed'; message: string; refused: boolean };
 
 export function purchasedLegs({ journey, skippedLegIds }: Purchase): Leg[] {

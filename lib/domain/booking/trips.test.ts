@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { at, journeyOf } from '@/testing/journeys';
 
 import type { Booking } from './booking';
-import { canCancel, currentTrip, ownPickups, partsToHand, pollEveryMs, sortTrips } from './trips';
+import { canCancel, currentTrip, isCalledOff, ownPickups, papersToHand, pollEveryMs, sortTrips } from './trips';
 
 const ms = (clock: string) => Date.parse(at(clock));
 const ids = (items: { id: string }[]) => items.map(({ id }) => id);
@@ -31,11 +31,25 @@ it('opens on the trip under way, then the next, then the one that has just ended
   expect(opened).toEqual(['out', 'out', 'back', 'back']);
 });
 
-it('puts the taxi first once the train has arrived', () => {
-  expect(['10:10', '10:20'].map((clock) => ids(partsToHand(out, ms(clock))))).toEqual([
-    ['rail', 'taxi'],
-    ['taxi', 'rail'],
-  ]);
+it('hands over each ride’s papers in the order of travel, and those that are over last', () => {
+  const { journeySnapshot } = bookingOf('', 'taxi 09:00-09:20 | bus X62 09:30-10:00 | taxi 10:05-10:20');
+  const [first, bus, last] = ids(journeySnapshot.legs);
+  const handed = (taxiTickets: string[][], clock: string) => {
+    const tickets = taxiTickets.map((legIds, index) => ({ code: `taxi${index}`, legIds }));
+    const taxis = { status: 'confirmed', pickups: [{ legId: first }, { legId: last }], tickets };
+    const buses = { status: 'confirmed', pickups: [], tickets: [{ code: 'bus', legIds: [bus] }] };
+    const papers = papersToHand({ journeySnapshot, parts: [taxis, buses] } as Booking, ms(clock));
+    return papers.map((paper) => ('ticket' in paper ? paper.ticket.code : 'pickup')).join(' ');
+  };
+  expect(handed([[first], [last]], '08:00')).toBe('pickup taxi0 bus pickup taxi1');
+  expect(handed([[first], [last]], '09:40')).toBe('bus pickup taxi1 pickup taxi0');
+  expect(handed([[first, last]], '08:00')).toBe('pickup taxi0 bus pickup');
+  expect(handed([[first, last]], '09:40')).toBe('bus pickup taxi0 pickup');
+});
+
+it('calls a booking that fell through past only once its journey would have ended', () => {
+  expect(['19:59', '20:00'].map((clock) => isCalledOff(expired, ms(clock)))).toEqual([true, false]);
+  expect(isCalledOff(out, ms('08:00'))).toBe(false);
 });
 
 it('stops offering to cancel at departure, whatever the kept copy says', () => {

@@ -1,14 +1,16 @@
 import type { UserProfile } from '../contact/profile';
 import { HOUR_MS, MINUTE_MS } from '../instant';
+import type { Leg } from '../journey/journey';
 import { queryFinding } from '../journey/recheck';
 import type { Search } from '../journey/search-link';
 import { MODES } from '../mode';
-import type { Booking, BookingPart, Pickup } from './booking';
+import type { Booking, BookingPart, Pickup, Ticket } from './booking';
 
 /** A late bus must not move its ticket out of reach. */
 export const UPCOMING_AFTER_ARRIVAL_MS = 3 * HOUR_MS;
 /** A ticket is still wanted first for this long after its ride. */
 const TO_THE_BARRIER_MS = 15 * MINUTE_MS;
+const NEAREST_TRIPS = 5;
 
 export function isUpcoming({ status, journeySnapshot }: Booking, nowMs: number): boolean {
   const live = status === 'confirmed' || status === 'pending';
@@ -38,21 +40,48 @@ export function currentTrip(upcoming: readonly Booking[], nowMs: number): Bookin
   return confirmed.find(({ journeySnapshot }) => !isBehind(journeySnapshot, nowMs)) ?? confirmed.at(-1);
 }
 
-/** Bad news first, then the order of travel, with the rides that are over at the end. */
-export function partsToHand({ parts, journeySnapshot }: Booking, nowMs: number): BookingPart[] {
-  const rank = ({ status, legs }: BookingPart): number => {
-    if (status === 'cancelled') return 0;
-    const rides = journeySnapshot.legs.filter(({ id }) => legs.some(({ legId }) => legId === id));
-    return rides.every((ride) => isBehind(ride, nowMs)) ? 2 : 1;
+/** A pickup card or a ticket, and the legs that it is for. */
+export type Paper = { part: BookingPart; legs: Leg[] } & ({ pickup: Pickup } | { ticket: Ticket });
+
+/** In the order of travel, whoever's they are, with those for rides that are over at the end. */
+export function papersToHand({ parts, journeySnapshot }: Booking, nowMs: number): Paper[] {
+  const legsWith = (ids: string[]): Leg[] => journeySnapshot.legs.filter(({ id }) => ids.includes(id));
+  const papers = parts
+    .filter(({ status }) => status === 'confirmed')
+    .flatMap((part): Paper[] => [
+      ...part.pickups.map((pickup) => ({ part, pickup, legs: legsWith([pickup.legId]) })),
+      ...part.tickets.map((ticket) => ({ part, ticket, legs: legsWith(ticket.legIds) })),
+    ]);
+  // A ticket for several rides takes the place of the next of them.
+  const rank = ({ legs }: Paper): number => {
+    const next = legs.find((leg) => !isBehind(leg, nowMs));
+    return journeySnapshot.legs.indexOf(next ?? legs[0]) + (next ? 0 : journeySnapshot.legs.length);
   };
-  return [...parts].sort((a, b) => rank(a) - rank(b));
+  return papers.sort((a, b) => rank(a) - rank(b));
+}
+
+/** It failed or was cancelled, and its time has not yet gone by. */
+export function isCalledOff(booking: Booking, nowMs: number): boolean {
+  return !isUpcoming(booking, nowMs) && nowMs < Date.parse(booking.journeySnapshot.arriveAt);
+}
+
+/** Those that a traveller who needs help is likeliest to mean. */
+export function nearestTrips(bookings: readonly Booking[], nowMs: number): Booking[] {
+  const gapMs = (booking: Booking): number => Math.abs(departMs(booking) - nowMs);
+  const concernsAnyone = ({ status, paidPence, heldPence, releasedPence }: Booking): boolean =>
+    status === 'confirmed' || status === 'pending' || paidPence + heldPence + releasedPence > 0;
+  return bookings
+    .filter(concernsAnyone)
+    .sort((a, b) => gapMs(a) - gapMs(b))
+    .slice(0, NEAREST_TRIPS);
 }
 
 /** How often to ask after these bookings. An operator can cancel or move a trip until it is over. */
 export function pollEveryMs(bookings: readonly Booking[], nowMs: number): number | undefined {
   if (bookings.some(({ status, cancelling }) => status === 'pending' || cancelling)) return 3000;
   const undelivered = bookings.flatMap(({ parts }) => parts).some((part) => part.contactUndelivered);
-  if (undelivered || bookings.some(({ refundDuePence }) => refundDuePence > 0)) return 10_000;
+  if (undelivered || bookings.some(({ refundDuePence, heldPence }) => refundDuePence > 0 || heldPence > 0))
+    return 10_000;
   return bookings.some((booking) => isUpcoming(booking, nowMs)) ? 30_000 : undefined;
 }
 

@@ -7,7 +7,7 @@ import type { Letter } from '../../mail/letter';
 import type { Attachment } from '../../mail/mailer';
 import { isClosed } from '../../operators/protocol';
 import { STAND_IN_ID } from '../../operators/settings';
-import { dayAndTime, facts, MODE_WORDS, partyWords, pounds } from '../../pages/words';
+import { dayAndTime, facts, local, MODE_WORDS, partyWords, pounds } from '../../pages/words';
 import { refundOwedPence, sumOf } from '../money/ledger';
 import { legsOf, openParts, type OwnedBooking, type Part, spansOf, wasDeclined } from '../record/record';
 
@@ -49,10 +49,12 @@ function rideRow(booking: OwnedBooking, { part, leg, departMs, title }: Ride): [
   const isOff = booking.status === 'confirmed' && isClosed(part.status);
   const ownReference = booking.confirmedAt && part.reference !== booking.reference && part.reference;
   const operator = [part.operatorName, leg.operatorPhone].filter(Boolean).join(', ');
-  return [
-    dayAndTime(departMs),
-    facts(isOff && 'CANCELLED', title, operator, ownReference && `their reference ${ownReference}`, price),
+  const lines = [
+    facts(isOff && 'CANCELLED', title),
+    facts(operator, ownReference && `their reference ${ownReference}`),
+    price,
   ];
+  return [dayAndTime(departMs), lines.join('\n')];
 }
 
 function moneyRows(booking: OwnedBooking): [string, string][] {
@@ -131,7 +133,7 @@ export function bookingLetter(kind: BookingMail, booking: OwnedBooking, audience
       ...rides.map((ride) => rideRow(booking, ride)),
       ['Travellers', partyWords(booking.travel.party)],
       ...moneyRows(booking),
-      ['Booked on', dayAndTime(booking.createdAt)],
+      ['Booked on', local(booking.createdAt, 'd MMMM yyyy HH:mm')],
       ['Reference', booking.reference],
     ],
     closing: helpers ? [`For help, give the reference to ${helpers}.`] : [],

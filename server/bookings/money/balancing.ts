@@ -113,7 +113,8 @@ export function balance(booking: BookingRecord, now: Date): void {
   for (const part of booking.parts.filter(({ paidTo }) => paidTo === 'forthway')) {
     const accounts = accountsOf(booking, part);
     part.paidPence = sumOf(accounts, ({ chargedPence }) => chargedPence);
-    part.refundedPence = sumOf(accounts, returnedPence);
+    // A bank may charge back the whole of a payment that was already partly refunded.
+    part.refundedPence = Math.min(part.paidPence, sumOf(accounts, returnedPence));
   }
   booking.owingSince = needsStaffsEye(booking) ? (booking.owingSince ?? now) : null;
 }

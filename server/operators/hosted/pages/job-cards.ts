@@ -36,7 +36,7 @@ export function offerCard(order: HostedOrder, visitor: Visitor): Html {
   const { hold, answerBy } = order;
   const rides = ridesOf(order).map(
     (ride) =>
-      html`<h3>${whenWords(ride.atMs, visitor.now)}</h3>
+      html`<h2 class="large">${whenWords(ride.atMs, visitor.now)}</h2>
         <p><bdi>${routeWords(order, ride)}</bdi>, ${distanceWords(ride)}</p>
         <p class="small">
           ${facts(passengersWords(order), connectionWords(order, ride))} · ${mapLink(ride.from, 'rough pickup point')}

@@ -69,7 +69,8 @@ export function showFirm(reply: FastifyReply, { firm }: Visitor, body: Content, 
 }
 
 export function homeLink({ firm, trial }: Visitor): Content {
-  return !trial && html`<a class="link" href="${HOME}">‹ ${firm.hasPickups ? 'All jobs' : 'Back'}</a>`;
+  if (trial) return html`<a class="link" href="/trips">‹ Back to your trips</a>`;
+  return html`<a class="link" href="${HOME}">‹ ${firm.hasPickups ? 'All jobs' : 'Back'}</a>`;
 }
 
 export function showStaleForm(reply: FastifyReply, visitor: Visitor): FastifyReply {
