@@ -47,6 +47,43 @@ it("sets the point from a tap on a drawn area, or on the map's own place icon", 
   expect(onPress.mock.calls).toEqual(Array(Platform.OS === 'android' ? 3 : 2).fill([melrose]));
 });
 
+it('opens a stop that is tapped, and sets no point there', () => {
+  const [onPress, onStopPress] = [jest.fn(), jest.fn()];
+  render(mapWith({ stops: [{ id: 'MEL', name: 'Melrose', mode: 'bus', ...melrose }], onPress, onStopPress }));
+  const { identifier: id, coordinate } = screen.getByTestId('marker').props;
+  send('markerPress', { nativeEvent: { id, coordinate } });
+  if (Platform.OS === 'ios') send('press', { nativeEvent: { coordinate } });
+  expect(onStopPress.mock.calls).toEqual([['MEL']]);
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+it('adds children only at the end, as Android overwrites the one in the place of any other', () => {
+  const children = () => screen.queryAllByTestId(/marker|poly/);
+  const line = (id: string) => ({ id, points: [edinburgh, melrose], color: 'red', pattern: 'solid' });
+  const stop = (id: string) => ({ id, name: id, mode: 'bus', ...melrose });
+  const ends = [{ id: 'from', kind: 'from', at: edinburgh }, ...pin(melrose)];
+  const states = [
+    { markers: pin(melrose) },
+    { markers: ends },
+    { markers: ends, position: { ...edinburgh, accuracyM: 20 } },
+    { markers: ends, stops: [stop('b')], base: { ...base, online: false } },
+    { markers: ends, stops: [stop('a'), stop('b')], lines: [line('b')] },
+    { markers: ends, stops: [stop('b'), stop('a')], lines: [line('a'), line('b')] },
+    { markers: ends.toReversed(), stops: [stop('b'), stop('a')], lines: [line('b'), line('a')] },
+  ];
+  render(mapWith({ fit: 'region', base: { ...base, atlas: null }, markers: pin(melrose) }));
+  for (const state of states) {
+    const before = children();
+    screen.rerender(mapWith({ fit: 'region', ...state }));
+    const places = children().map((child) => before.indexOf(child));
+    const kept = places.filter((place) => place >= 0).sort((a, b) => a - b);
+    expect(places.slice(0, kept.length)).toEqual(kept);
+  }
+  const before = children();
+  screen.rerender(mapWith({ fit: 'region', ...states.at(-1), stops: [] }));
+  expect(children().filter((child) => before.includes(child))).toHaveLength(before.length - 2);
+});
+
 it('fits its lines once it is ready, and draws dashes as dashes', () => {
   render(mapWith({ lines: [{ id: 'a', points: [edinburgh, melrose], color: 'red', pattern: 'dashed' }] }));
   expect(fits()).toEqual([]);

@@ -1,18 +1,20 @@
-import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { Polygon, type LatLng, type Region as MapRegion } from 'react-native-maps';
+import MapView, { Polygon, type LatLng, type MarkerPressEvent, type Region as MapRegion } from 'react-native-maps';
 
 import { circleAround, type LatLon } from '@/lib/domain/geo';
 import type { Place } from '@/lib/domain/places/place';
+import { DOUBLE_TAP_MS } from '@/lib/theme';
 
 import { useTheme } from '../ui/theme';
 import { Ground } from './Ground';
 import { Line } from './Line';
 import { Name, Spot } from './Marks';
+import { appendOnly } from './append-only';
 import { coordinateOf } from './coordinate';
-import { type Frame, frameOf, holds, paddingOf } from './framing';
+import { frameOf, holds, paddingOf } from './framing';
 import { areaLabels } from './labels';
-import type { MapProps } from './map-props';
+import type { Frame, MapProps } from './map-props';
 import { useFraming, type Camera } from './use-framing';
 
 /** Towns are named at least this share of the view apart, since the platform lets markers overlap. */
@@ -41,8 +43,8 @@ function townsToName(places: readonly Place[], view: Frame, taken: readonly LatL
 }
 
 export function RegionMap(props: MapProps): ReactElement {
-  const { base, lines = [], markers = [], position, onPress } = props;
-  const { dark, colors } = useTheme();
+  const { base, lines = [], markers = [], stops = [], position, onPress, onStopPress } = props;
+  const { dark, colors, modes } = useTheme();
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
   const [view, setView] = useState(() => frameOf(props));
@@ -61,10 +63,46 @@ export function RegionMap(props: MapProps): ReactElement {
   );
   const { onMoved, onResized } = useFraming(props, ready ? camera : null);
 
-  const tap = ({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }): void =>
-    onPress?.({ lat: nativeEvent.coordinate.latitude, lon: nativeEvent.coordinate.longitude });
+  // For a tap on a marker, Android sends a marker press alone. Apple's map sends a press after it, once it has waited
+  // to see that the tap is not a double one.
+  const stopPressedAt = useRef(-Infinity);
+  const tap = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }): void => {
+    if (Date.now() - stopPressedAt.current < 2 * DOUBLE_TAP_MS) return;
+    onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
+  };
+  const tapMarker = (event: MarkerPressEvent): void => {
+    const stop = stops.find(({ id }) => `stop ${id}` === event.nativeEvent.id);
+    if (!stop) return Platform.OS === 'android' ? tap(event) : undefined;
+    stopPressedAt.current = Date.now();
+    onStopPress?.(stop.id);
+  };
   const areaNames = props.fit === 'region' ? areaLabels() : [];
   const towns = base.atlas && !base.online ? townsToName(base.atlas.places, view, areaNames) : [];
+
+  const areaParts = base.atlas?.region.boundaries.features.map(({ geometry }) => geometry.coordinates.length);
+  const layers = [
+    base.atlas ? [<Ground key={`${base.online} ${areaParts}`} atlas={base.atlas} onTiles={base.online} />] : [],
+    areaNames.map((label) => <Name key={label.name} place={label} isArea />),
+    position
+      ? [
+          <Polygon
+            key="accuracy"
+            tappable={false}
+            coordinates={circleAround(position, position.accuracyM).map(coordinateOf)}
+            fillColor={`${colors.position}29`}
+            strokeWidth={0}
+            zIndex={3}
+          />,
+          <Spot key="position" kind="position" at={position} />,
+        ]
+      : [],
+    lines.map((line, order) => <Line key={line.id} line={line} order={order} />),
+    markers.map(({ id, ...marker }) => <Spot key={id} {...marker} />),
+    towns.map((town) => <Name key={`${town.name} ${town.lat}`} place={town} />),
+    stops.map((stop) => (
+      <Spot key={stop.id} identifier={`stop ${stop.id}`} kind="other stop" at={stop} color={modes[stop.mode]} />
+    )),
+  ];
 
   return (
     <View accessible role="img" aria-label={props.accessibilityLabel} style={styles.fill} onLayout={onResized}>
@@ -79,42 +117,18 @@ export function RegionMap(props: MapProps): ReactElement {
         moveOnMarkerPress={false}
         onMapReady={() => setReady(true)}
         onPress={tap}
-        // Android sends these in place of a press, for its own place icons and for our names.
+        // Android sends this in place of a press, for its own place icons.
         onPoiClick={tap}
-        onMarkerPress={Platform.OS === 'android' ? tap : undefined}
+        onMarkerPress={tapMarker}
         // Only Google's map says whether a move was the traveller's.
         onTouchMove={() => (dragged.current = true)}
         onRegionChangeComplete={(region, details) => {
           setView(viewOf(region));
-          if (details?.isGesture || dragged.current) onMoved(viewOf(region));
+          onMoved(viewOf(region), Boolean(details?.isGesture) || dragged.current);
           dragged.current = false;
         }}
       >
-        {base.atlas && <Ground atlas={base.atlas} onTiles={base.online} />}
-        <Fragment key={`${base.online} ${base.atlas !== null}`}>
-          {position && (
-            <Polygon
-              tappable={false}
-              coordinates={circleAround(position, position.accuracyM).map(coordinateOf)}
-              fillColor={`${colors.position}29`}
-              strokeWidth={0}
-              zIndex={3}
-            />
-          )}
-          {lines.map((line, order) => (
-            <Line key={`${order} ${line.id}`} line={line} order={order} />
-          ))}
-        </Fragment>
-        {towns.map((town) => (
-          <Name key={`${town.name} ${town.lat}`} place={town} />
-        ))}
-        {areaNames.map((label) => (
-          <Name key={label.name} place={label} isArea />
-        ))}
-        {position && <Spot kind="position" at={position} />}
-        {markers.map(({ id, ...marker }) => (
-          <Spot key={id} {...marker} />
-        ))}
+        {appendOnly(layers)}
       </MapView>
     </View>
   );

@@ -26,7 +26,7 @@ function poseOf(map: MapLibreMap): string {
 }
 
 export function RegionMap(props: MapProps): ReactElement {
-  const { base, accessibilityLabel, onPress } = props;
+  const { base, accessibilityLabel, onPress, onStopPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
@@ -38,7 +38,7 @@ export function RegionMap(props: MapProps): ReactElement {
   const tiles = useTileStyle(base.online ? base.styleUrl : null);
   const atlas = useMemo(() => base.atlas && atlasSources(base.atlas), [base.atlas]);
   const draw = useEffectEvent(() => atlas && map?.setStyle(styleOf(props, theme, atlas, tiles)));
-  const content = JSON.stringify([props.lines, props.markers, props.position, props.fit]);
+  const content = JSON.stringify([props.lines, props.markers, props.stops, props.position, props.fit]);
   useEffect(() => void draw(), [map, atlas, tiles, theme, content]);
 
   const { top, bottom, left, ...padding } = paddingOf(props);
@@ -58,12 +58,11 @@ export function RegionMap(props: MapProps): ReactElement {
   );
   const { onMoved, onResized } = useFraming(props, camera);
 
-  useSingleClick(map, onPress);
+  useSingleClick(map, onPress, onStopPress);
   const onResize = useEffectEvent(onResized);
   const onMoveEnd = useEffectEvent((moved: MapLibreMap) => {
-    if (!framedPose.current || framedPose.current === poseOf(moved)) return;
     const [[west, south], [east, north]] = moved.getBounds().toArray();
-    onMoved({ south, west, north, east });
+    onMoved({ south, west, north, east }, framedPose.current !== '' && framedPose.current !== poseOf(moved));
   });
   useEffect(() => {
     if (!map) return;

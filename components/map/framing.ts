@@ -1,13 +1,6 @@
 import { distanceM, type LatLon } from '@/lib/domain/geo';
 
-import type { MapProps } from './map-props';
-
-export interface Frame {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
+import type { Frame, MapProps } from './map-props';
 
 /** A ring of `[lon, lat]` round all that a traveller will pan to. */
 export const SURROUNDS = [
@@ -37,7 +30,7 @@ function grown(frame: Frame, { lat, lon }: LatLon, margin: number): Frame {
 
 /** The markers that should be in view. */
 export function framedMarkers({ markers = [], fit }: MapProps): LatLon[] {
-  const points = markers.map(({ at }) => at);
+  const points = markers.filter(({ kind }) => kind !== 'vehicle').map(({ at }) => at);
   return fit === 'region' ? points.filter((at) => distanceM(at, REGION_CENTRE) < FURTHEST_FRAMED_M) : points;
 }
 
@@ -46,6 +39,10 @@ export function frameOf(props: MapProps): Frame {
   if (props.fit === 'region' || points.length === 0) {
     return points.reduce((frame, point) => grown(frame, point, 0.05), REGION_FRAME);
   }
+  return frameAround(points);
+}
+
+export function frameAround(points: readonly LatLon[]): Frame {
   const empty = { south: 90, west: 180, north: -90, east: -180 };
   return points.reduce((frame, point) => grown(frame, point, LEAST_MARGIN), empty);
 }

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { distanceM, type LatLon } from '@/lib/domain/geo';
 
-import { type Frame, framedMarkers, frameOf, holds } from './framing';
-import type { MapProps } from './map-props';
+import { frameAround, framedMarkers, frameOf, holds } from './framing';
+import type { Frame, MapProps } from './map-props';
 
 /** A position drifts by this much between fixes. */
 const SAME_PLACE_M = 100;
@@ -13,8 +13,7 @@ export interface Camera {
 }
 
 interface Framing {
-  /** The traveller moved the map to this view. */
-  onMoved: (view: Frame) => void;
+  onMoved: (view: Frame, byTraveller: boolean) => void;
   onResized: () => void;
 }
 
@@ -36,8 +35,18 @@ export function useFraming(props: MapProps, camera: Camera | null): Framing {
   const content = JSON.stringify([frame, props.fit === 'region' && markers]);
   useEffect(() => onContentChange(), [camera, content]);
 
+  const onCloseUp = useEffectEvent((points: readonly LatLon[]) => {
+    chosenView.current = frameAround(points);
+    camera?.show(chosenView.current);
+  });
+  const { closeUp } = props;
+  useEffect(() => closeUp && onCloseUp(closeUp), [closeUp]);
+
   return {
-    onMoved: (view) => (chosenView.current = view),
+    onMoved: (view, byTraveller) => {
+      if (byTraveller || chosenView.current) chosenView.current = view;
+      props.onView?.(view);
+    },
     onResized: () => (chosenView.current ? undefined : camera?.show(frame)),
   };
 }

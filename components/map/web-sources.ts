@@ -43,7 +43,7 @@ export function atlasSources({ land, places, region }: Atlas): StyleSpecificatio
 }
 
 export function contentSources(
-  { lines = [], markers = [], position }: MapProps,
+  { lines = [], markers = [], stops = [], position }: MapProps,
   theme: Theme,
 ): StyleSpecification['sources'] {
   const path = (points: readonly LatLon[]): Geometry => ({ type: 'LineString', coordinates: points.map(positionOf) });
@@ -52,10 +52,11 @@ export function contentSources(
     'forthway-lines': sourceOf(lines.map((line, index) => feature(path(line.points), { index }))),
     'forthway-accuracy': sourceOf(position ? [feature({ type: 'Polygon', coordinates: circle })] : []),
     'forthway-markers': sourceOf([
-      ...(position ? [pointAt(position, { ...discOf('position', theme), letter: '' })] : []),
-      ...markers.map(({ at, kind, label = '' }) =>
-        pointAt(at, { ...discOf(kind, theme), letter: kind === 'letter' ? label : '' }),
+      ...stops.map((stop) =>
+        pointAt(stop, { ...discOf({ kind: 'other stop', color: theme.modes[stop.mode] }, theme), stopId: stop.id }),
       ),
+      ...(position ? [pointAt(position, discOf({ kind: 'position' }, theme))] : []),
+      ...markers.map(({ at, ...look }) => pointAt(at, discOf(look, theme))),
     ]),
   };
 }

@@ -118,7 +118,7 @@ function markerLayers({ colors }: Theme): LayerSpecification[] {
       },
     },
     textLayer('forthway-letters', 'forthway-markers', {
-      layout: { 'text-field': ['get', 'letter'], 'text-size': 13, 'text-allow-overlap': true },
+      layout: { 'text-field': ['get', 'text'], 'text-size': 13, 'text-allow-overlap': true },
       paint: { 'text-color': colors.surface },
     }),
   ];
