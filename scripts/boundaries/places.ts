@@ -64,5 +64,9 @@ export function buildStations(towns: readonly TownRow[]): StationRow[] {
         lat > NORTHERN_STATIONS_LAT || cities.some((city) => `${stationName} `.startsWith(city)),
     )
     .sort((a, b) => Number(MAIN_STATIONS.test(b.stationName)) - Number(MAIN_STATIONS.test(a.stationName)))
-    .map(({ stationName, lat, long }) => [stationName.replace(/ \(.*\)$/, ''), rounded(lat), rounded(long)]);
+    .map(({ stationName, lat, long }) => [
+      stationName.replace(/ \(.*\)$/, '').replace('-Upon-', '-upon-'),
+      rounded(lat),
+      rounded(long),
+    ]);
 }

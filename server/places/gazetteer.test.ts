@@ -74,6 +74,25 @@ describe('searching by name', () => {
     ['edinburgh city centre', 'Edinburgh'],
     ['City of Edinburgh', 'Edinburgh'],
     ['ratho station', 'Ratho Station'],
+    ['edinburgh station', 'Edinburgh Waverley station'],
+    ['Newcastle', 'Newcastle upon Tyne'],
+    ['Newcastle-on-Tyne', 'Newcastle upon Tyne'],
+    ['Newcastleton', 'Newcastleton'],
+    ['Berwick', 'Berwick-upon-Tweed'],
+    ['berwick station', 'Berwick-upon-Tweed station'],
+    ['Newport', 'Newport-on-Tay'],
+    ['Jedborough', 'Jedburgh'],
+    ['Edinbra', 'Edinburgh'],
+    ['Muscleburgh', 'Musselburgh'],
+    ['Pennycook', 'Penicuik'],
+    ['Kirkcoddy', 'Kirkcaldy'],
+    ['Hoik', 'Hawick'],
+    ['Cooper', 'Cupar'],
+    ['Gallashields', 'Galashiels'],
+    ['Edinborough Waverly', 'Edinburgh Waverley station'],
+    ['Waverly stn', 'Edinburgh Waverley station'],
+    ['Fife', 'Dunfermline'],
+    ['East Lothian', 'Musselburgh'],
   ])('%j finds %s first', (text, name) => {
     expect(names(text)[0]).toBe(name);
   });
@@ -116,7 +135,7 @@ describe('searching by name', () => {
       fc.property(fc.string({ unit: 'binary', maxLength: 100 }), (text) => gazetteer.search(text).length <= 12),
       { seed: 4, numRuns: 200 },
     );
-    expect(['constructor', '.*', '%%', '李小龙'].flatMap(names)).toEqual([]);
+    expect(['constructor', '.*', '%%', '李小龙', 'Amsterdam', 'Xyzzy'].flatMap(names)).toEqual([]);
   });
 });
 
@@ -171,15 +190,9 @@ describe.skipIf(withoutRealData)('with every stop and postcode of the region', (
       postcodes: fileAt(realData('region/postcodes.csv')),
     });
     const first = (text: string) => full.search(text)[0].name;
-    expect(['saint andrews', 'boness', 'ky169aa', 'eh11bb', 'perth', 'leitholm', 'lieth'].map(first)).toEqual([
-      'St Andrews',
-      "Bo'ness",
-      'KY16 9AA',
-      'EH1 1BB',
-      'Perth',
-      'Leitholm',
-      'Leith',
-    ]);
+    expect(
+      ['saint andrews', 'boness', 'ky169aa', 'eh11bb', 'perth', 'leitholm', 'lieth', 'newcastle'].map(first),
+    ).toEqual(['St Andrews', "Bo'ness", 'KY16 9AA', 'EH1 1BB', 'Perth', 'Leitholm', 'Leith', 'Newcastle upon Tyne']);
     const towns = BUNDLED_PLACES.filter((place) => place.population && region.locate(place));
     expect(towns.filter(({ name }) => first(name) !== name)).toEqual([]);
   });

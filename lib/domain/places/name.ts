@@ -7,6 +7,7 @@ const SHORT_FORMS = new Map([
   ['station', 'stn'],
   ['square', 'sq'],
   ['mount', 'mt'],
+  ['upon', 'on'],
 ]);
 
 /** The words of a name or a search, without case, accents, apostrophes, punctuation or invisible marks. */

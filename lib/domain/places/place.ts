@@ -9,6 +9,11 @@ export const MAX_SEARCH_LENGTH = 200;
 export const PLACE_KINDS = ['town', 'suburb', 'station', 'landmark', 'postcode', 'stop', 'street'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
+/** Stops and streets are not: thousands of them borrow the names of the places that are. */
+export function isMajorKind(index: number): boolean {
+  return index <= PLACE_KINDS.indexOf('landmark');
+}
+
 export const namedPointSchema = latLonSchema.extend({ name: z.string() });
 export type NamedPoint = z.infer<typeof namedPointSchema>;
 
