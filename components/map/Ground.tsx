@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { Polygon, type LatLng } from 'react-native-maps';
 
+import { haversineM } from '@/lib/domain/geo';
 import type { Atlas } from '@/lib/domain/region/atlas';
 import type { Polygons } from '@/lib/domain/region/boundaries';
 
@@ -9,10 +10,22 @@ import { SURROUNDS } from './framing';
 
 /** Smaller islands are not worth a native view each. */
 const LEAST_ISLAND_CORNERS = 40;
+/** Official boundaries have a corner every few metres, far more than a phone's map draws smoothly. */
+const LEAST_STEP_M = 30;
 const CLEAR = 'transparent';
 
 function outerRings(polygons: Polygons): LatLng[][] {
-  return polygons.map(([outer]) => outer.map(([longitude, latitude]) => ({ latitude, longitude })));
+  return polygons
+    .map(([outer]) => {
+      const drawn: LatLng[] = [];
+      for (const [longitude, latitude] of outer) {
+        const last = drawn.at(-1);
+        const stepM = last ? haversineM(last.latitude, last.longitude, latitude, longitude) : Infinity;
+        if (stepM >= LEAST_STEP_M) drawn.push({ latitude, longitude });
+      }
+      return drawn;
+    })
+    .filter((ring) => ring.length > 2);
 }
 
 /** The eight areas over the platform's tiles, with the rest dimmed. With no tiles to be had, it paints land and sea too. */

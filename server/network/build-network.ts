@@ -5,7 +5,7 @@ import { readBoundaries } from '../feeds/boundaries/read-boundaries';
 import { buildGazetteer, type GazetteerData } from '../feeds/gazetteer/build-gazetteer';
 import { csvAt } from '../feeds/gazetteer/csv-file';
 import { readGtfs, type GtfsSource } from '../feeds/gtfs/read-gtfs';
-import { mergeReports, type ImportReport } from '../feeds/import-report';
+import { emptyReport, mergeReports, type ImportReport } from '../feeds/import-report';
 import { BUNDLED_GEOGRAPHY } from '../feeds/land/bundled-geography';
 import { readStreets } from './read-streets';
 import type { Source } from '../feeds/source';
@@ -56,7 +56,8 @@ export async function buildNetwork(job: ImportJob, onProgress: OnProgress): Prom
     onProgress({ step: `Reading ${name}`, ...bytes });
 
   const regionPath = pathOf(file.region);
-  const boundaries = regionPath ? await readBoundaries(regionPath) : BUNDLED_BOUNDARIES;
+  const regionReport = emptyReport();
+  const boundaries = regionPath ? await readBoundaries(regionPath, regionReport) : BUNDLED_BOUNDARIES;
   const { report, ...gtfs } = await readGtfs(timetablesOf(job), { covers, onProgress: reading });
   const streetsPath = pathOf(file.streets);
   const osm = streetsPath ? await readStreets(streetsPath, { clip: covers, onProgress: reading }) : null;
@@ -77,6 +78,6 @@ export async function buildNetwork(job: ImportJob, onProgress: OnProgress): Prom
     covers,
   });
 
-  const reports = [report, ...(osm ? [osm.report] : []), places.report];
+  const reports = [regionReport, report, ...(osm ? [osm.report] : []), places.report];
   return { planning, gazetteer: places.data, report: mergeReports(reports), stamp };
 }

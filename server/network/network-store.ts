@@ -101,7 +101,10 @@ export class NetworkStore {
     const faults: FeedError[] = [];
     for (const download of downloads) {
       const fault = await download.update(this.onProgress).catch(feedFault);
-      if (fault && !download.good && !download.untried) throw fault;
+      if (fault && !download.good && !download.untried) {
+        const advice = 'Try again, or give it another address or a path in a network file of your own';
+        throw new FeedError(fault.file, null, `${fault.cause}. There is no earlier copy to use. ${advice}`);
+      }
       if (fault) faults.push(fault);
     }
     return faults;

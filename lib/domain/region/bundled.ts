@@ -5,6 +5,6 @@ import waters from '../../../assets/region/waters.json' with { type: 'json' };
 import type { Boundaries } from './boundaries';
 
 /** Rounded up from the worst that was measured: see docs/region.md. */
-const knownError = { metres: 100, cuts, cutMetres: 1200 };
+const knownError = { metres: 150, cuts, cutMetres: 1200 };
 
 export const BUNDLED_BOUNDARIES = { ...areas, waters, otherShores, knownError } as Boundaries;

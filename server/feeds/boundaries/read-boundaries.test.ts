@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
 
 import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
@@ -11,13 +12,14 @@ import { Region } from '@/lib/domain/region/region';
 import { realData, withoutRealData } from '../../testing/real-data';
 import { scratchFolder } from '../../testing/scratch-folder';
 import { FeedError } from '../feed-error';
+import { describeReport, emptyReport } from '../import-report';
 import { boundariesFrom, readBoundaries } from './read-boundaries';
 
 const { features } = BUNDLED_BOUNDARIES;
 const AS_READ = { ...BUNDLED_BOUNDARIES, knownError: null };
 const collection = (list: object[]) => ({ type: 'FeatureCollection', features: list });
 const read = (list: object[]) => boundariesFrom(collection(list), 'councils.geojson');
-const readText = (text: string) => readBoundaries(join(scratchFolder({ 'c.geojson': text }), 'c.geojson'));
+const readText = (text: string | Uint8Array) => readBoundaries(join(scratchFolder({ 'c.geojson': text }), 'c.geojson'));
 const relabelled = (properties) => features.map((area) => ({ ...area, properties: properties(area.properties) }));
 const moved = (move) =>
   features.map(({ geometry, ...area }) => ({
@@ -54,9 +56,39 @@ describe('reading a boundary file', () => {
     expect(await readText(`\uFEFF${JSON.stringify(collection(features))}`)).toEqual(AS_READ);
   });
 
+  it('reads a zip, whatever braces and quotes its other features have in their names', async () => {
+    const other = { properties: { code: 'E06000001', name: 'a "}}" \\' }, geometry: null };
+    const json = JSON.stringify(collection([other, ...features, other]));
+    const zip = zipSync({ 'notes.json': strToU8('{}'), 'LAD.geojson': strToU8(json) }, { level: 1 });
+    expect(await readText(zip)).toEqual(AS_READ);
+    await expect(readText(zipSync({ 'LAD.shp': strToU8('') }))).rejects.toThrow('the zip holds no GeoJSON');
+  });
+
+  it.each([
+    ['a speck', 0.00008],
+    ['a strip', 0.008],
+  ])('reports %s 5 m wide and 2 km offshore, and leaves the water round it outside', (_shape, length) => {
+    const [lat, lon] = [56.075, -3.1];
+    const sliver = (south: number, west: number) => {
+      const [north, east] = [south + 0.000045, west + length];
+      const ring = [west, south, east, south, east, north, west, north, west, south];
+      const coordinates = [[0, 2, 4, 6, 8].map((at) => ring.slice(at, at + 2))];
+      return { properties: { name: 'Fife' }, geometry: { type: 'Polygon', coordinates } };
+    };
+    const [shoreLon, shoreLat] = features[4].geometry.coordinates[0][0][0];
+    const report = emptyReport();
+    const file = collection([...features, sliver(lat, lon), sliver(shoreLat, shoreLon)]);
+    const region = new Region(boundariesFrom(file, 'councils.geojson', report));
+    expect(region.locate({ lat: lat + 0.00135, lon })).toBeNull();
+    expect(describeReport(report)).toEqual([
+      'Read 8 council areas in councils.geojson',
+      'Skipped 1 slivers under 10 m wide that touch no land in councils.geojson (Fife at 56.0750 -3.1000)',
+    ]);
+  });
+
   it.each([
     [features.filter((area) => area.properties.name !== 'Falkirk'), 'it has no boundary for Falkirk (S12000014)'],
-    [moved(() => [325_000, 673_000]), 'is in another projection, such as the British National Grid'],
+    [moved(() => [-355_000, 7_548_000]), 'in WGS 84 (EPSG:4326) or on the British National Grid'],
     [moved(([lon, lat]) => [lat, lon]), 'has latitude first'],
     [moved(([lon, lat]) => [-lon, lat]), 'is not in south-east Scotland'],
     [moved(([lon, lat]) => [String(lon), lat]), 'City of Edinburgh is not a well-formed Polygon or MultiPolygon'],
@@ -66,6 +98,8 @@ describe('reading a boundary file', () => {
 
   it.each([
     ['{"type":"Topology"}', 'c.geojson: it is not a GeoJSON FeatureCollection'],
+    ['{"error":{"code":400,"message":"Invalid URL"}}', 'c.geojson: the boundary service sent an error ("Invalid URL")'],
+    ['{"type":"FeatureCollection","features":[{"properties":{', 'c.geojson: it is not JSON'],
     ['<html>Sign in</html>', 'c.geojson: it is not JSON'],
     ['', 'c.geojson: it is not JSON'],
   ])('refuses %j', async (text, message) => {
@@ -132,12 +166,21 @@ describe.skipIf(withoutRealData)('against real postcodes and stops', () => {
     expect(misjudged(await precise(), postcodes())).toBe(0);
   });
 
+  it('is unsure of every point that the bundled boundaries wrongly refuse', async () => {
+    const [bundled, { boundaries }] = [new Region(BUNDLED_BOUNDARIES), await precise()];
+    const corners = boundaries.features.flatMap(({ geometry }) => geometry.coordinates.flat(2));
+    const refused = corners.map(([lon, lat]) => ({ lat, lon })).filter((point) => !bundled.locate(point));
+    expect(refused.length).toBeGreaterThan(1000);
+    expect(refused.filter((point) => bundled.doubtM(point) === 0)).toEqual([]);
+  });
+
   it('keeps the tolerance to water with precise boundaries', async () => {
     const region = await precise();
     const inside = ([lat, lon]: number[]) => region.locate({ lat, lon }) !== null;
     const harboursBridgesAndRivers = [
       [56.2208, -2.6975],
       [55.9555, -3.1085],
+      [56.355, -2.805],
       [56.001, -3.4042],
       [56.0205, -3.752],
       [55.9795, -3.3015],

@@ -1,5 +1,3 @@
-import proj4 from 'proj4';
-
 import type { LatLon } from '@/lib/domain/geo';
 
 import { inBritishIsles, inNorthSea } from '../british-isles';
@@ -9,19 +7,13 @@ import type { Table, TableReader } from '../csv/table';
 import type { TableFile } from '../csv/table-file';
 import { FeedError, RowError } from '../feed-error';
 import type { ImportReport } from '../import-report';
+import { fromNationalGrid } from '../national-grid';
 
 export interface Reading {
   report: ImportReport;
   /** Whether a position is wanted. National files are clipped as they stream. */
   covers: (lat: number, lon: number) => boolean;
 }
-
-/** EPSG:27700, with the Ordnance Survey's seven-figure shift of datum, which is good to about 3 m. */
-const NATIONAL_GRID = proj4(
-  '+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy +units=m ' +
-    '+towgs84=446.448,-125.157,542.06,0.15,0.247,0.842,-20.489',
-);
-const GRID_SIZE_M = { east: 700_000, north: 1_300_000 };
 
 const DEGREES = [
   ['latitude', 'lat'],
@@ -63,11 +55,7 @@ function inDegrees(table: Table, [latitude, longitude]: Column[]): LatLon | null
 }
 
 function onGrid([easting, northing]: Column[]): LatLon | null {
-  if (easting.isBlank() || northing.isBlank()) return null;
-  const [east, north] = [easting.number(), northing.number()];
-  if (east <= 0 || north <= 0 || east > GRID_SIZE_M.east || north > GRID_SIZE_M.north) return null;
-  const [lon, lat] = NATIONAL_GRID.inverse([east, north]);
-  return { lat, lon };
+  return easting.isBlank() || northing.isBlank() ? null : fromNationalGrid(easting.number(), northing.number());
 }
 
 /**

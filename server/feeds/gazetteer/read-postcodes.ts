@@ -16,13 +16,13 @@ export const NO_POSTCODES: Postcodes = {
   lon: new Float32Array(),
 };
 
-/** Reads the ONS Postcode Directory, or any CSV with a postcode and its position. */
+/** Reads Code-Point, the ONS Postcode Directory, or any CSV with a postcode and its position. */
 export async function readPostcodes(file: TableFile, reading: Reading): Promise<Postcodes> {
   const { report, covers } = reading;
   const [numbers, lats, lons]: number[][] = [[], [], []];
   await readPlaces(file, reading, { each: 'a postcode', keptCount: () => numbers.length }, (table) => {
     const code = columnNamed(table, 'postcode', 'pcds', 'pcd', 'pcd7', 'pcd8');
-    const terminated = table.optionalColumn('doterm');
+    const terminated = table.optionalColumn(table.has('doterm') ? 'doterm' : 'DateOfDeletion');
     const position = positionReader(table);
     return () => {
       if (!terminated.isBlank()) return note(report.skipped, file.name, 'postcodes no longer in use');
