@@ -55,6 +55,6 @@ test('takes back what it said about location, once that is allowed', async ({ pa
 
   await context.setGeolocation({ latitude: 56.355, longitude: -2.805, accuracy: 10 });
   await context.grantPermissions(['geolocation']);
-  await expect(endField(page, 'From')).toHaveAccessibleName('From: Current location, Fife');
+  await expect(endField(page, 'From')).toHaveAccessibleName(/^From: Current location, Fife, \d+ m from the shore$/);
   await expect(page.getByText(/Choose where to start|Location is off/)).toBeHidden();
 });

@@ -81,4 +81,10 @@ describe('a signed journey', () => {
     expect((await search({ from, to: farther, replanOf })).status).toBe(200);
     expect((await search({ from, to: STIRLING, replanOf })).body.code).toBe('journey_invalid');
   });
+
+  test('can be re-planned to the sands that it ends beside', async () => {
+    const query = { to: { lat: 56.355, lon: -2.805 }, modes: ['rail', 'taxi', 'walk'] };
+    const [replanOf] = (await search(query)).body;
+    expect((await search({ ...query, from: replanOf.legs.at(-1).from, replanOf })).status).toBe(200);
+  });
 });

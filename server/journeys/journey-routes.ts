@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
-import { distanceM } from '@/lib/domain/geo';
+import { distanceM, type LatLon } from '@/lib/domain/geo';
 import { journeyOptionSchema, type JourneyOption } from '@/lib/domain/journey/journey';
 import { outlookRequestSchema, outlookSchema } from '@/lib/domain/journey/outlook';
 import { journeyQuerySchema, type JourneyQuery, openRequestSchema } from '@/lib/domain/journey/query';
@@ -10,6 +10,7 @@ import type { Region } from '@/lib/domain/region/region';
 
 import type { Clock } from '../clock';
 import type { Api } from '../http/api';
+import { furthestDoorM } from '../planning/door';
 import { Refusal } from '../refusal';
 import type { SearchReply, SearchTask } from './search-task';
 import { isAuthentic } from './signature';
@@ -32,7 +33,9 @@ function journeyInvalid(field: string, message: string): Refusal {
 function continues({ from, to }: JourneyQuery, { legs }: JourneyOption): boolean {
   const points = legs.flatMap((leg) => [leg.from, ...leg.stops]);
   const destination = legs[legs.length - 1].to;
-  return points.some((point) => distanceM(point, from) <= SAME_PLACE_M) && distanceM(destination, to) <= SAME_PLACE_M;
+  const isAt = (point: LatLon, asked: LatLon): boolean =>
+    distanceM(point, asked) <= SAME_PLACE_M + furthestDoorM(asked);
+  return points.some((point) => isAt(point, from)) && isAt(destination, to);
 }
 
 function send(reply: FastifyReply, { status, json }: SearchReply): FastifyReply {

@@ -1,4 +1,5 @@
 import { distanceM, type LatLon } from '@/lib/domain/geo';
+import { MIN_DISTANCE_M } from '@/lib/domain/journey/query-check';
 import type { NamedPoint } from '@/lib/domain/places/place';
 import type { PlaceRefusal } from '@/lib/domain/places/refusal';
 
@@ -6,6 +7,7 @@ import { dateOfDay } from '../model/schedule';
 import { serviceDayAt, serviceDayStart } from '../model/service-day';
 import { Refusal } from '../refusal';
 import { sitesNear } from '../routing/streets/sites';
+import { doorOf } from './door';
 import type { End, PlanRequest } from './request';
 import { LOOK_AHEAD_SEC } from './time';
 
@@ -46,11 +48,16 @@ export function checkReachable(request: PlanRequest): void {
   const { region, streets } = request.network;
   for (const named of ENDS) {
     const point = request.doorAt(named.end);
-    if (!streets.reaches(point)) {
-      const message = `No road or path reaches the ${named.label} point. Choose somewhere on land nearby.`;
+    if (!doorOf(request.network, point) || !streets.reaches(point)) {
+      const message = `No road or path reaches the ${named.label} point. Choose somewhere on the mainland nearby.`;
       throw new Refusal(422, { code: 'unreachable', field: named.field, message } satisfies PlaceRefusal);
     }
     if (!region.locate(point) && !isCovered(request, named.end)) throw outsideCoverage(request, named);
+  }
+  const isAshore = distanceM(request.query.from, request.from) + distanceM(request.query.to, request.to) === 0;
+  if (!isAshore && distanceM(request.from, request.to) < MIN_DISTANCE_M) {
+    const message = 'From and To are at the same place on the shore, and journeys end there.';
+    throw new Refusal(422, { code: 'too_close', field: 'to', message });
   }
 }
 

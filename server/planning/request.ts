@@ -10,6 +10,7 @@ import type { LiveRuns } from '../model/live';
 import type { Span } from '../model/span';
 import type { RideFilter, TransitRequest, Weights } from '../routing/transit/request';
 import { weightsFor } from './cost';
+import { doorOf } from './door';
 import type { OpenNetwork } from './network';
 import type { Walker } from './streets/walker';
 import { downToMinute, HORIZON_SEC, MINUTE_SEC, secondsOf, WINDOW_SEC } from './time';
@@ -69,8 +70,10 @@ export class PlanRequest {
   ) {
     const preferences = (this.preferences = query.preferences ?? {});
     const isOut = (mode: Mode): boolean => preferences.stepFree === true && (mode === 'cycle' || mode === 'bike_hire');
-    this.from = { name: '', lat: query.from.lat, lon: query.from.lon };
-    this.to = { name: '', lat: query.to.lat, lon: query.to.lon };
+    [this.from, this.to] = [query.from, query.to].map((point) => {
+      const { lat, lon } = doorOf(network, point) ?? point;
+      return { name: '', lat, lon };
+    });
     this.timeType = query.timeType;
     this.arrangedAt = query.arrangedAt ?? context.now / 1000;
     this.now = downToMinute(this.arrangedAt);

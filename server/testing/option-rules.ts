@@ -1,4 +1,5 @@
 import polyline from '@mapbox/polyline';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { expect } from 'vitest';
 
 import { distanceM, type LatLon } from '@/lib/domain/geo';
@@ -6,6 +7,7 @@ import { MINUTE_MS } from '@/lib/domain/instant';
 import { journeyOptionSchema, type Leg, type UnsignedOption } from '@/lib/domain/journey/journey';
 import type { JourneyQuery } from '@/lib/domain/journey/query';
 import { isTimetabled } from '@/lib/domain/mode';
+import { LAND } from '@/lib/domain/region/land';
 
 const unsignedSchema = journeyOptionSchema.omit({ signature: true }).strict();
 const GRAMS_PER_KM = {
@@ -26,9 +28,15 @@ function expectNear(a: LatLon, b: LatLon): void {
   expect(distanceM(a, b)).toBeLessThanOrEqual(JOIN_M);
 }
 
+/** A journey to a point offshore ends at the shore. */
+function expectEndAt(end: LatLon, asked: LatLon): void {
+  const isOffshore = distanceM(end, asked) > JOIN_M && !booleanPointInPolygon([asked.lon, asked.lat], LAND);
+  expect(distanceM(end, asked)).toBeLessThanOrEqual(isOffshore ? 2000 : JOIN_M);
+}
+
 function expectLegsToJoin({ legs }: UnsignedOption, { from, to }: Pick<JourneyQuery, 'from' | 'to'>): void {
-  expectNear(legs[0].from, from);
-  expectNear(legs[legs.length - 1].to, to);
+  expectEndAt(legs[0].from, from);
+  expectEndAt(legs[legs.length - 1].to, to);
   legs.forEach((leg, i) => {
     const path = polyline.decode(leg.polyline).map(([lat, lon]) => ({ lat, lon }));
     expectNear(path[0], leg.from);

@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '../instant';
 import type { Region } from '../region/region';
 import type { JourneyQuery } from './query';
 
-const MIN_DISTANCE_M = 50;
+export const MIN_DISTANCE_M = 50;
 /** Coordinates can't state 50 m exactly, so a millimetre short of it passes. */
 const ROUNDING_M = 0.001;
 export const MAX_DAYS_AHEAD = 60;

@@ -22,7 +22,7 @@ export class Coast {
     const mainShore = new Outline([[[mainland]]]);
     const islands = others.filter((ring) => !pointsOf(ring).some((at) => mainShore.nearestEdge(at, NARROWEST_SOUND_M)));
     const rings = [mainland, ...islands];
-    this.outline = new Outline([[rings]]);
+    this.outline = new Outline([[[mainland]], [islands]]);
     for (const points of rings.map(pointsOf)) {
       const ring = { lengthM: 0 };
       points.forEach((start, i) => {
@@ -30,6 +30,13 @@ export class Coast {
         ring.lengthM += distanceM(start, points[i + 1] ?? start);
       });
     }
+  }
+
+  /** A point in the water counts as on the nearest land, if that is within `withinM`. */
+  groundAt(point: LatLon, withinM = 0): 'mainland' | 'island' | 'water' {
+    const held = this.outline.indexAt(point);
+    const index = held < 0 ? (this.outline.nearestEdge(point, withinM)?.index ?? -1) : held;
+    return (['water', 'mainland', 'island'] as const)[index + 1];
   }
 
   /** The point itself on land, or else the nearest shore, if there is one within `withinM`. */

@@ -7,7 +7,7 @@ import { Outline } from './outline';
 /** A point on a line is inside, although rounding may put it a hair's breadth to either side. */
 const ON_LINE_M = 0.05;
 /** Takes in tidal sands, harbours and piers, which boundaries drawn at high water leave out. */
-const OFFSHORE_M = 1500;
+export const OFFSHORE_M = 1500;
 const BRIDGE_HALF_WIDTH_M = 150;
 const BRIDGE_HALF_LENGTH_M = 2000;
 /** In degrees: some 250 m. */
@@ -52,6 +52,12 @@ export class Region {
   /** The point itself inside the region, or else the nearest on its edge. */
   nearestTo(point: LatLon): LatLon {
     return this.locate(point) ? point : (this.areas.nearestEdge(point, Infinity)?.at ?? point);
+  }
+
+  /** For a point inside, itself on land, or else the nearest shore. */
+  shoreNear(point: LatLon): LatLon | null {
+    if (this.areas.indexAt(point) >= 0) return point;
+    return this.locate(point) && (this.areas.nearestEdge(point, BRIDGE_HALF_LENGTH_M)?.at ?? null);
   }
 
   distanceOutsideM(point: LatLon): number {

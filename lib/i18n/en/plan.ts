@@ -12,6 +12,7 @@ export const plan = {
   undo: 'Undo: keep “{{place}}”',
   outside: 'Outside the region',
   distanceOutside: '{{distance}} outside the region',
+  offshore: '{{area}}, {{distance}} from the shore',
   probably: 'Probably {{area}}',
   probablyOutside: 'Probably just outside the region',
   either: '{{first}} or {{second}}',

@@ -29,7 +29,7 @@ const RIVER_CROSSINGS: Record<string, Crossing> = {
   'Clyde Tunnel': crossing([55.863, -4.333], [55.874, -4.328]),
   'Clyde Arc': crossing([55.855, -4.284], [55.859, -4.281]),
   'Tyne Tunnel': crossing([54.979, -1.485], [54.993, -1.486]),
-  'Cramond causeway': crossing([55.9805, -3.2985], [55.9945, -3.289], ['walk', 'cycle']),
+  'Cramond causeway': crossing([55.9805, -3.2985], [55.9955, -3.2885], ['walk', 'cycle']),
 };
 
 /** The outline stops short of Stirling, but the Forth has no bridge between there and Alloa. */

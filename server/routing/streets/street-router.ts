@@ -60,6 +60,11 @@ export class StreetRouter {
     return snappedPoint.landPoint !== null || snappedPoint.snap('walk') !== null;
   }
 
+  /** From a point to the nearest loaded street that may be walked. */
+  gapM(point: LatLon): number {
+    return this.snappedAt(point).snap('walk')?.gapM ?? Infinity;
+  }
+
   /** The quickest way, or null if there is none within the limit. */
   route(mode: RouteMode, fromPoint: LatLon, toPoint: LatLon, limit = NO_LIMIT): StreetRoute | null {
     const [from, to] = [this.snappedAt(fromPoint), this.snappedAt(toPoint)];

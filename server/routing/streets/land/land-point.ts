@@ -1,13 +1,13 @@
 import type { LatLon } from '@/lib/domain/geo';
 
 import type { StreetMode } from '../../../model/streets/street-mode';
-import { isLand, nearestLand, staysOnLand } from './coast';
+import { isLand, nearestLand, staysOnLand, STEP_INLAND_M } from './coast';
 import { Horizon } from './horizon';
 import { type LandMap, SHORE_TOLERANCE_M, grazes } from './land-map';
 import { type Position, apartM, nearestOnSegment, project } from './plane';
 import { WaysRound } from './ways-round';
 
-const BRIDGE_TOLERANCE_M = 300;
+export const BRIDGE_TOLERANCE_M = 300;
 const NONE = -1;
 
 /** Where a point stands on the land map: itself, or the shore or bridge beside it. It keeps what it works out. */
@@ -25,7 +25,10 @@ export class LandPoint {
   /** Null in open water. */
   static at(map: LandMap, point: LatLon): LandPoint | null {
     const position = project(point, map.xScale);
-    if (isLand(map.coast, position)) return new LandPoint(map, position, NONE);
+    if (isLand(map.coast, position)) {
+      // From the shoreline itself, rounding decides what can be seen.
+      return new LandPoint(map, nearestLand(map.coast, position, STEP_INLAND_M / 2) ?? position, NONE);
+    }
     const shore = nearestLand(map.coast, position, SHORE_TOLERANCE_M);
     let nearest = shore && new LandPoint(map, shore, NONE);
     let nearestM = Math.min(BRIDGE_TOLERANCE_M, shore ? apartM(position, shore) : Infinity);
