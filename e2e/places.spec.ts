@@ -13,6 +13,7 @@ test('keeps every key that is typed on Plan, on a busy device', async ({ page })
   await endField(page, 'From').press('p');
   await page.waitForFunction(() => document.activeElement?.tagName === 'INPUT');
   await page.keyboard.type('eebles');
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
   await expect(field(page, 'Place, stop or postcode')).toHaveValue('peebles');
   await page.keyboard.press('Enter');
 
