@@ -11,7 +11,7 @@ const NOTABLY_OFFSHORE_M = 150;
 export function whereaboutsOf(point: LatLon, region: Region, isKnownPlace = false): string {
   const area = region.locate(point)?.name;
   const offshoreM = distanceM(point, region.shoreNear(point) ?? point);
-  if (offshoreM > NOTABLY_OFFSHORE_M) return t('plan.offshore', { area, distance: formatDistance(offshoreM) });
+  if (area && offshoreM > NOTABLY_OFFSHORE_M) return t('plan.offshore', { area, distance: formatDistance(offshoreM) });
   if (area) return isKnownPlace || region.doubtM(point) === 0 ? area : t('plan.probably', { area });
   if (region.doubtM(point) > 0) return t('plan.probablyOutside');
   return t('plan.distanceOutside', { distance: formatDistance(Math.max(10, region.distanceOutsideM(point))) });
