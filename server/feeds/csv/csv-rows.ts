@@ -25,11 +25,13 @@ export class CsvRows {
   bytes: Buffer = Buffer.alloc(0);
   /** The same memory, to read several bytes at a time. */
   words = new DataView(this.bytes.buffer);
-  /** Equal for a blank cell, and for any that a short row lacks, once `pad` has been called. */
+  /** Equal for a blank cell, and for any that a short row lacks. */
   readonly starts = new Int32Array(MAX_CELLS + 1);
   readonly ends = new Int32Array(MAX_CELLS + 1);
   /** Cells up to the last one that is not blank. */
   cellCount = 0;
+  /** The header's cells, once it has been read. */
+  width = 0;
   /** Where the current row starts. */
   line = 1;
   private isPlain = true;
@@ -96,6 +98,7 @@ export class CsvRows {
     while (cell > 0 && starts[cell - 1] === ends[cell - 1]) cell--;
     if (byte !== LF || cell === 0 || at - this.offset > MAX_ROW_BYTES) return this.nextOfAnyForm();
     this.cellCount = cell;
+    for (; cell < this.width; cell++) ends[cell] = starts[cell];
     this.isPlain = true;
     this.line = this.nextLine++;
     this.offset = at;
@@ -111,6 +114,7 @@ export class CsvRows {
       if (isTooLong || (rowEnd === INCOMPLETE && this.ended)) rowEnd = this.dropLine('a quote is never closed');
       if (rowEnd === INCOMPLETE) return false;
       this.offset = rowEnd;
+      for (let cell = this.cellCount; cell < this.width; cell++) this.ends[cell] = this.starts[cell];
       if (this.cellCount > 0) return true;
     }
     return false;
@@ -119,11 +123,6 @@ export class CsvRows {
   /** If so, two quotes in it stand for one. */
   wasQuoted(cell: number): boolean {
     return !this.isPlain && this.quoted[cell] === 1;
-  }
-
-  /** Makes the current row this many cells wide. */
-  pad(width: number): void {
-    for (let cell = this.cellCount; cell < width; cell++) this.ends[cell] = this.starts[cell];
   }
 
   error(cause: string): RowError {

@@ -73,16 +73,14 @@ export async function readTable(
 ): Promise<number> {
   const rows = new CsvRows(file.name);
   let readRow: ReturnType<TableReader> | undefined;
-  let width = 0;
   let count = 0;
 
   function readRows(read: () => void): void {
     while (rows.next()) {
-      if (rows.cellCount > width) {
-        const cause = `the row has ${rows.cellCount} cells and the header ${width}: put quotes round a cell with a comma in it`;
+      if (rows.cellCount > rows.width) {
+        const cause = `the row has ${rows.cellCount} cells and the header ${rows.width}: put quotes round a cell with a comma in it`;
         throw rows.error(cause);
       }
-      rows.pad(width);
       read();
       count++;
     }
@@ -90,7 +88,7 @@ export async function readTable(
 
   function drain(): void {
     if (readRow === undefined && rows.next()) {
-      width = rows.cellCount;
+      rows.width = rows.cellCount;
       readRow = reader(new Table(file.name, rows));
     }
     while (readRow) {

@@ -44,6 +44,7 @@ export class CallReader {
     const dropOff = table.optionalColumn('drop_off_type');
     const isTimingPoint = optionalCell(reading, table, 'timepoint', (cell) => cell.code(1) === 1, true);
     const detail = this.detailReader(table);
+    const hasExtras = ['timepoint', ...DETAIL_COLUMNS].some((name) => table.has(name));
     const stopOfRow = stopId.cache(() => {
       const stop = stopId.reference(this.stops, 'stops.txt');
       if (!stop.isStopOrStation) throw stopId.invalid('a stop, by its location_type');
@@ -58,11 +59,11 @@ export class CallReader {
       isOnDemand: () => onDemand.length > 0 && onDemand.some((column) => !column.isBlank()),
       readCall(into, at) {
         const stop = stopOfRow.value();
-        const rules = PICKUP_RULES[pickup.code(3)] | DROP_OFF_RULES[dropOff.code(3)];
         into[at + Call.stop] = stop.ordinal;
         into[at + Call.arriveSec] = arrival.time(BLANK);
         into[at + Call.departSec] = departure.time(BLANK);
-        into[at + Call.rules] = rules | (isTimingPoint() ? 0 : CallRule.approximate) | (detail() << RULE_BITS);
+        into[at + Call.rules] = PICKUP_RULES[pickup.code(3)] | DROP_OFF_RULES[dropOff.code(3)];
+        if (hasExtras) into[at + Call.rules] |= (isTimingPoint() ? 0 : CallRule.approximate) | (detail() << RULE_BITS);
         into[at + Call.sequence] = sequence.integer();
         return stop;
       },
@@ -70,7 +71,6 @@ export class CallReader {
   }
 
   private detailReader(table: Table): () => number {
-    if (!DETAIL_COLUMNS.some((name) => table.has(name))) return () => 0;
     const [headsign, pickupRule, dropOffRule] = DETAIL_COLUMNS.map((name) => table.optionalColumn(name));
     const indexOfRow = (): number => {
       const detail = { headsign: headsign.label(), pickupRuleId: pickupRule.text(), dropOffRuleId: dropOffRule.text() };
