@@ -42,7 +42,6 @@ describe('a bad row costs that row, and is reported', () => {
     ['stops.txt', /\nB,/, '\nA,', [WITHOUT_B, TWO], 'line 3: stop_id "A" is on an earlier line too'],
     ['stops.txt', /B,55.6/, 'B,n/a', [ONE, TWO], 'line 3: stop_lat "n/a" is not a number'],
     ['trips.txt', '1-1,1,', '1-1,68,', [TWO], 'line 2: route_id "68" is not in routes.txt'],
-    ['trips.txt', 'weekdays,,0', 'weekdays,,yes', [ONE, TWO], 'line 2: bikes_allowed "yes"'],
     ['routes.txt', ',test,', ',other,', [TWO], 'line 2: agency_id "other" is not in agency.txt'],
     ['routes.txt', ',1,3', ',1,bus', [TWO], 'line 2: route_type "bus"'],
     ['calendar.txt', '0,0,20260101', '0,0,20260132', [TWO], 'line 3: start_date "20260132" is not a date'],
@@ -54,6 +53,7 @@ describe('a bad row costs that row, and is reported', () => {
   });
 
   it.each([
+    ['trips.txt', 'trip_id,route_id,service_id,bikes_allowed\n1-1,1,daily,yes\n2-1,2,daily', 'bikes_allowed "yes"'],
     ['calendar_dates.txt', 'service_id,date,exception_type\ndaily,someday,2', 'line 2: date "someday"'],
     ['calendar_dates.txt', 'service_id,date,exception_type\nDaily,20270601,2', 'but none to remove them from'],
     ['transfers.txt', 'from_stop_id,to_stop_id,transfer_type\nC,C,9', 'line 2: transfer_type "9"'],
