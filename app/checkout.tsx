@@ -121,12 +121,18 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
       {quoteState.is === 'gone' && (
         <EmptyState
           icon={mdiMapSearchOutline}
-          title={t('booking.checkout.gone')}
-          message={t('booking.checkout.goneMessage')}
+          title={t(quoteState.nextFirm ? 'booking.checkout.noFirm' : 'booking.checkout.gone')}
+          message={t(quoteState.nextFirm ? 'booking.checkout.noFirmMessage' : 'booking.checkout.goneMessage')}
         />
       )}
       {quoteState.is === 'changed' && (
-        <JourneyChange held={draft.journey} offered={quoteState.journey} ends={draft} now={now} />
+        <JourneyChange
+          held={draft.journey}
+          offered={quoteState.journey}
+          nextFirm={quoteState.nextFirm}
+          ends={draft}
+          now={now}
+        />
       )}
       {quoteState.is !== 'gone' && quoteState.is !== 'changed' && (
         <>

@@ -67,6 +67,11 @@ test('one payment for a train and a taxi, whose firm accepts one job and decline
     accepted.totalPence,
   ]);
 
+  await button(page, 'Try another firm').click();
+  await expect(shown(page, /Taxi · Neuk Cars/)).toBeVisible();
+  await button(page, 'Accept the change').click();
+  await payEveryone(page, 1);
+
   const rival = await (await browser.newContext({ javaScriptEnabled: false })).newPage();
   await rival.goto(`${server.url}/operator`);
   await field(rival, 'Your firm’s e-mail address').fill('reiver-taxis@sample.invalid');

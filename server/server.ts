@@ -32,6 +32,7 @@ import { SAMPLE_SUPPORT } from './sample/support';
 import type { Settings } from './settings';
 import { SetupError } from './setup-error';
 import type { Storage } from './storage/storage';
+import { SearchCounter } from './support/search-counter';
 
 const ANY_HOST = /\b0\.0\.0\.0|\[::]/;
 
@@ -81,7 +82,9 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   registerInfoRoute(api, { file, network, clock, support });
   registerRegionRoutes(api, { region: () => network().region });
   registerPlaceSearch(api, { gazetteer: () => network().gazetteer });
-  registerJourneyRoutes(api, { network, clock, signingKey });
+  const searches = new SearchCounter(storage.db, clock, log);
+  api.addHook('onClose', () => searches.save());
+  registerJourneyRoutes(api, { network, clock, signingKey, onSearch: (...search) => searches.count(...search) });
   registerRealtimeRoutes(api, { live: () => network().live });
 
   const outbox = new Outbox(storage, clock, mailer);
@@ -89,7 +92,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const { authenticate } = accounts;
   const places = new SavedPlaces(storage.db, clock, (point) => network().region.locate(point));
   const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret, STRIPE_API_URL: apiUrl } = settings;
-  checkServed(file.operators, network().operators);
+  checkServed(file, network().operators);
   const { privacy, standIns } = await registerBookings(api, {
     storage,
     clock,

@@ -65,7 +65,10 @@ function BookingScreen({ id }: { id: string }): ReactElement {
         retryCheckout(shown);
         router.replace('/checkout');
       };
-      return <Button label={t('booking.result.retry')} disabled={!online} onPress={retry} />;
+      const label = t(
+        shown.parts.some(({ declined }) => declined) ? 'booking.result.nextFirm' : 'booking.result.retry',
+      );
+      return <Button label={label} disabled={!online} onPress={retry} />;
     }
     return <Button kind="secondary" label={t('booking.result.trips')} onPress={() => router.dismissTo('/trips')} />;
   }

@@ -18,12 +18,14 @@ import { Facts } from '../ui/Facts';
 interface Props {
   held: JourneyOption;
   offered: JourneyOption;
+  /** It is offered because a firm declined. */
+  nextFirm?: boolean;
   ends: Ends;
   now: number;
 }
 
 /** The journey as it was and as it is now, to agree to before anything is booked. */
-export function JourneyChange({ held, offered, ends, now }: Props): ReactElement {
+export function JourneyChange({ held, offered, nextFirm, ends, now }: Props): ReactElement {
   const { t } = useTranslation();
   const parties = [held, offered].map(({ party }) => formatParty(party));
   const summary = ({ departAt, arriveAt, legs, party }: JourneyOption): string =>
@@ -34,7 +36,11 @@ export function JourneyChange({ held, offered, ends, now }: Props): ReactElement
     );
   return (
     <>
-      <Banner tone="warning" title={t('booking.checkout.changed')} message={t('booking.checkout.changedMessage')} />
+      <Banner
+        tone={nextFirm ? 'info' : 'warning'}
+        title={t(nextFirm ? 'booking.checkout.nextFirm' : 'booking.checkout.changed')}
+        message={t(nextFirm ? 'booking.checkout.nextFirmMessage' : 'booking.checkout.changedMessage')}
+      />
       <Card>
         <Facts
           facts={[

@@ -49,7 +49,7 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, goesOn, al
     : serviceName(leg);
   const duration = formatDuration(legMinutes(leg));
   const mustPhone = (leg.boarding === 'phone' && !leg.staysAboard) || (leg.alighting === 'phone' && !goesOn);
-  const { operatorPhone: phone, infoUrl } = leg;
+  const { operatorPhone: phone, infoUrl, bookingUrl } = leg;
   const operator = joinFacts(leg.operatorName, leg.vehicleRef, leg.tripName);
 
   return (
@@ -112,6 +112,7 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, goesOn, al
       {(hasPickup(leg.mode) || mustPhone) && phone && (
         <TextLink label={t('journey.call', { phone })} onPress={() => void dial(phone)} />
       )}
+      {bookingUrl && <TextLink label={t('journey.bookOnSite', { operator })} onPress={() => openWebsite(bookingUrl)} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { kept } from '@/lib/device/kept';
 import type { Booking } from '@/lib/domain/booking/booking';
 import { isSearchedParty, notesOf, pickupKey, type CheckoutDraft, type Purchase } from '@/lib/domain/booking/purchase';
+import { firmsThatDeclined } from '@/lib/domain/booking/same-ride';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { queryFinding } from '@/lib/domain/journey/recheck';
 import type { Search } from '@/lib/domain/journey/search-link';
@@ -15,6 +16,7 @@ import { linkTo } from '../results/opened';
 import type { Found } from '../results/results';
 import { userProfile } from '../session/session';
 import { signedInUid } from '../session/signed-in';
+import { trips } from '../trips/trips';
 import { bookedEnds } from './ends';
 import { holdDraft } from './quote';
 
@@ -78,5 +80,6 @@ export function retryCheckout(booking: Booking): void {
   // A number that was to be saved is on the account by now, whichever device the booking was made on.
   if (contact?.phone && !forSomeoneElse && !userProfile.get()?.phone) savesOwnNumber.set(false);
   const ends = { fromName, toName, fromLabel, toLabel };
-  holdDraft({ journey, query: queryFinding(journey), ...ends, party, skippedLegIds, earlier });
+  const query = { ...queryFinding(journey), avoidOperators: firmsThatDeclined(booking, trips.get()) };
+  holdDraft({ journey, query, ...ends, party, skippedLegIds, earlier });
 }

@@ -12,6 +12,7 @@ import { checkoutDraft } from '../personal/checkout-draft';
 import { queryClient, refresh } from '../server/query-client';
 import { serverNow } from '../server/service';
 import { signedInUid } from '../session/signed-in';
+import { usesFirmThatDeclined, withNextFirm } from './next-firm';
 
 const WAITING: QuoteState = { is: 'waiting' };
 const queryKey = ['quote'];
@@ -34,6 +35,10 @@ interface QuoteOptions {
 async function askForQuote({ again, seenPence }: QuoteOptions, signal: AbortSignal): Promise<QuoteState> {
   let draft = checkoutDraft.get();
   if (!draft) return WAITING;
+  if (usesFirmThatDeclined(draft)) {
+    const journey = await withNextFirm(draft);
+    return journey ? { is: 'changed', journey, nextFirm: true } : { is: 'gone', nextFirm: true };
+  }
   if (again || isStale(draft.journey, serverNow())) {
     // A refusal may be about the party, such as one that has outgrown its taxi.
     const query = { ...draft.query, party: again ? draft.party : draft.journey.party };

@@ -4,6 +4,7 @@ import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import { MODES } from '@/lib/domain/mode';
 
+import { Desk } from '../support/desk';
 import { Customer, GALASHIELS, LEITH, MELROSE, PASSWORD, WAVERLEY } from '../testing/bookings/customer';
 import { serveOnLoopback } from '../testing/loopback-server';
 import { StripeApi } from '../testing/stripe/api';
@@ -154,4 +155,9 @@ it('pays at Stripe, over HTTP, when it has keys, and then has no stand-in page t
   await stripe.sendWebhooks((message) => fetch(message.url, message));
   await keyed.storage.jobs.runDue();
   expect((await customer.call(`GET /bookings/${id}`)).body.status).toBe('confirmed');
+
+  await keyed.api.close();
+  const day = { from: '2027-06-01', to: '2027-06-01', by: ['area', 'mode'], csv: true };
+  const report = await new Desk(keyed.storage, keyed.clock).answer({ command: 'report', ...day });
+  expect(report).toMatch(/^City of Edinburgh,rail,1,1,0,0,[1-9]/m);
 });

@@ -19,6 +19,8 @@ interface JourneyDeps {
   network(): { region: Region; answer(task: SearchTask): Promise<SearchReply> };
   clock: Clock;
   signingKey: string;
+  /** Hears of each search that was answered: the area of its start, or else of its end, and what it offered. */
+  onSearch?(areaCode: string, offered: NonNullable<SearchReply['offered']>): void;
 }
 
 const SEARCH_RATE = { rateLimit: { max: 300, timeWindow: '1 minute' } };
@@ -42,7 +44,7 @@ function send(reply: FastifyReply, { status, json }: SearchReply): FastifyReply 
   return reply.status(status).type('application/json').send(json);
 }
 
-export function registerJourneyRoutes(api: Api, { network, clock, signingKey }: JourneyDeps): void {
+export function registerJourneyRoutes(api: Api, { network, clock, signingKey, onSearch }: JourneyDeps): void {
   const requireAuthentic = (journeys: JourneyOption[], field: string): void => {
     if (journeys.every((journey) => isAuthentic(journey, signingKey))) return;
     throw journeyInvalid(field, 'That journey is not one that we offered. Search again.');
@@ -60,7 +62,10 @@ export function registerJourneyRoutes(api: Api, { network, clock, signingKey }: 
       }
       const refusal = checkQuery(query, { region: network().region, now: clock.now() });
       if (refusal) throw new Refusal(422, refusal);
-      return send(reply, await network().answer({ query, signingKey }));
+      const found = await network().answer({ query, signingKey });
+      const { region } = network();
+      if (found.offered) onSearch?.((region.locate(query.from) ?? region.locate(query.to))?.code ?? '', found.offered);
+      return send(reply, found);
     },
   );
 

@@ -6,6 +6,7 @@ import { Region } from '@/lib/domain/region/region';
 
 import type { Clock } from '../clock';
 import { loadJson } from '../feeds/gbfs/gbfs-feed';
+import { type Sales, salesOf } from '../journeys/sales';
 import { SearchPool } from '../journeys/search-pool';
 import { answer, type SearchReply, type SearchTask } from '../journeys/search-task';
 import { warmUpSearches } from '../journeys/warm-up';
@@ -45,6 +46,7 @@ export class Network {
   /** Of the last refresh, whether that brought this network in or left it in place. */
   refreshFaultCount = 0;
   private readonly planner: Planner;
+  private readonly sales: Sales;
   private readonly pool: SearchPool | undefined;
   private readonly connected: PlanningContext['connected'];
 
@@ -58,6 +60,7 @@ export class Network {
     this.schedule = schedule;
     this.region = new Region(planning.boundaries);
     this.gazetteer = new Gazetteer(gazetteer, this.region);
+    this.sales = salesOf(file.operators);
     this.operators = knownOperators(planning);
     this.planner = new Planner(planning);
     this.connected = file.standIns
@@ -95,7 +98,8 @@ export class Network {
     return network;
   }
 
-  async answer(task: SearchTask): Promise<SearchReply> {
+  async answer(asked: SearchTask): Promise<SearchReply> {
+    const task = { ...asked, sales: this.sales };
     return this.pool ? this.pool.run(task, this.context()) : answer(task, this.planner, this.context());
   }
 

@@ -17,7 +17,7 @@ import { type OperatorAddress, OperatorClient } from './client';
 import { OperatorRefusal } from './seller';
 import { type Hold, type Order, orderEventSchema, priceRequestSchema, type Traveller } from './protocol';
 
-// The contract that docs/operators.md describes. It runs against OPERATOR_URL, or else a stand-in on its own server.
+// The contract that docs/operator-protocol.md describes. It runs against OPERATOR_URL, or else a stand-in on its own server.
 const { OPERATOR_URL, OPERATOR_SECRET = '', OPERATOR_QUOTE, CALLBACK_PORT, CALLBACK_URL } = env;
 const PATIENCE = { timeout: 30_000, interval: 100 };
 

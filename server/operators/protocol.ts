@@ -7,7 +7,7 @@ import { instantSchema, MINUTE_MS } from '@/lib/domain/instant';
 import { partySchema } from '@/lib/domain/journey/party';
 import { modeSchema } from '@/lib/domain/mode';
 
-// The messages of the operator protocol, which docs/operators.md describes.
+// The messages of the operator protocol, which docs/operator-protocol.md describes.
 
 /** Bounded, so that the sum over a journey's legs fits the database's integers. */
 const amountSchema = z.number().int().min(0).max(10_000_000);

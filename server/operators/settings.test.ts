@@ -27,8 +27,10 @@ it('reads a hosted firm, which by default sells for the service with its id', ()
   const [firm] = operatorsSchema.parse([{ id: 'eildon', email: ' Jobs@Eildon.example', stripeAccount: 'acct_1 ' }]);
   expect(firm).toMatchObject({ serves: ['eildon'], email: 'jobs@eildon.example', stripeAccount: 'acct_1' });
   const known = new Map([['eildon-cabs', { name: 'Eildon Cabs', hasPickups: true }]]);
-  expect(() => checkServed([firm], known)).toThrow('no taxi or hire service has that id');
-  expect(() => checkServed([{ ...firm, serves: ['eildon-cabs'] }], known)).not.toThrow();
+  expect(() => checkServed({ operators: [firm], taxis: [] }, known)).toThrow('no taxi or hire service has that id');
+  const operators = [{ ...firm, serves: ['eildon-cabs'] }];
+  expect(() => checkServed({ operators, taxis: [] }, known)).not.toThrow();
+  expect(() => checkServed({ operators, taxis: [{ id: 'eildon-cabs', tariff: null }] }, known)).toThrow('tariff');
 });
 
 it.each([

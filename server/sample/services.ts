@@ -34,6 +34,8 @@ const TAXIS = [
     tariff: { ...COUNTRY_TARIFF, basePence: 480, perKmPence: 200 },
   },
   { id: 'hillfoots-cabs', name: 'Hillfoots Cabs', areas: ['Clackmannanshire'], seats: 6, tariff: null },
+  // Dearer than Lomond Taxis, so it is the next firm when that one declines.
+  { id: 'neuk-cars', name: 'Neuk Cars', areas: ['Fife'], seats: 4, tariff: { ...COUNTRY_TARIFF, basePence: 420 } },
 ];
 
 /** A reserved name that no request can reach: `SampleHireFeeds` answers for it. */

@@ -1,6 +1,8 @@
 import { and, between, gte, lt } from 'drizzle-orm';
 
+import { BUNDLED_BOUNDARIES } from '@/lib/domain/region/bundled';
 import { COUNCIL_AREAS } from '@/lib/domain/region/council-area';
+import { Region } from '@/lib/domain/region/region';
 
 import { takingsOf } from '../bookings/money/owing';
 import { type BookingRecord, legsOf, type Part } from '../bookings/record/record';
@@ -52,13 +54,20 @@ class Tally {
   }
 }
 
+/** As for a search. The network's own boundaries are not at hand, so the journey's areas settle any doubt. */
+function areaOf({ travel }: BookingRecord, region: Region): string {
+  if (!travel) return UNKNOWN;
+  const { legs, areas } = travel.journey;
+  return areaName((region.locate(legs[0].from) ?? region.locate(legs[legs.length - 1].to) ?? areas.at(0))?.code ?? '');
+}
+
 /** A booking counts once in each row in which it has a part. */
-function addBooking(tally: Tally, booking: BookingRecord): void {
+function addBooking(tally: Tally, booking: BookingRecord, area: string): void {
   const placeOf = (part: Part): Place => ({
     day: dayOf(booking.createdAt),
     mode: legsOf(booking, part)[0]?.mode ?? UNKNOWN,
     operator: part.operatorId,
-    area: areaName(booking.travel?.journey.areas[0]?.code ?? ''),
+    area,
   });
   const counted = new Set<string>();
   for (const part of booking.parts) {
@@ -100,7 +109,11 @@ export async function reportOf(
       tally.add({ day, mode, operator: operatorId, area: areaName(area) }, { Searches: searches });
   }
   const inSpan = and(gte(bookings.createdAt, momentOf(from)), lt(bookings.createdAt, momentOf(to, { daysOn: 1 })));
-  for await (const booking of store.each(inSpan)) for (const tally of tallies) addBooking(tally, booking);
+  const region = new Region(BUNDLED_BOUNDARIES);
+  for await (const booking of store.each(inSpan)) {
+    const area = areaOf(booking, region);
+    for (const tally of tallies) addBooking(tally, booking, area);
+  }
 
   const headings = ({ by }: Tally): string[] => [...by.map((name) => name[0].toUpperCase() + name.slice(1)), ...COUNTS];
   if (csv) {

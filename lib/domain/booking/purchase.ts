@@ -41,12 +41,15 @@ export interface Passenger {
   remember?: boolean;
 }
 
-/** Where a price stands. `wasPence` is an earlier one that the traveller saw, when it differs. */
+/**
+ * Where a price stands. `wasPence` is an earlier one that the traveller saw, when it differs. `nextFirm` means
+ * that a firm has declined, and another was looked for.
+ */
 export type QuoteState =
   | { is: 'waiting' }
   | { is: 'quoted'; quote: Quote; wasPence: number | null }
-  | { is: 'changed'; journey: JourneyOption }
-  | { is: 'gone' }
+  | { is: 'changed'; journey: JourneyOption; nextFirm?: boolean }
+  | { is: 'gone'; nextFirm?: boolean }
   | { is: 'booked'; bookingId: string }
   | { is: 'failed'; message: string; refused: boolean };
 

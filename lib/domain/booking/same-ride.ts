@@ -18,7 +18,7 @@ export function isSameRide(a: Leg, b: Leg): boolean {
   return a.tripId === b.tripId && aLeavesMs < Date.parse(b.arriveAt) && bLeavesMs < Date.parse(a.arriveAt);
 }
 
-export function legsOfPart({ journeySnapshot }: Booking, { legs }: BookingPart): Leg[] {
+function legsOfPart({ journeySnapshot }: Booking, { legs }: BookingPart): Leg[] {
   return journeySnapshot.legs.filter(({ id }) => legs.some(({ legId }) => legId === id));
 }
 

@@ -15,6 +15,7 @@ const BLANKS = [
   'adults',
   'children',
 ] as const;
+type Blank = (typeof BLANKS)[number];
 
 const BLANK = /\{([^{}]*)\}/g;
 
@@ -29,3 +30,7 @@ export const bookingLinkSchema = z
     (link) => [...link.matchAll(BLANK)].every(([, name]) => BLANKS.some((known) => known === name)),
     `A blank is one of ${BLANKS.map((name) => `{${name}}`).join(', ')}.`,
   );
+
+export function fillLink(link: string, values: Record<Blank, string | number>): string {
+  return link.replace(BLANK, (_, name: Blank) => encodeURIComponent(values[name]));
+}

@@ -103,6 +103,8 @@ const legSchema = legPriceSchema.extend({
   estimated: z.boolean(),
   stepFree: z.enum(['yes', 'no', 'unknown']),
   bookable: z.boolean(),
+  /** Where its operator sells only on its own site: that site, filled in with this leg. */
+  bookingUrl: z.string().startsWith('https://').optional(),
   /** The last moment at which a leg that needs notice can be booked. */
   bookBy: instantSchema.nullable(),
   /** A hire so far ahead that nobody knows yet what will be at its stations. */

@@ -37,6 +37,7 @@ export const journey = {
   estimated: 'Steps marked “about” are estimated, not measured along streets.',
   needsPhone: 'The driver will need your phone number',
   bookBy: 'Book by {{time}}',
+  bookOnSite: 'Book on {{operator}}’s site',
   call: 'Call {{phone}}',
   planned: 'planned for {{time}}',
   live: { late: '{{count}} min late', cancelled: 'Cancelled' },

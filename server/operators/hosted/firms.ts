@@ -1,5 +1,6 @@
+import type { TaxiOperator } from '../../model/services';
 import { SetupError } from '../../setup-error';
-import { type HostedSettings, type OperatorSettings, STAND_IN_ID } from '../settings';
+import { type HostedSettings, isHosted, type OperatorSettings, STAND_IN_ID } from '../settings';
 
 /** An operator as the network knows it. */
 export interface KnownOperator {
@@ -24,8 +25,16 @@ const STAND_IN_PREFIX = `${STAND_IN_ID}:`;
 export const standInFirmId = (operatorId: string): string => STAND_IN_PREFIX + operatorId;
 export const isStandInFirm = (firmId: string): boolean => firmId.startsWith(STAND_IN_PREFIX);
 
-/** A firm whose id is mistyped would wait for jobs for ever. A timetable's operators come and go, so they pass. */
-export function checkServed(operators: OperatorSettings[], known: ReadonlyMap<string, KnownOperator>): void {
+/** A firm with no tariff, or whose id is mistyped, would wait for jobs for ever. A timetable's operators come and go, so they pass. */
+export function checkServed(
+  { operators, taxis }: { operators: OperatorSettings[]; taxis: TaxiOperator[] },
+  known: ReadonlyMap<string, KnownOperator>,
+): void {
+  const hosted = operators.filter(isHosted).flatMap(({ serves }) => serves);
+  const unpriced = taxis.find(({ id, tariff }) => !tariff && hosted.includes(id));
+  if (unpriced)
+    throw new SetupError(`${unpriced.name} is hosted, so it needs a "tariff": that sets the price of each job.`);
+
   for (const { id, serves } of operators.filter((operator) => !('url' in operator))) {
     const unknown = serves.find((operatorId) => !known.has(operatorId) && !operatorId.includes(':'));
     if (!unknown) continue;
