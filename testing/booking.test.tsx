@@ -20,6 +20,7 @@ jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openUR
 jest.mock('@/lib/device/location', () => ({
   findLocation: async () => ({ status: 'found', fix: { lat: 55.952, lon: -3.189, accuracyM: 10 } }),
   locationAllowed: async () => true,
+  watchPermission: () => () => undefined,
 }));
 
 const ANN = { displayName: 'Ann O’Example', email: 'ann@example.com', password: 'last bus home' };
@@ -93,7 +94,7 @@ test('plan, results, detail, sign in, pay, ticket, and the same ticket with no s
   expect(screen).toHavePathname('/checkout');
   expect(screen.getByLabelText('Phone')).toHaveProp('inputMode', 'tel');
   await press(/^Pay £/);
-  await screen.findByText(/^Your references are/);
+  await screen.findByText(/^Your reference is \w{8}\. The tickets open without a signal/);
   expect(openAuthSessionAsync).toHaveBeenCalledTimes(1);
   expect(screen.getAllByLabelText(/^QR code of ticket/)).toHaveLength(2);
   expect(getItem('tokens')).toContain('refreshToken');

@@ -1,6 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 
-import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import type { Message } from '../testing/bookings/rig';
 import { sharedRig, timeOut } from '../testing/bookings/shared-rig';
@@ -147,4 +147,15 @@ it('by an operator is noticed before departure, even with no callback', async ()
   await rig.pass(HOUR_MS);
   const failureReason = 'The rail company: The line is flooded.';
   expect(await ailsa.read(id)).toMatchObject({ status: 'cancelled', failureReason, ticketCode: null });
+});
+
+it('learns of one after travel too, though the operator is down when first asked', async () => {
+  const { id, parts } = await ailsa.book('rail 1410');
+  await rig.pass(3 * HOUR_MS);
+  await standIns.cancel(parts[0].id, 'It did not run.', { callback: false });
+  standIns.faults.set('down');
+  await rig.pass(DAY_MS);
+  standIns.faults.clear();
+  await rig.pass(DAY_MS);
+  expect(await ailsa.read(id)).toMatchObject({ status: 'cancelled', refundedPence: 1410 });
 });

@@ -40,13 +40,14 @@ export class Settler {
     return true;
   }
 
-  /** Asks how the parts' orders stand, in case a callback was lost. */
-  async refresh(parts: Part[]): Promise<void> {
+  /** Asks how the parts' orders stand, in case a callback was lost. Says whether all answered. */
+  async refresh(parts: Part[]): Promise<boolean> {
     const refreshOne = async (part: Part): Promise<void> => {
       const order = await this.operators.seller(part).order(part.id);
       if (order.version > part.version) await this.note(part, order);
     };
-    await Promise.all(parts.filter((part) => part.status).map((part) => this.attempt(refreshOne(part))));
+    const asked = parts.filter((part) => part.status).map((part) => this.attempt(refreshOne(part)));
+    return (await Promise.all(asked)).every(Boolean);
   }
 
   /** Asks whether the card has been given yet. */
@@ -63,14 +64,16 @@ export class Settler {
     await this.settle(part.bookingId);
   }
 
-  private async attempt(call: Promise<unknown>): Promise<void> {
+  private async attempt(call: Promise<unknown>): Promise<boolean> {
     try {
       await call;
+      return true;
     } catch (error) {
       const isSilence = error instanceof OperatorSilence || error instanceof GatewaySilence;
       if (!isSilence && !(error instanceof OperatorRefusal)) throw error;
       const reason = isSilence ? error.message : 'a 409 where the protocol allows none';
       this.log.warn({ reason }, `${error instanceof GatewaySilence ? 'a gateway' : 'an operator'}’s answer is unknown`);
+      return false;
     }
   }
 

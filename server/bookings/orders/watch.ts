@@ -13,15 +13,22 @@ function clamp(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
 
-/** Often while the traveller waits for an answer, and ever more often as a departure nears. */
-function nextLook(booking: BookingRecord, nowMs: number): Date {
+/**
+ * Often while the traveller waits for an answer, and ever more often as a departure nears. An operator can also
+ * cancel a ride that did not run, so there is a last look after travel, until it is answered.
+ */
+function nextLook(booking: BookingRecord, nowMs: number, wasAnswered: boolean): Date {
   if (booking.status === 'pending') {
     const gapMs = clamp((nowMs - booking.createdAt.getTime()) / 4, FIRST_LOOK_MS, LONGEST_PENDING_GAP_MS);
     return new Date(Math.min(nowMs + gapMs, expiresAt(booking).getTime()));
   }
   const spans = spansOf(booking, openParts(booking));
   const nextDepartMs = Math.min(...spans.map(({ departMs }) => departMs).filter((departMs) => departMs > nowMs));
-  if (nextDepartMs === Infinity) return booking.eraseAt;
+  if (nextDepartMs === Infinity) {
+    const lastLookMs = Math.max(...spans.map(({ arriveMs }) => arriveMs)) + LONGEST_CONFIRMED_GAP_MS;
+    const nextMs = nowMs < lastLookMs ? lastLookMs : wasAnswered ? Infinity : nowMs + LONGEST_CONFIRMED_GAP_MS;
+    return new Date(Math.min(nextMs, booking.eraseAt.getTime()));
+  }
   return new Date(nowMs + clamp((nextDepartMs - nowMs) / 2, SHORTEST_CONFIRMED_GAP_MS, LONGEST_CONFIRMED_GAP_MS));
 }
 
@@ -36,6 +43,6 @@ export async function watch({ store, settler, clock }: BookingContext, id: strin
     await store.change(id, eraseContact);
     return;
   }
-  await Promise.all([settler.refresh(openParts(seen)), settler.refreshPayments(seen)]);
-  return nextLook(seen, clock.now().getTime());
+  const [wasAnswered] = await Promise.all([settler.refresh(openParts(seen)), settler.refreshPayments(seen)]);
+  return nextLook(seen, clock.now().getTime(), wasAnswered);
 }
