@@ -33,6 +33,7 @@ import type { Settings } from './settings';
 import { SetupError } from './setup-error';
 import type { Storage } from './storage/storage';
 import { SearchCounter } from './support/search-counter';
+import { Turns } from './turns';
 
 const ANY_HOST = /\b0\.0\.0\.0|\[::]/;
 
@@ -84,7 +85,14 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   registerPlaceSearch(api, { gazetteer: () => network().gazetteer });
   const searches = new SearchCounter(storage.db, clock, log);
   api.addHook('onClose', () => searches.save());
-  registerJourneyRoutes(api, { network, clock, signingKey, onSearch: (...search) => searches.count(...search) });
+  const searchers = Math.max(1, settings.SEARCH_WORKERS);
+  registerJourneyRoutes(api, {
+    network,
+    clock,
+    signingKey,
+    turns: new Turns({ atOnce: searchers, eachAtOnce: searchers, limitsRate }),
+    onSearch: (...search) => searches.count(...search),
+  });
   registerRealtimeRoutes(api, { live: () => network().live });
 
   const outbox = new Outbox(storage, clock, mailer);

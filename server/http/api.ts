@@ -38,6 +38,7 @@ const HTTP_REFUSALS: Record<number, [code: string, message: string]> = {
   415: ['not_json', 'Send the request as application/json.'],
   429: ['too_many_requests', 'That is too many requests. Wait a minute, then try again.'],
   500: ['server_error', 'Something went wrong at our end. Try again.'],
+  503: ['busy', 'We are very busy just now. Try again in a moment.'],
 };
 
 export function httpRefusal(status: number): Refusal {

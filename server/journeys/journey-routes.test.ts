@@ -1,4 +1,6 @@
-import { afterAll, describe, expect, test } from 'vitest';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { journeyOptionSchema } from '@/lib/domain/journey/journey';
 import { MODES } from '@/lib/domain/mode';
@@ -87,4 +89,20 @@ describe('a signed journey', () => {
     const [replanOf] = (await search(query)).body;
     expect((await search({ ...query, from: replanOf.legs.at(-1).from, replanOf })).status).toBe(200);
   });
+});
+
+test('a search does not wait behind another address’s backlog', async () => {
+  const order: string[] = [];
+  const payload = { from: WAVERLEY, to: MELROSE, time: TEST_START, timeType: 'depart', modes: ['walk'] };
+  const answer = vi.spyOn(server.network, 'answer').mockImplementation(() => sleep(2, { status: 200, json: '[]' }));
+  onTestFinished(() => answer.mockRestore());
+  const searchFrom = async (remoteAddress: string) => {
+    const reply = await server.api.inject({ method: 'POST', url: '/journeys/search', payload, remoteAddress });
+    order.push(remoteAddress);
+    return reply.statusCode;
+  };
+
+  const statuses = await Promise.all([...Array(99).fill('192.0.2.1'), '192.0.2.2'].map(searchFrom));
+  expect(new Set(statuses)).toEqual(new Set([200]));
+  expect(order.indexOf('192.0.2.2')).toBeLessThan(5);
 });

@@ -12,6 +12,7 @@ import type { Clock } from '../clock';
 import type { Api } from '../http/api';
 import { furthestDoorM } from '../planning/door';
 import { Refusal } from '../refusal';
+import type { Turns } from '../turns';
 import type { SearchReply, SearchTask } from './search-task';
 import { isAuthentic } from './signature';
 
@@ -19,6 +20,8 @@ interface JourneyDeps {
   network(): { region: Region; answer(task: SearchTask): Promise<SearchReply> };
   clock: Clock;
   signingKey: string;
+  /** As many at once as there are threads that search. */
+  turns: Turns;
   /** Hears of each search that was answered: the area of its start, or else of its end, and what it offered. */
   onSearch?(areaCode: string, offered: NonNullable<SearchReply['offered']>): void;
 }
@@ -44,7 +47,8 @@ function send(reply: FastifyReply, { status, json }: SearchReply): FastifyReply 
   return reply.status(status).type('application/json').send(json);
 }
 
-export function registerJourneyRoutes(api: Api, { network, clock, signingKey, onSearch }: JourneyDeps): void {
+export function registerJourneyRoutes(api: Api, { network, clock, signingKey, turns, onSearch }: JourneyDeps): void {
+  const answer = (ip: string, task: SearchTask): Promise<SearchReply> => turns.take(ip, () => network().answer(task));
   const requireAuthentic = (journeys: JourneyOption[], field: string): void => {
     if (journeys.every((journey) => isAuthentic(journey, signingKey))) return;
     throw journeyInvalid(field, 'That journey is not one that we offered. Search again.');
@@ -53,7 +57,7 @@ export function registerJourneyRoutes(api: Api, { network, clock, signingKey, on
   api.post(
     '/journeys/search',
     { schema: { body: journeyQuerySchema, response: { 200: z.array(journeyOptionSchema) } }, config: SEARCH_RATE },
-    async ({ body: query }, reply) => {
+    async ({ body: query, ip }, reply) => {
       if (query.replanOf) {
         requireAuthentic([query.replanOf], 'replanOf');
         if (!continues(query, query.replanOf)) {
@@ -62,7 +66,7 @@ export function registerJourneyRoutes(api: Api, { network, clock, signingKey, on
       }
       const refusal = checkQuery(query, { region: network().region, now: clock.now() });
       if (refusal) throw new Refusal(422, refusal);
-      const found = await network().answer({ query, signingKey });
+      const found = await answer(ip, { query, signingKey });
       const { region } = network();
       if (found.offered) onSearch?.((region.locate(query.from) ?? region.locate(query.to))?.code ?? '', found.offered);
       return send(reply, found);
@@ -72,15 +76,15 @@ export function registerJourneyRoutes(api: Api, { network, clock, signingKey, on
   api.post(
     '/journeys/open',
     { schema: { body: openRequestSchema, response: { 200: journeyOptionSchema } }, config: SEARCH_RATE },
-    async ({ body: open }, reply) => send(reply, await network().answer({ open, signingKey })),
+    async ({ body: open, ip }, reply) => send(reply, await answer(ip, { open, signingKey })),
   );
 
   api.post(
     '/journeys/outlook',
     { schema: { body: outlookRequestSchema, response: { 200: z.array(outlookSchema) } }, config: SEARCH_RATE },
-    async ({ body: outlook }, reply) => {
+    async ({ body: outlook, ip }, reply) => {
       requireAuthentic(outlook.journeys, 'journeys');
-      return send(reply, await network().answer({ outlook }));
+      return send(reply, await answer(ip, { outlook }));
     },
   );
 }
