@@ -12,6 +12,7 @@ await build({
   entryPoints: {
     forthway: 'server/cli/forthway.ts',
     'search-worker': 'server/journeys/search-thread.ts',
+    'live-worker': 'server/live/merging/live-thread.ts',
     'import-worker': 'server/network/import-thread.ts',
   },
   outdir: folder,

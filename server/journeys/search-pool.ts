@@ -1,15 +1,16 @@
 import { Piscina } from 'piscina';
 
+import type { PostedLive } from '../live/overlay/search-live';
 import type { PlanningData } from '../planning/planning-data';
 import type { PlanningContext } from '../planning/request';
 import { Refusal } from '../refusal';
+import { type SharedValue, SharedValueWriter } from '../shared-value';
 import type { Snapshot } from '../snapshot';
 import type { SearchReply, SearchTask } from './search-task';
-import { SharedValueWriter, type SharedValue } from './shared-value';
 
 export interface PostedTask {
   task: SearchTask;
-  context: Omit<PlanningContext, 'live' | 'hire'> & { live: SharedValue; hire: SharedValue };
+  context: Omit<PlanningContext, 'live' | 'hire'> & { live: PostedLive | null; hire: SharedValue };
 }
 
 /** About a second's work on a city's network. A longer queue would only make everyone wait. */
@@ -24,13 +25,13 @@ function busy(): Refusal {
 /** Worker threads that search one network in shared memory, leaving the main thread free for bookings. */
 export class SearchPool {
   private readonly threads: Piscina<PostedTask, SearchReply>;
-  private readonly live = new SharedValueWriter<PlanningContext['live']>();
   private readonly hire = new SharedValueWriter<PlanningContext['hire']>();
   private inHand = 0;
 
   constructor(
     snapshot: Snapshot<{ planning: PlanningData }>,
     private readonly workers: number,
+    private readonly live: () => PostedLive | null,
     onError: (error: Error) => void,
   ) {
     this.threads = new Piscina({
@@ -68,6 +69,6 @@ export class SearchPool {
   }
 
   private post(task: SearchTask, context: PlanningContext): PostedTask {
-    return { task, context: { ...context, live: this.live.write(context.live), hire: this.hire.write(context.hire) } };
+    return { task, context: { ...context, live: this.live(), hire: this.hire.write(context.hire) } };
   }
 }

@@ -1,56 +1,27 @@
+import { gzipSync, zipSync } from 'fflate';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { realtimeUpdateSchema } from '@/lib/domain/journey/realtime';
 
-import { FeedMessage, TripDescriptor, TripUpdate } from '../feeds/gtfs-realtime/message';
+import { Alert, TripDescriptor, TripUpdate } from '../feeds/gtfs-realtime/message';
 import { readGtfs } from '../feeds/gtfs/read-gtfs';
 import { createApi } from '../http/api';
 import { serveOnLoopback } from '../testing/loopback-server';
+import { encode, type Entity, liveOn } from '../testing/live';
 import { realData, withoutRealData } from '../testing/real-data';
 import { SettableClock } from '../testing/settable-clock';
 import { TextRouter } from '../testing/text-router';
-import { gtfsOf, type TextOptions } from '../testing/timetable-text';
+import { gtfsOf } from '../testing/timetable-text';
 import { LiveFeeds } from './live-feeds';
 import { liveSourceAt } from './live-source';
 import { registerRealtimeRoutes } from './realtime-routes';
 
-const { CANCELED, DELETED, DUPLICATED } = TripDescriptor.ScheduleRelationship;
+const { CANCELED, DELETED, DUPLICATED, UNSCHEDULED } = TripDescriptor.ScheduleRelationship;
 const { SKIPPED, NO_DATA } = TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
 const BUS = '1  A 10:00  B 10:10  C 10:20  D 10:30';
 const TRIP = { tripId: '1-1' };
-
-type Entity = Omit<transit_realtime.IFeedEntity, 'id'>;
-
-function encode(entities: Entity[], timestamp: number): Uint8Array {
-  const entity = entities.map((each, index) => ({ id: String(index), ...each }));
-  return FeedMessage.encode({ header: { gtfsRealtimeVersion: '2.0', timestamp }, entity }).finish();
-}
-
-async function liveOn(timetable: string | TextRouter, now: string, options?: TextOptions) {
-  const network = typeof timetable === 'string' ? await TextRouter.of(timetable, options) : timetable;
-  const clock = new SettableClock(new Date(network.instant(now) * 1000));
-  const read = vi.fn();
-  const log = { warn: vi.fn(), info: vi.fn() };
-  const feeds = new LiveFeeds({ schedule: network.schedule, sources: [{ feedId: 'test', read }], clock, log });
-  return {
-    network,
-    clock,
-    feeds,
-    read,
-    log,
-    async publish(...entities: Entity[]) {
-      read.mockResolvedValue(encode(entities, clock.now().getTime() / 1000));
-      await feeds.poll();
-    },
-    plan: (from: string, to: string, when = now, rest = {}) =>
-      network.plan(from, to, when, { live: feeds.runs(), ...rest }),
-    delays: (tripId = '1-1') =>
-      feeds.updates([tripId]).map(({ stopId, delaySec, skipped }) => `${stopId} ${skipped ? 'skipped' : delaySec}`),
-    alerts: (tripId = '1-1') => feeds.updates([tripId]).map(({ stopId, alertText }) => `${stopId}: ${alertText}`),
-  };
-}
 
 function late(delay: number, trip: transit_realtime.ITripDescriptor = TRIP, stopId = 'A'): Entity {
   return { tripUpdate: { trip, stopTimeUpdate: [{ stopId, departure: { delay } }] } };
@@ -104,6 +75,86 @@ describe('delays', () => {
       tripUpdate: { trip: TRIP, stopTimeUpdate: [{ stopId: 'C', stopSequence: 2, departure: { delay: 60 } }] },
     });
     expect(live.delays()).toEqual(['C 60', 'B 60', 'D 60']);
+  });
+
+  it.each([
+    ['B 10:13, C 10:16', ['B 480 180', 'C 180 180', 'D 180 180']],
+    ['B 10:13', ['B 480 480', 'C 480 480', 'D 480 480']],
+    ['B 10:03', ['B -120 0', 'C 0 0', 'D 0 0']],
+    ['A 10:12, D 10:21', ['A 720 720', 'B 420 120', 'C 60 60', 'D 60 60']],
+  ])('from the arrivals %s never override the times of the feed', async (arrivals, expected) => {
+    const live = await liveOn('1  A 10:00  B 10:05-10:10  C 10:13  D 10:20', '09:55');
+    const stopTimeUpdate = arrivals.split(', ').map((arrival) => {
+      const [stopId, time] = arrival.split(' ');
+      return { stopId, arrival: { time: live.network.instant(time) } };
+    });
+    await live.publish({ tripUpdate: { trip: TRIP, stopTimeUpdate } });
+    expect(live.feeds.updates(['1-1']).map((row) => `${row.stopId} ${row.arrivalDelaySec} ${row.delaySec}`)).toEqual(
+      expected,
+    );
+  });
+
+  it.each([
+    ['its station', { stopId: 'Station' }, undefined],
+    ['its code', { stopId: 'glp' }, undefined],
+    ['its id, with spaces and in another case', { stopId: ' b ' }, undefined],
+    ['a stop that the timetable lacks, and its number', { stopId: 'new', stopSequence: 2 }, undefined],
+    ['another platform', { stopId: 'B2' }, '2'],
+    [
+      'its number, with another platform assigned',
+      { stopSequence: 2, stopTimeProperties: { assignedStopId: 'B2' } },
+      '2',
+    ],
+  ])('reach a call that is named by %s', async (_, call, platform) => {
+    const stops = `stop_id,stop_name,stop_code,platform_code,stop_lat,stop_lon,location_type,parent_station
+      A,A,,,55.6,-3.3,0,\nB,B,GLP,1,55.6,-3.2,0,Station\nB2,B,GLP,2,55.6,-3.2,0,Station\nStation,B,,,55.6,-3.2,1,\nC,C,,,55.6,-3.1,0,`;
+    const live = await liveOn('1  A 10:00  B 10:10  C 10:20', '09:55', { files: { 'stops.txt': stops } });
+    await live.publish({ tripUpdate: { trip: TRIP, stopTimeUpdate: [{ ...call, departure: { delay: 120 } }] } });
+    expect(live.delays()).toEqual(['B 120', 'C 120']);
+    expect(live.feeds.updates(['1-1'])[0].platform).toBe(platform);
+  });
+
+  it('may be out of order, and name the second visit to a stop by its time alone', async () => {
+    const live = await liveOn('1  A 10:00  B 10:05  C 10:15  B 10:25  D 10:30', '09:55');
+    const [atA, atC] = [
+      { stopId: 'A', departure: { delay: 60 } },
+      { stopId: 'C', departure: { delay: 120 } },
+    ];
+    await live.publish({ tripUpdate: { trip: TRIP, stopTimeUpdate: [atC, atA] } });
+    expect(live.delays()).toEqual(['A 60', 'B 60', 'C 120', 'B 120', 'D 120']);
+    await live.publish({
+      tripUpdate: { trip: TRIP, stopTimeUpdate: [{ stopId: 'B', departure: { time: live.network.instant('10:27') } }] },
+    });
+    expect(live.delays()).toEqual(['B 120', 'D 120']);
+  });
+
+  it('reach the trip of one direction when both leave together, and neither without it', async () => {
+    const live = await liveOn('1 [direction=0]  A 10:00  B 10:10\n1 [direction=1]  B 10:00  A 10:10', '09:55');
+    const trip = { routeId: '1', startTime: '10:00:00' };
+    await live.publish(late(180, trip, 'B'));
+    expect([live.delays('1-1'), live.delays('1-2')]).toEqual([[], []]);
+    await live.publish(late(180, { ...trip, directionId: 1 }, 'B'));
+    expect([live.delays('1-1'), live.delays('1-2')]).toEqual([[], ['B 180', 'A 180']]);
+  });
+
+  it.each([
+    { routeId: '1', startTime: '00:30:00', startDate: '20270602' },
+    { routeId: '1', startTime: '0:30', startDate: '20270601' },
+    { tripId: 'of an older export', routeId: '1', startTime: '24:30:20' },
+  ])('find the 24:30 as %j', async (trip) => {
+    const live = await liveOn('1  A 24:30  B 24:50', '2027-06-02 00:20');
+    await live.publish(late(120, trip));
+    expect(live.feeds.updates(['1-1'])).toMatchObject(Array(2).fill({ serviceDate: '2027-06-01', delaySec: 120 }));
+  });
+
+  it('give a vehicle that keeps only to a frequency the nearest departure', async () => {
+    const files = { 'frequencies.txt': 'trip_id,start_time,end_time,headway_secs\n1-1,10:00:00,10:30:00,900' };
+    const live = await liveOn(BUS, '09:55', { files });
+    const stopTimeUpdate = [{ stopId: 'A', departure: { time: live.network.instant('10:18') } }];
+    await live.publish({
+      tripUpdate: { trip: { ...TRIP, startTime: '10:18:00', scheduleRelationship: UNSCHEDULED }, stopTimeUpdate },
+    });
+    expect(live.plan('A', 'B')).toEqual(['A 10:00 ~ 1 ~ B 10:10', 'A 10:18 ~ 1 ~ B 10:28']);
   });
 
   it('break one connection and make another', async () => {
@@ -188,43 +239,6 @@ describe('cancellations', () => {
   });
 });
 
-describe('alerts', () => {
-  const alert = (text: string, subject: transit_realtime.IEntitySelector, rest = {}): Entity => ({
-    alert: { headerText: { translation: [{ text }] }, informedEntity: [subject], ...rest },
-  });
-  const SHORT = '1  A 10:00  B 10:10\n2 [rail]  A 10:00  C 10:10';
-
-  it.each([
-    [{ agencyId: 'test' }, ['A', 'B']],
-    [{ agencyId: 'other' }, []],
-    [{ routeId: '1' }, ['A', 'B']],
-    [{ routeId: '2' }, []],
-    [{ routeType: 3 }, ['A', 'B']],
-    [{ routeType: 0 }, []],
-    [{ trip: TRIP }, ['A', 'B']],
-    [{ trip: { ...TRIP, startDate: '20270603' } }, []],
-    [{ stopId: 'B' }, ['B']],
-    [{ stopId: 'Station' }, ['B']],
-    [{ stopId: 'A', routeId: '2' }, []],
-    [{}, []],
-  ])('about %j are shown at %j', async (subject, stops) => {
-    const live = await liveOn(SHORT, '09:55', { places: { B: { lat: 55.6, lon: -3.25, station: 'Station' } } });
-    await live.publish(alert('Road closed', subject));
-    expect(live.alerts()).toEqual(stops.map((stop) => `${stop}: Road closed`));
-  });
-
-  it('are in English, on one line, and only for calls while they are in force', async () => {
-    const live = await liveOn(SHORT, '09:55');
-    const translation = [
-      { text: 'Cleachd rathad eile', language: 'gd' },
-      { text: 'Use the\n<b>High Street</b>', language: 'en-GB' },
-    ];
-    const activePeriod = [{ start: live.network.instant('10:05') }];
-    await live.publish(alert('Road closed', { routeId: '1' }, { descriptionText: { translation }, activePeriod }));
-    expect(live.alerts()).toEqual(['B: Road closed. Use the <b>High Street</b>']);
-  });
-});
-
 describe('polling', () => {
   it('keeps the last message for five minutes while the feed is down, and says so once', async () => {
     const live = await liveOn(BUS, '09:50');
@@ -245,6 +259,48 @@ describe('polling', () => {
       'refused',
     ]);
   });
+
+  it('keeps a cancellation while the feed is down or behind, until a newer message withdraws it', async () => {
+    const live = await liveOn(BUS, '09:00');
+    await live.publish({ tripUpdate: { trip: { ...TRIP, scheduleRelationship: CANCELED } } });
+    live.clock.advance(40 * 60_000);
+    live.read
+      .mockRejectedValueOnce(new Error('refused'))
+      .mockResolvedValueOnce(encode([], live.network.instant('08:59')));
+    for (let poll = 0; poll < 2; poll++) {
+      await live.feeds.poll();
+      expect(live.plan('A', 'B')).toEqual([]);
+    }
+    await live.publish();
+    expect(live.plan('A', 'B')).toEqual(['A 10:00 ~ 1 ~ B 10:10']);
+  });
+
+  it('tells which trips have really changed', async () => {
+    const live = await liveOn(`${BUS}\n2  A 10:05  D 10:35`, '09:55');
+    const changedBy = async (...entities: Entity[]) => {
+      await live.publish(...entities);
+      return [...live.feeds.takeChanged()].sort();
+    };
+    const other = late(0, { tripId: '2-1' });
+    const closed = { alert: { effect: Alert.Effect.NO_SERVICE, informedEntity: [{ stopId: 'B' }] } };
+    expect(await changedBy(late(100), other)).toEqual(['1-1', '2-1']);
+    expect(await changedBy(late(140), other)).toEqual([]);
+    expect(await changedBy(late(170), other)).toEqual(['1-1']);
+    expect(await changedBy(late(170, TRIP, 'C'), other)).toEqual([]);
+    expect(await changedBy(late(170), other, closed)).toEqual(['1-1']);
+    expect(await changedBy(late(170), closed)).toEqual(['2-1']);
+    expect(await changedBy(late(170))).toEqual(['1-1']);
+  });
+
+  it.each([gzipSync, (bytes: Uint8Array) => zipSync({ 'gtfsrt.bin': bytes })])(
+    'reads a packed message',
+    async (pack) => {
+      const live = await liveOn(BUS, '09:55');
+      live.read.mockResolvedValue(pack(encode([late(180)], live.network.instant('09:55'))));
+      await live.feeds.poll();
+      expect(live.plan('A', 'B')).toEqual(['A 10:03 ~ 1 ~ B 10:13']);
+    },
+  );
 
   it('drops what a frozen feed keeps repeating', async () => {
     const live = await liveOn(BUS, '09:55');
@@ -275,7 +331,7 @@ describe('polling', () => {
     expect(feeds.runs().size).toBe(1);
     vi.advanceTimersByTime(30_000);
     await feeds.poll();
-    feeds.stop();
+    await feeds.stop();
     vi.advanceTimersByTime(60_000);
     expect(read).toHaveBeenCalledTimes(2);
   });
@@ -332,8 +388,16 @@ describe.skipIf(withoutRealData)('real feeds', () => {
     expect([first.departAt, first.arriveAt]).toEqual([1699405801, 1699406518]);
   });
 
-  it("uses those of Ember's trips that its timetable has", async () => {
-    const { feeds } = await replay('ember.zip', 'ember-2024-01-18.pb', '2024-01-18T15:48:00Z');
+  it("uses those of Ember's trips that its timetable has, and says which stops must be booked", async () => {
+    const { feeds, network } = await replay('ember.zip', 'ember-2024-01-18.pb', '2024-01-18T15:48:00Z');
+    const { trips, stops } = network.schedule;
     expect(feeds.runs().size).toBe(6);
+    const rows = feeds.updates([...feeds.runs().values()].map(({ trip }) => trips.id[trip]));
+    const toBook = new Set(
+      rows
+        .filter((row) => row.stopAlertText?.includes('at least 10 minutes'))
+        .map((row) => stops.name[stops.id.indexOf(row.stopId)]),
+    );
+    expect([toBook.size, toBook.has('Kinross P&R'), toBook.has('St Andrew Square')]).toEqual([10, true, false]);
   });
 });

@@ -1,127 +1,205 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { BaseLogger } from 'pino';
 
 import type { RealtimeUpdate } from '@/lib/domain/journey/realtime';
+import type { VehiclePosition, VehicleQuery } from '@/lib/domain/journey/vehicle-position';
 
 import type { Clock } from '../clock';
-import { type LiveFeed, readLiveFeed, type ReportedRun, staleAt } from '../feeds/gtfs-realtime/read-live-feed';
-import { TripFinder } from '../feeds/gtfs-realtime/trip-finder';
-import { type LiveRuns, runKey } from '../model/live';
+import type { LiveRuns, ReportedRun, RunName } from '../model/live';
 import type { Schedule } from '../model/schedule';
+import type { Footpaths, Timetable } from '../routing/transit/timetable/timetable';
 import type { LiveSource } from './live-source';
-import { type LiveState, updatesOfTrip } from './trip-updates';
+import { LiveView } from './live-view';
+import { Merger } from './merging/merger';
+import { MergerThread, type Published, type ThreadData } from './merging/merger-thread';
+import { ExtensionReader, type PostedLive } from './overlay/search-live';
+import { TripIds, updatesOfTrip, vehicleOf } from './replies';
 
-const POLL_EVERY_MS = 30_000;
+const POLL_EVERY_SEC = 30;
+/** What the other sources have said waits this long for a slow one. */
+const PATIENCE_MS = 2000;
 
 export interface LiveFeedsOptions {
   schedule: Schedule;
   sources: readonly LiveSource[];
   clock: Clock;
   log: Pick<BaseLogger, 'warn' | 'info'>;
+  /** For changing to and from added trips. */
+  footpaths?: Footpaths;
+  /** With it, messages are read in a thread of their own. */
+  snapshot?: ThreadData;
 }
 
-function freshState(feeds: readonly LiveFeed[], now: number): LiveState & { staleAt: number } {
-  const fresh = feeds.filter((feed) => now <= staleAt(feed));
-  const runs = new Map<number, ReportedRun>();
-  let firstStaleAt = Math.min(...fresh.map(staleAt));
-  for (const run of fresh.flatMap((feed) => feed.runs)) {
-    const key = runKey(run.trip, run.day);
-    if (now > staleAt(run) || run.reportedAt < (runs.get(key)?.reportedAt ?? 0)) continue;
-    runs.set(key, run);
-    firstStaleAt = Math.min(firstStaleAt, staleAt(run));
-  }
-  const alerts = fresh.flatMap((feed) => feed.alerts);
-  return { runs, alerts, staleAt: firstStaleAt };
-}
-
-/** Polls the live feeds of one timetable. A feed that fails keeps its last message until that is too old. */
+/** Polls the live feeds of one network, and answers for what they say. */
 export class LiveFeeds {
-  private readonly latest = new Map<LiveSource, LiveFeed>();
-  private readonly problems = new Map<LiveSource, string>();
+  private readonly merger: Merger | MergerThread | undefined;
+  private readonly extension: ExtensionReader;
+  private readonly tripIds: TripIds;
+  private readonly problems = new Map<LiveSource | undefined, string>();
   private readonly reading = new Map<LiveSource, Promise<void>>();
-  private readonly finder: TripFinder | null;
-  private state: ReturnType<typeof freshState> | null = null;
+  private changed = new Set<string>();
+  private view: LiveView;
   private timer?: NodeJS.Timeout;
+  private isStopped = false;
 
   constructor(private readonly options: LiveFeedsOptions) {
-    const { schedule, sources } = options;
+    const { schedule, sources, snapshot, footpaths } = options;
     const stray = sources.find(({ feedId }) => !schedule.feedIds.includes(feedId));
     if (stray) throw new Error(`Live data is given for "${stray.feedId}", but no timetable has that id.`);
-    this.finder = sources.length > 0 ? new TripFinder(schedule) : null;
+    if (sources.length > 0) {
+      this.merger = snapshot
+        ? new MergerThread(snapshot, (error) => this.report(undefined, error.message))
+        : new Merger(schedule, footpaths);
+    }
+    this.extension = new ExtensionReader(schedule);
+    this.tripIds = new TripIds(sources.length > 0 ? schedule.trips.id : []);
+    this.view = new LiveView(schedule, undefined, undefined, this.now());
   }
 
   start(): void {
     void this.poll();
-    this.timer ??= setInterval(() => void this.poll(), POLL_EVERY_MS).unref();
+    this.timer ??= setInterval(() => void this.poll(), 1000 * POLL_EVERY_SEC).unref();
   }
 
-  stop(): void {
+  async stop(): Promise<void> {
     clearInterval(this.timer);
-    this.timer = undefined;
+    this.isStopped = true;
+    if (this.merger instanceof MergerThread) await this.merger.close();
   }
 
   /** Reads every source once. It never rejects, and a slow source holds up no other. */
   async poll(): Promise<void> {
-    const { finder, reading } = this;
-    if (!finder) return;
+    const { merger, reading } = this;
+    if (!merger) return;
     for (const source of this.options.sources) {
       if (!reading.has(source))
         reading.set(
           source,
-          this.read(source, finder).finally(() => reading.delete(source)),
+          this.read(source, merger).finally(() => reading.delete(source)),
         );
     }
-    await Promise.all(reading.values());
+    const all = Promise.all(reading.values());
+    if (await Promise.race([all.then(() => false), sleep(PATIENCE_MS, true, { ref: false })]))
+      await this.publish(merger);
+    await all;
+    await this.publish(merger);
   }
 
-  /** The same object until a feed is read again or something in it grows too old. */
-  runs(): LiveRuns {
+  /** The same object until the next poll. */
+  runs(): LiveRuns<ReportedRun> {
     return this.current().runs;
   }
 
-  updates(tripIds: readonly string[]): RealtimeUpdate[] {
-    const { finder } = this;
-    if (!finder) return [];
-    return tripIds.flatMap((tripId) => updatesOfTrip(finder, this.current(), tripId, this.now()));
+  /** The network's timetable with the trips that live data has added, or nothing while there are none. */
+  timetable(): Timetable | undefined {
+    return this.view.timetable;
+  }
+
+  /** What the trips of `runs` are indexes into: the network's schedule, with any added trips after its own. */
+  schedule(): Schedule {
+    return this.view.schedule;
+  }
+
+  /** The same for a search thread. Null unless a thread reads the messages. */
+  posted(): PostedLive | null {
+    const { state, runs } = this.current();
+    return state?.forSearches ? { data: state.forSearches, extension: state.extension, asOf: runs.asOf } : null;
+  }
+
+  /** The alerts in force at one of a run's calls, counted from 0. */
+  noticesAt(run: RunName, position: number): string[] {
+    return [
+      ...new Set(
+        this.current()
+          .alerts.noticesAt(run, position)
+          .map(({ alert }) => alert.text),
+      ),
+    ];
+  }
+
+  /** Those about a stop or its station, whatever calls there. */
+  noticesOfStop(stop: number, instant: number): string[] {
+    return [
+      ...new Set(
+        this.current()
+          .alerts.ofStop(stop, instant)
+          .map(({ text }) => text),
+      ),
+    ];
+  }
+
+  /**
+   * The ids of the trips that have really changed since this was last called, on any day: cancelled or put back, a call
+   * lost or moved, a delay a minute greater or less, or live data begun or lapsed. A new network starts with all its news.
+   */
+  takeChanged(): Set<string> {
+    const { changed } = this;
+    this.changed = new Set();
+    return changed;
+  }
+
+  /** Of some service days, or else of the runs about now. */
+  updates(tripIds: readonly string[], days?: readonly number[]): RealtimeUpdate[] {
+    const view = this.current();
+    return tripIds
+      .flatMap((id) => this.tripIds.find(view.schedule, id))
+      .flatMap((trip) => updatesOfTrip(view, trip, this.now(), days));
+  }
+
+  vehicle(query: VehicleQuery): VehiclePosition | null {
+    const view = this.current();
+    return vehicleOf(view, this.tripIds.find(view.schedule, query.tripId), query, this.now());
   }
 
   private now(): number {
     return Math.floor(this.options.clock.now().getTime() / 1000);
   }
 
-  private current(): LiveState {
-    if (!this.state || this.now() > this.state.staleAt) this.state = freshState([...this.latest.values()], this.now());
-    return this.state;
+  /** Each poll lets old data lapse. Only if polls stop is it done here. */
+  private current(): LiveView {
+    const { state, timetable, runs } = this.view;
+    const now = this.now();
+    if (state && now > state.at + 2 * POLL_EVERY_SEC && now > runs.asOf && now > this.view.staleAt) {
+      this.view = new LiveView(this.options.schedule, timetable, state, now);
+    }
+    return this.view;
   }
 
-  private async read(source: LiveSource, finder: TripFinder): Promise<void> {
+  private async read(source: LiveSource, merger: Merger | MergerThread): Promise<void> {
+    const { sources, schedule } = this.options;
+    const { feedId, format = 'gtfs-realtime' } = source;
     try {
-      const feed = readLiveFeed(
-        await source.read(),
-        finder,
-        finder.schedule.feedIds.indexOf(source.feedId),
-        this.now(),
-      );
-      this.latest.set(source, feed);
-      this.state = null;
-      if (this.now() > staleAt(feed)) this.report(source, 'its data is more than five minutes old');
-      else if (feed.runs.length === 0 && feed.unmatched > 0)
-        this.report(source, 'none of its trips is in the timetable');
-      else this.report(source, undefined);
+      const bytes = await source.read();
+      const feed = schedule.feedIds.indexOf(feedId);
+      this.report(source, await merger.read({ source: sources.indexOf(source), format, feed, bytes, now: this.now() }));
     } catch (error) {
       this.report(source, error instanceof Error ? error.message : String(error));
     }
   }
 
-  /** Logs a problem once, and its end. */
-  private report(source: LiveSource, problem: string | undefined): void {
+  private async publish(merger: Merger | MergerThread): Promise<void> {
+    try {
+      const state: Published = await merger.state(this.now());
+      this.view = new LiveView(this.options.schedule, this.extension.read(state.extension), state, state.at);
+      for (const trip of state.changed) this.changed.add(this.view.schedule.trips.id[trip]);
+      this.report(undefined, undefined);
+    } catch (error) {
+      this.report(undefined, String(error));
+    }
+  }
+
+  /** Logs a problem once, and its end. One with no source is the merger's own. */
+  private report(source: LiveSource | undefined, problem: string | undefined): void {
     const { log } = this.options;
-    if (problem === this.problems.get(source)) return;
+    if (this.isStopped || problem === this.problems.get(source)) return;
+    const about = { feedId: source?.feedId, source: source?.name };
     if (problem === undefined) {
       this.problems.delete(source);
-      log.info({ feedId: source.feedId }, 'live feed is back');
+      log.info(about, 'live feed is back');
     } else {
       this.problems.set(source, problem);
-      log.warn({ feedId: source.feedId, problem }, 'live feed is not usable');
+      log.warn({ ...about, problem }, 'live feed is not usable');
     }
   }
 }

@@ -1,13 +1,18 @@
-import { readSource, type Source } from '../feeds/source';
+import { MAX_MESSAGE_BYTES } from '../feeds/live/unpacked';
+import { describeSource, readSource, type Source } from '../feeds/source';
 
-const MAX_MESSAGE_BYTES = 50_000_000;
+export type LiveFormat = 'gtfs-realtime' | 'siri';
 
-/** Gives the latest GTFS-Realtime message about one timetable. */
+/** Gives the latest message about one timetable. */
 export interface LiveSource {
   feedId: string;
+  /** GTFS-Realtime, unless it says otherwise. */
+  format?: LiveFormat;
+  /** For the log. */
+  name?: string;
   read(): Promise<Uint8Array>;
 }
 
-export function liveSourceAt(feedId: string, source: Source): LiveSource {
-  return { feedId, read: () => readSource(source, MAX_MESSAGE_BYTES) };
+export function liveSourceAt(feedId: string, source: Source, format?: LiveFormat): LiveSource {
+  return { feedId, format, name: describeSource(source), read: () => readSource(source, MAX_MESSAGE_BYTES) };
 }

@@ -24,6 +24,7 @@ const timetableSchema = z.strictObject({
     .union([sourceSchema.transform((source) => ({ source })), inlineFaresSchema], 'Give a source, or a list of fares.')
     .optional(),
   realtime: z.array(sourceSchema).default([]),
+  siri: z.array(sourceSchema).default([]),
 });
 
 const networkFileSchema = z.strictObject({

@@ -67,11 +67,19 @@ export class Network {
       ? 'all'
       : new Set(file.operators.filter(sellsHere).flatMap((operator) => operator.serves));
 
-    const sources: LiveSource[] = file.timetables.flatMap(({ id, realtime }) =>
-      realtime.map((source) => liveSourceAt(id, locate(file, source))),
-    );
+    const sources: LiveSource[] = file.timetables.flatMap(({ id, realtime, siri }) => [
+      ...realtime.map((source) => liveSourceAt(id, locate(file, source))),
+      ...siri.map((source) => liveSourceAt(id, locate(file, source), 'siri')),
+    ]);
     this.sampleLive = file.sample ? new SampleLiveFeed(clock) : undefined;
-    this.live = new LiveFeeds({ schedule, sources: this.sampleLive ? [this.sampleLive] : sources, clock, log });
+    this.live = new LiveFeeds({
+      schedule,
+      sources: this.sampleLive ? [this.sampleLive] : sources,
+      clock,
+      log,
+      footpaths: planning.footpaths.walk,
+      snapshot: workers > 0 ? snapshot : undefined,
+    });
     this.sampleHire = new SampleHireFeeds(clock);
     this.hire = new HirePoller(planning.services.hire, {
       clock,
@@ -80,7 +88,12 @@ export class Network {
         this.sampleHire.has(location) ? this.sampleHire.load(location) : loadJson(location, headers),
     });
     if (workers > 0)
-      this.pool = new SearchPool(snapshot, workers, (err) => log.error({ err }, 'a search worker failed'));
+      this.pool = new SearchPool(
+        snapshot,
+        workers,
+        () => this.live.posted(),
+        (err) => log.error({ err }, 'a search worker failed'),
+      );
   }
 
   /** Resolves once it can answer searches, with the first live data in. */
@@ -100,18 +113,19 @@ export class Network {
 
   async answer(asked: SearchTask): Promise<SearchReply> {
     const task = { ...asked, sales: this.sales };
-    return this.pool ? this.pool.run(task, this.context()) : answer(task, this.planner, this.context());
+    return this.pool
+      ? this.pool.run(task, this.context())
+      : answer(task, this.planner.on(this.live.timetable()), this.context());
   }
 
   /** On this thread, so that a booking never waits behind searches. */
   reprice(journey: JourneyOption, legIds: string[], party: Party): Leg[] {
-    return this.planner.reprice(journey, legIds, party, this.context());
+    return this.planner.on(this.live.timetable()).reprice(journey, legIds, party, this.context());
   }
 
   async close(): Promise<void> {
-    this.live.stop();
     this.hire.stop();
-    await this.pool?.close();
+    await Promise.all([this.live.stop(), this.pool?.close()]);
   }
 
   private context(): PlanningContext {

@@ -2,6 +2,7 @@ import { Region } from '@/lib/domain/region/region';
 
 import type { Schedule } from '../model/schedule';
 import { StreetRouter } from '../routing/streets/street-router';
+import type { Timetable } from '../routing/transit/timetable/timetable';
 import { TransitRouter } from '../routing/transit/transit-router';
 import { DrtTimetable } from './modes/drt-timetable';
 import { Parking } from './modes/parking';
@@ -28,22 +29,39 @@ export interface OpenNetwork {
   rides: RideFinder;
 }
 
+/** The parts that depend on which trips there are. Live data can add some, though never a stop or a route. */
+function overTimetable(
+  data: PlanningData,
+  region: Region,
+): Pick<OpenNetwork, 'data' | 'schedule' | 'transit' | 'stops' | 'rides'> {
+  const { timetable } = data;
+  return {
+    data,
+    schedule: timetable.schedule,
+    transit: new TransitRouter(timetable),
+    stops: new StopIndex(timetable, region),
+    rides: new RideFinder(timetable.schedule),
+  };
+}
+
+export function withTimetable(network: OpenNetwork, timetable: Timetable): OpenNetwork {
+  // What is worked out from the fares and the trips together is kept by the identity of the fares.
+  const fares = { ...network.data.fares };
+  return { ...network, ...overTimetable({ ...network.data, timetable, fares }, network.region) };
+}
+
 export function openNetwork(data: PlanningData): OpenNetwork {
   const { schedule } = data.timetable;
   const streets = new StreetRouter(data.streets);
   const region = new Region(data.boundaries);
   return {
-    data,
-    schedule,
-    transit: new TransitRouter(data.timetable),
+    ...overTimetable(data, region),
     streets,
-    stops: new StopIndex(data.timetable, region),
     depots: new Depots(streets, data.stopSites),
     walkers: new Walkers(data),
     region,
     drt: new DrtTimetable(data.flex, schedule),
     parking: new Parking(data.services, schedule.timeZone),
     instants: new Instants(schedule.timeZone),
-    rides: new RideFinder(schedule),
   };
 }

@@ -3,9 +3,10 @@ import type { Outlook, OutlookRequest } from '@/lib/domain/journey/outlook';
 import type { Party } from '@/lib/domain/journey/party';
 import type { JourneyQuery, OpenRequest } from '@/lib/domain/journey/query';
 
+import type { Timetable } from '../routing/transit/timetable/timetable';
 import { checkCoverage, checkReachable, checkTimetableDates } from './coverage';
 import { directItineraries } from './direct';
-import { type OpenNetwork, openNetwork } from './network';
+import { type OpenNetwork, openNetwork, withTimetable } from './network';
 import { Options } from './options/options';
 import { outlooksOf } from './outlook';
 import type { PlanningData } from './planning-data';
@@ -19,10 +20,21 @@ import { waysOf } from './ways';
 
 /** Plans on one network. It holds the routers' scratch space, so each thread keeps its own. It throws `Refusal`s. */
 export class Planner {
-  private readonly network: OpenNetwork;
+  private extended?: Planner;
 
-  constructor(data: PlanningData) {
-    this.network = openNetwork(data);
+  constructor(
+    data: PlanningData,
+    private readonly network: OpenNetwork = openNetwork(data),
+  ) {}
+
+  /** The planner for the timetable that live data has added trips to, if it has. */
+  on(timetable: Timetable | undefined): Planner {
+    if (!timetable) return this;
+    if (this.extended?.network.data.timetable !== timetable) {
+      const network = withTimetable(this.network, timetable);
+      this.extended = new Planner(network.data, network);
+    }
+    return this.extended;
   }
 
   /** The ways that really differ, in Best order, each with all its departures in the window. */

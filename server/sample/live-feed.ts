@@ -1,5 +1,7 @@
 import bindings, { type transit_realtime } from 'gtfs-realtime-bindings';
 
+import { between, distanceM, type LatLon } from '@/lib/domain/geo';
+
 import type { Clock } from '../clock';
 import type { LiveSource } from '../live/live-source';
 import { dateOfDay, weekdayBit } from '../model/schedule';
@@ -29,7 +31,30 @@ function updateOf(trip: SampleTrip, day: number, running: Running): transit_real
   return { id: `${run.startDate}-${trip.id}`, tripUpdate };
 }
 
-/** A GTFS-Realtime feed for the sample's timetables. The same trips are late every day. */
+/** Null unless it is on the road. It goes at an even speed from call to call. */
+function positionOf({ line, direction, calls }: SampleTrip, minutes: number): LatLon | null {
+  const next = calls.findIndex((call) => call.minutes > minutes);
+  if (next < 1) return null;
+  const [from, to] = [calls[next - 1], calls[next]];
+  let leftM = 1000 * (from.km + ((to.km - from.km) * (minutes - from.minutes)) / (to.minutes - from.minutes));
+  const places = (direction === 0 ? line.route : line.route.toReversed()).map(({ place }) => place);
+  for (let at = 1; at < places.length; at++) {
+    const lengthM = distanceM(places[at - 1], places[at]);
+    if (leftM <= lengthM) return between(places[at - 1], places[at], leftM / lengthM);
+    leftM -= lengthM;
+  }
+  return null;
+}
+
+function entitiesOf(trip: SampleTrip, day: number, running: Running, nowMin: number): transit_realtime.IFeedEntity[] {
+  const update = updateOf(trip, day, running);
+  const at = running === 'cancelled' ? null : positionOf(trip, nowMin - trip.startMin - running);
+  if (!at) return [update];
+  const vehicle = { trip: update.tripUpdate?.trip, position: { latitude: at.lat, longitude: at.lon } };
+  return [update, { id: `vehicle-${update.id}`, vehicle }];
+}
+
+/** A GTFS-Realtime feed for the sample's timetables, with its vehicles. The same trips are late every day. */
 export class SampleLiveFeed implements LiveSource {
   readonly feedId = SAMPLE_FEED_ID;
   private readonly trips = sampleTrips(sampleLines());
@@ -60,7 +85,7 @@ export class SampleLiveFeed implements LiveSource {
       if (trip.dayType !== dayType || nowMin > endMin + TRACKED_MIN) return [];
       const staged = this.staged.get(trip.id);
       if (staged === undefined && nowMin < trip.startMin - TRACKED_MIN) return [];
-      return [updateOf(trip, day, staged ?? DELAYS_MIN[(trip.startMin + trip.direction) % DELAYS_MIN.length])];
+      return entitiesOf(trip, day, staged ?? DELAYS_MIN[(trip.startMin + trip.direction) % DELAYS_MIN.length], nowMin);
     });
   }
 }

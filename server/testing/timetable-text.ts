@@ -60,7 +60,7 @@ function stopRows(names: readonly string[], places: NonNullable<TextOptions['pla
  * GTFS files from a timetable with a trip to a line, its parts two or more spaces apart:
  *
  *     X62  Peebles 10:00  Cardrona -  Innerleithen 10:15-10:17  Galashiels 10:50 (no pickup)
- *     Borders [rail saturday bikes block=7 id=late]  Galashiels 24:30  Tweedbank 24:35
+ *     Borders [rail saturday bikes block=7 direction=1 id=late]  Galashiels 24:30  Tweedbank 24:35
  *
  * Unless tagged, a trip is a bus that runs daily from 2026 to 2030, with an id such as `X62-1`, counted along its line.
  */
@@ -87,6 +87,7 @@ export function gtfsOf(
       route_id: line,
       service_id: tags.find((tag) => SERVICES.includes(tag)) ?? 'daily',
       block_id: valueOf('block'),
+      direction_id: valueOf('direction'),
       wheelchair_accessible: 2 * Number(tags.includes('no_wheelchairs')),
       bikes_allowed: Number(tags.includes('bikes')),
     });

@@ -26,6 +26,10 @@ export const realtimeUpdateSchema = z.object({
   skipped: z.boolean(),
   /** One notice to a line. */
   alertText: z.string().nullable(),
+  /** Those of them that are about this stop in particular. */
+  stopAlertText: z.string().optional(),
+  /** Only where it is not the timetable's. */
+  platform: z.string().optional(),
   receivedAt: instantSchema,
 });
 export type RealtimeUpdate = z.infer<typeof realtimeUpdateSchema>;

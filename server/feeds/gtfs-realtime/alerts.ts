@@ -1,107 +1,70 @@
-import type { Route, Schedule } from '../../model/schedule';
+import { type Alert, alertTextOf, ALWAYS, closedPeriods, type Subject } from '../../model/alerts';
 import { kindOf } from '../gtfs/routes';
-import { type AlertMessage, given, givenInstant, type TextMessage } from './message';
-import type { RunName, TripFinder } from './trip-finder';
-
-const MAX_TEXT_LENGTH = 1000;
-
-/** Every part that is there must fit. */
-interface Subject {
-  operatorId?: string;
-  routeId?: string;
-  kind?: Pick<Route, 'mode' | 'vehicle'> | null;
-  stopId?: string;
-  trips?: Set<number>;
-  /** The service days meant, where the alert names one. */
-  days?: number[];
-}
-
-export interface Alert {
-  feed: number;
-  text: string;
-  reportedAt: number;
-  /** Always, if there are none. */
-  periods: { from: number; until: number }[];
-  subjects: Subject[];
-}
+import type { AddedTrips } from './added-trips';
+import {
+  Alert as AlertKind,
+  type AlertMessage,
+  given,
+  givenInstant,
+  type SelectorMessage,
+  type TextMessage,
+} from './message';
+import type { TripFinder } from './trip-finder';
 
 function inEnglish(text: TextMessage | null | undefined): string {
   const versions = text?.translation ?? [];
   const best =
     versions.find(({ language }) => /^en\b/i.test(language ?? '')) ?? versions.find(({ language }) => !language);
-  return (best ?? versions[0])?.text.replace(/\s+/g, ' ').trim() ?? '';
+  return (best ?? versions[0])?.text ?? '';
 }
 
-function textOf({ headerText, descriptionText }: AlertMessage): string {
-  const [header, description] = [inEnglish(headerText), inEnglish(descriptionText)];
-  const separator = /[.!?:]$/.test(header) ? ' ' : '. ';
-  const text = description.startsWith(header) ? description : [header, description].filter(Boolean).join(separator);
-  return text.length > MAX_TEXT_LENGTH ? `${text.slice(0, MAX_TEXT_LENGTH - 1).toWellFormed()}…` : text;
-}
-
-/** Null if it says nothing. */
-export function readAlert(finder: TripFinder, feed: number, message: AlertMessage, reportedAt: number): Alert | null {
-  const { feedIds, trips } = finder.schedule;
-  const subjects = (message.informedEntity ?? []).map((entity): Subject => {
-    const routeType = given(entity, 'routeType');
-    const trip = entity.trip?.tripId || entity.trip?.startTime ? entity.trip : undefined;
-    return {
-      operatorId: entity.agencyId ? `${feedIds[feed]}:${entity.agencyId}` : undefined,
-      routeId: entity.routeId || entity.trip?.routeId || undefined,
-      kind: routeType === null ? undefined : kindOf(routeType),
-      stopId: entity.stopId || undefined,
-      trips: trip && new Set(finder.described(feed, trip).flatMap((each) => [each, trips.sameAs[each]])),
-      days: entity.trip?.startDate ? finder.daysMeant(entity.trip, reportedAt) : undefined,
-    };
+function routesOf({ names, feed }: TripFinder, selector: SelectorMessage): number[] | undefined {
+  const { routes, agencies, feedIds } = names.schedule;
+  const routeId = selector.routeId || selector.trip?.routeId;
+  const routeType = given(selector, 'routeType');
+  if (!routeId && !selector.agencyId && routeType === null) return undefined;
+  const kind = routeType === null ? undefined : kindOf(routeType);
+  // A timetable with one agency need not give it an id, though its alerts must name one.
+  const operatorIds = [`${feedIds[feed]}:${selector.agencyId}`, `${feedIds[feed]}:`];
+  return (routeId ? names.routesById.find(feed, routeId) : names.routesOf(feed)).filter((index) => {
+    const { agency, mode, vehicle } = routes[index];
+    const isOperator = !selector.agencyId || operatorIds.includes(agencies[agency].operatorId);
+    return isOperator && (kind === undefined || (kind?.mode === mode && kind.vehicle === vehicle));
   });
-  const periods = (message.activePeriod ?? []).map((period) => ({
+}
+
+export function readAlert(finder: TripFinder, added: AddedTrips, message: AlertMessage, reportedAt: number): Alert {
+  const { names, feed } = finder;
+  const stated = message.impactPeriod?.length ? message.impactPeriod : (message.activePeriod ?? []);
+  const periods = stated.map((period) => ({
     from: givenInstant(period, 'start') ?? -Infinity,
     until: givenInstant(period, 'end') ?? Infinity,
   }));
-  const text = textOf(message);
-  return text
-    ? {
-        feed,
-        text,
-        reportedAt,
-        periods,
-        subjects: subjects.filter((subject) => Object.values(subject).some((part) => part !== undefined)),
-      }
-    : null;
-}
 
-function fitsRun(
-  { routes, trips, agencies, feedIds }: Schedule,
-  feed: number,
-  subject: Subject,
-  { trip, day }: RunName,
-): boolean {
-  if (subject.days && !subject.days.includes(day + trips.daysEarlier[trip])) return false;
-  if (subject.trips) return subject.trips.has(trip);
-  const route = routes[trips.route[trip]];
-  const { operatorId } = agencies[route.agency];
-  // A timetable with one agency need not give it an id, though its alerts must name one.
-  const isOperator = operatorId === (subject.operatorId ?? operatorId) || operatorId === `${feedIds[feed]}:`;
-  const isKind =
-    subject.kind === undefined || (subject.kind?.mode === route.mode && subject.kind.vehicle === route.vehicle);
-  return route.feed === feed && isOperator && isKind && (subject.routeId ?? route.id) === route.id;
-}
+  const subjectsOf = (selector: SelectorMessage): Subject[] => {
+    const { trip, stopId } = selector;
+    const stops = stopId ? names.stopsAt(feed, stopId) : undefined;
+    if (!trip?.tripId && !trip?.startTime) {
+      const direction = given(selector, 'directionId') ?? given(trip, 'directionId') ?? undefined;
+      return [{ routes: routesOf(finder, selector), direction, stops }];
+    }
+    // A trip with neither a date nor a period is the run of it that is nearest.
+    const extra = added.find(feed, trip, reportedAt);
+    const subjects: Subject[] =
+      trip.startDate || periods.length === 0
+        ? finder.runs(trip, reportedAt).map((run) => ({ trips: [run.trip], day: run.day, stops }))
+        : [{ trips: finder.described(trip), stops }];
+    return extra ? [...subjects, { trips: [extra.trip], day: extra.day, stops }] : subjects;
+  };
 
-/** The alerts that may concern a run, each with only the subjects that do. */
-export function alertsOnRun(schedule: Schedule, alerts: readonly Alert[], run: RunName): Alert[] {
-  return alerts
-    .map((alert) => ({
-      ...alert,
-      subjects: alert.subjects.filter((subject) => fitsRun(schedule, alert.feed, subject, run)),
-    }))
-    .filter(({ subjects }) => subjects.length > 0);
-}
-
-/** Whether one of a run's alerts is in force when it calls at a stop. An alert on a station covers its platforms. */
-export function appliesAt({ stops }: Schedule, { subjects, periods }: Alert, stop: number, instant: number): boolean {
-  const names = [undefined, stops.id[stop], stops.id[stops.parent[stop]]];
-  return (
-    subjects.some(({ stopId }) => names.includes(stopId)) &&
-    (periods.length === 0 || periods.some(({ from, until }) => from <= instant && instant < until))
-  );
+  const closes = message.effect === AlertKind.Effect.NO_SERVICE;
+  const inForce = periods.length > 0 ? periods : [ALWAYS];
+  return {
+    text:
+      alertTextOf([inEnglish(message.headerText), inEnglish(message.descriptionText)]) || (closes ? 'No service.' : ''),
+    reportedAt,
+    subjects: (message.informedEntity ?? []).flatMap(subjectsOf),
+    periods: inForce,
+    closedIn: closes ? closedPeriods(inForce, names.schedule.timeZone, reportedAt) : [],
+  };
 }

@@ -1,88 +1,87 @@
-import { append } from '../../model/groups';
-import { dayOfDate, NONE, runsOn, type Schedule } from '../../model/schedule';
-import { serviceDayAt, serviceDayStart } from '../../model/service-day';
-import type { TripMessage } from './message';
-
-export interface RunName {
-  trip: number;
-  day: number;
-}
+import { endOf, type RunName, startOf } from '../../model/live';
+import { dayOfDate, NONE } from '../../model/schedule';
+import { DAY_SEC, serviceDayAt } from '../../model/service-day';
+import type { ScheduleNames } from '../live/schedule-names';
+import { given, type TripMessage } from './message';
 
 /** Null if there is none, and NaN if it can't be read, so that it matches nothing. */
-function dayNamed({ startDate }: TripMessage): number | null {
+export function dayNamed({ startDate }: Pick<TripMessage, 'startDate'>): number | null {
   return startDate ? dayOfDate(startDate.trim().replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')) : null;
 }
 
-function startNamed({ startTime }: TripMessage): number | null {
+export function startNamed({ startTime }: Pick<TripMessage, 'startTime'>): number | null {
   if (!startTime) return null;
   const [hours, minutes, seconds = 0] = startTime.split(':').map(Number);
   return hours * 3600 + minutes * 60 + seconds;
 }
 
-/** Finds the timetable's runs by the names that live feeds give them. */
+/** Finds the runs of one feed by the descriptions that GTFS-Realtime gives them. */
 export class TripFinder {
-  private readonly byId = new Map<string, number[]>();
-  private readonly byRouteId = new Map<string, number[]>();
+  constructor(
+    readonly names: ScheduleNames,
+    readonly feed: number,
+  ) {}
 
-  constructor(readonly schedule: Schedule) {
-    const { trips, routes } = schedule;
-    for (let trip = 0; trip < trips.count; trip++) {
-      append(this.byId, trips.id[trip], trip);
-      append(this.byRouteId, routes[trips.route[trip]].id, trip);
-    }
+  /** Those of the description's route and direction. */
+  onRoute(named: TripMessage): number[] {
+    const { direction } = this.names.schedule.trips;
+    const wanted = given(named, 'directionId');
+    return this.names.routesById
+      .find(this.feed, named.routeId)
+      .flatMap((route) => [...this.names.tripsOf(route)])
+      .filter((trip) => wanted === null || direction[trip] === NONE || direction[trip] === wanted);
   }
 
-  /** In any feed. A trip that repeats has one for each departure. */
-  withId(tripId: string): readonly number[] {
-    return this.byId.get(tripId) ?? [];
-  }
-
-  /** The trips of a feed that a description fits, on whichever day. */
-  described(feed: number, named: TripMessage): number[] {
-    const { trips, routes } = this.schedule;
+  /** The trips that a description fits, on whichever day. Ids change with each export, so an unknown one is passed over. */
+  described(named: TripMessage): number[] {
     const startSec = startNamed(named);
-    const alike = named.tripId ? this.withId(named.tripId) : (this.byRouteId.get(named.routeId ?? '') ?? []);
-    const own = alike.filter((trip) => routes[trips.route[trip]].feed === feed);
-    if (named.tripId && (own.length === 1 || startSec === null)) return own;
-    return own.filter((trip) => trips.startSec[trip] - trips.shiftSec[trip] === startSec);
+    const byId = this.names.tripsById.find(this.feed, named.tripId);
+    if (byId.length === 1 || startSec === null) return byId;
+
+    const { headwaySec } = this.names.schedule.trips;
+    const offSec = (trip: number): number =>
+      Math.abs(this.offSec(trip, startSec) - DAY_SEC * this.daysOff(trip, startSec));
+    // Seconds are often dropped, and where only a frequency is promised, a vehicle may start at any time.
+    const near = (byId.length > 0 ? byId : this.onRoute(named)).filter(
+      (trip) => offSec(trip) < Math.max(60, headwaySec[trip] / 2 + 1),
+    );
+    const leastSec = Math.min(...near.map(offSec));
+    return near.filter((trip) => offSec(trip) === leastSec);
   }
 
-  /** The trip that stands for this one on a day, or `NONE` if neither it nor another feed's copy runs. */
-  runningOn(trip: number, day: number): number {
-    const { trips, services } = this.schedule;
-    const copy = trips.sameAs[trip] === NONE ? NONE : this.runningOn(trips.sameAs[trip], day);
-    return copy === NONE && runsOn(services, trips.service[trip], day) ? trip : copy;
-  }
-
-  /** The service days that a description may mean, if it is about the present. */
-  daysMeant(named: TripMessage, now: number): number[] {
-    const day = dayNamed(named);
-    const today = serviceDayAt(this.schedule.timeZone, now);
-    return day === null ? [today - 1, today, today + 1] : [day].filter(Number.isFinite);
-  }
-
-  /** Without a date it is the run nearest to `now`. Null if none fits, or if several trips do. */
-  find(feed: number, named: TripMessage, now: number): RunName | null {
-    const described = this.described(feed, named);
-    const [nearest, next] = this.daysMeant(named, now)
-      .flatMap((day) => described.map((trip) => ({ trip, day: day - this.schedule.trips.daysEarlier[trip] })))
-      .map(({ trip, day }) => ({ trip: this.runningOn(trip, day), day }))
+  /** The runs that it may mean: of its date, or else of the day whose run is nearest to `now`. */
+  runs(named: TripMessage, now: number): RunName[] {
+    const { schedule } = this.names;
+    const [dated, startSec] = [dayNamed(named), startNamed(named)];
+    const today = serviceDayAt(schedule.timeZone, now);
+    const daysOf = (trip: number): number[] => {
+      if (dated === null) return [today - 1, today, today + 1];
+      const day = dated - schedule.trips.daysEarlier[trip];
+      // A 24:30 is also given as 00:30, with its own date or the next.
+      return [...new Set([day, day + (startSec === null ? 0 : this.daysOff(trip, startSec))])].filter(Number.isFinite);
+    };
+    const secondsFromNow = (run: RunName): number =>
+      Math.max(startOf(schedule, run) - now, now - endOf(schedule, run), 0);
+    const runs = this.described(named)
+      .flatMap((trip) => daysOf(trip).map((day) => ({ trip: this.names.runningOn(trip, day), day })))
       .filter(({ trip }) => trip !== NONE)
-      .sort((a, b) => this.secondsFrom(a, now) - this.secondsFrom(b, now));
-    const isAmbiguous = next !== undefined && next.day === nearest.day;
-    return nearest && !isAmbiguous ? nearest : null;
+      .sort((a, b) => secondsFromNow(a) - secondsFromNow(b));
+    return runs.filter(({ day }) => day === runs[0].day);
   }
 
-  startOf({ trip, day }: RunName): number {
-    return serviceDayStart(this.schedule.timeZone, day) + this.schedule.trips.startSec[trip];
+  /** Null if none fits, or if several do. */
+  find(named: TripMessage, now: number): RunName | null {
+    const runs = this.runs(named, now);
+    return runs.length === 1 ? runs[0] : null;
   }
 
-  endOf(run: RunName): number {
-    const { trips, calls } = this.schedule;
-    return this.startOf(run) + calls.arriveSec[trips.firstCall[run.trip] + trips.callCount[run.trip] - 1];
+  private offSec(trip: number, startSec: number): number {
+    const { trips } = this.names.schedule;
+    return startSec - (trips.startSec[trip] - trips.shiftSec[trip]);
   }
 
-  private secondsFrom(run: RunName, now: number): number {
-    return Math.max(this.startOf(run) - now, now - this.endOf(run), 0);
+  /** The whole days by which a start time differs from the trip's. */
+  private daysOff(trip: number, startSec: number): number {
+    return Math.round(this.offSec(trip, startSec) / DAY_SEC);
   }
 }

@@ -10,8 +10,8 @@ const DETAIL_COLUMNS = ['stop_headsign', 'pickup_booking_rule_id', 'drop_off_boo
 const MAX_DETAILS = 2 ** (31 - RULE_BITS);
 
 /** By `pickup_type` and `drop_off_type`. */
-const PICKUP_RULES = [0, CallRule.noPickup, CallRule.phoneToBoard, CallRule.askToBoard];
-const DROP_OFF_RULES = [0, CallRule.noDropOff, CallRule.phoneToAlight, CallRule.askToAlight];
+export const PICKUP_RULES = [0, CallRule.noPickup, CallRule.phoneToBoard, CallRule.askToBoard];
+export const DROP_OFF_RULES = [0, CallRule.noDropOff, CallRule.phoneToAlight, CallRule.askToAlight];
 
 export interface CallColumns {
   /** Undefined for one that `trips.txt` lacks. */

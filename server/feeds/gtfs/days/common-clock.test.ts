@@ -1,10 +1,12 @@
 import { TZDate } from '@date-fns/tz';
 import { expect, it } from 'vitest';
 
+import { startOf } from '../../../model/live';
 import { dayOfDate, runsOn, type Schedule } from '../../../model/schedule';
 import { serviceDayStart } from '../../../model/service-day';
 import { gtfsOf } from '../../../testing/timetable-text';
 import { TripFinder } from '../../gtfs-realtime/trip-finder';
+import { ScheduleNames } from '../../live/schedule-names';
 import { readGtfs } from '../read-gtfs';
 
 const HOME = { id: 'home', files: gtfsOf('1  A 12:34  B 12:45') };
@@ -64,7 +66,7 @@ it("moves an on-demand service's hours too", async () => {
 
 it('is still found by the date and time that its live feed gives', async () => {
   const { schedule } = await readGtfs([HOME, { id: 'coach', files: gtfsOf(COACHES, { timeZone: 'Europe/Paris' }) }]);
-  const finder = new TripFinder(schedule);
-  const run = finder.find(1, { routeId: 'M', startDate: '20270601', startTime: '00:10:00' }, 0);
-  expect(finder.startOf(run!)).toBe(Date.parse('2027-06-01T00:10:00+02:00') / 1000);
+  const finder = new TripFinder(new ScheduleNames(schedule), 1);
+  const run = finder.find({ routeId: 'M', startDate: '20270601', startTime: '00:10:00' }, 0);
+  expect(startOf(schedule, run!)).toBe(Date.parse('2027-06-01T00:10:00+02:00') / 1000);
 });

@@ -1,5 +1,14 @@
 import { type Agency, NONE, type Route, type Schedule, type Stops, type Trips } from '../../../model/schedule';
-import { Call, type Departure, type Feed, type FeedStop, type FeedTrip, type Run, stopsOf } from '../feed';
+import {
+  Call,
+  type Departure,
+  type Feed,
+  type FeedRoute,
+  type FeedStop,
+  type FeedTrip,
+  type Run,
+  stopsOf,
+} from '../feed';
 import type { ServiceDays } from '../service-days';
 import { mergeCalls } from './merge-calls';
 
@@ -45,14 +54,19 @@ function mergeStops(feeds: readonly Feed[]): Stops {
   };
 }
 
-/** Routes with no timetabled trip are left out. */
+/** A route is left out if none of its trips is kept. One that has none at all stays, for the trips that live data adds. */
 function mergeRoutes(feeds: readonly Feed[]): { agencies: Agency[]; routes: Route[] } {
   const all = feeds.flatMap((feed) => [...feed.agencies.values()]);
   const agencyIndexes = new Map(all.map((agency, index) => [agency, index]));
   const routes: Route[] = [];
-  feeds.forEach(({ trips }, feed) => {
+  feeds.forEach(({ trips, routes: listed }, feed) => {
+    const [kept, spare] = [new Set<FeedRoute>(), new Set(listed.values())];
     for (const { route, run } of trips.values()) {
-      if (run === null || route.kind === null || route.index !== NONE) continue;
+      spare.delete(route);
+      if (run !== null) kept.add(route);
+    }
+    for (const route of [...kept, ...spare]) {
+      if (route.kind === null) continue;
       const agency = agencyIndexes.get(route.agency) ?? NONE;
       route.index = routes.push({ feed, id: route.id, agency, name: route.name, url: route.url, ...route.kind }) - 1;
     }

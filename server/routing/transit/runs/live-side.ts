@@ -1,11 +1,11 @@
 import { membersOf } from '../../../model/groups';
-import { type LiveRuns, runKey } from '../../../model/live';
+import { type LiveRuns, runKey, type RunName } from '../../../model/live';
 import { NONE } from '../../../model/schedule';
 import type { Side, Timetable } from '../timetable/timetable';
 import { endToEnd, firstSec, lastSec, liveTiming, lowerHops, mirroredTiming, type Timing } from '../timetable/timing';
 import { partsOf } from '../timetable/workings';
 
-/** One side of the timetable, with a timing added for each run that live data speaks of. */
+/** One side of the timetable, with a timing added for each run of some days that live data speaks of. */
 export interface LiveSide {
   side: Side;
   /** By `runKey(working, day)`: where the run's own timing begins, or `NONE` if it can't be ridden. */
@@ -15,16 +15,27 @@ export interface LiveSide {
   driftSec: number;
 }
 
-export function liveSideOf(timetable: Timetable, isMirrored: boolean, live: LiveRuns): LiveSide {
+function* runsFrom(firstDay: number, lastDay: number, live: LiveRuns): Iterable<RunName> {
+  for (const run of live.values()) if (run.day >= firstDay && run.day <= lastDay) yield run;
+  for (let day = firstDay; day <= lastDay; day++) {
+    for (const trip of live.closableOn?.(day) ?? []) if (live.get(runKey(trip, day))) yield { trip, day };
+  }
+}
+
+export function liveSideOf(
+  timetable: Timetable,
+  isMirrored: boolean,
+  live: LiveRuns,
+  firstDay: number,
+  lastDay: number,
+): LiveSide {
   const { schedule, patterns, workings } = timetable;
   const scheduled = isMirrored ? timetable.mirrored : timetable.forward;
   const result: LiveSide = { side: scheduled, timings: new Map(), days: new Set(), driftSec: 0 };
-  if (live.size === 0) return result;
-
   const leastHopSec = scheduled.leastHopSec.slice();
   const all: Timing[] = [scheduled];
   let nextOffset = scheduled.arriveSec.length;
-  for (const { trip, day } of live.values()) {
+  for (const { trip, day } of runsFrom(firstDay, lastDay, live)) {
     result.days.add(day);
     for (const working of membersOf(workings.byTrip, trip)) {
       if (result.timings.has(runKey(working, day))) continue;
@@ -40,5 +51,5 @@ export function liveSideOf(timetable: Timetable, isMirrored: boolean, live: Live
       nextOffset += timing.arriveSec.length;
     }
   }
-  return { ...result, side: { ...scheduled, leastHopSec, ...endToEnd(all) } };
+  return result.days.size === 0 ? result : { ...result, side: { ...scheduled, leastHopSec, ...endToEnd(all) } };
 }

@@ -1,0 +1,3 @@
+import '../../typescript-in-thread.mjs';
+
+export default (await import('./live-thread')).default;
