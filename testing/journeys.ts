@@ -62,6 +62,7 @@ function legOf(text: string, index: number, all: readonly string[]): Leg {
     routeId: timetabled ? (line ?? mode) : null,
     line,
     headsign: timetabled ? 'Melrose' : null,
+    steps: [],
     staysAboard: false,
     changeSec: timetabled ? (mode === 'rail' ? 300 : 120) : 0,
     stops: timetabled ? [from, to] : [],

@@ -6,17 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { openWebsite } from '@/lib/device/browser';
 import { dial } from '@/lib/device/dialler';
 import type { Change, TimedLeg } from '@/lib/domain/comparison/timing';
-import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup, isTimetabled } from '@/lib/domain/mode';
 import { formatDistance } from '@/lib/format/amounts';
-import { changeText, joinFacts, legMinutes, serviceName } from '@/lib/format/journey';
+import { changeText, joinFacts, legMinutes, platformName, serviceName } from '@/lib/format/journey';
 import { formatClock, formatDuration, formatWhen } from '@/lib/format/time';
 import { legPriceText } from '@/lib/format/working';
-import { t as translate } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 
 import { TextLink } from '../controls/TextLink';
 import { Text } from '../ui/Text';
+import { Directions } from './Directions';
 import { LiveBadge } from './LiveBadge';
 import { Note } from './Note';
 import { RideNotes } from './RideNotes';
@@ -31,14 +30,6 @@ interface Props {
   goesOn: boolean;
   alerts: readonly string[];
   nowMs: number;
-}
-
-/** Some feeds give the word with the number, as in "Bay 3". */
-function platformName({ mode, vehicle }: Leg, code: string | undefined): string | undefined {
-  if (code === undefined || /[a-z]{3}/i.test(code)) return code;
-  return translate(`journey.ride.${mode === 'rail' ? 'platform' : vehicle === 'ferry' ? 'berth' : 'stance'}`, {
-    name: code,
-  });
 }
 
 export function LegDetails({ timed: { leg, arriveMs }, place, change, goesOn, alerts, nowMs }: Props): ReactElement {
@@ -97,6 +88,7 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, goesOn, al
         </Text>
       )}
       {leg.stops.length > 2 && <StopList stops={leg.stops} />}
+      <Directions leg={leg} />
       {alerts.map((alert) => (
         <Note key={alert} icon={mdiAlertOutline} tone="warning" text={alert} />
       ))}

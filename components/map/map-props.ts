@@ -26,7 +26,7 @@ export interface MapMarker {
 }
 
 /** A stop that can be tapped for its board. */
-export interface MapStop extends NamedPoint {
+interface MapStop extends NamedPoint {
   id: string;
   mode: 'bus' | 'rail';
 }

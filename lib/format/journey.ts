@@ -38,15 +38,26 @@ export function legMinutes(leg: Leg): number {
 }
 
 /** A bus is known by its number, and anything else by its kind. */
-export function legLabel(leg: Leg): string {
+export function legLabel(leg: Pick<Leg, 'mode' | 'vehicle' | 'line'>): string {
   const goesByNumber = leg.mode === 'bus' && (leg.vehicle === null || leg.vehicle === 'coach');
   return (goesByNumber && leg.line) || modeName(leg.mode, leg.vehicle);
 }
 
 /** "Bus X62", "Train" or "Taxi". */
-export function serviceName(leg: Leg): string {
+export function serviceName(leg: Pick<Leg, 'mode' | 'vehicle' | 'line'>): string {
   if (leg.mode === 'rail' && leg.vehicle === null) return t('journey.train');
   return [modeName(leg.mode, leg.vehicle), leg.mode === 'bus' && leg.line].filter(Boolean).join(' ');
+}
+
+/** Some feeds give the word with the number, as in "Bay 3". */
+export function platformName(
+  { mode, vehicle }: Pick<Leg, 'mode' | 'vehicle'>,
+  code: string | undefined,
+): string | undefined {
+  if (code === undefined || /[a-z]{3}/i.test(code)) return code;
+  return t(`journey.ride.${mode === 'rail' ? 'platform' : vehicle === 'ferry' ? 'berth' : 'stance'}`, {
+    name: code,
+  });
 }
 
 /** The legs that give a journey its character: its vehicles, or the walk when it has none. */

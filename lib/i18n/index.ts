@@ -4,13 +4,14 @@ import { account } from './en/account';
 import { booking } from './en/booking';
 import { common } from './en/common';
 import { compare } from './en/compare';
+import { directions } from './en/directions';
 import { journey } from './en/journey';
 import { map } from './en/map';
 import { plan } from './en/plan';
 import { results } from './en/results';
 import { saved } from './en/saved';
 
-const en = { account, booking, common, compare, journey, map, plan, results, saved };
+const en = { account, booking, common, compare, directions, journey, map, plan, results, saved };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -6,6 +6,7 @@ import { modeSchema } from '../mode';
 import { councilAreaSchema } from '../region/council-area';
 import { vehicleSchema } from '../vehicle';
 import { partySchema } from './party';
+import { stepSchema } from './step';
 
 export const penceSchema = z.number().int().min(0);
 
@@ -101,6 +102,8 @@ const legSchema = legPriceSchema.extend({
   polyline: z.string(),
   /** No streets were loaded here, so the path, distance and time are estimates. */
   estimated: z.boolean(),
+  /** Directions, for a walk or a ride by bike that is no estimate. */
+  steps: z.array(stepSchema),
   stepFree: z.enum(['yes', 'no', 'unknown']),
   bookable: z.boolean(),
   /** Where its operator sells only on its own site: that site, filled in with this leg. */

@@ -45,7 +45,13 @@ export function upgradePriceLine(line: z.infer<typeof storedPriceLine>): PriceLi
 }
 
 function upgradeLeg(leg: z.infer<typeof storedLeg>): Leg {
-  return { fromPence: null, availabilityUnknown: false, ...leg, priceLines: leg.priceLines.map(upgradePriceLine) };
+  return {
+    fromPence: null,
+    availabilityUnknown: false,
+    steps: [],
+    ...leg,
+    priceLines: leg.priceLines.map(upgradePriceLine),
+  };
 }
 
 /** A journey that has gained a field no longer matches its signature, so it is searched for again to be booked. */

@@ -27,10 +27,15 @@ const MAX_NAME_LENGTH = 120;
 
 export type Unplaced = Omit<Place, 'lat' | 'lon'>;
 
+export function nameIn(tag: string | undefined): string | null {
+  const name = tag?.trim();
+  return name && name.length <= MAX_NAME_LENGTH ? name : null;
+}
+
 /** What a traveller would call this, if it is somewhere that they would search for. */
 export function placeOf(tags: Tags, isStreet: boolean): Unplaced | null {
-  const name = tags.name?.trim();
-  if (!name || name.length > MAX_NAME_LENGTH) return null;
+  const name = nameIn(tags.name);
+  if (!name) return null;
   const kind = isStreet ? 'street' : KINDS.find(([key, values]) => values.test(tags[key] ?? ''))?.[2];
   if (!kind) return null;
   const otherNames = [tags.alt_name, tags.short_name, tags['name:en']].filter((other) => other && other !== name);

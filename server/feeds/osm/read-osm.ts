@@ -71,6 +71,7 @@ function joinUp(survey: Survey, { latE7, lonE7, obstacles, found }: Nodes): Stre
   const nodes = new Int32Array(survey.nodes.length);
   const firstPoint = [0];
   const rulesOfWay: number[] = [];
+  const labelOfWay: number[] = [];
   const firstPiece = new Int32Array(survey.rulesOfWay.length + 1);
   let count = 0;
   survey.rulesOfWay.forEach((rules, way) => {
@@ -85,6 +86,7 @@ function joinUp(survey: Survey, { latE7, lonE7, obstacles, found }: Nodes): Stre
       } else {
         firstPoint.push(count);
         rulesOfWay.push(rules);
+        labelOfWay.push(survey.labelOfWay[way]);
       }
     }
     firstPiece[way + 1] = rulesOfWay.length;
@@ -109,6 +111,8 @@ function joinUp(survey: Survey, { latE7, lonE7, obstacles, found }: Nodes): Stre
     firstPoint: Int32Array.from(firstPoint),
     rulesOfWay: Int32Array.from(rulesOfWay),
     rules: survey.rules,
+    labelOfWay: Int32Array.from(labelOfWay),
+    names: [...survey.labeller.names.keys()],
     restrictions,
   };
 }

@@ -3,6 +3,7 @@ import { IdIndex, hashOfId } from './id-index';
 import { type OsmWay, visitElements } from './pbf-blocks';
 import { type Unplaced, placeOf } from './place-kinds';
 import { type MappedRestriction, restrictionsOf } from './restrictions';
+import { WayLabeller } from './way-labels';
 import { wayRulesOf } from './way-rules';
 
 export type Clip = (lat: number, lon: number) => boolean;
@@ -16,6 +17,8 @@ export interface Survey {
   nodes: number[];
   rulesOfWay: number[];
   rules: WayRules[];
+  labelOfWay: number[];
+  labeller: WayLabeller;
   restrictions: MappedRestriction[];
   /** Each lies at the mean of its nodes. */
   places: { place: Unplaced; nodes: number[] }[];
@@ -53,6 +56,8 @@ export async function surveyWays(
     nodes: [],
     rulesOfWay: [],
     rules: [],
+    labelOfWay: [],
+    labeller: new WayLabeller(),
     restrictions: [],
     places: [],
     blocksWithNodes: new Set(),
@@ -80,6 +85,7 @@ export async function surveyWays(
     const index = rulesByKey.get(key) ?? survey.rules.push(rules) - 1;
     rulesByKey.set(key, index);
     survey.rulesOfWay.push(index);
+    survey.labelOfWay.push(survey.labeller.labelOf(tags));
     for (const ref of refs) survey.nodes.push(survey.nodeIds.add(ref));
     survey.firstPoint.push(survey.nodes.length);
   };

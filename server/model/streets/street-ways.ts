@@ -45,5 +45,9 @@ export interface StreetWays {
   /** By way, an index into `rules`. */
   rulesOfWay: Int32Array;
   rules: WayRules[];
+  /** By way, as `StreetLabels` has them. */
+  labelOfWay: Int32Array;
+  /** By number. The first is empty. */
+  names: string[];
   restrictions: TurnRestriction[];
 }

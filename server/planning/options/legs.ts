@@ -16,7 +16,7 @@ import type { PlanRequest } from '../request';
 import { priceOf, type Service, type StreetLeg } from '../streets/street-path';
 
 /** Where a leg goes on the ground. */
-interface Track extends Pick<Leg, 'polyline' | 'estimated' | 'stepFree' | 'distanceM'> {
+interface Track extends Pick<Leg, 'polyline' | 'estimated' | 'steps' | 'stepFree' | 'distanceM'> {
   areas: CouncilArea[];
 }
 
@@ -53,7 +53,14 @@ export class Legs {
       const route = network.streets.route(streets, from, to);
       const path = route?.path() ?? [from, to].map(({ lat, lon }): PathPoint => [lat, lon]);
       const stepFree = (streets !== 'drive' && route?.stepFree) || 'unknown';
-      return { path, estimated: route?.estimated ?? true, stepFree, distanceM: route?.distanceM ?? street.distanceM };
+      const steps = (streets !== 'drive' && route?.directions?.()) || [];
+      return {
+        path,
+        estimated: route?.estimated ?? true,
+        steps,
+        stepFree,
+        distanceM: route?.distanceM ?? street.distanceM,
+      };
     });
     const price = priceOf(street, departAt);
     const arriveAt = departAt + street.seconds;
@@ -83,6 +90,7 @@ export class Legs {
     const track = this.track(`${trips.firstCall[trip]} ${fromPosition} ${toPosition}`, () => ({
       path: ridePath(schedule, trip, fromPosition, toPosition),
       estimated: false,
+      steps: [],
       stepFree: 'unknown',
       distanceM: rideDistanceM(schedule, trip, fromPosition, toPosition),
     }));
@@ -151,6 +159,7 @@ export class Legs {
       distanceM: Math.round(track.distanceM),
       polyline: track.polyline,
       estimated: track.estimated,
+      steps: track.steps,
       stepFree: track.stepFree,
       bookable: operator !== undefined && (connected === 'all' || connected.has(operator.id)),
       bookBy: null,

@@ -4,9 +4,10 @@ import { WALK_KMH, secondsAt } from '../../model/streets/speeds';
 import { Trait } from '../../model/streets/street-ways';
 import { AStar } from './graph/a-star';
 import { Dijkstra } from './graph/dijkstra';
+import { straightDirections, trailDirections } from './graph/directions';
 import { rampBetween, rampsOff, rampsOn } from './graph/ramps';
 import type { Snap } from './graph/snap';
-import { COST_PER_SECOND, type Geometry, type ModeGraph, UNREACHED } from './graph/street-graph';
+import { COST_PER_SECOND, type ModeGraph, type StreetGraph, UNREACHED } from './graph/street-graph';
 import { trailPath } from './graph/trail-path';
 import { ROADSIDE_M, type SnappedPoint } from './snapped-point';
 import type { RouteMode, StepFree, StreetRoute, Travel } from './street-route';
@@ -53,6 +54,7 @@ function shortcut({ from, to, start, end }: Ends): StreetRoute | null {
       [from.lat, from.lon],
       [to.lat, to.lon],
     ],
+    directions: () => (lineM > ROADSIDE_M ? [] : straightDirections(from, to, Math.round(lineM))),
   };
 }
 
@@ -63,16 +65,17 @@ function skipsSteps(point: SnappedPoint, snap: Snap): boolean {
 
 /** One mode's searches over loaded streets. */
 export class ModeRouter {
+  private readonly graph: ModeGraph;
   private readonly aStar: AStar;
   private readonly dijkstra: Dijkstra;
 
   constructor(
     private readonly mode: RouteMode,
-    private readonly graph: ModeGraph,
-    private readonly geometry: Geometry,
+    private readonly streets: StreetGraph,
   ) {
-    this.aStar = new AStar(graph);
-    this.dijkstra = new Dijkstra(graph);
+    this.graph = streets.modes[mode];
+    this.aStar = new AStar(this.graph);
+    this.dijkstra = new Dijkstra(this.graph);
   }
 
   /** Null unless the loaded streets join the two. */
@@ -98,9 +101,14 @@ export class ModeRouter {
       stepFree: this.stepFree(trail.steps, estimated || skipsSteps(from, start) || skipsSteps(to, end)),
       path: () => [
         [from.lat, from.lon],
-        ...trailPath(this.graph.edges, this.geometry, trail.steps, start, end),
+        ...trailPath(this.graph.edges, this.streets.geometry, trail.steps, start, end),
         [to.lat, to.lon],
       ],
+      directions: () => {
+        if (estimated) return [];
+        const along = trailDirections(this.streets, this.graph, trail.steps, ends, distanceM);
+        return along.length > 0 ? along : straightDirections(from, to, distanceM);
+      },
     };
   }
 

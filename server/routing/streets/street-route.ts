@@ -1,3 +1,4 @@
+import type { Direction } from '../../model/streets/street-labels';
 import { STREET_MODES, type StreetMode } from '../../model/streets/street-mode';
 
 /** A step-free walk has streets of its own, and is otherwise a walk. */
@@ -27,6 +28,8 @@ export interface StreetRoute extends Travel {
   estimated: boolean;
   stepFree: StepFree;
   path(): PathPoint[];
+  /** An estimate has none. */
+  directions?(): Direction[];
 }
 
 export interface TravelLimit {

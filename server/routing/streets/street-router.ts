@@ -51,7 +51,7 @@ export class StreetRouter {
 
   constructor(private readonly data: StreetData) {
     const { graph } = data;
-    this.streets = graph && byRouteMode((mode) => new ModeRouter(mode, graph.modes[mode], graph.geometry));
+    this.streets = graph && byRouteMode((mode) => new ModeRouter(mode, graph));
   }
 
   /** False in open water, and on an island that has no bridge. */

@@ -51,6 +51,7 @@ function legOf(text: string, index: number, count: number, departMs: number): Le
     routeId: null,
     line: null,
     headsign: null,
+    steps: [],
     staysAboard: false,
     changeSec: 0,
     stops: [],

@@ -7,6 +7,7 @@ import { barIslands } from './components';
 import { cutEdges } from './edges';
 import { buildExits } from './exits';
 import { type Variant, copyJunctions } from './junction-copies';
+import { buildLabels } from './labels';
 import { measureLandmarks } from './landmarks';
 import { BARRED, type Edges, type Geometry, type ModeGraph, type StreetGraph } from './street-graph';
 import { turnBans } from './turn-bans';
@@ -118,5 +119,6 @@ export function buildStreetGraph(ways: StreetWays): StreetGraph {
   // A bike can be wheeled wherever one can walk. Cars have far fewer junctions, and are quicker with their own.
   const [walk, cycle] = buildModeGraphs(ways, geometry, ['walk', 'cycle']);
   const [drive] = buildModeGraphs(ways, geometry, ['drive']);
-  return { geometry, bounds: boundsOf(geometry), modes: { walk, step_free: withoutSteps(walk), cycle, drive } };
+  const modes = { walk, step_free: withoutSteps(walk), cycle, drive };
+  return { geometry, labels: buildLabels(ways, geometry, drive), bounds: boundsOf(geometry), modes };
 }

@@ -1,4 +1,5 @@
 import type { Box } from '../../../model/streets/geography';
+import type { StreetLabels } from '../../../model/streets/street-labels';
 import type { Grid } from '../grid';
 import type { RouteMode } from '../street-route';
 
@@ -68,6 +69,7 @@ export interface ModeGraph {
 
 export interface StreetGraph {
   geometry: Geometry;
+  labels: StreetLabels;
   /** In degrees: where the extract's streets are, leaving out the few ways that trail past its edge. */
   bounds: Box;
   modes: Record<RouteMode, ModeGraph>;

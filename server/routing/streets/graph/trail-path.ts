@@ -15,24 +15,38 @@ function placeOf(edges: Edges, geometry: Geometry, { edge, share }: Snap): numbe
   return edges.point[2 * edge + 1];
 }
 
+export function valueAt(values: ArrayLike<number>, place: number): number {
+  const before = Math.floor(place);
+  return values[before] + (values[Math.ceil(place)] - values[before]) * (place - before);
+}
+
 function pointAt({ latE7, lonE7 }: Geometry, place: number): PathPoint {
-  const [before, after] = [Math.floor(place), Math.ceil(place)];
-  const between = (values: Int32Array): number => values[before] + (values[after] - values[before]) * (place - before);
-  return [between(latE7) / E7, between(lonE7) / E7];
+  return [valueAt(latE7, place) / E7, valueAt(lonE7, place) / E7];
 }
 
 export function positionOfSnap(edges: Edges, geometry: Geometry, snap: Snap): PathPoint {
   return pointAt(geometry, placeOf(edges, geometry, snap));
 }
 
+/** For each step of a trail, the places at which it is entered and left. */
+export function trailSpans(
+  edges: Edges,
+  geometry: Geometry,
+  steps: number[],
+  from: Snap,
+  to: Snap,
+): [enters: number, leaves: number][] {
+  return steps.map((step, at) => [
+    at === 0 && !isAtJunction(from) ? placeOf(edges, geometry, from) : edges.point[step],
+    at === steps.length - 1 && !isAtJunction(to) ? placeOf(edges, geometry, to) : edges.point[step ^ 1],
+  ]);
+}
+
 /** The shape of the streets from one snapped point to another. */
 export function trailPath(edges: Edges, geometry: Geometry, steps: number[], from: Snap, to: Snap): PathPoint[] {
-  const [start, end] = [placeOf(edges, geometry, from), placeOf(edges, geometry, to)];
-  const path = [pointAt(geometry, start)];
-  steps.forEach((step, at) => {
-    const onward = step & 1 ? -1 : 1;
-    const enters = at === 0 && !isAtJunction(from) ? start : edges.point[step];
-    const leaves = at === steps.length - 1 && !isAtJunction(to) ? end : edges.point[step ^ 1];
+  const path = [positionOfSnap(edges, geometry, from)];
+  trailSpans(edges, geometry, steps, from, to).forEach(([enters, leaves], at) => {
+    const onward = steps[at] & 1 ? -1 : 1;
     const next = onward > 0 ? Math.floor(enters) + 1 : Math.ceil(enters) - 1;
     for (let point = next; (leaves - point) * onward > 0; point += onward) path.push(pointAt(geometry, point));
     if (leaves !== enters) path.push(pointAt(geometry, leaves));
