@@ -12,7 +12,8 @@ function sentTo(booking: OwnedBooking, part: Part): Disclosure[] {
   );
   return disclosures.flatMap(({ id, version, fields, contact, sentAt, deliveredAt }, index) => {
     if (!sentAt) return [];
-    const legs = (contact && travellerMessage(booking, part, contact, version).pickup?.legs) ?? [];
+    const hasPlaces = contact && fields.includes('pickup_point');
+    const legs = (hasPlaces && travellerMessage(booking, part, contact, version).pickup?.legs) || [];
     const later = disclosures.slice(index + 1);
     return {
       id,

@@ -60,7 +60,7 @@ describe('a job', () => {
     );
     expect(home.markup + (await firm.open(firm.newestLink)).markup).not.toMatch(PERSONAL);
     expect((await traveller.call<Disclosure[]>('GET /bookings/disclosures')).body).toMatchObject([
-      { fields: ['assistance'] },
+      { fields: ['assistance'], rides: [] },
     ]);
 
     const job = await firm.act(waiting.parts[1].id, 'accept');
