@@ -26,6 +26,10 @@ const lightColors = {
   mapLand: '#E3E4DE',
   mapRegion: '#FCFBF6',
   mapBorder: '#4F8790',
+  /** The ground between streets. */
+  mapBlock: '#ECEBE3',
+  mapStreet: '#FFFFFF',
+  mapStreetEdge: '#CFCEC3',
   /** The band under a stretch that compared routes share. */
   mapShared: '#F3D98B',
 };
@@ -80,6 +84,9 @@ export const darkTheme: Theme = {
     mapLand: '#1A2126',
     mapRegion: '#2B3942',
     mapBorder: '#5E98A1',
+    mapBlock: '#1F2A31',
+    mapStreet: '#35444E',
+    mapStreetEdge: '#465660',
     mapShared: '#857028',
   },
   modes: {

@@ -20,6 +20,12 @@
           --brand: #7ccbd6;
         }
       }
+      /* The map's credit, which is otherwise white in either theme. */
+      #root .maplibregl-ctrl-attrib {
+        background: var(--ground);
+        color: var(--brand);
+        font-size: 10px;
+      }
       html,
       body,
       #root {

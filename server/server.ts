@@ -34,6 +34,8 @@ import { SetupError } from './setup-error';
 import type { Storage } from './storage/storage';
 import { SearchCounter } from './support/search-counter';
 import { Turns } from './turns';
+import { registerStopRoutes } from './stops/stop-routes';
+import { registerTileRoute } from './tiles/tile-route';
 
 const ANY_HOST = /\b0\.0\.0\.0|\[::]/;
 
@@ -93,6 +95,8 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     turns: new Turns({ atOnce: searchers, eachAtOnce: searchers, limitsRate }),
     onSearch: (...search) => searches.count(...search),
   });
+  registerStopRoutes(api, { network, clock });
+  registerTileRoute(api, { tiles: () => network().tiles });
   registerRealtimeRoutes(api, { live: () => network().live });
 
   const outbox = new Outbox(storage, clock, mailer);

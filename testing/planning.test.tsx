@@ -19,6 +19,7 @@ import { signInAs } from './sign-in';
 jest.mock('@/lib/api/account');
 jest.mock('@/lib/api/journeys');
 jest.mock('@/lib/api/saved-places');
+jest.mock('@/lib/api/stops', () => ({ fetchNearbyStops: async () => [] }));
 jest.mock('@/lib/api/region');
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },

@@ -18,6 +18,7 @@ import { signInAs } from './sign-in';
 jest.mock('@/lib/api/account');
 jest.mock('@/lib/api/auth', () => ({ logOut: async () => undefined }));
 jest.mock('@/lib/api/saved-places');
+jest.mock('@/lib/api/stops', () => ({ fetchNearbyStops: async () => [] }));
 jest.mock('@/lib/api/region', () => ({ fetchBoundaries: async () => null, fetchPlaceKinds: async () => [] }));
 jest.mock('expo-location', () => ({
   Accuracy: { High: 4 },

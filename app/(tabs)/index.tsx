@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/controls/Button';
@@ -12,9 +12,11 @@ import { PlaceRefusalCard } from '@/components/plan/PlaceRefusalCard';
 import { PlanLayout } from '@/components/plan/PlanLayout';
 import { PlanMap } from '@/components/plan/PlanMap';
 import { TripOptions } from '@/components/plan/TripOptions';
+import { StopCards } from '@/components/stops/StopCards';
 import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/components/ui/layout';
 import { holdKeys } from '@/lib/device/type-ahead';
+import type { LatLon } from '@/lib/domain/geo';
 import type { SearchEnd } from '@/lib/domain/journey/search-link';
 import type { EndField } from '@/lib/domain/places/refusal-help';
 import { useMapBase } from '@/providers/places/atlas';
@@ -22,6 +24,9 @@ import { locate, useLocating } from '@/providers/places/location';
 import { isBlank, resolveEnd, type PlanEnd } from '@/providers/plan/ends';
 import * as actions from '@/providers/plan/plan';
 import { useNow, useSampleNotice } from '@/providers/server/service';
+import { boardLink } from '@/providers/stops/links';
+import { useMapStops, useNearbyStops } from '@/providers/stops/nearby';
+import { savedStops } from '@/providers/stops/saved-stops';
 
 export default function PlanScreen(): ReactElement {
   useLocating();
@@ -31,13 +36,16 @@ export default function PlanScreen(): ReactElement {
   const around = actions.useSurroundings();
   const sample = useSampleNotice();
   const nowMs = useNow(30_000);
-  const { largeText } = useLayout();
+  const { wide, largeText } = useLayout();
   const base = useMapBase();
   const { atlas, location } = around;
   const refusal = actions.standingRefusal(plan, around);
   const fix = location.status === 'found' ? location.fix : null;
   const [from, to, replaced] = [plan.from, plan.to, plan.replaced?.end ?? null].map((end) => resolveEnd(end, around));
   const tapped = actions.tappedField(plan, around);
+  const [closeView, setCloseView] = useState<LatLon | null>(null);
+  const [saved, nearby, mapStops] = [savedStops.use(), useNearbyStops(from), useMapStops(closeView)];
+  const openBoard = (id: string): void => router.push(boardLink(id));
 
   function shown(end: PlanEnd, at: SearchEnd | null): ShownEnd | null {
     if (end !== 'here')
@@ -75,6 +83,10 @@ export default function PlanScreen(): ReactElement {
     <LocationNotice location={location} region={atlas?.region} onRetry={() => void locate()} />
   );
 
+  // The sheet grows upwards and the panel downwards, so the fields stay put when the stops come.
+  const stopsLead = !wide && !largeText;
+  const stopCards = !refusalCard && <StopCards saved={saved} nearby={nearby} onOpen={openBoard} />;
+
   return (
     <PlanLayout
       alert={refusalCard}
@@ -87,6 +99,10 @@ export default function PlanScreen(): ReactElement {
           inviting={plan.focused || isBlank(plan[tapped], around) ? tapped : null}
           undo={replaced && { name: replaced.name, onPress: actions.undoPin }}
           onPress={actions.dropPin}
+          stops={mapStops}
+          nearby={from && nearby.length > 0 ? [from, ...nearby.slice(0, 3)] : []}
+          onStopPress={openBoard}
+          onCloseView={setCloseView}
           onCredits={() => router.push('/credits')}
         />
       )}
@@ -103,6 +119,7 @@ export default function PlanScreen(): ReactElement {
       }
     >
       {!base.online && <OfflineNotice message={t('plan.offline')} />}
+      {stopsLead && stopCards}
       {!largeText && notice}
       <EndFields
         ends={{ from: shown(plan.from, from), to: shown(plan.to, to) }}
@@ -111,6 +128,7 @@ export default function PlanScreen(): ReactElement {
       />
       {largeText && notice}
       <TripOptions value={plan} nowMs={nowMs} onChange={actions.setOptions} />
+      {!stopsLead && stopCards}
     </PlanLayout>
   );
 }

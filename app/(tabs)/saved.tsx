@@ -11,10 +11,13 @@ import { FailureNotice } from '@/components/feedback/Notice';
 import { PlaceLabelSheet } from '@/components/saved/PlaceLabelSheet';
 import { SavedPlaceList } from '@/components/saved/SavedPlaceList';
 import { ConfirmDialog } from '@/components/screen/ConfirmDialog';
+import { SavedStops } from '@/components/stops/SavedStops';
 import type { SavedPlace } from '@/lib/domain/places/saved-place';
 import { usePageAccess } from '@/providers/navigation/page-access';
 import { changePlace, isUnsaved, removePlace, savedPlaces, useSetbacks } from '@/providers/places/saved-places';
 import { setEnd } from '@/providers/plan/plan';
+import { boardLink } from '@/providers/stops/links';
+import { forgetStop, savedStops } from '@/providers/stops/saved-stops';
 
 export default function SavedScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +25,7 @@ export default function SavedScreen(): ReactElement {
   const access = usePageAccess('saved', t('saved.offline'));
   const offline = access.offline !== null;
   const { data: places, ...status } = savedPlaces.useFresh();
+  const stops = savedStops.use();
   const failed = useSetbacks();
   const [renaming, setRenaming] = useState<SavedPlace | null>(null);
   const [deleting, setDeleting] = useState<SavedPlace | null>(null);
@@ -37,6 +41,7 @@ export default function SavedScreen(): ReactElement {
       footer={
         <Button icon={mdiPlus} label={t('saved.add')} disabled={offline} onPress={() => router.push('/add-place')} />
       }
+      forAnyone={<SavedStops stops={stops} onOpen={(id) => router.push(boardLink(id))} onForget={forgetStop} />}
       {...access}
     >
       {failed.map(({ key, ...notice }) => (

@@ -7,7 +7,7 @@ import { lightTheme } from '@/lib/theme';
 
 import { RegionMap } from './RegionMap';
 
-const base = { atlas: atlasOf(), styleUrl: null, online: true };
+const base = { atlas: atlasOf(), styleUrl: null, tiles: null, online: true, inSight: true };
 const [edinburgh, melrose, glasgow] = [
   { lat: 55.95, lon: -3.19 },
   { lat: 55.6, lon: -2.73 },
@@ -82,6 +82,18 @@ it('adds children only at the end, as Android overwrites the one in the place of
   const before = children();
   screen.rerender(mapWith({ fit: 'region', ...states.at(-1), stops: [] }));
   expect(children().filter((child) => before.includes(child))).toHaveLength(before.length - 2);
+});
+
+it("starts Android's map afresh, at the same view, when it comes back into sight", () => {
+  const region = { latitude: 55.5, longitude: -2.75, latitudeDelta: 0.5, longitudeDelta: 1 };
+  render(mapWith({ fit: 'region' }));
+  send('regionChangeComplete', region, { isGesture: true });
+  const first = screen.UNSAFE_getByType(MapView).instance;
+  screen.rerender(mapWith({ fit: 'region', base: { ...base, inSight: false } }));
+  expect(screen.UNSAFE_getByType(MapView).instance).toBe(first);
+  screen.rerender(mapWith({ fit: 'region' }));
+  expect(screen.UNSAFE_getByType(MapView).instance === first).toBe(Platform.OS === 'ios');
+  expect(screen.getByTestId('map').props.initialRegion).toEqual(region);
 });
 
 it('fits its lines once it is ready, and draws dashes as dashes', () => {

@@ -42,13 +42,24 @@ function townsToName(places: readonly Place[], view: Frame, taken: readonly LatL
   return named;
 }
 
+/**
+ * Android's map loses track of children that come or go while it is out of sight, as a pin does when a place is chosen
+ * on another screen. So it is made afresh each time that it is shown again, and this counts those times.
+ */
+function useShowing(inSight: boolean): number {
+  const [last, setLast] = useState({ inSight, count: 0 });
+  if (last.inSight !== inSight) setLast({ inSight, count: last.count + Number(inSight && Platform.OS === 'android') });
+  return last.count;
+}
+
 export function RegionMap(props: MapProps): ReactElement {
   const { base, lines = [], markers = [], stops = [], position, onPress, onStopPress } = props;
   const { dark, colors, modes } = useTheme();
   const map = useRef<MapView>(null);
-  const [ready, setReady] = useState(false);
+  const showing = useShowing(base.inSight);
+  const [readyFor, setReadyFor] = useState<number | null>(null);
+  const ready = readyFor === showing;
   const [view, setView] = useState(() => frameOf(props));
-  const [initialRegion] = useState(() => regionOf(view));
   const dragged = useRef(false);
 
   const { top, right, bottom, left } = paddingOf(props);
@@ -107,15 +118,16 @@ export function RegionMap(props: MapProps): ReactElement {
   return (
     <View accessible role="img" aria-label={props.accessibilityLabel} style={styles.fill} onLayout={onResized}>
       <MapView
+        key={showing}
         ref={map}
         style={styles.fill}
-        initialRegion={initialRegion}
+        initialRegion={regionOf(view)}
         userInterfaceStyle={dark ? 'dark' : 'light'}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setReady(true)}
+        onMapReady={() => setReadyFor(showing)}
         onPress={tap}
         // Android sends this in place of a press, for its own place icons.
         onPoiClick={tap}

@@ -38,7 +38,7 @@ export function RegionMap(props: MapProps): ReactElement {
   const tiles = useTileStyle(base.online ? base.styleUrl : null);
   const atlas = useMemo(() => base.atlas && atlasSources(base.atlas), [base.atlas]);
   const draw = useEffectEvent(() => atlas && map?.setStyle(styleOf(props, theme, atlas, tiles)));
-  const content = JSON.stringify([props.lines, props.markers, props.stops, props.position, props.fit]);
+  const content = JSON.stringify([props.lines, props.markers, props.stops, props.position, props.fit, base.tiles]);
   useEffect(() => void draw(), [map, atlas, tiles, theme, content]);
 
   const { top, bottom, left, ...padding } = paddingOf(props);

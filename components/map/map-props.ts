@@ -1,7 +1,7 @@
 import type { LatLon } from '@/lib/domain/geo';
+import type { MapBase } from '@/lib/domain/map-base';
 import type { NamedPoint } from '@/lib/domain/places/place';
 import type { Fix } from '@/lib/domain/places/position';
-import type { MapBase } from '@/lib/domain/region/atlas';
 
 export interface MapLine {
   id: string;
@@ -21,7 +21,7 @@ export interface MapMarker {
    */
   kind: 'from' | 'to' | 'letter' | 'waypoint' | 'stop' | 'vehicle';
   label?: string;
-  /** Of a stop or a vehicle. */
+  /** Of a letter, a stop or a vehicle. */
   color?: string;
 }
 

@@ -32,7 +32,7 @@ export function discOf({ kind, label = '', color }: Look, { colors }: Theme): Di
   return {
     from: { ...ring, radius: 4, rimWidth: 3.5 },
     to: { ...solid, radius: 7 },
-    letter: { ...solid, radius: 11, text: label },
+    letter: { ...solid, fill: color ?? colors.ink, radius: 11, text: label },
     waypoint: { ...ring, radius: 3, rimWidth: 1.5 },
     stop: { ...ring, radius: 6.5, rimWidth: 4 },
     'other stop': { ...ring, radius: 3.5, rimWidth: 2.5 },

@@ -1,10 +1,16 @@
-import type { LayerSpecification, StyleSpecification, SymbolLayerSpecification } from 'maplibre-gl';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  StyleSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
 
 import { fonts, type Theme } from '@/lib/theme';
 
 import type { MapProps } from './map-props';
 import { CASING_WIDTH, LINE_WIDTH } from './marker-looks';
 import { contentSources } from './web-sources';
+import { streetLayers, streetNameLayers, tileSources } from './web-streets';
 
 const DASHES = { solid: undefined, dashed: [1.2, 1.8], dotted: [0.01, 1.8] };
 
@@ -21,7 +27,7 @@ function textLayer(id: string, source: string, { layout, ...look }: TextLook): L
 }
 
 function groundLayers({ colors }: Theme, onTiles: boolean): LayerSpecification[] {
-  const fill = (source: string, color: string, opacity = 1): LayerSpecification => ({
+  const fill = (source: string, color: string | ExpressionSpecification, opacity = 1): LayerSpecification => ({
     id: source,
     source,
     type: 'fill',
@@ -40,7 +46,17 @@ function groundLayers({ colors }: Theme, onTiles: boolean): LayerSpecification[]
     type: 'background',
     paint: { 'background-color': colors.mapSea },
   };
-  return [sea, fill('forthway-land', colors.mapLand), fill('forthway-areas', colors.mapRegion), borders];
+  // Close in, the ground changes to set off the streets.
+  const region: ExpressionSpecification = [
+    'interpolate',
+    ['linear'],
+    ['zoom'],
+    11,
+    colors.mapRegion,
+    13,
+    colors.mapBlock,
+  ];
+  return [sea, fill('forthway-land', colors.mapLand), fill('forthway-areas', region), borders];
 }
 
 function placeLayer({ colors }: Theme): LayerSpecification {
@@ -59,6 +75,8 @@ function placeLayer({ colors }: Theme): LayerSpecification {
 
 /** Names keep clear of text but not of circles, so each marker has a little unseen text. */
 const CLEARANCE_LAYER = textLayer('forthway-clearance', 'forthway-markers', {
+  // Stops line the main streets, which would never be named.
+  filter: ['!', ['has', 'stopId']],
   layout: { 'text-field': 'O', 'text-size': 14, 'text-allow-overlap': true },
   paint: { 'text-opacity': 0 },
 });
@@ -124,20 +142,22 @@ function markerLayers({ colors }: Theme): LayerSpecification[] {
   ];
 }
 
-/** The whole map as a MapLibre style, over `tiles` if there are any. A style without glyphs draws text in the page's fonts. */
+/** The whole map as a MapLibre style, over a host's `tiles` or else the server's own. A style without glyphs draws text in the page's fonts. */
 export function styleOf(
   props: MapProps,
   theme: Theme,
   atlas: StyleSpecification['sources'],
   tiles: StyleSpecification | null,
 ): StyleSpecification {
+  const own = tiles ? null : props.base.tiles;
   return {
     ...tiles,
     version: 8,
-    sources: { ...tiles?.sources, ...atlas, ...contentSources(props, theme) },
+    sources: { ...tiles?.sources, ...(own && tileSources(own)), ...atlas, ...contentSources(props, theme) },
     layers: [
       ...(tiles?.layers ?? []),
       ...groundLayers(theme, tiles !== null),
+      ...(own ? [...streetLayers(theme), ...streetNameLayers(theme)] : []),
       ...(tiles ? [] : [placeLayer(theme)]),
       CLEARANCE_LAYER,
       ...(props.fit === 'region' ? [areaNameLayer(theme)] : []),

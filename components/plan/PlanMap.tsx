@@ -1,5 +1,5 @@
-import { mdiInformationOutline, mdiUndo } from '@mdi/js';
-import type { ReactElement } from 'react';
+import { mdiBusStop, mdiInformationOutline, mdiUndo } from '@mdi/js';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,10 @@ import { Text } from '../ui/Text';
 import { useLayout } from '../ui/layout';
 import { makeStyles, useTheme } from '../ui/theme';
 
-interface Props extends Pick<MapProps, 'base' | 'position' | 'onPress'>, Required<Pick<MapProps, 'covered'>> {
+interface Props
+  extends
+    Pick<MapProps, 'base' | 'position' | 'onPress' | 'stops' | 'onStopPress'>,
+    Required<Pick<MapProps, 'covered'>> {
   /** Null where the end is blank or is the device's position. */
   pins: Record<EndField, LatLon | null>;
   /** The field to invite a tap for, where the words would not hide the map. */
@@ -24,13 +27,21 @@ interface Props extends Pick<MapProps, 'base' | 'position' | 'onPress'>, Require
   /** The end that a tap has replaced, and how to have it back. */
   undo: { name: string; onPress: () => void } | null;
   onCredits: () => void;
+  /** What the button for nearby stops zooms in on. */
+  nearby: readonly LatLon[];
+  /** Told the middle of the map while it is close enough for stops to be told apart, and otherwise null. */
+  onCloseView: (centre: LatLon | null) => void;
 }
 
-export function PlanMap({ pins, inviting, undo, onCredits, ...map }: Props): ReactElement {
+/** In degrees of latitude, from the top of the map to its foot. */
+const CLOSE_VIEW = 0.025;
+
+export function PlanMap({ pins, inviting, undo, onCredits, nearby, onCloseView, ...map }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { wide, largeText } = useLayout();
+  const [closeUp, setCloseUp] = useState<LatLon[]>();
   const bottom = map.covered.bottom + space.sm;
   const markers = (['from', 'to'] as const).flatMap((field) => {
     const pin = pins[field];
@@ -38,7 +49,16 @@ export function PlanMap({ pins, inviting, undo, onCredits, ...map }: Props): Rea
   });
   return (
     <>
-      <RegionMap {...map} fit="region" markers={markers} accessibilityLabel={t('plan.mapLabel')} />
+      <RegionMap
+        {...map}
+        fit="region"
+        markers={markers}
+        closeUp={closeUp}
+        onView={({ south, west, north, east }) =>
+          onCloseView(north - south < CLOSE_VIEW ? { lat: (south + north) / 2, lon: (west + east) / 2 } : null)
+        }
+        accessibilityLabel={t('plan.mapLabel')}
+      />
       <View style={[styles.credits, { top: map.covered.top }]}>
         <IconButton
           icon={mdiInformationOutline}
@@ -47,6 +67,11 @@ export function PlanMap({ pins, inviting, undo, onCredits, ...map }: Props): Rea
           label={t('plan.credits')}
           onPress={onCredits}
         />
+        {nearby.length > 0 && (
+          <View style={styles.button}>
+            <IconButton icon={mdiBusStop} label={t('stops.showNearby')} onPress={() => setCloseUp([...nearby])} />
+          </View>
+        )}
       </View>
       {undo && (
         <Touchable style={[styles.pill, styles.undo, { bottom }]} onPress={undo.onPress}>
@@ -68,7 +93,14 @@ export function PlanMap({ pins, inviting, undo, onCredits, ...map }: Props): Rea
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  credits: { position: 'absolute', right: 0 },
+  credits: { position: 'absolute', right: 0, alignItems: 'flex-end' },
+  button: {
+    marginRight: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
   pill: {
     position: 'absolute',
     alignSelf: 'center',

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { LatLon } from '@/lib/domain/geo';
 import { describePoint } from '@/lib/domain/places/describe';
 import type { NamedPoint } from '@/lib/domain/places/place';
-import type { MapBase } from '@/lib/domain/region/atlas';
+import type { MapBase } from '@/lib/domain/map-base';
 import { joinFacts } from '@/lib/format/journey';
 import { radius } from '@/lib/theme';
 

@@ -19,6 +19,8 @@ interface Props extends HeaderProps {
   footer?: ReactNode;
   /** Above the content on a phone, and beside it on a wide screen. */
   map?: ReactNode;
+  /** On a phone, the map comes before the header, and both scroll away. */
+  mapLeads?: boolean;
   /** The content is words alone, so the keyboard needs a stop from which to scroll it. */
   wordsOnly?: boolean;
   /** The tab bar already keeps the content clear of the home bar. */
@@ -30,7 +32,7 @@ const COLUMN_WIDTH = 640;
 /** With large text, or on a phone held sideways, a fixed header would leave little room for anything else. */
 const LEAST_HEIGHT_FOR_FIXED_HEAD = 520;
 
-export function Screen({ children, sample, footer, map, wordsOnly, inTabs, ...header }: Props): ReactElement {
+export function Screen({ children, sample, footer, map, mapLeads, wordsOnly, inTabs, ...header }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { wide, textScale } = useLayout();
@@ -38,7 +40,8 @@ export function Screen({ children, sample, footer, map, wordsOnly, inTabs, ...he
   const insets = useSafeAreaInsets();
   const bottom = inTabs ? 0 : insets.bottom;
   const beside = wide && Boolean(map);
-  const headScrolls = height / textScale < LEAST_HEIGHT_FOR_FIXED_HEAD;
+  const band = map && !beside ? <View style={{ height: height * MAP_SHARE_OF_HEIGHT }}>{map}</View> : null;
+  const headScrolls = (mapLeads && !beside) || height / textScale < LEAST_HEIGHT_FOR_FIXED_HEAD;
   const head = (
     <>
       <Header {...header} />
@@ -60,8 +63,9 @@ export function Screen({ children, sample, footer, map, wordsOnly, inTabs, ...he
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.grow, !footer && { paddingBottom: bottom }]}
         >
+          {mapLeads && band}
           {headScrolls && head}
-          {map && !beside ? <View style={{ height: height * MAP_SHARE_OF_HEIGHT }}>{map}</View> : null}
+          {!mapLeads && band}
           <View style={[styles.column, styles.content]}>{children}</View>
         </ScrollView>
         {footer ? (

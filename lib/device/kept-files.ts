@@ -10,9 +10,11 @@ import type { PlaceKind, PlaceMatch } from '../domain/places/place';
 import type { SavedPlace } from '../domain/places/saved-place';
 import { packedBoundariesSchema } from '../domain/region/packing';
 import type { ServiceInfo } from '../domain/service-info';
+import type { SavedStop } from '../domain/stops/stop';
 import { storedContact, upgradeContact } from '../domain/stored/booking';
 import { each, flag, number, point, storedFormat, text, word } from '../domain/stored/format';
 import { storedArea, storedJourney, storedParty, upgradeJourney } from '../domain/stored/journey';
+import type { Vehicle } from '../domain/vehicle';
 import { kept, type Kept } from './kept';
 
 /** Every other file is personal, and leaves with the traveller. */
@@ -35,6 +37,7 @@ const storedInfo = z.object({
 });
 const infoFormat = storedFormat(storedInfo, (info): ServiceInfo => ({
   timetables: [],
+  tiles: null,
   support: { email: null, phone: null },
   ...info,
 }));
@@ -60,6 +63,14 @@ export const savedPlacesFile = kept('places', z.object({ uid: text, items: z.arr
 const storedMatch = place.extend({ kind: word<PlaceKind>(), locality: text.nullable() });
 const matchFormat = storedFormat(storedMatch, (match): PlaceMatch => match);
 export const recentPlacesFile = kept('recent-places', z.array(matchFormat));
+
+const storedStop = z.object({
+  ...each(text, 'id', 'name'),
+  towards: text.nullable(),
+  mode: word<SavedStop['mode']>(),
+  vehicle: word<Vehicle>().nullable(),
+});
+export const savedStopsFile = kept('stops', z.array(storedFormat(storedStop, (stop): SavedStop => stop)));
 
 const storedDraft = z.object({
   ...each(text, 'fromName', 'toName'),

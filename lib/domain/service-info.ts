@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { instantSchema } from './instant';
+import { ownTilesSchema } from './map-base';
 import { timetableSchema } from './timetables';
 
 /** Whom to ask for help with the service itself. */
@@ -19,6 +20,7 @@ export const serviceInfoSchema = z.object({
   standIns: z.boolean(),
   support: supportSchema,
   mapStyleUrl: z.string().nullable(),
+  tiles: ownTilesSchema.nullable(),
   credits: z.array(z.string()),
 });
 export type ServiceInfo = z.infer<typeof serviceInfoSchema>;

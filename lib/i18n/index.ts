@@ -10,8 +10,9 @@ import { map } from './en/map';
 import { plan } from './en/plan';
 import { results } from './en/results';
 import { saved } from './en/saved';
+import { stops } from './en/stops';
 
-const en = { account, booking, common, compare, directions, journey, map, plan, results, saved };
+const en = { account, booking, common, compare, directions, journey, map, plan, results, saved, stops };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,9 +1,11 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { focusManager, queryOptions, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { fetchBoundaries } from '@/lib/api/region';
 import { boundariesFile } from '@/lib/device/kept-files';
-import type { Atlas, MapBase } from '@/lib/domain/region/atlas';
+import type { MapBase } from '@/lib/domain/map-base';
+import type { Atlas } from '@/lib/domain/region/atlas';
 import { packBoundaries, unpackBoundaries } from '@/lib/domain/region/packing';
 
 import { useOnline } from '../server/connection';
@@ -59,7 +61,9 @@ export function useAtlas(): Atlas | null {
 
 export function useMapBase(): MapBase {
   const atlas = useAtlas();
-  const styleUrl = useServiceInfo()?.mapStyleUrl ?? null;
+  const { mapStyleUrl: styleUrl = null, tiles = null } = useServiceInfo() ?? {};
   const online = useOnline();
-  return useMemo(() => ({ atlas, styleUrl, online }), [atlas, styleUrl, online]);
+  const inForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const inSight = useIsFocused() && inForeground;
+  return useMemo(() => ({ atlas, styleUrl, tiles, online, inSight }), [atlas, styleUrl, tiles, online, inSight]);
 }

@@ -25,6 +25,9 @@ export interface Schedule {
 /** Stands in an index column where there is nothing to point at. */
 export const NONE = -1;
 
+/** How far apart two surveys of one stop may be, or a station and its platform. */
+export const SAME_STOP_M = 200;
+
 /** GTFS's own codes for `wheelchair_boarding`, `wheelchair_accessible` and `bikes_allowed`. */
 export const Allowed = { unknown: 0, yes: 1, no: 2 } as const;
 

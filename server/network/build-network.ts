@@ -13,6 +13,7 @@ import { buildPlanningData, type PlanningData } from '../planning/planning-data'
 import { buildStreetData } from '../routing/streets/street-data';
 import { sampleOnDemand } from '../sample/on-demand-feed';
 import { sampleTimetables } from '../sample/timetable-feed';
+import { buildTileIndex, type TileIndex } from '../tiles/tile-index';
 import type { NetworkFile } from './network-file';
 import type { OnProgress } from './progress';
 import { servicesOf } from './services';
@@ -29,6 +30,7 @@ export interface ImportJob {
 export interface NetworkData {
   planning: PlanningData;
   gazetteer: GazetteerData;
+  tiles: TileIndex;
   report: ImportReport;
   stamp: string;
 }
@@ -79,5 +81,11 @@ export async function buildNetwork(job: ImportJob, onProgress: OnProgress): Prom
   });
 
   const reports = [regionReport, report, ...(osm ? [osm.report] : []), places.report];
-  return { planning, gazetteer: places.data, report: mergeReports(reports), stamp };
+  return {
+    planning,
+    gazetteer: places.data,
+    tiles: buildTileIndex(gtfs.schedule, streets.graph),
+    report: mergeReports(reports),
+    stamp,
+  };
 }

@@ -17,7 +17,7 @@ export function registerInfoRoute(
   const { file } = deps;
   api.get('/info', { schema: { response: { 200: serviceInfoSchema } } }, (_, reply) => {
     reply.header('cache-control', 'no-store');
-    const { schedule } = deps.network();
+    const { schedule, version } = deps.network();
     return {
       now: deps.clock.now().toISOString(),
       timeZone: schedule.timeZone,
@@ -26,6 +26,7 @@ export function registerInfoRoute(
       standIns: file.standIns,
       support: deps.support,
       mapStyleUrl: file.mapStyle ?? null,
+      tiles: { path: `/tiles/{z}/{x}/{y}.pbf?v=${version}`, credit: file.streets ? '© OpenStreetMap' : null },
       credits: [
         ...REGION_CREDITS,
         ...new Set([...file.credits, ...ownFeeds(schedule, file).flatMap((feed) => feed.credits)]),

@@ -1,3 +1,5 @@
+import { crc32 } from 'node:zlib';
+
 import type { Logger } from 'pino';
 
 import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
@@ -21,6 +23,9 @@ import type { PlanningContext } from '../planning/request';
 import { SampleHireFeeds } from '../sample/hire-feeds';
 import { SampleLiveFeed } from '../sample/live-feed';
 import { openSnapshot, type Snapshot } from '../snapshot';
+import { Boards } from '../stops/boards';
+import { StopDirectory } from '../stops/directory';
+import { Tiles } from '../tiles/tiles';
 import type { NetworkData } from './build-network';
 import { knownOperators } from './known-operators';
 import { locate, type NetworkFile } from './network-file';
@@ -39,6 +44,11 @@ export class Network {
   readonly region: Region;
   readonly gazetteer: Gazetteer;
   readonly operators: ReturnType<typeof knownOperators>;
+  readonly stops: StopDirectory;
+  readonly boards: Boards;
+  readonly tiles: Tiles;
+  /** Changes whenever the sources do. */
+  readonly version: string;
   readonly live: LiveFeeds;
   readonly hire: HirePoller;
   readonly sampleHire: SampleHireFeeds;
@@ -55,7 +65,7 @@ export class Network {
     private readonly deps: NetworkDeps,
   ) {
     const { file, clock, log, workers } = deps;
-    const { planning, gazetteer } = openSnapshot(snapshot);
+    const { planning, gazetteer, tiles, stamp } = openSnapshot(snapshot);
     const { schedule } = planning.timetable;
     this.schedule = schedule;
     this.region = new Region(planning.boundaries);
@@ -80,6 +90,10 @@ export class Network {
       footpaths: planning.footpaths.walk,
       snapshot: workers > 0 ? snapshot : undefined,
     });
+    this.stops = new StopDirectory(planning.timetable);
+    this.boards = new Boards(this.stops, this.live);
+    this.tiles = new Tiles(tiles, { schedule, graph: planning.streets.graph }, (stop) => this.stops.idOf(stop));
+    this.version = crc32(stamp).toString(36);
     this.sampleHire = new SampleHireFeeds(clock);
     this.hire = new HirePoller(planning.services.hire, {
       clock,

@@ -6,6 +6,7 @@ import { councilAreaSchema } from '@/lib/domain/region/council-area';
 import type { Region } from '@/lib/domain/region/region';
 
 import type { Api } from '../http/api';
+import { pointQuerySchema } from '../http/point-query';
 
 interface Published {
   json: Buffer;
@@ -22,16 +23,6 @@ function publish(region: Region): Published {
   const made = { json, etag: `"${createHash('sha256').update(json).digest('base64url')}"` };
   published.set(region, made);
   return made;
-}
-
-function degrees(name: string, limit: number): z.ZodType<number, string> {
-  const message = `Give the ${name} in degrees, from -${limit} to ${limit}.`;
-  return z
-    .string(message)
-    .trim()
-    .regex(/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i, message)
-    .transform(Number)
-    .refine((value) => Math.abs(value) <= limit, message);
 }
 
 const locatedSchema = z.object({
@@ -53,7 +44,7 @@ export function registerRegionRoutes(api: Api, { region }: { region: () => Regio
     {
       schema: {
         summary: 'The council area that a point is in',
-        querystring: z.object({ lat: degrees('latitude', 90), lon: degrees('longitude', 180) }),
+        querystring: pointQuerySchema,
         response: { 200: locatedSchema },
       },
     },

@@ -58,7 +58,7 @@ export type LegPrice = z.infer<typeof legPriceSchema>;
 const arrangementSchema = z.enum(['phone', 'ask']);
 
 /** What a timetable says of a ride, beyond its times. Most rides have none of it, so each is left out unless it holds. */
-const rideFactsSchema = z
+export const rideFactsSchema = z
   .object({
     platform: z.string(),
     arrivalPlatform: z.string(),

@@ -60,12 +60,3 @@ export class Atlas {
     return this.stationsInside.to(point, town ? STATION_PREFERENCE * distanceM(point, town) : Infinity) ?? town;
   }
 }
-
-/** What a map draws underneath its lines and markers. */
-export interface MapBase {
-  /** Null until it has loaded. */
-  atlas: Atlas | null;
-  styleUrl: string | null;
-  /** Without a connection there are no tiles. */
-  online: boolean;
-}

@@ -4,7 +4,7 @@ import type { Step } from '@/lib/domain/journey/step';
 export type Direction = Step;
 
 /** The most important first. */
-const STREET_KINDS = [
+export const STREET_KINDS = [
   'motorway',
   'trunk',
   'primary',

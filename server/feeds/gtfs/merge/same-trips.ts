@@ -1,14 +1,12 @@
 import { haversineM } from '@/lib/domain/geo';
 
 import { append } from '../../../model/groups';
-import { NONE } from '../../../model/schedule';
+import { NONE, SAME_STOP_M } from '../../../model/schedule';
 import { type ImportReport, note } from '../../import-report';
 import type { Feed } from '../feed';
 import type { ServiceDays } from '../service-days';
 import type { MergedFeeds } from './merge-feeds';
 
-/** Two surveys of one stop, or a station and its platform. */
-const SAME_STOP_M = 200;
 /** One feed may round to the minute what another gives to the second. */
 const SAME_TIME_SEC = 59;
 
