@@ -121,7 +121,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     standIns: file.standIns,
     followers: [],
     verifyJourney: (journey) => isAuthentic(journey, signingKey),
-    reprice: async (journey, legIds, party) => network().reprice(journey, legIds, party),
+    reprice: async (journey, legIds, travellers) => network().reprice(journey, legIds, travellers),
   });
   await registerSignedIn(api, authenticate, (scope) => {
     registerSavedPlaces(scope, places, authenticate);

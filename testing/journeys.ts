@@ -99,6 +99,7 @@ export function journeyOf(text: string, changes: Partial<JourneyOption> = {}): J
     changes: countChanges(legs),
     co2Grams: co2Grams(legs),
     party: ONE_ADULT,
+    travellers: [{ age: 'adult' }],
     needs: modes.includes('car') ? 'own_car' : modes.includes('cycle') ? 'own_bike' : null,
     areas: [
       { code: 'S12000036', name: 'City of Edinburgh' },

@@ -1,4 +1,5 @@
 import type { JourneyOption, Leg, PriceLine } from '../domain/journey/journey';
+import { type LineTicket, needsNoBooking } from '../domain/journey/line-ticket';
 import { priceOf } from '../domain/journey/price';
 import { CO2_GRAMS_PER_KM } from '../domain/journey/totals';
 import { t } from '../i18n';
@@ -18,6 +19,8 @@ function toHundredths(value: number): number {
 }
 
 export function legPriceText(leg: Leg): string {
+  if (needsNoBooking(leg))
+    return t(leg.priceLines.every(({ kind }) => kind === 'bus_pass') ? 'journey.showPass' : 'journey.showTicket');
   if (leg.priceKind === 'included') return t('journey.included');
   if (leg.pricePence === null) return t(leg.bookable ? 'journey.onBooking' : 'journey.onTheDay');
   return formatPrice(priceOf([leg]));
@@ -28,18 +31,43 @@ function legName(leg: Leg): string {
   return leg.toName ? t('journey.working.legTo', { service, place: leg.toName }) : service;
 }
 
-function priceStep({ kind, name, quantity, unitPence, pence }: PriceLine): WorkingLine {
-  const label = t(`journey.working.lines.${kind}`);
+/** Where a ticket goes, what it asks of the traveller, and what else they might pay. */
+function ticketNotes({
+  use,
+  between,
+  railcard,
+  conditions,
+  savingPence,
+  aheadPence,
+  hasAdvance,
+}: LineTicket): string[] {
+  if (use !== 'bought') return [];
+  return [
+    ...(between ? [t('journey.working.ticket.between', between)] : []),
+    ...conditions,
+    ...(railcard ? [t('journey.working.ticket.carry')] : []),
+    ...(savingPence ? [t('journey.working.ticket.saving', { amount: formatPence(savingPence) })] : []),
+    ...(aheadPence === null ? [] : [t('journey.working.ticket.ahead', { amount: formatPence(aheadPence) })]),
+    ...(hasAdvance ? [t('journey.working.ticket.advance')] : []),
+  ];
+}
+
+function priceStep({ kind, name, quantity, unitPence, pence, ticket }: PriceLine): WorkingLine {
+  const who = t(`journey.working.lines.${kind}`);
+  const label = ticket?.railcard
+    ? t('journey.working.withCard', { who, card: t(`journey.railcards.${ticket.railcard}`) })
+    : who;
   const rate = kind === 'per_km' || kind === 'per_minute' || kind === 'per_hour' ? kind : null;
   // A rate can hold a fraction of a penny, which pounds would round away.
   const unit = Number.isInteger(unitPence)
     ? formatPence(unitPence)
     : t('journey.working.pence', { value: toHundredths(unitPence) });
   const sum = t(`journey.working.sums.${rate ?? 'each'}`, { quantity: toHundredths(quantity), unit });
+  const details = [...(rate || quantity !== 1 ? [sum] : []), ...(ticket ? [ticketNotes(ticket).join(' ')] : [])];
   return {
     label: name ? t('journey.working.named', { kind: label, name }) : label,
-    detail: rate || quantity !== 1 ? sum : undefined,
-    amount: formatPence(pence),
+    detail: details.filter(Boolean).join('\n') || undefined,
+    amount: ticket?.use === 'included' ? t('journey.included') : formatPence(pence),
     step: true,
   };
 }

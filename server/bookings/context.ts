@@ -1,5 +1,5 @@
 import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
-import type { Party } from '@/lib/domain/journey/party';
+import type { Traveller } from '@/lib/domain/journey/travellers';
 
 import type { Clock } from '../clock';
 import type { Authenticate } from '../http/signed-in';
@@ -19,8 +19,8 @@ export interface BookingDeps {
   publicUrl(): string;
   authenticate: Authenticate;
   verifyJourney(journey: JourneyOption): boolean;
-  /** The chosen legs at today's prices for this party. It refuses legs that can no longer be had. */
-  reprice(journey: JourneyOption, legIds: string[], party: Party): Promise<Leg[]>;
+  /** The chosen legs at today's prices for these travellers. It refuses legs that can no longer be had. */
+  reprice(journey: JourneyOption, legIds: string[], travellers: Traveller[]): Promise<Leg[]>;
 }
 
 /** What the booking routes share. */

@@ -1,8 +1,9 @@
 import type { Quote, QuotedLeg, QuoteRequest } from '@/lib/domain/booking/booking';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import type { Leg } from '@/lib/domain/journey/journey';
-import { type Party, partySize } from '@/lib/domain/journey/party';
+import type { Party } from '@/lib/domain/journey/party';
 import { knownPricePence } from '@/lib/domain/journey/totals';
+import { partyOf, type Traveller, travellersIn } from '@/lib/domain/journey/travellers';
 import { hasPickup, isTimetabled } from '@/lib/domain/mode';
 
 import type { Sale } from '../operators/directory';
@@ -28,10 +29,14 @@ function invalid(code: string, field: string, message: string): Refusal {
   return new Refusal(422, { code, message, field });
 }
 
-function partyOf({ passengers, party }: QuoteRequest): Party {
-  if (!party) return { adults: passengers, children: 0, busPass: 0 };
-  if (partySize(party) === passengers) return party;
-  throw invalid('invalid_input', 'party', `The party has ${partySize(party)} travellers, not ${passengers}.`);
+function travellersFor({ passengers, party, travellers: given }: QuoteRequest): Traveller[] {
+  const travellers = travellersIn({
+    party: party ?? { adults: passengers, children: 0, busPass: 0 },
+    travellers: given,
+  });
+  if (travellers.length === passengers) return travellers;
+  const message = `The party has ${travellers.length} travellers, not ${passengers}.`;
+  throw invalid('invalid_input', given ? 'travellers' : 'party', message);
 }
 
 /** The legs to book, in the journey's order, from a journey that this server made. */
@@ -72,7 +77,8 @@ export async function quoteFor(
   request: QuoteRequest,
   legs: Leg[],
 ): Promise<{ quote: Quote; parts: QuotedPart[] }> {
-  const party = partyOf(request);
+  const travellers = travellersFor(request);
+  const party = partyOf(travellers);
   const sales = new Map<string, Sale>();
   for (const { bookable, operatorId, mode } of legs) {
     const sale = bookable && operatorId && context.operators.saleOf(operatorId, mode);
@@ -83,7 +89,7 @@ export async function quoteFor(
   for (const leg of legs) checkNotGone(leg, context.clock.now());
 
   const legIds = legs.map(({ id }) => id);
-  const repriced = await context.reprice(request.journey, legIds, party);
+  const repriced = await context.reprice(request.journey, legIds, travellers);
   const parts = await Promise.all(
     [...sales].map(async ([operatorId, sale]): Promise<QuotedPart> => {
       const own = repriced.filter((leg) => leg.operatorId === operatorId);
@@ -116,6 +122,7 @@ export async function quoteFor(
     totalPence: knownPricePence(parts),
     currency: 'GBP',
     party,
+    travellers,
     legs: parts.flatMap((part) => part.legs).sort((a, b) => legIds.indexOf(a.legId) - legIds.indexOf(b.legId)),
     needsPhone: parts.some((part) => part.hasPickup),
     payments: Math.sign(cardPence) + paidTo('operator').length,

@@ -66,7 +66,7 @@ function partView(booking: OwnedBooking, part: Part): BookingPart {
 /** A booking as its traveller sees it. */
 export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooking): Booking {
   const { id, uid, status, totalPence, failureReason, contact, payments } = booking;
-  const { journey, fromName, toName, fromLabel, toLabel, party, forSomeoneElse } = booking.travel;
+  const { journey, fromName, toName, fromLabel, toLabel, party, travellers, forSomeoneElse } = booking.travel;
   const now = clock.now();
   const parts = booking.parts.map((part) => partView(booking, part));
   const leading = parts.find((part) => part.status === 'confirmed') ?? parts[0];
@@ -89,6 +89,7 @@ export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooki
     legIds: journey.legs.map((leg) => leg.id).filter((legId) => booked.has(legId)),
     passengers: partySize(party),
     party,
+    travellers,
     totalPence,
     currency: 'GBP',
     heldPence: sumOf(payments, (payment) => (payment.status === 'authorised' ? totalOf(payment) : 0)),

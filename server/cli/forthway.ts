@@ -8,6 +8,7 @@ import { Refusal } from '../refusal';
 import { readSettings } from '../settings';
 import { SetupError } from '../setup-error';
 import type { PlanOptions } from './plan';
+import { TRAVELLER_WORDS } from './travellers';
 import { addStaffCommands } from './staff-commands';
 
 const program = new Command('forthway')
@@ -45,6 +46,11 @@ program
   .option('--adults <count>', '(default: 1, when the party has nobody else)')
   .option('--children <count>')
   .option('--bus-pass <count>', 'holders of a free bus pass')
+  .option(
+    '--traveller <who>',
+    `in place of counts, once for each person: ${TRAVELLER_WORDS}, with commas between`,
+    (who: string, others: string[] = []) => [...others, who],
+  )
   .option('--json', 'print the options as the API gives them')
   .action(async (from: string, to: string, options: PlanOptions) =>
     (await import('./plan')).plan(readSettings(process.env), from, to, options),

@@ -11,6 +11,7 @@ import { type TimetableGap, timetableGaps } from '@/lib/domain/timetables';
 
 import { runningClock } from '../clock';
 import { printable } from '../feeds/feed-error';
+import { ticketChoices } from '../fares/rides/held-tickets';
 import { parseInput } from '../http/parse-input';
 import { createLog } from '../log';
 import { dateOfDay } from '../model/schedule';
@@ -24,6 +25,7 @@ import type { Settings } from '../settings';
 import { SetupError } from '../setup-error';
 import { optionsTable } from './options-table';
 import { terminalProgress } from './terminal-progress';
+import { readTraveller } from './travellers';
 
 export interface PlanOptions {
   depart?: string;
@@ -32,6 +34,7 @@ export interface PlanOptions {
   adults?: string;
   children?: string;
   busPass?: string;
+  traveller?: string[];
   json?: boolean;
 }
 
@@ -67,6 +70,9 @@ function gapNotice({ timetable, reason, date }: TimetableGap): string {
 
 export async function plan(settings: Settings, fromText: string, toText: string, options: PlanOptions): Promise<void> {
   if (options.depart && options.arrive) throw new SetupError('Give --depart or --arrive, not both.');
+  if (options.traveller && (options.adults ?? options.children ?? options.busPass)) {
+    throw new SetupError('Give --traveller once for each person, or give counts, not both.');
+  }
   const clock = runningClock(settings.CLOCK_START);
   const file = await readNetworkFile(settings.NETWORK);
   const { onProgress, clear } = terminalProgress();
@@ -84,6 +90,7 @@ export async function plan(settings: Settings, fromText: string, toText: string,
       timeType: options.arrive ? 'arrive' : 'depart',
       modes: options.modes?.toLowerCase().match(/[^,\s]+/g) ?? MODES,
       party: { adults: Number(adults), children: Number(children), busPass: Number(busPass) },
+      travellers: options.traveller?.map((text) => readTraveller(text, ticketChoices(network.schedule))),
     });
     const refusal = checkQuery(query, { region: network.region, now: clock.now() });
     if (refusal) throw new Refusal(422, refusal);

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { type FareStep, NO_TICKETS, type Pricing, UNKNOWN_PENCE } from '../routing/transit/pricing';
-import { faresOf, type PricedNetwork } from '../testing/priced-rides';
-import type { TripRide } from './fare-ride';
+import { NO_TICKETS, UNKNOWN_PENCE } from '../routing/transit/pricing';
+import { faresOf, type PricedNetwork, searchOutcomes } from '../testing/priced-rides';
+import type { TripRide } from './rides/fare-ride';
 import { pricingFor } from './search/search-pricing';
 
 // A journey of five rides, each on its own line, between random zones. Line i leaves at 10:00 + 20 i minutes.
@@ -35,6 +35,17 @@ const fareV1 = fc.record({
   zones: fc.option(fc.tuple(fc.constantFrom(...ZONES), fc.constantFrom(...ZONES, '')), { freq: 2 }),
 });
 type FareV1 = typeof fareV1 extends fc.Arbitrary<infer T> ? T : never;
+
+/** Two fares on the same terms for the same ride are a guess, not a choice, so there are none here. */
+const tableV1 = fc.uniqueArray(fareV1, {
+  minLength: 1,
+  maxLength: 6,
+  comparator: (a, b) =>
+    a.transfers === b.transfers &&
+    (a.transfers === 0 || a.seconds === b.seconds) &&
+    a.zones?.[0] === b.zones?.[0] &&
+    a.lines.some((line) => b.lines.includes(line)),
+});
 
 const group = fc.constantFrom('g', 'h');
 const faresV2 = fc.record({
@@ -74,8 +85,8 @@ function filesV2({ legs, type, rules, seconds: limit }: FaresV2): Record<string,
   return {
     'route_networks.txt': ['network_id,route_id', ...LINES.map((line) => `N${line},L${line}`)],
     'fare_products.txt': [
-      'fare_product_id,amount,currency',
-      ...legs.map((leg, id) => `leg${id},${leg.pence / 100},GBP`),
+      'fare_product_id,amount,currency,fare_product_name',
+      ...legs.map((leg, id) => `leg${id},${leg.pence / 100},GBP,Leg`),
       ...rules.map((rule, id) => `fee${id},${rule.pence / 100},GBP`),
     ],
     'fare_leg_rules.txt': [
@@ -154,35 +165,34 @@ function shownPence(network: PricedNetwork, rides: Ride[]): number {
 
 /** In both orders: the search's price is the shown one, and the bounds that it prunes by hold. */
 function checkSearchPricing(network: PricedNetwork, rides: Ride[], expected: number): void {
-  const add = (pricing: Pricing, from: FareStep, more: TripRide[]) =>
-    more.reduce(({ state, pence }, r) => {
-      const step = pricing.ride(state, r.trip, r.fromPosition, r.toPosition, r.departAt, r.arriveAt);
-      return { state: step.state, pence: pence + step.pence };
-    }, from);
   for (const order of ['first_to_last', 'last_to_first'] as const) {
-    const pricing = pricingFor(network.fares, network.schedule, { adults: 1, children: 1, busPass: 0 })(order);
+    const pricing = pricingFor(network, [{ age: 'adult' }, { age: 'child' }])(order);
+    const added = (state: number, more: TripRide[]) => searchOutcomes(pricing, state, more)[0].pence;
     const met = network.rides(written(order === 'first_to_last' ? rides : rides.toReversed()));
-    expect(add(pricing, { state: NO_TICKETS, pence: 0 }, met).pence).toBe(2 * expected);
+    expect(added(NO_TICKETS, met)).toBe(2 * expected);
 
     const starts = [0, 1, 2, 3, 4, 5, 6, 7].map((bits) => met.slice(0, 3).filter((_, at) => bits & (1 << at)));
-    const states = starts.map((start) => add(pricing, { state: NO_TICKETS, pence: 0 }, start).state);
+    const states = [
+      ...new Set(starts.flatMap((start) => searchOutcomes(pricing, NO_TICKETS, start).map(({ state }) => state))),
+    ];
     for (const rest of [[], [met[3]], [met[4]], met.slice(3)]) {
-      const added = states.map((state) => add(pricing, { state, pence: 0 }, rest).pence);
+      const totals = states.map((state) => added(state, rest));
       const least = rest.reduce((sum, { trip }) => sum + pricing.leastPence(network.schedule.trips.route[trip]), 0);
       const isBounded = states.every(
         (a, at) =>
-          least - pricing.refundPence(a) <= added[at] &&
-          states.every((b, other) => added[at] - added[other] <= pricing.handicapPence(a, b)),
+          pricing.handicapPence(a, a) === 0 &&
+          least - pricing.refundPence(a) <= totals[at] &&
+          states.every((b, other) => totals[at] - totals[other] <= pricing.handicapPence(a, b)),
       );
       expect(isBounded).toBe(true);
     }
   }
 }
 
-const RUNS = { seed: 4, numRuns: 120 };
+const RUNS = { seed: 4, numRuns: Number(process.env.FARE_RUNS ?? 120) };
 
 it('finds the cheapest combination of Fares v1 tickets', async () => {
-  const property = fc.asyncProperty(journey, fc.array(fareV1, { minLength: 1, maxLength: 6 }), async (rides, fares) => {
+  const property = fc.asyncProperty(journey, tableV1, async (rides, fares) => {
     const network = await networkOf(rides, filesV1(fares));
     const expected = cheapestV1(fares, rides);
     expect(shownPence(network, rides)).toBe(expected);

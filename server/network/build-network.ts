@@ -14,7 +14,7 @@ import { buildStreetData } from '../routing/streets/street-data';
 import { sampleOnDemand } from '../sample/on-demand-feed';
 import { sampleTimetables } from '../sample/timetable-feed';
 import { buildTileIndex, type TileIndex } from '../tiles/tile-index';
-import type { NetworkFile } from './network-file';
+import { connectedOperators, type NetworkFile } from './network-file';
 import type { OnProgress } from './progress';
 import { servicesOf } from './services';
 import type { LocalFiles } from './sources';
@@ -38,10 +38,12 @@ export interface NetworkData {
 function timetablesOf({ file, files }: ImportJob): GtfsSource[] {
   const at = (source: Source): { path: string } => ({ path: files.get(source) as string });
   return [
-    ...file.timetables.map(({ id, gtfs, fares }) => ({
+    ...file.timetables.map(({ id, gtfs, fares, railFares, netexFares }) => ({
       id,
       ...at(gtfs),
       fares: fares && 'source' in fares ? at(fares.source) : fares,
+      railFares: railFares && at(railFares),
+      netexFares: netexFares && at(netexFares),
     })),
     ...(file.sample ? [sampleTimetables()] : []),
     ...(file.standIns ? [sampleOnDemand()] : []),
@@ -60,7 +62,9 @@ export async function buildNetwork(job: ImportJob, onProgress: OnProgress): Prom
   const regionPath = pathOf(file.region);
   const regionReport = emptyReport();
   const boundaries = regionPath ? await readBoundaries(regionPath, regionReport) : BUNDLED_BOUNDARIES;
-  const { report, ...gtfs } = await readGtfs(timetablesOf(job), { covers, onProgress: reading });
+  const connected = connectedOperators(file);
+  const isSoldAhead = (operatorId: string): boolean => connected === 'all' || connected.has(operatorId);
+  const { report, ...gtfs } = await readGtfs(timetablesOf(job), { covers, isSoldAhead, onProgress: reading });
   const streetsPath = pathOf(file.streets);
   const osm = streetsPath ? await readStreets(streetsPath, { clip: covers, onProgress: reading }) : null;
 

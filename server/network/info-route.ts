@@ -1,7 +1,9 @@
+import { ticketChoicesSchema } from '@/lib/domain/journey/travellers';
 import { REGION_CREDITS } from '@/lib/domain/region/credits';
 import { serviceInfoSchema, type SupportContact } from '@/lib/domain/service-info';
 
 import type { Clock } from '../clock';
+import { ticketChoices } from '../fares/rides/held-tickets';
 import type { Api } from '../http/api';
 import { SAMPLE_CREDITS } from '../sample/credits';
 import type { Network } from './network';
@@ -15,6 +17,9 @@ export function registerInfoRoute(
   deps: { file: NetworkFile; network(): Network; clock: Clock; support: SupportContact },
 ): void {
   const { file } = deps;
+  api.get('/fares/ticket-choices', { schema: { response: { 200: ticketChoicesSchema } } }, () =>
+    ticketChoices(deps.network().schedule),
+  );
   api.get('/info', { schema: { response: { 200: serviceInfoSchema } } }, (_, reply) => {
     reply.header('cache-control', 'no-store');
     const { schedule, version } = deps.network();

@@ -46,3 +46,11 @@ test('the ready file for Scotland is valid, and clipped', async () => {
   expect(timetables.map(({ id }) => id)).toEqual(['bus', 'rail', 'ember']);
   expect(coverage.south).toBeLessThan(54.89); // Carlisle
 });
+
+test('the Scotland network takes its fares feeds from the environment, where they are set', async () => {
+  vi.stubEnv('RAIL_FARES', 'RJFAF123.ZIP');
+  const { timetables } = await readNetworkFile('scotland');
+  expect(timetables.flatMap(({ railFares, netexFares }) => railFares ?? netexFares ?? [])).toEqual([
+    { path: 'RJFAF123.ZIP' },
+  ]);
+});

@@ -9,7 +9,7 @@ import { inlineFaresSchema } from '../feeds/gtfs/fares/inline';
 import { parseJson } from '../feeds/json-document';
 import { readSource, sourceSchema, type Source } from '../feeds/source';
 import { serviceSettingsSchema } from '../model/services';
-import { operatorsSchema } from '../operators/settings';
+import { operatorsSchema, sellsHere } from '../operators/settings';
 
 const MAX_FILE_BYTES = 5e6;
 
@@ -23,6 +23,8 @@ const timetableSchema = z.strictObject({
   fares: z
     .union([sourceSchema.transform((source) => ({ source })), inlineFaresSchema], 'Give a source, or a list of fares.')
     .optional(),
+  railFares: sourceSchema.optional(),
+  netexFares: sourceSchema.optional(),
   realtime: z.array(sourceSchema).default([]),
   siri: z.array(sourceSchema).default([]),
 });
@@ -70,12 +72,20 @@ function parse(name: string, json: unknown, folder: string): NetworkFile {
   throw new FeedError(name, null, faults.join('\n'));
 }
 
-/** Keys stay out of the file: `${NAME}` in any text stands for that environment variable. */
-function withVariables(path: string, json: string): string {
-  return json.replace(/\$\{(\w+)\}/g, (_, name: string) => {
-    const value = process.env[name];
-    if (!value) throw new FeedError(path, null, `it needs the environment variable ${name}`);
-    return JSON.stringify(value).slice(1, -1);
+/**
+ * Keys stay out of the file: `${NAME}` in any text stands for that environment variable. A key whose whole value is
+ * `${NAME?}` is left out where the variable is not set.
+ */
+function withVariables(path: string, json: unknown): unknown {
+  const filled = (text: string): string =>
+    text.replace(/\$\{(\w+)\??\}/g, (_, name: string) => {
+      if (!process.env[name]) throw new FeedError(path, null, `it needs the environment variable ${name}`);
+      return process.env[name];
+    });
+  return JSON.parse(JSON.stringify(json), (_, value: unknown) => {
+    if (typeof value !== 'string') return value;
+    const optional = /^\$\{(\w+)\?\}$/.exec(value)?.[1];
+    return optional && !process.env[optional] ? undefined : filled(value);
   });
 }
 
@@ -83,7 +93,7 @@ function withVariables(path: string, json: string): string {
 async function readWithVariables(path: string): Promise<unknown> {
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(await readSource({ path }, MAX_FILE_BYTES));
-    return JSON.parse(withVariables(path, JSON.stringify(parseJson(path, text))));
+    return withVariables(path, parseJson(path, text));
   } catch (error) {
     throw unreadable(path, error);
   }
@@ -95,8 +105,13 @@ export async function readNetworkFile(setting: string | undefined): Promise<Netw
     const defaults = networkFileSchema.omit({ timetables: true }).parse({ standIns: true });
     return { ...defaults, timetables: [], sample: true, folder: '.' };
   }
-  if (setting === 'scotland') return parse(setting, scotland, '.');
+  if (setting === 'scotland') return parse(setting, withVariables(setting, scotland), '.');
   return parse(setting, await readWithVariables(setting), dirname(resolve(setting)));
+}
+
+/** The operators whose tickets are sold here. */
+export function connectedOperators({ standIns, operators }: NetworkFile): 'all' | Set<string> {
+  return standIns ? 'all' : new Set(operators.filter(sellsHere).flatMap((operator) => operator.serves));
 }
 
 export function locate(file: NetworkFile, source: Source): Source {

@@ -7,11 +7,12 @@ import type { Source } from '../feeds/source';
 import type { Schedule } from '../model/schedule';
 import { openSnapshot, readSnapshot, writeSnapshot, type Snapshot } from '../snapshot';
 import type { NetworkData } from './build-network';
-import type { Download } from './download';
 import { importAside } from './import-aside';
+import { LocalCopy } from './local-copy';
 import type { NetworkFile } from './network-file';
 import type { OnProgress } from './progress';
-import { downloadsOf, ownFiles, stampOf } from './sources';
+import { type Copies, copiesOf, faresSources, ownFiles } from './sources';
+import { stampOf } from './stamp';
 import { refuseIfWorse } from './timetable-dates';
 
 /** The network in use, which a new import must not make worse. */
@@ -40,8 +41,8 @@ function feedFault(error: unknown): FeedError {
 export class NetworkStore {
   private readonly folder: string;
   private readonly cachePath: string;
-  private readonly downloadOf: Map<Source, Download>;
-  private readonly downloads: Download[];
+  private readonly downloadOf: Map<Source, Copies>;
+  private readonly downloads: Copies[];
 
   constructor(
     private readonly file: NetworkFile,
@@ -51,7 +52,7 @@ export class NetworkStore {
   ) {
     this.folder = join(dataFolder, 'network');
     this.cachePath = join(this.folder, 'network.bin');
-    this.downloadOf = downloadsOf(file, join(this.folder, 'downloads'));
+    this.downloadOf = copiesOf(file, join(this.folder, 'downloads'));
     this.downloads = [...new Set(this.downloadOf.values())];
   }
 
@@ -59,7 +60,7 @@ export class NetworkStore {
   async load(): Promise<Snapshot<NetworkData>> {
     const cached = await this.cached();
     if (cached) return cached;
-    const missing = this.downloads.filter((download) => !download.good);
+    const missing = this.downloads.filter((download) => !download.good || download instanceof LocalCopy);
     if (missing.length < this.downloads.length) {
       await this.update(missing);
       const built = await this.build(missing, null).catch(feedFault);
@@ -97,7 +98,7 @@ export class NetworkStore {
   }
 
   /** Gives the failures. One that leaves a source with no copy at all is thrown. */
-  private async update(downloads: readonly Download[]): Promise<FeedError[]> {
+  private async update(downloads: readonly Copies[]): Promise<FeedError[]> {
     const faults: FeedError[] = [];
     for (const download of downloads) {
       const fault = await download.update(this.onProgress).catch(feedFault);
@@ -111,7 +112,7 @@ export class NetworkStore {
   }
 
   /** From these downloads' untried copies, and the others' good ones. If it succeeds, they are all good. */
-  private async build(untried: readonly Download[], current: Current | null): Promise<Snapshot<NetworkData>> {
+  private async build(untried: readonly Copies[], current: Current | null): Promise<Snapshot<NetworkData>> {
     const key = await this.cacheKey();
     const files = ownFiles(this.file);
     for (const [source, download] of this.downloadOf) {
@@ -128,10 +129,14 @@ export class NetworkStore {
     return snapshot;
   }
 
-  /** Readers name a timetable by its id, and other files by their own names. Where neither fits, any may be at fault. */
-  private suspects({ file: name }: FeedError): Download[] {
-    const timetable = this.file.timetables.find(({ id }) => name === id || name.startsWith(`${id}/`));
-    if (timetable) return this.downloads.filter((download) => download === this.downloadOf.get(timetable.gtfs));
+  /** Readers name a timetable and its fares by its id, and other files by their own names. Where neither fits, any may be at fault. */
+  private suspects({ file: name }: FeedError): Copies[] {
+    const labelled = this.file.timetables.flatMap((timetable): [string, Source][] => [
+      [timetable.id, timetable.gtfs],
+      ...[...faresSources(timetable)].map(([key, source]): [string, Source] => [`${timetable.id} ${key}`, source]),
+    ]);
+    const [, source] = labelled.find(([label]) => name === label || name.startsWith(`${label}/`)) ?? [];
+    if (source) return this.downloads.filter((download) => download === this.downloadOf.get(source));
     const isNamed = (path: string | undefined): boolean => path !== undefined && [path, basename(path)].includes(name);
     const named = this.downloads.filter((download) => isNamed(download.untried) || isNamed(download.good));
     return named.length > 0 || [...ownFiles(this.file).values()].some(isNamed) ? named : this.downloads;

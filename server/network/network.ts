@@ -3,7 +3,7 @@ import { crc32 } from 'node:zlib';
 import type { Logger } from 'pino';
 
 import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
-import type { Party } from '@/lib/domain/journey/party';
+import type { Traveller } from '@/lib/domain/journey/travellers';
 import { Region } from '@/lib/domain/region/region';
 
 import type { Clock } from '../clock';
@@ -16,7 +16,6 @@ import { HirePoller } from '../live/hire-poller';
 import { LiveFeeds } from '../live/live-feeds';
 import { liveSourceAt, type LiveSource } from '../live/live-source';
 import type { Schedule } from '../model/schedule';
-import { sellsHere } from '../operators/settings';
 import { Gazetteer } from '../places/gazetteer';
 import { Planner } from '../planning/planner';
 import type { PlanningContext } from '../planning/request';
@@ -28,7 +27,7 @@ import { StopDirectory } from '../stops/directory';
 import { Tiles } from '../tiles/tiles';
 import type { NetworkData } from './build-network';
 import { knownOperators } from './known-operators';
-import { locate, type NetworkFile } from './network-file';
+import { connectedOperators, locate, type NetworkFile } from './network-file';
 
 export interface NetworkDeps {
   file: NetworkFile;
@@ -73,9 +72,7 @@ export class Network {
     this.sales = salesOf(file.operators);
     this.operators = knownOperators(planning);
     this.planner = new Planner(planning);
-    this.connected = file.standIns
-      ? 'all'
-      : new Set(file.operators.filter(sellsHere).flatMap((operator) => operator.serves));
+    this.connected = connectedOperators(file);
 
     const sources: LiveSource[] = file.timetables.flatMap(({ id, realtime, siri }) => [
       ...realtime.map((source) => liveSourceAt(id, locate(file, source))),
@@ -133,8 +130,8 @@ export class Network {
   }
 
   /** On this thread, so that a booking never waits behind searches. */
-  reprice(journey: JourneyOption, legIds: string[], party: Party): Leg[] {
-    return this.planner.on(this.live.timetable()).reprice(journey, legIds, party, this.context());
+  reprice(journey: JourneyOption, legIds: string[], travellers: Traveller[]): Leg[] {
+    return this.planner.on(this.live.timetable()).reprice(journey, legIds, travellers, this.context());
   }
 
   async close(): Promise<void> {

@@ -1,16 +1,19 @@
-import { readdir, stat } from 'node:fs/promises';
-import { basename, join } from 'node:path';
-
-import { unreadable } from '../feeds/feed-error';
 import type { Source } from '../feeds/source';
 import { Download } from './download';
+import { LocalCopy } from './local-copy';
 import { locate, type NetworkFile } from './network-file';
 
 /** Where each source that is read at import lies on this machine. */
 export type LocalFiles = Map<Source, string>;
 
+/** One timetable's, by their keys in the network file, which is how their readers name them. */
+export function faresSources({ fares, railFares, netexFares }: NetworkFile['timetables'][number]): Map<string, Source> {
+  const all = Object.entries({ fares: fares && 'source' in fares ? fares.source : undefined, railFares, netexFares });
+  return new Map(all.flatMap(([key, source]) => (source ? [[key, source]] : [])));
+}
+
 function importedSources({ timetables, streets, region, postcodes, naptan }: NetworkFile): Source[] {
-  const tables = timetables.flatMap(({ gtfs, fares }) => (fares && 'source' in fares ? [gtfs, fares.source] : [gtfs]));
+  const tables = timetables.flatMap((timetable) => [timetable.gtfs, ...faresSources(timetable).values()]);
   return [...tables, streets, region, postcodes, naptan].filter((source) => source !== undefined);
 }
 
@@ -24,25 +27,21 @@ export function ownFiles(file: NetworkFile): LocalFiles {
   return files;
 }
 
-/** Those that it gives as URLs. One that is named twice is fetched once. */
-export function downloadsOf(file: NetworkFile, folder: string): Map<Source, Download> {
-  const byUrl = new Map<string, Download>();
-  const downloads = new Map<Source, Download>();
-  for (const source of importedSources(file)) {
-    if ('path' in source) continue;
-    const download = byUrl.get(source.url) ?? new Download(source, folder);
-    byUrl.set(source.url, download);
-    downloads.set(source, download);
-  }
-  return downloads;
-}
+/** A source's newest copy on this machine, and the last that was imported. */
+export type Copies = Pick<Download, 'good' | 'untried' | 'isJustFetched' | 'update' | 'accept' | 'distrust'>;
 
-/** Text that changes whenever one of these files, or a file in one of these folders, does. */
-export async function stampOf(paths: Iterable<string>): Promise<string> {
-  const stamps = [...paths].map(async (path) => {
-    const entry = await stat(path).catch((error: unknown) => Promise.reject(unreadable(path, error)));
-    if (entry.isDirectory()) return stampOf((await readdir(path)).map((name) => join(path, name)));
-    return `${basename(path)} ${entry.size} ${entry.mtimeMs}`;
-  });
-  return (await Promise.all(stamps)).join('\n');
+/** Of the sources that it gives as URLs, and of its fares wherever they are. One that is named twice is held once. */
+export function copiesOf(file: NetworkFile, folder: string): Map<Source, Copies> {
+  const fares = new Set(file.timetables.flatMap((timetable) => [...faresSources(timetable).values()]));
+  const byLocation = new Map<string, Copies>();
+  const copies = new Map<Source, Copies>();
+  for (const source of importedSources(file).filter((each) => 'url' in each || fares.has(each))) {
+    const located = locate(file, source);
+    const location = 'url' in located ? located.url : located.path;
+    const own =
+      byLocation.get(location) ?? ('url' in located ? new Download(located, folder) : new LocalCopy(location, folder));
+    byLocation.set(location, own);
+    copies.set(source, own);
+  }
+  return copies;
 }

@@ -34,7 +34,11 @@ const [taxi] = journeyOf('taxi ?', new Date(Date.now() + 24 * HOUR_MS)).legs;
 const request = priceRequestSchema.parse(
   OPERATOR_QUOTE
     ? JSON.parse(readFileSync(OPERATOR_QUOTE, 'utf8'))
-    : { operatorId: 'taxi', party: ONE_ADULT, legs: [orderLeg(taxi, { pricePence: null, included: false })] },
+    : {
+        operatorId: 'taxi',
+        party: ONE_ADULT,
+        legs: [orderLeg(taxi, { pricePence: null, included: false, priceLines: [] })],
+      },
 );
 
 const callbacks: { order: Order; isSigned: boolean }[] = [];

@@ -4,6 +4,8 @@ import { ticketSchema } from '@/lib/domain/booking/booking';
 import { contactSchema } from '@/lib/domain/contact/contact';
 import { latLonSchema } from '@/lib/domain/geo';
 import { instantSchema, MINUTE_MS } from '@/lib/domain/instant';
+import { priceLineSchema } from '@/lib/domain/journey/journey';
+import { lineTicketSchema } from '@/lib/domain/journey/line-ticket';
 import { partySchema } from '@/lib/domain/journey/party';
 import { modeSchema } from '@/lib/domain/mode';
 
@@ -37,6 +39,14 @@ const orderLegSchema = z.object({
   pricePence: amountSchema.nullable(),
   /** A ticket sold with an earlier leg of the journey covers this one. */
   included: z.boolean(),
+  /** The tickets that make up a published fare. Someone with a pass or a ticket of their own needs none. */
+  tickets: z
+    .array(
+      priceLineSchema
+        .pick({ kind: true, name: true, quantity: true, unitPence: true })
+        .extend(lineTicketSchema.pick({ railcard: true, between: true }).shape),
+    )
+    .optional(),
 });
 export type OrderLeg = z.infer<typeof orderLegSchema>;
 

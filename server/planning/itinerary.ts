@@ -2,7 +2,7 @@ import type { LegPrice } from '@/lib/domain/journey/journey';
 import { partySize } from '@/lib/domain/journey/party';
 import { hasPickup } from '@/lib/domain/mode';
 
-import { priceRides } from '../fares/price-rides';
+import { priceJourneys } from '../fares/price-journeys';
 import type { Route } from '../model/schedule';
 import { UNKNOWN_PENCE } from '../routing/transit/pricing';
 import type { JourneyRide, Ride } from '../routing/transit/request';
@@ -142,14 +142,14 @@ export function transitItinerary(
   rides: JourneyRide[],
   egress: StreetPath,
 ): Itinerary {
-  const { schedule, data } = request.network;
+  const { schedule } = request.network;
   const boarded = rides.filter((ride) => !ride.staysAboard);
   const modes = new Set(rides.map(({ trip }) => schedule.routes[schedule.trips.route[trip]].mode));
   const lastRide = rides[rides.length - 1];
   return completed(request, {
     access,
     rides,
-    fares: priceRides(data.fares, schedule, rides, request.party),
+    fares: priceJourneys(request.network, [rides], request.travellers)[0],
     egress,
     egressAt: goingOn(egress, lastRide),
     lines: [

@@ -71,7 +71,7 @@ describe('live data', () => {
     const [journey] = network.search(A, C, on('09:50'), TRANSIT);
     const live = liveRun(network, '2-1', { cancelled: true });
     const book = (planner) => () =>
-      planner.reprice(journey, [journey.legs[1].id], journey.party, { ...network.context(on('09:50')), live });
+      planner.reprice(journey, [journey.legs[1].id], journey.travellers, { ...network.context(on('09:50')), live });
 
     expect(network.search(A, C, on('09:50'), TRANSIT, { live }).map(told)).toEqual(['10:00 1 B 2 11:45']);
     expect(book(network.planner)).toThrow('The 10:25 from B has been cancelled.');

@@ -1,5 +1,6 @@
 import { Region } from '@/lib/domain/region/region';
 
+import type { Fares } from '../model/fares';
 import type { Schedule } from '../model/schedule';
 import { StreetRouter } from '../routing/streets/street-router';
 import type { Timetable } from '../routing/transit/timetable/timetable';
@@ -17,6 +18,7 @@ import { Walkers } from './streets/walker';
 export interface OpenNetwork {
   data: PlanningData;
   schedule: Schedule;
+  fares: Fares;
   transit: TransitRouter;
   streets: StreetRouter;
   stops: StopIndex;
@@ -33,11 +35,12 @@ export interface OpenNetwork {
 function overTimetable(
   data: PlanningData,
   region: Region,
-): Pick<OpenNetwork, 'data' | 'schedule' | 'transit' | 'stops' | 'rides'> {
+): Pick<OpenNetwork, 'data' | 'schedule' | 'fares' | 'transit' | 'stops' | 'rides'> {
   const { timetable } = data;
   return {
     data,
     schedule: timetable.schedule,
+    fares: data.fares,
     transit: new TransitRouter(timetable),
     stops: new StopIndex(timetable, region),
     rides: new RideFinder(timetable.schedule),

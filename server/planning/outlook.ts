@@ -3,7 +3,7 @@ import type { Outlook, OutlookRequest } from '@/lib/domain/journey/outlook';
 import { knownPricePence } from '@/lib/domain/journey/totals';
 import { isTimetabled, type Mode } from '@/lib/domain/mode';
 
-import { priceRides } from '../fares/price-rides';
+import { priceJourneys } from '../fares/price-journeys';
 import { knownDelay, runKey } from '../model/live';
 import { serviceDayStart } from '../model/service-day';
 import { Refusal } from '../refusal';
@@ -123,7 +123,7 @@ class Outlooks {
     extra: Record<keyof Ends, Mode | null>,
   ): Itinerary | undefined {
     const { network, modes, context, asked } = this;
-    const key = JSON.stringify([ends, time, journey.party]);
+    const key = JSON.stringify([ends, time, journey.travellers]);
     const answerKey = key + JSON.stringify(extra);
     if (this.answers.has(answerKey)) return this.answers.get(answerKey);
 
@@ -132,6 +132,7 @@ class Outlooks {
       time: network.instants.of(time),
       modes,
       party: journey.party,
+      travellers: journey.travellers,
       preferences: asked.preferences,
     };
     const search = this.searches.get(key) ?? new TransitSearch(new PlanRequest(network, query, context));
@@ -159,13 +160,13 @@ class Outlooks {
 
   /** Tickets already in hand count, as a day ticket or a through ticket may still serve. */
   private extraPence(journey: UnsignedOption, leg: Leg, onward: Itinerary): number | null {
-    const { data, schedule, rides: finder } = this.network;
+    const { rides: finder } = this.network;
     const before = journey.legs.slice(0, journey.legs.indexOf(leg));
     const ridden = before.flatMap((each) => {
       const ride = finder.rideOf(each);
       return ride ? [{ ...ride, staysAboard: each.staysAboard }] : [];
     });
-    const fares = priceRides(data.fares, schedule, [...ridden, ...onward.rides], journey.party);
+    const [fares] = priceJourneys(this.network, [[...ridden, ...onward.rides]], journey.travellers);
     const parts = [
       ...fares.map(({ pricePence }) => pricePence),
       ...[onward.access, onward.egress].map((path) => (path?.isPriced === false ? null : (path?.pence ?? 0))),

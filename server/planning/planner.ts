@@ -1,6 +1,6 @@
 import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
 import type { Outlook, OutlookRequest } from '@/lib/domain/journey/outlook';
-import type { Party } from '@/lib/domain/journey/party';
+import type { Traveller } from '@/lib/domain/journey/travellers';
 import type { JourneyQuery, OpenRequest } from '@/lib/domain/journey/query';
 
 import type { Timetable } from '../routing/transit/timetable/timetable';
@@ -67,7 +67,12 @@ export class Planner {
   }
 
   /** The chosen legs, in order, priced afresh for a party. A ticket on a leg that isn't chosen covers nothing. */
-  reprice(journey: UnsignedOption, legIds: readonly string[], party: Party, context: PlanningContext): Leg[] {
-    return reprice(this.network, { journey, legIds, party }, context);
+  reprice(
+    journey: UnsignedOption,
+    legIds: readonly string[],
+    travellers: Traveller[],
+    context: PlanningContext,
+  ): Leg[] {
+    return reprice(this.network, { journey, legIds, travellers }, context);
   }
 }

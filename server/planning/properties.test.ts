@@ -29,7 +29,7 @@ test('every option joins up, uses the modes asked for, adds up, and is priced al
     for (const option of options) {
       expect(Date.parse(option.departAt)).toBeGreaterThanOrEqual(context.now);
       const legIds = option.legs.map(({ id }) => id);
-      expect(network.planner.reprice(option, legIds, query.party, context)).toEqual(option.legs);
+      expect(network.planner.reprice(option, legIds, option.travellers, context)).toEqual(option.legs);
       for (const { mode } of option.legs) seen.add(mode);
     }
   });

@@ -1,7 +1,7 @@
 import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
-import type { Party } from '@/lib/domain/journey/party';
+import { partyOf, type Traveller } from '@/lib/domain/journey/travellers';
 
-import { priceRides } from '../fares/price-rides';
+import { priceJourneys } from '../fares/price-journeys';
 import { runKey } from '../model/live';
 import { Refusal } from '../refusal';
 import type { Ride } from '../routing/transit/request';
@@ -14,7 +14,7 @@ import type { StreetLegMode } from './streets/street-path';
 interface Choice {
   journey: UnsignedOption;
   legIds: readonly string[];
-  party: Party;
+  travellers: Traveller[];
 }
 
 function runningRide({ network, context }: PlanRequest, leg: Leg): Ride {
@@ -30,7 +30,11 @@ function runningRide({ network, context }: PlanRequest, leg: Leg): Ride {
   return ride;
 }
 
-export function reprice(network: OpenNetwork, { journey, legIds, party }: Choice, context: PlanningContext): Leg[] {
+export function reprice(
+  network: OpenNetwork,
+  { journey, legIds, travellers }: Choice,
+  context: PlanningContext,
+): Leg[] {
   if (legIds.some((id) => !journey.legs.some((leg) => leg.id === id))) {
     throw new Refusal(422, {
       code: 'journey_invalid',
@@ -41,7 +45,7 @@ export function reprice(network: OpenNetwork, { journey, legIds, party }: Choice
   const [{ from }, { to }] = [journey.legs[0], journey.legs[journey.legs.length - 1]];
   const request = new PlanRequest(
     network,
-    { from, to, time: journey.departAt, timeType: 'depart', modes: [], party },
+    { from, to, time: journey.departAt, timeType: 'depart', modes: [], party: partyOf(travellers), travellers },
     context,
   );
   const legs = journey.legs.filter((leg) => legIds.includes(leg.id));
@@ -50,7 +54,7 @@ export function reprice(network: OpenNetwork, { journey, legIds, party }: Choice
     ...runningRide(request, leg),
     staysAboard: leg.staysAboard && legs.includes(journey.legs[journey.legs.indexOf(leg) - 1]),
   }));
-  const fares = priceRides(network.data.fares, network.schedule, rides, party);
+  const [fares] = priceJourneys(network, [rides], travellers);
   return legs.map((leg) => ({
     ...leg,
     ...(fares[timetabled.indexOf(leg)] ?? STREET_MODES[leg.mode as StreetLegMode].reprice?.(leg, request)),

@@ -1,6 +1,7 @@
 import { type Party, partySize } from '@/lib/domain/journey/party';
 import { type Preferences, USUAL_LONGEST_WALK_MIN } from '@/lib/domain/journey/preferences';
 import type { JourneyQuery, Parked } from '@/lib/domain/journey/query';
+import { partyOf, type Traveller, travellersIn } from '@/lib/domain/journey/travellers';
 import { isTimetabled, type Mode } from '@/lib/domain/mode';
 import type { NamedPoint } from '@/lib/domain/places/place';
 
@@ -51,6 +52,7 @@ export class PlanRequest {
   /** When any part of a journey could be. */
   readonly horizon: Span;
   readonly modes: ReadonlySet<Mode>;
+  readonly travellers: Traveller[];
   readonly party: Party;
   readonly preferences: Preferences;
   readonly parked: Parked | null;
@@ -85,7 +87,8 @@ export class PlanRequest {
         : { from: this.time - WINDOW_SEC + 1, until: this.time };
     this.horizon = { from: downToMinute(this.time - HORIZON_SEC), until: downToMinute(this.time + HORIZON_SEC) };
     this.modes = new Set(query.modes.filter((mode) => !isOut(mode)));
-    this.party = query.party;
+    this.travellers = travellersIn(query);
+    this.party = partyOf(this.travellers);
     this.parked = query.parked ?? null;
     this.staySec = query.staySec ?? null;
     this.walker = network.walkers.of(preferences);
@@ -99,7 +102,7 @@ export class PlanRequest {
       changeRule: this.walker.changeRule,
       live: context.live,
     };
-    this.pricing = pricingFor(network.data.fares, network.schedule, this.party);
+    this.pricing = pricingFor(network, this.travellers);
   }
 
   doorAt(end: End): NamedPoint {

@@ -138,7 +138,9 @@ describe('options that differ', () => {
     const [option] = network.search(A, D, on('09:50'), TRANSIT);
     const ids = option.legs.map(({ id }) => id);
     const prices = (legIds) =>
-      network.planner.reprice(option, legIds, option.party, network.context(on('09:00'))).map((leg) => leg.pricePence);
+      network.planner
+        .reprice(option, legIds, option.travellers, network.context(on('09:00')))
+        .map((leg) => leg.pricePence);
 
     expect(option.totalPricePence).toBe(550);
     expect(option.legs.map((leg) => leg.priceKind)).toEqual(['exact', 'included', 'included']);

@@ -1,11 +1,6 @@
 import type { Row } from './csv';
 import { callsAlong, type Line } from './line';
-import { OPERATORS, type TimetableOperator } from './operators';
-
-const DAY_TICKET_SEC = 20 * 3600;
-const UNLIMITED = -1;
-const FROM_DEPARTURE_TO_DEPARTURE = 1;
-const FIRST_LEG_PAYS = 0;
+import { TRAIN } from './operators';
 
 export const RIDER_CATEGORIES: Row[] = [
   { rider_category_id: 'adult', rider_category_name: 'Adult', is_default_fare_category: 1 },
@@ -23,7 +18,7 @@ export function productRows(id: string, name: string, adultPence: number): Row[]
   }));
 }
 
-interface Single {
+export interface Single {
   network: string;
   /** Blank for a flat fare. */
   from: string;
@@ -32,7 +27,7 @@ interface Single {
 }
 
 /** One fare for each pair of stops that a line joins. Where two lines join them, the shorter sets it. */
-function singlesOf(lines: readonly Line[]): Single[] {
+export function singlesOf(lines: readonly Line[]): Single[] {
   const singles = new Map<string, Single>();
   const offer = (single: Single): void => {
     const key = [single.network, single.from, single.to].join();
@@ -53,49 +48,23 @@ function singlesOf(lines: readonly Line[]): Single[] {
   return [...singles.values()];
 }
 
-/** The sample's fares, as GTFS Fares v2. */
+/** The sample's bus and tram singles, as GTFS Fares v2. */
 export function fareTables(lines: readonly Line[]): Record<string, Row[]> {
-  const singles = singlesOf(lines);
+  const singles = singlesOf(lines.filter(({ operator }) => operator.routeType !== TRAIN));
   const stopIds = [...new Set(singles.map(({ from }) => from))].filter(Boolean);
-  const dayTickets = [
-    ...new Map(
-      Object.entries<TimetableOperator>(OPERATORS).flatMap(([key, { network = key, dayTicketPence }]) =>
-        dayTicketPence ? [[network, { network, id: `${network}-day`, pence: dayTicketPence }] as const] : [],
-      ),
-    ).values(),
-  ];
   return {
     'rider_categories.txt': RIDER_CATEGORIES,
     'areas.txt': stopIds.map((id) => ({ area_id: id })),
     'stop_areas.txt': stopIds.map((id) => ({ area_id: id, stop_id: id })),
-    'fare_products.txt': [
-      ...[...new Set(singles.map(({ pence }) => pence))].flatMap((pence) =>
-        productRows(`single-${pence}`, 'Single', pence),
-      ),
-      ...dayTickets.flatMap(({ id, pence }) => productRows(id, 'Day ticket', pence)),
-    ],
-    'fare_leg_rules.txt': [
-      ...singles.map(({ network, from, to, pence }) => ({
-        network_id: network,
-        from_area_id: from,
-        to_area_id: to,
-        fare_product_id: `single-${pence}`,
-        rule_priority: 0,
-      })),
-      ...dayTickets.map(({ network, id }) => ({
-        leg_group_id: id,
-        network_id: network,
-        fare_product_id: id,
-        rule_priority: 0,
-      })),
-    ],
-    'fare_transfer_rules.txt': dayTickets.map(({ id }) => ({
-      from_leg_group_id: id,
-      to_leg_group_id: id,
-      transfer_count: UNLIMITED,
-      duration_limit: DAY_TICKET_SEC,
-      duration_limit_type: FROM_DEPARTURE_TO_DEPARTURE,
-      fare_transfer_type: FIRST_LEG_PAYS,
+    'fare_products.txt': [...new Set(singles.map(({ pence }) => pence))].flatMap((pence) =>
+      productRows(`single-${pence}`, 'Single', pence),
+    ),
+    'fare_leg_rules.txt': singles.map(({ network, from, to, pence }) => ({
+      network_id: network,
+      from_area_id: from,
+      to_area_id: to,
+      fare_product_id: `single-${pence}`,
+      rule_priority: 0,
     })),
   };
 }

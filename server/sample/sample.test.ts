@@ -131,7 +131,8 @@ describe('other modes', () => {
     const now = Date.parse(TUESDAY);
     const [option] = network.search(stop(from), stop(to), TUESDAY, { modes: ['drt'] }, { now });
     expect(option.legs[0]).toMatchObject({ mode: 'drt', departAt: '2027-06-01T10:00:00+01:00', bookBy: TUESDAY });
-    const book = (at) => () => network.planner.reprice(option, [option.legs[0].id], option.party, network.context(at));
+    const book = (at) => () =>
+      network.planner.reprice(option, [option.legs[0].id], option.travellers, network.context(at));
     expect(book(now)()[0].pricePence).toBe(option.totalPricePence);
     expect(book(now + 60_000)).toThrow('too late to book');
   });
@@ -168,7 +169,7 @@ describe('other modes', () => {
 
     expect(search(hire).flatMap(({ legs }) => legs.map((leg) => leg.stationId))).not.toContain(ride.stationId);
     const context = { ...network.context(TUESDAY), hire };
-    expect(() => network.planner.reprice(option, [ride.id], option.party, context)).toThrow(
+    expect(() => network.planner.reprice(option, [ride.id], option.travellers, context)).toThrow(
       'There is no bike left at Leith',
     );
     const dayAhead = network.search(stop('Leith'), stop('Stockbridge'), TUESDAY, { modes: ['bike_hire'] }, { hire });
@@ -185,7 +186,7 @@ describe('other modes', () => {
 
   test('a booking for more people than the taxi seats is refused', () => {
     const [option] = network.search(stop('Melrose'), stop('Kelso'), TUESDAY, { modes: ['taxi'] });
-    const five = { adults: 5, children: 0, busPass: 0 };
+    const five = Array.from({ length: 5 }, () => ({ age: 'adult' as const }));
     expect(() => network.planner.reprice(option, [option.legs[0].id], five, network.context(0))).toThrow(
       'can seat only 4',
     );

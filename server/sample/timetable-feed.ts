@@ -1,8 +1,10 @@
 import type { GtfsSource } from '../feeds/gtfs/read-gtfs';
 import { csvFiles, type Row } from './csv';
+import { dayTicketFiles } from './day-tickets';
 import { fareTables } from './fare-tables';
 import { type Call, callsAlong, type Line, sampleLines } from './line';
 import { OPERATORS, TRAIN } from './operators';
+import { railFareFiles, STATION_CODES } from './rail-fares';
 
 export const SAMPLE_FEED_ID = 'sample';
 export const SAMPLE_TIME_ZONE = 'Europe/London';
@@ -84,6 +86,7 @@ export function sampleTimetables(): GtfsSource {
     'calendar.txt': [calendarRow('mon-sat', (day) => day !== 'sunday'), calendarRow('sun', (day) => day === 'sunday')],
     'stops.txt': [...stops].map(({ id, name, lat, lon }) => ({
       stop_id: id,
+      stop_code: STATION_CODES.get(id) ?? '',
       stop_name: name,
       stop_lat: lat,
       stop_lon: lon,
@@ -123,5 +126,10 @@ export function sampleTimetables(): GtfsSource {
     ),
     ...fareTables(lines),
   });
-  return { id: SAMPLE_FEED_ID, files };
+  return {
+    id: SAMPLE_FEED_ID,
+    files,
+    railFares: { files: railFareFiles(lines) },
+    netexFares: { files: dayTicketFiles() },
+  };
 }

@@ -4,20 +4,20 @@ import { contactSchema, pickupNotesSchema } from '../contact/contact';
 import { latLonSchema } from '../geo';
 import { instantSchema, MINUTE_MS } from '../instant';
 import { journeyOptionSchema, penceSchema, priceLineSchema } from '../journey/journey';
-import { MAX_PARTY_SIZE, partySchema } from '../journey/party';
+import { MAX_PARTY_SIZE, PARTY_SIZE_RULE, partySchema } from '../journey/party';
+import { travellersSchema } from '../journey/travellers';
 import { modeSchema } from '../mode';
 
 /** A booking that is still pending this long after it was made has expired. */
 export const BOOKING_EXPIRY_MS = 20 * MINUTE_MS;
 
-const PASSENGER_RANGE = `Choose between 1 and ${MAX_PARTY_SIZE} travellers.`;
-
-/** `POST /bookings/quote`. Without `party`, all passengers are adults. */
+/** `POST /bookings/quote`. Without `travellers` or `party`, all passengers are adults. */
 export const quoteRequestSchema = z.object({
   journey: journeyOptionSchema,
   legIds: z.array(z.string()).min(1, 'Choose at least one part of the journey to book.').max(40),
-  passengers: z.number().int(PASSENGER_RANGE).min(1, PASSENGER_RANGE).max(MAX_PARTY_SIZE, PASSENGER_RANGE),
+  passengers: z.number().int(PARTY_SIZE_RULE).min(1, PARTY_SIZE_RULE).max(MAX_PARTY_SIZE, PARTY_SIZE_RULE),
   party: partySchema.nullish(),
+  travellers: travellersSchema.nullish(),
 });
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
 
@@ -36,6 +36,7 @@ export const quoteSchema = z.object({
   totalPence: penceSchema,
   currency: z.literal('GBP'),
   party: partySchema,
+  travellers: travellersSchema,
   legs: z.array(quotedLegSchema),
   /** A taxi or DRT leg is among them. */
   needsPhone: z.boolean(),
@@ -171,6 +172,7 @@ export const bookingSchema = z.object({
   legIds: z.array(z.string()),
   passengers: z.number().int(),
   party: partySchema,
+  travellers: travellersSchema,
   totalPence: penceSchema,
   currency: z.literal('GBP'),
   /** Authorised on the card, and neither taken nor let go yet. */

@@ -5,8 +5,10 @@ import { instantSchema } from '../instant';
 import { modeSchema } from '../mode';
 import { councilAreaSchema } from '../region/council-area';
 import { vehicleSchema } from '../vehicle';
+import { lineTicketSchema } from './line-ticket';
 import { partySchema } from './party';
 import { stepSchema } from './step';
+import { travellersSchema } from './travellers';
 
 export const penceSchema = z.number().int().min(0);
 
@@ -40,6 +42,8 @@ export const priceLineSchema = z.object({
   quantity: z.number(),
   unitPence: z.number(),
   pence: z.number().int(),
+  /** On the lines of a fare. */
+  ticket: lineTicketSchema.optional(),
 });
 export type PriceLine = z.infer<typeof priceLineSchema>;
 
@@ -150,6 +154,8 @@ export const journeyOptionSchema = z.object({
   changes: z.number().int().min(0),
   co2Grams: z.number().int().min(0),
   party: partySchema,
+  /** Those it is priced for, of whom `party` is the count. */
+  travellers: travellersSchema,
   /** `parked_car`: it ends in the car, from where the search said that it was parked. */
   needs: z.enum(['own_car', 'own_bike', 'parked_car']).nullable(),
   /** The council areas crossed, in order. */

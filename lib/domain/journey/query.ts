@@ -6,6 +6,7 @@ import { modeSchema } from '../mode';
 import { journeyOptionSchema, refSchema } from './journey';
 import { ONE_ADULT, partySchema } from './party';
 import { preferencesSchema } from './preferences';
+import { travellersSchema } from './travellers';
 
 /** Options leave in `[time, time + window)`, or arrive in `(time - window, time]`. Pages step by it. */
 export const SEARCH_WINDOW_MS = 2 * HOUR_MS;
@@ -21,6 +22,8 @@ export const journeyQuerySchema = z.object({
   timeType: z.enum(['depart', 'arrive']),
   modes: z.array(modeSchema).max(50),
   party: partySchema.nullish().transform((party) => party ?? ONE_ADULT),
+  /** In place of `party`, which is shorthand for such a list. */
+  travellers: travellersSchema.nullish(),
   preferences: preferencesSchema.nullish(),
   parked: parkedSchema.nullish(),
   /** Taxi firms not to offer, such as one that has just declined. */
@@ -32,7 +35,7 @@ export type JourneyQuery = z.infer<typeof journeyQuerySchema>;
 
 /** `POST /journeys/open`. Without an end, the journey starts at its first stop, or finishes at its last. */
 export const openRequestSchema = journeyQuerySchema
-  .pick({ party: true, preferences: true, parked: true, avoidOperators: true })
+  .pick({ party: true, travellers: true, preferences: true, parked: true, avoidOperators: true })
   .extend({
     ref: refSchema,
     from: latLonSchema.nullish(),

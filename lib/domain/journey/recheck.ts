@@ -9,9 +9,17 @@ export function isStale(journey: JourneyOption, nowMs: number): boolean {
 }
 
 /** A search that finds the journey again, for when the one that first found it is no longer known. */
-export function queryFinding({ legs, departAt, party }: JourneyOption): JourneyQuery {
+export function queryFinding({ legs, departAt, party, travellers }: JourneyOption): JourneyQuery {
   const modes = [...new Set([...legs.map((leg) => leg.mode), 'walk' as const])];
-  return { from: legs[0].from, to: legs[legs.length - 1].to, time: departAt, timeType: 'depart', modes, party };
+  return {
+    from: legs[0].from,
+    to: legs[legs.length - 1].to,
+    time: departAt,
+    timeType: 'depart',
+    modes,
+    party,
+    travellers,
+  };
 }
 
 /** A search whose time has passed is made from now. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Booking, BookingPart, BookingStatus, QuotedLeg } from '../booking/booking';
 import type { AssistanceNeed, Contact, ReachBy } from '../contact/contact';
+import { travellersOf } from '../journey/travellers';
 import type { Mode } from '../mode';
 import { each, flag, number, point, text, word } from './format';
 import { storedJourney, storedParty, storedPriceLine, upgradeJourney, upgradePriceLine } from './journey';
@@ -80,6 +81,7 @@ export function upgradeBooking(booking: z.infer<typeof storedBooking>): Booking 
     releasedPence: 0,
     fromLabel: '',
     toLabel: '',
+    travellers: travellersOf(booking.party),
     ...booking,
     journeySnapshot: upgradeJourney(booking.journeySnapshot),
     parts: booking.parts.map(upgradePart),

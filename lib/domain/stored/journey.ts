@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { JourneyOption, Leg, PriceLine } from '../journey/journey';
+import { travellersOf } from '../journey/travellers';
 import type { AreaCode } from '../region/council-area';
 import { each, flag, number, point, text, word } from './format';
 
@@ -56,5 +57,13 @@ function upgradeLeg(leg: z.infer<typeof storedLeg>): Leg {
 
 /** A journey that has gained a field no longer matches its signature, so it is searched for again to be booked. */
 export function upgradeJourney(journey: StoredJourney): JourneyOption {
-  return { ref: '', marginal: false, askedFor: journey.departAt, ...journey, legs: journey.legs.map(upgradeLeg) };
+  const travellers = travellersOf(journey.party);
+  return {
+    travellers,
+    ref: '',
+    marginal: false,
+    askedFor: journey.departAt,
+    ...journey,
+    legs: journey.legs.map(upgradeLeg),
+  };
 }

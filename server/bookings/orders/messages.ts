@@ -16,7 +16,10 @@ function roughly({ lat, lon }: LatLon): LatLon {
   return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
 }
 
-export function orderLeg(leg: Leg, price: Pick<OrderLeg, 'pricePence' | 'included'>): OrderLeg {
+export function orderLeg(
+  leg: Leg,
+  price: Pick<OrderLeg, 'pricePence' | 'included'> & Pick<Leg, 'priceLines'>,
+): OrderLeg {
   const { id, mode, departAt, arriveAt, delayMin, distanceM, tripId, serviceDate, vehicleRef, stationId } = leg;
   return {
     id,
@@ -33,6 +36,11 @@ export function orderLeg(leg: Leg, price: Pick<OrderLeg, 'pricePence' | 'include
     stationId,
     pricePence: price.pricePence,
     included: price.included,
+    tickets: price.priceLines.flatMap(({ kind, name, quantity, unitPence, ticket }) =>
+      ticket?.use === 'bought'
+        ? { kind, name, quantity, unitPence, railcard: ticket.railcard, between: ticket.between }
+        : [],
+    ),
   };
 }
 

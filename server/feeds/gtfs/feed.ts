@@ -12,6 +12,8 @@ export interface GtfsOptions {
   covers?: (lat: number, lon: number) => boolean;
   /** Keeps what the product skips: flights and taxis as buses, and transfers by some vehicle as walks. */
   allRouteTypes?: boolean;
+  /** Whether an operator's tickets are sold here, so that its prices for buying ahead can be had. */
+  isSoldAhead?: (operatorId: string) => boolean;
   onProgress?: (progress: ReadProgress) => void;
 }
 

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 
-import { priceRides } from '../../fares/price-rides';
+import { priceJourneys } from '../../fares/price-journeys';
 import { rideDistanceM, ridePath } from '../../model/ride-path';
 import { buildTimetable } from '../../routing/transit/timetable/build-timetable';
 import { scratchFolder } from '../../testing/scratch-folder';
@@ -92,7 +92,11 @@ async function expectUsableOrRefused(source: GtfsSource): Promise<'read' | 'refu
       ridePath(schedule, trip, 0, toPosition).every(([lat, lon]) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180),
     ).toBe(true);
   }
-  const prices = priceRides(fares, schedule, rides, { adults: 1, children: 1, busPass: 1 });
+  const [prices] = priceJourneys(
+    { fares, schedule },
+    [rides],
+    [{ age: 'adult' }, { age: 'child' }, { age: 'adult', busPass: true }],
+  );
   expect(
     prices.every(({ pricePence }) => pricePence === null || (Number.isInteger(pricePence) && pricePence >= 0)),
   ).toBe(true);

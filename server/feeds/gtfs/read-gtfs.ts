@@ -1,13 +1,13 @@
 import type { Fares } from '../../model/fares';
 import type { FlexFeed } from '../../model/flex';
 import type { Schedule, Transfer } from '../../model/schedule';
+import { FaresBuilder } from '../fares/builder';
 import { FeedError } from '../feed-error';
 import { emptyReport, type ImportReport } from '../import-report';
 import { type ArchiveSource, withArchive } from '../zip/archive';
 import { commonTimeZone, CommonClock } from './days/common-clock';
 import { summaryOf } from './days/summary';
-import { FaresBuilder } from './fares/builder';
-import { type FaresSource, hasFareFiles, readFares } from './fares/read-fares';
+import { type FaresSources, hasFareFiles, readFares, readPublishedFares } from './fares/read-fares';
 import type { Feed, GtfsOptions, Reading } from './feed';
 import { callDetailOf, readBookingRules } from './flex/booking-rules';
 import { onDemandTables } from './flex/on-demand';
@@ -18,12 +18,12 @@ import { readFeed } from './read-feed';
 import { ServiceDays } from './service-days';
 import { readTransfers } from './transfers';
 
-export type GtfsSource = ArchiveSource & {
-  id: string;
-  fares?: FaresSource;
-  /** Its times are local to whichever network it joins, as an invented feed's are. */
-  takesNetworkTimeZone?: boolean;
-};
+export type GtfsSource = ArchiveSource &
+  FaresSources & {
+    id: string;
+    /** Its times are local to whichever network it joins, as an invented feed's are. */
+    takesNetworkTimeZone?: boolean;
+  };
 
 export interface Gtfs {
   schedule: Schedule;
@@ -44,7 +44,8 @@ export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOpti
 
   const feeds: Feed[] = [];
   for (const source of sources) {
-    const isPriced = (reading: Reading): boolean => source.fares !== undefined || hasFareFiles(reading.archive);
+    const isPriced = (reading: Reading): boolean =>
+      Boolean(source.fares ?? source.railFares ?? source.netexFares) || hasFareFiles(reading.archive);
     feeds.push(await open(source, (reading) => readFeed(reading, isPriced(reading))));
   }
   const zoned = feeds.filter((_, index) => !sources[index].takesNetworkTimeZone);
@@ -58,7 +59,7 @@ export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOpti
   // These tables point at stops, routes and trips, so they wait until those have their places.
   let transfers: Transfer[] = [];
   const flex: FlexFeed[] = [];
-  const builder = new FaresBuilder(merged);
+  const builder = new FaresBuilder();
   for (const [index, feed] of feeds.entries()) {
     await open(sources[index], async (reading) => {
       transfers = transfers.concat(await readTransfers(reading, feed));
@@ -71,5 +72,6 @@ export async function readGtfs(sources: readonly GtfsSource[], options: GtfsOpti
   }
   const services = serviceDays.build(merged.trips.service);
   const schedule = { ...merged, feeds: summaries, services, transfers };
-  return { schedule, fares: builder.fares, flex, report };
+  for (const [feed, source] of sources.entries()) await readPublishedFares(source, { schedule, feed, builder, report });
+  return { schedule, fares: builder.build(schedule, options.isSoldAhead ?? (() => false)), flex, report };
 }

@@ -2,9 +2,9 @@ import { readdirSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import { ONE_ADULT } from '@/lib/domain/journey/party';
+import { travellersOf } from '@/lib/domain/journey/travellers';
 
-import { priceOnDemandRide, priceRides } from '../../fares/price-rides';
+import { priceJourneys } from '../../fares/price-journeys';
 import { rideDistanceM, ridePath } from '../../model/ride-path';
 import { dayOfDate, runsOn } from '../../model/schedule';
 import { firstRide } from '../../testing/priced-rides';
@@ -53,7 +53,7 @@ function rideOf({ schedule }: Gtfs, from: RegExp, to: RegExp, line = /./) {
 }
 
 function fareOf(gtfs: Gtfs, from: RegExp, to: RegExp, line?: RegExp): number | null {
-  return priceRides(gtfs.fares, gtfs.schedule, [rideOf(gtfs, from, to, line)], ONE_ADULT)[0].pricePence;
+  return priceJourneys(gtfs, [[rideOf(gtfs, from, to, line)]], [{ age: 'adult' }])[0][0].pricePence;
 }
 
 describe.skipIf(withoutRealData)('real feeds', () => {
@@ -112,7 +112,9 @@ describe.skipIf(withoutRealData)('real feeds', () => {
       departAt: 0,
       arriveAt: 0,
     };
-    expect(priceOnDemandRide(fares, schedule, ride, { adults: 2, children: 1, busPass: 0 })).toMatchObject({
+    expect(
+      priceJourneys({ fares, schedule }, [[ride]], travellersOf({ adults: 2, children: 1, busPass: 0 }))[0][0],
+    ).toMatchObject({
       pricePence: 250,
       priceKind: 'exact',
       priceLines: [
@@ -131,6 +133,15 @@ describe.skipIf(withoutRealData)('real feeds', () => {
     const ember = await feed('ember');
     expect(ember.schedule.routes.map(({ name }) => name)).toEqual(['E1']);
     expect(ember.report.skipped).toMatchObject([{ file: 'ember/fare_rules.txt', count: 352, examples: ['E3', 'E10'] }]);
-    expect(fareOf(ember, /^Dundee Greenmarket/, /^Edinburgh Zoo/)).toBe(830);
+  });
+
+  it("Ember's fare is the one on board, with the lower one for buying ahead named", async () => {
+    const ember = await feed('ember');
+    const [[leg]] = priceJourneys(ember, [[rideOf(ember, /^Inchture/, /^Edinburgh Zoo/)]], [{ age: 'adult' }]);
+    expect(leg).toMatchObject({
+      pricePence: 930,
+      priceKind: 'exact',
+      priceLines: [{ name: 'Single, paid on board', ticket: { aheadPence: 710 } }],
+    });
   });
 });

@@ -1,4 +1,4 @@
-import { type Party, partySize } from '@/lib/domain/journey/party';
+import { hasAdult, type Traveller } from '@/lib/domain/journey/travellers';
 import type { NamedPoint } from '@/lib/domain/places/place';
 
 import { kilometres } from '../../fares/price-lines';
@@ -14,8 +14,8 @@ import type { StreetModeRules } from './mode';
 import { ownVehiclePaths } from './own-vehicle';
 
 /** The party has a seat each, and someone old enough to drive. */
-export function canDrive(seats: number, party: Party): boolean {
-  return partySize(party) <= seats && party.children < partySize(party);
+export function canDrive(seats: number, travellers: readonly Traveller[]): boolean {
+  return travellers.length <= seats && hasAdult(travellers);
 }
 
 /** A car's service, for a drive that ends in a car park: what it cost anyway, and the parking. */
@@ -62,9 +62,9 @@ export const car: StreetModeRules = {
   tier: 'own',
   streets: 'drive',
   paths(search) {
-    const { network, party } = search.request;
+    const { network, travellers } = search.request;
     const { seats, runningCostPerKmPence } = network.data.services.car;
-    if (!canDrive(seats, party)) return [];
+    if (!canDrive(seats, travellers)) return [];
     const service: Service = {
       mode: 'car',
       facts: { stepFree: 'yes' },

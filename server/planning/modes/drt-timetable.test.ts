@@ -1,8 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { ONE_ADULT } from '@/lib/domain/journey/party';
-
-import { priceOnDemandRide } from '../../fares/price-rides';
+import { priceJourneys } from '../../fares/price-journeys';
 import { readGtfs } from '../../feeds/gtfs/read-gtfs';
 import { realData, withoutRealData } from '../../testing/real-data';
 import { HOUR_SEC, secondsOf } from '../time';
@@ -193,7 +191,7 @@ describe('demand responsive transport', () => {
       departAt: pickupAt,
       arriveAt: pickupAt + 420,
     };
-    expect(priceOnDemandRide(fares, schedule, ride, ONE_ADULT).priceKind).toBe('unknown');
+    expect(priceJourneys({ fares, schedule }, [[ride]], [{ age: 'adult' }])[0][0].priceKind).toBe('unknown');
     expect(drt.stops.length).toBeGreaterThan(200);
   });
 });

@@ -1,7 +1,7 @@
 import type { LegPrice } from '@/lib/domain/journey/journey';
 import type { NamedPoint } from '@/lib/domain/places/place';
 
-import { priceOnDemandRide } from '../../fares/price-rides';
+import { priceJourneys } from '../../fares/price-journeys';
 import { append } from '../../model/groups';
 import type { Travel } from '../../routing/streets/street-route';
 import { COST } from '../cost';
@@ -13,12 +13,12 @@ import type { DrtWindow } from './drt-timetable';
 import { type StreetModeRules, travelOf, unavailable } from './mode';
 
 function priceOf(
-  { network, party }: PlanRequest,
+  { network, travellers }: PlanRequest,
   { trip, fromId, toId, seconds }: DrtWindow,
   departAt: number,
 ): LegPrice {
   const ride = { feedId: trip.feedId, routeId: trip.route.id, fromId, toId, departAt, arriveAt: departAt + seconds };
-  return priceOnDemandRide(network.data.fares, network.schedule, ride, party);
+  return priceJourneys(network, [[ride]], travellers)[0][0];
 }
 
 /** A leg for each service that runs between two places. */

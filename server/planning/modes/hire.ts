@@ -22,7 +22,7 @@ const COUNTS_HOLD_SEC = 3 * HOUR_SEC;
 /** A feed may move a station a little without its being another. */
 const SAME_STATION_M = 30;
 
-type Hirer = Pick<PlanRequest, 'context' | 'party' | 'staySec' | 'arrangedAt'>;
+type Hirer = Pick<PlanRequest, 'context' | 'party' | 'travellers' | 'staySec' | 'arrangedAt'>;
 
 /** One fleet, as one party would find it at one time. */
 export class Hire {
@@ -83,7 +83,7 @@ export class Hire {
 
   private stockAt({ stock }: HireStation): HireStock[] {
     const fit =
-      this.fleet.mode === 'car_club' ? stock.filter(({ seats }) => canDrive(seats, this.request.party)) : stock;
+      this.fleet.mode === 'car_club' ? stock.filter(({ seats }) => canDrive(seats, this.request.travellers)) : stock;
     return this.isCounted ? fit : fit.map((each) => ({ ...each, count: this.wanted }));
   }
 }
@@ -99,7 +99,7 @@ function reprice(mode: HireMode, leg: Leg, request: PlanRequest): LegPrice {
   if (!hire.canTake(station)) {
     const size = partySize(party);
     if (mode === 'car_club' && station.stock.some(({ count }) => count > 0)) {
-      const why = canDrive(size, party)
+      const why = canDrive(size, request.travellers)
         ? `No car at ${station.name} has ${size} seats.`
         : 'A club car needs an adult to drive it.';
       throw unavailable(leg, 'seats', why);

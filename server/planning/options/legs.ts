@@ -1,6 +1,7 @@
 import polyline from '@mapbox/polyline';
 
 import type { Leg, LegPrice, LegStop } from '@/lib/domain/journey/journey';
+import { needsNoBooking } from '@/lib/domain/journey/line-ticket';
 import { delayMinutes } from '@/lib/domain/journey/realtime';
 import type { NamedPoint } from '@/lib/domain/places/place';
 import type { CouncilArea } from '@/lib/domain/region/council-area';
@@ -109,6 +110,7 @@ export class Legs {
     const { leg } = built;
     const run = context.live.get(runKey(trip, ride.day));
     leg.vehicle = route.vehicle;
+    leg.bookable &&= !needsNoBooking(leg);
     leg.delayMin = delayMinutes(ride.departDelaySec);
     leg.arrivalDelayMin = delayMinutes(ride.arriveDelaySec);
     leg.cancelled = run !== undefined && (run.cancelled || run.skipped[fromPosition] + run.skipped[toPosition] > 0);

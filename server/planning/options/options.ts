@@ -38,7 +38,7 @@ export class Options {
   }
 
   of(itinerary: Itinerary, way: Omit<Way, 'departures'> = { key: itinerary.lines, isMarginal: false }): UnsignedOption {
-    const { network, from, to, party, context, query } = this.request;
+    const { network, from, to, party, travellers, context, query } = this.request;
     const tracked = this.legsOf(itinerary);
     const legs = tracked.map(({ leg }, index) => Object.assign(leg, { id: `leg-${index + 1}` }));
     const { departAt } = legs[0];
@@ -57,6 +57,7 @@ export class Options {
       changes: countChanges(legs),
       co2Grams: co2Grams(legs),
       party,
+      travellers,
       needs: needsOf(itinerary, this.request),
       areas: [...new Set(tracked.flatMap(({ areas }) => areas))],
       askedFor: network.instants.of(Math.floor(secondsOf(query.time))),

@@ -11,6 +11,7 @@ export interface Pricing {
     toPosition: number,
     departAt: number,
     arriveAt: number,
+    joins: number,
   ): FareStep;
   /** What the fare of a ride on this route depends on: nothing more, its two stops, or its times too. */
   dependsOn(route: number): 'route' | 'stops' | 'times';
@@ -26,7 +27,17 @@ export interface FareStep {
   state: number;
   /** What the ride adds to the price, with `UNKNOWN_PENCE` for each fare that is not known. It can be below 0. */
   pence: number;
+  /** A run that the search meets later might cost less between the same stops. */
+  mayFall?: boolean;
+  /**
+   * Ways to pay that cost no less now but may pay off, such as a day ticket. Each is a state of its own, which keeps the
+   * states few, and only a search that is exact in price need follow them.
+   */
+  others?: readonly FareStep[];
 }
+
+/** The bits of `joins`: the ride's vehicle is that of the ride met before it, or of the one met after. */
+export const Joins = { before: 1, after: 2 } as const;
 
 /** An arrive-by search meets the rides last to first, so there each ride comes before those already priced. */
 export type RideOrder = 'first_to_last' | 'last_to_first';
@@ -35,3 +46,16 @@ export const NO_TICKETS = 0;
 
 /** More than any real journey, so that every known price comes before an unknown one. */
 export const UNKNOWN_PENCE = 10_000_000;
+
+/** The cheapest way to each fare state that one more step leads to, with the whole price so far, the cheapest first. */
+export function waysOn(ways: readonly FareStep[], stepFrom: (state: number) => FareStep): FareStep[] {
+  const best = new Map<number, FareStep>();
+  for (const before of ways) {
+    const step = stepFrom(before.state);
+    for (const { state, pence, mayFall } of [step, ...(step.others ?? [])]) {
+      const way = { state, pence: before.pence + pence, mayFall: before.mayFall || mayFall };
+      if (way.pence < (best.get(state)?.pence ?? Infinity)) best.set(state, way);
+    }
+  }
+  return [...best.values()].sort((a, b) => a.pence - b.pence);
+}

@@ -1,7 +1,7 @@
 import { type LiveRuns, NO_LIVE_RUNS } from '../../model/live';
 import { NONE } from '../../model/schedule';
 import { serviceDayStart } from '../../model/service-day';
-import { NO_TICKETS, type Pricing } from './pricing';
+import { NO_TICKETS, type Pricing, waysOn } from './pricing';
 import type { AccessEgress, JourneyRide, RideFilter } from './request';
 import type { Runs } from './runs/runs';
 import { fareAfter, ridesOf, type Stretch } from './stretches';
@@ -69,12 +69,11 @@ function changesBetween(
 }
 
 function fareOf(runs: Runs, pricing: Pricing, stretches: readonly Stretch[]): number {
-  let [state, pence] = [NO_TICKETS, 0];
+  let ways = [{ state: NO_TICKETS, pence: 0 }];
   for (const stretch of runs.sign > 0 ? stretches : stretches.toReversed()) {
-    const step = fareAfter(runs, pricing, state, stretch);
-    [state, pence] = [step.state, pence + step.pence];
+    ways = waysOn(ways, (state) => fareAfter(runs, pricing, state, stretch));
   }
-  return pence;
+  return ways[0].pence;
 }
 
 /**

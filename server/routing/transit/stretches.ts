@@ -3,7 +3,7 @@ import { knownDelay, type LiveRuns, runKey } from '../../model/live';
 import { CallRule, NONE, type Schedule } from '../../model/schedule';
 import { serviceDayStart } from '../../model/service-day';
 import type { Span } from '../../model/span';
-import type { FareStep, Pricing } from './pricing';
+import { type FareStep, Joins, type Pricing, waysOn } from './pricing';
 import type { Ride } from './request';
 import { departureAt, firstLeaving, type Runs, timeOf } from './runs/runs';
 import type { Timetable } from './timetable/timetable';
@@ -65,13 +65,18 @@ export function ridesOf(
 /** What a stretch adds to the fare. Its rides are priced in the order in which the search meets them. */
 export function fareAfter({ timetable, sign }: Runs, pricing: Pricing, state: number, stretch: Stretch): FareStep {
   const rides = ridesOf(timetable, stretch);
-  let pence = 0;
-  for (const { trip, fromPosition, toPosition, departAt, arriveAt } of sign > 0 ? rides : rides.reverse()) {
-    const step = pricing.ride(state, trip, fromPosition, toPosition, departAt, arriveAt);
-    state = step.state;
-    pence += step.pence;
-  }
-  return { state, pence };
+  if (sign < 0) rides.reverse();
+  const stepFrom = (before: number, at: number): FareStep => {
+    const { trip, fromPosition, toPosition, departAt, arriveAt } = rides[at];
+    const joins = (at > 0 ? Joins.before : 0) | (at < rides.length - 1 ? Joins.after : 0);
+    return pricing.ride(before, trip, fromPosition, toPosition, departAt, arriveAt, joins);
+  };
+  if (rides.length === 1) return stepFrom(state, 0);
+  const [cheapest, ...others] = rides.reduce<FareStep[]>(
+    (ways, _, at) => waysOn(ways, (before) => stepFrom(before, at)),
+    [{ state, pence: 0 }],
+  );
+  return { ...cheapest, others };
 }
 
 /** The span is when the vehicle is timetabled to leave. */

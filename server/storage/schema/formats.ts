@@ -2,6 +2,7 @@
 import type { DisclosedField, Ticket } from '@/lib/domain/booking/booking';
 import type { Contact, PickupNotes } from '@/lib/domain/contact/contact';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { type Traveller, travellersOf } from '@/lib/domain/journey/travellers';
 import type { Mode } from '@/lib/domain/mode';
 import { type StoredContact, upgradeContact } from '@/lib/domain/stored/booking';
 import { type StoredJourney, upgradeJourney } from '@/lib/domain/stored/journey';
@@ -21,9 +22,16 @@ interface StoredTravel extends Record<'fromName' | 'toName' | 'returnBase', stri
   party: Party;
   forSomeoneElse: boolean;
 }
-type Travel = Omit<StoredTravel, 'journey'> & Record<'fromLabel' | 'toLabel', string> & { journey: JourneyOption };
+type Travel = Omit<StoredTravel, 'journey'> &
+  Record<'fromLabel' | 'toLabel', string> & { journey: JourneyOption; travellers: Traveller[] };
 export function upgradeTravel(was: StoredTravel): Travel {
-  return { fromLabel: '', toLabel: '', ...was, journey: upgradeJourney(was.journey) };
+  return {
+    fromLabel: '',
+    toLabel: '',
+    travellers: travellersOf(was.party),
+    ...was,
+    journey: upgradeJourney(was.journey),
+  };
 }
 
 /** Without `pickupNotes`, its one note is for every pickup. */

@@ -77,6 +77,7 @@ export function journeyOf(line: string, departAt: Date): JourneyOption {
     changes: 0,
     co2Grams: 0,
     party: ONE_ADULT,
+    travellers: [{ age: 'adult' as const }],
     needs: null,
     areas: [],
     askedFor: departAt.toISOString(),

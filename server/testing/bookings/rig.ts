@@ -1,6 +1,7 @@
 import type { InjectOptions } from 'fastify';
 import { Registry } from 'prom-client';
 
+import { partyOf } from '@/lib/domain/journey/travellers';
 import { MODES } from '@/lib/domain/mode';
 
 import type { BookingPrivacy } from '../../accounts/privacy-routes';
@@ -140,7 +141,7 @@ export class Rig {
       publicUrl: () => RIG_URL,
       authenticate: async (request) => String(request.headers.uid),
       verifyJourney: (journey) => isAuthentic(journey, SIGNING_KEY),
-      reprice: async (journey, legIds, party) => repriced(journey, legIds, party, this.risePence),
+      reprice: async (journey, legIds, travellers) => repriced(journey, legIds, partyOf(travellers), this.risePence),
       send: async (url, init) => {
         if (isDead) return forever;
         const headers = Object.fromEntries(new Headers(init?.headers));

@@ -1,7 +1,7 @@
-import type { Rider } from '../../../model/fares';
+import type { RiderCategory } from '../../../model/fares';
 import type { Column } from '../../csv/column';
+import { MAX_FARE_PENCE, riderNamed } from '../../fares/names';
 
-export const MAX_FARE_PENCE = 200_000;
 export const MAX_FARE_RULES = 3_000_000;
 export const NOT_IN_POUNDS = 'fares that are not in pounds, which leave the price unknown';
 
@@ -17,18 +17,8 @@ export function penceOf(amount: Column, currency: Column, { mayBeNegative = fals
   return pence;
 }
 
-/** In order: the first that a name matches decides. */
-const RIDERS_BY_NAME: [RegExp, Rider | 'other'][] = [
-  [/\b(infants?|toddlers?|under [1-7])\b/, 'other'],
-  [/\badults?\b/, 'adults'],
-  [/\b(child|children|kids?|youths?|juniors?|under 1[0-8]|u 1[0-8])\b/, 'children'],
-  [/\b(concessions?|concessionary|entitlement|nec|bus pass holders?)\b/, 'busPass'],
-  [/\b(seniors?|students?|disabled|reduced|discount(ed)?|railcard|veterans?|staff|dogs?|bikes?|bicycles?)\b/, 'other'],
-];
-
-/** GTFS has no code for a child's fare, so its name has to tell. Null where the name says nothing of who it is for. */
-export function riderNamed(name: string): Rider | 'other' | null {
-  const words = name.replace(/([a-z])([A-Z])/g, '$1 $2').match(/[a-z]+|\d+/gi) ?? [];
-  const phrase = words.join(' ').toLowerCase();
-  return RIDERS_BY_NAME.find(([pattern]) => pattern.test(phrase))?.[1] ?? null;
+/** GTFS gives no ages, so a young person's fare is nobody's that the party can name. */
+export function categoryNamed(name: string): RiderCategory | 'other' | null {
+  const rider = riderNamed(name);
+  return rider === 'young_person' ? 'other' : rider;
 }

@@ -1,22 +1,21 @@
-import { type Product, type Rider, RIDERS } from '../../../model/fares';
+import type { RiderCategory, RiderPrices } from '../../../model/fares';
 import { append } from '../../../model/groups';
 import { note, tally } from '../../import-report';
 import type { Reading } from '../feed';
-import { NOT_IN_POUNDS, penceOf, riderNamed } from './amounts';
-import type { FaresBuilder } from './builder';
+import { NOT_IN_POUNDS, categoryNamed, penceOf } from './amounts';
 
 const TRANSIT_CARD = 2;
 
 interface Variant {
   name: string;
-  rider: Rider | 'other';
+  rider: RiderCategory | 'other';
   category: string;
   needsCard: boolean;
   pence: number | null;
 }
 
-/** Reads `fare_products.txt`, and returns each product's index by its id. */
-export async function readProducts(reading: Reading, builder: FaresBuilder): Promise<Map<string, number>> {
+/** Reads `fare_products.txt`, and returns each product by its id. */
+export async function readProducts(reading: Reading): Promise<Map<string, RiderPrices>> {
   const { archive, report } = reading;
   const file = archive.nameOf('fare_products.txt');
   const riders = await readRiderCategories(reading);
@@ -33,8 +32,8 @@ export async function readProducts(reading: Reading, builder: FaresBuilder): Pro
       const category = categoryId.text();
       const rider =
         category === ''
-          ? (riderNamed(name.text() || id.text()) ?? 'adults')
-          : (riders.get(category) ?? riderNamed(category) ?? 'other');
+          ? (categoryNamed(name.text() || id.text()) ?? 'adult')
+          : (riders.get(category) ?? categoryNamed(category) ?? 'other');
       const pence = penceOf(amount, currency, { mayBeNegative: true });
       if (pence === null) note(report.skipped, file, NOT_IN_POUNDS, id.text());
       else if (rider === 'other') note(report.skipped, file, 'fares for other kinds of rider', category || id.text());
@@ -48,12 +47,12 @@ export async function readProducts(reading: Reading, builder: FaresBuilder): Pro
     };
   });
   tally(report.read, file, 'fares', variants.size);
-  return new Map([...variants].map(([id, own]) => [id, builder.addProduct(productOf(own))]));
+  return new Map([...variants].map(([id, own]) => [id, productOf(own)]));
 }
 
-function productOf(variants: readonly Variant[]): Product {
-  const pence: Product['pence'] = {};
-  for (const rider of RIDERS) {
+function productOf(variants: readonly Variant[]): RiderPrices {
+  const pence: RiderPrices['pence'] = {};
+  for (const rider of ['adult', 'child', 'bus_pass'] as const) {
     const byCategory = new Map<string, { pence: number; needsCard: boolean }[]>();
     for (const variant of variants) {
       if (variant.rider !== rider || variant.pence === null) continue;
@@ -66,18 +65,18 @@ function productOf(variants: readonly Variant[]): Product {
     // A child's age is not asked, so of two bands the dearer is the safe one.
     if (prices.length > 0) pence[rider] = Math.max(...prices);
   }
-  const { name } = variants.find((variant) => variant.rider === 'adults') ?? variants[0];
+  const { name } = variants.find((variant) => variant.rider === 'adult') ?? variants[0];
   return { name: name || null, pence };
 }
 
-async function readRiderCategories({ archive }: Reading): Promise<Map<string, Rider | 'other'>> {
-  const riders = new Map<string, Rider | 'other'>();
+async function readRiderCategories({ archive }: Reading): Promise<Map<string, RiderCategory | 'other'>> {
+  const riders = new Map<string, RiderCategory | 'other'>();
   await archive.read('rider_categories.txt', (table) => {
     const id = table.column('rider_category_id');
     const name = table.optionalColumn('rider_category_name');
     const isDefault = table.optionalColumn('is_default_fare_category');
     return () => {
-      const rider = isDefault.code(1) === 1 ? 'adults' : (riderNamed(name.text()) ?? riderNamed(id.text()));
+      const rider = isDefault.code(1) === 1 ? 'adult' : (categoryNamed(name.text()) ?? categoryNamed(id.text()));
       riders.set(id.required(), rider ?? 'other');
     };
   });

@@ -1,9 +1,8 @@
-import type { FareTransfer } from '../../../model/fares';
-import { NONE } from '../../../model/schedule';
+import type { FareTransfer, RiderPrices } from '../../../model/fares';
+import type { FaresBuilder } from '../../fares/builder';
 import { FeedError } from '../../feed-error';
 import { note } from '../../import-report';
 import type { Reading } from '../feed';
-import type { FaresBuilder } from './builder';
 
 const MAX_TRANSFER_RULES = 100_000;
 
@@ -23,7 +22,7 @@ export async function readFareTransfers(
   { archive, report }: Reading,
   builder: FaresBuilder,
   groups: ReadonlyMap<string, number>,
-  products: ReadonlyMap<string, number>,
+  products: ReadonlyMap<string, RiderPrices>,
 ): Promise<void> {
   const file = archive.nameOf('fare_transfer_rules.txt');
   const rows: { fromId: string; toId: string; terms: Omit<FareTransfer, 'fromGroup' | 'toGroup'> }[] = [];
@@ -36,17 +35,16 @@ export async function readFareTransfers(
     const type = table.column('fare_transfer_type');
     const productId = table.optionalColumn('fare_product_id');
     return () => {
-      const product = productId.isBlank() ? NONE : products.get(productId.text());
+      const product = productId.isBlank() ? null : products.get(productId.text());
       if (product === undefined)
         return note(report.skipped, file, 'rules for fares that the feed lacks', productId.text());
       const limit = duration.isBlank() ? null : { seconds: duration.integer(), ...LIMIT_ENDS[durationType.integer(3)] };
       const maxTransfers = count.isBlank() || count.number() === -1 ? Infinity : count.integer();
-      const isFree = product !== NONE && builder.fares.products[product].pence.adults === 0;
       const terms = {
         maxTransfers,
         limit,
         sameDay: false,
-        product: isFree ? NONE : product,
+        fee: product?.pence.adult === 0 ? null : product,
         pays: PAYS[type.integer(2)],
       };
       rows.push({ fromId: from.text(), toId: to.text(), terms });
@@ -70,7 +68,7 @@ export async function readFareTransfers(
       for (const toGroup of toGroups(toId)) {
         // The count is of transfers within one group.
         const maxTransfers = fromGroup === toGroup ? terms.maxTransfers : Infinity;
-        if (builder.fares.transfers.push({ ...terms, fromGroup, toGroup, maxTransfers }) > MAX_TRANSFER_RULES) {
+        if (builder.transfers.push({ ...terms, fromGroup, toGroup, maxTransfers }) > MAX_TRANSFER_RULES) {
           throw new FeedError(file, null, `its rules come to more than ${MAX_TRANSFER_RULES} pairs of leg groups`);
         }
       }

@@ -1,14 +1,18 @@
-import { ANY_AREA, ANYWHERE, areaPair, type TimeLimit } from '../../../model/fares';
+import { ANY_AREA, ANYWHERE, areaPair, type Product, type RiderPrices, type TimeLimit } from '../../../model/fares';
 import { append } from '../../../model/groups';
-import { NONE } from '../../../model/schedule';
+import { useNamed } from '../../fares/names';
 import { note, tally } from '../../import-report';
-import type { Feed, FeedRoute, Reading } from '../feed';
-import { MAX_FARE_RULES, NOT_IN_POUNDS, penceOf, riderNamed } from './amounts';
-import type { FaresBuilder } from './builder';
+import type { FeedRoute, Reading } from '../feed';
+import { MAX_FARE_RULES, NOT_IN_POUNDS, categoryNamed, penceOf } from './amounts';
+import type { FeedFares } from './feed-fares';
+
+/** Of `payment_method`. */
+const [ON_BOARD, AHEAD] = ['0', '1'];
 
 export interface Fare {
-  /** `NONE` for a fare that no traveller here can use. */
-  product: number;
+  /** Null for a fare that no traveller here can use. */
+  prices: RiderPrices | null;
+  sold: Product['sold'];
   agencyId: string;
   maxTransfers: number;
   limit: TimeLimit | null;
@@ -18,16 +22,12 @@ export interface Fare {
   hasRules: boolean;
   /** One of them names a route that the feed lacks. */
   losesRules: boolean;
-  /** All but its price and its rules: fares with the same terms are the steps of one fare table. */
+  /** All but its price, its rules and where it is sold: fares with the same terms are the steps of one fare table. */
   terms: string;
   pence: number | null;
 }
 
-export async function readAttributes(
-  { archive, report }: Reading,
-  feed: Feed,
-  builder: FaresBuilder,
-): Promise<Map<string, Fare>> {
+export async function readAttributes({ archive, report }: Reading, { feed }: FeedFares): Promise<Map<string, Fare>> {
   const file = archive.nameOf('fare_attributes.txt');
   const fares = new Map<string, Fare>();
   await archive.read('fare_attributes.txt', (table) => {
@@ -41,20 +41,22 @@ export async function readAttributes(
     return () => {
       const id = idColumn.newId(fares);
       const pence = penceOf(price, currency);
-      const rider = riderNamed(id) ?? 'adults';
+      const rider = categoryNamed(id) ?? 'adult';
       const agencyId = feed.agencies.has('') ? '' : agency.text();
-      let product = NONE;
+      let prices: RiderPrices | null = null;
       if (pence === null) note(report.skipped, file, NOT_IN_POUNDS, id);
       else if (rider === 'other') note(report.skipped, file, 'fares for other kinds of rider', id);
       else if (agencyId !== '' && !feed.agencies.has(agencyId))
         note(report.skipped, file, 'fares of unknown agencies', id);
-      else product = builder.addProduct({ name: null, pence: { [rider]: pence } });
+      else prices = { name: null, pence: { [rider]: pence } };
 
       const maxTransfers = transfers.isBlank() ? Infinity : transfers.integer();
       const isTimed = maxTransfers > 0 && !duration.isBlank();
       const limit = isTimed ? ({ seconds: duration.integer(), from: 'departAt', to: 'departAt' } as const) : null;
+      const use = useNamed(id);
       fares.set(id, {
-        product,
+        prices,
+        sold: payment.text() === ON_BOARD ? 'on_board' : payment.text() === AHEAD ? 'ahead' : null,
         agencyId,
         maxTransfers,
         limit,
@@ -62,7 +64,7 @@ export async function readAttributes(
         through: new Set(),
         hasRules: false,
         losesRules: false,
-        terms: [agencyId, rider, payment.text(), maxTransfers, limit?.seconds].join(),
+        terms: [agencyId, rider, maxTransfers, limit?.seconds, use === 'single' ? null : use].join(),
         pence,
       });
     };
@@ -73,15 +75,15 @@ export async function readAttributes(
 
 export async function readRules(
   { archive, report }: Reading,
-  feed: Feed,
-  builder: FaresBuilder,
+  feedFares: FeedFares,
   fares: ReadonlyMap<string, Fare>,
 ): Promise<void> {
   const file = archive.nameOf('fare_rules.txt');
+  const { feed } = feedFares;
   const named = new Set<string>();
   const zoneNamed = (id: string): number => {
     named.add(id);
-    return id === '' ? ANY_AREA : builder.area('zone', id);
+    return id === '' ? ANY_AREA : feedFares.area('zone', id);
   };
   await archive.read('fare_rules.txt', (table) => {
     const fareId = table.column('fare_id');
@@ -111,7 +113,7 @@ export async function readRules(
   named.delete('');
   if (named.size === 0) return;
   for (const { id, zoneId } of feed.stops) {
-    if (zoneId !== '') builder.putInArea(id, builder.area('zone', zoneId));
+    if (zoneId !== '') feedFares.putInArea(id, feedFares.area('zone', zoneId));
     named.delete(zoneId);
   }
   for (const id of named) note(report.skipped, file, 'zones that no stop is in', id);

@@ -1,44 +1,48 @@
 import { ANYWHERE } from '../../../model/fares';
 import { append } from '../../../model/groups';
-import { NONE } from '../../../model/schedule';
 import { note } from '../../import-report';
 import type { Feed, FeedRoute, Reading } from '../feed';
-import type { FaresBuilder, RouteTickets } from './builder';
+import type { FeedFares, RouteTariffs } from './feed-fares';
 import { type Fare, readAttributes, readRules } from './v1-tables';
 
 /** Reads `fare_attributes.txt` and `fare_rules.txt`. */
-export async function readFaresV1(reading: Reading, feed: Feed, builder: FaresBuilder): Promise<RouteTickets> {
-  const fares = await readAttributes(reading, feed, builder);
+export async function readFaresV1(reading: Reading, feedFares: FeedFares): Promise<RouteTariffs> {
+  const { feed, builder } = feedFares;
+  const fares = await readAttributes(reading, feedFares);
   if (fares.size === 0) return new Map();
-  await readRules(reading, feed, builder, fares);
+  await readRules(reading, feedFares, fares);
   placeFaresWithoutRules(reading, feed, fares);
 
-  const routeTickets: RouteTickets = new Map();
-  const tickets = new Map<string, number>();
+  const routeTariffs: RouteTariffs = new Map();
+  const tariffs = new Map<string, number>();
   for (const [id, fare] of fares) {
-    if (fare.product === NONE) continue;
-    const { agencyId, maxTransfers, limit } = fare;
+    if (!fare.prices) continue;
+    const { agencyId, maxTransfers, limit, prices, sold } = fare;
     const through = fare.through.size > 0 ? [...fare.through].sort((a, b) => a - b) : null;
+    // A fare between named zones is meant to differ from a flat one, so it is of another kind.
+    const [flat, zonal] = [true, false].map((isFlat) =>
+      feedFares.offering(prices, { sold, kind: builder.kind(feed.id, fare.terms, through, isFlat) }),
+    );
     for (const [pair, named] of fare.routes) {
       const routes = named.every((route) => route !== null) ? [...new Set(named)] : null;
       // Without zones it is a pass, which is the fare's own. With them, like fares share one table of prices.
       const isPass = pair === ANYWHERE && through === null && maxTransfers > 0;
       const routeIds = routes?.map((route) => route.id).sort();
       const key = JSON.stringify([isPass && id, agencyId, routeIds, maxTransfers, limit?.seconds, through]);
-      let ticket = tickets.get(key);
-      if (ticket === undefined) {
-        ticket = isPass
-          ? builder.addTicket({ group: builder.addPassGroup({ maxTransfers, limit, sameDay: false }) })
-          : builder.addTicket({ maxRides: maxTransfers + 1, limit, through });
-        tickets.set(key, ticket);
+      let tariff = tariffs.get(key);
+      if (tariff === undefined) {
+        tariff = isPass
+          ? builder.addTariff({ group: builder.addPassGroup({ maxTransfers, limit, sameDay: false }) })
+          : builder.addTariff({ maxRides: maxTransfers + 1, limit, through });
+        tariffs.set(key, tariff);
         for (const route of routes ?? feed.routes.values()) {
-          if (routes || agencyId === '' || route.agency.id === agencyId) append(routeTickets, route, ticket);
+          if (routes || agencyId === '' || route.agency.id === agencyId) append(routeTariffs, route, tariff);
         }
       }
-      append(builder.fares.tickets[ticket].prices, pair, fare.product);
+      (pair === ANYWHERE ? flat : zonal)(tariff, pair);
     }
   }
-  return routeTickets;
+  return routeTariffs;
 }
 
 /**
@@ -47,7 +51,7 @@ export async function readFaresV1(reading: Reading, feed: Feed, builder: FaresBu
  */
 function placeFaresWithoutRules({ archive, report }: Reading, feed: Feed, fares: ReadonlyMap<string, Fare>): void {
   const byTerms = new Map<string, [string, Fare][]>();
-  for (const [id, fare] of fares) if (fare.product !== NONE) append(byTerms, fare.terms, [id, fare]);
+  for (const [id, fare] of fares) if (fare.prices) append(byTerms, `${fare.terms} ${fare.sold}`, [id, fare]);
   for (const steps of byTerms.values()) {
     const loose = steps.filter(([, fare]) => !fare.hasRules);
     const isAmbiguous = new Set(loose.map(([, fare]) => fare.pence)).size > 1;

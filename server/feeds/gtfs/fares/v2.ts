@@ -1,33 +1,41 @@
-import { ANY_AREA, areaPair, areasOfPair, RIDERS } from '../../../model/fares';
+import { ANY_AREA, areaPair, type Tariff, type TimeClause } from '../../../model/fares';
 import { append } from '../../../model/groups';
 import { NONE } from '../../../model/schedule';
 import { DAY_SEC } from '../../../model/service-day';
 import type { Column } from '../../csv/column';
+import { useNamed } from '../../fares/names';
+import { starting } from '../../fares/times';
 import { note } from '../../import-report';
-import type { Feed, Reading } from '../feed';
+import type { Reading } from '../feed';
 import type { ServiceDays } from '../service-days';
 import { MAX_FARE_RULES } from './amounts';
-import type { FaresBuilder, RouteTickets } from './builder';
+import type { FeedFares, Offering, RouteTariffs } from './feed-fares';
 import { readProducts } from './products';
 import { readFareTransfers } from './transfers';
 
 const LEG_RULES = 'fare_leg_rules.txt';
 
+interface NamedAreas {
+  from: Set<number>;
+  to: Set<number>;
+}
+
 /** Reads `fare_leg_rules.txt` and the tables that it points at. */
 export async function readFaresV2(
   reading: Reading,
-  feed: Feed,
-  builder: FaresBuilder,
+  feedFares: FeedFares,
   serviceDays: ServiceDays,
-): Promise<RouteTickets> {
+): Promise<RouteTariffs> {
   const { archive, report } = reading;
+  const { feed, builder } = feedFares;
   if (!archive.has(LEG_RULES)) return new Map();
   const file = archive.nameOf(LEG_RULES);
-  const products = await readProducts(reading, builder);
-  const timeframes = await readTimeframes(reading, builder, (id) => serviceDays.indexOfId(feed, id));
+  const products = await readProducts(reading);
+  const timeframes = await readTimeframes(reading, (id) => serviceDays.indexOfId(feed, id));
   const joinedNetworks = await readJoinedNetworks(reading);
   const groups = new Map<string, number>();
-  const ticketsOfNetwork = new Map<string, number[]>();
+  const tariffsOfNetwork = new Map<string, number[]>();
+  const namedAreas = new Map<string, NamedAreas>();
   let blankMatchesAll = false;
 
   await archive.read(LEG_RULES, (table) => {
@@ -39,67 +47,81 @@ export async function readFaresV2(
     const toTime = table.optionalColumn('to_timeframe_group_id');
     const productId = table.column('fare_product_id');
     const priorityColumn = table.optionalColumn('rule_priority');
-    const areaIn = (column: Column): number => (column.isBlank() ? ANY_AREA : builder.area('area', column.text()));
-    const timeframeIn = (column: Column): number =>
-      column.isBlank() ? NONE : column.reference(timeframes, 'timeframes.txt');
-    const tickets = new Map<string, number>();
+    const areaIn = (column: Column): number => (column.isBlank() ? ANY_AREA : feedFares.area('area', column.text()));
+    const timeframeIn = (column: Column, at: TimeClause['at']): number[] => {
+      if (column.isBlank()) return [];
+      return [
+        builder.addCondition(column.reference(timeframes, 'timeframes.txt').map((clause) => ({ ...clause, at }))),
+      ];
+    };
+    const tariffs = new Map<string, number>();
+    const offerings = new Map<string, Offering>();
     blankMatchesAll = table.has('rule_priority');
     return () => {
       if (table.line > MAX_FARE_RULES) throw table.error(`there are more than ${MAX_FARE_RULES} fare rules`);
       const product = products.get(productId.required());
       if (product === undefined)
         return note(report.skipped, file, 'rules for fares that the feed lacks', productId.text());
-      const { pence } = builder.fares.products[product];
-      if (RIDERS.some((rider) => (pence[rider] ?? 0) < 0)) throw productId.invalid('a fare of 0 or more');
+      if (Object.values(product.pence).some((pence) => pence < 0)) throw productId.invalid('a fare of 0 or more');
 
       const group = groups.get(groupId.text()) ?? builder.addGroup();
       groups.set(groupId.text(), group);
       const network = networkId.text();
       const priority = priorityColumn.isBlank() ? 0 : priorityColumn.integer();
-      const conditions = { group, priority, fromTimeframe: timeframeIn(fromTime), toTimeframe: timeframeIn(toTime) };
-      const key = `${Object.values(conditions).join()} ${network}`;
-      let ticket = tickets.get(key);
-      if (ticket === undefined) {
-        ticket = builder.addTicket({ ...conditions, maxRides: joinedNetworks.has(network) ? Infinity : 1 });
-        tickets.set(key, ticket);
-        append(ticketsOfNetwork, network, ticket);
+      const key = `${group} ${priority} ${network}`;
+      let tariff = tariffs.get(key);
+      if (tariff === undefined) {
+        tariff = builder.addTariff({ group, priority, maxRides: joinedNetworks.has(network) ? Infinity : 1 });
+        tariffs.set(key, tariff);
+        append(tariffsOfNetwork, network, tariff);
       }
-      append(builder.fares.tickets[ticket].prices, areaPair(areaIn(fromArea), areaIn(toArea)), product);
+
+      const [from, to] = [areaIn(fromArea), areaIn(toArea)];
+      // Products with no names on one rule are rivals, as nothing says whose each one is.
+      const terms = [key, fromTime.text(), toTime.text(), from === ANY_AREA, to === ANY_AREA];
+      const offeringKey = JSON.stringify([productId.text(), terms]);
+      let offering = offerings.get(offeringKey);
+      if (!offering) {
+        const isNameless = product.name === null && useNamed(productId.text()) === null;
+        const kind = isNameless ? builder.kind(feed.id, terms, Object.keys(product.pence)) : NONE;
+        const needs = [...timeframeIn(fromTime, 'start'), ...timeframeIn(toTime, 'end')];
+        offerings.set(offeringKey, (offering = feedFares.offering(product, { kind, needs })));
+      }
+      offering(tariff, areaPair(from, to));
+      const named = namedAreas.get(network) ?? { from: new Set<number>(), to: new Set<number>() };
+      namedAreas.set(network, { from: named.from.add(from), to: named.to.add(to) });
     };
   });
-  if (!blankMatchesAll) for (const tickets of ticketsOfNetwork.values()) excludeNamedAreas(builder, tickets);
+  for (const [network, named] of blankMatchesAll ? [] : namedAreas) {
+    for (const tariff of tariffsOfNetwork.get(network) ?? []) excludeNamedAreas(builder.tariffs[tariff], named);
+  }
   await readFareTransfers(reading, builder, groups, products);
-  await readStopAreas(reading, builder);
+  await readStopAreas(reading, feedFares);
 
   const networks = await readRouteNetworks(reading);
-  const routeTickets: RouteTickets = new Map();
+  const routeTariffs: RouteTariffs = new Map();
   for (const route of feed.routes.values()) {
     const network = networks.get(route.id) ?? route.networkId;
-    const own = network === '' ? [] : (ticketsOfNetwork.get(network) ?? []);
-    const tickets = blankMatchesAll || own.length === 0 ? [...own, ...(ticketsOfNetwork.get('') ?? [])] : own;
-    if (tickets.length > 0) routeTickets.set(route, tickets);
+    const own = network === '' ? [] : (tariffsOfNetwork.get(network) ?? []);
+    const tariffs = blankMatchesAll || own.length === 0 ? [...own, ...(tariffsOfNetwork.get('') ?? [])] : own;
+    if (tariffs.length > 0) routeTariffs.set(route, tariffs);
   }
-  return routeTickets;
+  return routeTariffs;
 }
 
 /** Without `rule_priority`, a blank area stands for only those that no other rule of the network names. */
-function excludeNamedAreas({ fares }: FaresBuilder, indexes: readonly number[]): void {
-  const tickets = indexes.map((index) => fares.tickets[index]);
-  const endsOf = (of: typeof tickets, end: 0 | 1): Set<number> =>
-    new Set(of.flatMap((ticket) => [...ticket.prices.keys()].map((pair) => areasOfPair(pair)[end])));
-  const [namedFrom, namedTo] = ([0, 1] as const).map((end) => [...endsOf(tickets, end)].filter((a) => a !== ANY_AREA));
-  for (const ticket of tickets) {
-    if (endsOf([ticket], 0).has(ANY_AREA)) ticket.anyFromExcludes = namedFrom;
-    if (endsOf([ticket], 1).has(ANY_AREA)) ticket.anyToExcludes = namedTo;
-  }
+function excludeNamedAreas(tariff: Tariff, { from, to }: NamedAreas): void {
+  const unlessUnused = (areas: Set<number>): number[] =>
+    areas.has(ANY_AREA) ? [...areas].filter((area) => area !== ANY_AREA) : [];
+  tariff.anyFromExcludes = unlessUnused(from);
+  tariff.anyToExcludes = unlessUnused(to);
 }
 
 async function readTimeframes(
   { archive }: Reading,
-  { fares }: FaresBuilder,
   serviceIndex: (id: string) => number | undefined,
-): Promise<Map<string, number>> {
-  const timeframes = new Map<string, number>();
+): Promise<Map<string, TimeClause[]>> {
+  const timeframes = new Map<string, TimeClause[]>();
   await archive.read('timeframes.txt', (table) => {
     const id = table.column('timeframe_group_id');
     const start = table.optionalColumn('start_time');
@@ -108,12 +130,10 @@ async function readTimeframes(
     return () => {
       const service = serviceIndex(serviceId.required());
       if (service === undefined) throw serviceId.invalid("in the timetable's calendar");
-      const timeframe = timeframes.get(id.required()) ?? fares.timeframes.push([]) - 1;
-      timeframes.set(id.text(), timeframe);
       const startSec = start.isBlank() ? 0 : start.time();
       const endSec = end.isBlank() ? DAY_SEC : end.time();
       // The day on which the clocks go back has a 25th hour.
-      fares.timeframes[timeframe].push({ service, startSec, endSec: endSec >= DAY_SEC ? Infinity : endSec });
+      append(timeframes, id.required(), starting(service, { startSec, endSec: endSec >= DAY_SEC ? Infinity : endSec }));
     };
   });
   return timeframes;
@@ -134,11 +154,11 @@ async function readJoinedNetworks({ archive, report }: Reading): Promise<Set<str
   return joined;
 }
 
-async function readStopAreas({ archive }: Reading, builder: FaresBuilder): Promise<void> {
+async function readStopAreas({ archive }: Reading, feedFares: FeedFares): Promise<void> {
   await archive.read('stop_areas.txt', (table) => {
     const area = table.column('area_id');
     const stop = table.column('stop_id');
-    return () => builder.putInArea(stop.required(), builder.area('area', area.required()));
+    return () => feedFares.putInArea(stop.required(), feedFares.area('area', area.required()));
   });
 }
 

@@ -139,29 +139,47 @@ export class JourneySearch {
     const pattern = ofCall[call];
     const leaves = departureAt(runs, run, call);
     let base = labels.base[ready];
-    let fareState = labels.fareState[ready];
+    const fareState = labels.fareState[ready];
     if (labels.stage[ready] === Stage.atEntry) {
       const departure = this.settingOff(ready, leaves);
       if (departure >= problem.windowEnd) return;
       base = this.baseFrom(departure, surchargeOf(problem.weights, problem.entries[labels.parent[ready]]));
     }
-    let key = this.costAt(leaves, base, fareState) + bounds.boarding[call];
+    const key = this.costAt(leaves, base, fareState) + bounds.boarding[call];
     if (key >= this.cutOff || leaves > problem.limit) return;
 
     base += problem.weights.vehicle;
-    let lastCall = firstCall[pattern + 1] - 1;
-    const isFlat = this.fareBasis(pattern) === 'route';
-    if (isFlat) {
-      const step = this.flatStep(fareState, run, call);
-      base += costOfFare(problem.weights, step.pence);
-      fareState = step.state;
-      key = this.costAt(leaves, base, fareState) + bounds.boarding[call] - bounds.toBoard[pattern];
-      lastCall = labels.worthRidingTo(this.onLane[lane], lastCall, run, base, fareState);
-      if (lastCall <= call || key >= this.cutOff) return;
+    if (this.fareBasis(pattern) !== 'route') {
+      const label = labels.add(Stage.aboard, call, run, base, fareState, ready, labels.vehicles[ready] + 1);
+      labels.lastCall[label] = firstCall[pattern + 1] - 1;
+      return this.queue.push(key, label);
     }
-    const label = labels.add(Stage.aboard, call, run, base, fareState, ready, labels.vehicles[ready] + 1);
+    const step = this.flatStep(fareState, run, call);
+    this.boardPaying(ready, lane, run, call, base, step);
+    if (step.others && problem.isExactInPrice)
+      for (const way of step.others) this.boardPaying(ready, lane, run, call, base, way);
+  }
+
+  private boardPaying(
+    ready: number,
+    lane: number,
+    run: number,
+    call: number,
+    before: number,
+    { state, pence }: FareStep,
+  ): void {
+    const { labels, bounds, problem } = this;
+    const { ofCall, firstCall } = this.timetable.patterns;
+    const pattern = ofCall[call];
+    const base = before + costOfFare(problem.weights, pence);
+    const key =
+      this.costAt(departureAt(problem.runs, run, call), base, state) + bounds.boarding[call] - bounds.toBoard[pattern];
+    if (key >= this.cutOff) return;
+    const lastCall = labels.worthRidingTo(this.onLane[lane], firstCall[pattern + 1] - 1, run, base, state);
+    if (lastCall <= call) return;
+    const label = labels.add(Stage.aboard, call, run, base, state, ready, labels.vehicles[ready] + 1);
     labels.lastCall[label] = lastCall;
-    if (isFlat) labels.joinLane(this.onLane, lane, label);
+    labels.joinLane(this.onLane, lane, label);
     this.queue.push(key, label);
   }
 
@@ -186,7 +204,7 @@ export class JourneySearch {
   }
 
   private ride(aboard: number): void {
-    const { labels, bounds, problem, arrivedAt } = this;
+    const { labels, bounds, problem } = this;
     const { runs } = problem;
     const { callNode, arriveSec } = runs.side;
     const run = labels.time[aboard];
@@ -195,25 +213,24 @@ export class JourneySearch {
     const start = runs.start[run];
     const shift = runs.timingShift[run];
     const finish = { aboard, call: NONE, exit: NONE, arrival: 0, cost: this.cutOff };
+    let mayFall = false;
 
     for (let call = boardedAt + 1, lastCall = labels.lastCall[aboard]; call <= lastCall; call++) {
       const node = callNode[call];
       const time = start + arriveSec[shift + call];
-      let base = labels.base[aboard];
-      let fareState = labels.fareState[aboard];
+      const base = labels.base[aboard];
+      const fareState = labels.fareState[aboard];
       if (time > problem.limit || this.costAt(time, base, fareState) + bounds.arrived[node] >= this.cutOff) continue;
-      if (basis !== 'route') {
-        const step = fareAfter(runs, problem.pricing, fareState, stretchOf(runs, run, boardedAt, call));
-        base += costOfFare(problem.weights, step.pence);
-        fareState = step.state;
-      }
-      this.tryExits(finish, call, time, base);
+      const step =
+        basis === 'route' ? null : fareAfter(runs, problem.pricing, fareState, stretchOf(runs, run, boardedAt, call));
+      const paid = step ? base + costOfFare(problem.weights, step.pence) : base;
+      mayFall ||= step?.mayFall === true;
+      this.tryExits(finish, call, time, paid);
       if (labels.vehicles[aboard] >= problem.maxVehicles) continue;
-      const key = this.costAt(time, base, fareState) + bounds.arrived[node];
-      if (key >= this.cutOff || labels.isCovered(arrivedAt[node], time, base, fareState)) continue;
-      const label = labels.add(Stage.arrived, call, time, base, fareState, aboard, labels.vehicles[aboard]);
-      labels.join(arrivedAt, node, label);
-      this.queue.push(key, label);
+      this.alight(aboard, call, time, paid, step?.state ?? fareState);
+      if (!step?.others || !problem.isExactInPrice) continue;
+      for (const way of step.others)
+        this.alight(aboard, call, time, base + costOfFare(problem.weights, way.pence), way.state);
     }
     if (finish.exit !== NONE) {
       this.finishes.push(finish);
@@ -224,8 +241,18 @@ export class JourneySearch {
     const ready = labels.parent[aboard];
     const mayGain =
       (labels.stage[ready] === Stage.atEntry && problem.weights.secondAtDoor < problem.weights.second) ||
-      (basis === 'times' && problem.isExactInPrice);
+      (mayFall && problem.isExactInPrice);
     if (mayGain) this.boardNext(ready, run, boardedAt);
+  }
+
+  private alight(aboard: number, call: number, time: number, base: number, fareState: number): void {
+    const { labels, arrivedAt } = this;
+    const node = this.problem.runs.side.callNode[call];
+    const key = this.costAt(time, base, fareState) + this.bounds.arrived[node];
+    if (key >= this.cutOff || labels.isCovered(arrivedAt[node], time, base, fareState)) return;
+    const label = labels.add(Stage.arrived, call, time, base, fareState, aboard, labels.vehicles[aboard]);
+    labels.join(arrivedAt, node, label);
+    this.queue.push(key, label);
   }
 
   private boardNext(ready: number, run: number, call: number): void {

@@ -1,5 +1,6 @@
-import { areaPair, areasOfPair, type Fares, type TimeLimit } from '../../model/fares';
-import type { FareRide } from '../fare-ride';
+import type { Fares, TimeLimit } from '../../model/fares';
+import { oncePer } from '../memo';
+import type { FareRide } from '../rides/fare-ride';
 
 /** Hardly any journey outlasts a ticket this long. */
 const LONG_SEC = 12 * 3600;
@@ -11,31 +12,22 @@ const OTHER_WAY = { earlier: 'later', later: 'earlier', both: 'both', neither: '
  * The fares with no expiry on day tickets. The search can then treat a ride at any hour alike, which keeps it quick.
  * What it finds is priced again with the real rules.
  */
-export function withoutLongLimits(fares: Fares): Fares {
+export const withoutLongLimits = oncePer((fares: Fares): Fares => {
   const unlessLong = (limit: TimeLimit | null): TimeLimit | null => (limit && limit.seconds < LONG_SEC ? limit : null);
   return {
     ...fares,
-    tickets: fares.tickets.map((ticket) => ({ ...ticket, limit: unlessLong(ticket.limit) })),
+    tariffs: fares.tariffs.map((tariff) => ({ ...tariff, limit: unlessLong(tariff.limit) })),
     transfers: fares.transfers.map((rule) => ({ ...rule, limit: unlessLong(rule.limit), sameDay: false })),
   };
-}
+});
 
-/** The fares of a world in which time runs backwards, as it does for an arrive-by search. */
-export function mirrored(fares: Fares): Fares {
+/** The rules of a world in which time runs backwards, as it does for an arrive-by search. Prices keep their direction. */
+export const mirrored = oncePer((fares: Fares): Fares => {
   const mirror = (limit: TimeLimit | null): TimeLimit | null =>
     limit && { seconds: limit.seconds, from: OTHER_END[limit.to], to: OTHER_END[limit.from] };
-  const otherWay = (pair: number): number => areaPair(areasOfPair(pair)[1], areasOfPair(pair)[0]);
   return {
     ...fares,
-    tickets: fares.tickets.map((ticket) => ({
-      ...ticket,
-      prices: new Map([...ticket.prices].map(([pair, products]) => [otherWay(pair), products])),
-      anyFromExcludes: ticket.anyToExcludes,
-      anyToExcludes: ticket.anyFromExcludes,
-      fromTimeframe: ticket.toTimeframe,
-      toTimeframe: ticket.fromTimeframe,
-      limit: mirror(ticket.limit),
-    })),
+    tariffs: fares.tariffs.map((tariff) => ({ ...tariff, limit: mirror(tariff.limit) })),
     transfers: fares.transfers.map((rule) => ({
       ...rule,
       fromGroup: rule.toGroup,
@@ -44,8 +36,13 @@ export function mirrored(fares: Fares): Fares {
       pays: OTHER_WAY[rule.pays],
     })),
   };
-}
+});
 
 export function mirroredRide(ride: FareRide): FareRide {
-  return { ...ride, from: ride.to, to: ride.from, departAt: -ride.arriveAt, arriveAt: -ride.departAt };
+  const { from, to, departAt, arriveAt, isFirst, isLast, cover } = ride;
+  return {
+    ...ride,
+    ...{ from: to, to: from, departAt: -arriveAt, arriveAt: -departAt, isFirst: isLast, isLast: isFirst },
+    cover: cover?.rest ? { ...cover, rest: mirroredRide(cover.rest) } : cover,
+  };
 }

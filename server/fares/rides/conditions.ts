@@ -1,0 +1,149 @@
+import { haversineM } from '@/lib/domain/geo';
+
+import { ANY_AREA, type Clause, type Days, type Fares, type RouteClass, type TimeClause } from '../../model/fares';
+import { dateOfDay, runsOn, type Schedule, spanOf, weekdayBit } from '../../model/schedule';
+import { serviceDayAt, serviceDayStart } from '../../model/service-day';
+import { Memo } from '../memo';
+import { conditionsOfTariff } from './tariff-conditions';
+
+/** A train may run through a station that is no further than this out of the straight line between two of its calls. */
+const PASSING_DETOUR = 1.25;
+const MAX_POSITIONS = 1024;
+export const NOTHING_MET: readonly number[] = [];
+
+/** The conditions that one end of a ride meets, ascending. */
+interface MetAtEnd {
+  /** They count where the leg starts or ends here. */
+  asLegEnd: readonly number[];
+  always: readonly number[];
+}
+
+const NOTHING_AT_END: MetAtEnd = { asLegEnd: NOTHING_MET, always: NOTHING_MET };
+
+type Numbered<Kind extends Clause['kind']> = { condition: number; clause: Extract<Clause, { kind: Kind }> }[];
+
+function conditionsOf(clauses: readonly { condition: number }[]): readonly number[] {
+  return [...new Set(clauses.map(({ condition }) => condition))];
+}
+
+function isOn({ services }: Schedule, days: Days, day: number): boolean {
+  if (typeof days === 'number') return runsOn(services, days, day);
+  const monthDay = Number(dateOfDay(day).slice(5).replace('-', ''));
+  return days.some(({ firstDay, lastDay, fromMonthDay: from, toMonthDay: to, weekdays }) => {
+    const isInSeason = from <= to ? monthDay >= from && monthDay <= to : monthDay >= from || monthDay <= to;
+    return day >= firstDay && day <= lastDay && isInSeason && (weekdays & weekdayBit(day)) !== 0;
+  });
+}
+
+/** The clauses about departures, or about arrivals. They change only at a few times of day, and at a few places. */
+class EndClauses {
+  private readonly changeSecs: Int32Array;
+  private readonly areas: Set<number>;
+  private readonly met = new Memo<number, MetAtEnd>();
+
+  constructor(
+    private readonly fares: Fares,
+    private readonly schedule: Schedule,
+    private readonly clauses: Numbered<'time'>,
+  ) {
+    const secs = clauses.flatMap(({ clause }) => [clause.startSec, clause.endSec]).filter(Number.isFinite);
+    this.changeSecs = Int32Array.from(new Set([0, ...secs])).sort();
+    this.areas = new Set(clauses.map(({ clause }) => clause.area).filter((area) => area !== ANY_AREA));
+  }
+
+  at(place: number, instant: number): MetAtEnd {
+    if (this.clauses.length === 0) return NOTHING_AT_END;
+    const { timeZone, places } = this.fares;
+    const day = serviceDayAt(timeZone, instant);
+    const sec = instant - serviceDayStart(timeZone, day);
+    const named = this.areas.size > 0 && places[place].some((area) => this.areas.has(area)) ? place : 0;
+    const key = (day * this.changeSecs.length + spanOf(this.changeSecs, sec)) * places.length + named;
+    return this.met.get(key) ?? this.met.keep(key, this.judge(places[named], day, sec));
+  }
+
+  private judge(areas: readonly number[], day: number, sec: number): MetAtEnd {
+    const met = this.clauses.filter(
+      ({ clause: { area, startSec, endSec, days } }) =>
+        sec >= startSec &&
+        sec < endSec &&
+        (area === ANY_AREA || areas.includes(area)) &&
+        isOn(this.schedule, days, day),
+    );
+    const isOfLeg = ({ at }: TimeClause): boolean => at === 'start' || at === 'end';
+    return {
+      asLegEnd: conditionsOf(met.filter(({ clause }) => isOfLeg(clause))),
+      always: conditionsOf(met.filter(({ clause }) => !isOfLeg(clause))),
+    };
+  }
+}
+
+/** Says which of the conditions in one route class's tariffs a ride meets. */
+export class ClassConditions {
+  readonly departures: EndClauses;
+  readonly arrivals: EndClauses;
+  readonly ofOperator: readonly number[];
+  private readonly ofCourse: Numbered<'calls_in' | 'may_pass'>;
+  private readonly ofTrips: Numbered<'trip'>;
+  private readonly namedTrips: Set<number>;
+  private readonly metByCourse = new Memo<number, readonly number[]>();
+
+  constructor(
+    private readonly fares: Fares,
+    private readonly schedule: Schedule,
+    { tariffs, operatorId }: RouteClass,
+  ) {
+    const all = [...new Set(tariffs.flatMap((tariff) => [...conditionsOfTariff(fares, tariff).all]))]
+      .sort((a, b) => a - b)
+      .flatMap((condition) => fares.conditions[condition].map((clause) => ({ condition, clause })))
+      .filter(({ clause }) => !('operatorIds' in clause) || (clause.operatorIds?.includes(operatorId) ?? true));
+    const ofKind = <Kind extends Clause['kind']>(...kinds: Kind[]): Numbered<Kind> =>
+      all.filter(({ clause }) => (kinds as string[]).includes(clause.kind)) as Numbered<Kind>;
+    const at = (...ends: TimeClause['at'][]): EndClauses =>
+      new EndClauses(
+        fares,
+        schedule,
+        ofKind('time').filter(({ clause }) => ends.includes(clause.at)),
+      );
+    this.departures = at('start', 'boarding');
+    this.arrivals = at('end', 'alighting');
+    this.ofOperator = conditionsOf(ofKind('operator'));
+    this.ofCourse = ofKind('calls_in', 'may_pass');
+    this.ofTrips = ofKind('trip');
+    this.namedTrips = new Set(this.ofTrips.flatMap(({ clause }) => [...clause.trips]));
+  }
+
+  /** By the calls from `firstCall` to `lastCall`. */
+  along(firstCall: number, lastCall: number): readonly number[] {
+    if (this.ofCourse.length === 0) return NOTHING_MET;
+    const key = firstCall * MAX_POSITIONS + lastCall - firstCall;
+    const known = this.metByCourse.get(key);
+    if (known) return known;
+    const stops = [...this.schedule.calls.stop.subarray(firstCall, lastCall + 1)];
+    const { places, placeOfStop } = this.fares;
+    const areas = new Set(stops.flatMap((stop) => places[placeOfStop[stop]]));
+    const met = this.ofCourse.filter(({ clause }) =>
+      clause.kind === 'calls_in' ? areas.has(clause.area) : this.mayPass(stops, clause.lat, clause.lon),
+    );
+    return this.metByCourse.keep(key, conditionsOf(met));
+  }
+
+  onTrip(trip: number, departAt: number): readonly number[] {
+    if (!this.namedTrips.has(trip)) return NOTHING_MET;
+    const day = serviceDayAt(this.fares.timeZone, departAt);
+    return conditionsOf(
+      this.ofTrips.filter(({ clause }) => clause.trips.has(trip) && isOn(this.schedule, clause.days, day)),
+    );
+  }
+
+  private mayPass(called: readonly number[], lat: number, lon: number): boolean {
+    const { stops } = this.schedule;
+    const awayM = called.map((stop) => haversineM(stops.lat[stop], stops.lon[stop], lat, lon));
+    return called.slice(1).some((to, hop) => {
+      const from = called[hop];
+      const straightM = haversineM(stops.lat[from], stops.lon[from], stops.lat[to], stops.lon[to]);
+      return (
+        Math.max(awayM[hop], awayM[hop + 1]) < straightM && awayM[hop] + awayM[hop + 1] < straightM * PASSING_DETOUR
+      );
+    });
+  }
+}
