@@ -15,7 +15,7 @@ const url = `http://${host}:${process.env.PORT ?? 8080}`;
 run('node scripts/set-up.mjs');
 const server = spawn(process.execPath, ['dist/server/forthway.mjs', 'serve'], {
   stdio: ['ignore', 'inherit', 'inherit'],
-  env: { LOG_LEVEL: 'warn', ...process.env, HOST: host, PUBLIC_URL: url },
+  env: { LOG_LEVEL: 'warn', MAIL_TO_CONSOLE: 'on', ...process.env, HOST: host, PUBLIC_URL: url },
 });
 const expo = spawn(process.execPath, ['node_modules/expo/bin/cli', 'start'], {
   stdio: 'inherit',

@@ -4,7 +4,8 @@ import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { scratchFolder } from './testing/scratch-folder';
 import { startTestServer } from './testing/test-server';
 
-const server = await startTestServer({ settings: { RATE_LIMIT: 'on', TRUST_PROXY: '127.0.0.1' } });
+const METRICS_TOKEN = 'for-prometheus-alone';
+const server = await startTestServer({ settings: { RATE_LIMIT: 'on', TRUST_PROXY: '127.0.0.1', METRICS_TOKEN } });
 afterAll(() => server.close());
 const { api } = server;
 
@@ -46,11 +47,20 @@ test('the log holds no query, body or value from a failed statement', async () =
   expect(log).not.toMatch(/marked|argon2/i);
 });
 
-test('it reports its health, and its metrics to this machine alone', async () => {
+test('it reports its health, and its metrics to the holder of the token', async () => {
   expect([(await api.inject('/health')).statusCode, (await api.inject('/ready')).statusCode]).toEqual([200, 200]);
-  expect((await api.inject('/metrics')).body).toContain('forthway_request_seconds_count{method="GET",route="/ready"');
-  expect((await api.inject('/metrics')).body).toMatch(/^forthway_failing_jobs 0$/m);
-  expect((await api.inject({ url: '/metrics', headers: { 'x-forwarded-for': '192.0.2.1' } })).statusCode).toBe(404);
+  const { body } = await api.inject({ url: '/metrics', headers: { authorization: `Bearer ${METRICS_TOKEN}` } });
+  expect(body).toContain('forthway_request_seconds_count{method="GET",route="/ready"');
+  expect(body).toMatch(/^forthway_failing_jobs 0$/m);
+  expect((await api.inject('/metrics')).statusCode).toBe(404);
+});
+
+test('with no token, metrics are closed even to loopback, where a proxy may be', async () => {
+  const site = await startTestServer();
+  onTestFinished(() => site.close());
+  for (const headers of [{}, { authorization: 'Bearer undefined' }]) {
+    expect((await fetch(`${site.url}/metrics`, { headers })).status).toBe(404);
+  }
 });
 
 test('a browser gets the app at any address, under security headers, and a program gets a refusal', async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { operatorsSchema } from './operators/settings';
-import { checkFitForRealOperators, readSettings } from './settings';
+import { checkFitForRealOperators, checkMail, readSettings } from './settings';
 
 test('the defaults are local and limited, and a blank variable is unset', () => {
   expect(readSettings({ PORT: '', NETWORK: ' ' })).toMatchObject({
@@ -29,6 +29,21 @@ test.each([
 ])('%j is refused by name', (environment, message) => {
   expect(() => readSettings(environment)).toThrow(message);
 });
+
+test.each([{ PUBLIC_URL: 'https://forthway.example' }, { HOST: '0.0.0.0' }, { HOST: '::' }, { HOST: '192.0.2.1' }])(
+  'with %j others can sign up, so their mail is not printed unless that is asked for',
+  (environment) => {
+    const checkWith = (more: object) => () => checkMail(readSettings({ ...environment, ...more }));
+    expect(checkWith({})).toThrow('Set SMTP_URL');
+    expect(checkWith({ MAIL_TO_CONSOLE: 'on' })).not.toThrow();
+    expect(checkWith({ SMTP_URL: 'smtps://mail.example', MAIL_FROM: 'mail@forthway.example' })).not.toThrow();
+  },
+);
+
+test.each([{}, { HOST: '::1' }, { HOST: 'localhost', PUBLIC_URL: 'http://localhost:3000' }])(
+  '%j is a trial, which needs no mail server',
+  (environment) => expect(() => checkMail(readSettings(environment))).not.toThrow(),
+);
 
 const networkOf = (operator: object, standIns = false) => ({
   operators: operatorsSchema.parse([{ id: 'eildon', ...operator }]),

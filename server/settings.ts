@@ -1,3 +1,4 @@
+import { isIPv6 } from 'node:net';
 import { availableParallelism } from 'node:os';
 
 import { z } from 'zod';
@@ -55,6 +56,7 @@ const settingsSchema = z
     SEARCH_WORKERS: wholeNumber(0, 256).default(Math.min(4, Math.max(1, availableParallelism() - 1))),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example').optional(),
     MAIL_FROM: z.string().optional(),
+    MAIL_TO_CONSOLE: onOrOff(false),
     SUPPORT_EMAIL: z.email('must be an address like help@forthway.example').optional(),
     SUPPORT_PHONE: z
       .string()
@@ -93,7 +95,17 @@ export function readSettings(environment: Record<string, string | undefined>): S
   return data;
 }
 
-/** Real money needs storage that syncs to disk, mail that arrives, and no pretend checkout beside the real ones. */
+/** With no mail server, addresses and live sign-in links are printed, which suits only a trial on one's own machine. */
+export function checkMail({ HOST, PUBLIC_URL, SMTP_URL, MAIL_TO_CONSOLE }: Settings): void {
+  const addresses = [`http://${isIPv6(HOST) ? `[${HOST}]` : HOST}`, PUBLIC_URL].filter((url) => url !== undefined);
+  if (SMTP_URL || MAIL_TO_CONSOLE || addresses.every(isLoopback)) return;
+  throw new SetupError(
+    'Set SMTP_URL and MAIL_FROM. Other people can reach this server, and their addresses and sign-in links would be ' +
+      'printed on its console. For a trial with no real users, set MAIL_TO_CONSOLE=on.',
+  );
+}
+
+/** Real money needs storage that can be backed up as it runs, mail that arrives, and no pretend checkout beside the real ones. */
 export function checkFitForRealOperators(
   settings: Settings,
   { operators, standIns }: { operators: OperatorSettings[]; standIns: boolean },
@@ -105,7 +117,7 @@ export function checkFitForRealOperators(
   const byCard = operators.filter(isHosted).find(({ paidInVehicle }) => !paidInVehicle);
   const faults = [
     standIns && 'Remove "standIns" from the network file: its checkouts give tickets for no payment.',
-    !settings.DATABASE_URL && 'Set DATABASE_URL: the embedded database can lose a paid booking in a power cut.',
+    !settings.DATABASE_URL && 'Set DATABASE_URL: the embedded database can’t be backed up while it takes bookings.',
     !settings.SMTP_URL && 'Set SMTP_URL: without it, sign-in links are printed on this console.',
     !settings.PUBLIC_URL && 'Set PUBLIC_URL: operators send their callbacks, and travellers, to it.',
     byCard &&

@@ -8,7 +8,7 @@ import { readNetworkFile } from '../network/network-file';
 import { NetworkStore } from '../network/network-store';
 import { RefreshingNetwork } from '../network/refreshing-network';
 import { startServer } from '../server';
-import { checkFitForRealOperators, type Settings } from '../settings';
+import { checkFitForRealOperators, checkMail, type Settings } from '../settings';
 import { SetupError } from '../setup-error';
 import { openStorage } from '../storage/storage';
 import { Desk } from '../support/desk';
@@ -23,6 +23,7 @@ export async function serve(settings: Settings): Promise<void> {
   const { DATABASE_URL, DATA_DIR, SMTP_URL, MAIL_FROM } = settings;
   const file = await readNetworkFile(settings.NETWORK);
   checkFitForRealOperators(settings, file);
+  checkMail(settings);
   const clock = runningClock(settings.CLOCK_START);
   const log = createLog(settings.LOG_LEVEL);
 

@@ -11,9 +11,9 @@ const okSchema = z.object({ status: z.literal('ok') });
 const processMetrics = new Registry();
 collectDefaultMetrics({ register: processMetrics });
 
+/** Coming from loopback proves nothing, since everything does that comes through a proxy on this host. */
 function mayReadMetrics(request: FastifyRequest, token: string | undefined): boolean {
-  if (!token) return /^(127\.|::1$|::ffff:127\.)/.test(request.ip) && !request.headers['x-forwarded-for'];
-  return isSameSecret(request.headers.authorization ?? '', `Bearer ${token}`);
+  return token !== undefined && isSameSecret(request.headers.authorization ?? '', `Bearer ${token}`);
 }
 
 /** The request log, metrics, health and readiness. Features add their own metrics to what it returns. */
