@@ -9,3 +9,7 @@ export class Refusal extends Error {
     super(body.message);
   }
 }
+
+export function busy(): Refusal {
+  return new Refusal(503, { code: 'busy', message: 'We are very busy just now. Try again in a moment.' });
+}

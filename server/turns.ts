@@ -1,6 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 
 import { httpRefusal } from './http/api';
+import { busy } from './refusal';
 
 /** Several seconds' work. Past it, a quick refusal is kinder than a long wait for one. */
 const LONGEST_QUEUE = 200;
@@ -36,7 +37,7 @@ export class Turns {
     const address = normalizeIP(ip);
     const caller = this.callers.get(address) ?? { waiting: new Set(), working: 0 };
     if (this.rules.limitsRate && caller.waiting.size >= LONGEST_QUEUE) throw httpRefusal(429);
-    if (!this.callers.has(address) && this.callers.size >= LONGEST_QUEUE * this.rules.atOnce) throw httpRefusal(503);
+    if (!this.callers.has(address) && this.callers.size >= LONGEST_QUEUE * this.rules.atOnce) throw busy();
     this.callers.set(address, caller);
     await this.turnOf(address, caller);
     try {
@@ -54,7 +55,7 @@ export class Turns {
       const patience = setTimeout(() => {
         caller.waiting.delete(begin);
         if (caller.waiting.size + caller.working === 0) this.callers.delete(address);
-        reject(httpRefusal(503));
+        reject(busy());
       }, LONGEST_WAIT_MS);
       const begin = (): void => {
         clearTimeout(patience);

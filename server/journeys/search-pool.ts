@@ -3,7 +3,7 @@ import { Piscina } from 'piscina';
 import type { PostedLive } from '../live/overlay/search-live';
 import type { PlanningData } from '../planning/planning-data';
 import type { PlanningContext } from '../planning/request';
-import { Refusal } from '../refusal';
+import { busy } from '../refusal';
 import { type SharedValue, SharedValueWriter } from '../shared-value';
 import type { Snapshot } from '../snapshot';
 import type { SearchReply, SearchTask } from './search-task';
@@ -13,20 +13,13 @@ export interface PostedTask {
   context: Omit<PlanningContext, 'live' | 'hire'> & { live: PostedLive | null; hire: SharedValue };
 }
 
-/** About a second's work on a city's network. A longer queue would only make everyone wait. */
-const WAITING_PER_WORKER = 32;
-/** Under the app's own 15 seconds, so that the traveller hears why. */
+/** A search that takes this long has run away, and its thread is replaced. */
 const GIVE_UP_MS = 12_000;
-
-function busy(): Refusal {
-  return new Refusal(503, { code: 'busy', message: 'A lot of people are searching just now. Try again in a moment.' });
-}
 
 /** Worker threads that search one network in shared memory, leaving the main thread free for bookings. */
 export class SearchPool {
   private readonly threads: Piscina<PostedTask, SearchReply>;
   private readonly hire = new SharedValueWriter<PlanningContext['hire']>();
-  private inHand = 0;
 
   constructor(
     snapshot: Snapshot<{ planning: PlanningData }>,
@@ -51,15 +44,11 @@ export class SearchPool {
   }
 
   async run(task: SearchTask, context: PlanningContext): Promise<SearchReply> {
-    if (this.inHand >= this.workers * (1 + WAITING_PER_WORKER)) throw busy();
     const signal = AbortSignal.timeout(GIVE_UP_MS);
-    this.inHand++;
     try {
       return await this.threads.run(this.post(task, context), { signal });
     } catch (error) {
       throw signal.aborted ? busy() : error;
-    } finally {
-      this.inHand--;
     }
   }
 
