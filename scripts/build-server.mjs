@@ -14,6 +14,7 @@ await build({
     'search-worker': 'server/journeys/search-thread.ts',
     'live-worker': 'server/live/merging/live-thread.ts',
     'import-worker': 'server/network/import-thread.ts',
+    'database-worker': 'server/storage/embedded/database-thread.ts',
   },
   outdir: folder,
   outExtension: { '.js': '.mjs' },

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as fileDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 /**
  * An error without its data. A failed query's message lists the values that it was given, and the
@@ -16,7 +16,14 @@ function describeError(error: unknown): object {
   };
 }
 
+const MOST_UNWRITTEN_BYTES = 1e7;
+
+/** The log may lie on a disk that fills. Its lines then wait, or are dropped, and the server goes on. */
+function standardOutput(): DestinationStream {
+  return fileDestination({ sync: true, maxLength: MOST_UNWRITTEN_BYTES }).on('error', () => undefined);
+}
+
 /** JSON lines that hold no personal data. */
-export function createLog(level: string, destination?: DestinationStream): Logger {
+export function createLog(level: string, destination = standardOutput()): Logger {
   return pino({ level, base: undefined, serializers: { err: describeError, error: describeError } }, destination);
 }

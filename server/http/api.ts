@@ -14,6 +14,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { Refusal } from '../refusal';
+import { isOutage } from '../storage/outage';
 import { parseInput } from './parse-input';
 
 export type Api = FastifyInstance<
@@ -38,7 +39,6 @@ const HTTP_REFUSALS: Record<number, [code: string, message: string]> = {
   415: ['not_json', 'Send the request as application/json.'],
   429: ['too_many_requests', 'That is too many requests. Wait a minute, then try again.'],
   500: ['server_error', 'Something went wrong at our end. Try again.'],
-  503: ['busy', 'We are very busy just now. Try again in a moment.'],
 };
 
 export function httpRefusal(status: number): Refusal {
@@ -46,8 +46,18 @@ export function httpRefusal(status: number): Refusal {
   return new Refusal(status, { code, message });
 }
 
+function storageDown(): Refusal {
+  const message =
+    'Accounts and bookings are unavailable just now, but you can still search. Try again in a few minutes.';
+  return new Refusal(503, { code: 'unavailable', message });
+}
+
 /** What to tell the caller of any error. One that is our own fault is logged. */
 export function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
+  if (isOutage(error)) {
+    request.log.error({ err: error }, 'the database is unavailable');
+    return storageDown();
+  }
   const refusal = error instanceof Refusal ? error : httpRefusal(Math.min(error.statusCode ?? 500, 500));
   if (refusal.status === 500) request.log.error({ err: error }, 'request failed');
   return refusal;

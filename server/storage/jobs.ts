@@ -11,6 +11,8 @@ import { type Job, timers } from './schema/server';
 const WORKERS_PER_QUEUE = 24;
 const QUICK_RETRIES = 4;
 const TICK_MS = 250;
+/** After this many ticks with no job queued or found, the database is asked only once in as many. */
+const LULL_TICKS = 8;
 const TIMERS_PER_TICK = 200;
 
 /** Must be safe to run twice. It throws to be retried, or returns the time at which to run again. */
@@ -32,6 +34,7 @@ export class Jobs {
   private readonly handlers = new Map<string, Handler<never>>();
   private readonly recurring: Job[] = [];
   private stopping = false;
+  private quietTicks = 0;
 
   constructor(
     protected readonly connection: Connection,
@@ -51,10 +54,11 @@ export class Jobs {
 
   /** For a job that is defined elsewhere, perhaps by another process. */
   queueFor<Data>(name: string): Enqueue<Data> {
-    return (db, data, runAt) =>
-      runAt
-        ? this.setTimer(db, { name, data }, runAt)
-        : this.boss.insert([{ name: FRESH.name, data: { name, data }, priority: 1 }], within(db));
+    return (db, data, runAt) => {
+      if (runAt) return this.setTimer(db, { name, data }, runAt);
+      this.quietTicks = 0;
+      return this.boss.insert([{ name: FRESH.name, data: { name, data }, priority: 1 }], within(db));
+    };
   }
 
   /** Runs on one instance at a time. Call it before `start`. */
@@ -85,6 +89,16 @@ export class Jobs {
     for (const job of this.recurring.splice(0)) {
       await this.connection.db.insert(timers).values({ job, dueAt: this.clock.now() }).onConflictDoNothing();
     }
+  }
+
+  /** One plain read, which is far cheaper than trying to take a job. */
+  private async isAnyDue(): Promise<boolean> {
+    const { rows } = await this.connection.query(
+      `select from timers where due_at <= $1 union all
+       select from pgboss.job where name = $2 and state < 'active' and start_after <= now() limit 1`,
+      [this.clock.now(), FRESH.name],
+    );
+    return rows.length > 0;
   }
 
   /** They queue behind jobs that were asked for at once, on which a traveller may be waiting. */
@@ -135,10 +149,19 @@ export class Jobs {
   }
 
   private async tick(wakeWorker: () => void): Promise<void> {
-    while (!this.stopping) {
-      await this.queueDueTimers().catch((err) => this.log.warn({ err }, 'timers could not be read'));
-      wakeWorker();
-      await sleep(TICK_MS);
+    let isDown = false;
+    for (; !this.stopping; await sleep(TICK_MS)) {
+      if (++this.quietTicks > LULL_TICKS && this.quietTicks % LULL_TICKS > 0) continue;
+      try {
+        if (await this.isAnyDue()) {
+          this.quietTicks = 0;
+          await this.queueDueTimers().finally(wakeWorker);
+        }
+        isDown = false;
+      } catch (err) {
+        if (!isDown) this.log.warn({ err }, 'jobs are waiting for the database');
+        isDown = true;
+      }
     }
   }
 }

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 
-import type { Connection, Database } from './database';
+import type { Database, Query } from './database';
 
 const NEVER_GIVE_UP = { retryLimit: 1e9, retentionMinutes: 1e7 };
 /** A job that has run for this long is taken to have died with its instance, and is given out again. */
@@ -11,7 +11,7 @@ export const FRESH = { name: 'forthway', ...NEVER_GIVE_UP, expireInSeconds, retr
 /** pg-boss's backoff grows to a day, and an outage must not hold up fresh work, so what keeps failing moves here. */
 export const FAILING = { ...FRESH, name: 'forthway-failing', retryDelay: 60, retryBackoff: false };
 
-export async function installQueues({ query }: Connection): Promise<void> {
+export async function installQueues(query: Query): Promise<void> {
   const boss = await new PgBoss({ db: { executeSql: query }, supervise: false, schedule: false }).start();
   for (const queue of [FRESH, FAILING]) {
     await boss.createQueue(queue.name, { ...queue });

@@ -27,7 +27,7 @@ export class TestJobs extends Jobs {
     const running = this.turn.then(async () => {
       await this.setRecurringTimers();
       await this.catchUp();
-      while (await this.isAnyDue()) {
+      while (await this.isAnyLeft()) {
         await this.queueDueTimers();
         const counts = await Promise.all([FRESH, FAILING].map(({ name }) => this.runBatch(name)));
         if (!counts.some(Boolean)) await sleep(5);
@@ -54,7 +54,7 @@ export class TestJobs extends Jobs {
     await this.boss.expire();
   }
 
-  private async isAnyDue(): Promise<boolean> {
+  private async isAnyLeft(): Promise<boolean> {
     const { rows } = await this.connection.query(
       `select from timers where due_at <= $1 union all
        select from pgboss.job where (state < 'active' and start_after <= now()) or (state = 'active' and $2) limit 1`,

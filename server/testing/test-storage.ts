@@ -9,13 +9,14 @@ import pg from 'pg';
 
 import { type Clock, runningClock } from '../clock';
 import { type Connection, MIGRATIONS_FOLDER, type StorageLog } from '../storage/database';
-import { embeddedConnection } from '../storage/embedded';
+import { START_PARAMS } from '../storage/embedded/durable';
+import { connectToPglite, exchangeWith } from '../storage/embedded/wire';
 import { connectToServer } from '../storage/postgres';
 import { type Storage, storageOn } from '../storage/storage';
 import { TestJobs } from './test-jobs';
 
 const ROOT = resolve(import.meta.dirname, '../..');
-const SILENT: StorageLog = { warn: () => undefined };
+const SILENT: StorageLog = { warn: () => undefined, error: () => undefined };
 
 export type TestStorage = Storage & { jobs: TestJobs };
 
@@ -35,6 +36,10 @@ function opener(connect: (log: StorageLog) => Connection): TestDatabase['open'] 
   };
 }
 
+function connectTo(pglite: PGlite): Connection {
+  return connectToPglite(() => (messages) => exchangeWith(pglite, messages), SILENT);
+}
+
 /** PGlite takes seconds to create a database, so a migrated one is kept until the schema or a package changes. */
 async function migratedSnapshot(): Promise<Blob> {
   const version = createHash('sha256')
@@ -44,26 +49,24 @@ async function migratedSnapshot(): Promise<Blob> {
     .digest('hex');
   const path = resolve(ROOT, `node_modules/.cache/test-database-${version.slice(0, 16)}.tar`);
   if (!existsSync(path)) {
-    const pglite = new PGlite();
-    const storage = await opener(() => embeddedConnection(pglite))(runningClock());
+    const pglite = await PGlite.create();
+    const storage = await opener(() => connectTo(pglite))(runningClock());
     const draft = `${path}.${randomUUID()}`;
     await mkdir(dirname(path), { recursive: true });
     await writeFile(draft, await (await pglite.dumpDataDir('none')).arrayBuffer().then(Buffer.from));
     await rename(draft, path);
     await storage.close();
+    await pglite.close();
   }
   return new Blob([await readFile(path)]);
 }
-
-/** PostgreSQL's timer for this log never stops under PGlite, and a spare's would keep the process from ending. */
-const START_PARAMS = [...PGlite.defaultStartParams, '-c', 'log_startup_progress_interval=0'];
 
 /** Databases that earlier tests have finished with. Emptying one is far quicker than starting another. */
 const spares: PGlite[] = [];
 
 async function emptyPglite(): Promise<PGlite> {
   const spare = spares.pop();
-  if (!spare) return new PGlite({ loadDataDir: await migratedSnapshot(), startParams: START_PARAMS });
+  if (!spare) return PGlite.create({ loadDataDir: await migratedSnapshot(), startParams: START_PARAMS });
   const { rows } = await spare.query<{ name: string }>(
     `select quote_ident(tablename) as name from pg_tables where schemaname = 'public'`,
   );
@@ -74,8 +77,11 @@ async function emptyPglite(): Promise<PGlite> {
 async function onPglite(dump?: string): Promise<TestDatabase> {
   const pglite = await emptyPglite();
   if (dump) await pglite.exec(`drop schema public, drizzle, pgboss cascade; create schema public; ${dump}; reset all`);
-  const shared = { ...embeddedConnection(pglite), close: () => Promise.resolve() };
-  return { open: opener(() => shared), drop: async () => (dump ? pglite.close() : void spares.push(pglite)) };
+  const connection = connectTo(pglite);
+  return {
+    open: opener(() => ({ ...connection, close: () => Promise.resolve() })),
+    drop: () => connection.close().then(() => (dump ? pglite.close() : void spares.push(pglite))),
+  };
 }
 
 async function runOn(url: string, statements: string): Promise<void> {

@@ -1,0 +1,3 @@
+import '../../typescript-in-thread.mjs';
+
+await import('./database-thread');
