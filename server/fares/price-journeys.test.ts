@@ -5,9 +5,10 @@ import { ONE_ADULT } from '@/lib/domain/journey/party';
 import type { HeldTicket, Traveller } from '@/lib/domain/journey/travellers';
 
 import { Joins, NO_TICKETS } from '../routing/transit/pricing';
-import { faresOf, type PricedNetwork, searchOutcomes } from '../testing/priced-rides';
+import { faresOf, type PricedNetwork } from '../testing/priced-rides';
 import { pricedShare } from './priced-share';
 import { ticketChoices } from './rides/held-tickets';
+import { stepBy } from '../testing/searched-fares';
 import { pricingFor } from './search/search-pricing';
 
 const BUSES = `
@@ -137,7 +138,7 @@ describe('flat fares from a network file', () => {
     expect(network.describe([THREE_BUSES[0], `${THREE_BUSES[1]} aboard`])).toEqual([220, 'included']);
     const pricing = pricingFor(network, [ADULT])('first_to_last');
     const rides = network.rides(THREE_BUSES.slice(0, 2));
-    expect(searchOutcomes(pricing, NO_TICKETS, rides, [Joins.after, Joins.before])[0].pence).toBe(220);
+    expect(stepBy(pricing, NO_TICKETS, rides, [Joins.after, Joins.before]).pence).toBe(220);
   });
 });
 

@@ -1,4 +1,3 @@
-import { UNKNOWN_PENCE } from '../routing/transit/pricing';
 import type { Weights } from '../routing/transit/request';
 import { HOUR_SEC, MINUTE_SEC } from './time';
 
@@ -26,17 +25,6 @@ export const COST = {
 export const OBJECTIVES = ['soonest', 'cheapest', 'mostDirect'] as const;
 export type Objective = (typeof OBJECTIVES)[number];
 
-/** Leaves a generalised cost under one second, penny or vehicle of an objective, so that it only settles ties. */
-const TIE_BREAK = 2 ** -20;
-
-const NOTHING = { second: 0, secondAtDoor: 0, effort: 0, vehicle: 0, penny: 0, unknownFarePence: 0 };
-
-export const OBJECTIVE_WEIGHTS: Record<Objective, Weights> = {
-  soonest: { ...NOTHING, second: 1, secondAtDoor: 1 },
-  cheapest: { ...NOTHING, penny: 1, unknownFarePence: UNKNOWN_PENCE },
-  mostDirect: { ...NOTHING, vehicle: 1 },
-};
-
 /** The generalised cost. Money is shared among a party, and time is not. */
 export function weightsFor(partySize: number): Weights {
   return {
@@ -46,19 +34,5 @@ export function weightsFor(partySize: number): Weights {
     vehicle: COST.boardingSec,
     penny: HOUR_SEC / COST.hourPence / partySize,
     unknownFarePence: COST.unknownPence.fare,
-  };
-}
-
-/** An objective first, and the generalised cost second. */
-export function withTieBreak(objective: Weights, cost: Weights): Weights {
-  const sum = (key: keyof Weights): number => objective[key] + TIE_BREAK * cost[key];
-  const unknownFarePence = objective.unknownFarePence || cost.unknownFarePence;
-  return {
-    second: sum('second'),
-    secondAtDoor: sum('secondAtDoor'),
-    effort: sum('effort'),
-    vehicle: sum('vehicle'),
-    penny: sum('penny'),
-    unknownFarePence,
   };
 }

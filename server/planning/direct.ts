@@ -1,6 +1,7 @@
 import { directItinerary, type Itinerary, waitSec } from './itinerary';
 import { STREET_LEG_MODES, STREET_MODES } from './modes/modes';
 import type { PlanRequest } from './request';
+import { everyPath } from './streets/fan';
 import { StreetSearch } from './streets/street-search';
 import { LOOK_AHEAD_SEC } from './time';
 import { winnersOf } from './transit/winners';
@@ -10,7 +11,7 @@ export function directItineraries(request: PlanRequest): Itinerary[] {
   const { timeType, time, now, modes } = request;
   const streets = new StreetSearch(request, 'access', 'door');
   const all = STREET_LEG_MODES.filter((mode) => modes.has(mode))
-    .flatMap((mode) => STREET_MODES[mode].paths(streets))
+    .flatMap((mode) => everyPath(STREET_MODES[mode].paths(streets)))
     .map((path) =>
       directItinerary(
         request,

@@ -19,12 +19,11 @@ const WORTHWHILE_SEC = 10 * MINUTE_SEC;
 /** Whether one itinerary gives a reason to leave another out, beside the better ones that are being kept. */
 type Filter = (itinerary: Itinerary, kept: readonly Itinerary[], request: PlanRequest) => boolean;
 
-/** Whether `a` is at least as good in every way. Someone going door to door leaves as soon as they can. */
+/** Whether `a` is at least as good in every way. */
 export function beats(a: Itinerary, b: Itinerary, graceSec = 0): boolean {
   if (a === b || !needsNoMore(a, b) || a.pence > b.pence || a.vehicles > b.vehicles || a.cost > b.cost) return false;
   if (a.vehicles === 0 && b.rides.length > 0) return a.arriveAt - a.departAt <= b.arriveAt - b.departAt + graceSec;
-  const leavesNoEarlier = !isPublicTransport(b) || lastSettingOff(a) >= lastSettingOff(b) - graceSec;
-  return leavesNoEarlier && a.arriveAt <= b.arriveAt + graceSec;
+  return lastSettingOff(a) >= lastSettingOff(b) - graceSec && a.arriveAt <= b.arriveAt + graceSec;
 }
 
 /** The train beside a bus, or the bus beside a train, is a choice of its own. */

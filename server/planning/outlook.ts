@@ -8,7 +8,6 @@ import { knownDelay, runKey } from '../model/live';
 import { serviceDayStart } from '../model/service-day';
 import { Refusal } from '../refusal';
 import { ridesOf } from '../routing/transit/stretches';
-import { OBJECTIVE_WEIGHTS, withTieBreak } from './cost';
 import { directItineraries } from './direct';
 import { isPublicTransport, type Itinerary, reachSec } from './itinerary';
 import type { OpenNetwork } from './network';
@@ -146,8 +145,9 @@ class Outlooks {
     const moment = ends.timeType === 'depart' ? time : time - 1;
     const limit = search.limitFor({ from: moment, until: moment });
     const [byTransit] = search.journeys(
+      'soonest',
       { near: modesAt(extra.near), far: modesAt(extra.far) },
-      { weights: withTieBreak(OBJECTIVE_WEIGHTS.soonest, request.weights), windowSec: undefined, limit },
+      { windowSec: undefined, limit },
     );
     // Walking is no way back, but it may be the best way on.
     const direct = directItineraries(request).filter((each) => ends.timeType === 'depart' || isPublicTransport(each));

@@ -13,6 +13,7 @@ import type { OpenNetwork } from './network';
 import { Options } from './options/options';
 import { nameOfLine, nameOfPath, type PathRef, readRef, type RideRef } from './options/ref-text';
 import { type End, type PlanningContext, type PlanQuery, PlanRequest } from './request';
+import { everyPath } from './streets/fan';
 import { StreetPath } from './streets/street-path';
 import { StreetSearch } from './streets/street-search';
 import { downToMinute, HOUR_SEC, LOOK_AHEAD_SEC } from './time';
@@ -31,7 +32,7 @@ function gone(): Refusal {
 
 /** The very vehicle that was offered, or else the same mode's others: the door may differ, or a dock have emptied. */
 function pathsOf(search: StreetSearch, { mode, name }: PathRef): StreetPath[] {
-  const paths = STREET_MODES[mode].paths(search);
+  const paths = everyPath(STREET_MODES[mode].paths(search));
   const same = paths.filter((path) => nameOfPath(path) === name);
   return same.length > 0 ? same : paths;
 }

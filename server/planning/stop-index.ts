@@ -73,6 +73,13 @@ export class StopIndex {
     return parent === NONE ? stop : parent;
   }
 
+  /** A stop, and any others of its station. */
+  platformsOf(stop: number): number[] {
+    const { nodes, forward } = this.timetable;
+    const calls = membersOf(this.callsByStation, this.stationOf(stop));
+    return [...new Set(calls.map((call) => nodes.stop[forward.callNode[call]]))];
+  }
+
   /** The patterns that call where a ride is boarded, and later where it is left. */
   patternsLike({ fromStop, toStop }: Pick<Ride, 'fromStop' | 'toStop'>): number[] {
     const { ofCall } = this.timetable.patterns;

@@ -1,10 +1,9 @@
 import { knownDelay, runKey } from '../model/live';
 import { Allowed, CallRule, NONE, runsOn, type Schedule } from '../model/schedule';
 import { serviceDayAt, serviceDayStart } from '../model/service-day';
-import type { TransitRequest } from '../routing/transit/request';
-import type { TestPath } from './text-router';
+import type { TestPath, TestRequest } from './text-router';
 
-type Request = TransitRequest<TestPath> & { maxVehicles: number };
+type Request = Omit<TestRequest, 'weights'> & { maxVehicles: number };
 
 export interface PricedRide {
   route: number;

@@ -9,7 +9,6 @@ import type { GtfsOptions } from '../feeds/gtfs/feed';
 import { type Gtfs, readGtfs } from '../feeds/gtfs/read-gtfs';
 import { dayOfDate, type Schedule } from '../model/schedule';
 import { serviceDayStart } from '../model/service-day';
-import { type FareStep, type Pricing, waysOn } from '../routing/transit/pricing';
 import { gtfsOf, type TextOptions } from './timetable-text';
 
 const A_SUMMER_TUESDAY = '2027-06-01';
@@ -45,22 +44,6 @@ export function firstRide(
     return { trip, fromPosition, toPosition, departAt, arriveAt: start + calls.arriveSec[first + toPosition] };
   }
   throw new Error('No trip makes that ride');
-}
-
-/** The fare states that the search can be in after some rides, with what they add, the cheapest first. */
-export function searchOutcomes(
-  pricing: Pricing,
-  state: number,
-  rides: readonly TripRide[],
-  joins: number[] = [],
-): FareStep[] {
-  return rides.reduce<FareStep[]>(
-    (ways, { trip, fromPosition, toPosition, departAt, arriveAt }, at) =>
-      waysOn(ways, (before) =>
-        pricing.ride(before, trip, fromPosition, toPosition, departAt, arriveAt, joins[at] ?? 0),
-      ),
-    [{ state, pence: 0 }],
-  );
 }
 
 function describeLeg({ pricePence, priceKind }: LegPrice): number | string {

@@ -4,7 +4,8 @@ import { format } from 'date-fns';
 import { concatenated, offsetsOf } from '../model/groups';
 import type { Schedule } from '../model/schedule';
 import { firstOpen, lastOpen, type Span } from '../model/span';
-import type { AccessEgress, RideFilter, TransitJourney, TransitRequest } from '../routing/transit/request';
+import { PathList } from '../routing/transit/paths';
+import type { AccessEgress, RideFilter, TransitJourney, WeighedRequest } from '../routing/transit/request';
 import { buildTimetable } from '../routing/transit/timetable/build-timetable';
 import type { Footpaths } from '../routing/transit/timetable/timetable';
 import { TransitRouter } from '../routing/transit/transit-router';
@@ -41,7 +42,14 @@ export function testPath(stop: number, minutes: number, rest: Partial<TestPath> 
   return { stop, seconds, effortSec: seconds, pence: 0, isPriced: true, vehicles: 0, firstStart, lastStart, ...rest };
 }
 
-type Asked = Partial<TransitRequest> & Partial<RideFilter>;
+/** A request with its paths as plain lists. */
+export type TestRequest = Omit<WeighedRequest, 'access' | 'egress'> & Record<'access' | 'egress', TestPath[]>;
+
+export function withPathLists(request: TestRequest): WeighedRequest {
+  return { ...request, access: [new PathList(request.access)], egress: [new PathList(request.egress)] };
+}
+
+type Asked = Partial<TestRequest> & Partial<RideFilter>;
 
 /** The router over a timetable written as text, asked and answered in words. */
 export class TextRouter {
@@ -74,9 +82,9 @@ export class TextRouter {
     return testPath(this.schedule.stops.id.indexOf(stopId), minutes, rest);
   }
 
-  request(from: string, to: string, when: string, rest: Asked = {}): TransitRequest {
+  request(from: string, to: string, when: string, rest: Asked = {}): WeighedRequest {
     const time = this.instant(when);
-    return {
+    return withPathLists({
       timeType: 'depart',
       time,
       limit: time + (rest.timeType === 'arrive' ? -24 : 24) * HOUR_SEC,
@@ -87,12 +95,12 @@ export class TextRouter {
       weights: { second: 1, secondAtDoor: 0, effort: 1, vehicle: 60, penny: 0, unknownFarePence: 0 },
       slack: () => Infinity,
       ...rest,
-    };
+    });
   }
 
   /** Those that no other beats on departure, arrival and vehicles, in order of departure. */
   journeys(...asked: Parameters<TextRouter['request']>): TransitJourney[] {
-    const all = this.router.journeys(this.request(...asked));
+    const all = this.router.best(this.request(...asked));
     const beats = (a: TransitJourney, b: TransitJourney): boolean =>
       a.cost < b.cost && a.departAt >= b.departAt && a.arriveAt <= b.arriveAt && a.patterns.length <= b.patterns.length;
     return all.filter((journey) => !all.some((other) => beats(other, journey))).sort((a, b) => a.departAt - b.departAt);
@@ -100,8 +108,7 @@ export class TextRouter {
 
   /** The earliest arrival, or the latest departure, however long the wait for it. */
   bestTime(from: string, to: string, when: string, rest: Asked = {}): number | null {
-    const weights = { second: 1, secondAtDoor: 1, effort: 0, vehicle: 0, penny: 0, unknownFarePence: 0 };
-    const [best] = this.router.journeys(this.request(from, to, when, { weights, windowSec: undefined, ...rest }));
+    const best = this.router.soonest(this.request(from, to, when, { windowSec: undefined, ...rest })).at(-1);
     return best ? (rest.timeType === 'arrive' ? best.departAt : best.arriveAt) : null;
   }
 

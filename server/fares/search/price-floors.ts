@@ -1,4 +1,3 @@
-import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
 import type { FareBook } from '../tickets/fare-book';
 import type { FareState } from '../tickets/fare-state';
 import type { FareLeg } from '../tickets/leg';
@@ -10,20 +9,9 @@ export class PriceFloors {
   private readonly byGroup = new Map<number, number>();
 
   constructor(
-    private readonly book: FareBook,
+    readonly book: FareBook,
     private readonly through: ThroughTickets,
   ) {}
-
-  /** What a ride adds. Where one ticket can cover two rides, it may add nothing. */
-  ofRide(routeClass: number): number {
-    const { fares, rider } = this.book;
-    const { tariffs, takesBusPass, takesRailcards } = fares.routeClasses[routeClass];
-    if ((rider.busPass && takesBusPass) || (takesRailcards && rider.buysFor.length === 0)) return 0;
-    const floors = tariffs.map((tariff) =>
-      fares.tariffs[tariff].maxRides > 1 ? 0 : this.ofTariff(tariff, takesRailcards),
-    );
-    return Math.min(UNKNOWN_PENCE, ...floors);
-  }
 
   /** What a fare state can come to, after any further rides. */
   ofState({ pence, held, open }: FareState): number {
@@ -38,28 +26,28 @@ export class PriceFloors {
     if (!book.entitlement(group)?.isPass) return 0;
     let least = this.byGroup.get(group);
     if (least !== undefined) return least;
-    const own = book.fares.tariffs.flatMap((each, tariff) => (each.group === group ? this.ofRows(tariff, false) : []));
+    const own = book.fares.tariffs.flatMap((each, tariff) => (each.group === group ? this.ofRows(tariff) : []));
     this.byGroup.set(group, (least = Math.min(...own)));
     return least;
   }
 
   private ofOpenLeg(tariff: number, leg: FareLeg): number {
-    if (!this.book.fares.tariffs[tariff].isRailway) return this.ofTariff(tariff, false);
+    if (!this.book.fares.tariffs[tariff].isRailway) return this.ofTariff(tariff);
     return leg.changes.length > 0 ? this.through.reachOf(tariff, leg).leastPence : 0;
   }
 
-  private ofTariff(tariff: number, takesRailcards: boolean): number {
+  private ofTariff(tariff: number): number {
     const { group } = this.book.fares.tariffs[tariff];
     const isReplaceable = this.book.isTransferredTo(group) || this.book.entitlement(group)?.isRefundable;
-    return isReplaceable ? 0 : this.ofRows(tariff, takesRailcards);
+    return isReplaceable ? 0 : this.ofRows(tariff);
   }
 
-  private ofRows(tariff: number, takesRailcards: boolean): number {
+  private ofRows(tariff: number): number {
     const { firstRow, endRow } = this.book.fares.tariffs[tariff];
     let least = this.byTariff[tariff];
     if (least !== undefined) return least;
     least = Infinity;
-    for (let row = firstRow; row < endRow; row++) least = Math.min(least, this.book.leastPence(row, takesRailcards));
+    for (let row = firstRow; row < endRow; row++) least = Math.min(least, this.book.leastPence(row, false));
     return (this.byTariff[tariff] = least);
   }
 }

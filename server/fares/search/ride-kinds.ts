@@ -1,6 +1,6 @@
 import { ANYWHERE, type RouteClass } from '../../model/fares';
 import { NONE } from '../../model/schedule';
-import { Joins, type Pricing } from '../../routing/transit/pricing';
+import { Joins } from '../../routing/transit/pricing';
 import { areEqual } from '../rides/ascending';
 import { NOTHING_MET } from '../rides/conditions';
 import { type FareNetwork, type FareRide, fareRideOf, type RideEnd, type TripRide } from '../rides/fare-ride';
@@ -23,7 +23,8 @@ export interface RideKind {
 
 /** What one party's fare on a class of routes depends on. */
 interface Basis {
-  dependsOn: ReturnType<Pricing['dependsOn']>;
+  /** Every ride is priced alike. */
+  isAlike: boolean;
   isFlat: boolean;
   /** A ticket has a time limit, so the very times count. */
   isTimed: boolean;
@@ -161,13 +162,8 @@ export class RideKinds {
     const [timeBars, timeNeeds] = [new Set(bars.filter(isOfTime)), [...new Set(needs.filter(isOfTime))]];
     const isParticular =
       isTimed || conditions.size > 0 || held.length > 0 || tariffs.some(({ through }) => through !== null);
-    const mayFall = isTimed || timeBars.size + timeNeeds.length > 0;
-    const dependsOn = mayFall
-      ? 'times'
-      : isFlat && !isParticular && tariffs.every(({ maxRides }) => maxRides === 1)
-        ? 'route'
-        : 'stops';
-    return { dependsOn, isFlat, isTimed, isParticular, conditions, timeBars, timeNeeds };
+    const isAlike = isFlat && !isParticular && tariffs.every(({ maxRides }) => maxRides === 1);
+    return { isAlike, isFlat, isTimed, isParticular, conditions, timeBars, timeNeeds };
   }
 }
 

@@ -1,54 +1,63 @@
 import type { Traveller } from '@/lib/domain/journey/travellers';
 
 import type { Fares } from '../../model/fares';
-import type { FareStep, Pricing, RideOrder } from '../../routing/transit/pricing';
+import { NONE } from '../../model/schedule';
+import type { FareChoice, FareStep, Payer, Pricing, RideOrder, TicketRange } from '../../routing/transit/pricing';
 import { oncePer } from '../memo';
 import type { FareNetwork } from '../rides/fare-ride';
-import { mayCover } from '../rides/held-tickets';
-import { AT_START, BestStates } from '../tickets/best-states';
+import { BestStates } from '../tickets/best-states';
 import { FareBook } from '../tickets/fare-book';
 import { type FareState, NOTHING_PAID } from '../tickets/fare-state';
 import { type Riders, ridersOf } from '../tickets/riders';
 import { mirrored, withoutLongLimits } from './mirror';
+import { RiderPayer } from './rider-payer';
 import { PriceFloors } from './price-floors';
 import { type RideKind, RideKinds } from './ride-kinds';
 import { ThroughTickets } from './through-tickets';
+import { ticketRangesOf } from './ticket-ranges';
 
 /** Past this many steps and kinds of ride, a party's are forgotten before its next search. */
 const MAX_REMEMBERED = 100_000;
 const MAX_PARTIES = 24;
-/** As the `firstRide` of an open leg: it began before the ride in hand, or with it. */
-const [EARLIER, THIS_RIDE] = [0, 1];
 
 /**
- * One of the router's fare states: each kind of rider's tickets in hand and through ticket in view, less what is paid.
- * What comes next does not depend on that sum, so journeys of many different prices share one node.
+ * One of the router's fare states: what each kind of rider has in hand. What comes next does not depend on what they
+ * have paid, so journeys of many different prices share one node.
  */
 interface FareNode {
-  states: (readonly FareState[])[];
-  refundPence: number;
+  states: FareState[];
+  /** The place where its through ticket began, or `NONE`. */
+  origin: number;
   steps: Map<RideKind, FareStep>;
   /** By the other node's number. */
   handicaps: Map<number, number>;
 }
 
-/** One way for one rider to go on, and what it adds. */
-interface Choice {
-  pence: number;
-  states: FareState[];
+/** Most steps are wanted only for their price, and the states that they lead to take much more work. */
+class LazyStep implements FareStep {
+  constructor(
+    readonly pence: number,
+    readonly mayFall: boolean,
+    private found: FareChoice[] | (() => FareChoice[]),
+  ) {}
+
+  get choices(): FareChoice[] {
+    return typeof this.found === 'function' ? (this.found = this.found()) : this.found;
+  }
 }
 
 /** One party's prices, with the steps between its fare states kept from one search to the next. */
 class PartyPricing implements Pricing {
+  readonly ranges: readonly TicketRange[];
+  readonly payers: Payer[];
   private readonly best: BestStates[];
   private readonly through: ThroughTickets[];
-  private readonly floors: PriceFloors[];
-  private readonly kinds: RideKinds;
   /** By rider: the first who is offered the same off the railway. */
   private readonly leaders: number[];
+  private readonly floors: PriceFloors[];
+  private readonly kinds: RideKinds;
   private readonly nodes: FareNode[] = [];
   private readonly numbers = new Map<string, number>();
-  private readonly leastByClass: (number | undefined)[] = [];
   private stepCount = 0;
 
   constructor(
@@ -62,10 +71,15 @@ class PartyPricing implements Pricing {
     this.best = books.map((book) => new BestStates(book));
     this.through = books.map((book) => new ThroughTickets(book));
     this.floors = books.map((book, rider) => new PriceFloors(book, this.through[rider]));
-    this.kinds = new RideKinds(network, party, books);
     const likes = party.map(({ rider, tickets }) => JSON.stringify([rider.age, rider.busPass, tickets]));
     this.leaders = likes.map((like) => likes.indexOf(like));
-    this.numberOf(party.map(() => AT_START));
+    this.kinds = new RideKinds(network, party, books);
+    this.ranges = ticketRangesOf(network).all;
+    const size = this.forParty(() => 1);
+    this.payers = party.map(
+      (riders, at) => new RiderPayer(network, riders, size, this.floors[at], (state) => this.nodes[state].states[at]),
+    );
+    this.numberOf(party.map(() => NOTHING_PAID));
   }
 
   get isFull(): boolean {
@@ -85,84 +99,69 @@ class PartyPricing implements Pricing {
     return this.nodes[state].steps.get(kind) ?? this.newStep(this.nodes[state], kind);
   }
 
-  dependsOn(route: number): ReturnType<Pricing['dependsOn']> {
-    return this.kinds.basisOf(this.network.fares.classOfRoute[route]).dependsOn;
+  isFlat(route: number): boolean {
+    return this.kinds.basisOf(this.network.fares.classOfRoute[route]).isAlike;
   }
 
-  leastPence(route: number): number {
-    const { network, party, floors } = this;
-    const routeClass = network.fares.classOfRoute[route];
-    return (this.leastByClass[routeClass] ??= this.forParty((rider) => {
-      const isHeld = party[rider].tickets.some((held) =>
-        mayCover(network, held, network.fares.routeClasses[routeClass]),
-      );
-      return isHeld ? 0 : floors[rider].ofRide(routeClass);
-    }));
-  }
-
-  refundPence(state: number): number {
-    return this.nodes[state].refundPence;
-  }
-
-  /** Whichever of `b`'s ways to pay turns out best, `a` can follow with the one of its own that is nearest. */
   handicapPence(a: number, b: number): number {
     const { best, nodes } = this;
+    if (nodes[a].origin !== nodes[b].origin) return Infinity;
     let pence = nodes[a].handicaps.get(b);
     if (pence !== undefined) return pence;
-    pence = this.forParty((rider) => {
-      const nearest = (theirs: FareState): number =>
-        Math.min(...nodes[a].states[rider].map((ours) => best[rider].worstGap(ours, theirs)));
-      return Math.max(0, ...nodes[b].states[rider].map(nearest));
-    });
+    pence = this.forParty((rider) => best[rider].worstGap(nodes[a].states[rider], nodes[b].states[rider]));
     nodes[a].handicaps.set(b, pence);
     this.stepCount++;
     return pence;
   }
 
-  /** Riders whose choices are alike make the same one. On the railway, everyone is taken to split at the same changes. */
   private newStep(from: FareNode, kind: RideKind): FareStep {
-    const { rides, mayFall } = kind;
-    const choices = this.best.map((best, rider) => {
-      const after = best.after(from.states[rider], {
-        book: best.book,
-        ride: rides[rider],
-        index: THIS_RIDE,
-        waysBack: null,
-      });
-      return choicesAmong(
-        after.filter((state) => this.floors[rider].ofState(state) < Infinity),
-        this.through[rider],
-      );
-    });
-    const { takesRailcards } = this.network.fares.routeClasses[rides[0].routeClass];
-    const leaders = takesRailcards ? choices.map(() => 0) : this.leaders;
-    let picks = [choices.map(() => 0)];
-    for (const leader of new Set(leaders)) {
-      const count = Math.max(...choices.map((own, rider) => (leaders[rider] === leader ? own.length : 0)));
-      picks = Array.from({ length: count }, (_, choice) =>
-        picks.map((pick) => pick.map((each, rider) => (leaders[rider] === leader ? choice : each))),
-      ).flat();
-    }
-
-    const [first, ...others] = picks.map((pick): FareStep => {
-      const chosen = pick.map((choice, rider) => choices[rider][choice] ?? choices[rider][0]);
-      const state = this.numberOf(chosen.map(({ states }) => states));
-      return { state, pence: this.forParty((rider) => chosen[rider].pence), mayFall, others: undefined };
-    });
-    if (others.length > 0) first.others = others;
-    from.steps.set(kind, first);
-    this.stepCount += picks.length;
-    return first;
+    const after = this.best.map((best, rider) =>
+      best.after([from.states[rider]], { book: best.book, ride: kind.rides[rider], index: 0, waysBack: null }),
+    );
+    const pence = this.forParty((rider) => after[rider].find(({ open }) => open === null)?.pence ?? Infinity);
+    const step = new LazyStep(pence, kind.mayFall, () =>
+      [false, true].flatMap((isOpen) => this.choices(after, kind, isOpen)),
+    );
+    from.steps.set(kind, step);
+    this.stepCount++;
+    return step;
   }
 
-  private numberOf(states: FareNode['states']): number {
-    const key = states.map((own) => own.map(keyOf).join(';')).join('|');
+  /** All who can go on with a through ticket do so together. Off the railway, those offered the same choose alike. */
+  private choices(after: readonly FareState[][], { rides }: RideKind, isOpen: boolean): FareChoice[] {
+    const { takesRailcards } = this.network.fares.routeClasses[rides[0].routeClass];
+    const own = after.map((states, rider) => {
+      const open = states.filter((state) => state.open !== null && this.floors[rider].ofState(state) < Infinity);
+      return isOpen && open.length > 0 ? open : states.filter((state) => state.open === null);
+    });
+    let picks: FareState[][] = [[]];
+    own.forEach((states, rider) => {
+      const leader = takesRailcards ? rider : this.leaders[rider];
+      picks = picks.flatMap((chosen) => {
+        const alike = leader < rider ? states[own[leader].indexOf(chosen[leader])] : undefined;
+        return (alike ? [alike] : states).map((state) => [...chosen, state]);
+      });
+    });
+    return picks
+      .filter((states) => !isOpen || states.some(({ open }) => open !== null))
+      .map((states) => ({
+        state: this.numberOf(states),
+        pence: this.forParty((rider) => states[rider].pence),
+        isOpen,
+      }));
+  }
+
+  private numberOf(paid: readonly FareState[]): number {
+    const states = paid.map(({ held, open }, rider) => ({
+      ...NOTHING_PAID,
+      held,
+      open: open && { ...open, changes: this.through[rider].tellingChanges(open) },
+    }));
+    const key = states.map(keyOf).join('|');
     let number = this.numbers.get(key);
     if (number !== undefined) return number;
-    const refundPence = this.forParty(
-      (rider) => 0 - Math.min(...states[rider].map((own) => this.floors[rider].ofState(own))),
-    );
-    number = this.nodes.push({ states, refundPence, steps: new Map(), handicaps: new Map() }) - 1;
+    const origin = states.find(({ open }) => open)?.open?.from.place ?? NONE;
+    number = this.nodes.push({ states, origin, steps: new Map(), handicaps: new Map() }) - 1;
     this.numbers.set(key, number);
     return number;
   }
@@ -172,33 +171,8 @@ class PartyPricing implements Pricing {
   }
 }
 
-/**
- * The sets of ways to pay far outnumber the journeys, so each is followed apart, the cheapest first. That one also keeps
- * a through ticket in view: the one that was open before, or as another choice, the one that this ride begins.
- */
-function choicesAmong(states: readonly FareState[], through: ThroughTickets): Choice[] {
-  const [cheapest, ...dearer] = states.filter(({ open }) => open === null);
-  const legs = [EARLIER, THIS_RIDE].map((began) => states.filter(({ open }) => open?.firstRide === began));
-  const begun = legs.filter((some) => some.length > 0);
-  const choiceOf = (paid: FareState, unpaid: readonly FareState[]): Choice => ({
-    pence: paid.pence,
-    states: [paid, ...unpaid].map(({ pence, held, open }) => {
-      return {
-        ...NOTHING_PAID,
-        pence: pence - paid.pence,
-        held,
-        open: open && { ...open, changes: through.tellingChanges(open), firstRide: EARLIER },
-      };
-    }),
-  });
-  return [
-    ...(begun.length > 0 ? begun : [[]]).map((some) => choiceOf(cheapest, some)),
-    ...dearer.map((paid) => choiceOf(paid, [])),
-  ];
-}
-
-function keyOf({ pence, held, open }: FareState): string {
-  let key = `${pence}`;
+function keyOf({ held, open }: FareState): string {
+  let key = '';
   for (const { group, departAt, arriveAt, transfers, refundPence } of held) {
     key += ` ${group} ${departAt} ${arriveAt} ${transfers} ${refundPence}`;
   }

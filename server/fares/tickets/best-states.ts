@@ -5,7 +5,7 @@ import { addStatesAfter, betweenJourneys, type FareState, type Held, NOTHING_PAI
 import { isAsGood } from './leg';
 import { WaysBack } from './ways-back';
 
-export const AT_START: readonly FareState[] = [NOTHING_PAID];
+const AT_START: readonly FareState[] = [NOTHING_PAID];
 
 /** Keeps, ride by ride, the fare states that may yet turn out cheapest. */
 export class BestStates {

@@ -7,6 +7,7 @@ import type { CarPark } from '../../model/services';
 import type { SiteTrip } from '../../routing/streets/street-router';
 import { COST } from '../cost';
 import type { PlanRequest } from '../request';
+import type { Fan } from '../streets/fan';
 import type { Service, StreetLeg, StreetPath } from '../streets/street-path';
 import type { StreetSearch } from '../streets/street-search';
 import { MINUTE_SEC } from '../time';
@@ -36,14 +37,14 @@ export function drivesToPark(
   service: Service,
   start: NamedPoint,
   walk: StreetLeg | null,
-  paysParking = true,
-): StreetPath[] {
+  leastPence: (trip: SiteTrip) => number,
+): Fan {
   const { request } = search;
   const { parking, stops } = request.network;
   const byCarPark = new Map<CarPark | null, Service[]>();
   const pathBy = (trip: SiteTrip): StreetPath => {
     const point = search.pointOf(trip.site);
-    const carPark = paysParking ? parking.carParkAt(point) : null;
+    const carPark = service.mode === 'car' ? parking.carParkAt(point) : null;
     let services = byCarPark.get(carPark);
     if (!services) {
       const parked = carPark ? parkedIn(service, carPark, request) : service;
@@ -54,7 +55,7 @@ export function drivesToPark(
     const end = site ? { ...point, name: site.name } : point;
     return search.path(trip.site, walk, search.leg(services[Number(isKerbside)], start, end, trip));
   };
-  return search.drivesFrom(start).map(pathBy);
+  return search.fan(service, walk, search.drivesFrom(start), { leastPence, pathsBy: (trip) => [pathBy(trip)] });
 }
 
 /** It comes last only from where it is known to be parked, and is then home, where parking costs nothing. */
@@ -72,9 +73,10 @@ export const car: StreetModeRules = {
       isDriven: false,
       charge: (bill, { distanceM }) => bill.add('per_km', kilometres(distanceM), runningCostPerKmPence),
     };
+    const leastPence = ({ distanceM }: SiteTrip): number => Math.floor(kilometres(distanceM) * runningCostPerKmPence);
     return ownVehiclePaths(search, 'car', {
       limit: { maxSeconds: Infinity },
-      fromDoor: () => (search.end === 'access' ? drivesToPark(search, service, search.door, null) : []),
+      fromDoor: () => (search.end === 'access' ? [drivesToPark(search, service, search.door, null, leastPence)] : []),
       serviceTo: () => service,
     });
   },

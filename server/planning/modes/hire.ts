@@ -8,6 +8,7 @@ import { append } from '../../model/groups';
 import type { HireFleet, HireMode, HireStation, HireStock } from '../../model/hire';
 import type { Travel } from '../../routing/streets/street-route';
 import type { PlanRequest } from '../request';
+import type { Offered } from '../streets/fan';
 import type { Service, StreetLeg, StreetPath } from '../streets/street-path';
 import type { StreetSearch } from '../streets/street-search';
 import { HOUR_SEC, MINUTE_SEC, NOTICE_SEC, secondsOf, upToMinute } from '../time';
@@ -171,13 +172,14 @@ export const bikeHire: StreetModeRules = {
   reprice: (leg, request) => reprice('bike_hire', leg, request),
 };
 
-function clubCarPaths(search: StreetSearch, hire: Hire): StreetPath[] {
+function clubCarPaths(search: StreetSearch, hire: Hire): Offered[] {
   const { network } = search.request;
   const bays = hire.fleet.stations.filter((bay) => hire.canTake(bay));
   if (search.end === 'access') {
-    return search
-      .nearDoor(bays)
-      .flatMap(({ place, walk }) => drivesToPark(search, hire.serviceFrom(place), place, walk, false));
+    return search.nearDoor(bays).map(({ place, walk }) => {
+      const leastPence = hire.price(place, { seconds: HANDOVER_SEC.car_club, distanceM: 0 }).pricePence ?? 0;
+      return drivesToPark(search, hire.serviceFrom(place), place, walk, () => leastPence);
+    });
   }
   const sites = network.depots.sitesOf(hire.fleet.operator.id, hire.fleet.stations);
   return network.streets.trips('drive', search.door, sites, false, search.driveLimit).flatMap((trip) => {

@@ -3,7 +3,7 @@ import type { Leg, LegPrice } from '@/lib/domain/journey/journey';
 import { Refusal } from '../../refusal';
 import type { RouteMode, Travel } from '../../routing/streets/street-route';
 import type { PlanRequest } from '../request';
-import type { StreetPath } from '../streets/street-path';
+import type { Offered } from '../streets/fan';
 import type { StreetSearch } from '../streets/street-search';
 import { secondsOf } from '../time';
 
@@ -16,7 +16,7 @@ export interface StreetModeRules {
   tier: Tier;
   streets: RouteMode;
   /** Every path worth having between a search's door and its targets, each able to price itself. */
-  paths(search: StreetSearch): StreetPath[];
+  paths(search: StreetSearch): Offered[];
   /** A leg's price as things now stand. It throws if the leg can no longer be had. */
   reprice?(leg: Leg, request: PlanRequest): LegPrice;
 }

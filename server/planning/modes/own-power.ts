@@ -36,12 +36,14 @@ export const cycle: StreetModeRules = {
     const limit = { maxSeconds: longestRideSec(search) - OWN_BIKE.handlingSec };
     return ownVehiclePaths(search, 'cycle', {
       limit,
-      fromDoor: () =>
-        search
-          .trips('cycle', search.door, limit)
-          .map((trip) =>
+      fromDoor: () => [
+        search.fan(OWN_BIKE, null, search.trips('cycle', search.door, limit), {
+          leastPence: () => 0,
+          pathsBy: (trip) => [
             search.path(trip.site, null, search.leg(OWN_BIKE, search.door, search.pointOf(trip.site), trip)),
-          ),
+          ],
+        }),
+      ],
       serviceTo: () => OWN_BIKE,
     });
   },

@@ -2,18 +2,19 @@ import type { NamedPoint } from '@/lib/domain/places/place';
 
 import { NONE } from '../../model/schedule';
 import type { TravelLimit } from '../../routing/streets/street-route';
-import type { Service, StreetPath } from '../streets/street-path';
+import type { Offered } from '../streets/fan';
+import type { Service } from '../streets/street-path';
 import type { StreetSearch } from '../streets/street-search';
 
 interface OwnVehicle {
   limit: TravelLimit;
   /** Its paths while the traveller has it with them. */
-  fromDoor(): StreetPath[];
+  fromDoor(): Offered[];
   serviceTo(destination: NamedPoint): Service;
 }
 
 /** A car or bike sets out from the door, unless it is parked somewhere. It is then fetched, on the way to the door. */
-export function ownVehiclePaths(search: StreetSearch, mode: 'car' | 'cycle', vehicle: OwnVehicle): StreetPath[] {
+export function ownVehiclePaths(search: StreetSearch, mode: 'car' | 'cycle', vehicle: OwnVehicle): Offered[] {
   const { parked, network, to } = search.request;
   if (parked?.mode !== mode) return vehicle.fromDoor();
   if (search.end === 'access' && !search.isDoorToDoor) return [];

@@ -1,15 +1,18 @@
 import { partySize } from '@/lib/domain/journey/party';
-import type { AreaCode } from '@/lib/domain/region/council-area';
 
 import { Bill } from '../../fares/bill';
 import { kilometres } from '../../fares/price-lines';
-import { append } from '../../model/groups';
 import type { TaxiOperator, TaxiTariff } from '../../model/services';
 import type { Travel } from '../../routing/streets/street-route';
+import type { SiteTrip } from '../../routing/streets/street-router';
+import { COST } from '../cost';
 import type { PlanRequest } from '../request';
 import type { Service, StreetPath } from '../streets/street-path';
 import { dailyWithin, MINUTE_SEC, NOTICE_SEC, secondsOf, upToMinute } from '../time';
 import { type StreetModeRules, travelOf, unavailable } from './mode';
+
+/** Distance is charged to the nearest tenth of a kilometre. */
+const ROUNDING_M = 50;
 
 /** For the vehicle, whoever is in it. The rate in force at pickup holds for the whole trip. */
 function chargeTaxi(bill: Bill, tariff: TaxiTariff | null, { seconds, distanceM }: Travel, isNight: boolean): void {
@@ -40,17 +43,24 @@ function servicesOf(operator: TaxiOperator, { network, arrangedAt, horizon }: Pl
   }));
 }
 
-/** Those that pick up in an area and can take the party, grouped by their hours. */
-function servicesIn(area: AreaCode | null, request: PlanRequest): Service[][] {
-  const { network, party, preferences, query } = request;
-  const byRate = new Map<Service['rate'], Service[]>();
-  for (const operator of network.data.services.taxis) {
-    const isFit = operator.seats >= partySize(party) && !(preferences.stepFree && operator.wheelchair === false);
-    if (area === null || !operator.areas.includes(area) || !isFit || query.avoidOperators?.includes(operator.id))
-      continue;
-    for (const service of servicesOf(operator, request)) append(byRate, service.rate, service);
-  }
-  return [...byRate.values()];
+/** Those that can take the party. */
+function operatorsFor({ network, party, preferences, query }: PlanRequest): TaxiOperator[] {
+  return network.data.services.taxis.filter(
+    ({ id, seats, wheelchair }) =>
+      seats >= partySize(party) &&
+      !(preferences.stepFree && wheelchair === false) &&
+      !query.avoidOperators?.includes(id),
+  );
+}
+
+/** No operator's price is less, nor the guess that stands for an unknown one. */
+function leastPenceOf(operators: readonly TaxiOperator[]): (trip: Travel) => number {
+  const unknown = { basePence: 0, perKmPence: COST.unknownPence.km, perMinutePence: 0 };
+  const [basePence, perKmPence, perMinutePence] = (['basePence', 'perKmPence', 'perMinutePence'] as const).map((rate) =>
+    Math.min(...operators.map(({ tariff }) => (tariff ?? unknown)[rate])),
+  );
+  return ({ seconds, distanceM }) =>
+    Math.floor(basePence + (perKmPence * (distanceM - ROUNDING_M)) / 1000 + (perMinutePence * seconds) / MINUTE_SEC);
 }
 
 /** A firm picks up in its own areas, and fetches people into them from outside the region. The cheapest is offered. */
@@ -59,24 +69,25 @@ export const taxi: StreetModeRules = {
   streets: 'drive',
   paths(search) {
     const { request, door } = search;
-    if (request.network.data.services.taxis.length === 0) return [];
     const doorArea = request.network.region.locate(door)?.code ?? null;
-    const byArea = new Map<AreaCode | null, Service[][]>();
-    const paths: StreetPath[] = [];
-    for (const trip of search.drivesFrom(door)) {
-      const area =
-        search.end === 'access' ? (doorArea ?? search.areaOf(trip.site)) : (search.areaOf(trip.site) ?? doorArea);
-      if (!byArea.has(area)) byArea.set(area, servicesIn(area, request));
-      for (const rivals of byArea.get(area) ?? []) {
-        let cheapest: StreetPath | undefined;
-        for (const service of rivals) {
-          const path = search.path(trip.site, null, search.leg(service, door, search.pointOf(trip.site), trip));
-          if (!cheapest || (path.isPriced && (!cheapest.isPriced || path.pence < cheapest.pence))) cheapest = path;
-        }
-        if (cheapest) paths.push(cheapest);
+    const picksUpAtDoor = search.end === 'access' && doorArea !== null;
+    const operators = operatorsFor(request).filter(({ areas }) => !picksUpAtDoor || areas.includes(doorArea));
+    if (operators.length === 0) return [];
+
+    const services = operators.map((operator) => servicesOf(operator, request));
+    const pathsBy = (trip: SiteTrip): StreetPath[] => {
+      const area = picksUpAtDoor ? doorArea : (search.areaOf(trip.site) ?? doorArea);
+      const byRate = new Map<Service['rate'], StreetPath>();
+      for (const service of services.filter((_, at) => area !== null && operators[at].areas.includes(area)).flat()) {
+        const path = search.path(trip.site, null, search.leg(service, door, search.pointOf(trip.site), trip));
+        const rival = byRate.get(service.rate);
+        if (!rival || (path.isPriced && (!rival.isPriced || path.pence < rival.pence))) byRate.set(service.rate, path);
       }
-    }
-    return paths;
+      return [...byRate.values()];
+    };
+    return [
+      search.fan(services[0][0], null, search.drivesFrom(door), { leastPence: leastPenceOf(operators), pathsBy }),
+    ];
   },
   reprice(leg, { network, party }) {
     const operator = network.data.services.taxis.find(({ id }) => id === leg.operatorId);

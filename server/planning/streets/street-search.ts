@@ -8,6 +8,7 @@ import { NO_LIMIT, type RouteMode, type Travel, type TravelLimit } from '../../r
 import type { SiteTrip } from '../../routing/streets/street-router';
 import type { End, PlanRequest } from '../request';
 import { MINUTE_SEC, upToMinute } from '../time';
+import { Fan } from './fan';
 import { type Service, type StreetLeg, StreetPath } from './street-path';
 
 /** Closer than this, the traveller is already there. */
@@ -115,6 +116,19 @@ export class StreetSearch {
         ? [{ place, walk: walk.distanceM < THERE_M ? null : walk }]
         : [];
     });
+  }
+
+  /** A vehicle's paths by each of some trips from a place, which it is `walk` from the door to. */
+  fan(
+    service: Service,
+    walk: StreetLeg | null,
+    trips: readonly SiteTrip[],
+    terms: { leastPence(trip: SiteTrip): number; pathsBy(trip: SiteTrip): StreetPath[] },
+  ): Fan {
+    const idle = this.path(NONE, walk, this.leg(service, this.door, this.door, { seconds: 0, distanceM: 0 }));
+    const { canUse } = this.request.walker;
+    const isStepFree = this.targets === 'stops' && this.request.preferences.stepFree;
+    return new Fan(isStepFree ? trips.filter(({ site }) => canUse(site)) : trips, { idle, ...terms });
   }
 
   /** Its legs are given from the door outwards. */

@@ -1,3 +1,5 @@
+import { PathList } from '../../routing/transit/paths';
+import type { Paths } from '../../routing/transit/request';
 import { COST } from '../cost';
 import { isInWindow, type Itinerary, waitSec } from '../itinerary';
 import type { End } from '../request';
@@ -7,10 +9,9 @@ import { isLike } from './lines';
 import type { TransitSearch } from './transit-search';
 
 /** The same mode's paths to the same stop or station. They differ in platform, or in their hours. */
-function pathsLike(search: TransitSearch, end: End, model: StreetPath): StreetPath[] {
-  const { stops } = search.request.network;
-  const station = stops.stationOf(model.stop);
-  return search.pathsBy(end, [model.mode]).filter(({ stop }) => stops.stationOf(stop) === station);
+function pathsLike(search: TransitSearch, end: End, model: StreetPath): Paths<StreetPath>[] {
+  const stops = search.request.network.stops.platformsOf(model.stop);
+  return [new PathList(search.pathsBy(end, model.mode).flatMap((paths) => stops.flatMap((stop) => paths.at(stop))))];
 }
 
 /** Every departure of a way, in the window or else in the two hours from its first. */
@@ -28,7 +29,7 @@ export function departuresOf(search: TransitSearch, model: Itinerary): Itinerary
   const boarded = rides.filter(({ staysAboard }) => !staysAboard);
   const withBike = access.mode === 'cycle' && egress.mode === 'cycle';
   const patterns = boarded.flatMap((ride) => network.stops.patternsLike(ride));
-  const journeys = search.route(pathsLike(search, 'access', access), pathsLike(search, 'egress', egress), {
+  const journeys = search.route('best', pathsLike(search, 'access', access), pathsLike(search, 'egress', egress), {
     time: time + sign * firstSec,
     // A departure just past the end displaces any earlier one that would only wait for the same connection.
     windowSec: lastSec - firstSec + model.arriveAt - model.departAt,

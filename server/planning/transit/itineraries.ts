@@ -5,13 +5,20 @@ import { isInWindow, type Itinerary, needsNoMore, needsOf, rankOf, waitSec } fro
 import { TIERS } from '../modes/mode';
 import { STREET_LEG_MODES, STREET_MODES } from '../modes/modes';
 import type { StreetLegMode } from '../streets/street-path';
-import { type Ends, ENOUGH_LABELS, type TransitSearch } from './transit-search';
-import { findWinner, scoreOf, winnerOf } from './winners';
+import { MINUTE_SEC } from '../time';
+import type { Ends, Goal, TransitSearch } from './transit-search';
+import { findWinner, scoreOf, winnerOf, withLeastWaiting } from './winners';
+
+/** A search for ways stops at this, as no winner depends on it. */
+const MOST_LABELS = 20_000;
+/** A line's departures are all found later. A few are enough to tell which lines connect well. */
+const DEPARTURE_STEP_SEC = 30 * MINUTE_SEC;
 
 /** Gathers the journeys by bus and train that may deserve a card. Each search is bounded by what the others have found. */
 class Itineraries {
   readonly found: Itinerary[];
   private readonly modes: StreetLegMode[];
+  private readonly rough = new Map<Itinerary, Ends>();
 
   constructor(
     private readonly search: TransitSearch,
@@ -22,26 +29,23 @@ class Itineraries {
   }
 
   addWinner(objective: Objective, tier: number): void {
-    const modes = this.modes.filter((mode) => TIERS.indexOf(STREET_MODES[mode].tier) <= tier);
-    const added = modes.filter((mode) => STREET_MODES[mode].tier === TIERS[tier]);
-    if (added.length === 0) return;
-    // A search by price ranges far, so it leaves out the journeys that the tier below has ruled out.
-    const isNew = objective === 'cheapest' && tier > 0;
-    const lower = modes.filter((mode) => !added.includes(mode));
-    const searches = isNew
-      ? [
-          { near: added, far: modes },
-          { near: lower, far: added },
-        ]
-      : [{ near: modes, far: modes }];
-    for (const ends of searches) {
-      const winner = findWinner(
-        this.search,
-        ends,
-        objective,
-        winnerOf(this.search.request, this.found, objective, tier),
-      );
-      if (winner) this.found.push(winner);
+    const ends = this.endsFor(tier);
+    const holder = winnerOf(this.search.request, this.found, objective, tier);
+    const winner = ends && findWinner(this.search, ends, objective, holder);
+    if (!winner) return;
+    this.found.push(winner);
+    if (objective === 'mostDirect') {
+      this.addWays(ends, { maxVehicles: winner.vehicles, maxCost: rankOf(this.search.request, winner) });
+    }
+    if (objective === 'soonest') this.rough.set(winner, ends);
+  }
+
+  /** Where no way that was found since is as soon, the soonest is worth a search of its own for a later start. */
+  polishSoonest(): void {
+    const { search, found } = this;
+    for (const [first, ends] of this.rough) {
+      const winners = TIERS.map((_, tier) => winnerOf(search.request, found, 'soonest', tier));
+      if (winners.includes(first)) found.push(withLeastWaiting(search, ends, first));
     }
   }
 
@@ -51,7 +55,7 @@ class Itineraries {
     const soonest = winnerOf(request, this.found, 'soonest', 0);
     const maxCost = soonest?.needs === 0 ? COST.slack(rankOf(request, soonest)) : Infinity;
     // Searching on past the window lets a later departure displace a roundabout way to catch the same vehicle.
-    const goal = { weights: request.weights, maxCost, slack: COST.slack, windowSec: undefined };
+    const goal = { maxCost, slack: COST.slack, windowSec: undefined };
     const isNext = soonest !== undefined && !isInWindow(request, soonest);
     const start = request.time + (isNext ? (request.timeType === 'depart' ? 1 : -1) * waitSec(request, soonest) : 0);
     this.addWays(
@@ -67,10 +71,7 @@ class Itineraries {
     const maxCost = COST.slack(COST.slack(Math.min(...onFoot.map((other) => rankOf(request, other)))));
     for (const mode of request.filter.modes) {
       if (onFoot.length === 0 || onFoot.some(({ lineMode }) => lineMode === mode)) continue;
-      this.addWays(
-        { near: ['walk'], far: ['walk'] },
-        { weights: request.weights, maxCost, filter: { ...request.filter, modes: [mode] } },
-      );
+      this.addWays({ near: ['walk'], far: ['walk'] }, { maxCost, filter: { ...request.filter, modes: [mode] } });
     }
   }
 
@@ -83,7 +84,7 @@ class Itineraries {
         const needs = needsOf([ends.near[0], far]);
         const rivals = this.found.filter((other) => needsNoMore(other, { needs }) && other.vehicles > 0);
         const maxCost = Math.min(...rivals.map((other) => rankOf(request, other)));
-        this.addWays(ends, { weights: request.weights, maxCost });
+        this.addWays(ends, { maxCost });
       }
     }
   }
@@ -116,10 +117,20 @@ class Itineraries {
     return { maxSeconds: score('soonest', lowest), orWithinM: Math.min(UNKNOWN_PENCE, 1000 * (km || 0)) };
   }
 
-  private addWays(ends: Ends, goal: Parameters<TransitSearch['journeys']>[1]): void {
+  /** Null where a tier has nothing that the one below lacks. */
+  private endsFor(tier: number): Ends | null {
+    const modes = this.modes.filter((mode) => TIERS.indexOf(STREET_MODES[mode].tier) <= tier);
+    return modes.some((mode) => STREET_MODES[mode].tier === TIERS[tier]) ? { near: modes, far: modes } : null;
+  }
+
+  private addWays(ends: Ends, goal: Goal): void {
     const { lineOfPattern } = this.search.request.network.stops;
     const seen = new Set<string>();
-    for (const journey of this.search.journeys(ends, { maxLabels: ENOUGH_LABELS, ...goal })) {
+    for (const journey of this.search.journeys('best', ends, {
+      maxLabels: MOST_LABELS,
+      departureStepSec: DEPARTURE_STEP_SEC,
+      ...goal,
+    })) {
       const lines = journey.patterns.map((pattern) => lineOfPattern[pattern]).join();
       if (!seen.has(lines)) this.found.push(this.search.itineraryOf(journey));
       seen.add(lines);
@@ -137,5 +148,6 @@ export function withTransitItineraries(search: TransitSearch, direct: readonly I
   for (const objective of OBJECTIVES) {
     TIERS.forEach((_, tier) => (objective !== 'soonest' || tier > 0) && itineraries.addWinner(objective, tier));
   }
+  itineraries.polishSoonest();
   return itineraries.found;
 }

@@ -1,17 +1,16 @@
 import type { Span } from '../../model/span';
-import type { TransitJourney, TransitRequest } from '../../routing/transit/request';
+import { PathList } from '../../routing/transit/paths';
+import type { Paths, TransitJourney, WeighedRequest } from '../../routing/transit/request';
 import { type Itinerary, transitItinerary } from '../itinerary';
 import { STREET_MODES } from '../modes/modes';
 import type { End, PlanRequest } from '../request';
-import type { StreetLegMode, StreetPath } from '../streets/street-path';
+import { Fan } from '../streets/fan';
+import { type StreetLegMode, StreetPath } from '../streets/street-path';
 import { StreetSearch } from '../streets/street-search';
 import { HOUR_SEC, travelDayAt } from '../time';
 
 /** Even in the small hours, a journey that leaves at the end of the window has this long to arrive. */
 const LAST_JOURNEY_SEC = 3 * HOUR_SEC;
-
-/** Where the answer needn't be the very best, a search stops at this. Few need half as many to find it. */
-export const ENOUGH_LABELS = 20_000;
 
 /** What one search of the timetable may use at each end. */
 export interface Ends {
@@ -20,7 +19,9 @@ export interface Ends {
   far: readonly StreetLegMode[];
 }
 
-export type Goal = Pick<TransitRequest<StreetPath>, 'weights'> & Partial<TransitRequest<StreetPath>>;
+export type Goal = Partial<WeighedRequest<StreetPath>>;
+/** One of the router's. */
+export type Method = 'soonest' | 'best' | 'cheapest';
 
 function isCar(mode: StreetLegMode): boolean {
   return mode === 'car' || mode === 'car_club';
@@ -31,7 +32,7 @@ export class TransitSearch {
   readonly streets: Record<End, StreetSearch>;
   private readonly near: End;
   private readonly far: End;
-  private readonly paths = new Map<string, StreetPath[]>();
+  private readonly paths = new Map<string, Paths<StreetPath>[]>();
   private readonly withBike: PlanRequest['filter'];
 
   constructor(readonly request: PlanRequest) {
@@ -43,16 +44,15 @@ export class TransitSearch {
     this.withBike = { ...request.filter, withBike: true };
   }
 
-  /** Always the same list for the same modes, as the router keeps its bounds by identity. */
-  pathsBy(end: End, asked: readonly StreetLegMode[]): StreetPath[] {
-    const modes = asked.length === 1 ? asked : asked.filter((mode) => this.pathsBy(end, [mode]).length > 0);
-    const key = `${end} ${modes.join()}`;
-    let paths = this.paths.get(key);
+  /** Always the same objects for one mode, as the router keeps its bounds by identity. */
+  pathsBy(end: End, mode: StreetLegMode): Paths<StreetPath>[] {
+    let paths = this.paths.get(`${end} ${mode}`);
     if (!paths) {
-      if (modes.length !== 1) paths = ([] as StreetPath[]).concat(...modes.map((mode) => this.pathsBy(end, [mode])));
-      else
-        paths = STREET_MODES[modes[0]].paths(this.streets[end]).filter(({ stop }) => this.request.walker.canUse(stop));
-      this.paths.set(key, paths);
+      const offered = STREET_MODES[mode].paths(this.streets[end]);
+      const made = offered.filter((each) => each instanceof StreetPath && this.request.walker.canUse(each.stop));
+      paths = offered.filter((each) => each instanceof Fan && !each.isEmpty) as Fan[];
+      if (made.length > 0) paths.push(new PathList(made as StreetPath[]));
+      this.paths.set(`${end} ${mode}`, paths);
     }
     return paths;
   }
@@ -66,10 +66,10 @@ export class TransitSearch {
   }
 
   /**
-   * The best journeys between the modes of two ends, cheapest in cost first, from as many searches as it takes to keep
+   * The best journeys between the modes of two ends, least in cost first, from as many searches as it takes to keep
    * two rules. There is a car at one end at most. A bike that is not parked goes aboard, or stays at the first stop.
    */
-  journeys({ near, far }: Ends, goal: Goal): TransitJourney<StreetPath>[] {
+  journeys(method: Method, { near, far }: Ends, goal: Goal): TransitJourney<StreetPath>[] {
     const { filter, parked, network } = this.request;
     const canStart =
       (end: End) =>
@@ -79,22 +79,31 @@ export class TransitSearch {
     const carless = nearModes.filter((mode) => !isCar(mode));
     const found = farModes.some(isCar)
       ? [
-          ...this.between(carless, farModes, { filter, ...goal }),
-          ...this.between(nearModes.filter(isCar), farModes, { filter, admits: ({ mode }) => !isCar(mode), ...goal }),
+          ...this.between(method, carless, farModes, { filter, ...goal }),
+          ...this.between(method, nearModes.filter(isCar), farModes, {
+            filter,
+            admits: ({ mode }) => !isCar(mode),
+            ...goal,
+          }),
         ]
-      : this.between(nearModes, farModes, { filter, ...goal });
+      : this.between(method, nearModes, farModes, { filter, ...goal });
     if (near.includes('cycle') && far.includes('cycle') && parked?.mode !== 'cycle' && network.stops.takesBikes) {
-      found.push(...this.between(['cycle'], ['cycle'], { ...goal, filter: this.withBike }));
+      found.push(...this.between(method, ['cycle'], ['cycle'], { ...goal, filter: this.withBike }));
     }
     return found.sort((a, b) => a.cost - b.cost);
   }
 
   /** As `journeys`, between given paths. */
-  route(access: readonly StreetPath[], egress: readonly StreetPath[], goal: Goal): TransitJourney<StreetPath>[] {
-    const { network, timeType, time, window, filter, pricing } = this.request;
+  route(
+    method: Method,
+    access: Paths<StreetPath>[],
+    egress: Paths<StreetPath>[],
+    goal: Goal,
+  ): TransitJourney<StreetPath>[] {
+    const { network, timeType, time, window, filter, pricing, weights } = this.request;
     const windowSec = window.until - window.from + 1;
-    const usual = { timeType, time, windowSec, limit: this.limitFor(window), filter, pricing };
-    return network.transit.journeys({ ...usual, ...goal, access, egress });
+    const usual = { timeType, time, windowSec, limit: this.limitFor(window), filter, pricing, weights };
+    return network.transit[method]({ ...usual, ...goal, access, egress });
   }
 
   itineraryOf({ access, egress, rides }: TransitJourney<StreetPath>): Itinerary {
@@ -102,13 +111,16 @@ export class TransitSearch {
   }
 
   private between(
+    method: Method,
     near: readonly StreetLegMode[],
     far: readonly StreetLegMode[],
     goal: Goal,
   ): TransitJourney<StreetPath>[] {
-    const nearPaths = this.pathsBy(this.near, near);
+    const nearPaths = near.flatMap((mode) => this.pathsBy(this.near, mode));
     if (nearPaths.length === 0) return [];
-    const farPaths = this.pathsBy(this.far, far);
-    return this.near === 'access' ? this.route(nearPaths, farPaths, goal) : this.route(farPaths, nearPaths, goal);
+    const farPaths = far.flatMap((mode) => this.pathsBy(this.far, mode));
+    if (farPaths.length === 0) return [];
+    const [access, egress] = this.near === 'access' ? [nearPaths, farPaths] : [farPaths, nearPaths];
+    return this.route(method, access, egress, goal);
   }
 }

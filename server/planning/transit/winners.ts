@@ -1,10 +1,11 @@
 import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
-import type { TransitJourney } from '../../routing/transit/request';
-import { type Objective, OBJECTIVE_WEIGHTS, OBJECTIVES, withTieBreak } from '../cost';
+import { NO_WEIGHTS, type TransitJourney } from '../../routing/transit/request';
+import { type Objective, OBJECTIVES } from '../cost';
 import {
   isInWindow,
   isPublicTransport,
   type Itinerary,
+  lastSettingOff,
   liveArrival,
   liveDeparture,
   rankOf,
@@ -12,15 +13,22 @@ import {
   waitSec,
 } from '../itinerary';
 import { TIERS } from '../modes/mode';
+import { STREET_MODES } from '../modes/modes';
 import type { PlanRequest } from '../request';
 import type { StreetPath } from '../streets/street-path';
 import { HORIZON_SEC, HOUR_SEC, LOOK_AHEAD_SEC, travelDayAt, WINDOW_SEC } from '../time';
-import { type Ends, ENOUGH_LABELS, type Goal, type TransitSearch } from './transit-search';
+import type { Ends, Goal, TransitSearch } from './transit-search';
 
 // For each tier of traveller, the soonest, the cheapest and the most direct journey are always found, and always listed.
 
 /** A wait this long, in a journey that runs into another day, is a night on a bench. */
 const NIGHT_WAIT_SEC = 3 * HOUR_SEC;
+/** Time alone, with fewer vehicles and then less effort to settle ties. */
+const BY_TIME = { ...NO_WEIGHTS, second: 1, secondAtDoor: 1, vehicle: 2 ** -4, effort: 2 ** -20 };
+/** Stops a search by price that some tariff has led astray. None that has been measured comes near. */
+const MOST_LABELS = 30_000;
+
+type Journey = TransitJourney<StreetPath>;
 
 export function scoreOf(request: PlanRequest, objective: Objective, itinerary: Itinerary): number {
   if (objective === 'soonest') return reachSec(request, itinerary);
@@ -65,65 +73,72 @@ function spendsNight(search: TransitSearch, { rides, departAt, arriveAt, egressA
   );
 }
 
-/** Weighing the objective alone is quick, and mostly finds that nothing beats the holder. Only then are ties looked into. */
-function bestBy(
-  search: TransitSearch,
-  ends: Ends,
-  objective: Objective,
-  goal: Partial<Goal>,
-): TransitJourney<StreetPath> | undefined {
-  const isExactInPrice = objective === 'cheapest';
-  const pricing = isExactInPrice ? search.request.pricing : undefined;
-  return search.journeys(ends, {
-    weights: OBJECTIVE_WEIGHTS[objective],
-    isExactInPrice,
-    pricing,
-    maxLabels: isExactInPrice ? ENOUGH_LABELS : Infinity,
-    ...goal,
-  })[0];
+function vehiclesOf({ access, patterns, egress }: Journey): number {
+  return access.vehicles + patterns.length + egress.vehicles;
 }
 
-function withTiesSettled(
-  search: TransitSearch,
-  ends: Ends,
-  objective: Objective,
-  goal: Partial<Goal>,
-  found: TransitJourney<StreetPath>,
-): Itinerary {
-  const { weights, pricing } = search.request;
-  const tied = {
-    ...goal,
-    weights: withTieBreak(OBJECTIVE_WEIGHTS[objective], weights),
-    pricing,
-    maxCost: found.cost + 1,
-    maxLabels: ENOUGH_LABELS,
-  };
-  return search.itineraryOf(bestBy(search, ends, objective, tied) ?? found);
+/** A vehicle reaches nearly every stop and few of them can win, which the search that has bounds is quick to see. */
+function quickest(search: TransitSearch, ends: Ends, goal: Goal): Journey | undefined {
+  const isPublic = [...ends.near, ...ends.far].every((mode) => STREET_MODES[mode].tier === 'public');
+  return search.journeys(isPublic ? 'soonest' : 'best', ends, { weights: BY_TIME, ...goal })[0];
+}
+
+/** The soonest may set off at once, only to wait on the way. Searching back from its end finds the last to set off. */
+export function withLeastWaiting(search: TransitSearch, ends: Ends, found: Itinerary): Itinerary {
+  const { timeType } = search.request;
+  const [start, end] = [lastSettingOff(found), found.arriveAt];
+  const back: Goal =
+    timeType === 'depart'
+      ? { timeType: 'arrive', time: end, limit: start }
+      : { timeType: 'depart', time: start, limit: end };
+  const last = quickest(search, ends, {
+    ...back,
+    windowSec: undefined,
+    maxCost: end - start + 1,
+    maxVehicles: found.vehicles,
+  });
+  return last ? search.itineraryOf(last) : found;
 }
 
 /** It may leave after the window, by up to a day. */
 function soonest(search: TransitSearch, ends: Ends, toBeat: number): Itinerary | undefined {
-  const { timeType, time, now, network } = search.request;
-  const isDepart = timeType === 'depart';
+  const { request } = search;
+  const { timeType, time, now, network } = request;
+  const sign = timeType === 'depart' ? 1 : -1;
   const today = travelDayAt(network.schedule.timeZone, time);
-  const limit = isDepart ? time + HORIZON_SEC : Math.max(now, time - HORIZON_SEC);
-  for (const start of [time, isDepart ? today.until : today.from]) {
+  const furthest = time + sign * Math.min(HORIZON_SEC, toBeat - 1);
+  const limit = sign > 0 ? furthest : Math.max(now, furthest);
+  // Today's runs are fewer, and mostly enough.
+  const limits = new Set([sign * Math.min(sign * limit, sign * search.limitFor(request.window)), limit]);
+  for (const start of [time, sign > 0 ? today.until : today.from]) {
     const passedSec = Math.abs(start - time);
-    const goal = { time: start, windowSec: LOOK_AHEAD_SEC - passedSec, limit, maxCost: toBeat - passedSec };
-    let found = bestBy(search, ends, 'soonest', goal);
-    if (!found) return undefined;
-    const far = isDepart ? found.arriveAt : found.departAt;
-    if (found.cost > WINDOW_SEC) {
-      // The first to be found may set off at once, only to wait for hours. Searching back from its end finds the last.
-      const back = { timeType: isDepart ? 'arrive' : 'depart', time: far, windowSec: undefined, limit: start } as const;
-      const last = bestBy(search, ends, 'soonest', back) ?? found;
-      goal.time = isDepart ? Math.max(start, last.departAt - HOUR_SEC) : Math.min(start, last.arriveAt + HOUR_SEC);
-      found = { ...last, cost: Math.abs(far - goal.time) };
+    let found: Journey | undefined;
+    for (const each of limits) {
+      if (found || sign * (each - start) <= 0) continue;
+      const goal = { time: start, windowSec: LOOK_AHEAD_SEC - passedSec, limit: each, maxCost: toBeat - passedSec };
+      found = quickest(search, ends, goal);
     }
-    const itinerary = withTiesSettled(search, ends, 'soonest', { ...goal, windowSec: undefined }, found);
-    if (waitSec(search.request, itinerary) <= LOOK_AHEAD_SEC && !spendsNight(search, itinerary)) return itinerary;
+    if (!found) return undefined;
+    const first = search.itineraryOf(found);
+    const itinerary = reachSec(request, first) > WINDOW_SEC ? withLeastWaiting(search, ends, first) : first;
+    if (waitSec(request, itinerary) <= LOOK_AHEAD_SEC && !spendsNight(search, itinerary)) return itinerary;
   }
   return undefined;
+}
+
+/** Of those that do better than a score, by price or by vehicles. */
+function bestBy(
+  search: TransitSearch,
+  ends: Ends,
+  objective: Objective,
+  toBeat: number,
+  goal: Goal,
+): Journey | undefined {
+  if (objective === 'cheapest') {
+    return search.journeys('cheapest', ends, { maxCost: toBeat, maxLabels: MOST_LABELS, ...goal })[0];
+  }
+  const all = search.journeys('soonest', ends, { maxVehicles: toBeat - 1, ...goal });
+  return all.sort((a, b) => vehiclesOf(a) - vehiclesOf(b))[0];
 }
 
 /** A journey that one just past the window beats outright belongs to the next page, and is only a longer way to make it. */
@@ -133,8 +148,8 @@ function bestInWindow(search: TransitSearch, ends: Ends, objective: Objective, t
   const sign = timeType === 'depart' ? 1 : -1;
   const windowSec = window.until - window.from + 1;
   for (let limit = search.limitFor(window); ;) {
-    const found = bestBy(search, ends, objective, { limit, maxCost: toBeat });
-    const itinerary = found && withTiesSettled(search, ends, objective, { limit }, found);
+    const found = bestBy(search, ends, objective, toBeat, { limit });
+    const itinerary = found && search.itineraryOf(found);
     if (!itinerary || reachSec(request, itinerary) < windowSec) return itinerary;
 
     const past = {
@@ -142,7 +157,13 @@ function bestInWindow(search: TransitSearch, ends: Ends, objective: Objective, t
       windowSec: undefined,
       limit: time + sign * reachSec(request, itinerary),
     };
-    const later = bestBy(search, ends, objective, { ...past, maxCost: found.cost + 1 });
+    const later = bestBy(
+      search,
+      ends,
+      objective,
+      (objective === 'cheapest' ? found.cost : vehiclesOf(found)) + 1,
+      past,
+    );
     if (!later) return itinerary;
     limit = (sign > 0 ? later.arriveAt : later.departAt) - sign;
   }
@@ -155,11 +176,8 @@ export function findWinner(
   objective: Objective,
   holder?: Itinerary,
 ): Itinerary | undefined {
-  const toBeat = holder
-    ? scoreOf(search.request, objective, holder)
-    : objective === 'cheapest'
-      ? UNKNOWN_PENCE
-      : Infinity;
+  const none = objective === 'cheapest' ? UNKNOWN_PENCE : Infinity;
+  const toBeat = holder ? scoreOf(search.request, objective, holder) : none;
   // Nothing is cheaper than free, or more direct than one vehicle.
   if (toBeat <= Number(objective === 'mostDirect')) return undefined;
   return objective === 'soonest' ? soonest(search, ends, toBeat) : bestInWindow(search, ends, objective, toBeat);

@@ -4,9 +4,9 @@ import { dayOfDate, type Schedule } from '../../model/schedule';
 import { serviceDayStart } from '../../model/service-day';
 import { everyJourney, type Found, type PricedRide } from '../../testing/exhaustive-search';
 import { Dice, randomFootpaths, randomLiveRuns, randomSchedule } from '../../testing/random-network';
-import { type TestPath, testPath } from '../../testing/text-router';
-import { type Pricing, UNKNOWN_PENCE } from './pricing';
-import type { TransitJourney, TransitRequest } from './request';
+import { type TestPath, testPath, type TestRequest, withPathLists } from '../../testing/text-router';
+import { type FareChoice, type FareStep, type Pricing, UNKNOWN_PENCE } from './pricing';
+import { NO_WEIGHTS, type TransitJourney, type TransitRequest } from './request';
 import { buildTimetable } from './timetable/build-timetable';
 import { TransitRouter } from './transit-router';
 
@@ -20,57 +20,100 @@ interface Tariff {
   pricing?: TransitRequest['pricing'];
 }
 
-/** A flat fare on each route, or an unknown one, up to the price of a day ticket. The state is what has been paid. */
+/** Numbers fare states as they are met. */
+function numbered<State>(first: State) {
+  const states = [first];
+  const keys = [JSON.stringify(first)];
+  const numberOf = (state: State) => {
+    if (!keys.includes(JSON.stringify(state))) keys[states.push(state) - 1] = JSON.stringify(state);
+    return keys.indexOf(JSON.stringify(state));
+  };
+  return { states, numberOf };
+}
+
+function stepOf(choices: FareChoice[]): FareStep {
+  return {
+    pence: Math.min(...choices.map(({ pence, isOpen }) => (isOpen ? Infinity : pence))),
+    mayFall: false,
+    choices,
+  };
+}
+
+const flatRange = (routes: number[]) => ({ routes, isThrough: false, zoneCount: 1, zoneOf: () => 0 });
+
+/** A flat fare on each route, or an unknown one, and a day ticket for some of them. */
 function flatTariff(dice: Dice, { routes, trips }: Schedule): Tariff {
   const fares = routes.map(() => dice.pick([0, 150, 220, 220, 700, UNKNOWN_PENCE]));
-  const cap = dice.pick([550, 9000]);
-  const add = (paid: number, fare: number) => (fare === UNKNOWN_PENCE ? paid : Math.min(cap, paid + fare));
-  const unknown = (route: number) => (fares[route] === UNKNOWN_PENCE ? UNKNOWN_PENCE : 0);
+  const covered = [...routes.keys()].filter((route) => fares[route] < UNKNOWN_PENCE && dice.chance(0.7));
+  const dayPence = dice.pick([300, 550, 9000]);
   const pricing: Pricing = {
-    ride(paid, trip) {
-      const state = add(paid, fares[trips.route[trip]]);
-      return { state, pence: state - paid + unknown(trips.route[trip]) };
+    ride(state, trip) {
+      const route = trips.route[trip];
+      const single = { state, pence: fares[route], isOpen: false };
+      return stepOf(
+        covered.includes(route) ? [single, { state: 1, pence: state ? 0 : dayPence, isOpen: false }] : [single],
+      );
     },
-    dependsOn: () => 'route',
-    leastPence: (route) => (cap > 5000 ? fares[route] : unknown(route)),
-    refundPence: () => 0,
-    handicapPence: (a, b) => (cap > 5000 ? 0 : Math.max(0, b - a)),
+    isFlat: () => true,
+    ranges: [...routes.map((_, route) => flatRange([route])), flatRange(covered)],
+    payers: [
+      {
+        share: 1,
+        leastPenceTo: (range) => [fares[range] ?? dayPence],
+        leastWithTickets: (_, onward) => ({ pence: onward(routes.length)[0], isOpen: false }),
+      },
+    ],
+    handicapPence: (a, b) => (b > a ? dayPence : 0),
   };
-  const fare = (rides) =>
-    rides.reduce((paid, { route }) => add(paid, fares[route]), 0) +
-    rides.reduce((sum, { route }) => sum + unknown(route), 0);
+  const sum = (rides: readonly PricedRide[]) => rides.reduce((pence, { route }) => pence + fares[route], 0);
+  const fare = (rides) => Math.min(sum(rides), dayPence + sum(rides.filter(({ route }) => !covered.includes(route))));
   return { fare, pricing: () => pricing };
 }
 
-/** Fares from stop to stop, with through tickets on rail, and a second bus free after a first. */
+/** A flat fare by bus. By rail, fares from stop to stop, with through tickets that may be split at any change. */
 function zoneTariff(dice: Dice, { routes, trips, calls, stops }: Schedule): Tariff {
   const table = stops.id.map(() => stops.id.map(() => 50 * dice.between(1, 20)));
+  const isBus = ({ route }: Pick<PricedRide, 'route'>) => routes[route].mode === 'bus';
   const fare = (rides: readonly PricedRide[]): number => {
     if (rides.length === 0) return 0;
-    const [first, second] = rides;
-    const isBus = ({ route }: PricedRide) => routes[route].mode === 'bus';
-    if (isBus(first)) return 200 + fare(rides.slice(second && isBus(second) ? 2 : 1));
+    if (isBus(rides[0])) return 200 + fare(rides.slice(1));
     const trains = rides.slice(0, rides.some(isBus) ? rides.findIndex(isBus) : rides.length);
-    return Math.min(...trains.map(({ toStop }, index) => table[first.fromStop][toStop] + fare(rides.slice(index + 1))));
+    return Math.min(
+      ...trains.map(({ toStop }, index) => table[rides[0].fromStop][toStop] + fare(rides.slice(index + 1))),
+    );
   };
+  const [buses, trains] = [true, false].map((is) => [...routes.keys()].filter((route) => isBus({ route }) === is));
+  const ranges = [
+    { routes: trains, isThrough: true, zoneCount: stops.count, zoneOf: (stop: number) => stop },
+    ...buses.map((route) => flatRange([route])),
+  ];
   const pricing: Tariff['pricing'] = (order) => {
-    const states: PricedRide[][] = [[]];
-    const numbers = new Map<string, number>();
+    const between = (met: number, next: number) => (order === 'first_to_last' ? table[met][next] : table[next][met]);
+    // A state is the stop where its through ticket began.
+    const { states, numberOf } = numbered<number | null>(null);
     return {
-      ride(state, trip, from, to) {
-        const route = trips.route[trip];
-        const [fromStop, toStop] = [from, to].map((position) =>
-          routes[route].mode === 'bus' ? 0 : calls.stop[trips.firstCall[trip] + position],
-        );
-        const ride = { route, fromStop, toStop };
-        const rides = order === 'first_to_last' ? [...states[state], ride] : [ride, ...states[state]];
-        const key = JSON.stringify(rides);
-        if (!numbers.has(key)) numbers.set(key, states.push(rides) - 1);
-        return { state: numbers.get(key)!, pence: fare(rides) - fare(states[state]) };
+      ride(state, trip, ...positions) {
+        if (isBus({ route: trips.route[trip] })) return stepOf(state ? [] : [{ state, pence: 200, isOpen: false }]);
+        const ends = positions.slice(0, 2).map((position) => calls.stop[trips.firstCall[trip] + position]);
+        const [met, next] = order === 'first_to_last' ? ends : ends.reverse();
+        const origin = states[state] ?? met;
+        return stepOf([
+          { state: 0, pence: between(origin, next), isOpen: false },
+          { state: numberOf(origin), pence: 0, isOpen: true },
+        ]);
       },
-      dependsOn: (route) => (routes[route].mode === 'bus' ? 'route' : 'stops'),
-      leastPence: () => 0,
-      refundPence: (state) => Math.max(0, fare(states[state]) - 50),
+      isFlat: (route) => isBus({ route }),
+      ranges,
+      payers: [
+        {
+          share: 1,
+          leastPenceTo: (range, zone) => (range > 0 ? [200] : table.map((_, stop) => between(stop, zone))),
+          leastWithTickets: (state, onward) => ({
+            pence: Math.min(...table.map((_, stop) => between(states[state]!, stop) + onward(0)[stop])),
+            isOpen: true,
+          }),
+        },
+      ],
       handicapPence: () => Infinity,
     };
   };
@@ -101,7 +144,6 @@ function randomRequest(dice: Dice, schedule: Schedule, timeType: TransitRequest[
     access: randomPaths(dice, schedule, midnight),
     egress: randomPaths(dice, schedule, midnight),
     maxVehicles: 6,
-    isExactInPrice: true,
     filter: {
       modes: dice.pick([['bus', 'rail'], ['bus', 'rail'], ['bus', 'rail'], ['bus'], ['rail']] as const),
       withBike: dice.chance(0.1),
@@ -110,15 +152,14 @@ function randomRequest(dice: Dice, schedule: Schedule, timeType: TransitRequest[
   };
 }
 
-const NOTHING = { second: 0, secondAtDoor: 0, effort: 0, vehicle: 0, penny: 0, unknownFarePence: UNKNOWN_PENCE };
-const WEIGHTS = [
+const NOTHING = { ...NO_WEIGHTS, unknownFarePence: UNKNOWN_PENCE };
+const [BY_TIME, BY_PRICE] = [
   { ...NOTHING, second: 1, secondAtDoor: 1 },
   { ...NOTHING, penny: 1 },
-  { ...NOTHING, vehicle: 1 },
-  { ...NOTHING, second: 2, secondAtDoor: 2, vehicle: 300, penny: 1 },
 ];
+const TIE_BREAK = { second: 1, secondAtDoor: 0.4, effort: 1, vehicle: 300, penny: 3, unknownFarePence: 400 };
 
-function costOf({ departAt, arriveAt, vehicles, pence }: Found, { timeType, time, weights }: TransitRequest): number {
+function costOf({ departAt, arriveAt, vehicles, pence }: Found, { timeType, time, weights }: TestRequest): number {
   const waitSec = timeType === 'depart' ? departAt - time : time - arriveAt;
   return (
     weights.second * (arriveAt - departAt) +
@@ -128,7 +169,7 @@ function costOf({ departAt, arriveAt, vehicles, pence }: Found, { timeType, time
   );
 }
 
-function expectToJoinUp(journey: TransitJourney, request: TransitRequest, schedule: Schedule, tariff: Tariff): void {
+function expectToJoinUp(journey: TransitJourney, request: TestRequest, schedule: Schedule, tariff: Tariff): void {
   const rides = journey.rides();
   const { access, egress } = journey;
   let time = journey.departAt + access.seconds;
@@ -166,14 +207,24 @@ describe.each(['depart', 'arrive'] as const)('on small random networks, %s', (ti
       for (let query = 0; query < 4; query++) {
         const request = { ...randomRequest(dice, schedule, timeType), pricing: tariff.pricing };
         const all = everyJourney({ schedule, walkSec, fare: tariff.fare }, request);
-        for (const weights of WEIGHTS) {
+        const where = `seed ${seed}, query ${query}`;
+        const check = (found: TransitJourney | undefined, weights: TestRequest['weights'], among = all) => {
           const weighed = { ...request, weights };
-          const least = all.reduce((cost, found) => Math.min(cost, costOf(found, weighed)), Infinity);
-          const [best] = router.journeys(weighed);
-          expect(best?.cost ?? Infinity, `seed ${seed}, query ${query}, ${JSON.stringify(weights)}`).toBe(least);
-          if (best) expectToJoinUp(best, weighed, schedule, tariff);
-          journeyCount += Number(best !== undefined);
+          const least = among.reduce((cost, each) => Math.min(cost, costOf(each, weighed)), Infinity);
+          expect(found?.cost ?? Infinity, `${where}, ${JSON.stringify(weights)}`).toBe(least);
+          if (found) expectToJoinUp(found, weighed, schedule, tariff);
+          journeyCount += Number(found !== undefined);
+        };
+        const asked = (weights: TestRequest['weights']) => withPathLists({ ...request, weights });
+        for (const weights of [BY_TIME, { ...NOTHING, second: 2, secondAtDoor: 2, vehicle: 300 }]) {
+          check(router.best(asked(weights))[0], weights);
         }
+        for (const maxVehicles of [1, 2, 3, 6]) {
+          const among = all.filter(({ vehicles }) => vehicles <= maxVehicles);
+          check(router.soonest({ ...asked(BY_TIME), maxVehicles }).at(-1), BY_TIME, among);
+        }
+        const priced = all.filter(({ pence }) => pence < UNKNOWN_PENCE);
+        if (tariff.pricing) check(router.cheapest(asked(TIE_BREAK))[0], BY_PRICE, priced);
       }
     }
     expect(journeyCount).toBeGreaterThan(NETWORKS * 6);

@@ -14,8 +14,10 @@ describe.skipIf(withoutRealData)('real timetables', () => {
     // Searching back from each arrival must find a departure that is no earlier, and arrives no later.
     for (const query of queries.slice(0, 40) as Query[]) {
       const request = planner.requestFor(query);
-      for (const { arriveAt, departAt } of planner.router.journeys(request)) {
-        const [back] = planner.router.journeys({ ...request, timeType: 'arrive', time: arriveAt, limit: request.time });
+      for (const { arriveAt, departAt } of planner.router.soonest(request).slice(-1)) {
+        const back = planner.router
+          .soonest({ ...request, timeType: 'arrive', time: arriveAt, limit: request.time })
+          .at(-1)!;
         expect([back.arriveAt, back.departAt >= departAt]).toEqual([arriveAt, true]);
       }
     }

@@ -13,27 +13,56 @@ export interface Pricing {
     arriveAt: number,
     joins: number,
   ): FareStep;
-  /** What the fare of a ride on this route depends on: nothing more, its two stops, or its times too. */
-  dependsOn(route: number): 'route' | 'stops' | 'times';
-  /** No ride on this route adds less, whatever came before it, apart from a `refundPence`. */
-  leastPence(route: number): number;
-  /** The most that further rides can take off the price so far, as when a through ticket costs less than its first part. */
-  refundPence(state: number): number;
+  /** Whether every ride on this route is priced alike, whatever its stops and times. */
+  isFlat(route: number): boolean;
+  /** Every ride that has a fare is on a ticket of one of these. They are the same for every party. */
+  readonly ranges: readonly TicketRange[];
+  readonly payers: readonly Payer[];
   /** The most that any further rides can cost someone in state `a`, over what they cost someone in state `b`. */
   handicapPence(a: number, b: number): number;
 }
 
-export interface FareStep {
-  state: number;
-  /** What the ride adds to the price, with `UNKNOWN_PENCE` for each fare that is not known. It can be below 0. */
-  pence: number;
-  /** A run that the search meets later might cost less between the same stops. */
-  mayFall?: boolean;
+/** Tickets that are good on some routes, with any changes between them, at a price that goes by their two zones. */
+export interface TicketRange {
+  routes: readonly number[];
+  /** Its price is not settled until its last ride. */
+  isThrough: boolean;
+  zoneCount: number;
+  /** `NONE` where no ticket starts or ends. */
+  zoneOf(stop: number): number;
+}
+
+/** With a through ticket open, they have no way on but to make use of it. */
+export type WithTickets = Pick<FareChoice, 'pence' | 'isOpen'>;
+
+/** Those of a party who pay alike. */
+export interface Payer {
+  /** Their part of the party, out of 1. */
+  readonly share: number;
+  /** By the zone that the search meets first: no ticket of a range between there and this zone costs them less. */
+  leastPenceTo(range: number, zone: number): ArrayLike<number>;
   /**
-   * Ways to pay that cost no less now but may pay off, such as a day ticket. Each is a state of its own, which keeps the
-   * states few, and only a search that is exact in price need follow them.
+   * The least that the rest of a journey can add, if it makes use of a ticket that they have in a fare state.
+   * `onward` gives, by zone, the least from where a ticket of a range is last used. It can be below 0.
    */
-  others?: readonly FareStep[];
+  leastWithTickets(state: number, onward: (range: number) => ArrayLike<number>): WithTickets;
+}
+
+/** Prices count `UNKNOWN_PENCE` for each fare that is not known. They can be below 0, where a fare is given back. */
+export interface FareStep {
+  /** What the ride adds if it is the last. Infinite where a through ticket that was begun can't end so. */
+  readonly pence: number;
+  /** A run that the search meets later might cost less between the same stops. */
+  readonly mayFall: boolean;
+  /** Every way to pay that may turn out cheapest. */
+  readonly choices: readonly FareChoice[];
+}
+
+export interface FareChoice {
+  state: number;
+  pence: number;
+  /** It leaves the ride to a through ticket, which a later ride must end and pay for. */
+  isOpen: boolean;
 }
 
 /** The bits of `joins`: the ride's vehicle is that of the ride met before it, or of the one met after. */
@@ -46,16 +75,3 @@ export const NO_TICKETS = 0;
 
 /** More than any real journey, so that every known price comes before an unknown one. */
 export const UNKNOWN_PENCE = 10_000_000;
-
-/** The cheapest way to each fare state that one more step leads to, with the whole price so far, the cheapest first. */
-export function waysOn(ways: readonly FareStep[], stepFrom: (state: number) => FareStep): FareStep[] {
-  const best = new Map<number, FareStep>();
-  for (const before of ways) {
-    const step = stepFrom(before.state);
-    for (const { state, pence, mayFall } of [step, ...(step.others ?? [])]) {
-      const way = { state, pence: before.pence + pence, mayFall: before.mayFall || mayFall };
-      if (way.pence < (best.get(state)?.pence ?? Infinity)) best.set(state, way);
-    }
-  }
-  return [...best.values()].sort((a, b) => a.pence - b.pence);
-}

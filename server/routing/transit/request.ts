@@ -21,11 +21,14 @@ export interface AccessEgress {
   lastStart(instant: number): number;
 }
 
-/**
- * What a unit of each thing adds to a journey's cost, which the search makes as small as it can. Weighing one thing
- * alone finds the soonest, the cheapest or the most direct journey. The search is quick where they are whole numbers,
- * with small fractions added to settle ties.
- */
+/** Some access or egress paths. They can be thousands, so a search asks for none until it has a use for its stop. */
+export interface Paths<Path extends AccessEgress = AccessEgress> {
+  /** Visits the stops that may have a path under `maxCost`, each with the least that one can cost. */
+  forEachStop(weights: Weights, maxCost: number, visit: (stop: number, leastCost: number) => void): void;
+  at(stop: number): readonly Path[];
+}
+
+/** What a unit of each thing adds to a journey's cost. Fractions of `second`, `effort` and `vehicle` only settle ties. */
 export interface Weights {
   /** A second between setting off and arriving. */
   second: number;
@@ -41,6 +44,8 @@ export interface Weights {
   /** What a ride with no known fare is taken to cost, and the least for such a path. */
   unknownFarePence: number;
 }
+
+export const NO_WEIGHTS: Weights = { second: 0, secondAtDoor: 0, effort: 0, vehicle: 0, penny: 0, unknownFarePence: 0 };
 
 /** How one traveller changes between vehicles. The router keeps what it derives from this by its identity. */
 export interface ChangeRule {
@@ -62,10 +67,6 @@ export interface RideFilter {
   live?: LiveRuns;
 }
 
-/**
- * Requests in a row that have the very same `filter` and paths at the far end (the egress of a depart-at
- * search), and weights that differ only in their fractions, share their lower bounds, which are most of the work.
- */
 export interface TransitRequest<Path extends AccessEgress = AccessEgress> {
   timeType: 'depart' | 'arrive';
   /** The earliest departure, or the latest arrival. */
@@ -74,24 +75,31 @@ export interface TransitRequest<Path extends AccessEgress = AccessEgress> {
   windowSec?: number;
   /** The bound on the other end: the latest arrival of a depart-at search, the earliest departure of an arrive-by. */
   limit: number;
-  access: readonly Path[];
-  egress: readonly Path[];
+  access: readonly Paths<Path>[];
+  egress: readonly Paths<Path>[];
   /** Bars some of the paths at the far end, from this search alone. */
   admits?(farPath: Path): boolean;
   filter: RideFilter;
-  weights: Weights;
   /** Without it, rides are free. */
   pricing?: (order: RideOrder) => Pricing;
-  /** Follows every ticket that might yet save money. Otherwise part-made journeys are compared by their cost so far. */
-  isExactInPrice?: boolean;
+  /** Counts the paths' vehicles too. Only `soonest` is sure to find the best journey within it. */
+  maxVehicles?: number;
+}
+
+/**
+ * Requests in a row that have the very same `filter` and paths at the far end (the egress of a depart-at
+ * search), and weights that differ only in their fractions, share their bounds, which are most of the work.
+ */
+export interface WeighedRequest<Path extends AccessEgress = AccessEgress> extends TransitRequest<Path> {
+  weights: Weights;
   /** Only journeys that cost less are wanted. */
   maxCost?: number;
   /** Given the least cost, what the others must cost less than. Without it, only the best is found. */
   slack?: (leastCost: number) => number;
-  /** Bounds the work, where the answer needn't be the very best. */
+  /** Where waiting at the door costs less, the later departures that are tried on each line are this far apart. */
+  departureStepSec?: number;
+  /** Bounds the work. The best found by then is the answer. */
   maxLabels?: number;
-  /** Counts the paths' vehicles too. The best journey within it is certain only where `weights.vehicle` is above 0. */
-  maxVehicles?: number;
 }
 
 /** A stretch of one trip. Positions count from 0 within the trip. */
@@ -126,6 +134,7 @@ export interface TransitJourney<Path extends AccessEgress = AccessEgress> {
   /** When the access path starts, and when the egress path ends, with live delays counted. */
   departAt: number;
   arriveAt: number;
+  /** In the terms that were asked for: by the weights, in pence, or in seconds from the time. */
   cost: number;
   /** The pattern of each vehicle boarded. */
   patterns: number[];

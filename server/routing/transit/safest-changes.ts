@@ -1,10 +1,10 @@
 import { type LiveRuns, NO_LIVE_RUNS } from '../../model/live';
 import { NONE } from '../../model/schedule';
 import { serviceDayStart } from '../../model/service-day';
-import { NO_TICKETS, type Pricing, waysOn } from './pricing';
+import { NO_TICKETS, type Pricing } from './pricing';
 import type { AccessEgress, JourneyRide, RideFilter } from './request';
 import type { Runs } from './runs/runs';
-import { fareAfter, ridesOf, type Stretch } from './stretches';
+import { fareAfter, inTurn, ridesOf, type Stretch } from './stretches';
 import type { Changes, Timetable } from './timetable/timetable';
 import { liveTiming, type Timing } from './timetable/timing';
 import { partsOf } from './timetable/workings';
@@ -69,11 +69,8 @@ function changesBetween(
 }
 
 function fareOf(runs: Runs, pricing: Pricing, stretches: readonly Stretch[]): number {
-  let ways = [{ state: NO_TICKETS, pence: 0 }];
-  for (const stretch of runs.sign > 0 ? stretches : stretches.toReversed()) {
-    ways = waysOn(ways, (state) => fareAfter(runs, pricing, state, stretch));
-  }
-  return ways[0].pence;
+  const met = runs.sign > 0 ? stretches : stretches.toReversed();
+  return inTurn(NO_TICKETS, met.length, (state, at) => fareAfter(runs, pricing, state, met[at])).pence;
 }
 
 /**

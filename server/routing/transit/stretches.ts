@@ -3,7 +3,7 @@ import { knownDelay, type LiveRuns, runKey } from '../../model/live';
 import { CallRule, NONE, type Schedule } from '../../model/schedule';
 import { serviceDayStart } from '../../model/service-day';
 import type { Span } from '../../model/span';
-import { type FareStep, Joins, type Pricing, waysOn } from './pricing';
+import { type FareChoice, type FareStep, Joins, type Pricing } from './pricing';
 import type { Ride } from './request';
 import { departureAt, firstLeaving, type Runs, timeOf } from './runs/runs';
 import type { Timetable } from './timetable/timetable';
@@ -66,17 +66,31 @@ export function ridesOf(
 export function fareAfter({ timetable, sign }: Runs, pricing: Pricing, state: number, stretch: Stretch): FareStep {
   const rides = ridesOf(timetable, stretch);
   if (sign < 0) rides.reverse();
-  const stepFrom = (before: number, at: number): FareStep => {
+  const stepOf = (before: number, at: number): FareStep => {
     const { trip, fromPosition, toPosition, departAt, arriveAt } = rides[at];
     const joins = (at > 0 ? Joins.before : 0) | (at < rides.length - 1 ? Joins.after : 0);
     return pricing.ride(before, trip, fromPosition, toPosition, departAt, arriveAt, joins);
   };
-  if (rides.length === 1) return stepFrom(state, 0);
-  const [cheapest, ...others] = rides.reduce<FareStep[]>(
-    (ways, _, at) => waysOn(ways, (before) => stepFrom(before, at)),
-    [{ state, pence: 0 }],
-  );
-  return { ...cheapest, others };
+  return rides.length === 1 ? stepOf(state, 0) : inTurn(state, rides.length, stepOf);
+}
+
+/** Some steps as one, by every run of choices. */
+export function inTurn(state: number, count: number, stepOf: (state: number, at: number) => FareStep): FareStep {
+  let choices: FareChoice[] = [{ state, pence: 0, isOpen: false }];
+  let mayFall = false;
+  for (let at = 0; at < count; at++) {
+    const best = new Map<number, FareChoice>();
+    for (const before of choices) {
+      const step = stepOf(before.state, at);
+      mayFall ||= step.mayFall;
+      for (const choice of step.choices) {
+        const pence = before.pence + choice.pence;
+        if (pence < (best.get(choice.state)?.pence ?? Infinity)) best.set(choice.state, { ...choice, pence });
+      }
+    }
+    choices = [...best.values()];
+  }
+  return { pence: Math.min(...choices.map(({ pence, isOpen }) => (isOpen ? Infinity : pence))), mayFall, choices };
 }
 
 /** The span is when the vehicle is timetabled to leave. */

@@ -1,50 +1,141 @@
 import { type ChangesBothWays, ownChanges } from './own-changes';
-import { NO_TICKETS, type Pricing } from './pricing';
-import type { AccessEgress, ChangeRule, JourneyRide, RideFilter, TransitJourney, TransitRequest } from './request';
-import { type Stretch, stretchesBetween, type StretchesRequest } from './stretches';
+import { NO_TICKETS, type Pricing, UNKNOWN_PENCE } from './pricing';
+import type {
+  AccessEgress,
+  ChangeRule,
+  JourneyRide,
+  Paths,
+  RideFilter,
+  TransitJourney,
+  TransitRequest,
+  WeighedRequest,
+  Weights,
+} from './request';
 import { instantOf, type Runs, timeOf } from './runs/runs';
 import { RunsCache } from './runs/runs-cache';
 import { journeyRides, withSafestChanges } from './safest-changes';
-import { JourneySearch, type Solution } from './search/journey-search';
+import { inTime } from './search/in-time';
+import { type Aim, JourneySearch, PENNY_FIRST } from './search/journey-search';
 import { LowerBounds, wholeWeights } from './search/lower-bounds';
-import { isWithinReach, type Problem } from './search/problem';
+import { BY_PRICE, PriceBounds } from './search/price-bounds';
+import type { Problem, Solution } from './search/problem';
+import { Raptor } from './search/raptor';
+import { type Stretch, stretchesBetween, type StretchesRequest } from './stretches';
 import { PatternKind, type Timetable } from './timetable/timetable';
 import { NEVER } from './timetable/timing';
 
-const NO_FARE = { state: NO_TICKETS, pence: 0 };
+const NO_FARE = { pence: 0, mayFall: false, choices: [{ state: NO_TICKETS, pence: 0, isOpen: false }] };
 const FREE_RIDES: Pricing = {
   ride: () => NO_FARE,
-  dependsOn: () => 'route',
-  leastPence: () => 0,
-  refundPence: () => 0,
+  isFlat: () => true,
+  ranges: [],
+  payers: [],
   handicapPence: () => 0,
 };
 
-/** Searches one timetable. It holds scratch space, so each thread keeps its own. */
+/** Costs stay far enough below `NEVER` for the bounds to be whole numbers of 31 bits. */
+const MOST_COST = NEVER / 2;
+/** A search by price that needs more than this is being misled, and starts again with better bounds. */
+const FIRST_TRY_LABELS = 1000;
+
+/** What some bounds were last measured for. Those that reach further than is needed will do. */
+class Measured {
+  private key: readonly unknown[] = [];
+  private reach = -Infinity;
+
+  /** False the first time, after which they are taken to have been measured. */
+  covers(key: readonly unknown[], reach: number): boolean {
+    const isSame = key.length === this.key.length && key.every((part, at) => part === this.key[at]);
+    if (isSame && reach <= this.reach) return true;
+    [this.key, this.reach] = [key, reach];
+    return false;
+  }
+}
+
+function hasStop(
+  sets: readonly Paths[],
+  weights: Weights,
+  maxCost: number,
+  suits: (stop: number, leastCost: number) => boolean = () => true,
+): boolean {
+  let isFound = false;
+  for (const paths of sets) {
+    if (!isFound) paths.forEachStop(weights, maxCost, (stop, leastCost) => (isFound ||= suits(stop, leastCost)));
+  }
+  return isFound;
+}
+
+/** Searches one timetable, for journeys with at least one ride. It holds scratch space, so each thread keeps its own. */
 export class TransitRouter {
   private readonly runs: RunsCache;
+  private readonly raptor: Raptor;
   private readonly bounds: LowerBounds;
+  private readonly prices: PriceBounds;
   private readonly search: JourneySearch;
+  private readonly measured = { bounds: new Measured(), prices: new Measured() };
   private readonly changes = new WeakMap<ChangeRule, ChangesBothWays>();
-  /** What the bounds were measured for. */
-  private measured = { key: [] as unknown[], maxCost: -Infinity };
+  private readonly patterns = new WeakMap<RideFilter, { runs: Runs; usable: Int32Array }>();
 
   constructor(private readonly timetable: Timetable) {
     this.runs = new RunsCache(timetable);
+    this.raptor = new Raptor(timetable);
     this.bounds = new LowerBounds(timetable);
+    this.prices = new PriceBounds(timetable);
     this.search = new JourneySearch(timetable, this.bounds);
   }
 
-  /**
-   * The journey of least cost that has at least one ride, or none. With `slack`, it is followed by the best way of
-   * arriving by each other run, where that costs little enough.
-   */
-  journeys<Path extends AccessEgress>(request: TransitRequest<Path>): TransitJourney<Path>[] {
-    if (request.access.length === 0 || request.egress.length === 0) return [];
+  /** From the soonest journey with the fewest vehicles to the soonest of all, each sooner than the one before. */
+  soonest<Path extends AccessEgress>(request: TransitRequest<Path>): TransitJourney<Path>[] {
     const problem = this.problemOf(request);
-    if (!problem.entries.some((entry) => isWithinReach(problem, entry))) return [];
-    this.measure(problem, request);
-    return this.search.solve(problem).map((solution) => this.journeyOf(solution, problem, request.filter));
+    return this.raptor.solve(problem).map((solution) => this.journeyOf(solution, problem, request));
+  }
+
+  /** The journey of least cost. With `slack`, it is followed by the best way of arriving by each other run. */
+  best<Path extends AccessEgress>(request: WeighedRequest<Path>): TransitJourney<Path>[] {
+    const { weights } = request;
+    const problem = this.problemOf(request);
+    const maxCost = Math.min(request.maxCost ?? Infinity, MOST_COST);
+    if (!hasStop(problem.entries, weights, maxCost - weights.vehicle)) return [];
+    this.measure(problem, request, maxCost);
+    return this.solve(problem, request, { weights, maxCost, prices: null, lastArrival: null });
+  }
+
+  /** The journey of least known price, under `maxCost` pence. The weights choose among those that tie. */
+  cheapest<Path extends AccessEgress>(request: WeighedRequest<Path>): TransitJourney<Path>[] {
+    const { prices } = this;
+    const problem = this.problemOf(request);
+    const maxPence = Math.min(request.maxCost ?? Infinity, UNKNOWN_PENCE);
+    if (!hasStop(problem.entries, BY_PRICE, maxPence)) return [];
+    const key = [problem.runs, problem.pricing, request.filter, ...problem.exits];
+    if (!this.measured.prices.covers(key, maxPence)) prices.measure(problem, maxPence);
+    if (!hasStop(problem.entries, BY_PRICE, maxPence, (stop, pence) => pence + prices.leastFrom(stop) < maxPence))
+      return [];
+
+    this.measure(problem, request, MOST_COST);
+    const { second, penny } = request.weights;
+    const weights = {
+      ...request.weights,
+      secondAtDoor: second,
+      penny: PENNY_FIRST + penny,
+      unknownFarePence: UNKNOWN_PENCE,
+    };
+    const aim = { weights, maxCost: PENNY_FIRST * maxPence, prices, lastArrival: null };
+    let found = this.solve(problem, { ...request, maxLabels: FIRST_TRY_LABELS }, aim);
+    if (!this.search.isDone) {
+      const timeType = request.timeType === 'depart' ? 'arrive' : 'depart';
+      const back = this.problemOf({
+        ...request,
+        timeType,
+        time: request.limit,
+        limit: request.time,
+        windowSec: undefined,
+      });
+      const left = inTime(problem, back, this.raptor, prices, maxPence);
+      this.measured.prices = new Measured();
+      prices.measure(left.problem, maxPence, left);
+      found = this.solve(left.problem, request, { ...aim, lastArrival: left.lastArrival });
+    }
+    return found.map((journey) => ({ ...journey, cost: Math.floor(journey.cost / PENNY_FIRST) }));
   }
 
   /** Every timetabled run from one stop to another. */
@@ -57,7 +148,7 @@ export class TransitRouter {
     return journeyRides(this.timetable, stretches, this.changesOf(filter).forward, access, filter);
   }
 
-  private problemOf<Path extends AccessEgress>(request: TransitRequest<Path>): Problem<Path> {
+  private problemOf(request: TransitRequest): Problem {
     const { filter } = request;
     const isForward = request.timeType === 'depart';
     const sign = isForward ? 1 : -1;
@@ -69,16 +160,11 @@ export class TransitRouter {
     const { forward, mirrored } = this.changesOf(filter);
 
     return {
-      weights: request.weights,
       admits: request.admits,
-      slack: request.slack,
-      isExactInPrice: request.isExactInPrice ?? false,
-      // Costs stay far enough below `NEVER` for the bounds to be whole numbers of 31 bits.
-      maxCost: Math.min(request.maxCost ?? Infinity, NEVER / 2),
-      maxLabels: request.maxLabels ?? Infinity,
       maxVehicles: request.maxVehicles ?? Infinity,
       extraChangeSec: filter.changeRule?.extraSec ?? 0,
       runs,
+      patterns: this.usablePatterns(runs, filter),
       time: timeOf(runs, time),
       windowEnd: timeOf(runs, time) + Math.ceil(request.windowSec ?? Infinity),
       limit: timeOf(runs, limit),
@@ -90,14 +176,21 @@ export class TransitRouter {
     };
   }
 
-  /** Bounds that reach further than is needed will do. */
-  private measure(problem: Problem, { filter, pricing }: TransitRequest): void {
-    const weights = wholeWeights(problem.weights);
-    const key = [problem.exits, problem.runs, filter, weights.penny > 0 && pricing, ...Object.values(weights)];
-    const { measured } = this;
-    if (problem.maxCost <= measured.maxCost && key.every((part, at) => part === measured.key[at])) return;
-    this.measured = { key, maxCost: problem.maxCost };
-    this.bounds.measure(problem, this.usablePatterns(problem.runs, filter));
+  private measure(problem: Problem, { filter, weights }: WeighedRequest, maxCost: number): void {
+    const whole = wholeWeights(weights);
+    const key = [problem.runs, filter, whole.penny > 0 && problem.pricing, ...Object.values(whole), ...problem.exits];
+    if (!this.measured.bounds.covers(key, maxCost)) this.bounds.measure(problem, weights, maxCost);
+  }
+
+  private solve<Path extends AccessEgress>(
+    problem: Problem,
+    request: WeighedRequest<Path>,
+    aim: Pick<Aim, 'weights' | 'maxCost' | 'prices' | 'lastArrival'>,
+  ): TransitJourney<Path>[] {
+    const { slack, maxLabels = Infinity, departureStepSec = 0 } = request;
+    return this.search
+      .solve(problem, { ...aim, slack, maxLabels, departureStepSec })
+      .map((solution) => this.journeyOf(solution, problem, request));
   }
 
   private changesOf({ changeRule }: RideFilter): ChangesBothWays {
@@ -108,7 +201,11 @@ export class TransitRouter {
     return changes;
   }
 
-  private usablePatterns({ firstLane }: Runs, { modes, withBike, withWheelchair, patterns }: RideFilter): number[] {
+  private usablePatterns(runs: Runs, filter: RideFilter): Int32Array {
+    const known = this.patterns.get(filter);
+    if (known?.runs === runs) return known.usable;
+    const { modes, withBike, withWheelchair, patterns } = filter;
+    const { firstLane } = runs;
     const { count, kind } = this.timetable.patterns;
     const tolerated = (withBike ? 0 : PatternKind.refusesBikes) | (withWheelchair ? 0 : PatternKind.refusesWheelchairs);
     const barred = ~modes.reduce((bits, mode) => bits | PatternKind[mode], tolerated);
@@ -117,17 +214,17 @@ export class TransitRouter {
       const pattern = patterns?.[at] ?? at;
       if ((kind[pattern] & barred) === 0 && firstLane[pattern] < firstLane[pattern + 1]) usable.push(pattern);
     }
-    return usable;
+    this.patterns.set(filter, { runs, usable: Int32Array.from(usable) });
+    return this.usablePatterns(runs, filter);
   }
 
   private journeyOf<Path extends AccessEgress>(
     solution: Solution,
-    problem: Problem<Path>,
-    filter: RideFilter,
+    { runs, pricing }: Problem,
+    { filter }: TransitRequest<Path>,
   ): TransitJourney<Path> {
-    const { runs, entries, exits, pricing } = problem;
     const isForward = runs.sign > 0;
-    const ends = [entries[solution.entry], exits[solution.exit]];
+    const ends = [solution.entry, solution.exit] as Path[];
     const times = [instantOf(runs, solution.departure), instantOf(runs, solution.arrival)];
     const [[access, egress], [departAt, arriveAt]] = isForward ? [ends, times] : [ends.reverse(), times.reverse()];
     const stretches = isForward ? solution.stretches : solution.stretches.reverse();

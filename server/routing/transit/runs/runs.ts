@@ -19,9 +19,6 @@ export interface Runs {
   /** A pattern's lanes are `firstLane[p]` up to `firstLane[p + 1]`, and a lane's runs likewise. */
   firstLane: Int32Array;
   firstRun: Int32Array;
-  /** `laneCallShift[lane] + call` numbers the calls of all lanes, from 0 up to `laneCallCount`. */
-  laneCallShift: Int32Array;
-  laneCallCount: number;
   /** A run leaves a call at `start[run] + side.departSec[timingShift[run] + call]`. */
   start: Int32Array;
   timingShift: Int32Array;
@@ -135,8 +132,6 @@ export function runsOver(timetable: Timetable, live: LiveSide, sign: 1 | -1, fir
   const { side, driftSec } = live;
   const columns = runColumns(capacity);
   const dealer = new Dealer(timetable, side, columns);
-  const laneCallShift: number[] = [];
-  let laneCallCount = 0;
   const firstRun = [0];
 
   for (let pattern = 0; pattern < patterns.count; pattern++) {
@@ -153,18 +148,8 @@ export function runsOver(timetable: Timetable, live: LiveSide, sign: 1 | -1, fir
     }
     dealer.lay(firstRun);
     firstLane[pattern + 1] = firstRun.length - 1;
-    while (laneCallShift.length < firstLane[pattern + 1]) {
-      laneCallShift.push(laneCallCount - patterns.firstCall[pattern]);
-      laneCallCount += patterns.firstCall[pattern + 1] - patterns.firstCall[pattern];
-    }
   }
-  const lanes = {
-    firstLane,
-    firstRun: Int32Array.from(firstRun),
-    laneCallShift: Int32Array.from(laneCallShift),
-    laneCallCount,
-  };
-  return { timetable, side, sign, zero, driftSec, ...lanes, ...columns };
+  return { timetable, side, sign, zero, driftSec, firstLane, firstRun: Int32Array.from(firstRun), ...columns };
 }
 
 /** The first run from `low` up to `high` that leaves a call at or after `time`, or `high` if none does. */

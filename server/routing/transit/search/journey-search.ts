@@ -1,24 +1,36 @@
 import { NONE } from '../../../model/schedule';
 import { MinHeap } from '../../min-heap';
-import { fareAfter, type Stretch, stretchOf } from '../stretches';
-import { type FareStep, NO_TICKETS } from '../pricing';
+import { surchargeOf } from '../paths';
+import { type FareChoice, type FareStep, NO_TICKETS } from '../pricing';
+import type { AccessEgress, WeighedRequest, Weights } from '../request';
 import { departureAt, firstLeaving } from '../runs/runs';
+import { fareAfter, type Stretch, stretchOf } from '../stretches';
 import type { Timetable } from '../timetable/timetable';
+import { NEVER } from '../timetable/timing';
 import { Labels, Stage } from './labels';
 import type { LowerBounds } from './lower-bounds';
-import { costOfFare, firstStart, lastStart, type Problem, secondsAt, surchargeOf } from './problem';
+import type { PriceBounds } from './price-bounds';
+import { costOfFare, firstStart, type Problem, secondsAt, settingOff, type Solution } from './problem';
 
-/** A whole journey, on the search's clock. `stretches` are in the order in which the search met them. */
-export interface Solution {
-  entry: number;
-  exit: number;
-  departure: number;
-  arrival: number;
-  cost: number;
-  stretches: Stretch[];
+/** What is added to the weight of a penny to put price first. All else in a journey's cost comes to less. */
+export const PENNY_FIRST = 2 ** 22;
+
+export interface Aim extends Pick<WeighedRequest, 'slack'> {
+  weights: Weights;
+  maxCost: number;
+  maxLabels: number;
+  departureStepSec: number;
+  /** With these, price comes first, and every ticket that might yet save money is followed. Otherwise each ride is a single. */
+  prices: PriceBounds | null;
+  /** By transfer node: whoever is set down later can't finish. */
+  lastArrival: Int32Array | null;
 }
 
-type Finish = Pick<Solution, 'exit' | 'arrival' | 'cost'> & { aboard: number; call: number };
+interface Finish extends Pick<Solution, 'arrival' | 'cost'> {
+  aboard: number;
+  call: number;
+  exit: AccessEgress | null;
+}
 
 /**
  * A* over the timetable, with Pareto sets of time and cost at every transfer node and on every lane. The label with
@@ -32,10 +44,15 @@ export class JourneySearch {
   private readonly readyAt: Int32Array;
   private onLane = new Int32Array(0);
   private problem!: Problem;
+  private aim!: Aim;
+  private entries: AccessEgress[] = [];
   /** By fare state, and then by route. */
   private readonly flatSteps: (Map<number, FareStep> | undefined)[] = [];
-  private finishes: Finish[] = [];
+  private finishes: (Finish & Pick<Solution, 'exit'>)[] = [];
+  private readonly single = [{ state: NO_TICKETS, pence: 0, isOpen: false }];
   private cutOff = 0;
+  /** With price first: the least that the label in hand can come to, and so any that follows from it. */
+  private leastPence = 0;
 
   constructor(
     private readonly timetable: Timetable,
@@ -45,13 +62,19 @@ export class JourneySearch {
     this.readyAt = new Int32Array(timetable.nodes.count);
   }
 
+  /** False if the last search was stopped by its `maxLabels`. */
+  get isDone(): boolean {
+    return this.queue.size === 0 || this.queue.leastKey >= this.cutOff;
+  }
+
   /** For each run that leads to an exit within the cut-off, the best journey that ends on it. The best is first. */
-  solve(problem: Problem): Solution[] {
+  solve(problem: Problem, aim: Aim): Solution[] {
     const { labels, queue } = this;
-    this.start(problem);
-    for (let entry = 0; entry < problem.entries.length; entry++) this.enter(entry);
-    const maxLabels = labels.count + problem.maxLabels;
-    while (queue.size > 0 && queue.leastKey < this.cutOff && labels.count < maxLabels) {
+    this.start(problem, aim);
+    this.enter();
+    const maxLabels = labels.count + aim.maxLabels;
+    while (!this.isDone && labels.count < maxLabels) {
+      if (aim.prices) this.leastPence = Math.floor(queue.leastKey / PENNY_FIRST);
       const label = queue.pop();
       const stage = labels.stage[label];
       if (stage === Stage.aboard) this.ride(label);
@@ -64,50 +87,62 @@ export class JourneySearch {
       .map((finish) => this.trace(finish));
   }
 
-  private start(problem: Problem): void {
-    const { weights, isExactInPrice, pricing, runs } = problem;
+  private start(problem: Problem, aim: Aim): void {
+    const { pricing, runs } = problem;
     this.problem = problem;
-    this.cutOff = problem.maxCost;
+    this.aim = aim;
+    this.cutOff = aim.maxCost;
+    this.leastPence = 0;
     this.flatSteps.length = 0;
+    this.entries = [];
     this.finishes = [];
     this.queue.clear();
     this.labels.count = 0;
-    this.labels.handicap = isExactInPrice ? (a, b) => weights.penny * pricing.handicapPence(a, b) : () => 0;
+    this.labels.handicap = (a, b) => aim.weights.penny * pricing.handicapPence(a, b);
     if (this.onLane.length < runs.firstRun.length) this.onLane = new Int32Array(runs.firstRun.length);
     for (const sets of [this.arrivedAt, this.readyAt, this.onLane]) sets.fill(NONE);
   }
 
-  /** What a label has cost by a time, less whatever its tickets may give back. */
-  private costAt(time: number, base: number, fareState: number): number {
-    const { weights, isExactInPrice, pricing } = this.problem;
-    const cost = base + weights.second * time;
-    return isExactInPrice ? cost - weights.penny * pricing.refundPence(fareState) : cost;
+  /** The least that a label can come to, given its cost so far and a bound on the rest. Aboard, it has no node. */
+  private keyOf(cost: number, bound: number, fareState: number, hasArrived: boolean, node: number): number {
+    const { prices } = this.aim;
+    if (!prices) return cost + bound;
+    if (bound >= NEVER) return Infinity;
+    const paidPence = Math.floor(cost / PENNY_FIRST);
+    const pence = Math.max(this.leastPence - paidPence, prices.least(hasArrived, node, fareState));
+    return cost + PENNY_FIRST * pence + bound;
   }
 
-  /** The `base` of a label that sets off at a time, by an entry with this surcharge. */
-  private baseFrom(departure: number, surcharge: number): number {
-    const { second, secondAtDoor } = this.problem.weights;
-    return surcharge + secondAtDoor * (departure - this.problem.time) - second * departure;
+  /** The `base` of a label that sets off by an entry at a time. */
+  private baseFrom(entry: AccessEgress, departure: number): number {
+    const { weights } = this.aim;
+    const waiting = weights.secondAtDoor * (departure - this.problem.time);
+    return surchargeOf(weights, entry) + waiting - weights.second * departure;
   }
 
-  private enter(entry: number): void {
-    const { problem, labels, readyAt } = this;
-    const { weights } = problem;
-    const path = problem.entries[entry];
+  private enter(): void {
+    const { problem, labels, bounds, cutOff } = this;
+    const { weights } = this.aim;
     const { first, member } = this.timetable.nodes.byStop;
-    for (let at = first[path.stop]; at < first[path.stop + 1]; at++) {
-      const node = member[at];
-      const bound = this.bounds.ready[node];
-      if (weights.second * path.seconds + bound >= this.cutOff) continue;
-      const seconds = secondsAt(problem, path, node, true);
-      const departure = firstStart(problem.runs, path, seconds, problem.time);
-      if (departure >= problem.windowEnd) continue;
-      const base = this.baseFrom(departure, surchargeOf(weights, path));
-      const key = base + weights.second * (departure + seconds) + bound;
-      if (key >= this.cutOff) continue;
-      const label = labels.add(Stage.atEntry, node, departure + seconds, base, NO_TICKETS, entry, path.vehicles);
-      labels.join(readyAt, node, label);
-      this.queue.push(key, label);
+    for (const paths of problem.entries) {
+      paths.forEachStop(weights, cutOff, (stop, leastCost) => {
+        for (let at = first[stop]; at < first[stop + 1]; at++) {
+          const node = member[at];
+          if (this.keyOf(leastCost, bounds.ready[node], NO_TICKETS, false, node) >= cutOff) continue;
+          for (const path of paths.at(stop)) {
+            const seconds = secondsAt(problem, path, node, true);
+            const departure = firstStart(problem.runs, path, seconds, problem.time);
+            if (departure >= problem.windowEnd) continue;
+            const [time, base] = [departure + seconds, this.baseFrom(path, departure)];
+            const key = this.keyOf(base + weights.second * time, bounds.ready[node], NO_TICKETS, false, node);
+            if (key >= cutOff) continue;
+            const entry = this.entries.push(path) - 1;
+            const label = labels.add(Stage.atEntry, node, time, base, NO_TICKETS, entry, path.vehicles);
+            labels.join(this.readyAt, node, label);
+            this.queue.push(key, label);
+          }
+        }
+      });
     }
   }
 
@@ -118,69 +153,65 @@ export class JourneySearch {
     const { ofCall } = this.timetable.patterns;
     const node = labels.place[ready];
     const time = labels.time[ready];
-    const cost = this.costAt(time, labels.base[ready], labels.fareState[ready]);
+    const cost = labels.base[ready] + this.aim.weights.second * time;
+    const maxBound = Math.min(NEVER, this.cutOff - this.keyOf(cost, 0, labels.fareState[ready], false, node));
 
     for (let at = first[node], end = first[node + 1]; at < end; at++) {
       const call = member[at];
-      if (cost + bounds.boarding[call] >= this.cutOff) continue;
+      if (bounds.boarding[call] >= maxBound) continue;
       const pattern = ofCall[call];
       for (let lane = runs.firstLane[pattern]; lane < runs.firstLane[pattern + 1]; lane++) {
-        const run = firstLeaving(runs, runs.firstRun[lane], runs.firstRun[lane + 1], call, time);
-        if (run < runs.firstRun[lane + 1]) this.board(ready, lane, run, call);
+        this.board(ready, lane, runs.firstRun[lane], call, time);
       }
     }
   }
 
-  /** A flat fare is paid on boarding, and any other on alighting. */
-  private board(ready: number, lane: number, run: number, call: number): void {
+  /** The first of a lane's runs from `lowest` on that leaves at or after a time. A flat fare is paid at once. */
+  private board(ready: number, lane: number, lowest: number, call: number, time: number): void {
     const { labels, bounds, problem } = this;
     const { runs } = problem;
+    const { weights } = this.aim;
+    const run = firstLeaving(runs, lowest, runs.firstRun[lane + 1], call, time);
+    if (run === runs.firstRun[lane + 1]) return;
     const { ofCall, firstCall } = this.timetable.patterns;
     const pattern = ofCall[call];
     const leaves = departureAt(runs, run, call);
     let base = labels.base[ready];
     const fareState = labels.fareState[ready];
     if (labels.stage[ready] === Stage.atEntry) {
-      const departure = this.settingOff(ready, leaves);
+      const entry = this.entries[labels.parent[ready]];
+      const departure = settingOff(problem, entry, labels.place[ready], leaves);
       if (departure >= problem.windowEnd) return;
-      base = this.baseFrom(departure, surchargeOf(problem.weights, problem.entries[labels.parent[ready]]));
+      base = this.baseFrom(entry, departure);
     }
-    const key = this.costAt(leaves, base, fareState) + bounds.boarding[call];
+    const bound = bounds.boarding[call];
+    const key = this.keyOf(base + weights.second * leaves, bound, fareState, false, NONE);
     if (key >= this.cutOff || leaves > problem.limit) return;
 
-    base += problem.weights.vehicle;
-    if (this.fareBasis(pattern) !== 'route') {
-      const label = labels.add(Stage.aboard, call, run, base, fareState, ready, labels.vehicles[ready] + 1);
-      labels.lastCall[label] = firstCall[pattern + 1] - 1;
+    base += weights.vehicle;
+    const lastCall = firstCall[pattern + 1] - 1;
+    const vehicles = labels.vehicles[ready] + 1;
+    if (!this.isFlat(pattern)) {
+      const label = labels.add(Stage.aboard, call, run, base, fareState, ready, vehicles);
+      labels.lastCall[label] = lastCall;
       return this.queue.push(key, label);
     }
-    const step = this.flatStep(fareState, run, call);
-    this.boardPaying(ready, lane, run, call, base, step);
-    if (step.others && problem.isExactInPrice)
-      for (const way of step.others) this.boardPaying(ready, lane, run, call, base, way);
+    for (const { state, pence } of this.choicesOf(this.flatStep(fareState, run, call))) {
+      const paid = base + costOfFare(weights, pence);
+      const paidKey = this.keyOf(paid + weights.second * leaves, bound - bounds.toBoard[pattern], state, false, NONE);
+      const rideTo = paidKey < this.cutOff ? labels.worthRidingTo(this.onLane[lane], lastCall, run, paid, state) : call;
+      if (rideTo <= call) continue;
+      const label = labels.add(Stage.aboard, call, run, paid, state, ready, vehicles);
+      labels.lastCall[label] = rideTo;
+      labels.joinLane(this.onLane, lane, label);
+      this.queue.push(paidKey, label);
+    }
   }
 
-  private boardPaying(
-    ready: number,
-    lane: number,
-    run: number,
-    call: number,
-    before: number,
-    { state, pence }: FareStep,
-  ): void {
-    const { labels, bounds, problem } = this;
-    const { ofCall, firstCall } = this.timetable.patterns;
-    const pattern = ofCall[call];
-    const base = before + costOfFare(problem.weights, pence);
-    const key =
-      this.costAt(departureAt(problem.runs, run, call), base, state) + bounds.boarding[call] - bounds.toBoard[pattern];
-    if (key >= this.cutOff) return;
-    const lastCall = labels.worthRidingTo(this.onLane[lane], firstCall[pattern + 1] - 1, run, base, state);
-    if (lastCall <= call) return;
-    const label = labels.add(Stage.aboard, call, run, base, state, ready, labels.vehicles[ready] + 1);
-    labels.lastCall[label] = lastCall;
-    labels.joinLane(this.onLane, lane, label);
-    this.queue.push(key, label);
+  private choicesOf(step: FareStep): readonly FareChoice[] {
+    if (this.aim.prices) return step.choices;
+    this.single[0].pence = step.pence;
+    return this.single;
   }
 
   private flatStep(fareState: number, run: number, call: number): FareStep {
@@ -196,107 +227,111 @@ export class JourneySearch {
     return step;
   }
 
-  private settingOff(atEntry: number, leaves: number): number {
-    const { labels, problem } = this;
-    const path = problem.entries[labels.parent[atEntry]];
-    const seconds = secondsAt(problem, path, labels.place[atEntry], true);
-    return lastStart(problem.runs, path, seconds, leaves - seconds);
-  }
-
   private ride(aboard: number): void {
     const { labels, bounds, problem } = this;
     const { runs } = problem;
+    const { weights, prices, lastArrival } = this.aim;
     const { callNode, arriveSec } = runs.side;
     const run = labels.time[aboard];
     const boardedAt = labels.place[aboard];
-    const basis = this.fareBasis(this.timetable.patterns.ofCall[boardedAt]);
+    const isFlat = this.isFlat(this.timetable.patterns.ofCall[boardedAt]);
     const start = runs.start[run];
     const shift = runs.timingShift[run];
-    const finish = { aboard, call: NONE, exit: NONE, arrival: 0, cost: this.cutOff };
+    const finish: Finish = { aboard, call: NONE, exit: null, arrival: 0, cost: this.cutOff };
+    const [base, fareState] = [labels.base[aboard], labels.fareState[aboard]];
     let mayFall = false;
 
     for (let call = boardedAt + 1, lastCall = labels.lastCall[aboard]; call <= lastCall; call++) {
       const node = callNode[call];
       const time = start + arriveSec[shift + call];
-      const base = labels.base[aboard];
-      const fareState = labels.fareState[aboard];
-      if (time > problem.limit || this.costAt(time, base, fareState) + bounds.arrived[node] >= this.cutOff) continue;
-      const step =
-        basis === 'route' ? null : fareAfter(runs, problem.pricing, fareState, stretchOf(runs, run, boardedAt, call));
-      const paid = step ? base + costOfFare(problem.weights, step.pence) : base;
-      mayFall ||= step?.mayFall === true;
-      this.tryExits(finish, call, time, paid);
-      if (labels.vehicles[aboard] >= problem.maxVehicles) continue;
-      this.alight(aboard, call, time, paid, step?.state ?? fareState);
-      if (!step?.others || !problem.isExactInPrice) continue;
-      for (const way of step.others)
-        this.alight(aboard, call, time, base + costOfFare(problem.weights, way.pence), way.state);
+      const least = this.keyOf(
+        base + weights.second * time,
+        bounds.arrived[node],
+        fareState,
+        true,
+        isFlat ? node : NONE,
+      );
+      if (time > (lastArrival ? lastArrival[node] : problem.limit) || least >= this.cutOff) continue;
+      if (isFlat) {
+        this.alight(finish, call, time, base, fareState, false);
+        continue;
+      }
+      const step = fareAfter(runs, problem.pricing, fareState, stretchOf(runs, run, boardedAt, call));
+      mayFall ||= step.mayFall;
+      for (const { state, pence, isOpen } of this.choicesOf(step)) {
+        this.alight(finish, call, time, base + costOfFare(weights, pence), state, isOpen);
+      }
     }
-    if (finish.exit !== NONE) {
-      this.finishes.push(finish);
-      this.cutOff = Math.min(this.cutOff, problem.slack?.(finish.cost) ?? finish.cost);
+    if (finish.exit) {
+      this.finishes.push({ ...finish, exit: finish.exit });
+      this.cutOff = Math.min(this.cutOff, this.aim.slack?.(finish.cost) ?? finish.cost);
     }
 
     // The first run that can be caught is the best, unless a later one lets the traveller set off later or pay less.
     const ready = labels.parent[aboard];
-    const mayGain =
-      (labels.stage[ready] === Stage.atEntry && problem.weights.secondAtDoor < problem.weights.second) ||
-      (mayFall && problem.isExactInPrice);
-    if (mayGain) this.boardNext(ready, run, boardedAt);
+    if (mayFall && prices) this.boardLater(ready, run, boardedAt, 0);
+    else if (labels.stage[ready] === Stage.atEntry && weights.secondAtDoor < weights.second) {
+      this.boardLater(ready, run, boardedAt, this.aim.departureStepSec);
+    }
   }
 
-  private alight(aboard: number, call: number, time: number, base: number, fareState: number): void {
-    const { labels, arrivedAt } = this;
-    const node = this.problem.runs.side.callNode[call];
-    const key = this.costAt(time, base, fareState) + this.bounds.arrived[node];
+  private alight(finish: Finish, call: number, time: number, base: number, fareState: number, isOpen: boolean): void {
+    const { labels, bounds, arrivedAt, problem } = this;
+    const { aboard } = finish;
+    const node = problem.runs.side.callNode[call];
+    const cost = base + this.aim.weights.second * time;
+    const leaving = bounds.leaving[this.timetable.nodes.stop[node]];
+    if (!isOpen && leaving < NEVER && cost + leaving < finish.cost) this.tryExits(finish, call, time, base);
+    if (labels.vehicles[aboard] >= problem.maxVehicles) return;
+    const key = this.keyOf(cost, bounds.arrived[node], fareState, true, node);
     if (key >= this.cutOff || labels.isCovered(arrivedAt[node], time, base, fareState)) return;
     const label = labels.add(Stage.arrived, call, time, base, fareState, aboard, labels.vehicles[aboard]);
+    labels.isOpen[label] = Number(isOpen);
     labels.join(arrivedAt, node, label);
     this.queue.push(key, label);
   }
 
-  private boardNext(ready: number, run: number, call: number): void {
-    const { firstLane, firstRun } = this.problem.runs;
-    let lane = firstLane[this.timetable.patterns.ofCall[call]];
-    while (firstRun[lane + 1] <= run) lane++;
-    if (run + 1 < firstRun[lane + 1]) this.board(ready, lane, run + 1, call);
+  private boardLater(ready: number, run: number, call: number, bySec: number): void {
+    const { runs } = this.problem;
+    let lane = runs.firstLane[this.timetable.patterns.ofCall[call]];
+    while (runs.firstRun[lane + 1] <= run) lane++;
+    this.board(ready, lane, run + 1, call, departureAt(runs, run, call) + bySec);
   }
 
   private tryExits(best: Finish, call: number, time: number, base: number): void {
-    const { problem, bounds } = this;
-    const { runs, exits } = problem;
-    const node = runs.side.callNode[call];
-    for (let exit = bounds.firstExit[this.timetable.nodes.stop[node]]; exit !== NONE; exit = bounds.nextExit[exit]) {
-      const path = exits[exit];
-      const seconds = secondsAt(problem, path, node, false);
-      const arrival = firstStart(runs, path, seconds, time) + seconds;
-      const cost = base + problem.weights.second * arrival + surchargeOf(problem.weights, path);
-      if (arrival > problem.limit || cost >= best.cost || problem.admits?.(path) === false) continue;
-      if (this.labels.vehicles[best.aboard] + path.vehicles > problem.maxVehicles) continue;
-      best.call = call;
-      best.exit = exit;
-      best.arrival = arrival;
-      best.cost = cost;
+    const { problem } = this;
+    const { weights } = this.aim;
+    const node = problem.runs.side.callNode[call];
+    const stop = this.timetable.nodes.stop[node];
+    for (const paths of problem.exits) {
+      for (const exit of paths.at(stop)) {
+        const seconds = secondsAt(problem, exit, node, false);
+        const arrival = firstStart(problem.runs, exit, seconds, time) + seconds;
+        const cost = base + weights.second * arrival + surchargeOf(weights, exit);
+        if (arrival > problem.limit || cost >= best.cost || problem.admits?.(exit) === false) continue;
+        if (this.labels.vehicles[best.aboard] + exit.vehicles > problem.maxVehicles) continue;
+        Object.assign(best, { call, exit, arrival, cost });
+      }
     }
   }
 
   private change(arrived: number): void {
     const { labels, bounds, readyAt, cutOff } = this;
-    const { runs, changes, weights } = this.problem;
+    const { runs, changes } = this.problem;
+    const { prices, weights } = this.aim;
     const { second, effort } = weights;
     const from = runs.side.callNode[labels.place[arrived]];
     const fareState = labels.fareState[arrived];
+    const isOpen = labels.isOpen[arrived];
     const arrival = labels.time[arrived];
-    const cost = this.costAt(arrival, labels.base[arrived], fareState);
 
     for (let change = changes.first[from], end = changes.first[from + 1]; change < end; change++) {
       const node = changes.toNode[change];
-      const surcharge = effort * changes.walkSec[change];
-      const key = cost + second * changes.seconds[change] + surcharge + bounds.ready[node];
-      if (key >= cutOff) continue;
+      if (isOpen && !prices?.goesThrough(node)) continue;
       const time = arrival + changes.seconds[change];
-      const base = labels.base[arrived] + surcharge;
-      if (labels.isCovered(readyAt[node], time, base, fareState)) continue;
+      const base = labels.base[arrived] + effort * changes.walkSec[change];
+      const key = this.keyOf(base + second * time, bounds.ready[node], fareState, false, node);
+      if (key >= cutOff || labels.isCovered(readyAt[node], time, base, fareState)) continue;
       const label = labels.add(Stage.ready, node, time, base, fareState, arrived, labels.vehicles[arrived]);
       labels.join(readyAt, node, label);
       this.queue.push(key, label);
@@ -304,12 +339,12 @@ export class JourneySearch {
   }
 
   /** A pattern that passengers sit through from trip to trip is priced ride by ride. */
-  private fareBasis(pattern: number): ReturnType<Problem['pricing']['dependsOn']> {
+  private isFlat(pattern: number): boolean {
     const route = this.timetable.patterns.route[pattern];
-    return route === NONE ? 'stops' : this.problem.pricing.dependsOn(route);
+    return route !== NONE && this.problem.pricing.isFlat(route);
   }
 
-  private trace({ aboard, call, exit, arrival, cost }: Finish): Solution {
+  private trace({ aboard, call, exit, arrival, cost }: (typeof this.finishes)[number]): Solution {
     const { parent, place, time, stage } = this.labels;
     const { runs } = this.problem;
     const stretches: Stretch[] = [];
@@ -317,8 +352,9 @@ export class JourneySearch {
       stretches.unshift(stretchOf(runs, time[aboard], place[aboard], call));
       const ready = parent[aboard];
       if (stage[ready] === Stage.atEntry) {
-        const departure = this.settingOff(ready, departureAt(runs, time[aboard], place[aboard]));
-        return { entry: parent[ready], exit, departure, arrival, cost, stretches };
+        const entry = this.entries[parent[ready]];
+        const departure = settingOff(this.problem, entry, place[ready], departureAt(runs, time[aboard], place[aboard]));
+        return { entry, exit, departure, arrival, cost, stretches };
       }
       call = place[parent[ready]];
       aboard = parent[parent[ready]];

@@ -4,7 +4,7 @@ import { NONE } from '../../../model/schedule';
 export const Stage = { atEntry: 0, aboard: 1, arrived: 2, ready: 3, beaten: 4 } as const;
 
 /** By how much the cost of one in fare state `a` must undercut that of one in state `b`, to be sure to end no worse. */
-export type Handicap = (a: number, b: number) => number;
+type Handicap = (a: number, b: number) => number;
 
 /**
  * Part-made journeys, in columns, each in a Pareto set of those at the same place: a list that starts in one of the
@@ -15,6 +15,8 @@ export class Labels {
   handicap: Handicap = () => 0;
   stage = new Uint8Array(1024);
   vehicles = new Uint8Array(1024);
+  /** On arriving: 1 if a through ticket must go on. */
+  isOpen = new Uint8Array(1024);
   /** The call at which it boarded or alighted, or else its transfer node. */
   place = new Int32Array(1024);
   /** Aboard, it is the run: runs of one lane are numbered in order of time. */
@@ -108,6 +110,7 @@ export class Labels {
     };
     this.stage = doubled(this.stage);
     this.vehicles = doubled(this.vehicles);
+    this.isOpen = doubled(this.isOpen);
     this.place = doubled(this.place);
     this.time = doubled(this.time);
     this.base = doubled(this.base);

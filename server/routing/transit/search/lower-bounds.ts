@@ -2,11 +2,14 @@ import { CallRule, NONE } from '../../../model/schedule';
 import type { Weights } from '../request';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER } from '../timetable/timing';
-import { costOfFare, isWithinReach, type Problem, secondsAt, surchargeOf } from './problem';
+import { costOfFare, type Problem } from './problem';
+import { NO_FARE, usualFares } from './usual-fares';
 
 const { noPickup: NO_PICKUP, noDropOff: NO_DROP_OFF } = CallRule;
 /** When this share of the nodes has improved, scanning every pattern is quicker than finding which to scan. */
 const MANY_IMPROVED = 1 / 8;
+/** Costs per second are kept in sixteenths. */
+const RATE_BITS = 4;
 
 /** `Math.min` without its branch, which the processor could not predict. */
 function least(a: number, b: number): number {
@@ -24,6 +27,8 @@ export function wholeWeights({ second, effort, vehicle, penny, unknownFarePence 
 /**
  * The least cost from each place to the destination, if nobody ever had to wait. It is RAPTOR (Delling, Pajor and
  * Werneck, 2012) run backwards with no timetable: each round adds a ride. A bound of `maxCost` or more says only that.
+ *
+ * Each ride is given its usual fare. A day ticket can undercut that, so with money weighed the bounds are estimates.
  */
 export class LowerBounds {
   /** By transfer node: for someone just set down, and for someone ready to board. */
@@ -33,9 +38,10 @@ export class LowerBounds {
   readonly boarding: Int32Array;
   /** By pattern: what boarding it adds at least. */
   readonly toBoard: Int32Array;
-  /** The exits at each stop, as a list: indexes into the problem's, ended by `NONE`. */
-  readonly firstExit: Int32Array;
-  nextExit = new Int32Array(0);
+  /** By stop: for someone who leaves by an exit there. */
+  readonly leaving: Int32Array;
+  /** By pattern: the cost of each second aboard, fare included. It is `NONE` until the pattern is first scanned. */
+  private readonly rate: Int32Array;
   private maxCost = 0;
   private weights!: Weights;
   /** What the last round started from. */
@@ -51,45 +57,54 @@ export class LowerBounds {
     this.boarding = new Int32Array(patterns.ofCall.length);
     this.toBoard = new Int32Array(patterns.count);
     this.isMarked = new Uint8Array(patterns.count);
-    this.firstExit = new Int32Array(schedule.stops.count);
+    this.rate = new Int32Array(patterns.count);
+    this.leaving = new Int32Array(schedule.stops.count);
   }
 
-  measure(problem: Problem, patterns: readonly number[]): void {
-    const { pricing, maxCost } = problem;
-    const weights = (this.weights = wholeWeights(problem.weights));
+  measure(problem: Problem, exact: Weights, maxCost: number): void {
+    const { isMarked, rate, toBoard } = this;
+    const weights = (this.weights = wholeWeights(exact));
     this.maxCost = maxCost;
-    for (const bounds of [this.arrived, this.ready, this.arrivedBefore, this.readyBefore, this.boarding])
+    for (const bounds of [
+      this.arrived,
+      this.ready,
+      this.arrivedBefore,
+      this.readyBefore,
+      this.boarding,
+      this.leaving,
+    ]) {
       bounds.fill(NEVER);
-    for (const pattern of patterns) {
-      const route = this.timetable.patterns.route[pattern];
-      const fare = route === NONE || weights.penny === 0 ? 0 : costOfFare(weights, pricing.leastPence(route));
-      this.toBoard[pattern] = weights.vehicle + fare;
     }
+    rate.fill(NONE);
+    const usualFareOf = usualFares(problem.runs, problem.pricing);
+    const weigh = (pattern: number): void => {
+      const { shortestPence, wholePence, wholeSec } = weights.penny > 0 ? usualFareOf(pattern) : NO_FARE;
+      const whole = costOfFare(weights, wholePence);
+      const onBoarding = Math.min(costOfFare(weights, shortestPence), whole);
+      toBoard[pattern] = weights.vehicle + onBoarding;
+      rate[pattern] = (weights.second + (whole - onBoarding) / Math.max(1, wholeSec)) * 2 ** RATE_BITS;
+    };
+
     this.leaveByExits(problem);
     while (this.markPatterns(problem)) {
-      for (const pattern of patterns)
-        if (this.isMarked[pattern] && this.toBoard[pattern] < maxCost) this.rideBack(problem, pattern);
+      for (const pattern of problem.patterns) {
+        if (!isMarked[pattern]) continue;
+        if (rate[pattern] === NONE) weigh(pattern);
+        if (toBoard[pattern] < maxCost) this.rideBack(problem, pattern);
+      }
       this.changeBack(problem);
     }
   }
 
-  private leaveByExits(problem: Problem): void {
-    const { arrived, firstExit, weights } = this;
-    const { exits } = problem;
+  private leaveByExits({ exits }: Problem): void {
+    const { arrived, leaving, weights } = this;
     const { first, member } = this.timetable.nodes.byStop;
-    if (this.nextExit.length < exits.length) this.nextExit = new Int32Array(2 * exits.length);
-    firstExit.fill(NONE);
-    for (let index = 0; index < exits.length; index++) {
-      const exit = exits[index];
-      if (!isWithinReach(problem, exit)) continue;
-      const surcharge = surchargeOf(weights, exit);
-      this.nextExit[index] = firstExit[exit.stop];
-      firstExit[exit.stop] = index;
-      for (let at = first[exit.stop]; at < first[exit.stop + 1]; at++) {
-        const node = member[at];
-        arrived[node] = Math.min(arrived[node], surcharge + weights.second * secondsAt(problem, exit, node, false));
-      }
-    }
+    const leave = (stop: number, cost: number): void => {
+      if (cost >= leaving[stop]) return;
+      leaving[stop] = cost;
+      for (let at = first[stop]; at < first[stop + 1]; at++) arrived[member[at]] = cost;
+    };
+    for (const paths of exits) paths.forEachStop(weights, this.maxCost - weights.vehicle, leave);
   }
 
   /** Marks the patterns that set down where the last round improved. False if it improved nothing. */
@@ -118,7 +133,7 @@ export class LowerBounds {
     const { callNode, callRules, leastHopSec } = runs.side;
     const { firstCall } = this.timetable.patterns;
     const toBoard = this.toBoard[pattern];
-    const perSecond = this.weights.second | 0;
+    const rate = this.rate[pattern];
     let aboard = NEVER;
     for (let call = firstCall[pattern + 1] - 1, first = firstCall[pattern]; call >= first; call--) {
       const node = callNode[call];
@@ -126,7 +141,7 @@ export class LowerBounds {
       boarding[call] = aboard;
       ready[node] = least(ready[node], (aboard + (rules & NO_PICKUP) * NEVER) | 0);
       aboard = least(aboard, (arrived[node] + toBoard + (rules & NO_DROP_OFF) * NEVER) | 0);
-      aboard = (aboard + Math.imul(perSecond, leastHopSec[call])) | 0;
+      aboard = (aboard + (Math.imul(rate, leastHopSec[call]) >> RATE_BITS)) | 0;
     }
   }
 

@@ -1,0 +1,64 @@
+import type { SiteTrip } from '../../routing/streets/street-router';
+import type { Paths, Weights } from '../../routing/transit/request';
+import type { StreetPath } from './street-path';
+
+/** What a mode offers between a door and its targets. */
+export type Offered = StreetPath | Fan;
+
+interface Terms {
+  /** A path on these terms that goes nowhere. */
+  idle: StreetPath;
+  /** No trip's path costs less. */
+  leastPence(trip: SiteTrip): number;
+  pathsBy(trip: SiteTrip): StreetPath[];
+}
+
+const NO_PATHS: readonly StreetPath[] = [];
+
+/** One vehicle's paths between a place and every target. Few are of use, so each is made only when it is asked for. */
+export class Fan implements Paths<StreetPath> {
+  private byStop?: Map<number, SiteTrip>;
+  private readonly made = new Map<number, readonly StreetPath[]>();
+
+  constructor(
+    private readonly trips: readonly SiteTrip[],
+    private readonly terms: Terms,
+  ) {}
+
+  get isEmpty(): boolean {
+    return this.trips.length === 0;
+  }
+
+  all(): StreetPath[] {
+    return this.trips.flatMap((trip) => this.at(trip.site));
+  }
+
+  forEachStop(weights: Weights, maxCost: number, visit: (stop: number, leastCost: number) => void): void {
+    const { idle, leastPence } = this.terms;
+    const { second, effort, vehicle, penny } = weights;
+    const fixed = second * idle.seconds + effort * idle.effortSec + vehicle * idle.vehicles;
+    const perSecond = second + (idle.vehicle?.service?.isDriven ? 0 : effort);
+    if (fixed >= maxCost) return;
+    for (const trip of this.trips) {
+      let cost = fixed + perSecond * trip.seconds;
+      if (penny > 0 && cost < maxCost) cost += penny * leastPence(trip);
+      if (cost < maxCost) visit(trip.site, cost);
+    }
+  }
+
+  at(stop: number): readonly StreetPath[] {
+    let paths = this.made.get(stop);
+    if (paths) return paths;
+    if (!this.byStop) {
+      this.byStop = new Map();
+      for (const trip of this.trips) this.byStop.set(trip.site, trip);
+    }
+    const trip = this.byStop.get(stop);
+    this.made.set(stop, (paths = trip ? this.terms.pathsBy(trip) : NO_PATHS));
+    return paths;
+  }
+}
+
+export function everyPath(offered: readonly Offered[]): StreetPath[] {
+  return offered.flatMap((each) => (each instanceof Fan ? each.all() : each));
+}
