@@ -12,6 +12,7 @@ export async function signInAs(uid: string, defaultModes: Mode[] = [...MODES]): 
       assistance: [],
       defaultModes,
       preferences: {},
+      traveller: null,
       createdAt: '2027-06-01T08:00:00Z',
     },
   });

@@ -53,7 +53,11 @@ const storedProfile = z.object({
   assistance: z.array(word<AssistanceNeed>()),
   defaultModes: modes,
 });
-const profileFormat = storedFormat(storedProfile, (profile): UserProfile => ({ preferences: {}, ...profile }));
+const profileFormat = storedFormat(storedProfile, (profile): UserProfile => ({
+  preferences: {},
+  traveller: null,
+  ...profile,
+}));
 export const profileFile = kept('profile', profileFormat);
 
 const storedSavedPlace = place.extend(each(text, 'id', 'uid', 'label', 'createdAt'));

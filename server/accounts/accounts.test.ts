@@ -337,7 +337,22 @@ test('a saved passenger keeps their needs, and is edited by their owner alone', 
   expect((await edit({ note: 'Side door' })).status).toBe(200);
   expect((await edit({ phone: '0131 496 0123' })).body).toMatchObject({ code: 'text_needs_mobile', field: 'phone' });
   expect((await edit({ name: 'Mine' }, other)).status).toBe(404);
-  expect((await call('GET /me/passengers', undefined, owner)).body).toEqual([{ ...gran, id, note: 'Side door' }]);
+  expect((await call('GET /me/passengers', undefined, owner)).body).toEqual([
+    { ...gran, id, note: 'Side door', traveller: null },
+  ]);
+});
+
+test('the profile and a saved passenger each remember a traveller, until it is cleared', async () => {
+  const user = await register();
+  const traveller = { age: 'adult', busPass: true, railcard: 'SRN', tickets: [{ kind: 'operator', operatorId: 'bb' }] };
+  const { id } = (await call('POST /me/passengers', { name: 'Gran', phone: '0131 496 0123' }, user)).body;
+  for (const route of ['PATCH /me', `PATCH /me/passengers/${id}`]) {
+    await call(route, { traveller: { ...traveller, railcard: ' srn' } }, user);
+    expect((await call(route, { reachBy: 'call' }, user)).body.traveller).toEqual(traveller);
+    expect((await call(route, { traveller: { age: 'infant' } }, user)).body.field).toBe('traveller.age');
+    await call(route, { traveller: null }, user);
+    expect((await call(route, {}, user)).body.traveller).toBeNull();
+  }
 });
 
 test('a place is renamed by its owner alone, to 1–40 characters', async () => {

@@ -2,8 +2,12 @@ import { z } from 'zod';
 
 import { instantSchema } from '../instant';
 import { preferencesSchema } from '../journey/preferences';
+import { travellersSchema } from '../journey/travellers';
 import { MODES, modeSchema } from '../mode';
 import { assistanceSchema, contactSchema, personNameSchema, pickupNoteSchema, reachBySchema } from './contact';
+
+/** What someone's fares depend on. It is replaced whole, and null until it has been given. */
+const traveller = travellersSchema.element.nullable();
 
 export const userProfileSchema = z.object({
   uid: z.string(),
@@ -20,6 +24,7 @@ export const userProfileSchema = z.object({
   defaultModes: z.array(modeSchema),
   /** What a search starts from. */
   preferences: preferencesSchema,
+  traveller,
   createdAt: instantSchema,
 });
 export type UserProfile = z.infer<typeof userProfileSchema>;
@@ -38,6 +43,7 @@ export const profileChangeSchema = z
       .overwrite((modes) => MODES.filter((mode) => modes.includes(mode))),
     /** Replaced whole. */
     preferences: preferencesSchema,
+    traveller,
   })
   .partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
@@ -52,9 +58,10 @@ export const passengerFields = z.object({
   reachBy: reachBySchema.optional(),
   assistance: assistanceSchema.optional(),
   note: pickupNoteSchema.optional(),
+  traveller: traveller.optional(),
 });
 export type NewPassenger = z.infer<typeof passengerFields>;
 
 /** Someone whom the user books for. */
-export const savedPassengerSchema = contactSchema.extend({ id: z.uuid(), phone: z.string() });
+export const savedPassengerSchema = contactSchema.extend({ id: z.uuid(), phone: z.string(), traveller });
 export type SavedPassenger = z.infer<typeof savedPassengerSchema>;

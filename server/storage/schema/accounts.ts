@@ -3,12 +3,14 @@ import { boolean, index, integer, jsonb, pgTable, text, doublePrecision, uuid } 
 import type { LinkResult } from '@/lib/domain/contact/account';
 import type { AssistanceNeed, ReachBy } from '@/lib/domain/contact/contact';
 import type { Preferences } from '@/lib/domain/journey/preferences';
+import type { Traveller } from '@/lib/domain/journey/travellers';
 import type { Mode } from '@/lib/domain/mode';
 
 import { instant } from './columns';
 
 const reachBy = text('reach_by').$type<ReachBy>().notNull().default('call');
 const assistance = text('assistance').array().$type<AssistanceNeed[]>().notNull().default([]);
+const traveller = jsonb('traveller').$type<Traveller>();
 
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
@@ -21,6 +23,7 @@ export const users = pgTable('users', {
   assistance,
   defaultModes: text('default_modes').array().$type<Mode[]>().notNull(),
   preferences: jsonb('preferences').$type<Preferences>().notNull().default({}),
+  traveller,
   createdAt: instant('created_at').notNull(),
 });
 
@@ -100,6 +103,7 @@ export const savedPassengers = pgTable(
     reachBy,
     assistance,
     note: text('note').notNull().default(''),
+    traveller,
   },
   (table) => [index('saved_passengers_uid').on(table.uid)],
 );
