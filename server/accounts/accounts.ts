@@ -11,7 +11,7 @@ import type { AccountsContext } from './context';
 import { registerCredentialRoutes } from './credential-routes';
 import { sweepLinks } from './email-links';
 import { registerPassengerRoutes } from './passenger-routes';
-import { HashingTurns } from './passwords';
+import { hashingTurns } from './passwords';
 import { registerProfileRoutes } from './profile-routes';
 import { Sessions } from './sessions';
 import { registerSignInRoutes } from './sign-in-routes';
@@ -32,7 +32,7 @@ export async function registerAccounts(api: Api, deps: AccountsDeps): Promise<Ac
   const sessions = new Sessions(db, clock);
   const attempts = new Attempts(db, clock, await storage.secret('attempts'), deps.limitsRate);
   const mail = defineAccountMail(deps.outbox, db, clock, deps.publicUrl);
-  const context = { db, clock, sessions, attempts, hashing: new HashingTurns(deps.limitsRate), mail };
+  const context = { db, clock, sessions, attempts, hashing: hashingTurns(deps.limitsRate), mail };
 
   const authenticate: Authenticate = async (request) => (await sessions.of(request)).uid;
 

@@ -1,9 +1,9 @@
 import type { Clock } from '../clock';
 import type { Post } from '../mail/outbox';
 import type { Database } from '../storage/database';
+import type { Turns } from '../turns';
 import type { AccountMail } from './account-mail';
 import type { Attempts } from './attempts';
-import type { HashingTurns } from './passwords';
 import type { Sessions } from './sessions';
 
 /** What the account routes share. */
@@ -12,6 +12,6 @@ export interface AccountsContext {
   clock: Clock;
   sessions: Sessions;
   attempts: Attempts;
-  hashing: HashingTurns;
+  hashing: Turns;
   mail: Post<AccountMail>;
 }
