@@ -1,8 +1,14 @@
 import type { ExpoConfig } from 'expo/config';
 import { withAppBuildGradle, type ConfigPlugin } from 'expo/config-plugins.js';
 
+import app from './lib/domain/app-links.json' with { type: 'json' };
+
 const BRAND = '#0B5563';
-const APP_ID = process.env.APP_ID ?? 'scot.forthway.app';
+const APP_ID = process.env.APP_ID ?? app.id;
+
+const server = process.env.EXPO_PUBLIC_API_URL;
+/** The server's links open the app, once the server vouches for it. Phones ask only over https. */
+const linkedHosts = server?.startsWith('https://') ? [new URL(server).hostname] : [];
 
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
@@ -18,14 +24,25 @@ const config: ExpoConfig = {
   name: 'Forthway',
   slug: 'forthway',
   version: '0.1.0',
-  scheme: 'forthway',
+  scheme: app.scheme,
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: linkedHosts.map((host) => `applinks:${host}`),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
     // Tickets and contact details stay on the device that signed in.
     allowBackup: false,
+    intentFilters: linkedHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: app.paths.map((path) => ({ scheme: 'https', host, pathPattern: path.replace('*', '.*') })),
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/icons/mark.png',
       monochromeImage: './assets/icons/mark.png',

@@ -7,6 +7,7 @@ import { OfflineNotice } from '@/components/feedback/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { LinkLanding } from '@/components/sign-in/LinkLanding';
 import { LinkForm, PasswordForm, RegisterForm, type SignInMethod } from '@/components/sign-in/SignInForms';
+import { openInApp } from '@/lib/device/browser';
 import { CODE_PREFIXES, isResetCode } from '@/lib/domain/contact/account';
 import { useBackToJourney } from '@/providers/checkout/checkout';
 import { useGoBack } from '@/providers/navigation/go-back';
@@ -105,6 +106,7 @@ function FromLink({ code }: { code: string }): ReactElement {
         email={ownEmail ?? ''}
         onOpen={() => openLink(code)}
         onFollow={(password) => followLink({ code, password })}
+        onOpenInApp={openInApp && (() => openInApp?.(`/sign-in?code=${encodeURIComponent(code)}`))}
         onDone={carryOn}
         onStay={() => router.dismissTo('/account')}
         // Only the account's holder can ask for another link to a new address.

@@ -19,6 +19,7 @@ import {
   SEONAID,
   shown,
   signIn,
+  startSignedIn,
   status,
 } from './booking-steps';
 import { test } from './fixtures';
@@ -245,4 +246,22 @@ test('the data is downloaded, and the account deleted once its booking is dealt 
   await expect(shown(page, 'Your account is deleted')).toBeVisible();
   expect(await page.evaluate('JSON.stringify(localStorage)')).not.toMatch(/seonaid|Tweedbank|4960123|Token/);
   expect((await callerOf(server.api)('POST /auth/login', SEONAID)).status).toBe(401);
+});
+
+test('a link that the app asked for is handed to it unspent, even by a browser that is signed in', async ({
+  page,
+  server,
+}) => {
+  const call = callerOf(server.api);
+  const device = await register(server);
+  await call('POST /auth/link/verify', { code: await server.mailbox.code(SEONAID.email) }, device);
+  await startSignedIn(page, server);
+  await call('POST /auth/link', { email: SEONAID.email });
+  const code = await server.mailbox.code(SEONAID.email);
+
+  await page.goto(await server.mailbox.link(SEONAID.email));
+  const handedOver = page.waitForRequest((request) => !request.url().startsWith('http'));
+  await button(page, 'Open in the app').click();
+  expect((await handedOver).url()).toBe(`forthway://sign-in?code=${code}`);
+  expect((await call('POST /auth/link/verify', { code })).status).toBe(200);
 });

@@ -17,7 +17,9 @@ const server = spawn(process.execPath, ['dist/server/forthway.mjs', 'serve'], {
   stdio: ['ignore', 'inherit', 'inherit'],
   env: { LOG_LEVEL: 'warn', MAIL_TO_CONSOLE: 'on', ...process.env, HOST: host, PUBLIC_URL: url },
 });
-const expo = spawn(process.execPath, ['node_modules/expo/bin/cli', 'start'], {
+console.log(`With nothing installed on the phone, open ${url} in its browser.`);
+// With --go, Expo's code leads to a page that offers both a development build and Expo Go.
+const expo = spawn(process.execPath, ['node_modules/expo/bin/cli', 'start', '--go'], {
   stdio: 'inherit',
   env: { ...process.env, EXPO_PUBLIC_API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
 });

@@ -74,3 +74,25 @@ test('a browser gets the app at any address, under security headers, and a progr
   expect(page.headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
   expect((await site.api.inject('/trips')).json().code).toBe('not_found');
 });
+
+test('it vouches for the phone app that its settings name, and otherwise for none', async () => {
+  const print = Array(32).fill('AB').join(':');
+  const site = await startTestServer({
+    settings: { APP_ID: 'org.example.app', APPLE_TEAM_ID: 'QQ57RJ5UTD', ANDROID_CERT_SHA256: print.toLowerCase() },
+  });
+  onTestFinished(() => site.close());
+  const [APPLE, ANDROID] = ['/.well-known/apple-app-site-association', '/.well-known/assetlinks.json'];
+
+  const apple = await site.api.inject(APPLE);
+  expect(apple.headers['content-type']).toMatch(/^application\/json/);
+  expect(apple.json().applinks.details).toEqual([
+    { appIDs: ['QQ57RJ5UTD.org.example.app'], components: expect.arrayContaining([{ '/': '/sign-in' }]) },
+  ]);
+  expect((await site.api.inject(ANDROID)).json()).toEqual([
+    {
+      relation: ['delegate_permission/common.handle_all_urls'],
+      target: { namespace: 'android_app', package_name: 'org.example.app', sha256_cert_fingerprints: [print] },
+    },
+  ]);
+  for (const url of [APPLE, ANDROID]) expect((await api.inject(url)).statusCode).toBe(404);
+});

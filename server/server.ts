@@ -8,6 +8,7 @@ import { registerPrivacyRoutes } from './accounts/privacy-routes';
 import { registerBookings } from './bookings/register';
 import type { Clock } from './clock';
 import { createApi, type Api } from './http/api';
+import { registerAppLinks } from './http/app-links';
 import { registerMonitoring } from './http/monitoring';
 import { registerOpenApi } from './http/openapi';
 import { registerProtection } from './http/protection';
@@ -127,6 +128,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     registerSavedPlaces(scope, places, authenticate);
     registerPrivacyRoutes(scope, accounts, { places, bookings: privacy });
   });
+  registerAppLinks(api, settings);
   await registerWebApp(api, parts.webFolder);
 
   await api.ready();

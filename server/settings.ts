@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 
 import { z } from 'zod';
 
+import app from '@/lib/domain/app-links.json' with { type: 'json' };
 import { typedInstantSchema } from '@/lib/domain/instant';
 
 import { isHosted, isLoopback, type OperatorSettings, sellsHere } from './operators/settings';
@@ -71,6 +72,19 @@ const settingsSchema = z
       .startsWith('whsec_', 'must be the endpoint’s signing secret, which starts whsec_')
       .optional(),
     STRIPE_API_URL: z.string().refine(isLoopback, 'must be the loopback address of a stand-in for Stripe').optional(),
+    APP_ID: z.string().default(app.id),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}$/, 'must be the ten capitals and digits of an Apple developer team')
+      .optional(),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .transform((list) => list.toUpperCase().split(/[\s,]+/))
+      .refine(
+        (prints) => prints.every((print) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(print)),
+        'must list the SHA-256 fingerprints of the app’s signing certificates, each 32 pairs like 14:6D:E9',
+      )
+      .optional(),
     METRICS_TOKEN: z.string().min(16, 'must be 16 characters or more').optional(),
     LOG_LEVEL: z
       .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')

@@ -10,6 +10,7 @@ import { Button } from '../controls/Button';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorState } from '../feedback/ErrorState';
 import { LoadingState } from '../feedback/LoadingState';
+import { Text } from '../ui/Text';
 import { FirstProofForm } from './FirstProofForm';
 
 type Purpose = LinkResult['purpose'];
@@ -20,6 +21,8 @@ interface Props {
   email: string;
   onOpen: () => Promise<OpenedLink>;
   onFollow: (password?: string) => Promise<void>;
+  /** In a browser: passes the link on, unspent. */
+  onOpenInApp: (() => void) | null;
   onDone: () => void;
   onStay: () => void;
   onNewLink: () => void;
@@ -32,7 +35,7 @@ type Step =
   | { is: 'failed'; error: unknown; retry: () => void };
 
 /** A link that this device did not ask for waits for a tap: it may be someone else's, or a mail scanner may be here. */
-export function LinkLanding({ email, onOpen, onFollow, onDone, onStay, onNewLink }: Props): ReactElement {
+export function LinkLanding({ email, onOpen, onFollow, onOpenInApp, onDone, onStay, onNewLink }: Props): ReactElement {
   const { t } = useTranslation();
   const [step, setStep] = useState<Step>({ is: 'checking' });
   const finish = (purpose: Purpose): void => (purpose === 'sign_in' ? onDone() : setStep({ is: 'done', purpose }));
@@ -70,18 +73,34 @@ export function LinkLanding({ email, onOpen, onFollow, onDone, onStay, onNewLink
   );
   useEffect(() => open(), []);
 
+  const inApp = onOpenInApp && (
+    <>
+      <Text center tone="muted">
+        {t('account.link.haveApp')}
+      </Text>
+      <Button kind="secondary" label={t('account.link.openInApp')} onPress={onOpenInApp} />
+    </>
+  );
   switch (step.is) {
     case 'checking':
       return <LoadingState label={t('account.link.checking')} />;
     case 'asking':
-      return <Question link={step.link} onAccept={() => accept(step.link)} onStay={onStay} />;
+      return (
+        <>
+          <Question link={step.link} onAccept={() => accept(step.link)} onStay={onStay} />
+          {inApp}
+        </>
+      );
     case 'proving':
       return (
-        <FirstProofForm
-          email={step.link.accountEmail}
-          onSubmit={(password) => prove(step.link, password)}
-          onForget={() => follow(step.link)}
-        />
+        <>
+          <FirstProofForm
+            email={step.link.accountEmail}
+            onSubmit={(password) => prove(step.link, password)}
+            onForget={() => follow(step.link)}
+          />
+          {inApp}
+        </>
       );
     case 'failed':
       return failureKind(step.error) === 'refusal' ? (

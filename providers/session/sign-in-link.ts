@@ -56,7 +56,10 @@ export async function openLink(code: string): Promise<OpenedLink> {
   await userProfile.refresh();
   const own = userProfile.get()?.email;
   const replaces = own === undefined || own === preview.accountEmail ? null : own;
-  return { is: 'unused', ...preview, replaces, expected: own ? !replaces : expectedLink()?.email === preview.email };
+  // A sign-in that this device did not ask for may be meant for the app, beside a browser that is already signed in.
+  const isAskedHere = expectedLink()?.email === preview.email;
+  const expected = !replaces && (isAskedHere || (own !== undefined && preview.purpose !== 'sign_in'));
+  return { is: 'unused', ...preview, replaces, expected };
 }
 
 /** A link works once, so its answer is held in case the signal fails before the sign-in is complete. */

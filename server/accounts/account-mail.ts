@@ -38,7 +38,6 @@ export function linkMail(kind: AccountMail, code: string, publicUrl: string): Wo
   const paragraphs = [
     WORDS[kind].text,
     `${publicUrl}/sign-in?code=${code}`,
-    `If you use the phone app, open this one instead:\nforthway://sign-in?code=${code}`,
     `It works once, for ${LINK_LASTS_MINUTES} minutes. If you did not ask for it, ignore this message.`,
   ];
   return { ...WORDS[kind], text: paragraphs.join('\n\n') };

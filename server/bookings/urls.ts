@@ -1,7 +1,7 @@
+import app from '@/lib/domain/app-links.json' with { type: 'json' };
+
 import { isLoopback } from '../operators/settings';
 import { isSameSecret, keyedHash } from '../secrets';
-
-const APP_SCHEME = 'forthway://';
 
 /** The addresses that carry a browser, or an operator's callback, to a booking. */
 export class BookingUrls {
@@ -29,7 +29,7 @@ export class BookingUrls {
    * loopback goes by several names, and the web app is signed in only under the one that it was opened by.
    */
   returnBase(returnTo: 'web' | 'app', origin = ''): string {
-    if (returnTo === 'app') return APP_SCHEME;
+    if (returnTo === 'app') return `${app.scheme}://`;
     const isLocal = /^https?:/.test(origin) && isLoopback(origin) && isLoopback(this.publicUrl());
     return `${isLocal ? new URL(origin).origin : this.publicUrl()}/`;
   }

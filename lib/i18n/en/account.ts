@@ -71,6 +71,8 @@ export const account = {
         'Anyone can register an address that is not theirs. So we remove the password, sign every other device out, and you choose a new one.',
     },
     continue: 'Continue',
+    haveApp: 'Have the Forthway app on this device? The link works only once.',
+    openInApp: 'Open in the app',
     checking: 'Checking your link',
     failed: 'That link didn’t work',
     newLink: 'Get a new link',
