@@ -1,10 +1,15 @@
 import app from '@/lib/domain/app-links.json' with { type: 'json' };
 
-import type { Settings } from '../settings';
 import { type Api, httpRefusal } from './api';
 
+interface AppIdentity {
+  APP_ID: string;
+  APPLE_TEAM_ID?: string;
+  ANDROID_CERT_SHA256?: string[];
+}
+
 /** Vouches for the phone app, so that iOS and Android open this server's links in it. */
-export function registerAppLinks(api: Api, { APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: Settings): void {
+export function registerAppLinks(api: Api, { APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 }: AppIdentity): void {
   const serve = (name: string, document: object | '' | undefined): void => {
     api.get(`/.well-known/${name}`, { schema: { hide: true } }, () => document || Promise.reject(httpRefusal(404)));
   };
