@@ -3,8 +3,8 @@ import type { AreaCode } from '@/lib/domain/region/council-area';
 import type { Region } from '@/lib/domain/region/region';
 
 import { append, type Groups, groupIndexes, membersOf } from '../model/groups';
-import { isTrain, NONE, type Schedule } from '../model/schedule';
-import type { Ride } from '../routing/transit/request';
+import { CallRule, isTrain, NONE, type Schedule } from '../model/schedule';
+import type { Hop } from '../routing/transit/request';
 import { PatternKind, type Timetable } from '../routing/transit/timetable/timetable';
 import { nameOfStop } from './options/ref-text';
 import { lineOf } from './transit/lines';
@@ -80,12 +80,18 @@ export class StopIndex {
     return [...new Set(calls.map((call) => nodes.stop[forward.callNode[call]]))];
   }
 
-  /** The patterns that call where a ride is boarded, and later where it is left. */
-  patternsLike({ fromStop, toStop }: Pick<Ride, 'fromStop' | 'toStop'>): number[] {
-    const { ofCall } = this.timetable.patterns;
-    const leaving = membersOf(this.callsByStation, this.stationOf(toStop));
-    return [...membersOf(this.callsByStation, this.stationOf(fromStop))]
-      .filter((call) => leaving.some((later) => later > call && ofCall[later] === ofCall[call]))
-      .map((call) => ofCall[call]);
+  /** Each way for one vehicle to go from a stop's station to another's. */
+  hopsBetween(fromStop: number, toStop: number): Hop[] {
+    const { patterns, forward } = this.timetable;
+    const [boarding, leaving] = [fromStop, toStop].map((stop) => membersOf(this.callsByStation, this.stationOf(stop)));
+    return [...boarding].flatMap((call) => {
+      const pattern = patterns.ofCall[call];
+      const isOnward = (later: number): boolean =>
+        later > call && patterns.ofCall[later] === pattern && !(forward.callRules[later] & CallRule.noDropOff);
+      const to = forward.callRules[call] & CallRule.noPickup ? undefined : leaving.find(isOnward);
+      return to === undefined
+        ? []
+        : { pattern, from: call - patterns.firstCall[pattern], to: to - patterns.firstCall[pattern] };
+    });
   }
 }

@@ -6,7 +6,8 @@ import { append } from '../../model/groups';
 import type { Travel } from '../../routing/streets/street-route';
 import { COST } from '../cost';
 import type { PlanRequest } from '../request';
-import type { Service, StreetLeg, StreetPath } from '../streets/street-path';
+import type { Offered } from '../streets/fan';
+import type { Service, StreetLeg } from '../streets/street-path';
 import type { StreetSearch } from '../streets/street-search';
 import { downToMinute, secondsOf, upToMinute } from '../time';
 import type { DrtWindow } from './drt-timetable';
@@ -51,7 +52,7 @@ function legsBetween(search: StreetSearch, inner: NamedPoint, outer: NamedPoint,
 }
 
 /** From where the traveller meets the vehicle, to each target in its zones and each that is near one of its stops. */
-function pathsFrom(search: StreetSearch, place: NamedPoint, walk: StreetLeg | null): StreetPath[] {
+function pathsFrom(search: StreetSearch, place: NamedPoint, walk: StreetLeg | null): Offered[] {
   const { drt } = search.request.network;
   const joins = (outer: NamedPoint): boolean =>
     search.end === 'access' ? drt.connects(place, outer) : drt.connects(outer, place);
@@ -65,7 +66,7 @@ function pathsFrom(search: StreetSearch, place: NamedPoint, walk: StreetLeg | nu
     const onward = stop !== place && joins(stop) ? search.walksFrom(stop) : [];
     const drive = onward.length > 0 ? search.route('drive', place, stop) : null;
     const legs = drive ? legsBetween(search, place, stop, drive) : [];
-    return legs.flatMap((leg) => onward.map((each) => search.path(each.place, walk, leg, each.walk)));
+    return legs.map((leg) => search.thenOnFoot(walk, leg, stop, onward));
   });
   return [...inZones, ...byStops];
 }

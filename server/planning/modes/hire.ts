@@ -1,15 +1,15 @@
 import { distanceM } from '@/lib/domain/geo';
+import type { NamedPoint } from '@/lib/domain/places/place';
 import type { Leg, LegPrice } from '@/lib/domain/journey/journey';
 import { partySize } from '@/lib/domain/journey/party';
 
 import { Bill } from '../../fares/bill';
 import { chargeHire } from '../../fares/hire-price';
-import { append } from '../../model/groups';
 import type { HireFleet, HireMode, HireStation, HireStock } from '../../model/hire';
 import type { Travel } from '../../routing/streets/street-route';
 import type { PlanRequest } from '../request';
 import type { Offered } from '../streets/fan';
-import type { Service, StreetLeg, StreetPath } from '../streets/street-path';
+import type { Service, StreetLeg } from '../streets/street-path';
 import type { StreetSearch } from '../streets/street-search';
 import { HOUR_SEC, MINUTE_SEC, NOTICE_SEC, secondsOf, upToMinute } from '../time';
 import { canDrive, drivesToPark } from './car';
@@ -114,29 +114,24 @@ function reprice(mode: HireMode, leg: Leg, request: PlanRequest): LegPrice {
   return hire.price(station, travelOf(leg));
 }
 
-/** A ride and the walk before it, or a whole path. The price goes with the time on the bike. */
-interface Timed {
-  seconds: number;
-  vehicle: StreetLeg | null;
+/** A ride, and the walk between it and the door. The price goes with the time on the bike. */
+interface BikeRide {
+  walk: StreetLeg | null;
+  vehicle: StreetLeg;
 }
 
-/** Keeps, for each key, only what nothing else beats on both time and price. */
-function addUnbeaten<Item extends Timed>(sets: Map<number, Item[]>, key: number, item: Item): void {
-  const beats = (a: Timed, b: Timed): boolean =>
-    a.seconds <= b.seconds && (a.vehicle?.seconds ?? 0) <= (b.vehicle?.seconds ?? 0);
-  const set = sets.get(key);
-  if (!set) append(sets, key, item);
-  else if (!set.some((other) => beats(other, item)))
-    sets.set(key, [...set.filter((other) => !beats(item, other)), item]);
+function beats(a: BikeRide, b: BikeRide): boolean {
+  const extraSec = a.vehicle.seconds - b.vehicle.seconds;
+  return extraSec <= 0 && extraSec + (a.walk?.seconds ?? 0) <= (b.walk?.seconds ?? 0);
 }
 
-function bikePaths(search: StreetSearch, hire: Hire): StreetPath[] {
+function bikePaths(search: StreetSearch, hire: Hire): Offered[] {
   const { stations, operator } = hire.fleet;
   const isTaking = search.end === 'access';
   const suits = (station: HireStation, takes: boolean): boolean =>
     takes ? hire.canTake(station) : hire.canReturn(station);
   const services: Service[] = [];
-  const toStations = new Map<number, (Timed & { walk: StreetLeg | null })[]>();
+  const toStations = new Map<NamedPoint, BikeRide[]>();
   for (const { place: near, walk } of search.nearDoor(stations).filter(({ place }) => suits(place, isTaking))) {
     const at = stations.indexOf(near);
     for (const ride of search.request.network.depots.ridesBetween(
@@ -151,17 +146,16 @@ function bikePaths(search: StreetSearch, hire: Hire): StreetPath[] {
       const start = isTaking ? at : ride.site;
       const vehicle = search.leg((services[start] ??= hire.serviceFrom(stations[start])), near, far, ride);
       if (vehicle.seconds > longestRideSec(search)) continue;
-      addUnbeaten(toStations, ride.site, { seconds: vehicle.seconds + (walk?.seconds ?? 0), vehicle, walk });
+      const [own, others] = [{ walk, vehicle }, toStations.get(far) ?? []];
+      if (others.some((other) => beats(other, own))) continue;
+      toStations.set(far, [...others.filter((other) => !beats(own, other)), own]);
     }
   }
 
-  const paths = new Map<number, StreetPath[]>();
-  for (const [station, rides] of toStations) {
-    for (const { place: target, walk: onward } of search.walksFrom(stations[station])) {
-      for (const { walk, vehicle } of rides) addUnbeaten(paths, target, search.path(target, walk, vehicle, onward));
-    }
-  }
-  return [...paths.values()].flat();
+  return [...toStations].flatMap(([station, rides]) => {
+    const walks = search.walksFrom(station);
+    return rides.map(({ walk, vehicle }) => search.thenOnFoot(walk, vehicle, station, walks));
+  });
 }
 
 export const bikeHire: StreetModeRules = {
@@ -186,7 +180,7 @@ function clubCarPaths(search: StreetSearch, hire: Hire): Offered[] {
     const bay = hire.fleet.stations[trip.site];
     if (!hire.canTake(bay)) return [];
     const drive = search.leg(hire.serviceFrom(bay), search.door, bay, trip);
-    return search.walksFrom(bay).map(({ place, walk }) => search.path(place, null, drive, walk));
+    return search.thenOnFoot(null, drive, bay, search.walksFrom(bay));
   });
 }
 

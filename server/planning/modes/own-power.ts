@@ -23,7 +23,7 @@ export const walk: StreetModeRules = {
     const { modes, longestWalkSec, walker } = search.request;
     if (search.isDoorToDoor && !modes.has('walk')) return [];
     const limit = modes.has('walk') ? { maxSeconds: longestWalkSec / walker.pace } : SHORT_WALK;
-    return search.walksFrom(search.door, limit).map(({ place, walk }) => search.path(place, walk));
+    return search.walksFromDoor(limit);
   },
 };
 

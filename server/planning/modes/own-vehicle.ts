@@ -31,5 +31,5 @@ export function ownVehiclePaths(search: StreetSearch, mode: 'car' | 'cycle', veh
     return search.nearDoor([place]).map(({ walk }) => search.path(NONE, walk, search.leg(service, place, to, route)));
   }
   const leg = search.leg(service, to, place, route);
-  return search.walksFrom(place).map(({ place: stop, walk }) => search.path(stop, null, leg, walk));
+  return [search.thenOnFoot(null, leg, place, search.walksFrom(place))];
 }

@@ -8,6 +8,9 @@ export type Offered = StreetPath | Fan;
 interface Terms {
   /** A path on these terms that goes nowhere. */
   idle: StreetPath;
+  /** The least that a trip adds to its time, and whether that is an effort. */
+  leastSec(trip: SiteTrip): number;
+  isEffort: boolean;
   /** No trip's path costs less. */
   leastPence(trip: SiteTrip): number;
   pathsBy(trip: SiteTrip): StreetPath[];
@@ -15,7 +18,7 @@ interface Terms {
 
 const NO_PATHS: readonly StreetPath[] = [];
 
-/** One vehicle's paths between a place and every target. Few are of use, so each is made only when it is asked for. */
+/** The paths that differ only in one leg, between a place and each target. Few are of use, so each is made only when it is asked for. */
 export class Fan implements Paths<StreetPath> {
   private byStop?: Map<number, SiteTrip>;
   private readonly made = new Map<number, readonly StreetPath[]>();
@@ -34,13 +37,13 @@ export class Fan implements Paths<StreetPath> {
   }
 
   forEachStop(weights: Weights, maxCost: number, visit: (stop: number, leastCost: number) => void): void {
-    const { idle, leastPence } = this.terms;
+    const { idle, leastSec, isEffort, leastPence } = this.terms;
     const { second, effort, vehicle, penny } = weights;
     const fixed = second * idle.seconds + effort * idle.effortSec + vehicle * idle.vehicles;
-    const perSecond = second + (idle.vehicle?.service?.isDriven ? 0 : effort);
+    const perSecond = second + (isEffort ? effort : 0);
     if (fixed >= maxCost) return;
     for (const trip of this.trips) {
-      let cost = fixed + perSecond * trip.seconds;
+      let cost = fixed + perSecond * leastSec(trip);
       if (penny > 0 && cost < maxCost) cost += penny * leastPence(trip);
       if (cost < maxCost) visit(trip.site, cost);
     }
@@ -54,7 +57,8 @@ export class Fan implements Paths<StreetPath> {
       for (const trip of this.trips) this.byStop.set(trip.site, trip);
     }
     const trip = this.byStop.get(stop);
-    this.made.set(stop, (paths = trip ? this.terms.pathsBy(trip) : NO_PATHS));
+    if (!trip) return NO_PATHS;
+    this.made.set(stop, (paths = this.terms.pathsBy(trip)));
     return paths;
   }
 }

@@ -15,6 +15,8 @@ import { type Service, type StreetLeg, StreetPath } from './street-path';
 const THERE_M = 15;
 const CHANGE_SEC = 2 * MINUTE_SEC;
 
+const secondsOf = ({ seconds }: Travel): number => seconds;
+
 /** A place or a target, and the walk between it and somewhere else. No walk at all, if it is a few steps. */
 export interface Walked<Place> {
   place: Place;
@@ -87,20 +89,32 @@ export class StreetSearch {
     };
   }
 
-  /** The walks between a place and the targets, as far as the traveller will go. Only a door's may be long. */
-  walksFrom(place: NamedPoint, limit = SHORT_WALK): Walked<number>[] {
-    const { network, walker, longestWalkSec } = this.request;
-    const trips =
-      this.targets === 'stops' && place !== this.door
-        ? network.depots.walksToStops(walker.streets, place, this.end === 'access')
-        : this.trips(walker.streets, place, limit);
-    const walks: Walked<number>[] = [];
-    for (const trip of trips) {
-      const walk = this.leg(null, place, this.pointOf(trip.site), trip);
-      if (walk.seconds <= longestWalkSec)
-        walks.push({ place: trip.site, walk: trip.distanceM < THERE_M ? null : walk });
-    }
-    return walks;
+  /** The walks between the door and the targets, as far as the traveller will go. */
+  walksFromDoor(limit: TravelLimit): StreetPath[] {
+    return this.trips(this.request.walker.streets, this.door, limit).flatMap((trip) =>
+      this.walkBy(this.door, trip).map((walk) => this.path(trip.site, walk)),
+    );
+  }
+
+  /** The short walks between a place and the targets. */
+  walksFrom(place: NamedPoint): SiteTrip[] {
+    const { network, walker } = this.request;
+    return this.targets === 'stops'
+      ? network.depots.walksToStops(walker.streets, place, this.end === 'access')
+      : this.trips(walker.streets, place, SHORT_WALK);
+  }
+
+  /** A vehicle between the door's side and a place, and each of that place's `walksFrom`. */
+  thenOnFoot(inner: StreetLeg | null, vehicle: StreetLeg, place: NamedPoint, walks: readonly SiteTrip[]): Fan {
+    const idle = this.path(NONE, inner, vehicle);
+    const { pace } = this.request.walker;
+    return new Fan(this.usable(walks), {
+      idle,
+      leastSec: ({ seconds, distanceM }) => (distanceM < THERE_M ? 0 : pace * seconds),
+      isEffort: true,
+      leastPence: () => idle.pence,
+      pathsBy: (trip) => this.walkBy(place, trip).map((walk) => this.path(trip.site, inner, vehicle, walk)),
+    });
   }
 
   /** Those of some places that are a short walk from the door. */
@@ -126,9 +140,7 @@ export class StreetSearch {
     terms: { leastPence(trip: SiteTrip): number; pathsBy(trip: SiteTrip): StreetPath[] },
   ): Fan {
     const idle = this.path(NONE, walk, this.leg(service, this.door, this.door, { seconds: 0, distanceM: 0 }));
-    const { canUse } = this.request.walker;
-    const isStepFree = this.targets === 'stops' && this.request.preferences.stepFree;
-    return new Fan(isStepFree ? trips.filter(({ site }) => canUse(site)) : trips, { idle, ...terms });
+    return new Fan(this.usable(trips), { idle, leastSec: secondsOf, isEffort: !service.isDriven, ...terms });
   }
 
   /** Its legs are given from the door outwards. */
@@ -141,5 +153,16 @@ export class StreetSearch {
     if (this.end === 'access') return new StreetPath(target, 0, inner, vehicle, outer);
     const changeSec = vehicle ? CHANGE_SEC + (this.request.walker.changeRule?.extraSec ?? 0) : 0;
     return new StreetPath(target, changeSec, outer, vehicle, inner);
+  }
+
+  /** Nothing if it is too long, and null if it is a few steps. */
+  private walkBy(place: NamedPoint, trip: SiteTrip): (StreetLeg | null)[] {
+    const walk = this.leg(null, place, this.pointOf(trip.site), trip);
+    return walk.seconds > this.request.longestWalkSec ? [] : [trip.distanceM < THERE_M ? null : walk];
+  }
+
+  private usable(trips: readonly SiteTrip[]): readonly SiteTrip[] {
+    const { walker, preferences } = this.request;
+    return this.targets === 'stops' && preferences.stepFree ? trips.filter(({ site }) => walker.canUse(site)) : trips;
   }
 }

@@ -1,7 +1,9 @@
 import { PathList } from '../../routing/transit/paths';
-import type { Paths } from '../../routing/transit/request';
+import type { Hop, JourneyRide, Paths } from '../../routing/transit/request';
+import { ridesOf } from '../../routing/transit/stretches';
 import { COST } from '../cost';
 import { isInWindow, type Itinerary, waitSec } from '../itinerary';
+import type { OpenNetwork } from '../network';
 import type { End } from '../request';
 import type { StreetPath } from '../streets/street-path';
 import { WINDOW_SEC } from '../time';
@@ -14,42 +16,41 @@ function pathsLike(search: TransitSearch, end: End, model: StreetPath): Paths<St
   return [new PathList(search.pathsBy(end, model.mode).flatMap((paths) => stops.flatMap((stop) => paths.at(stop))))];
 }
 
+/** For each vehicle of a journey, the hops of the lines that could stand in for it. */
+function hopsLike({ data, schedule, stops }: OpenNetwork, rides: readonly JourneyRide[]): Hop[][] {
+  const { timetable } = data;
+  return rides.flatMap((ride, at) => {
+    if (ride.staysAboard) return [];
+    let last = at;
+    while (rides[last + 1]?.staysAboard) last++;
+    const isAlike = ({ pattern, from, to }: Hop): boolean => {
+      const working = timetable.patterns.firstWorking[pattern];
+      return isLike(schedule, ridesOf(timetable, { working, day: ride.day, from, to })[0], ride);
+    };
+    return [stops.hopsBetween(ride.fromStop, rides[last].toStop).filter(isAlike)];
+  });
+}
+
 /** Every departure of a way, in the window or else in the two hours from its first. */
 export function departuresOf(search: TransitSearch, model: Itinerary): Itinerary[] {
   const { request } = search;
-  const { network, timeType, time, window, weights } = request;
+  const { network, timeType, time, window } = request;
   const { access, egress, rides } = model;
   if (!egress) return [];
 
   const sign = timeType === 'depart' ? 1 : -1;
-  const [firstSec, lastSec] = isInWindow(request, model)
-    ? [0, window.until - window.from]
-    : [waitSec(request, model), waitSec(request, model) + WINDOW_SEC - 1];
-  const end = time + sign * lastSec;
-  const boarded = rides.filter(({ staysAboard }) => !staysAboard);
-  const withBike = access.mode === 'cycle' && egress.mode === 'cycle';
-  const patterns = boarded.flatMap((ride) => network.stops.patternsLike(ride));
-  const journeys = search.route('best', pathsLike(search, 'access', access), pathsLike(search, 'egress', egress), {
+  const [firstSec, windowSec] = isInWindow(request, model)
+    ? [0, window.until - window.from + 1]
+    : [waitSec(request, model), WINDOW_SEC];
+  const end = time + sign * (firstSec + windowSec - 1);
+  const asked = search.requestFor(pathsLike(search, 'access', access), pathsLike(search, 'egress', egress), {
     time: time + sign * firstSec,
-    // A departure just past the end displaces any earlier one that would only wait for the same connection.
-    windowSec: lastSec - firstSec + model.arriveAt - model.departAt,
+    windowSec,
     limit: search.limitFor({ from: end, until: end }),
-    filter: { ...request.filter, withBike, patterns },
-    weights: { ...weights, secondAtDoor: 0 },
-    maxCost: COST.slack(model.cost),
-    slack: () => Infinity,
-    maxVehicles: model.vehicles,
+    filter: access.mode === 'cycle' && egress.mode === 'cycle' ? search.withBike : request.filter,
   });
-  return journeys
-    .filter(
-      (journey) =>
-        journey.patterns.length === boarded.length &&
-        sign * ((sign > 0 ? journey.departAt : journey.arriveAt) - end) <= 0,
-    )
+  return network.transit
+    .departures(asked, hopsLike(network, rides))
     .map((journey) => search.itineraryOf(journey))
-    .filter((other) =>
-      other.rides
-        .filter(({ staysAboard }) => !staysAboard)
-        .every((ride, at) => isLike(network.schedule, ride, boarded[at])),
-    );
+    .filter(({ cost }) => cost < COST.slack(model.cost));
 }

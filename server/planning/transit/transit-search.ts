@@ -33,7 +33,7 @@ export class TransitSearch {
   private readonly near: End;
   private readonly far: End;
   private readonly paths = new Map<string, Paths<StreetPath>[]>();
-  private readonly withBike: PlanRequest['filter'];
+  readonly withBike: PlanRequest['filter'];
 
   constructor(readonly request: PlanRequest) {
     this.streets = {
@@ -93,17 +93,21 @@ export class TransitSearch {
     return found.sort((a, b) => a.cost - b.cost);
   }
 
-  /** As `journeys`, between given paths. */
-  route(
-    method: Method,
-    access: Paths<StreetPath>[],
-    egress: Paths<StreetPath>[],
-    goal: Goal,
-  ): TransitJourney<StreetPath>[] {
-    const { network, timeType, time, window, filter, pricing, weights } = this.request;
+  requestFor(access: Paths<StreetPath>[], egress: Paths<StreetPath>[], goal: Goal): WeighedRequest<StreetPath> {
+    const { timeType, time, window, filter, pricing, weights } = this.request;
     const windowSec = window.until - window.from + 1;
-    const usual = { timeType, time, windowSec, limit: this.limitFor(window), filter, pricing, weights };
-    return network.transit[method]({ ...usual, ...goal, access, egress });
+    return {
+      timeType,
+      time,
+      windowSec,
+      limit: this.limitFor(window),
+      filter,
+      pricing,
+      weights,
+      access,
+      egress,
+      ...goal,
+    };
   }
 
   itineraryOf({ access, egress, rides }: TransitJourney<StreetPath>): Itinerary {
@@ -121,6 +125,6 @@ export class TransitSearch {
     const farPaths = far.flatMap((mode) => this.pathsBy(this.far, mode));
     if (farPaths.length === 0) return [];
     const [access, egress] = this.near === 'access' ? [nearPaths, farPaths] : [farPaths, nearPaths];
-    return this.route(method, access, egress, goal);
+    return this.request.network.transit[method](this.requestFor(access, egress, goal));
   }
 }

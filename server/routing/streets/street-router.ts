@@ -93,7 +93,7 @@ export class StreetRouter {
     const joinedEnds: Ends[] = [];
     const timeM = ((maxSeconds + 1) * TOP_KMH[streetMode]) / KMH_PER_METRE_A_SECOND;
     const near = sitesNear(sites, hub, Math.max(orWithinM, Math.min(maxDistanceM + 1, timeM)));
-    if (near.length > MANY_SITES) hub.landPoint?.scanHorizon();
+    if (near.length > MANY_SITES && streetMode !== 'walk') hub.landPoint?.middle().scanHorizon();
     for (const site of near) {
       const other = (snapped[site] ??= pointOfSite(this.data, sites, site));
       const from = leaving ? hub : other;

@@ -61,8 +61,6 @@ export interface RideFilter {
   withBike?: boolean;
   /** No trips that say that they can't take a wheelchair. */
   withWheelchair?: boolean;
-  /** Only these patterns of the timetable. */
-  patterns?: readonly number[];
   changeRule?: ChangeRule;
   live?: LiveRuns;
 }
@@ -102,6 +100,13 @@ export interface WeighedRequest<Path extends AccessEgress = AccessEgress> extend
   maxLabels?: number;
 }
 
+/** A stretch of a pattern. Positions count from 0 along it. */
+export interface Hop {
+  pattern: number;
+  from: number;
+  to: number;
+}
+
 /** A stretch of one trip. Positions count from 0 within the trip. */
 export interface Ride {
   trip: number;
@@ -136,7 +141,7 @@ export interface TransitJourney<Path extends AccessEgress = AccessEgress> {
   arriveAt: number;
   /** In the terms that were asked for: by the weights, in pence, or in seconds from the time. */
   cost: number;
-  /** The pattern of each vehicle boarded. */
+  /** One for each vehicle boarded. */
   patterns: number[];
   /** Chooses the safest place for each change, which takes a little work: ask only of the journeys that are kept. */
   rides(): JourneyRide[];

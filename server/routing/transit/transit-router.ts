@@ -3,6 +3,7 @@ import { NO_TICKETS, type Pricing, UNKNOWN_PENCE } from './pricing';
 import type {
   AccessEgress,
   ChangeRule,
+  Hop,
   JourneyRide,
   Paths,
   RideFilter,
@@ -14,6 +15,7 @@ import type {
 import { instantOf, type Runs, timeOf } from './runs/runs';
 import { RunsCache } from './runs/runs-cache';
 import { journeyRides, withSafestChanges } from './safest-changes';
+import { departuresAlong } from './search/departures';
 import { inTime } from './search/in-time';
 import { type Aim, JourneySearch, PENNY_FIRST } from './search/journey-search';
 import { LowerBounds, wholeWeights } from './search/lower-bounds';
@@ -138,6 +140,14 @@ export class TransitRouter {
     return found.map((journey) => ({ ...journey, cost: Math.floor(journey.cost / PENNY_FIRST) }));
   }
 
+  /** Every departure in the window that takes one of each of some hops in turn, and that no later one catches up with. */
+  departures<Path extends AccessEgress>(request: WeighedRequest<Path>, hops: readonly Hop[][]): TransitJourney<Path>[] {
+    const problem = this.problemOf(request);
+    return departuresAlong(problem, request.weights, problem.runs.sign > 0 ? hops : hops.toReversed()).map((solution) =>
+      this.journeyOf(solution, problem, request, false),
+    );
+  }
+
   /** Every timetabled run from one stop to another. */
   stretchesBetween(request: StretchesRequest): Stretch[] {
     return stretchesBetween(this.runs.between(request.from, request.until, 1), request);
@@ -204,14 +214,13 @@ export class TransitRouter {
   private usablePatterns(runs: Runs, filter: RideFilter): Int32Array {
     const known = this.patterns.get(filter);
     if (known?.runs === runs) return known.usable;
-    const { modes, withBike, withWheelchair, patterns } = filter;
+    const { modes, withBike, withWheelchair } = filter;
     const { firstLane } = runs;
     const { count, kind } = this.timetable.patterns;
     const tolerated = (withBike ? 0 : PatternKind.refusesBikes) | (withWheelchair ? 0 : PatternKind.refusesWheelchairs);
     const barred = ~modes.reduce((bits, mode) => bits | PatternKind[mode], tolerated);
     const usable: number[] = [];
-    for (let at = 0; at < (patterns?.length ?? count); at++) {
-      const pattern = patterns?.[at] ?? at;
+    for (let pattern = 0; pattern < count; pattern++) {
       if ((kind[pattern] & barred) === 0 && firstLane[pattern] < firstLane[pattern + 1]) usable.push(pattern);
     }
     this.patterns.set(filter, { runs, usable: Int32Array.from(usable) });
@@ -222,6 +231,7 @@ export class TransitRouter {
     solution: Solution,
     { runs, pricing }: Problem,
     { filter }: TransitRequest<Path>,
+    movesChanges = true,
   ): TransitJourney<Path> {
     const isForward = runs.sign > 0;
     const ends = [solution.entry, solution.exit] as Path[];
@@ -236,7 +246,10 @@ export class TransitRouter {
       arriveAt,
       cost: solution.cost,
       patterns: stretches.map(({ working }) => this.timetable.workings.pattern[working]),
-      rides: () => this.rides(withSafestChanges(runs, stretches, forward, pricing, filter.live), access, filter) ?? [],
+      rides: () => {
+        const safest = movesChanges ? withSafestChanges(runs, stretches, forward, pricing, filter.live) : stretches;
+        return this.rides(safest, access, filter) ?? [];
+      },
     };
   }
 }

@@ -1,10 +1,31 @@
+import { NONE } from '../../../model/schedule';
 import type { StreetMode } from '../../../model/streets/street-mode';
 import { chordM } from '../globe';
 import type { SnappedPoint } from '../snapped-point';
 import type { PathPoint, StreetRoute, Travel } from '../street-route';
 import type { LandMap } from './land-map';
+import type { Course, LandPoint } from './land-point';
 import { likelyTravel, townMetres } from './pace';
 import { apartM, unproject } from './plane';
+
+/** Beyond this, the way between two points is taken to be like that between the middles of their squares. */
+const FAR_M = 3000;
+
+/** Null where there is no way. */
+function courseBetween(map: LandMap, mode: StreetMode, start: LandPoint, end: LandPoint): Course | null {
+  const [from, to] = [start.position, end.position];
+  const isDrive = mode === 'drive';
+  if (start.sees(end))
+    return { detourM: 0, townShare: isDrive ? townMetres(map, from, to) / (apartM(from, to) || 1) : 0 };
+
+  const ways = start.waysRound(mode);
+  const last = ways.lastBendTo(to, end.waypointsInSight());
+  if (last === null) return null;
+  const bend = map.waypoints[last];
+  const lineM = ways.metres[last] + apartM(bend, to);
+  const townM = isDrive ? ways.townM[last] + townMetres(map, bend, to) : 0;
+  return { detourM: ways.exactM[last] + apartM(bend, to) - apartM(from, to), townShare: townM / lineM };
+}
 
 /**
  * The likely travel between two points over land and bridges, either way. Null where there is none, and perhaps where
@@ -21,23 +42,16 @@ export function estimateTravel(
   const end = other.landPoint;
   if (!start?.isOpenTo(mode) || !end?.isOpenTo(mode)) return null;
   const straightM = chordM(hub.globe, other.globe);
-  const isDrive = mode === 'drive';
-  if (start.sees(end)) {
-    const townM = isDrive ? townMetres(map, start.position, end.position) : 0;
-    return likelyTravel(mode, straightM, townM && townM / apartM(start.position, end.position));
+  const isFar = straightM > FAR_M && mode !== 'walk';
+  const [from, to] = isFar ? [start.middle(), end.middle()] : [start, end];
+  const known = to.square === NONE ? undefined : from.coursesBy(mode);
+  let course = known?.get(to.square);
+  if (course === undefined) {
+    if (likelyTravel(mode, straightM, 0).seconds > maxSeconds) return null;
+    course = courseBetween(map, mode, from, to);
+    known?.set(to.square, course);
   }
-  if (likelyTravel(mode, straightM, 0).seconds > maxSeconds) return null;
-
-  const ways = start.waysRound(mode);
-  const last = ways.lastBendTo(end.position, end.waypointsInSight());
-  if (last === null) return null;
-  const bend = map.waypoints[last];
-  const lineM =
-    chordM(hub.globe, map.waypoints[ways.firstBend[last]].globe) +
-    ways.betweenBendsM[last] +
-    chordM(bend.globe, other.globe);
-  const townM = isDrive ? ways.townM[last] + townMetres(map, bend, end.position) : 0;
-  return likelyTravel(mode, lineM, townM / (ways.metres[last] + apartM(bend, end.position)));
+  return course && likelyTravel(mode, straightM + course.detourM, course.townShare);
 }
 
 export function estimateRoute(

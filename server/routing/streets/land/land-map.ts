@@ -2,14 +2,12 @@ import { type LatLon, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import type { Box, Geography } from '../../../model/streets/geography';
 import type { StreetMode } from '../../../model/streets/street-mode';
-import { type GlobePoint, onGlobe } from '../globe';
 import { type Coast, STEP_INLAND_M, buildCoast, isLand, nearestLand, staysOnLand } from './coast';
-import { type Position, apartM, leftOf, project, signedArea, unproject } from './plane';
+import { type Position, apartM, leftOf, project, signedArea } from './plane';
 import { simplifyRings } from './simplify';
 
 /** A place where a way round the water can bend: the head of a bay, or the end of a bridge. */
 export interface Waypoint extends Position {
-  globe: GlobePoint;
   /** The corner of the shore that it stands just inland of, between the corners on either side. Null at a bridge. */
   shore: { before: Position; corner: Position; after: Position } | null;
   /** The waypoints that it has a straight way to, over land or by a bridge. */
@@ -52,11 +50,11 @@ function landRings({ coasts }: Geography, bounds: Box, xScale: number): Position
   return simplifyRings(rings, SHORE_DETAIL_M2);
 }
 
-function waypointAt({ x, y }: Position, shore: Waypoint['shore'], xScale: number): Waypoint {
-  return { x, y, globe: onGlobe(unproject({ x, y }, xScale)), shore, neighbours: [] };
+function waypointAt({ x, y }: Position, shore: Waypoint['shore']): Waypoint {
+  return { x, y, shore, neighbours: [] };
 }
 
-function bayHeads(ring: readonly Position[], xScale: number): Waypoint[] {
+function bayHeads(ring: readonly Position[]): Waypoint[] {
   return ring.flatMap((corner, at) => {
     const before = ring[(at + ring.length - 1) % ring.length];
     const after = ring[(at + 1) % ring.length];
@@ -66,7 +64,7 @@ function bayHeads(ring: readonly Position[], xScale: number): Waypoint[] {
     const inlandY = (corner.y - before.y) / inM + (corner.y - after.y) / outM;
     const step = STEP_INLAND_M / Math.hypot(inlandX, inlandY);
     const shore = { before, corner, after };
-    return [waypointAt({ x: corner.x + inlandX * step, y: corner.y + inlandY * step }, shore, xScale)];
+    return [waypointAt({ x: corner.x + inlandX * step, y: corner.y + inlandY * step }, shore)];
   });
 }
 
@@ -96,11 +94,11 @@ export function buildLandMap(geography: Geography): LandMap {
   const rivers = geography.rivers.map(({ from, to }) => [project(from, xScale), project(to, xScale)]);
   const coast = buildCoast([...rings, ...rivers], bounds);
 
-  const waypoints = rings.flatMap((ring) => bayHeads(ring, xScale));
+  const waypoints = rings.flatMap(bayHeads);
   const addEnd = (end: LatLon): number => {
     const position = project(end, xScale);
     const ashore = isLand(coast, position) ? position : (nearestLand(coast, position, SHORE_TOLERANCE_M) ?? position);
-    return waypoints.push(waypointAt(ashore, null, xScale)) - 1;
+    return waypoints.push(waypointAt(ashore, null)) - 1;
   };
   const bridges = geography.crossings.map(({ from, to, modes }): Bridge => ({
     ends: [addEnd(from), addEnd(to)],

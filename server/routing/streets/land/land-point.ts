@@ -10,16 +10,30 @@ import { WaysRound } from './ways-round';
 export const BRIDGE_TOLERANCE_M = 300;
 const NONE = -1;
 
+const SQUARE_M = 800;
+/** More than there are squares across the world. */
+const SQUARES_ACROSS = 2 ** 16;
+
+/** What a way is like, beside the straight line between its ends. */
+export interface Course {
+  detourM: number;
+  townShare: number;
+}
+
 /** Where a point stands on the land map: itself, or the shore or bridge beside it. It keeps what it works out. */
 export class LandPoint {
   private inSight: number[] | undefined;
   private horizon: Horizon | undefined = undefined;
+  private knownMiddle: LandPoint | undefined = undefined;
+  private readonly courses: Partial<Record<StreetMode, Map<number, Course | null>>> = {};
   private readonly ways: Partial<Record<StreetMode, WaysRound>> = {};
 
   private constructor(
     private readonly map: LandMap,
     readonly position: Position,
     private readonly bridge: number,
+    /** The square that it is the middle of, or `NONE`. */
+    readonly square = NONE,
   ) {}
 
   /** Null in open water. */
@@ -39,6 +53,20 @@ export class LandPoint {
       nearestM = apartM(position, deck);
     });
     return nearest;
+  }
+
+  /** The middle of its square on a grid, or itself where there is water between. */
+  middle(): LandPoint {
+    if (this.knownMiddle) return this.knownMiddle;
+    const [column, row] = [this.position.x, this.position.y].map((metres) => Math.floor(metres / SQUARE_M));
+    const position = { x: SQUARE_M * (column + 0.5), y: SQUARE_M * (row + 0.5) };
+    const middle = new LandPoint(this.map, position, NONE, (row * SQUARES_ACROSS + column) & 0x3fffffff);
+    return (this.knownMiddle = this.sees(middle) ? middle : this);
+  }
+
+  /** Those found so far, by the square that they lead to. */
+  coursesBy(mode: StreetMode): Map<number, Course | null> {
+    return (this.courses[mode] ??= new Map());
   }
 
   /** False on a bridge that is closed to the mode. */

@@ -1,6 +1,5 @@
 import type { StreetMode } from '../../../model/streets/street-mode';
 import { MinHeap } from '../../min-heap';
-import { chordM } from '../globe';
 import type { LandMap } from './land-map';
 import { townMetres } from './pace';
 import { type Position, apartM } from './plane';
@@ -12,12 +11,10 @@ const FIRST_RADIUS_M = 2000;
 
 /** The shortest ways from one position round the water: Dijkstra's search, which goes only as far as it must. */
 export class WaysRound {
-  /** By waypoint, for the way there: its length on the plan, how much is built up, and where it first bends. */
+  /** By waypoint, for the way there: its length with each step rounded up, its true length, and how much is built up. */
   readonly metres: Int32Array;
+  readonly exactM: Float64Array;
   readonly townM: Float64Array;
-  readonly firstBend: Int32Array;
-  /** Its true length from that first bend on. */
-  readonly betweenBendsM: Float64Array;
   private readonly previous: Int32Array;
   private readonly queue = new MinHeap();
 
@@ -29,8 +26,7 @@ export class WaysRound {
   ) {
     this.metres = new Int32Array(map.waypoints.length).fill(UNREACHED);
     this.townM = new Float64Array(map.waypoints.length);
-    this.firstBend = new Int32Array(map.waypoints.length);
-    this.betweenBendsM = new Float64Array(map.waypoints.length);
+    this.exactM = new Float64Array(map.waypoints.length);
     this.previous = new Int32Array(map.waypoints.length);
     for (const waypoint of inSight) this.relax(waypoint, NONE, start, 0);
   }
@@ -79,15 +75,9 @@ export class WaysRound {
 
   private measureTo(waypoint: number): void {
     const before = this.previous[waypoint];
-    const here = this.map.waypoints[waypoint];
-    const isFirst = before === NONE;
-    this.firstBend[waypoint] = isFirst ? waypoint : this.firstBend[before];
-    this.betweenBendsM[waypoint] = isFirst
-      ? 0
-      : this.betweenBendsM[before] + chordM(this.map.waypoints[before].globe, here.globe);
-    this.townM[waypoint] = isFirst
-      ? townMetres(this.map, this.start, here)
-      : this.townM[before] + townMetres(this.map, this.map.waypoints[before], here);
+    const [from, here] = [before === NONE ? this.start : this.map.waypoints[before], this.map.waypoints[waypoint]];
+    this.exactM[waypoint] = (before === NONE ? 0 : this.exactM[before]) + apartM(from, here);
+    this.townM[waypoint] = (before === NONE ? 0 : this.townM[before]) + townMetres(this.map, from, here);
   }
 
   private relax(waypoint: number, from: number, start: Position, soFarM: number): void {
