@@ -3,9 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CompareActions } from '@/components/compare/CompareActions';
-import { ComparisonTable } from '@/components/compare/ComparisonTable';
+import { ComparisonTable, TableHeadings } from '@/components/compare/ComparisonTable';
 import { MapKey } from '@/components/compare/MapKey';
 import { Summary } from '@/components/compare/Summary';
+import { Banner } from '@/components/feedback/Banner';
 import { Cautions } from '@/components/journey/Cautions';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
 import { drawComparison, ROUTE_STYLES } from '@/components/journey/drawing';
@@ -15,10 +16,11 @@ import { Unopened } from '@/components/results/Unopened';
 import { Screen } from '@/components/screen/Screen';
 import { useTheme } from '@/components/ui/theme';
 import { canBeBooked, type Assessment } from '@/lib/domain/comparison/assessment';
-import { MINUTE_MS } from '@/lib/domain/instant';
+import { searchOf } from '@/lib/domain/comparison/option-link';
+import { isWithheld } from '@/lib/domain/journey/search-link';
 import { optionLetter, summarySentences } from '@/lib/format/comparison';
 import { endsTitle, joinFacts } from '@/lib/format/journey';
-import { optionLine } from '@/lib/format/share-text';
+import { optionLine, sharedOption } from '@/lib/format/share-text';
 import { daysLater, formatDay } from '@/lib/format/time';
 import { formatParty } from '@/lib/format/words';
 import { bookOption } from '@/providers/checkout/checkout';
@@ -28,7 +30,7 @@ import { openOptions, optionsPath, useOpenedRoute, type Opened } from '@/provide
 import type { Found } from '@/providers/results/results';
 import { useMessageAbout } from '@/providers/results/sharing';
 import { useOnline } from '@/providers/server/connection';
-import { useNow, useSampleNotice } from '@/providers/server/service';
+import { useMinute, useSampleNotice } from '@/providers/server/service';
 
 export default function CompareRoute(): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +40,7 @@ export default function CompareRoute(): ReactElement {
     return <CompareScreen {...opened} found={opened.found} onBack={onBack} />;
   return (
     <Screen title={t('compare.title')} onBack={onBack}>
-      <Unopened {...route} />
+      <Unopened {...route} gone={t('compare.gone')} />
     </Screen>
   );
 }
@@ -54,12 +56,12 @@ function CompareScreen({
   const theme = useTheme();
   const base = useMapBase();
   const online = useOnline();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useMinute();
   const sample = useSampleNotice();
   const messageAbout = useMessageAbout(search);
   const [working, setWorking] = useState<Assessment | null>(null);
 
-  const { options, retryOutlook } = useWatched(found);
+  const { options, outlooks } = useWatched(search, found, nowMs);
   const drawing = useMemo(
     () =>
       drawComparison(
@@ -76,8 +78,10 @@ function CompareScreen({
   const startMs = Math.min(...options.map(({ departMs }) => departMs));
 
   function message(): string {
-    const lines = options.map((option, index) => `${letters[index]}: ${optionLine(option)}`);
-    return messageAbout(optionsPath(search, found), startMs, [...lines, sentences.join(' ')]);
+    const shared = options.map((option) => sharedOption(option, search, nowMs));
+    const lines = shared.map((option, index) => `${letters[index]}: ${optionLine(option, search)}`);
+    const summary = summarySentences(shared, search.timeType).join(' ');
+    return messageAbout(optionsPath(search, found), startMs, [...lines, summary]);
   }
 
   const opens = letters.map((letter, index) => ({
@@ -89,7 +93,7 @@ function CompareScreen({
       ? {
           label: t('compare.book', { letter }),
           disabled: !online,
-          onPress: () => void bookOption(search, found[index]).then(router.navigate),
+          onPress: () => void bookOption(searchOf(search, found[index].journey), found[index]).then(router.navigate),
         }
       : null,
   );
@@ -115,17 +119,25 @@ function CompareScreen({
         />
       }
       footer={<CompareActions kind="secondary" actions={opens} />}
+      headed={{
+        heading: <TableHeadings options={options} />,
+        content: (
+          <>
+            <ComparisonTable
+              options={options}
+              timeType={search.timeType}
+              outlookPending={outlooks.pending}
+              onShowWorking={setWorking}
+            />
+            {books.some(Boolean) && <CompareActions kind="primary" actions={books} />}
+          </>
+        ),
+      }}
     >
       <MapKey count={options.length} drawing={drawing} />
-      <Cautions online={online} changed={changed} retryOutlook={retryOutlook} />
+      <Cautions online={online} changed={changed} retryOutlook={outlooks.retry} />
+      {[search.from, search.to].some(isWithheld) && <Banner message={t('compare.withheld')} />}
       <Summary sentences={sentences} />
-      <ComparisonTable
-        options={options}
-        timeType={search.timeType}
-        outlookFailed={retryOutlook !== null}
-        onShowWorking={setWorking}
-      />
-      {books.some(Boolean) && <CompareActions kind="primary" actions={books} />}
       <WorkingSheet option={working} onClose={() => setWorking(null)} />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { Cautions } from '@/components/journey/Cautions';
 import { JourneyFacts } from '@/components/journey/JourneyFacts';
+import { Standing } from '@/components/journey/Standing';
 import { Timeline } from '@/components/journey/Timeline';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
 import { drawJourney } from '@/components/journey/drawing';
@@ -15,21 +16,21 @@ import { Unopened } from '@/components/results/Unopened';
 import { Screen } from '@/components/screen/Screen';
 import { useTheme } from '@/components/ui/theme';
 import { canBeBooked } from '@/lib/domain/comparison/assessment';
-import { pointOfFailure, replanSearch } from '@/lib/domain/comparison/replan';
-import { MINUTE_MS } from '@/lib/domain/instant';
+import { searchOf } from '@/lib/domain/comparison/option-link';
+import { pointOfFailure, replanSearch, searchFromDoor } from '@/lib/domain/comparison/replan';
+import { isWithheld, type Search } from '@/lib/domain/journey/search-link';
 import { formatPrice } from '@/lib/format/amounts';
-import { co2Text, durationText, joinFacts, placeName, troubleText } from '@/lib/format/journey';
-import { optionLine } from '@/lib/format/share-text';
-import { daysLater, formatDay, formatTimeRange } from '@/lib/format/time';
+import { co2Text, durationText, joinFacts, placeName, timesText } from '@/lib/format/journey';
+import { optionLine, sharedOption } from '@/lib/format/share-text';
+import { daysLater, formatDay } from '@/lib/format/time';
 import { bookOption } from '@/providers/checkout/checkout';
 import { useMapBase } from '@/providers/places/atlas';
 import { useWatched } from '@/providers/results/comparison';
-import { useAlerts } from '@/providers/results/live';
 import { optionsPath, useOpenedRoute, type Opened } from '@/providers/results/opened';
 import { startSearch, type Found } from '@/providers/results/results';
 import { useMessageAbout } from '@/providers/results/sharing';
 import { useOnline } from '@/providers/server/connection';
-import { useNow, useSampleNotice } from '@/providers/server/service';
+import { useMinute, useSampleNotice } from '@/providers/server/service';
 
 export default function JourneyRoute(): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export default function JourneyRoute(): ReactElement {
   if (opened?.found?.length) return <JourneyScreen {...opened} found={opened.found} onBack={onBack} />;
   return (
     <Screen title={t('journey.untitled')} onBack={onBack}>
-      <Unopened {...route} />
+      <Unopened {...route} gone={t('journey.gone')} />
     </Screen>
   );
 }
@@ -54,65 +55,63 @@ function JourneyScreen({
   const theme = useTheme();
   const base = useMapBase();
   const online = useOnline();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useMinute();
   const sample = useSampleNotice();
   const messageAbout = useMessageAbout(search);
-  const alertsFor = useAlerts();
   const [working, setWorking] = useState(false);
 
-  const { options, retryOutlook } = useWatched(found);
+  const { options, outlooks } = useWatched(search, found, nowMs);
   const [option] = options;
   const signed = found[0].journey;
   const drawing = useMemo(() => drawJourney(signed, theme), [signed, theme]);
-  const names = { from: placeName(search.from), to: placeName(search.to) };
+  const own = searchOf(search, signed);
+  const names = { from: placeName(own.from), to: placeName(own.to) };
   const failure = pointOfFailure(option);
+  const searchFor = (next: Search): void => router.push(startSearch(next));
 
-  function replan(): void {
-    if (failure) router.navigate(startSearch(replanSearch(search, signed, failure)));
+  function message(): string {
+    const shared = sharedOption(option, search, nowMs);
+    return messageAbout(optionsPath(search, found), shared.departMs, [optionLine(shared, search)]);
+  }
+
+  function mainAction(): ReactElement | null {
+    if (failure) {
+      return (
+        <Button label={t('journey.replan')} onPress={() => searchFor(replanSearch(own, signed, failure, nowMs))} />
+      );
+    }
+    if (canBeBooked(option)) {
+      const book = (): void => void bookOption(own, found[0]).then(router.navigate);
+      return <Button label={t('journey.book')} disabled={!online} onPress={book} />;
+    }
+    const fromNow = (): void => searchFor(own.timeType === 'arrive' ? own : { ...own, time: null });
+    return option.lapse && <Button label={t('journey.fromNow')} onPress={fromNow} />;
   }
 
   return (
     <Screen
-      title={formatTimeRange(option.departMs, option.arriveMs)}
+      title={timesText(option)}
       subtitle={joinFacts(
         daysLater(nowMs, option.departMs) !== 0 && formatDay(option.departMs, nowMs),
-        durationText(option),
+        option.arrives && durationText(option),
         formatPrice(option.price),
-        co2Text(signed),
+        co2Text(option),
       )}
       onBack={onBack}
-      actions={
-        <ShareButton message={() => messageAbout(optionsPath(search, found), option.departMs, [optionLine(option)])} />
-      }
+      actions={<ShareButton message={message} />}
       sample={sample}
-      map={
-        <RegionMap
-          base={base}
-          accessibilityLabel={t('journey.mapLabel', names)}
-          fit="content"
-
-          {...drawing}
-        />
-      }
-      footer={
-        failure ? (
-          <Button label={t('journey.replan')} onPress={replan} />
-        ) : (
-          canBeBooked(option) && (
-            <Button
-              label={t('journey.book')}
-              disabled={!online}
-              onPress={() => void bookOption(search, found[0]).then(router.navigate)}
-            />
-          )
-        )
-      }
+      map={<RegionMap base={base} accessibilityLabel={t('journey.mapLabel', names)} fit="content" {...drawing} />}
+      footer={mainAction()}
     >
-      <Cautions online={online} changed={changed} retryOutlook={retryOutlook} />
-      {failure && <Banner tone="danger" message={troubleText(failure.leg)} />}
-      {signed.needs && <Banner message={t(`results.needs.${signed.needs}`)} />}
-      <Timeline option={option} fromName={names.from} toName={names.to} nowMs={nowMs} alertsFor={alertsFor} />
-      <JourneyFacts option={option} outlookFailed={retryOutlook !== null} onShowWorking={() => setWorking(true)} />
+      <Cautions online={online} changed={changed} retryOutlook={outlooks.retry} />
+      {[search.from, search.to].some(isWithheld) && <Banner message={t('journey.withheld', names)} />}
+      <Standing
+        option={option}
+        withAccess={search.preferences?.stepFree === true}
+        onReplan={option.lapse ? null : () => searchFor(searchFromDoor(own, signed))}
+      />
+      <Timeline option={option} fromName={names.from} toName={names.to} nowMs={nowMs} />
+      <JourneyFacts option={option} outlookPending={outlooks.pending} onShowWorking={() => setWorking(true)} />
       <WorkingSheet option={working ? option : null} onClose={() => setWorking(false)} />
     </Screen>
   );

@@ -1,11 +1,12 @@
 import { mdiSwapHorizontal } from '@mdi/js';
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { FailureNotice, OfflineNotice } from '@/components/feedback/Notice';
+import { OutlookFailure } from '@/components/journey/Cautions';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
 import { drawWays } from '@/components/journey/drawing';
 import { RegionMap } from '@/components/map/RegionMap';
@@ -16,27 +17,28 @@ import { MissingServices } from '@/components/results/MissingServices';
 import { PickBar } from '@/components/results/PickBar';
 import { ResultsBody } from '@/components/results/ResultsBody';
 import { ShareButton } from '@/components/results/ShareButton';
-import type { WayActions } from '@/components/results/WayCard';
+import { SortTabs } from '@/components/results/SortTabs';
+import type { WayActions } from '@/components/results/card/parts';
 import { Screen } from '@/components/screen/Screen';
 import { useLayout } from '@/components/ui/layout';
 import { useTheme } from '@/components/ui/theme';
 import { failureMessage, refusalOf } from '@/lib/api/failure';
 import type { Assessment } from '@/lib/domain/comparison/assessment';
-import { MINUTE_MS } from '@/lib/domain/instant';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import type { Search } from '@/lib/domain/journey/search-link';
 import { placeRefusalSchema } from '@/lib/domain/places/refusal';
 import { endsTitle, placeName, searchSubtitle } from '@/lib/format/journey';
-import { optionLine } from '@/lib/format/share-text';
+import { optionLine, sharedOption } from '@/lib/format/share-text';
 import { useGoBack } from '@/providers/navigation/go-back';
 import { useAtlas, useMapBase } from '@/providers/places/atlas';
-import { useComparedWays } from '@/providers/results/comparison';
+import { fillEmptyPlan } from '@/providers/plan/plan';
+import { useListing } from '@/providers/results/comparison';
 import { openOptions } from '@/providers/results/opened';
 import { usePage } from '@/providers/results/pages';
 import * as store from '@/providers/results/results';
 import { useMessageAbout } from '@/providers/results/sharing';
 import { useOnline } from '@/providers/server/connection';
-import { useNow, useSampleNotice, useServiceInfo } from '@/providers/server/service';
+import { useMinute, useSampleNotice, useServiceInfo } from '@/providers/server/service';
 
 const OPTIONS_SHARED = 5;
 
@@ -88,7 +90,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   const router = useRouter();
   const goBack = useGoBack();
   const { wide } = useLayout();
-  const nowMs = useNow(MINUTE_MS);
+  const nowMs = useMinute();
   const online = useOnline();
   const sample = useSampleNotice();
   const info = useServiceInfo();
@@ -97,7 +99,10 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   const { search, picked } = results;
   const { page, loading, failure } = usePage(search, results.step);
   const messageAbout = useMessageAbout(search);
-  const { all, shown } = useComparedWays(results, page);
+  const { all, sections, outlooks } = useListing(results, page, nowMs);
+  const shown = sections.flatMap(({ ways }) => ways);
+  // After a reload, or from a link, Back leads to a Plan that holds this search.
+  useEffect(() => fillEmptyPlan(search), [search]);
   // In an order that no sort changes, or each would redraw the map.
   const journeys = shown.map((way) => way.shown.journey).sort((a, b) => (a.id < b.id ? -1 : 1));
   const placeRefusal = failure && placeRefusalSchema.safeParse(refusalOf(failure.error)).data;
@@ -120,7 +125,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   }, [search, page, router]);
 
   const searchInstead = (change: Partial<Search>): void =>
-    router.replace(store.startSearch({ ...search, replanOf: undefined, ...change }));
+    router.replace(store.startSearch({ ...search, replanOf: undefined, replanRef: undefined, ...change }));
   const changeSearch = (): void => router.dismissTo('/');
 
   function message(time: string): string {
@@ -128,7 +133,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
     return messageAbout(
       path,
       time,
-      shown.slice(0, OPTIONS_SHARED).map((way) => optionLine(way.shown)),
+      shown.slice(0, OPTIONS_SHARED).map((way) => optionLine(sharedOption(way.shown, search, nowMs), search)),
     );
   }
 
@@ -138,15 +143,14 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
       subtitle={searchSubtitle(page?.query ?? search, nowMs)}
       onBack={goBack}
       actions={
-        <>
-          <IconButton
-            icon={mdiSwapHorizontal}
-            label={t('results.swap')}
-            onPress={() => searchInstead({ from: search.to, to: search.from })}
-          />
-          {page && <ShareButton message={() => message(page.query.time)} />}
-        </>
+        <IconButton
+          icon={mdiSwapHorizontal}
+          label={t('results.swap')}
+          onPress={() => searchInstead({ from: search.to, to: search.from })}
+        />
       }
+      tabs={all.length > 0 && <SortTabs sort={results.sort} onChange={(sort) => store.setSort(search, sort)} />}
+      contentKey={`${page?.query.time} ${results.sort}`}
       sample={sample}
       map={wide && <WaysMap search={search} journeys={journeys} boldIds={pickedIds} />}
       footer={
@@ -162,14 +166,13 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
     >
       {page && !failure && !online && <OfflineNotice message={t('journey.offline')} />}
       {page && failure && <FailureNotice message={failureMessage(failure.error)} onRetry={failure.retry} />}
+      {online && <OutlookFailure retry={outlooks.retry} />}
       {page && info && <MissingServices timetables={info.timetables} query={page.query} />}
       {page ? (
         <ResultsBody
-          {...{ page, all, shown, pickedIds, nowMs, actions }}
-          sort={results.sort}
+          {...{ page, all, sections, pickedIds, nowMs, actions }}
           hiddenModes={results.hiddenModes}
           loading={loading}
-          onSort={(sort) => store.setSort(search, sort)}
           onHideModes={(modes) => store.setHiddenModes(search, modes)}
           onTurn={(direction) => store.turnPage(search, direction)}
           onRefresh={() => store.refreshResults(results)}
@@ -186,6 +189,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
       ) : (
         <LoadingState label={t('results.searching')} />
       )}
+      {page && shown.length > 0 && <ShareButton worded message={() => message(page.query.time)} />}
       <WorkingSheet option={working} onClose={() => setWorking(null)} />
     </Screen>
   );

@@ -254,7 +254,8 @@ test('a booked trip follows its train, and a ticket that the operator cancels go
   await expect(page.getByRole('img', { name: parts[0].tickets[0].code })).toHaveCount(0);
   await expectAccessibleInBothThemes(page);
   await button(page, 'Re-plan from here').click();
-  await expect(status(page, 'Edinburgh Waverley to Selkirk')).toBeVisible();
+  await expect(status(page, 'Edinburgh to Selkirk')).toBeVisible();
+  await expect(page).toHaveURL(/\/results/);
 });
 
 test.describe('with no network', () => {

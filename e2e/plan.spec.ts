@@ -4,7 +4,8 @@ import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { expectAccessible, test, WITH_MAP } from './fixtures';
 import { chooseEnd, endField, mapPoint, search } from './plan-steps';
 
-const cards = (page: Page) => page.getByRole('button', { name: /; leaves / });
+const cards = (page: Page) =>
+  page.getByRole('listitem').filter({ has: page.getByRole('button', { name: /; leaves / }) });
 
 async function searchFor(page: Page): Promise<{ query: { time: string }; options: JourneyOption[] }> {
   const reply = page.waitForResponse('**/journeys/search');

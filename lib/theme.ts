@@ -30,8 +30,10 @@ const lightColors = {
   mapBlock: '#ECEBE3',
   mapStreet: '#FFFFFF',
   mapStreetEdge: '#CFCEC3',
-  /** The band under a stretch that compared routes share. */
-  mapShared: '#F3D98B',
+  /** Compared routes, in order. */
+  routeA: '#0B6E82',
+  routeB: '#B4470B',
+  routeC: '#4B2A8C',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -87,7 +89,9 @@ export const darkTheme: Theme = {
     mapBlock: '#1F2A31',
     mapStreet: '#35444E',
     mapStreetEdge: '#465660',
-    mapShared: '#857028',
+    routeA: '#4FB6C6',
+    routeB: '#FFAB70',
+    routeC: '#D9C8FF',
   },
   modes: {
     bus: '#FF8F86',

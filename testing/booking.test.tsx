@@ -76,6 +76,7 @@ test('plan, results, detail, sign in, pay, ticket, and the same ticket with no s
   await type('Place, stop or postcode', 'Selkirk');
   await press(/^Selkirk/);
   await press('Search');
+  await press('Fastest');
   await press(/Train.*Taxi.*; leaves /);
   await press('Book');
 

@@ -1,6 +1,7 @@
 import { encode } from '@mapbox/polyline';
 
 import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
+import type { Outlook } from '@/lib/domain/journey/outlook';
 import { ONE_ADULT } from '@/lib/domain/journey/party';
 import { co2Grams, countChanges, totalPricePence } from '@/lib/domain/journey/totals';
 import { isTimetabled, modeSchema } from '@/lib/domain/mode';
@@ -107,6 +108,30 @@ export function journeyOf(text: string, changes: Partial<JourneyOption> = {}): J
     ],
     fetchedAt: at('09:00'),
     signature: `signed:${id}`,
+    ...changes,
+  };
+}
+
+/** `missed` gives, for each leg by its place, the arrival after missing it. */
+export function outlookOf(
+  { id }: Pick<JourneyOption, 'id'>,
+  missed: Record<number, string | null> = {},
+  changes: Partial<Outlook> = {},
+): Outlook {
+  return {
+    journeyId: id,
+    missedChanges: Object.entries(missed).map(([leg, clock]) => ({
+      legId: `leg-${leg}`,
+      arriveAt: clock && at(clock),
+      extraPence: 0,
+      walkMin: 0,
+    })),
+    everyMin: 60,
+    lastBackAt: null,
+    lastBackTo: null,
+    lastBackBy: [],
+    lastBackWalkMin: 0,
+    tripIds: [],
     ...changes,
   };
 }

@@ -11,6 +11,7 @@ import { LocationNotice } from '@/components/plan/LocationNotice';
 import { PlaceRefusalCard } from '@/components/plan/PlaceRefusalCard';
 import { PlanLayout } from '@/components/plan/PlanLayout';
 import { PlanMap } from '@/components/plan/PlanMap';
+import { StepFreeOffer } from '@/components/plan/StepFreeOffer';
 import { TripOptions } from '@/components/plan/TripOptions';
 import { StopCards } from '@/components/stops/StopCards';
 import { Text } from '@/components/ui/Text';
@@ -24,6 +25,8 @@ import { locate, useLocating } from '@/providers/places/location';
 import { isBlank, resolveEnd, type PlanEnd } from '@/providers/plan/ends';
 import * as actions from '@/providers/plan/plan';
 import { useNow, useSampleNotice } from '@/providers/server/service';
+import { changePreferences, usePreferences } from '@/providers/session/preferences';
+import { userProfile } from '@/providers/session/session';
 import { boardLink } from '@/providers/stops/links';
 import { useMapStops, useNearbyStops } from '@/providers/stops/nearby';
 import { savedStops } from '@/providers/stops/saved-stops';
@@ -34,6 +37,7 @@ export default function PlanScreen(): ReactElement {
   const router = useRouter();
   const plan = actions.usePlan();
   const around = actions.useSurroundings();
+  const [profile, preferences] = [userProfile.use(), usePreferences()];
   const sample = useSampleNotice();
   const nowMs = useNow(30_000);
   const { wide, largeText } = useLayout();
@@ -127,7 +131,14 @@ export default function PlanScreen(): ReactElement {
         onSwap={actions.swapEnds}
       />
       {largeText && notice}
-      <TripOptions value={plan} nowMs={nowMs} onChange={actions.setOptions} />
+      <StepFreeOffer assistance={profile?.assistance} preferences={preferences} onAnswer={changePreferences} />
+      <TripOptions
+        value={plan}
+        preferences={preferences}
+        nowMs={nowMs}
+        onChange={actions.setOptions}
+        onPrefer={changePreferences}
+      />
       {!stopsLead && stopCards}
     </PlanLayout>
   );

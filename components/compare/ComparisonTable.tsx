@@ -5,6 +5,7 @@ import { View, type ViewStyle } from 'react-native';
 import type { Assessment } from '@/lib/domain/comparison/assessment';
 import { comparisonRows, type RowName } from '@/lib/domain/comparison/table';
 import type { JourneyQuery } from '@/lib/domain/journey/query';
+import { delayTexts } from '@/lib/format/card';
 import { optionLetter } from '@/lib/format/comparison';
 import { wayName } from '@/lib/format/journey';
 import { CELLS } from '@/lib/format/table-cells';
@@ -19,7 +20,7 @@ import { OptionHeading } from './OptionHeading';
 interface Props {
   options: readonly Assessment[];
   timeType: JourneyQuery['timeType'];
-  outlookFailed: boolean;
+  outlookPending: boolean;
   onShowWorking: (option: Assessment) => void;
 }
 
@@ -29,33 +30,52 @@ const LEAST_COLUMN_WIDTH = 84;
 const NAME_WIDTH = 100;
 
 /** As room runs out, each row's name moves above its values, and then the values go one under another. */
-function useArrangement(count: number): 'columns' | 'nameAbove' | 'stacked' {
+function useColumns(count: number): { stacked: boolean; nameStyle: ViewStyle; cellStyle: ViewStyle } {
+  const styles = useStyles();
   const { contentWidth, textScale } = useLayout();
   const room = contentWidth / textScale;
-  if (room >= NAME_WIDTH + count * LEAST_COLUMN_WIDTH) return 'columns';
-  return room >= count * LEAST_COLUMN_WIDTH ? 'nameAbove' : 'stacked';
+  const stacked = room < count * LEAST_COLUMN_WIDTH;
+  return {
+    stacked,
+    nameStyle: room >= NAME_WIDTH + count * LEAST_COLUMN_WIDTH ? { width: NAME_WIDTH * textScale } : styles.whole,
+    cellStyle: stacked ? styles.whole : styles.cell,
+  };
 }
 
-export function ComparisonTable({ options, timeType, outlookFailed, onShowWorking }: Props): ReactElement {
+/** The table's headings for the eye. They stand outside it, so that a screen can keep them in sight. */
+export function TableHeadings({ options }: Pick<Props, 'options'>): ReactElement {
+  const styles = useStyles();
+  const { stacked, nameStyle, cellStyle } = useColumns(options.length);
+  return (
+    <View aria-hidden style={[styles.row, stacked && styles.spaced]}>
+      <View style={nameStyle} />
+      {options.map(({ journey }, index) => (
+        <View key={journey.id} style={cellStyle}>
+          <OptionHeading index={index} journey={journey} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ComparisonTable({ options, timeType, outlookPending, onShowWorking }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { textScale } = useLayout();
-  const arrangement = useArrangement(options.length);
+  const { stacked, nameStyle, cellStyle } = useColumns(options.length);
   const startMs = Math.min(...options.map(({ departMs }) => departMs));
-  const nameStyle: ViewStyle = arrangement === 'columns' ? { width: NAME_WIDTH * textScale } : styles.whole;
-  const cellStyle = arrangement === 'stacked' ? styles.whole : styles.cell;
+  const rows = comparisonRows(options, timeType, (name, option) => CELLS[name](option, startMs));
 
   function cell(name: RowName, index: number, best: boolean): ReactElement {
     const option = options[index];
     const letter = optionLetter(index);
     const text = CELLS[name](option, startMs);
-    const value = text ?? t(outlookFailed ? 'compare.cells.notKnown' : 'compare.cells.pending');
+    const value = text ?? t(outlookPending ? 'compare.cells.pending' : 'compare.cells.notKnown');
     const plain = t('compare.cell', { row: t(`compare.rows.${name}`), letter, value });
     const spoken = best ? t('compare.bestCell', { cell: plain }) : plain;
     const working = HAS_WORKING.includes(name);
     const content = (
       <View style={styles.value}>
-        {arrangement === 'stacked' && (
+        {stacked && (
           <Text variant="label" bold>
             {letter}
           </Text>
@@ -76,7 +96,7 @@ export function ComparisonTable({ options, timeType, outlookFailed, onShowWorkin
           <Touchable
             aria-label={`${spoken}. ${t('journey.working.show')}`}
             onPress={() => onShowWorking(option)}
-            style={arrangement !== 'stacked' && styles.target}
+            style={!stacked && styles.target}
           >
             {content}
           </Touchable>
@@ -89,21 +109,15 @@ export function ComparisonTable({ options, timeType, outlookFailed, onShowWorkin
 
   return (
     <View role="table" aria-label={t('compare.tableLabel')}>
-      <View role="row" style={[styles.row, arrangement === 'stacked' && styles.spaced]}>
-        <View role="cell" style={nameStyle} />
-        {options.map(({ journey }, index) => (
-          <View
-            key={journey.id}
-            accessible
-            role="columnheader"
-            aria-label={t('compare.option', { letter: optionLetter(index), way: wayName(journey) })}
-            style={cellStyle}
-          >
-            <OptionHeading letter={optionLetter(index)} journey={journey} />
-          </View>
+      <View role="row" style={styles.unseen}>
+        <View role="cell" />
+        {options.map((option, index) => (
+          <Text key={option.journey.id} role="columnheader">
+            {[optionLetter(index), wayName(option.journey), ...delayTexts(option)].join(', ')}
+          </Text>
         ))}
       </View>
-      {comparisonRows(options, timeType).map(({ name, best }) => (
+      {rows.map(({ name, best }) => (
         <View key={name} role="row" style={styles.row}>
           <View role="rowheader" style={nameStyle}>
             <Text variant="label" tone="muted">
@@ -126,6 +140,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
+  unseen: { height: 1, opacity: 0, overflow: 'hidden' },
   spaced: { rowGap: space.xs },
   whole: { width: '100%' },
   cell: { flex: 1, paddingRight: 6 },

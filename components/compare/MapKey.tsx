@@ -32,22 +32,17 @@ export function MapKey({ count, drawing }: { count: number; drawing: Drawing }):
   const across = { x1: 2, x2: 24, y1: 6, y2: 6 };
   return (
     <View aria-hidden style={styles.key}>
-      {ROUTE_STYLES.slice(0, count).map(({ pattern }, index) => (
+      {ROUTE_STYLES.slice(0, count).map(({ pattern, color }, index) => (
         <Entry key={pattern} label={optionLetter(index)}>
           <Line
             {...across}
-            stroke={colors.ink}
+            stroke={colors[color]}
             strokeWidth={3.5}
             strokeDasharray={DASHES[pattern]}
             strokeLinecap={pattern === 'dotted' ? 'round' : 'butt'}
           />
         </Entry>
       ))}
-      {drawing.lines.some(({ color }) => color === colors.mapShared) && (
-        <Entry label={t('compare.shared')}>
-          <Line {...across} stroke={colors.mapShared} strokeWidth={12} />
-        </Entry>
-      )}
       {drawing.markers.some(({ kind }) => kind === 'waypoint') && (
         <Entry label={t('compare.parting')} width={12}>
           <Circle cx={6} cy={6} r={4.5} fill={colors.surface} stroke={colors.ink} strokeWidth={2} />

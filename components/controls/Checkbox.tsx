@@ -15,12 +15,10 @@ interface Props {
   onChange: (checked: boolean) => void;
   /** Keeps the label for screen readers alone. */
   hideLabel?: boolean;
-  /** A word before the box, in place of a hidden label that starts with it. */
-  caption?: string;
   disabled?: boolean;
 }
 
-export function Checkbox({ label, checked, onChange, hideLabel, caption, disabled }: Props): ReactElement {
+export function Checkbox({ label, checked, onChange, hideLabel, disabled }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -29,13 +27,8 @@ export function Checkbox({ label, checked, onChange, hideLabel, caption, disable
       aria-label={label}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={[styles.row, Boolean(caption) && styles.captioned, disabled && styles.off]}
+      style={[styles.row, hideLabel && styles.alone, disabled && styles.off]}
     >
-      {caption && (
-        <Text variant="caption" tone="muted">
-          {caption}
-        </Text>
-      )}
       <Icon
         path={checked ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
         size={24}
@@ -48,7 +41,7 @@ export function Checkbox({ label, checked, onChange, hideLabel, caption, disable
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, borderRadius: radius.sm },
-  captioned: { gap: space.xs, paddingHorizontal: 10 },
+  alone: { justifyContent: 'center' },
   label: { flex: 1 },
   off: { opacity: 0.4 },
 });

@@ -1,4 +1,4 @@
-import { mdiMapMarkerDistance, mdiMapOutline } from '@mdi/js';
+import { mdiHelpCircleOutline, mdiMapMarkerDistance, mdiMapOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,20 +15,21 @@ import { Note } from './Note';
 
 interface Props {
   option: Assessment;
-  outlookFailed: boolean;
+  outlookPending: boolean;
   onShowWorking: () => void;
 }
 
 const ROWS = ['price', 'payNow', 'payOnTheDay', 'co2', 'walking', 'stepFree', 'runs', 'lastBack'] as const;
 
-export function JourneyFacts({ option, outlookFailed, onShowWorking }: Props): ReactElement {
+export function JourneyFacts({ option, outlookPending, onShowWorking }: Props): ReactElement {
   const { t } = useTranslation();
   const { legs, areas } = option.journey;
   const paidSeparately = legs.some((leg) => leg.bookable) && legs.some((leg) => !leg.bookable && leg.pricePence !== 0);
   const areaNames = [...new Set(areas.map(({ name }) => name))];
   const facts = ROWS.filter((row) => paidSeparately || !row.startsWith('pay')).map((row) => ({
     label: t(`compare.rows.${row}`),
-    value: CELLS[row](option, option.departMs) ?? t(outlookFailed ? 'compare.cells.notKnown' : 'compare.cells.pending'),
+    value:
+      CELLS[row](option, option.departMs) ?? t(outlookPending ? 'compare.cells.pending' : 'compare.cells.notKnown'),
   }));
   return (
     <>
@@ -36,6 +37,9 @@ export function JourneyFacts({ option, outlookFailed, onShowWorking }: Props): R
         <Note icon={mdiMapOutline} text={t('journey.through', { areas: formatList(areaNames) })} />
       )}
       {legs.some((leg) => leg.estimated) && <Note icon={mdiMapMarkerDistance} text={t('journey.estimated')} />}
+      {legs.some((leg) => leg.availabilityUnknown) && (
+        <Note icon={mdiHelpCircleOutline} text={t('journey.availabilityUnknown')} />
+      )}
       <Card style={styles.card}>
         <Facts variant="label" facts={facts} />
         <View style={styles.link}>

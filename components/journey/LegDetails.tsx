@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { openWebsite } from '@/lib/device/browser';
 import { dial } from '@/lib/device/dialler';
-import type { Change, TimedLeg } from '@/lib/domain/comparison/timing';
+import { timeStops, type Change, type TimedLeg } from '@/lib/domain/comparison/timing';
 import { hasPickup, isTimetabled } from '@/lib/domain/mode';
 import { formatDistance } from '@/lib/format/amounts';
 import { changeText, joinFacts, legMinutes, platformName, serviceName } from '@/lib/format/journey';
@@ -28,11 +28,13 @@ interface Props {
   change: Change | undefined;
   /** The traveller stays aboard at its end. */
   goesOn: boolean;
-  alerts: readonly string[];
+  /** The traveller will not get this leg, so its times are withdrawn. */
+  lost?: boolean;
   nowMs: number;
 }
 
-export function LegDetails({ timed: { leg, arriveMs }, place, change, goesOn, alerts, nowMs }: Props): ReactElement {
+export function LegDetails({ timed, place, change, goesOn, lost, nowMs }: Props): ReactElement {
+  const { leg, arriveMs } = timed;
   const { t } = useTranslation();
   const timetabled = isTimetabled(leg.mode);
   const service = leg.headsign
@@ -54,7 +56,9 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, goesOn, al
         </View>
         <Text tone={leg.pricePence === 0 ? 'muted' : 'ink'}>{legPriceText(leg)}</Text>
       </View>
-      {change && !leg.cancelled && <RiskNote change={change} text={changeText(change, { withTime: true })} />}
+      {change && (!lost || change.state === 'broken') && !leg.cancelled && (
+        <RiskNote change={change} text={changeText(change, { withTime: true })} />
+      )}
       <Text variant="label">
         {joinFacts(
           leg.staysAboard && t('journey.stayAboard'),
@@ -82,14 +86,24 @@ export function LegDetails({ timed: { leg, arriveMs }, place, change, goesOn, al
       {timetabled && !goesOn && (
         <Text variant="label" tone="muted">
           {joinFacts(
-            t('journey.getOff', { stop: leg.toName || leg.stops.at(-1)?.name || '', time: formatClock(arriveMs) }),
+            t(lost ? 'journey.getOffLost' : 'journey.getOff', {
+              stop: leg.toName || leg.stops.at(-1)?.name || '',
+              time: formatClock(arriveMs),
+            }),
             platformName(leg, leg.arrivalPlatform),
           )}
         </Text>
       )}
-      {leg.stops.length > 2 && <StopList stops={leg.stops} />}
+      {leg.stops.length > 2 && <StopList stops={leg.stops} timesMs={lost ? null : timeStops(timed)} />}
       <Directions leg={leg} />
-      {alerts.map((alert) => (
+      {leg.isPlatformChanged && (
+        <Note
+          icon={mdiAlertOutline}
+          tone="warning"
+          text={t('journey.live.platform', { platform: platformName(leg, leg.platform) ?? '' })}
+        />
+      )}
+      {leg.alerts?.map((alert) => (
         <Note key={alert} icon={mdiAlertOutline} tone="warning" text={alert} />
       ))}
       {timetabled && <RideNotes leg={leg} goesOn={goesOn} />}

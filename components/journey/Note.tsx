@@ -9,14 +9,15 @@ interface Props {
   icon: string;
   text: string;
   tone?: 'muted' | 'warning' | 'danger';
+  numberOfLines?: number;
 }
 
-export function Note({ icon, text, tone = 'muted' }: Props): ReactElement {
+export function Note({ icon, text, tone = 'muted', numberOfLines }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.note}>
       <Icon path={icon} size={17} color={colors[tone]} />
-      <Text variant="caption" tone={tone} style={styles.text}>
+      <Text variant="caption" tone={tone} numberOfLines={numberOfLines} style={styles.text}>
         {text}
       </Text>
     </View>

@@ -12,7 +12,8 @@ import { Text } from '../ui/Text';
 interface Props {
   /** When the journey starts, to mark later days. */
   startMs: number;
-  expectedMs: number;
+  /** Null when the traveller will not be there. */
+  expectedMs: number | null;
   plannedAt: string;
   icon: ReactNode;
   /** The line down to the next step. */
@@ -30,8 +31,8 @@ export function Step({ startMs, expectedMs, plannedAt, icon, line, children }: P
   const planned = formatClock(plannedAt);
   const time = (
     <View style={beside ? { width: TIME_WIDTH * textScale } : styles.inline}>
-      <Text bold>{formatClockAfter(startMs, expectedMs)}</Text>
-      {planned !== formatClock(expectedMs) && (
+      {expectedMs !== null && <Text bold>{formatClockAfter(startMs, expectedMs)}</Text>}
+      {(expectedMs === null || planned !== formatClock(expectedMs)) && (
         <Text
           variant="label"
           tone="muted"

@@ -9,8 +9,14 @@ import { space } from '@/lib/theme';
 import { TextLink } from '../controls/TextLink';
 import { Text } from '../ui/Text';
 
-/** The calls after boarding, at their scheduled times, folded away until asked for. */
-export function StopList({ stops }: { stops: readonly LegStop[] }): ReactElement {
+interface Props {
+  stops: readonly LegStop[];
+  /** When each is expected. Null for a ride that the traveller will not get. */
+  timesMs: readonly number[] | null;
+}
+
+/** The calls after boarding, folded away until asked for. */
+export function StopList({ stops, timesMs }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const calls = stops.slice(1);
@@ -26,9 +32,11 @@ export function StopList({ stops }: { stops: readonly LegStop[] }): ReactElement
       {open &&
         calls.map((stop, index) => (
           <View key={index} accessible style={styles.call}>
-            <Text variant="label" tone="muted">
-              {formatClock(stop.arriveAt)}
-            </Text>
+            {timesMs && (
+              <Text variant="label" tone="muted">
+                {formatClock(timesMs[index + 1])}
+              </Text>
+            )}
             <Text variant="label" style={styles.name}>
               {stop.name}
             </Text>

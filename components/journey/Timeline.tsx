@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
-import type { Leg } from '@/lib/domain/journey/journey';
+import { pointOfFailure } from '@/lib/domain/comparison/replan';
 
 import { Icon } from '../ui/Icon';
 import { ModeIcon } from '../ui/ModeIcon';
@@ -18,12 +18,13 @@ interface Props {
   fromName: string;
   toName: string;
   nowMs: number;
-  alertsFor: (leg: Leg) => string[];
 }
 
-export function Timeline({ option, fromName, toName, nowMs, alertsFor }: Props): ReactElement {
+export function Timeline({ option, fromName, toName, nowMs }: Props): ReactElement {
   const { t } = useTranslation();
   const { modes } = useTheme();
+  const failure = pointOfFailure(option);
+  const firstLost = failure ? option.journey.legs.indexOf(failure.leg) : Infinity;
   return (
     <View role="list" aria-label={t('journey.legsLabel')}>
       {option.legs.map((timed, index) => {
@@ -32,7 +33,7 @@ export function Timeline({ option, fromName, toName, nowMs, alertsFor }: Props):
           <Step
             key={leg.id}
             startMs={option.departMs}
-            expectedMs={timed.departMs}
+            expectedMs={index < firstLost ? timed.departMs : null}
             plannedAt={leg.departAt}
             icon={<ModeIcon mode={leg.mode} vehicle={leg.vehicle} />}
             line={{ color: modes[leg.mode], dotted: leg.mode === 'walk' }}
@@ -42,7 +43,7 @@ export function Timeline({ option, fromName, toName, nowMs, alertsFor }: Props):
               place={leg.fromName || fromName}
               change={option.changes.find((change) => change.leg === leg)}
               goesOn={option.legs.at(index + 1)?.leg.staysAboard ?? false}
-              alerts={alertsFor(leg)}
+              lost={index >= firstLost}
               nowMs={nowMs}
             />
           </Step>
@@ -50,11 +51,16 @@ export function Timeline({ option, fromName, toName, nowMs, alertsFor }: Props):
       })}
       <Step
         startMs={option.departMs}
-        expectedMs={option.arriveMs}
+        expectedMs={option.arrives ? option.arriveMs : null}
         plannedAt={option.journey.arriveAt}
         icon={<Icon path={mdiMapMarker} />}
       >
         <Text bold>{toName}</Text>
+        {!option.arrives && (
+          <Text variant="label" tone="danger">
+            {t('journey.noArrival')}
+          </Text>
+        )}
       </Step>
     </View>
   );

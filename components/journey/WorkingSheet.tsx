@@ -61,14 +61,19 @@ export function WorkingSheet({
   const { t } = useTranslation();
   if (!option) return null;
   const { journey } = option;
+  const party = formatParty(journey.party);
   return (
     <Sheet visible title={optionName(option)} onClose={onClose}>
       <Sum
-        title={t('journey.working.price', { party: formatParty(journey.party) })}
+        title={t('journey.working.price', { party })}
         lines={priceWorking(journey)}
         total={formatPrice(option.price)}
       />
-      <Sum title={t('journey.working.co2')} lines={co2Working(journey)} total={formatCo2(journey.co2Grams)} />
+      <Sum
+        title={t('journey.working.co2', { party })}
+        lines={co2Working(journey)}
+        total={formatCo2(option.co2Grams, 'working')}
+      />
     </Sheet>
   );
 }

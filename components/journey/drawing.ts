@@ -11,14 +11,14 @@ export interface Drawing {
   markers: MapMarker[];
 }
 
-/** Each route is narrower than the one beneath it, so that all can be seen where they run together. */
+/** Where a later route lies over it, a route is drawn `coveredWidth` wide, so that it shows at each side. */
 export const ROUTE_STYLES = [
-  { pattern: 'solid', width: 6 },
-  { pattern: 'dashed', width: 4 },
-  { pattern: 'dotted', width: 4 },
+  { pattern: 'solid', color: 'routeA', coveredWidth: 15 },
+  { pattern: 'dashed', color: 'routeB', coveredWidth: 9.5 },
+  { pattern: 'dotted', color: 'routeC', coveredWidth: 0 },
 ] as const;
 
-const SHARED_WIDTH = 18;
+const ROUTE_WIDTH = 3.5;
 
 function endsOf({ legs }: JourneyOption): MapMarker[] {
   return [
@@ -61,23 +61,26 @@ export function drawWays(journeys: readonly JourneyOption[], boldIds: readonly s
   };
 }
 
-/** Routes told apart by letter and pattern, on a band where they run together, with a ring where they part. */
+/** Routes told apart by letter, colour and pattern, with a ring where they part. */
 export function drawComparison(journeys: readonly JourneyOption[], theme: Theme): Drawing {
-  const { shared, partings, labels } = findOverlap(
-    journeys.map(({ legs }) => legs.flatMap(pathOf)),
-    journeys.map(isSketched),
-  );
+  const paths = journeys.map(({ legs }) => legs.flatMap(pathOf));
+  const { covered, partings, labels } = findOverlap(paths, journeys.map(isSketched));
+  const colorOf = (index: number): string => theme.colors[ROUTE_STYLES[index].color];
   return {
-    lines: [
-      ...shared.map((points, index): MapLine => ({
-        id: `shared ${index}`,
-        points,
-        color: theme.colors.mapShared,
-        pattern: 'solid',
-        width: SHARED_WIDTH,
-      })),
-      ...journeys.flatMap((journey, index) => linesOf(journey, theme, ROUTE_STYLES[index])),
-    ],
+    lines: journeys.flatMap(({ id }, index): MapLine[] => {
+      const { pattern, coveredWidth } = ROUTE_STYLES[index];
+      const color = colorOf(index);
+      return [
+        { id, points: paths[index], color, pattern, width: ROUTE_WIDTH },
+        ...covered[index].map((points, at): MapLine => ({
+          id: `${id} ${at}`,
+          points,
+          color,
+          pattern: 'solid',
+          width: coveredWidth,
+        })),
+      ];
+    }),
     markers: [
       ...partings.map((at, index): MapMarker => ({ id: `parting ${index}`, kind: 'waypoint', at })),
       ...endsOf(journeys[0]),
@@ -85,6 +88,7 @@ export function drawComparison(journeys: readonly JourneyOption[], theme: Theme)
         id: optionLetter(index),
         kind: 'letter',
         label: optionLetter(index),
+        color: colorOf(index),
         at,
       })),
     ],

@@ -9,7 +9,7 @@ import { LegDetails } from './LegDetails';
 function show(text: string, facts: Partial<Leg>, goesOn = false) {
   const leg = { ...journeyOf(text).legs[0], ...facts };
   const timed = { leg, departMs: Date.parse(leg.departAt), arriveMs: Date.parse(leg.arriveAt) };
-  render(<LegDetails {...{ timed, goesOn }} place="Duns" change={undefined} alerts={[]} nowMs={timed.departMs} />);
+  render(<LegDetails {...{ timed, goesOn }} place="Duns" change={undefined} nowMs={timed.departMs} />);
 }
 
 test('a bus that must be phoned for says so, with the number', () => {

@@ -1,9 +1,11 @@
-import { mdiAccountMultipleOutline, mdiClockOutline } from '@mdi/js';
+import { mdiAccountMultipleOutline, mdiClockOutline, mdiTuneVariant, mdiWheelchairAccessibility } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Preferences } from '@/lib/domain/journey/preferences';
 import type { Search } from '@/lib/domain/journey/search-link';
+import { preferencesText } from '@/lib/format/preferences';
 import { formatClock, formatDay } from '@/lib/format/time';
 import { formatParty } from '@/lib/format/words';
 import { space } from '@/lib/theme';
@@ -13,26 +15,30 @@ import { Chip } from '../controls/Chip';
 import { ModeToggles } from '../controls/ModeToggles';
 import { PartyPicker } from '../controls/PartyPicker';
 import { Sheet } from '../screen/Sheet';
+import { PreferencesSheet } from './PreferencesSheet';
 import { TimeSheet } from './TimeSheet';
 
 type Options = Pick<Search, 'time' | 'timeType' | 'modes' | 'party'>;
 
 interface Props {
   value: Options;
+  preferences: Preferences;
   nowMs: number;
   onChange: (change: Partial<Options>) => void;
+  onPrefer: (change: Preferences) => void;
 }
 
 /** When, who and how. */
-export function TripOptions({ value, nowMs, onChange }: Props): ReactElement {
+export function TripOptions({ value, preferences, nowMs, onChange, onPrefer }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<'time' | 'party' | null>(null);
+  const [open, setOpen] = useState<'time' | 'party' | 'preferences' | null>(null);
   const close = (): void => setOpen(null);
   const { time, timeType, modes } = value;
   const when = time
     ? t(`plan.time.${timeType}At`, { day: formatDay(time, nowMs), time: formatClock(time) })
     : t('plan.time.now');
   const party = formatParty(value.party);
+  const walking = preferencesText(preferences) || t('preferences.chip');
 
   return (
     <View style={styles.options}>
@@ -49,9 +55,16 @@ export function TripOptions({ value, nowMs, onChange }: Props): ReactElement {
           spokenLabel={t('plan.spokenTravellers', { party })}
           onPress={() => setOpen('party')}
         />
+        <Chip
+          icon={preferences.stepFree ? mdiWheelchairAccessibility : mdiTuneVariant}
+          label={walking}
+          spokenLabel={t('preferences.spoken', { label: walking })}
+          onPress={() => setOpen('preferences')}
+        />
       </View>
       <ModeToggles value={modes} onChange={(changed) => onChange({ modes: changed })} />
       {open === 'time' && <TimeSheet value={value} nowMs={nowMs} onChange={onChange} onClose={close} />}
+      {open === 'preferences' && <PreferencesSheet value={preferences} onChange={onPrefer} onClose={close} />}
       <Sheet
         visible={open === 'party'}
         title={t('plan.travellers')}

@@ -10,12 +10,14 @@ import { FailureState } from './FailureState';
 interface Props {
   /** Null for a damaged link. */
   opened: { found: readonly unknown[] | null; failure: { error: unknown; retry: () => void } | null } | null;
+  /** Says that what the link named has gone. */
+  gone: string;
   onPlan: () => void;
   onSeeOptions: () => void;
 }
 
 /** What a link to a journey or a comparison shows while it has no option to show. */
-export function Unopened({ opened, onPlan, onSeeOptions }: Props): ReactElement {
+export function Unopened({ opened, gone, onPlan, onSeeOptions }: Props): ReactElement {
   const { t } = useTranslation();
   if (opened === null) return <DamagedLink onPlan={onPlan} />;
   if (opened.failure) return <FailureState {...opened.failure} onChangeSearch={onPlan} />;
@@ -23,7 +25,7 @@ export function Unopened({ opened, onPlan, onSeeOptions }: Props): ReactElement 
   return (
     <EmptyState
       icon={mdiClockRemoveOutline}
-      title={t('journey.gone')}
+      title={gone}
       action={{ label: t('journey.seeOptions'), onPress: onSeeOptions }}
     />
   );

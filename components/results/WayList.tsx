@@ -1,49 +1,104 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { mdiChevronDown, mdiChevronUp } from '@mdi/js';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isDoorToDoor } from '@/lib/domain/comparison/kinds';
+import type { ComparedWay, Section } from '@/lib/domain/comparison/listing';
 import { MAX_COMPARED } from '@/lib/domain/comparison/table';
-import type { ComparedWay } from '@/lib/domain/comparison/ways';
-import { space } from '@/lib/theme';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
+import { badgeLabels } from '@/lib/format/card';
+import { daysLater, formatDay } from '@/lib/format/time';
+import { radius, space } from '@/lib/theme';
 
-import { useLayout } from '../ui/layout';
-import { axisOf } from './time-axis';
-import { TimeRuler } from './TimeRuler';
-import { WayCard, type WayActions } from './WayCard';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+import { WayCard } from './card/WayCard';
+import { WayRow } from './card/WayRow';
+import type { WayActions } from './card/parts';
 
 interface Props {
-  ways: readonly ComparedWay[];
+  section: Section;
+  query: JourneyQuery;
   pickedIds: readonly string[];
-  searchedAt: string;
   nowMs: number;
   actions: WayActions;
 }
 
-const FIRST_CARDS = 4;
+function isRow(way: ComparedWay | undefined): boolean {
+  return way !== undefined && isDoorToDoor(way.shown.journey);
+}
 
-export function WayList({ ways, pickedIds, ...shared }: Props): ReactElement {
-  const { roomy } = useLayout();
-  // The cards that fill the screen are drawn first, and the rest a moment later.
-  const count = useDeferredValue(Infinity, FIRST_CARDS);
-  const axis = axisOf(ways.map(({ shown }) => shown));
+/** One section's ways. Its marginal ones are folded under a line that says what they win. */
+export function WayList({ section, query, pickedIds, nowMs, actions }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { ways, marginal, kind } = section;
+  const isPicked = ({ shown }: ComparedWay): boolean => pickedIds.includes(shown.journey.id);
+  const [expanded, setExpanded] = useState(() => marginal.some(isPicked));
+
+  const more = t('results.marginal', { count: marginal.length });
+  const wins = marginal
+    .flatMap((way) => badgeLabels(way, 1))
+    .join('; ')
+    .toLowerCase();
+
+  const listOf = (listed: readonly ComparedWay[]): ReactElement => (
+    <View role="list" style={styles.list}>
+      {listed.map((way, index) => {
+        const { departMs } = way.shown;
+        const props = {
+          ...{ way, nowMs, actions },
+          day: kind !== 'beyond' && daysLater(query.time, departMs) !== 0 ? formatDay(departMs, nowMs) : null,
+          picked: isPicked(way),
+          canPick: pickedIds.length < MAX_COMPARED,
+          withAccess: query.preferences?.stepFree === true,
+        };
+        if (!isRow(way)) return <WayCard key={way.key} {...props} />;
+        return (
+          <WayRow
+            key={way.key}
+            {...props}
+            joinsAbove={isRow(listed[index - 1])}
+            joinsBelow={isRow(listed[index + 1])}
+          />
+        );
+      })}
+    </View>
+  );
 
   return (
     <View>
-      <TimeRuler axis={axis} />
-      <View role="list" style={styles.list}>
-        {ways.slice(0, count).map((way, index) => (
-          <WayCard
-            key={way.key}
-            way={way}
-            captioned={index === 0 && roomy}
-            picked={pickedIds.includes(way.shown.journey.id)}
-            canPick={pickedIds.length < MAX_COMPARED}
-            {...axis}
-            {...shared}
-          />
-        ))}
-      </View>
+      {listOf(ways)}
+      {marginal.length > 0 && (
+        <Touchable
+          aria-expanded={expanded}
+          onPress={() => setExpanded(!expanded)}
+          style={[styles.more, !expanded && styles.last]}
+        >
+          <Text variant="label" tone="muted" style={styles.words}>
+            {wins ? t('results.marginalWins', { ways: more, wins }) : more}
+          </Text>
+          <Icon path={expanded ? mdiChevronUp : mdiChevronDown} size={24} color={colors.brand} />
+        </Touchable>
+      )}
+      {expanded && marginal.length > 0 && listOf(marginal)}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space.sm } });
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  more: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    paddingRight: 11,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+  },
+  last: { marginBottom: -space.sm },
+  words: { flex: 1 },
+});

@@ -16,9 +16,11 @@ export interface HeaderProps {
   onBack?: () => void;
   /** Icon buttons, at the far end. */
   actions?: ReactNode;
+  /** A row along its foot. */
+  tabs?: ReactNode;
 }
 
-export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, onBack, actions, tabs }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -27,7 +29,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
   const stacked = largeText && Boolean(onBack && actions);
   const words = (
     <View style={stacked ? styles.beneath : styles.words}>
-      <Text variant={roomy ? 'title' : 'heading'} heading={1} numberOfLines={3}>
+      <Text variant={roomy && !tabs ? 'title' : 'heading'} heading={1} numberOfLines={3}>
         {title}
       </Text>
       {subtitle ? (
@@ -45,6 +47,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
       {stacked ? <View style={styles.gap} /> : words}
       {actions}
       {stacked && words}
+      {tabs}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +25,10 @@ interface Props extends HeaderProps {
   wordsOnly?: boolean;
   /** The tab bar already keeps the content clear of the home bar. */
   inTabs?: boolean;
+  /** Content that comes last, under a `heading` that stays in sight while it scrolls. */
+  headed?: { heading: ReactNode; content: ReactNode };
+  /** When it changes, the content is new, and is shown from its top. */
+  contentKey?: unknown;
 }
 
 const MAP_SHARE_OF_HEIGHT = 0.3;
@@ -32,7 +36,8 @@ const COLUMN_WIDTH = 640;
 /** With large text, or on a phone held sideways, a fixed header would leave little room for anything else. */
 const LEAST_HEIGHT_FOR_FIXED_HEAD = 520;
 
-export function Screen({ children, sample, footer, map, mapLeads, wordsOnly, inTabs, ...header }: Props): ReactElement {
+export function Screen(props: Props): ReactElement {
+  const { children, sample, footer, map, mapLeads, wordsOnly, inTabs, headed, contentKey, ...header } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { wide, textScale } = useLayout();
@@ -49,6 +54,10 @@ export function Screen({ children, sample, footer, map, mapLeads, wordsOnly, inT
     </>
   );
   const page = usePage(t('common.pageTitle', { title: header.title }));
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (contentKey !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [contentKey]);
 
   return (
     <View ref={page} role="main" style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -59,14 +68,24 @@ export function Screen({ children, sample, footer, map, mapLeads, wordsOnly, inT
         <View style={[styles.statusBar, { height: insets.top }]} />
         {!headScrolls && head}
         <ScrollView
+          ref={scroller}
+          stickyHeaderIndices={headed && !headScrolls ? [1] : undefined}
           tabIndex={wordsOnly || headScrolls ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.grow, !footer && { paddingBottom: bottom }]}
         >
-          {mapLeads && band}
-          {headScrolls && head}
-          {!mapLeads && band}
-          <View style={[styles.column, styles.content]}>{children}</View>
+          <View style={!headed && styles.grow}>
+            {mapLeads && band}
+            {headScrolls && head}
+            {!mapLeads && band}
+            <View style={[styles.column, styles.content]}>{children}</View>
+          </View>
+          {headed && (
+            <View style={styles.pinned}>
+              <View style={[styles.column, styles.actions]}>{headed.heading}</View>
+            </View>
+          )}
+          {headed && <View style={[styles.column, styles.content, styles.beneath]}>{headed.content}</View>}
         </ScrollView>
         {footer ? (
           <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
@@ -87,6 +106,8 @@ const useStyles = makeStyles(({ colors }) => ({
   panel: { maxWidth: '60%', borderRightWidth: 1, borderRightColor: colors.line },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.md, padding: space.md },
+  pinned: { backgroundColor: colors.ground },
+  beneath: { paddingTop: 0 },
   footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.surface },
   actions: { gap: space.sm, paddingHorizontal: space.md },
 }));

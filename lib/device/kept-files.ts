@@ -4,7 +4,9 @@ import { z } from 'zod';
 import type { CheckoutDraft } from '../domain/booking/purchase';
 import type { AssistanceNeed, ReachBy } from '../domain/contact/contact';
 import type { UserProfile } from '../domain/contact/profile';
+import type { Preferences } from '../domain/journey/preferences';
 import type { JourneyQuery } from '../domain/journey/query';
+import type { SearchEnd } from '../domain/journey/search-link';
 import type { Mode } from '../domain/mode';
 import type { PlaceKind, PlaceMatch } from '../domain/places/place';
 import type { SavedPlace } from '../domain/places/saved-place';
@@ -75,6 +77,20 @@ const storedStop = z.object({
   vehicle: word<Vehicle>().nullable(),
 });
 export const savedStopsFile = kept('stops', z.array(storedFormat(storedStop, (stop): SavedStop => stop)));
+
+export const preferencesFile = kept(
+  'preferences',
+  storedFormat(z.record(text, z.unknown()), (chosen): Preferences => chosen),
+);
+
+export interface OwnEnd {
+  end: SearchEnd;
+  usedAtMs: number;
+}
+const storedOwnEnd = z.object({ end: point.extend({ name: text }), usedAtMs: number });
+export const ownEndsFile = kept('own-ends', z.array(storedFormat(storedOwnEnd, (own): OwnEnd => own)));
+
+export const cancellationsFile = kept('cancellations', z.record(text, number));
 
 const storedDraft = z.object({
   ...each(text, 'fromName', 'toName'),

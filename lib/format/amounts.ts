@@ -19,7 +19,8 @@ export function formatDistance(metres: number): string {
   return t('common.units.kilometres', { value: km < 10 ? km.toFixed(1) : Math.round(km) });
 }
 
-export function formatCo2(grams: number): string {
-  if (grams < 1000) return t('common.units.grams', { value: grams });
+/** A `working` keeps its grams up to a kilogram, so that its lines add up. */
+export function formatCo2(grams: number, precision: 'rough' | 'working' = 'rough'): string {
+  if (grams < (precision === 'working' ? 1000 : 100)) return t('common.units.grams', { value: grams });
   return t('common.units.kilograms', { value: (Math.round(grams / 100) / 10).toFixed(1) });
 }

@@ -1,12 +1,14 @@
 import type { Assessment } from '../domain/comparison/assessment';
+import { hasFixedTime } from '../domain/comparison/kinds';
 import { isSketched } from '../domain/comparison/path';
 import { minutesBetween, type Change } from '../domain/comparison/timing';
 import type { JourneyOption, Leg } from '../domain/journey/journey';
 import type { Search } from '../domain/journey/search-link';
 import { t } from '../i18n';
-import { formatCo2 } from './amounts';
-import { formatClock, formatClockAfter, formatDay, formatDuration } from './time';
-import { formatParty, modeName } from './words';
+import { formatCo2, formatPence } from './amounts';
+import { preferencesText } from './preferences';
+import { formatClock, formatClockAfter, formatDay, formatDuration, formatTimeRange } from './time';
+import { formatList, formatParty, modeName } from './words';
 
 /** Joins the parts of a line of facts. */
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {
@@ -23,13 +25,14 @@ export function endsTitle({ from, to }: { from: { name: string }; to: { name: st
 
 /** "Today from 09:00 · 1 adult". */
 export function searchSubtitle(
-  { time, timeType, party }: Pick<Search, 'time' | 'timeType' | 'party'>,
+  { time, timeType, party, preferences }: Pick<Search, 'time' | 'timeType' | 'party' | 'preferences'>,
   nowMs: number,
 ): string {
   const at = time ?? nowMs;
   return joinFacts(
     t(`results.when.${timeType}`, { day: formatDay(at, nowMs), time: formatClock(at) }),
     formatParty(party),
+    preferencesText(preferences),
   );
 }
 
@@ -81,6 +84,12 @@ export function optionName({ journey, departMs }: Assessment): string {
   return t('results.optionName', { way: wayName(journey), time: formatClock(departMs) });
 }
 
+/** "10:06–11:21". An arrival that has been withdrawn gives way to the reason. */
+export function timesText({ departMs, arriveMs, arrives, disruption }: Assessment): string {
+  if (arrives || !disruption) return formatTimeRange(departMs, arriveMs);
+  return t(`journey.titles.${disruption}`, { time: formatClock(departMs) });
+}
+
 export function durationText({ journey, durationMin }: Assessment, format = formatDuration): string {
   return t(isSketched(journey) ? 'results.precision.about' : 'results.precision.exact', {
     amount: format(durationMin),
@@ -91,7 +100,7 @@ export function changesText({ changes }: JourneyOption): string {
   return changes === 0 ? t('results.direct') : t('results.changes', { count: changes });
 }
 
-export function co2Text({ co2Grams }: JourneyOption): string {
+export function co2Text({ co2Grams }: Assessment): string {
   return t('results.co2', { amount: formatCo2(co2Grams) });
 }
 
@@ -110,13 +119,15 @@ interface Wording {
 function consequence({ ifMissed, state, readyMs }: Change, { withTime, duration = formatDuration }: Wording): string {
   if (ifMissed === null) return '';
   if (ifMissed === 'stranded') return t(state === 'broken' ? 'journey.change.noOther' : 'journey.change.stranded');
-  const time = formatClockAfter(readyMs, ifMissed.arriveMs);
-  if (state === 'broken') return t('journey.change.instead', { time });
-  if (ifMissed.laterMin === 0) return t('journey.change.noLater');
-  return t(withTime ? 'journey.change.laterAt' : 'journey.change.later', {
-    time,
-    duration: duration(ifMissed.laterMin),
-  });
+  const { arriveMs, laterMin, extraPence, longWalkMin } = ifMissed;
+  const arrival = state === 'broken' ? 'instead' : laterMin === 0 ? 'noLater' : withTime ? 'laterAt' : 'later';
+  const outcomes = [
+    t(`journey.change.${arrival}`, { time: formatClockAfter(readyMs, arriveMs), duration: duration(laterMin) }),
+    extraPence === null && t('journey.change.extraUnknown'),
+    extraPence && t('journey.change.extra', { amount: formatPence(extraPence) }),
+    longWalkMin && t('journey.change.walk', { duration: duration(longWalkMin) }),
+  ].filter((outcome) => typeof outcome === 'string');
+  return t(state === 'broken' ? 'journey.change.broken' : 'journey.change.missed', { outcome: formatList(outcomes) });
 }
 
 /** "6 min to change. Miss it and you arrive 1 h later". */
@@ -127,4 +138,38 @@ export function changeText(change: Change, wording: Wording = {}): string {
       ? troubleText(change.leg)
       : t(`journey.change.${change.state}`, { duration: duration(change.slackMin) });
   return `${slack} ${consequence(change, wording)}`.trim();
+}
+
+export function deadlineText({ missedDeadlineMs, departMs, arriveMs }: Assessment): string | null {
+  if (missedDeadlineMs === null) return null;
+  return t('journey.missedDeadline', {
+    time: formatClockAfter(departMs, arriveMs),
+    deadline: formatClock(missedDeadlineMs),
+  });
+}
+
+export function lapseText({ lapse, legs }: Assessment): string | null {
+  const first = legs.find(({ leg }) => hasFixedTime(leg));
+  return lapse && first ? t(`journey.lapses.${lapse}`, { time: formatClock(first.departMs) }) : null;
+}
+
+/** Names what is not step-free, and what is not known to be. */
+export function stepFreeText({ journey: { legs }, stepFree }: Assessment): string {
+  if (stepFree === 'yes') return t('journey.stepFree.yes');
+  const nameOf = (leg: Leg): string =>
+    leg.toName || leg.fromName
+      ? t(leg.toName ? 'journey.working.legTo' : 'journey.legFrom', {
+          service: serviceName(leg),
+          place: leg.toName || leg.fromName,
+        })
+      : serviceName(leg);
+  return (['no', 'unknown'] as const)
+    .map((access) => ({ access, names: legs.filter((leg) => leg.stepFree === access).map(nameOf) }))
+    .filter(({ names }) => names.length > 0)
+    .map(({ access, names }) => t(`journey.stepFree.${access}`, { legs: names.join(', ') }))
+    .join(' ');
+}
+
+export function frequencyText(everyMin: number): string {
+  return everyMin === 60 ? t('compare.cells.hourly') : t('compare.cells.every', { duration: formatDuration(everyMin) });
 }

@@ -1,11 +1,16 @@
 import type { Assessment } from '../domain/comparison/assessment';
-import { hasTimetable, isIndependent, worstLossMin, type RowName } from '../domain/comparison/table';
+import { hasTimetable, isDoorToDoor, isIndependent } from '../domain/comparison/kinds';
+import { worstLossMin, type RowName } from '../domain/comparison/table';
+import { costOfMissingMin, LONG_WALK_MIN } from '../domain/comparison/timing';
 import type { Leg } from '../domain/journey/journey';
+import type { Outlook } from '../domain/journey/outlook';
 import { priceOf } from '../domain/journey/price';
+import { isTimetabled } from '../domain/mode';
 import { t } from '../i18n';
-import { formatCo2, formatDistance, formatPrice } from './amounts';
-import { durationText } from './journey';
+import { formatCo2, formatDistance, formatPence, formatPrice } from './amounts';
+import { durationText, frequencyText } from './journey';
 import { formatClockAfter, formatDuration } from './time';
+import { formatList, modeName } from './words';
 
 function share(legs: readonly Leg[]): string {
   const price = priceOf(legs);
@@ -13,34 +18,75 @@ function share(legs: readonly Leg[]): string {
   return price.kind === 'exact' && price.pence === 0 ? t('compare.cells.nothing') : formatPrice(price);
 }
 
+function clauses(...parts: (string | false | null)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+/** It stays on one line of a narrow column. */
+function walkText(minutes: number): string {
+  return t('compare.cells.walk', { duration: formatDuration(minutes) }).replaceAll(' ', '\u00a0');
+}
+
 function ifMissed(option: Assessment): string | null {
   if (option.changes.length === 0) return t('compare.cells.noChange');
   const lossMin = worstLossMin(option);
-  if (lossMin === null) return option.outlook && t('compare.cells.notKnown');
-  if (lossMin === Infinity) return t('compare.cells.stranded');
-  return lossMin === 0 ? t('compare.cells.noLater') : t('compare.cells.later', { duration: formatDuration(lossMin) });
+  const worst = option.changes.find((change) => costOfMissingMin(change) === lossMin)?.ifMissed;
+  if (!worst) return option.outlook && t('compare.cells.notKnown');
+  if (worst === 'stranded') return t('compare.cells.stranded');
+  const { laterMin, extraPence, longWalkMin } = worst;
+  return clauses(
+    laterMin === 0 ? t('compare.cells.noLater') : t('compare.cells.later', { duration: formatDuration(laterMin) }),
+    extraPence === null && t('journey.change.extraUnknown'),
+    extraPence ? t('compare.cells.extra', { amount: formatPence(extraPence) }) : null,
+    longWalkMin !== null && walkText(longWalkMin),
+  );
+}
+
+function onItsOwnTerms({ journey }: Assessment): string {
+  return t(isIndependent(journey) ? 'compare.cells.anyTime' : 'compare.cells.onRequest');
 }
 
 function runs(option: Assessment): string | null {
-  if (!hasTimetable(option)) return t(isIndependent(option) ? 'compare.cells.anyTime' : 'compare.cells.onRequest');
+  if (!hasTimetable(option.journey)) return onItsOwnTerms(option);
   if (!option.outlook) return null;
   const { everyMin } = option.outlook;
-  if (everyMin === null) return t('compare.cells.irregular');
-  return everyMin === 60 ? t('compare.cells.hourly') : t('compare.cells.every', { duration: formatDuration(everyMin) });
+  return everyMin === null ? t('compare.cells.irregular') : frequencyText(everyMin);
+}
+
+/** Its time, with whatever about it is more than a bus or train and a short walk. */
+export function lastBackText(outlook: Outlook, startMs: number | string): string | null {
+  const { lastBackAt, lastBackTo, lastBackBy, lastBackWalkMin } = outlook;
+  if (lastBackAt === null) return null;
+  const modes = [...new Set(lastBackBy)];
+  const names = modes.map((mode) => modeName(mode).toLowerCase());
+  return clauses(
+    [
+      formatClockAfter(startMs, lastBackAt),
+      lastBackTo && t('compare.cells.backTo', { stop: lastBackTo }),
+      !modes.every(isTimetabled) && t('compare.cells.backBy', { modes: formatList(names) }),
+    ]
+      .filter(Boolean)
+      .join(' '),
+    lastBackWalkMin >= LONG_WALK_MIN && walkText(lastBackWalkMin),
+  );
 }
 
 function lastBack(option: Assessment, startMs: number): string | null {
-  if (isIndependent(option)) return t('compare.cells.anyTime');
-  if (!option.outlook) return null;
-  const { lastBackAt } = option.outlook;
-  return lastBackAt === null ? t('compare.cells.noneBack') : formatClockAfter(startMs, lastBackAt);
+  if (isDoorToDoor(option.journey)) return onItsOwnTerms(option);
+  return option.outlook && (lastBackText(option.outlook, startMs) ?? t('compare.cells.noneBack'));
+}
+
+function arrives({ arriveMs, disruption, missedDeadlineMs }: Assessment, startMs: number): string {
+  if (disruption) return t(`compare.cells.${disruption}`);
+  const time = formatClockAfter(startMs, arriveMs);
+  return missedDeadlineMs === null ? time : t('compare.cells.afterDeadline', { time });
 }
 
 /** Null while the figure is still to come. Later days are marked from `startMs`. */
 export const CELLS: Record<RowName, (option: Assessment, startMs: number) => string | null> = {
-  leaves: ({ departMs }, startMs) => formatClockAfter(startMs, departMs),
-  arrives: ({ arriveMs, disruption }, startMs) =>
-    disruption ? t(`compare.cells.${disruption}`) : formatClockAfter(startMs, arriveMs),
+  leaves: ({ departMs, lapse }, startMs) =>
+    lapse ? t(`results.lapses.${lapse}`) : formatClockAfter(startMs, departMs),
+  arrives,
   takes: (option) => (option.disruption ? t('compare.cells.notKnown') : durationText(option)),
   price: ({ price }) => formatPrice(price),
   payNow: ({ journey }) => share(journey.legs.filter((leg) => leg.bookable)),
@@ -51,7 +97,7 @@ export const CELLS: Record<RowName, (option: Assessment, startMs: number) => str
   longestWait: ({ longestWaitMin }) =>
     longestWaitMin === 0 ? t('compare.cells.none') : formatDuration(longestWaitMin),
   stepFree: ({ stepFree }) => t(`compare.cells.stepFree.${stepFree}`),
-  co2: ({ journey }) => formatCo2(journey.co2Grams),
+  co2: ({ co2Grams }) => formatCo2(co2Grams),
   runs,
   lastBack,
 };

@@ -20,3 +20,7 @@ export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join('');
   return t('common.list', { first: items.slice(0, -1).join(', '), last: items[items.length - 1] });
 }
+
+export function capitalise(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

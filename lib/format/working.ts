@@ -1,7 +1,8 @@
 import type { JourneyOption, Leg, PriceLine } from '../domain/journey/journey';
 import { type LineTicket, needsNoBooking } from '../domain/journey/line-ticket';
+import { partySize } from '../domain/journey/party';
 import { priceOf } from '../domain/journey/price';
-import { CO2_GRAMS_PER_KM } from '../domain/journey/totals';
+import { CO2_GRAMS_PER_KM, isSharedByParty, partyCo2Grams } from '../domain/journey/totals';
 import { t } from '../i18n';
 import { formatCo2, formatPence, formatPrice } from './amounts';
 import { serviceName } from './journey';
@@ -22,7 +23,7 @@ export function legPriceText(leg: Leg): string {
   if (needsNoBooking(leg))
     return t(leg.priceLines.every(({ kind }) => kind === 'bus_pass') ? 'journey.showPass' : 'journey.showTicket');
   if (leg.priceKind === 'included') return t('journey.included');
-  if (leg.pricePence === null) return t(leg.bookable ? 'journey.onBooking' : 'journey.onTheDay');
+  if (leg.pricePence === null && !leg.fromPence) return t(leg.bookable ? 'journey.onBooking' : 'journey.onTheDay');
   return formatPrice(priceOf([leg]));
 }
 
@@ -72,7 +73,8 @@ function priceStep({ kind, name, quantity, unitPence, pence, ticket }: PriceLine
   };
 }
 
-function priceNote({ priceKind, mode }: Leg): string | undefined {
+function priceNote({ priceKind, mode, fromPence }: Leg): string | undefined {
+  if (mode === 'car' && fromPence !== null) return t('journey.working.parkingExtra');
   if (priceKind === 'included' || priceKind === 'unknown') return t(`journey.working.${priceKind}`);
   const explained = mode === 'taxi' || mode === 'car' || mode === 'car_club' || mode === 'bike_hire';
   if (explained) return t(`journey.working.estimates.${mode}`);
@@ -88,15 +90,16 @@ export function priceWorking({ legs }: JourneyOption): WorkingLine[] {
   ]);
 }
 
-export function co2Working({ legs }: JourneyOption): WorkingLine[] {
+export function co2Working({ legs, party }: JourneyOption): WorkingLine[] {
   const emitting = legs.filter((leg) => CO2_GRAMS_PER_KM[leg.mode] > 0);
   return (emitting.length > 0 ? emitting : legs).map((leg) => {
     const km = leg.distanceM / 1000;
     const factor = CO2_GRAMS_PER_KM[leg.mode];
+    const count = isSharedByParty(leg.mode) ? 1 : partySize(party);
     return {
       label: legName(leg),
-      detail: t('journey.working.sums.co2', { km: toHundredths(km), factor }),
-      amount: formatCo2(Math.round(km * factor)),
+      detail: t(`journey.working.sums.${count > 1 ? 'co2Each' : 'co2'}`, { km: toHundredths(km), factor, count }),
+      amount: formatCo2(partyCo2Grams([leg], party), 'working'),
     };
   });
 }

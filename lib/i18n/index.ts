@@ -8,11 +8,12 @@ import { directions } from './en/directions';
 import { journey } from './en/journey';
 import { map } from './en/map';
 import { plan } from './en/plan';
+import { preferences } from './en/preferences';
 import { results } from './en/results';
 import { saved } from './en/saved';
 import { stops } from './en/stops';
 
-const en = { account, booking, common, compare, directions, journey, map, plan, results, saved, stops };
+const en = { account, booking, common, compare, directions, journey, map, plan, preferences, results, saved, stops };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

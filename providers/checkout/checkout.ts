@@ -14,6 +14,7 @@ import { checkoutDraft } from '../personal/checkout-draft';
 import { personal } from '../personal/store';
 import { linkTo } from '../results/opened';
 import type { Found } from '../results/results';
+import { currentPreferences } from '../session/preferences';
 import { userProfile } from '../session/session';
 import { signedInUid } from '../session/signed-in';
 import { trips } from '../trips/trips';
@@ -80,6 +81,10 @@ export function retryCheckout(booking: Booking): void {
   // A number that was to be saved is on the account by now, whichever device the booking was made on.
   if (contact?.phone && !forSomeoneElse && !userProfile.get()?.phone) savesOwnNumber.set(false);
   const ends = { fromName, toName, fromLabel, toLabel };
-  const query = { ...queryFinding(journey), avoidOperators: firmsThatDeclined(booking, trips.get()) };
+  const query = {
+    ...queryFinding(journey),
+    preferences: currentPreferences(),
+    avoidOperators: firmsThatDeclined(booking, trips.get()),
+  };
   holdDraft({ journey, query, ...ends, party, skippedLegIds, earlier });
 }

@@ -8,6 +8,7 @@ import { savedPlaces } from '../places/saved-places';
 /** What a driver is told. An end that is the traveller's own is described, and never goes by their label for it. */
 async function nameOf(end: SearchEnd): Promise<string> {
   if (!end.personal) return end.name;
+  if (end.describedAs) return end.describedAs;
   const atlas = await loadAtlas();
   return atlas ? describePoint(end, atlas) : '';
 }

@@ -1,7 +1,7 @@
-import { refusalOf } from '@/lib/api/failure';
 import { openJourney, searchJourneys } from '@/lib/api/journeys';
-import type { CheckoutDraft } from '@/lib/domain/booking/purchase';
+import { queryOf, type CheckoutDraft } from '@/lib/domain/booking/purchase';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { openingOf } from '@/lib/domain/journey/query';
 import { queryAgain } from '@/lib/domain/journey/recheck';
 
 import { serverNow } from '../server/service';
@@ -15,7 +15,8 @@ function modesOf({ legs }: JourneyOption): string {
 }
 
 /** The same trains and buses with another firm, or if it is too late for those, the soonest journey by the same modes. */
-export async function withNextFirm({ journey, query, party }: CheckoutDraft): Promise<JourneyOption | undefined> {
+export async function withNextFirm(draft: CheckoutDraft): Promise<JourneyOption | undefined> {
+  const [{ journey }, query] = [draft, queryOf(draft, draft.party)];
   const isGood = (option: JourneyOption): boolean =>
     modesOf(option) === modesOf(journey) &&
     Date.parse(option.departAt) >= serverNow() &&
@@ -23,11 +24,8 @@ export async function withNextFirm({ journey, query, party }: CheckoutDraft): Pr
     !option.legs.some(({ cancelled }) => cancelled) &&
     !usesFirmThatDeclined({ journey: option, query });
 
-  const { from, to, avoidOperators } = query;
-  const opened = await openJourney({ ref: journey.ref, from, to, party, avoidOperators }).catch((error: unknown) => {
-    if (refusalOf(error)?.code !== 'journey_gone') throw error;
-  });
+  const opened = await openJourney({ ...openingOf(query), ref: journey.ref });
   if (opened && isGood(opened)) return opened;
-  const options = await searchJourneys(queryAgain({ ...query, party }, serverNow()));
+  const options = await searchJourneys(queryAgain(query, serverNow()));
   return options.filter(isGood).sort((a, b) => Date.parse(a.arriveAt) - Date.parse(b.arriveAt))[0];
 }

@@ -3,10 +3,20 @@ import { useIsFocused } from 'expo-router';
 
 import { fetchQuote } from '@/lib/api/bookings';
 import { failureKind, failureMessage } from '@/lib/api/failure';
-import { searchJourneys } from '@/lib/api/journeys';
+import { openJourney, searchJourneys } from '@/lib/api/journeys';
 import type { Quote } from '@/lib/domain/booking/booking';
-import { advertisedPence, quoteRequestOf, type CheckoutDraft, type QuoteState } from '@/lib/domain/booking/purchase';
-import { isStale, queryAgain, recheck } from '@/lib/domain/journey/recheck';
+import {
+  advertisedPence,
+  queryOf,
+  quoteRequestOf,
+  type CheckoutDraft,
+  type QuoteState,
+} from '@/lib/domain/booking/purchase';
+import { assess, canBeBooked } from '@/lib/domain/comparison/assessment';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
+import type { Party } from '@/lib/domain/journey/party';
+import { openingOf } from '@/lib/domain/journey/query';
+import { hasSameTerms, isStale, nearestOfWay, queryAgain } from '@/lib/domain/journey/recheck';
 
 import { checkoutDraft } from '../personal/checkout-draft';
 import { queryClient, refresh } from '../server/query-client';
@@ -26,12 +36,24 @@ export function unquoted(error: unknown): QuoteState {
 }
 
 interface QuoteOptions {
-  /** Search again even though the journey is fresh, as when the server has refused it. */
+  /** Open it again even though the journey is fresh, as when the server has refused it. */
   again?: boolean;
   seenPence?: number;
 }
 
-/** Gets a firm price, after searching again if the journey is more than five minutes old. */
+/** The journey in hand, opened afresh from its ref. Only if that can't be had does a search offer another. */
+async function asItStands(draft: CheckoutDraft, party: Party): Promise<JourneyOption | undefined> {
+  const { journey: held, skippedLegIds } = draft;
+  const query = queryOf(draft, party);
+  const isOnSale = (journey: JourneyOption): boolean => canBeBooked(assess(journey, { nowMs: serverNow() }));
+  const opened = await openJourney({ ...openingOf(query), ref: held.ref });
+  // A ride that comes before all that is being bought may well have left.
+  const firstBought = opened?.legs.findIndex(({ id, bookable }) => bookable && !skippedLegIds.includes(id)) ?? -1;
+  if (opened && firstBought >= 0 && isOnSale({ ...opened, legs: opened.legs.slice(firstBought) })) return opened;
+  return nearestOfWay(held, (await searchJourneys(queryAgain(query, serverNow()))).filter(isOnSale));
+}
+
+/** Gets a firm price, after opening the journey again if it is more than five minutes old. */
 async function askForQuote({ again, seenPence }: QuoteOptions, signal: AbortSignal): Promise<QuoteState> {
   let draft = checkoutDraft.get();
   if (!draft) return WAITING;
@@ -41,12 +63,11 @@ async function askForQuote({ again, seenPence }: QuoteOptions, signal: AbortSign
   }
   if (again || isStale(draft.journey, serverNow())) {
     // A refusal may be about the party, such as one that has outgrown its taxi.
-    const query = { ...draft.query, party: again ? draft.party : draft.journey.party };
-    const found = recheck(draft.journey, await searchJourneys(queryAgain(query, serverNow())));
+    const journey = await asItStands(draft, again ? draft.party : draft.journey.party);
     if (signal.aborted) return WAITING;
-    if (found.outcome === 'gone') return { is: 'gone' };
-    if (found.outcome === 'changed') return { is: 'changed', journey: found.journey };
-    draft = { ...draft, journey: found.journey };
+    if (!journey) return { is: 'gone' };
+    if (!hasSameTerms(draft.journey, journey)) return { is: 'changed', journey };
+    draft = { ...draft, journey };
     checkoutDraft.set(draft);
   }
   return quoted(await fetchQuote(quoteRequestOf(draft)), seenPence ?? advertisedPence(draft));

@@ -47,3 +47,11 @@ export function resolveEnd(end: PlanEnd, { location, places, atlas }: Surroundin
 export function isBlank(end: PlanEnd, around: Surroundings): boolean {
   return end === 'here' && around.location.status === 'locating' ? false : resolveEnd(end, around) === null;
 }
+
+/** What the traveller must have chosen, to search with this end. */
+export function planEndOf(end: SearchEnd, places: readonly SavedPlace[]): PlanEnd {
+  if (!end.personal) return end;
+  if (end.name === t('plan.currentLocation')) return 'here';
+  const saved = places.find(({ lat, lon }) => lat === end.lat && lon === end.lon);
+  return saved ? { saved } : { pin: { lat: end.lat, lon: end.lon } };
+}

@@ -18,7 +18,7 @@ import { savedPlaces } from '../places/saved-places';
 import { startSearch } from '../results/results';
 import { serverNow } from '../server/service';
 import { userProfile } from '../session/session';
-import { isBlank, isPin, resolveEnd, type PlanEnd, type Surroundings } from './ends';
+import { isBlank, isPin, planEndOf, resolveEnd, type PlanEnd, type Surroundings } from './ends';
 
 type PlanOptions = Pick<Search, 'time' | 'timeType' | 'modes' | 'party'>;
 
@@ -79,6 +79,14 @@ export const setOptions: (options: Partial<PlanOptions>) => void = edit;
 export function setEnd(field: EndField, end: PlanEnd): void {
   edit({ [field]: end, focused: null, replaced: null });
   if (end === 'here') void locate();
+}
+
+/** A Plan with no destination takes that of a search which did not come from it, with the rest of that search. */
+export function fillEmptyPlan({ from, to, time, timeType, modes, party, replanOf, replanRef }: Search): void {
+  if (planOf().to !== null || replanOf || replanRef) return;
+  const isAhead = time !== null && Date.parse(time) > serverNow();
+  const [start, end] = [from, to].map((each) => planEndOf(each, savedPlaces.get()));
+  edit({ from: start, to: end, modes, party, ...(isAhead && { time, timeType }) });
 }
 
 export function focusEnd(field: EndField): void {

@@ -1,43 +1,78 @@
 import { useMemo } from 'react';
 
-import type { Assessment } from '@/lib/domain/comparison/assessment';
-import { orderBy } from '@/lib/domain/comparison/order';
+import { assess, type Assessment } from '@/lib/domain/comparison/assessment';
+import { listWays, type Section } from '@/lib/domain/comparison/listing';
 import type { Page } from '@/lib/domain/comparison/paging';
-import { compareWays, foldWays, withoutModes, type ComparedWay, type Way } from '@/lib/domain/comparison/ways';
+import { foldWays, withoutModes, type Way } from '@/lib/domain/comparison/ways';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
+import type { Search } from '@/lib/domain/journey/search-link';
 
-import { useLivePolling } from './live';
-import { useAssessments, useOutlookLoading } from './outlooks';
+import { useLivePolling, useWithDelays } from './live';
+import { useOutlookLoading, useOutlooks, type OutlookLoading } from './outlooks';
 import type { Found, Results } from './results';
 
-const NO_OPTIONS: Page['options'] = [];
-
-/** The ways of a page, and those that the chips leave on show in the chosen order, kept up to date. */
-export function useComparedWays(
-  { search, sort, hiddenModes, chosen }: Results,
-  page: Page | undefined,
-): { all: Way[]; shown: ComparedWay[] } {
-  const options = page?.options ?? NO_OPTIONS;
-  const { timeType, modes } = page?.query ?? search;
-  const assessments = useAssessments(options);
-  const all = useMemo(() => foldWays(assessments, timeType, chosen), [assessments, timeType, chosen]);
-
-  // Hidden ways are kept up to date too, so that a chip needs no request.
-  const signed = useMemo(
-    () => options.filter(({ id }) => all.some(({ shown }) => shown.journey.id === id)),
-    [options, all],
-  );
-  useLivePolling(signed, { atOnce: false });
-  useOutlookLoading(signed, modes);
-
-  const compared = useMemo(() => compareWays(withoutModes(all, hiddenModes), timeType), [all, hiddenModes, timeType]);
-
-  return { all, shown: [...compared].sort((a, b) => orderBy(sort)(a.shown, b.shown)) };
+/** An earlier page keeps the deadline that was asked for, and a later one moves it. */
+function deadlineOf(search: Search, { time, timeType }: JourneyQuery): number | null {
+  return timeType === 'arrive' ? Math.max(Date.parse(time), Date.parse(search.time ?? time)) : null;
 }
 
-/** Opened options, kept up to date. `retryOutlook` is set when "if you miss it" could not be loaded. */
-export function useWatched(found: readonly Found[]): { options: Assessment[]; retryOutlook: (() => void) | null } {
-  const signed = useMemo(() => found.map(({ journey }) => journey), [found]);
-  useLivePolling(signed, { atOnce: true });
-  const retryOutlook = useOutlookLoading(signed, found[0].query.modes);
-  return { options: useAssessments(signed), retryOutlook };
+/** The options as they stand now, with live news and whatever outlooks have loaded. */
+function useAssessments(search: Search, found: readonly Found[], nowMs: number): Assessment[] {
+  const live = useWithDelays(useMemo(() => found.map(({ journey }) => journey), [found]));
+  const outlookOf = useOutlooks();
+  return useMemo(
+    () =>
+      live.map((journey, index) =>
+        assess(journey, { outlook: outlookOf(journey), nowMs, deadlineMs: deadlineOf(search, found[index].query) }),
+      ),
+    [live, outlookOf, nowMs, search, found],
+  );
+}
+
+/** Polls for all of `found`, and loads the outlooks of those that are `shown`. */
+function useWatch(found: readonly Found[], shown: readonly Found[]): OutlookLoading {
+  const outlooks = useOutlookLoading(shown);
+  useLivePolling(
+    found.map(({ journey }) => journey),
+    outlooks.tripIds,
+  );
+  return outlooks;
+}
+
+export interface Listing {
+  /** With those that the chips hide. */
+  all: Way[];
+  sections: Section[];
+  outlooks: OutlookLoading;
+}
+
+/** The ways of a page, and those that the chips leave on show in the chosen order, kept up to date. */
+export function useListing(
+  { search, sort, hiddenModes, chosenIds }: Results,
+  page: Page | undefined,
+  nowMs: number,
+): Listing {
+  const found = useMemo(() => page?.options.map((journey) => ({ journey, query: page.query })) ?? [], [page]);
+  const options = useAssessments(search, found, nowMs);
+  const asked = page?.query;
+  const all = useMemo(
+    () => (asked ? foldWays(options, asked, sort, chosenIds) : []),
+    [options, asked, sort, chosenIds],
+  );
+  const sections = useMemo(
+    () => (asked ? listWays(withoutModes(all, hiddenModes), asked, sort) : []),
+    [all, hiddenModes, asked, sort],
+  );
+  // Hidden ways are kept up to date too, so that a chip needs no request.
+  const shown = found.filter(({ journey }) => all.some((way) => way.shown.journey.id === journey.id));
+  return { all, sections, outlooks: useWatch(found, shown) };
+}
+
+/** Opened options, kept up to date. */
+export function useWatched(
+  search: Search,
+  found: readonly Found[],
+  nowMs: number,
+): { options: Assessment[]; outlooks: OutlookLoading } {
+  return { options: useAssessments(search, found, nowMs), outlooks: useWatch(found, found) };
 }

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 
-import { searchJourneys } from '@/lib/api/journeys';
+import { openJourney, searchJourneys } from '@/lib/api/journeys';
 import { adjoiningPage, type Direction, type Page } from '@/lib/domain/comparison/paging';
 import { queryFor, searchQueryString, type Search } from '@/lib/domain/journey/search-link';
 
@@ -23,11 +23,16 @@ function stepBefore(step: number): number {
   return step - Math.sign(step);
 }
 
+/** The journey that a re-plan's link names, signed afresh. */
+async function continuedBy({ replanRef: ref, to: { lat, lon }, party }: Search): Promise<Search['replanOf']> {
+  return (ref && (await openJourney({ ref, to: { lat, lon }, party }))) || undefined;
+}
+
 /** Null when the page's time has passed. */
 async function fetchPage(search: Search, step: number): Promise<Page | null> {
   const from = step !== 0 && pageAt(search, stepBefore(step));
   if (!from) {
-    const query = queryFor(search, serverNow());
+    const query = queryFor({ ...search, replanOf: search.replanOf ?? (await continuedBy(search)) }, serverNow());
     return { query, options: await searchJourneys(query) };
   }
   const shown = queryClient.getQueriesData<Page | null>({ queryKey: keyOf(search) }).flatMap(([, page]) => page ?? []);

@@ -4,14 +4,22 @@ import { useEffect } from 'react';
 import type { Sort } from '@/lib/domain/comparison/order';
 import type { Direction } from '@/lib/domain/comparison/paging';
 import { MAX_COMPARED } from '@/lib/domain/comparison/table';
-import { wayKey } from '@/lib/domain/comparison/ways';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import type { JourneyQuery } from '@/lib/domain/journey/query';
-import { searchFromLink, searchQueryString, type LinkParams, type Search } from '@/lib/domain/journey/search-link';
+import {
+  isWithheld,
+  searchFromLink,
+  searchQueryString,
+  type LinkParams,
+  type Search,
+  type SearchEnd,
+} from '@/lib/domain/journey/search-link';
 import type { Mode } from '@/lib/domain/mode';
 
 import { personal } from '../personal/store';
 import { refreshService } from '../server/service';
+import { currentPreferences } from '../session/preferences';
+import { withKeys, withOwnEnds } from './own-ends';
 import { dropPages, loadPage, stepBeside } from './pages';
 
 /** An option exactly as the server signed it, with the query that found it. */
@@ -27,8 +35,8 @@ export interface Results {
   step: number;
   sort: Sort;
   hiddenModes: Mode[];
-  /** The departure that each way shows, as journey ids by way key. */
-  chosen: Record<string, string>;
+  /** The departures that the traveller has put on their cards, as journey ids, the latest last. */
+  chosenIds: string[];
   picked: Found[];
 }
 
@@ -47,15 +55,16 @@ export function resultsPath(search: Search): `/results?${string}` {
   return `/results?${searchQueryString(search)}`;
 }
 
-function begin(search: Search, clockKnown?: Promise<void>, kept: Partial<Results> = {}): Href {
+function begin(asked: Search, clockKnown?: Promise<void>, kept: Partial<Results> = {}): Href {
+  const search = { ...withKeys(asked), preferences: currentPreferences() };
   const link = searchQueryString(search);
   const others = Object.entries(searches.get()).filter(([key]) => key !== link);
   const fresh: Results = {
     search,
     step: 0,
-    sort: 'fastest',
+    sort: 'best',
     hiddenModes: [],
-    chosen: {},
+    chosenIds: [],
     picked: [],
     ...kept,
   };
@@ -66,15 +75,24 @@ function begin(search: Search, clockKnown?: Promise<void>, kept: Partial<Results
   return resultsPath(search);
 }
 
-/** Starts the search at once, and gives the link to its results. The exact ends stay here, out of the link. */
+/** Starts the search at once, and gives the link to its results. Personal ends stay on the device. */
 export function startSearch(search: Search): Href {
   return begin(search);
+}
+
+/** To anyone but its sender, a link's stand-in for a personal end is a place like any other. */
+function searchNamedBy(params: LinkParams): Search | null {
+  const linked = searchFromLink(params);
+  if (!linked) return null;
+  const { from, to } = withOwnEnds(linked);
+  const plain = (end: SearchEnd): SearchEnd => (isWithheld(end) ? { ...end, key: undefined } : end);
+  return { ...linked, from: plain(from), to: plain(to) };
 }
 
 /** The results that a link names: those in hand, or else a new search. Undefined at first, and null for a damaged link. */
 export function useResults(params: LinkParams): Results | null | undefined {
   const focused = useIsFocused();
-  const search = searchFromLink(params);
+  const search = searchNamedBy(params);
   const link = search && searchQueryString(search);
   const all = searches.use();
   const results = link === null ? null : all[link];
@@ -103,8 +121,9 @@ export function setHiddenModes(search: Search, hiddenModes: Mode[]): void {
 
 /** Shows this departure on its way's card. If the card was ticked, the tick moves with it. */
 export function chooseDeparture(search: Search, found: Found, insteadOfId?: string): void {
-  update(search, ({ chosen, picked }) => ({
-    chosen: { ...chosen, [wayKey(found.journey)]: found.journey.id },
+  const { id } = found.journey;
+  update(search, ({ chosenIds, picked }) => ({
+    chosenIds: [...chosenIds.filter((other) => other !== id), id],
     picked: picked.map((pick) => (pick.journey.id === insteadOfId ? found : pick)),
   }));
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { fetchServiceInfo } from '@/lib/api/info';
 import { serviceFile, type Service } from '@/lib/device/kept-files';
+import { MINUTE_MS } from '@/lib/domain/instant';
 import type { ServiceInfo } from '@/lib/domain/service-info';
 import { setNetworkTimeZone } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
@@ -48,17 +49,28 @@ export function serverNow(): number {
   return Date.now() + (queryClient.getQueryData(serviceQuery.queryKey)?.clockOffsetMs ?? 0);
 }
 
+function roundedNow(stepMs: number): number {
+  return Math.floor(serverNow() / stepMs) * stepMs;
+}
+
 /** `serverNow`, read again at an interval, and whenever the server tells the time. */
-export function useNow(everyMs: number): number {
-  const [now, setNow] = useState(serverNow);
+export function useNow(everyMs: number, stepMs = 1): number {
+  const [now, setNow] = useState(() => roundedNow(stepMs));
   useEffect(() => {
-    const tick = (): void => setNow(serverNow());
+    const tick = (): void => setNow(roundedNow(stepMs));
     const timer = setInterval(tick, everyMs);
     const stop = new QueryObserver(queryClient, { ...asLastKnown, notifyOnChangeProps: ['data'] }).subscribe(tick);
     return () => {
       clearInterval(timer);
       stop();
     };
-  }, [everyMs]);
+  }, [everyMs, stepMs]);
   return now;
+}
+
+const LOOK_EVERY_MS = 5000;
+
+/** The start of the present minute, for what is told in minutes. */
+export function useMinute(): number {
+  return useNow(LOOK_EVERY_MS, MINUTE_MS);
 }

@@ -5,12 +5,12 @@ import { fetchBooking } from '@/lib/api/bookings';
 import { failureMessage, isNotFound, refusalOf } from '@/lib/api/failure';
 import type { Booking } from '@/lib/domain/booking/booking';
 import { pollEveryMs, searchBehind } from '@/lib/domain/booking/trips';
-import { replanSearch } from '@/lib/domain/comparison/replan';
-import type { Leg } from '@/lib/domain/journey/journey';
+import { replanSearch, type PointOfFailure } from '@/lib/domain/comparison/replan';
 import { t } from '@/lib/i18n';
 
 import { startSearch } from '../results/results';
 import { queryClient, refresh } from '../server/query-client';
+import { serverNow } from '../server/service';
 import { including } from '../session/own-record';
 import { signedInUid } from '../session/signed-in';
 import { BOOKING, trips } from './trips';
@@ -58,7 +58,7 @@ export function useBooking(id: string, now: number): WatchedBooking {
   return { booking, failure: error && whyUnread(error), refresh: () => refreshBooking(id) };
 }
 
-/** Searches for the rest of a booked journey, from the leg that will not be caught. */
-export function replanTrip(booking: Booking, failure: { leg: Leg; atMs: number }): Href {
-  return startSearch(replanSearch(searchBehind(booking), booking.journeySnapshot, failure));
+/** Searches for another way, when a leg of a booked journey will not be caught. */
+export function replanTrip(booking: Booking, failure: PointOfFailure): Href {
+  return startSearch(replanSearch(searchBehind(booking), booking.journeySnapshot, failure, serverNow()));
 }

@@ -1,5 +1,4 @@
 import { assess } from '@/lib/domain/comparison/assessment';
-import { orderBy } from '@/lib/domain/comparison/order';
 import { foldWays, type Way } from '@/lib/domain/comparison/ways';
 import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
 import { priceOf } from '@/lib/domain/journey/price';
@@ -23,7 +22,7 @@ function legsText(legs: Leg[]): string {
   return rides.map(name).join(' > ').replaceAll('_', ' ') || 'walk';
 }
 
-/** One row for each way of going, fastest first, as the app folds them. */
+/** One row for each way of going, in Best order, as the app folds them. */
 export function optionsTable(options: JourneyOption[], query: JourneyQuery, timeZone: string): string {
   if (options.length === 0) return 'No options found. Try other modes or times.';
   const time = new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' });
@@ -32,21 +31,21 @@ export function optionsTable(options: JourneyOption[], query: JourneyQuery, time
     const [day, askedDay] = [instant, query.time].map((one) => weekday.format(new Date(one)));
     return `${day === askedDay ? '' : `${day} `}${time.format(new Date(instant))}`;
   };
-  const row = ({ shown: { journey }, others }: Way): string[] => [
+  const row = ({ shown: { journey, co2Grams }, departures }: Way): string[] => [
     clock(journey.departAt),
     clock(journey.arriveAt),
     String(journey.durationMin),
     priceText(journey.legs),
     String(journey.changes),
-    (journey.co2Grams / 1000).toFixed(1),
+    (co2Grams / 1000).toFixed(1),
     legsText(journey.legs),
-    others
+    departures
+      .filter((other) => other.journey !== journey)
       .slice(0, MAX_OTHER_TIMES)
       .map((other) => clock(other.journey.departAt))
       .join(' '),
   ];
   const assessed = options.map((option) => assess(option));
-  const fastest = orderBy('fastest');
-  const ways = foldWays(assessed, query.timeType).sort((a, b) => fastest(a.shown, b.shown));
+  const ways = foldWays(assessed, query);
   return tableOf([HEADINGS, ...ways.map(row)]);
 }

@@ -16,7 +16,7 @@ import { type End, type PlanningContext, type PlanQuery, PlanRequest } from './r
 import { everyPath } from './streets/fan';
 import { StreetPath } from './streets/street-path';
 import { StreetSearch } from './streets/street-search';
-import { downToMinute, HOUR_SEC, LOOK_AHEAD_SEC } from './time';
+import { downToMinute, HOUR_SEC, LOOK_AHEAD_SEC, secondsOf } from './time';
 
 /** Longer than anyone's way to their first stop. */
 const LONGEST_ACCESS_SEC = 6 * HOUR_SEC;
@@ -135,5 +135,6 @@ export function reopen(
   const { request, itinerary } = ref.rides
     ? reopening.byTransit(ref.access, ref.rides, ref.egress)
     : reopening.direct(ref.access, ref.departAt);
-  return new Options(request, ref.isReplan).of(itinerary);
+  const option = new Options(request, ref.isReplan).of(itinerary);
+  return { ...option, askedFor: open.time ? network.instants.of(Math.floor(secondsOf(open.time))) : option.departAt };
 }

@@ -84,6 +84,12 @@ export function isSearchedParty({ journey, party }: Purchase): boolean {
   return (['adults', 'children', 'busPass'] as const).every((kind) => party[kind] === journey.party[kind]);
 }
 
+/** The draft's query for a party. Its own travellers hold only while the party is the one that was searched for. */
+export function queryOf(draft: CheckoutDraft, party: Party): JourneyQuery {
+  const travellers = isSearchedParty({ ...draft, party }) ? draft.journey.travellers : undefined;
+  return { ...draft.query, party, travellers };
+}
+
 /** The price that Results promised for this very purchase, if it promised one. */
 export function advertisedPence(purchase: Purchase): number | null {
   const legs = purchasedLegs(purchase);

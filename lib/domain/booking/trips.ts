@@ -124,8 +124,8 @@ export function searchBehind({ journeySnapshot, fromName, toName, fromLabel, toL
   const { from, to, ...query } = queryFinding(journeySnapshot);
   return {
     ...query,
-    from: { ...from, name: fromLabel || fromName, personal: true },
-    to: { ...to, name: toLabel || toName, personal: true },
+    from: { ...from, name: fromLabel || fromName, personal: true, describedAs: fromName },
+    to: { ...to, name: toLabel || toName, personal: true, describedAs: toName },
     modes: [...MODES],
   };
 }

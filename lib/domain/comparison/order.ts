@@ -1,11 +1,14 @@
 import { MINUTE_MS } from '../instant';
-import type { Assessment } from './assessment';
+import type { JourneyQuery } from '../journey/query';
+import { isOnOffer, type Assessment } from './assessment';
 
-export const SORTS = ['fastest', 'cheapest', 'fewestChanges', 'greenest'] as const;
+type TimeType = JourneyQuery['timeType'];
+
+/** Best is the server's order. Each of the others is a measure. */
+export const SORTS = ['best', 'fastest', 'cheapest', 'fewestChanges', 'greenest'] as const;
 export type Sort = (typeof SORTS)[number];
 
-/** The sorts, and the two measures that only badges use. */
-export type Measure = Sort | 'arrivesFirst' | 'leavesLast';
+export type Measure = Exclude<Sort, 'best'> | 'arrivesFirst' | 'leavesLast';
 
 const PRICE_RANK = { exact: 0, estimate: 0, partial: 1, unknown: 2 } as const;
 
@@ -14,7 +17,7 @@ const SCORES: Record<Measure, (option: Assessment) => number[]> = {
   fastest: (option) => [option.durationMin],
   cheapest: ({ price }) => [PRICE_RANK[price.kind], price.pence],
   fewestChanges: ({ journey }) => [journey.changes],
-  greenest: ({ journey }) => [journey.co2Grams],
+  greenest: (option) => [option.co2Grams],
   arrivesFirst: (option) => [Math.floor(option.arriveMs / MINUTE_MS)],
   leavesLast: (option) => [-Math.floor(option.departMs / MINUTE_MS)],
 };
@@ -25,21 +28,20 @@ export function compareOn(measure: Measure, a: Assessment, b: Assessment): numbe
   return SCORES[measure](a).reduce((order, score, index) => order || score - theirs[index], 0);
 }
 
-/** A total order. What can no longer be made comes last, and ties go by arrival, the later departure, then id. */
-export function orderBy(measure: Measure): (a: Assessment, b: Assessment) => number {
+/**
+ * A total order. What is no longer on offer comes last. Ties go to the first to arrive (for arrive-by, the nearest to
+ * the deadline), then the later departure, then by id.
+ */
+export function orderBy(measure: Measure, timeType: TimeType): (a: Assessment, b: Assessment) => number {
   return (a, b) =>
-    Number(a.disruption !== null) - Number(b.disruption !== null) ||
+    Number(isOnOffer(b)) - Number(isOnOffer(a)) ||
     compareOn(measure, a, b) ||
-    a.arriveMs - b.arriveMs ||
+    (timeType === 'depart' ? a.arriveMs - b.arriveMs : b.arriveMs - a.arriveMs) ||
     b.departMs - a.departMs ||
     Number(a.journey.id > b.journey.id) - Number(a.journey.id < b.journey.id);
 }
 
-export function bestOn(measure: Measure, options: readonly Assessment[]): Assessment | undefined {
-  return [...options].sort(orderBy(measure))[0];
-}
-
 /** What "soonest" means to someone who leaves at a time, and to someone who must arrive by one. */
-export function timelinessFor(timeType: 'depart' | 'arrive'): Measure {
+export function timelinessFor(timeType: TimeType): Measure {
   return timeType === 'depart' ? 'arrivesFirst' : 'leavesLast';
 }

@@ -12,9 +12,9 @@ const straight = [km(0, 0), km(30, 0)];
 
 test('finds where two routes part and where they join again', () => {
   const detour = [km(0, 0), km(10, 0), km(10, 5), km(20, 5), km(20, 0), km(30, 0)];
-  const { shared, partings, labels } = findOverlap([straight, detour]);
+  const { covered, partings, labels } = findOverlap([straight, detour]);
 
-  expect(shared).toHaveLength(2);
+  expect(covered.map(({ length }) => length)).toEqual([2, 0]);
   expect(partings).toHaveLength(2);
   expect(distanceM(partings[0], km(10, 0))).toBeLessThan(400);
   expect(distanceM(partings[1], km(20, 0))).toBeLessThan(400);
@@ -23,18 +23,22 @@ test('finds where two routes part and where they join again', () => {
 });
 
 test('routes that only cross share nothing', () => {
-  expect(findOverlap([straight, [km(15, -15), km(15, 15)]])).toMatchObject({ shared: [], partings: [] });
+  expect(findOverlap([straight, [km(15, -15), km(15, 15)]])).toMatchObject({ covered: [[], []], partings: [] });
 });
 
-test('a sketched route shares nothing, however close it runs', () => {
-  expect(findOverlap([straight, straight], [false, true]).shared).toEqual([]);
+test('a sketched route covers another as any does, but is not said to part from it', () => {
+  const { covered, partings } = findOverlap([straight, [km(0, 0), km(15, 0), km(30, 9)]], [false, true]);
+  expect([covered[0].length, partings.length]).toEqual([1, 0]);
 });
 
-test('routes on one road never part, and their letters do not collide', () => {
-  const { shared, partings, labels } = findOverlap([straight, straight]);
-  expect(shared).toHaveLength(1);
-  expect(partings).toEqual([]);
-  expect(distanceM(labels[0], labels[1])).toBeGreaterThan(5000);
+test.each([
+  ['on one road', [straight, straight, straight]],
+  ['that differ only at one end', [straight, [km(0, 1.5), km(1, 0), km(30, 0)], [km(0, -1.5), km(1, 0), km(30, 0)]]],
+  ['of different lengths', [[km(0, 0), km(20, 0)], [km(0, 0), km(10, 0), km(10, 3), km(10, 0), km(20, 0)], straight]],
+])('the letters of routes %s cover neither each other nor the ends', (_, paths) => {
+  const points = [paths[0][0], paths[0].at(-1)!, ...findOverlap(paths).labels];
+  const gapsM = points.flatMap((point, index) => points.slice(0, index).map((other) => distanceM(point, other)));
+  expect(Math.min(...gapsM)).toBeGreaterThan(2500);
 });
 
 test('a route of no length still has a place for its letter', () => {

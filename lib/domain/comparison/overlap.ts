@@ -1,8 +1,8 @@
 import { distanceM, METRES_PER_DEGREE, RADIANS_PER_DEGREE, type LatLon } from '../geo';
 
 interface Overlap {
-  /** Where two or more routes run together. */
-  shared: LatLon[][];
+  /** For each route, the stretches where a later one is drawn over it. */
+  covered: LatLon[][][];
   /** Where routes part or join. */
   partings: LatLon[];
   /** For each route, the point at which it is easiest to tell from the others. */
@@ -13,6 +13,8 @@ const SAMPLES = 160;
 /** Routes closer than this share of their length are one line on a map that shows them whole. */
 const TOGETHER_SHARE = 1 / 150;
 const LEAST_TOGETHER_M = 25;
+/** A label is about this share of such a map across. It covers no other label, and neither end. */
+const LABELS_APART_SHARE = 1 / 6;
 /** A shorter run than this is a crossing. */
 const LEAST_SHARED_SAMPLES = 6;
 
@@ -63,20 +65,23 @@ function runsOf(flags: readonly boolean[]): [number, number][] {
   return runs.filter(([first, last]) => last - first >= LEAST_SHARED_SAMPLES);
 }
 
-/** Each path needs at least one point. A `sketched` path is only a guide, so it shares no stretch with any other. */
+/** Each path needs at least one point. A `sketched` path is only a guide, so it is not said to part from any other. */
 export function findOverlap(paths: readonly (readonly LatLon[])[], sketched: readonly boolean[] = []): Overlap {
   const togetherM = Math.max(LEAST_TOGETHER_M, Math.max(...paths.map(lengthM)) * TOGETHER_SHARE);
   const routes = paths.map(resample);
-  const overlap: Overlap = { shared: [], partings: [], labels: [] };
+  const spanM = Math.max(...routes.flatMap((route) => route.map((point) => distanceM(route[0], point))));
+  const labelsApartM = spanM * LABELS_APART_SHARE;
+  const overlap: Overlap = { covered: routes.map(() => []), partings: [], labels: [] };
 
   routes.forEach((route, index) => {
     const gapsM = routes.map((other) =>
       route.map((point) => (other === route ? Infinity : distanceToPathM(point, other))),
     );
 
-    for (const gapsToLaterM of gapsM.filter((_, other) => other > index && !sketched[other] && !sketched[index])) {
-      for (const [first, last] of runsOf(gapsToLaterM.map((gapM) => gapM <= togetherM))) {
-        overlap.shared.push(route.slice(first, last + 1));
+    for (let later = index + 1; later < routes.length; later++) {
+      for (const [first, last] of runsOf(gapsM[later].map((gapM) => gapM <= togetherM))) {
+        overlap.covered[index].push(route.slice(first, last + 1));
+        if (sketched[index] || sketched[later]) continue;
         for (const end of [first, last].filter((sample) => sample > 0 && sample < route.length - 1)) {
           const marked = overlap.partings.some((parting) => distanceM(parting, route[end]) < 4 * togetherM);
           if (!marked) overlap.partings.push(route[end]);
@@ -85,10 +90,20 @@ export function findOverlap(paths: readonly (readonly LatLon[])[], sketched: rea
     }
 
     // Where a route never leaves the others, its label takes its own share of the way along.
-    const clearM = route.map((_, sample) => Math.min(...gapsM.map((gaps) => gaps[sample])));
-    const widestM = Math.max(...clearM);
-    const ownShare = Math.floor((route.length * (index + 1)) / (routes.length + 1));
-    overlap.labels.push(route[widestM > 4 * togetherM ? clearM.indexOf(widestM) : ownShare]);
+    const ownShare = (route.length * (index + 1)) / (routes.length + 1);
+    const taken = [route[0], route[route.length - 1], ...overlap.labels];
+    const [{ point }] = route
+      .map((each, sample) => {
+        const clearM = Math.min(...gapsM.map((gaps) => gaps[sample]));
+        return {
+          point: each,
+          roomM: Math.min(labelsApartM, ...taken.map((other) => distanceM(other, each))),
+          clearM: clearM > 4 * togetherM ? clearM : 0,
+          offShare: Math.abs(sample - ownShare),
+        };
+      })
+      .sort((a, b) => b.roomM - a.roomM || b.clearM - a.clearM || a.offShare - b.offShare);
+    overlap.labels.push(point);
   });
   return overlap;
 }

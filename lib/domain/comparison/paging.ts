@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../instant';
 import type { JourneyOption } from '../journey/journey';
 import { SEARCH_WINDOW_MS, type JourneyQuery } from '../journey/query';
-import { hasTimetable } from './table';
+import { hasTimetable } from './kinds';
 
 /** The options of one window of time, with the query that found them. */
 export interface Page {
@@ -11,7 +11,9 @@ export interface Page {
 
 export type Direction = 'earlier' | 'later';
 
-function forward(query: JourneyQuery): 1 | -1 {
+export type Asked = Pick<JourneyQuery, 'time' | 'timeType'>;
+
+function forward(query: Asked): 1 | -1 {
   return query.timeType === 'depart' ? 1 : -1;
 }
 
@@ -20,17 +22,22 @@ function isOnward(query: JourneyQuery, direction: Direction): boolean {
 }
 
 /** How far into the query's window an option lies: after the time to leave, or before the time to arrive. */
-function depthMs(query: JourneyQuery, option: JourneyOption): number {
+function depthMs(query: Asked, option: JourneyOption): number {
   const at = query.timeType === 'depart' ? option.departAt : option.arriveAt;
   return forward(query) * (Date.parse(at) - Date.parse(query.time));
 }
 
+/** It leaves after the window, or for arrive-by, arrives before it. */
+export function isBeyondWindow(query: Asked, option: JourneyOption): boolean {
+  return depthMs(query, option) >= SEARCH_WINDOW_MS;
+}
+
 function timetabledDepthsMs({ query, options }: Page): number[] {
-  return options.filter((journey) => hasTimetable({ journey })).map((option) => depthMs(query, option));
+  return options.filter(hasTimetable).map((option) => depthMs(query, option));
 }
 
 /** No bus or train falls in the window, so the server has offered the next ones beyond it. */
-export function looksBeyondWindow(page: Page): boolean {
+function looksBeyondWindow(page: Page): boolean {
   const depthsMs = timetabledDepthsMs(page);
   return depthsMs.length > 0 && Math.min(...depthsMs) >= SEARCH_WINDOW_MS;
 }

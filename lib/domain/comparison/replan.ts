@@ -3,7 +3,12 @@ import type { Search } from '../journey/search-link';
 import type { Assessment } from './assessment';
 
 /** The first leg that the traveller will not get, and when they are at its start. */
-export function pointOfFailure({ legs, changes }: Assessment): { leg: Leg; atMs: number } | null {
+export interface PointOfFailure {
+  leg: Leg;
+  atMs: number;
+}
+
+export function pointOfFailure({ legs, changes }: Assessment): PointOfFailure | null {
   for (const { leg } of legs) {
     const change = changes.find((each) => each.leg === leg);
     if (!leg.cancelled && change?.state !== 'broken') continue;
@@ -12,17 +17,33 @@ export function pointOfFailure({ legs, changes }: Assessment): { leg: Leg; atMs:
   return null;
 }
 
-/** The rest of a journey, from where it fails. `signed` is the journey as the server gave it. */
-export function replanSearch(search: Search, signed: JourneyOption, { leg, atMs }: { leg: Leg; atMs: number }): Search {
+/** The whole journey afresh, by the same deadline if it had one. */
+export function searchFromDoor(search: Search, { departAt, arriveAt }: JourneyOption): Search {
+  if (search.timeType === 'depart') return { ...search, time: departAt };
+  return search.time !== null && Date.parse(search.time) >= Date.parse(arriveAt)
+    ? search
+    : { ...search, time: arriveAt };
+}
+
+/**
+ * "Re-plan from here": from the door for someone who has yet to set out, and otherwise from where the journey fails.
+ * `signed` is the journey as the server gave it.
+ */
+export function replanSearch(
+  search: Search,
+  signed: JourneyOption,
+  { leg, atMs }: PointOfFailure,
+  nowMs: number,
+): Search {
+  if (nowMs < Date.parse(signed.departAt)) return searchFromDoor(search, signed);
   // Someone who set out without their car or bike, or has parked it, can't go on by it.
   const modes = search.modes.filter((mode) => mode !== 'car' && mode !== 'cycle');
   return {
+    ...search,
     from: leg.fromName === '' ? search.from : { name: leg.fromName, ...leg.from },
-    to: search.to,
     time: new Date(atMs).toISOString(),
     timeType: 'depart',
     modes,
-    party: signed.party,
     replanOf: signed,
   };
 }

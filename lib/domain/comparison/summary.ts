@@ -1,5 +1,5 @@
 import type { JourneyQuery } from '../journey/query';
-import type { Assessment } from './assessment';
+import { isOnOffer, type Assessment } from './assessment';
 import { minutesBetween } from './timing';
 import { priceGap, type PriceGap } from './trade-off';
 
@@ -30,7 +30,7 @@ const LEADS: { about: Claim['about']; least: number; over: (ours: Assessment, th
   {
     about: 'co2',
     least: 10,
-    over: ({ journey: ours }, { journey: theirs }) =>
+    over: (ours, theirs) =>
       theirs.co2Grams > 0 ? Math.floor((100 * (theirs.co2Grams - ours.co2Grams)) / theirs.co2Grams) : 0,
   },
   { about: 'walking', least: 200, over: (ours, theirs) => theirs.walkM - ours.walkM },
@@ -52,7 +52,7 @@ function claimsOf(ours: Assessment, rivals: readonly Assessment[], timeType: Jou
 
 /** At most two verdicts, the weightier first. None means that there is little to choose between the options. */
 export function summarise(options: readonly Assessment[], timeType: JourneyQuery['timeType']): Verdict[] {
-  const running = options.filter(({ disruption }) => !disruption);
+  const running = options.filter(isOnOffer);
   if (running.length < 2) return [];
   const weight = ({ claims }: Verdict): number => LEADS.findIndex(({ about }) => about === claims[0].about);
   return running

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { CELLS } from '@/lib/format/table-cells';
-import { at, journeyOf } from '@/testing/journeys';
+import { at, journeyOf, outlookOf } from '@/testing/journeys';
 
 import { assess, type Assessment } from './assessment';
 import { comparisonRows } from './table';
@@ -9,7 +9,7 @@ import { comparisonRows } from './table';
 function table(options: Assessment[], timeType: 'depart' | 'arrive' = 'depart') {
   const startMs = Date.parse(at('09:00'));
   return Object.fromEntries(
-    comparisonRows(options, timeType).map(({ name, best }) => [
+    comparisonRows(options, timeType, (name, option) => CELLS[name](option, startMs)).map(({ name, best }) => [
       name,
       options.map((option, index) => `${CELLS[name](option, startMs)}${best[index] ? ' ✓' : ''}`).join(' | '),
     ]),
@@ -23,13 +23,8 @@ test('each row marks its best', () => {
 
   expect(
     table([
-      assess(train, {
-        journeyId: train.id,
-        missedChanges: [{ legId: 'leg-2', arriveAt: at('11:27') }],
-        everyMin: 60,
-        lastBackAt: at('24:10'),
-      }),
-      assess(bus, { journeyId: bus.id, missedChanges: [], everyMin: 30, lastBackAt: null }),
+      assess(train, { outlook: outlookOf(train, { 2: '11:27' }, { lastBackAt: at('24:10') }) }),
+      assess(bus, { outlook: outlookOf(bus, {}, { everyMin: 30 }) }),
     ]),
   ).toEqual({
     leaves: '09:06 | 09:10',
@@ -45,7 +40,7 @@ test('each row marks its best', () => {
     stepFree: 'Unknown | Unknown',
     co2: '2.3 kg ✓ | 6.9 kg',
     runs: 'Hourly | Every 30 min ✓',
-    lastBack: '00:10 +1 ✓ | None that day',
+    lastBack: '00:10 +1 ✓ | None after you arrive',
   });
 });
 
@@ -64,4 +59,19 @@ test('nothing is best against an unknown, an equal or a cancelled option', () =>
 test('arriving by a time, it is the later departure that is best', () => {
   const options = ['bus 09:00-09:50', 'rail 09:30-10:00'].map((text) => assess(journeyOf(text)));
   expect(table(options, 'arrive')).toMatchObject({ leaves: '09:00 | 09:30 ✓', arrives: '09:50 | 10:00' });
+});
+
+test('figures that read alike get a tick each, or none', () => {
+  const co2 = (...kms: number[]) => table(kms.map((km) => assess(journeyOf(`bus 09:00-10:00 ${km}km`)))).co2;
+  expect([co2(23.1, 23.4, 40), co2(23.1, 23.4)]).toEqual(['2.3 kg ✓ | 2.3 kg ✓ | 4.0 kg', '2.3 kg | 2.3 kg']);
+});
+
+test('the last one back says where to, by what, and any long walk', () => {
+  const journey = journeyOf('car 09:00-09:10 | rail 09:20-10:00');
+  const back = (facts) =>
+    table([assess(journey, { outlook: outlookOf(journey, {}, { lastBackAt: at('22:38'), ...facts }) })]).lastBack;
+  expect(back({ lastBackTo: 'East Linton', lastBackBy: ['rail'] })).toBe('22:38 to East Linton');
+  expect(back({ lastBackBy: ['bus', 'drt'], lastBackWalkMin: 20 })).toMatch(
+    /^22:38 by bus and on demand, 20\smin\swalk$/,
+  );
 });

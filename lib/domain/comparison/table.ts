@@ -1,20 +1,11 @@
 import { MINUTE_MS } from '../instant';
 import { isComplete } from '../journey/price';
 import type { JourneyQuery } from '../journey/query';
-import { needsNoOperator, isTimetabled } from '../mode';
-import type { Assessment } from './assessment';
+import { isOnOffer, type Assessment } from './assessment';
+import { hasTimetable, isDoorToDoor } from './kinds';
 import { costOfMissingMin } from './timing';
 
 export const MAX_COMPARED = 3;
-
-export function hasTimetable({ journey }: Pick<Assessment, 'journey'>): boolean {
-  return journey.legs.some((leg) => isTimetabled(leg.mode));
-}
-
-/** By the traveller's own car, bike or feet, which can set off, and come back, at any time. */
-export function isIndependent({ journey }: Assessment): boolean {
-  return journey.legs.every(({ mode }) => needsNoOperator(mode));
-}
 
 /** The most that missing any one change would cost. Null until that is known of every change. */
 export function worstLossMin({ changes }: Assessment): number | null {
@@ -38,13 +29,13 @@ const SCORES = {
   payOnTheDay: () => null,
   changes: ({ journey }) => journey.changes,
   ifMissed: (option) => (option.changes.length === 0 ? -1 : worstLossMin(option)),
-  walking: ({ walkM }) => Math.round(walkM / 10),
+  walking: ({ walkM }) => walkM,
   longestWait: ({ longestWaitMin }) => longestWaitMin,
   stepFree: ({ stepFree }) => ({ yes: 0, unknown: null, no: 1 })[stepFree],
-  co2: ({ journey }) => journey.co2Grams,
-  runs: (option) => (hasTimetable(option) ? (option.outlook?.everyMin ?? null) : null),
+  co2: ({ co2Grams }) => co2Grams,
+  runs: (option) => (hasTimetable(option.journey) ? (option.outlook?.everyMin ?? null) : null),
   lastBack: (option) => {
-    if (!option.outlook || isIndependent(option)) return null;
+    if (!option.outlook || isDoorToDoor(option.journey)) return null;
     const { lastBackAt } = option.outlook;
     return lastBackAt === null ? Infinity : -minute(Date.parse(lastBackAt));
   },
@@ -58,12 +49,21 @@ interface Row {
   best: boolean[];
 }
 
-export function comparisonRows(options: readonly Assessment[], timeType: JourneyQuery['timeType']): Row[] {
+/** Figures that read alike are equal, whatever rounding has hidden. `textOf` gives a cell as it reads. */
+export function comparisonRows(
+  options: readonly Assessment[],
+  timeType: JourneyQuery['timeType'],
+  textOf: (name: RowName, option: Assessment) => string | null,
+): Row[] {
   return (Object.keys(SCORES) as RowName[]).map((name) => {
     const score: Score = SCORES[name];
-    const scores = options.map((option) => (option.disruption ? null : score(option, timeType)));
-    const known = scores.filter((value) => value !== null);
-    const least = Math.min(...known);
-    return { name, best: scores.map((value) => value === least && known.some((other) => other > least)) };
+    const scores = options.map((option) => (isOnOffer(option) ? score(option, timeType) : null));
+    const least = Math.min(...scores.filter((value) => value !== null));
+    const texts = options.map((option) => textOf(name, option));
+    const leading = scores.map(
+      (value, index) => value !== null && scores.some((other, at) => other === least && texts[at] === texts[index]),
+    );
+    const hasLoser = scores.some((value, index) => value !== null && !leading[index]);
+    return { name, best: leading.map((leads) => leads && hasLoser) };
   });
 }

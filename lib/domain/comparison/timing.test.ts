@@ -1,25 +1,22 @@
 import { expect, test } from 'vitest';
 
-import { riskText } from '@/lib/format/comparison';
+import { riskText } from '@/lib/format/card';
+import { deadlineText, lapseText, stepFreeText, timesText } from '@/lib/format/journey';
 import { formatClock } from '@/lib/format/time';
-import { at, journeyOf } from '@/testing/journeys';
+import { at, journeyOf, outlookOf } from '@/testing/journeys';
 
 import { ONE_ADULT } from '../journey/party';
 import { MODES } from '../mode';
-import { assess } from './assessment';
+import { assess, canBeBooked, isOnOffer } from './assessment';
 import { pointOfFailure, replanSearch } from './replan';
-import { notableDelayMin } from './timing';
+import { notableDelayMin, timeStops } from './timing';
 
-/** `missed` gives, for each leg by its place, the arrival after missing it. */
 function assessed(text: string, missed?: Record<number, string | null>) {
   const journey = journeyOf(text);
-  const missedChanges = Object.entries(missed ?? {}).map(([leg, clock]) => ({
-    legId: `leg-${leg}`,
-    arriveAt: clock && at(clock),
-  }));
-  return assess(journey, missed ? { journeyId: journey.id, missedChanges, everyMin: 60, lastBackAt: null } : null);
+  return assess(journey, { outlook: missed && outlookOf(journey, missed) });
 }
 
+const ms = (clock: string) => Date.parse(at(clock));
 const viaGalashiels = (live: string) =>
   `rail 09:11-10:06${live} | walk 10:06-10:08 | bus 67 10:14-10:25 | walk 10:25-10:27`;
 
@@ -88,7 +85,7 @@ test('a re-plan starts where the journey fails, when the traveller is there, wit
   };
   const signed = journeyOf(viaGalashiels(''));
 
-  const replan = replanSearch(search, signed, pointOfFailure(assessed(viaGalashiels(' +12')))!);
+  const replan = replanSearch(search, signed, pointOfFailure(assessed(viaGalashiels(' +12')))!, ms('10:00'));
   expect(replan).toMatchObject({ from: { name: 'Galashiels' }, to, time: at('10:20'), replanOf: signed });
   expect(replan.modes).not.toContain('car');
 
@@ -97,4 +94,87 @@ test('a re-plan starts where the journey fails, when the traveller is there, wit
     atMs: Date.parse(at('09:11')),
   });
   expect(pointOfFailure(assess(signed))).toBeNull();
+});
+
+test('before setting out, a re-plan is from the door, by the same deadline and modes', () => {
+  const ends = { from: { name: 'Leith', lat: 55.97, lon: -3.17 }, to: { name: 'Melrose', lat: 55.6, lon: -2.72 } };
+  const search = { ...ends, time: at('11:00'), timeType: 'arrive' as const, modes: [...MODES], party: ONE_ADULT };
+  const text = 'walk 09:00-09:11 | rail 09:11-10:06';
+  const failure = pointOfFailure(assessed(`${text} cancelled`))!;
+  expect(replanSearch(search, journeyOf(text), failure, ms('07:20'))).toEqual(search);
+  expect(
+    replanSearch({ ...search, time: null, timeType: 'depart' }, journeyOf(text), failure, ms('07:20')),
+  ).toMatchObject({
+    ...ends,
+    time: at('09:00'),
+  });
+});
+
+test('a missed change names any extra fare, and a walk that is longer than planned', () => {
+  const journey = journeyOf(viaGalashiels(''));
+  const risk = (extraPence: number | null, walkMin: number) => {
+    const missedChanges = [{ legId: 'leg-2', arriveAt: at('11:27'), extraPence, walkMin }];
+    return riskText(assess(journey, { outlook: outlookOf(journey, {}, { missedChanges }) }));
+  };
+  expect([risk(450, 32), risk(null, 14)]).toEqual([
+    '6 min to change. Miss it and you arrive 1 h later, pay £4.50 more and walk for 32 min',
+    '6 min to change. Miss it and you arrive 1 h later and may pay more',
+  ]);
+});
+
+test('an arrival is withdrawn when nothing is known to get there', () => {
+  expect(
+    [
+      assessed(viaGalashiels(' +12'), { 2: '11:27' }),
+      assessed(viaGalashiels(' +12'), { 2: null }),
+      assessed(viaGalashiels(' +12')),
+      assessed(viaGalashiels(' cancelled'), { 2: '11:27' }),
+    ].map(timesText),
+  ).toEqual(['09:11–11:27', '09:11, change missed', '09:11, change missed', '09:11, cancelled']);
+});
+
+test('a delay that loses a deadline is flagged, and the journey can still be booked', () => {
+  const by1010 = (live: string) => assess(journeyOf(`rail 09:11-10:06${live}`), { deadlineMs: ms('10:10') });
+  expect([' +4', ' +5'].map((live) => deadlineText(by1010(live)))).toEqual([
+    null,
+    'You would now arrive at 10:11, after 10:10.',
+  ]);
+  expect([isOnOffer(by1010(' +5')), canBeBooked(by1010(' +5'))]).toEqual([false, true]);
+});
+
+test.each([
+  ['09:06', '', null, true],
+  ['09:07', '', 'The time to set off has passed.', true],
+  ['09:11', '', 'The time to set off has passed.', true],
+  ['09:12', '', 'The 09:11 has gone.', false],
+  ['09:12', ' +10', null, true],
+])('at %s, the 09:11%s that is five minutes away: %s', (now, live, text, bookable) => {
+  const option = assess(journeyOf(`walk 09:04-09:09 | rail 09:11-10:06${live}`), { nowMs: ms(now) });
+  expect([lapseText(option), canBeBooked(option)]).toEqual([text, bookable]);
+});
+
+test('an on-demand ride is not offered past its deadline, and a walk starts when the traveller does', () => {
+  const onDemand = journeyOf('rail 10:11-11:06 | drt 11:10-11:30');
+  onDemand.legs[1].bookBy = at('10:00');
+  expect(['10:00', '10:01'].map((now) => assess(onDemand, { nowMs: ms(now) }).lapse)).toEqual([null, 'closed']);
+  expect(timesText(assess(journeyOf('walk 09:00-09:40'), { nowMs: ms('09:25') }))).toBe('09:25–10:05');
+});
+
+test('the stops of a late ride have its expected times', () => {
+  const journey = journeyOf('rail 09:00-09:30 +4');
+  const [first, last] = journey.legs[0].stops;
+  const stops = [first, ...['09:10', '09:20'].map((clock) => ({ ...first, arriveAt: at(clock) })), last];
+  const [timed] = assess({ ...journey, legs: [{ ...journey.legs[0], stops, stopDelaysMin: [4, null, 7, 4] }] }).legs;
+  expect(timeStops(timed).map(formatClock)).toEqual(['09:04', '09:14', '09:27', '09:34']);
+});
+
+test('access that is not known is never step-free', () => {
+  const journey = journeyOf('walk 09:00-09:11 | rail 09:11-10:06 | walk 10:06-10:10');
+  const told = (...access: ('yes' | 'no' | 'unknown')[]) =>
+    stepFreeText(assess({ ...journey, legs: journey.legs.map((leg, index) => ({ ...leg, stepFree: access[index] })) }));
+  expect([told('yes', 'yes', 'yes'), told('yes', 'yes', 'unknown'), told('unknown', 'no', 'yes')]).toEqual([
+    'Step-free all the way.',
+    'Not known to be step-free: Walk from Galashiels.',
+    'Not step-free: Train to Galashiels. Not known to be step-free: Walk to Waverley.',
+  ]);
 });

@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '../instant';
 import type { Leg } from '../journey/journey';
 import type { Outlook } from '../journey/outlook';
+import type { LiveLeg } from '../journey/realtime';
 import { isTimetabled } from '../mode';
 
 /** A leg with the times that live delays lead one to expect, in epoch milliseconds. */
 export interface TimedLeg {
-  leg: Leg;
+  leg: LiveLeg;
   departMs: number;
   arriveMs: number;
 }
@@ -21,9 +22,20 @@ export interface Change {
   /** `tight` is less than the planner allows for a change, which only a delay brings about. */
   state: 'fine' | 'tight' | 'broken';
   /** The arrival after missing it. `stranded`: it is the last connection today. Null: not yet known. */
-  ifMissed: { arriveMs: number; laterMin: number } | 'stranded' | null;
+  ifMissed: Fallback | 'stranded' | null;
 }
 
+/** The way on after a missed change. */
+interface Fallback {
+  arriveMs: number;
+  laterMin: number;
+  /** Null where the fare that way is not known. */
+  extraPence: number | null;
+  /** Its longest walk, where that is long, and longer than any that was planned. */
+  longWalkMin: number | null;
+}
+
+export const LONG_WALK_MIN = 15;
 const LEAST_DELAY_SHOWN_MIN = 2;
 
 export function minutesBetween(fromMs: number, toMs: number): number {
@@ -37,7 +49,7 @@ export function notableDelayMin(leg: Leg): number | null {
 }
 
 /** A timetabled leg keeps to its own vehicle. Any other starts once the traveller is there. */
-export function timeLegs(legs: readonly Leg[]): TimedLeg[] {
+export function timeLegs(legs: readonly LiveLeg[]): TimedLeg[] {
   let freeMs = -Infinity;
   return legs.map((leg) => {
     const departMs = Date.parse(leg.departAt);
@@ -46,6 +58,16 @@ export function timeLegs(legs: readonly Leg[]): TimedLeg[] {
     const arrivalLateMs = timetabled && leg.arrivalDelayMin !== null ? leg.arrivalDelayMin * MINUTE_MS : lateMs;
     freeMs = Math.max(departMs + lateMs, Date.parse(leg.arriveAt) + arrivalLateMs);
     return { leg, departMs: departMs + lateMs, arriveMs: freeMs };
+  });
+}
+
+/** When a ride is expected at each of its stops. One with no news of its own keeps the delay of the stop before. */
+export function timeStops({ leg, departMs, arriveMs }: TimedLeg): number[] {
+  let lateMs = departMs - Date.parse(leg.departAt);
+  return leg.stops.map(({ arriveAt }, index) => {
+    const delayMin = leg.stopDelaysMin?.[index] ?? null;
+    if (index > 0 && delayMin !== null) lateMs = delayMin * MINUTE_MS;
+    return index === leg.stops.length - 1 ? arriveMs : Math.min(arriveMs, Date.parse(arriveAt) + lateMs);
   });
 }
 
@@ -64,16 +86,21 @@ export function boardings(legs: readonly TimedLeg[]): (TimedLeg & { readyMs: num
   return found;
 }
 
-function ifMissed(leg: Leg, plannedArriveMs: number, outlook: Outlook | null): Change['ifMissed'] {
+function ifMissed(leg: Leg, legs: readonly TimedLeg[], outlook: Outlook | null): Change['ifMissed'] {
   const missed = outlook?.missedChanges.find((change) => change.legId === leg.id);
   if (!missed) return null;
   if (missed.arriveAt === null) return 'stranded';
   const arriveMs = Date.parse(missed.arriveAt);
-  return { arriveMs, laterMin: Math.max(0, minutesBetween(plannedArriveMs, arriveMs)) };
+  const walksMin = legs.map((each) => (each.leg.mode === 'walk' ? minutesBetween(each.departMs, each.arriveMs) : 0));
+  return {
+    arriveMs,
+    laterMin: Math.max(0, minutesBetween(legs[legs.length - 1].arriveMs, arriveMs)),
+    extraPence: missed.extraPence,
+    longWalkMin: missed.walkMin >= LONG_WALK_MIN && missed.walkMin > Math.max(...walksMin) ? missed.walkMin : null,
+  };
 }
 
 export function changesOf(legs: readonly TimedLeg[], outlook: Outlook | null): Change[] {
-  const plannedArriveMs = legs[legs.length - 1].arriveMs;
   return boardings(legs)
     .filter(({ leg }) => isTimetabled(leg.mode))
     .map(({ leg, departMs, readyMs }) => {
@@ -83,7 +110,7 @@ export function changesOf(legs: readonly TimedLeg[], outlook: Outlook | null): C
         readyMs,
         slackMin: Math.floor(slackMs / MINUTE_MS),
         state: slackMs < 0 ? 'broken' : slackMs < leg.changeSec * 1000 ? 'tight' : 'fine',
-        ifMissed: ifMissed(leg, plannedArriveMs, outlook),
+        ifMissed: ifMissed(leg, legs, outlook),
       };
     });
 }

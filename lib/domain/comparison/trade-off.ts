@@ -1,7 +1,7 @@
 import { isComplete, type Price } from '../journey/price';
-import { isTimetabled } from '../mode';
-import type { Assessment } from './assessment';
-import { bestOn } from './order';
+import { isOnOffer, type Assessment } from './assessment';
+import { isDoorToDoor } from './kinds';
+import { minutesBetween } from './timing';
 
 export interface PriceGap {
   /** Positive when the first price is the higher. */
@@ -12,9 +12,7 @@ export interface PriceGap {
 /** What one option gains and gives up against another. */
 export interface TradeOff {
   against: Assessment;
-  /** True on every card but the yardstick's own, so the list can name `against` once for them all. */
-  againstYardstick: boolean;
-  /** Another option uses the same vehicles as `against`, so their names alone would not say which is meant. */
+  /** Another card leaves when `against` does, so its time alone would not say which is meant. */
   hasLookalike: boolean;
   price: PriceGap | null;
   /** Positive when it takes longer. */
@@ -31,43 +29,21 @@ export function priceGap(a: Price, b: Price): PriceGap | null {
   return pence !== 0 && lower.kind === 'exact' ? { pence, precision: 'atLeast' } : null;
 }
 
-function isPublicTransport({ journey: { legs } }: Assessment): boolean {
-  return (
-    legs.some((leg) => isTimetabled(leg.mode)) && legs.every((leg) => leg.mode === 'walk' || isTimetabled(leg.mode))
-  );
-}
-
-function vehiclesOf({ journey }: Assessment): string {
-  return journey.legs
-    .flatMap(({ mode, line, vehicle }) => (mode === 'walk' ? [] : mode === 'bus' ? line : (vehicle ?? mode)))
-    .join();
-}
-
-/** The options that most people would measure against, the likeliest group first. */
-function yardsticks(options: readonly Assessment[]): Assessment[] {
-  const running = options.filter(({ disruption }) => !disruption);
-  const groups = [running.filter(isPublicTransport), running.filter(({ journey }) => journey.needs === null), running];
-  return groups.find((group) => group.length > 0) ?? [];
-}
-
 /**
- * Trade-offs by journey id. Every option is set against one yardstick, the fastest by bus or train, so that the
- * sentences can be read against each other. The yardstick itself is set against the cheapest of the rest.
+ * Trade-offs by journey id, for cards that come in Best order. Each with a bus, train or DRT is set against the first of
+ * them, so that the sentences can be read against each other.
  */
-export function weighUp(options: readonly Assessment[]): Map<string, TradeOff> {
-  const yardstick = bestOn('fastest', yardsticks(options));
-  const runnerUp = bestOn('cheapest', yardsticks(options.filter((option) => option !== yardstick)));
-  const tradeOffs = new Map<string, TradeOff>();
-  for (const option of options) {
-    const against = option === yardstick ? runnerUp : yardstick;
-    if (!against || option.disruption) continue;
-    tradeOffs.set(option.journey.id, {
-      against,
-      againstYardstick: against === yardstick,
-      hasLookalike: options.some((other) => other !== against && vehiclesOf(other) === vehiclesOf(against)),
-      price: priceGap(option.price, against.price),
-      minutes: option.durationMin - against.durationMin,
-    });
-  }
-  return tradeOffs;
+export function weighUp(shown: readonly Assessment[]): Map<string, TradeOff> {
+  const [against, ...rest] = shown.filter((option) => isOnOffer(option) && !isDoorToDoor(option.journey));
+  return new Map(
+    rest.map((option) => [
+      option.journey.id,
+      {
+        against,
+        hasLookalike: rest.some(({ departMs }) => minutesBetween(departMs, against.departMs) === 0),
+        price: priceGap(option.price, against.price),
+        minutes: option.durationMin - against.durationMin,
+      },
+    ]),
+  );
 }

@@ -1,55 +1,61 @@
 import type { JourneyOption } from '../journey/journey';
-import type { JourneyQuery } from '../journey/query';
 import { MODES, type Mode } from '../mode';
 import type { Assessment } from './assessment';
-import { awardBadges, type Badge } from './badges';
-import { orderBy, timelinessFor } from './order';
-import { weighUp, type TradeOff } from './trade-off';
+import { hasFixedTime } from './kinds';
+import type { Sort } from './order';
+import { isBeyondWindow, type Asked } from './paging';
 
 /** One way of going: a card, with its departures folded in. */
 export interface Way {
   key: string;
   shown: Assessment;
-  /** Its other departures, in order. */
-  others: Assessment[];
+  /** In order of time, with the one that is shown. */
+  departures: Assessment[];
+  /** The date of a way that lies beyond the window. */
+  beyondOn: string | null;
 }
 
-/** A way with what it wins and gives up against the others on show. */
-export interface ComparedWay extends Way {
-  badges: Badge[];
-  tradeOff: TradeOff | null;
+/** The server's instants are by the network's clocks, so they start with its date. */
+function beyondOn(asked: Asked, journey: JourneyOption): string | null {
+  if (!journey.legs.some(hasFixedTime) || !isBeyondWindow(asked, journey)) return null;
+  return (asked.timeType === 'depart' ? journey.departAt : journey.arriveAt).slice(0, 10);
 }
 
-/** A departure at another price is a choice of its own, so it is never folded out of sight. */
-export function wayKey(journey: JourneyOption): string {
-  return `${journey.wayId} ${journey.totalPricePence}`;
+/**
+ * The best for the sort, and then the soonest. It goes by the timetable, so that a delay or a cancellation is told on
+ * the card, and never swaps it for another. Only the clock moves a card on.
+ */
+function usualDeparture(departures: readonly Assessment[], { timeType }: Asked, sort: Sort): Assessment {
+  const figure = ({ journey, co2Grams }: Assessment): number =>
+    sort === 'fastest' ? journey.durationMin : sort === 'greenest' ? co2Grams : 0;
+  const wait = ({ journey }: Assessment): number =>
+    timeType === 'depart' ? Date.parse(journey.arriveAt) : -Date.parse(journey.departAt);
+  const ahead = departures.filter(({ lapse }) => lapse === null);
+  return ahead.sort((a, b) => figure(a) - figure(b) || wait(a) - wait(b))[0] ?? departures[departures.length - 1];
 }
 
-/** Each way shows the departure in `chosen` (journey ids by way key), or else its soonest that still runs. */
+/**
+ * Ways in the order of their options. A departure at another price, or beyond the window, is a choice of its own, and
+ * is never folded out of sight. A way shows the last of its departures in `chosenIds`, if it has one there.
+ */
 export function foldWays(
   options: readonly Assessment[],
-  timeType: JourneyQuery['timeType'],
-  chosen: Readonly<Record<string, string>> = {},
+  asked: Asked,
+  sort: Sort = 'best',
+  chosenIds: readonly string[] = [],
 ): Way[] {
-  const departures = new Map<string, Assessment[]>();
-  for (const option of [...options].sort(orderBy(timelinessFor(timeType)))) {
-    const key = wayKey(option.journey);
-    departures.set(key, [...(departures.get(key) ?? []), option]);
+  const byKey = new Map<string, Assessment[]>();
+  for (const option of options) {
+    const { journey, price } = option;
+    const key = [journey.wayId, price.kind, price.pence, beyondOn(asked, journey)].join(' ');
+    byKey.set(key, [...(byKey.get(key) ?? []), option]);
   }
-  return [...departures].map(([key, all]) => {
-    const shown = all.find((option) => option.journey.id === chosen[key]) ?? all[0];
-    const others = all.filter((option) => option !== shown && option.disruption === null);
-    return { key, shown, others: others.sort((a, b) => a.departMs - b.departMs) };
-  });
-}
-
-export function compareWays(ways: readonly Way[], timeType: JourneyQuery['timeType']): ComparedWay[] {
-  const shown = ways.map((way) => way.shown);
-  const badges = awardBadges(shown, timeType);
-  const tradeOffs = weighUp(shown);
-  return ways.map((way) => {
-    const { id } = way.shown.journey;
-    return { ...way, badges: badges.get(id) ?? [], tradeOff: tradeOffs.get(id) ?? null };
+  const turnOf = ({ journey }: Assessment): number => chosenIds.indexOf(journey.id);
+  return [...byKey].map(([key, departures]) => {
+    departures.sort((a, b) => a.departMs - b.departMs);
+    const chosen = departures.filter((option) => turnOf(option) >= 0).sort((a, b) => turnOf(b) - turnOf(a));
+    const shown = chosen[0] ?? usualDeparture(departures, asked, sort);
+    return { key, shown, departures, beyondOn: beyondOn(asked, shown.journey) };
   });
 }
 

@@ -3,20 +3,19 @@ import { z } from 'zod';
 import { instantSchema } from '../instant';
 import { modeSchema } from '../mode';
 import { journeyOptionSchema, penceSchema, refSchema } from './journey';
-import { journeyQuerySchema, openRequestSchema } from './query';
+import { openRequestSchema } from './query';
 
-const MAX_OUTLOOKS = 20;
+export const MAX_OUTLOOKS = 20;
 
 /**
  * `POST /journeys/outlook`: what takes further searches to know, so it is loaded after the list. It takes whole
- * `journeys`, or `refs` with the rest of what opens them. `time` is the one that their search asked about.
+ * `journeys`, or `refs` with the rest of what opens them.
  */
 export const outlookRequestSchema = openRequestSchema
   .omit({ ref: true })
   .extend({
     journeys: z.array(journeyOptionSchema).max(MAX_OUTLOOKS).default([]),
     refs: z.array(refSchema).max(MAX_OUTLOOKS).default([]),
-    time: journeyQuerySchema.shape.time.optional(),
     modes: z.array(modeSchema).max(50),
   })
   .refine(({ journeys, refs }) => journeys.length + refs.length > 0, {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const WALK_SPEEDS = ['slow', 'normal', 'fast'] as const;
+export const WALK_SPEEDS = ['slow', 'normal', 'fast'] as const;
 
 /** Where other modes are on and the traveller has set no limit of their own. */
 export const USUAL_LONGEST_WALK_MIN = 45;

@@ -38,7 +38,15 @@ export const openRequestSchema = journeyQuerySchema
   .pick({ party: true, travellers: true, preferences: true, parked: true, avoidOperators: true })
   .extend({
     ref: refSchema,
+    /** The one that its search asked about. */
+    time: typedInstantSchema.optional(),
     from: latLonSchema.nullish(),
     to: latLonSchema.nullish(),
   });
 export type OpenRequest = z.infer<typeof openRequestSchema>;
+
+/** All of a query that bears on a journey once it is found. With a ref, it opens one of its journeys. */
+export function openingOf(query: JourneyQuery): Omit<OpenRequest, 'ref'> {
+  const { timeType: _timeType, modes: _modes, replanOf: _replanOf, ...opening } = query;
+  return opening;
+}

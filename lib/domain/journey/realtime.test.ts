@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import type { Leg } from './journey';
-import { alertsFor, type RealtimeUpdate, withRealtime } from './realtime';
+import { alertsFor, liveLeg, type RealtimeUpdate, withoutLapsed, withRealtime } from './realtime';
 
 const LEG = {
   tripId: 'x62',
@@ -66,4 +66,24 @@ it("lists each of a leg's alerts once, without those of stops that it only passe
     at(2, { alertText: 'Snow\nLift broken' }),
   ];
   expect(alertsFor(LEG, updates)).toEqual(['Snow', 'Lift broken']);
+});
+
+it('names the stop that an alert is about, and takes a changed platform', () => {
+  const leg = { ...LEG, platform: '2', stops: LEG.stops.map((stop) => ({ ...stop, name: stop.stopId })) };
+  const updates = [at(0, { platform: '5' }), at(2, { alertText: 'Snow\nBook ahead', stopAlertText: 'Book ahead' })];
+  expect(liveLeg(leg, updates)).toMatchObject({
+    platform: '5',
+    isPlatformChanged: true,
+    alerts: ['Snow', 'galashiels: Book ahead'],
+  });
+});
+
+it('with no news, drops a delay after 5 minutes and an alert after 10, and never a cancellation', () => {
+  const update = at(0, { delaySec: 300, alertText: 'Snow', cancelled: true });
+  const after = (minutes: number) => withoutLapsed(update, Date.parse(update.receivedAt) + minutes * 60_000);
+  expect([5, 6, 600].map(after)).toMatchObject([
+    update,
+    { delaySec: null, alertText: 'Snow' },
+    { alertText: null, cancelled: true },
+  ]);
 });

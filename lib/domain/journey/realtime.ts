@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { instantSchema, MINUTE_MS } from '../instant';
-import type { Leg, LegStop } from './journey';
+import type { JourneyOption, Leg, LegStop } from './journey';
 
 /** Older live data is dropped. */
 export const LIVE_DATA_LIFE_MS = 5 * MINUTE_MS;
@@ -68,7 +68,51 @@ export function withRealtime(leg: Leg, updates: readonly RealtimeUpdate[]): Leg 
   };
 }
 
-/** The notices for the leg's trip, line and operator, and for the stops where it starts and ends. */
+/** The notices for the leg's trip, line and operator, and, by name, for the stops where it starts and ends. */
 export function alertsFor(leg: Leg, updates: readonly RealtimeUpdate[]): string[] {
-  return [...new Set(updatesAtEnds(leg, updates).flatMap((update) => update?.alertText?.split('\n') ?? []))];
+  const notices = updatesAtEnds(leg, updates).flatMap((update, end) => {
+    const aboutStop = update?.stopAlertText?.split('\n') ?? [];
+    const stop = leg.stops.at(end === 0 ? 0 : -1)?.name;
+    return update?.alertText?.split('\n').map((text) => (aboutStop.includes(text) ? `${stop}: ${text}` : text)) ?? [];
+  });
+  return [...new Set(notices)];
+}
+
+/** A leg with what only a reply about its trip can add. */
+export interface LiveLeg extends Leg {
+  alerts?: string[];
+  /** Its `platform` is not the timetable's. */
+  isPlatformChanged?: boolean;
+  /** On arriving at each of its stops. */
+  stopDelaysMin?: (number | null)[];
+}
+
+export interface LiveJourney extends JourneyOption {
+  legs: LiveLeg[];
+}
+
+export function liveLeg(leg: Leg, updates: readonly RealtimeUpdate[]): LiveLeg {
+  const [boarding, alighting] = updatesAtEnds(leg, updates);
+  return {
+    ...withRealtime(leg, updates),
+    platform: boarding?.platform ?? leg.platform,
+    arrivalPlatform: alighting?.platform ?? leg.arrivalPlatform,
+    isPlatformChanged: boarding?.platform !== undefined,
+    alerts: alertsFor(leg, updates),
+    stopDelaysMin: leg.stops.map((stop) => delayMinutes(updateAt(leg, stop, updates)?.arrivalDelaySec ?? null)),
+  };
+}
+
+const ALERT_LIFE_MS = 10 * MINUTE_MS;
+
+/** What still stands of an update when there has been no news since. A cancellation never lapses. */
+export function withoutLapsed(update: RealtimeUpdate, nowMs: number): RealtimeUpdate {
+  const ageMs = nowMs - Date.parse(update.receivedAt);
+  if (ageMs <= LIVE_DATA_LIFE_MS) return update;
+  return {
+    ...update,
+    delaySec: null,
+    arrivalDelaySec: null,
+    alertText: ageMs > ALERT_LIFE_MS ? null : update.alertText,
+  };
 }

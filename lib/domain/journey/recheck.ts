@@ -9,17 +9,14 @@ export function isStale(journey: JourneyOption, nowMs: number): boolean {
 }
 
 /** A search that finds the journey again, for when the one that first found it is no longer known. */
-export function queryFinding({ legs, departAt, party, travellers }: JourneyOption): JourneyQuery {
+export function queryFinding({ legs, departAt, arriveAt, askedFor, party, travellers }: JourneyOption): JourneyQuery {
   const modes = [...new Set([...legs.map((leg) => leg.mode), 'walk' as const])];
-  return {
-    from: legs[0].from,
-    to: legs[legs.length - 1].to,
-    time: departAt,
-    timeType: 'depart',
-    modes,
-    party,
-    travellers,
-  };
+  // Only a deadline is no earlier than the arrival.
+  const hadDeadline = Date.parse(askedFor) >= Date.parse(arriveAt);
+  const when = hadDeadline
+    ? ({ time: askedFor, timeType: 'arrive' } as const)
+    : ({ time: departAt, timeType: 'depart' } as const);
+  return { from: legs[0].from, to: legs[legs.length - 1].to, ...when, modes, party, travellers };
 }
 
 /** A search whose time has passed is made from now. */
@@ -28,26 +25,33 @@ export function queryAgain(query: JourneyQuery, nowMs: number): JourneyQuery {
   return { ...query, time: new Date(nowMs).toISOString(), timeType: 'depart' };
 }
 
-export type Recheck = { outcome: 'same' | 'changed'; journey: JourneyOption } | { outcome: 'gone' };
-
-function timetableOf({ legs }: JourneyOption): string {
+function termsOf({ legs }: JourneyOption): string {
   return legs
     .filter((leg) => leg.mode !== 'walk')
-    .map((leg) => [leg.operatorId, leg.tripId, Date.parse(leg.departAt), Date.parse(leg.arriveAt), leg.bookable].join())
+    .map((leg) =>
+      [
+        leg.operatorId,
+        leg.fromName,
+        leg.toName,
+        Date.parse(leg.departAt),
+        Date.parse(leg.arriveAt),
+        leg.bookable,
+        leg.pricePence,
+      ].join(),
+    )
     .join(';');
 }
 
-/** Finds the journey in hand among fresh options. Anything but the very same journey needs the traveller's agreement. */
-export function recheck(held: JourneyOption, options: readonly JourneyOption[]): Recheck {
+/** The same vehicles, places, times and prices. Anything else needs the traveller's agreement. */
+export function hasSameTerms(held: JourneyOption, fresh: JourneyOption): boolean {
+  return termsOf(held) === termsOf(fresh);
+}
+
+/** What to offer for a journey that can't be had: the nearest departure of its way, and never another way of going. */
+export function nearestOfWay(held: JourneyOption, options: readonly JourneyOption[]): JourneyOption | undefined {
   const gapMs = (option: JourneyOption): number =>
-    option.id === held.id ? -1 : Math.abs(Date.parse(option.departAt) - Date.parse(held.departAt));
-  const journey = options
-    .filter((option) => option.id === held.id || option.wayId === held.wayId)
-    .filter(({ legs }) => legs.some((leg) => leg.bookable) && !legs.some((leg) => leg.cancelled))
-    .sort((a, b) => gapMs(a) - gapMs(b))
-    .at(0);
-  if (!journey) return { outcome: 'gone' };
-  const samePrices = journey.legs.map((leg) => leg.pricePence).join() === held.legs.map((leg) => leg.pricePence).join();
-  const same = journey.id === held.id && samePrices && timetableOf(journey) === timetableOf(held);
-  return { outcome: same ? 'same' : 'changed', journey };
+    hasSameTerms(held, option) ? -1 : Math.abs(Date.parse(option.departAt) - Date.parse(held.departAt));
+  return options
+    .filter((option) => option.wayId === held.wayId || gapMs(option) < 0)
+    .sort((a, b) => gapMs(a) - gapMs(b))[0];
 }

@@ -4,6 +4,7 @@ import { latLonSchema, type LatLon } from '../geo';
 import { instantSchema } from '../instant';
 import { MODES, modeSchema, type Mode } from '../mode';
 import type { NamedPoint } from '../places/place';
+import { refSchema } from './journey';
 import { partySchema, type Party } from './party';
 import type { JourneyQuery } from './query';
 
@@ -12,6 +13,15 @@ export interface SearchEnd extends NamedPoint {
   personal?: boolean;
   /** The public place that stands for a personal end in links. */
   near?: NamedPoint;
+  /** What a driver is told of a personal end, where that is settled already. */
+  describedAs?: string;
+  /** A random word that marks a personal end in links. Only the device that made it knows the end by it. */
+  key?: string;
+}
+
+/** It came in a link, as the public stand-in for someone's own place. */
+export function isWithheld({ key, personal }: SearchEnd): boolean {
+  return key !== undefined && !personal;
 }
 
 /** A search as the traveller made it. */
@@ -23,12 +33,17 @@ export interface Search {
   timeType: 'depart' | 'arrive';
   modes: Mode[];
   party: Party;
-  /** The signed journey that this search continues. Links leave it out. */
+  /** Links leave them out, as they may tell of a disability. */
+  preferences?: JourneyQuery['preferences'];
+  /** The signed journey that this search continues. */
   replanOf?: JourneyQuery['replanOf'];
+  /** All that a link holds of that journey. */
+  replanRef?: string;
 }
 
 /** A time that has passed is searched from now, so an old link still gives something to catch. */
-export function queryFor({ from, to, time, timeType, modes, party, replanOf }: Search, nowMs: number): JourneyQuery {
+export function queryFor(search: Search, nowMs: number): JourneyQuery {
+  const { from, to, time, timeType, modes, party, preferences, replanOf } = search;
   const ahead = time !== null && Date.parse(time) > nowMs;
   return {
     from: { lat: from.lat, lon: from.lon },
@@ -37,6 +52,7 @@ export function queryFor({ from, to, time, timeType, modes, party, replanOf }: S
     timeType: ahead ? timeType : 'depart',
     modes,
     party,
+    ...(preferences && { preferences }),
     ...(replanOf && { replanOf }),
   };
 }
@@ -65,12 +81,15 @@ export function searchQueryString(search: Search, extra: Record<string, string> 
   const params = {
     from: from.name,
     fromAt: pointText(from),
+    fromKey: search.from.key ?? '',
     to: to.name,
     toAt: pointText(to),
+    toKey: search.to.key ?? '',
     // In UTC, as the "+" of an offset does not survive every messaging app.
     [search.timeType]: search.time === null ? '' : new Date(search.time).toISOString().replace('.000Z', 'Z'),
     modes: modes.length === MODES.length ? '' : modes.join(','),
     party: party === '1,0,0' ? '' : party,
+    replan: search.replanOf?.ref ?? search.replanRef ?? '',
     ...extra,
   };
   return Object.entries(params)
@@ -82,12 +101,16 @@ export function searchQueryString(search: Search, extra: Record<string, string> 
 const numbers = z.string().transform((text) => text.split(',').map((part) => Number.parseFloat(part)));
 const name = z.string().max(MAX_NAME_LENGTH).default('');
 const point = numbers.transform(([lat, lon]) => ({ lat, lon })).pipe(latLonSchema);
+const key = z.string().max(20).optional();
 
 const linkSchema = z.object({
   from: name,
   fromAt: point,
+  fromKey: key,
   to: name,
   toAt: point,
+  toKey: key,
+  replan: refSchema.optional(),
   depart: instantSchema.optional(),
   arrive: instantSchema.optional(),
   modes: z
@@ -106,11 +129,12 @@ export function searchFromLink(params: LinkParams): Search | null {
   const { data: link } = linkSchema.safeParse(params);
   if (!link) return null;
   return {
-    from: { name: link.from, ...link.fromAt },
-    to: { name: link.to, ...link.toAt },
+    from: { name: link.from, ...link.fromAt, key: link.fromKey || undefined },
+    to: { name: link.to, ...link.toAt, key: link.toKey || undefined },
     time: link.arrive ?? link.depart ?? null,
     timeType: link.arrive ? 'arrive' : 'depart',
     modes: link.modes,
     party: link.party,
+    replanRef: link.replan,
   };
 }
