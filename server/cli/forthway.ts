@@ -61,6 +61,7 @@ addStaffCommands(program);
 try {
   await program.parseAsync();
 } catch (error) {
+  if ((error as NodeJS.ErrnoException).code === 'ENOSPC') program.error('The disk that holds DATA_DIR is full.');
   if (!(error instanceof SetupError || error instanceof FeedError || error instanceof Refusal)) throw error;
   console.error(error.message);
   process.exit(1);

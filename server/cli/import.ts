@@ -14,8 +14,8 @@ export async function importNetwork(settings: Settings, { force = false }: { for
   const now = runningClock(settings.CLOCK_START).now();
   const file = await readNetworkFile(settings.NETWORK);
   const store = new NetworkStore(file, settings.DATA_DIR, onProgress);
-  const cached = force ? null : await store.cached();
-  const { snapshot, unfetched, refused } = await store.import(cached && { snapshot: cached, now }).finally(clear);
+  const lastGood = force ? null : await store.lastGood().finally(clear);
+  const { snapshot, unfetched, refused } = await store.import(lastGood && { snapshot: lastGood, now }).finally(clear);
 
   const { report, planning } = openSnapshot(snapshot);
   const { schedule } = planning.timetable;

@@ -78,7 +78,10 @@ export async function plan(settings: Settings, fromText: string, toText: string,
   const { onProgress, clear } = terminalProgress();
   const store = new NetworkStore(file, settings.DATA_DIR, file.sample ? () => undefined : onProgress);
   const log = createLog('warn', process.stderr);
-  const network = await Network.start(await store.load().finally(clear), { file, clock, log, workers: 0 });
+  const loading = store.load(clock.now(), ({ message }) =>
+    console.error(`The last good copy is in use, because ${message}`),
+  );
+  const network = await Network.start(await loading.finally(clear), { file, clock, log, workers: 0 });
   try {
     const [from, to] = [findPlace(fromText, network), findPlace(toText, network)];
     const when = options.depart ?? options.arrive;

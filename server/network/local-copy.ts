@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { cp, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { cp, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { basename, join, resolve, sep } from 'node:path';
 
 import { stampOf } from './stamp';
 
-/** Fares on this machine, with a copy of the last that were imported, to fall back on as a download's are. */
+const WITH_SAME_STAMP = { recursive: true, dereference: true, preserveTimestamps: true };
+
+/** A timetable or fares on this machine, with a copy of the last that was imported, to fall back on as a download's are. */
 export class LocalCopy {
   private readonly home: string;
 
@@ -30,7 +32,11 @@ export class LocalCopy {
     const [stampPath, part, good] = ['stamp', `${process.pid}.part`, 'good'].map((name) => join(this.home, name));
     const stamp = await stampOf([this.untried]);
     if (this.good && stamp === (await readFile(stampPath, 'utf8').catch(() => null))) return;
-    await cp(this.untried, join(part, basename(this.untried)), { recursive: true, dereference: true });
+    // A feed's folder may hold the data folder, and so this copy.
+    const entries = (await stat(this.untried)).isDirectory() ? await readdir(this.untried) : [''];
+    for (const entry of entries.filter((name) => !resolve(this.home).startsWith(resolve(this.untried, name) + sep))) {
+      await cp(join(this.untried, entry), join(part, basename(this.untried), entry), WITH_SAME_STAMP);
+    }
     await rm(good, { recursive: true, force: true });
     await rename(part, good);
     await writeFile(stampPath, stamp);

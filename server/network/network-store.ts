@@ -56,18 +56,27 @@ export class NetworkStore {
     this.downloads = [...new Set(this.downloadOf.values())];
   }
 
-  /** From the cache, or else from the last good downloads, so that a start depends on no other server. */
-  async load(): Promise<Snapshot<NetworkData>> {
-    const cached = await this.cached();
-    if (cached) return cached;
-    const missing = this.downloads.filter((download) => !download.good || download instanceof LocalCopy);
-    if (missing.length < this.downloads.length) {
-      await this.update(missing);
-      const built = await this.build(missing, null).catch(feedFault);
-      if (!(built instanceof FeedError)) return built;
-      await Promise.all(this.suspects(built).map((download) => download.distrust()));
-    }
-    return (await this.import(null)).snapshot;
+  /** The last good network, with any changes to files on this machine. So a start depends on no other server. */
+  async load(now = new Date(), onRefused?: (fault: FeedError) => void): Promise<Snapshot<NetworkData>> {
+    const lastGood = await this.lastGood();
+    const local = this.downloads.filter((download) => download instanceof LocalCopy);
+    const { snapshot, refused } = await (lastGood
+      ? this.takeIn(local, { snapshot: lastGood, now })
+      : this.import(null));
+    for (const fault of refused) onRefused?.(fault);
+    return snapshot;
+  }
+
+  /** From the cache, or else from the last good copies. */
+  async lastGood(): Promise<Snapshot<NetworkData> | null> {
+    const missing = this.downloads.filter((download) => !download.good);
+    const cached = missing.length === 0 ? await this.cached() : null;
+    if (cached || missing.length === this.downloads.length) return cached;
+    await this.update(missing);
+    const built = await this.build(missing, null).catch(feedFault);
+    if (!(built instanceof FeedError)) return built;
+    await Promise.all(this.suspects(built).map((download) => download.distrust()));
+    return null;
   }
 
   async cached(): Promise<Snapshot<NetworkData> | null> {
@@ -81,10 +90,15 @@ export class NetworkStore {
   async import(current: Current | null, { isStart = false } = {}): Promise<Imported> {
     const spared = await Promise.all(this.downloads.map((download) => isStart && download.isJustFetched()));
     const unfetched = await this.update(this.downloads.filter((_, index) => !spared[index]));
+    return { ...(await this.takeIn(this.downloads, current)), unfetched };
+  }
+
+  /** Imports the untried copies of these sources, holding back each that is refused. */
+  private async takeIn(sources: readonly Copies[], current: Current | null): Promise<Omit<Imported, 'unfetched'>> {
     const refused: FeedError[] = [];
-    for (let untried = this.downloads.filter((download) => download.untried); ;) {
+    for (let untried = sources.filter((download) => download.untried); ;) {
       const built = await this.build(untried, current).catch(feedFault);
-      if (!(built instanceof FeedError)) return { snapshot: built, unfetched, refused };
+      if (!(built instanceof FeedError)) return { snapshot: built, refused };
 
       const suspects = this.suspects(built);
       const heldBack = suspects.filter((download) => download.good && untried.includes(download));
@@ -121,7 +135,10 @@ export class NetworkStore {
     const stamp = await stampOf(files.values());
     if (current && openSnapshot(current.snapshot).stamp === stamp) return current.snapshot;
 
-    const snapshot = await this.runImport({ file: this.file, files, stamp }, this.onProgress);
+    const snapshot = await this.runImport(
+      { file: this.file, files, stamp, previous: current?.snapshot },
+      this.onProgress,
+    );
     if (current) refuseIfWorse(scheduleOf(snapshot), scheduleOf(current.snapshot), current.now);
     await Promise.all(untried.map((download) => download.accept()));
     await mkdir(this.folder, { recursive: true });
@@ -142,10 +159,11 @@ export class NetworkStore {
     return named.length > 0 || [...ownFiles(this.file).values()].some(isNamed) ? named : this.downloads;
   }
 
-  /** Downloads are no part of it, so that a bad one can't stop a restart on the last good import. */
+  /** Sources that have a last good copy are no part of it, so that a bad one can't stop a restart on the last good import. */
   private async cacheKey(): Promise<string> {
     const program = [process.versions.v8, await stampOf([import.meta.dirname])];
-    const inputs = [this.file, await stampOf(ownFiles(this.file).values())];
+    const uncopied = [...ownFiles(this.file)].flatMap(([source, path]) => (this.downloadOf.has(source) ? [] : path));
+    const inputs = [this.file, await stampOf(uncopied)];
     return createHash('sha256')
       .update(JSON.stringify([program, inputs]))
       .digest('hex');

@@ -6,11 +6,10 @@ import { STREET_MODES } from '../model/streets/street-mode';
 import { buildStreetGraph } from '../routing/streets/graph/build-graph';
 import type { StreetGraph } from '../routing/streets/graph/street-graph';
 
+export type Streets = Omit<Osm, 'ways'> & { graph: StreetGraph };
+
 /** An extract's streets as a graph to search, with how much of it joins up in the report. */
-export async function readStreets(
-  path: string,
-  options?: OsmOptions,
-): Promise<Omit<Osm, 'ways'> & { graph: StreetGraph }> {
+export async function readStreets(path: string, options?: OsmOptions): Promise<Streets> {
   const { ways, places, report } = await readOsm(path, options);
   const graph = buildStreetGraph(ways);
   for (const mode of STREET_MODES) {

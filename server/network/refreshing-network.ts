@@ -20,7 +20,7 @@ export class RefreshingNetwork {
   }
 
   static async start(store: NetworkStore, deps: NetworkDeps): Promise<RefreshingNetwork> {
-    return new RefreshingNetwork(await Network.start(await store.load(), deps), store, deps);
+    return new RefreshingNetwork(await Network.start(await store.load(deps.clock.now()), deps), store, deps);
   }
 
   /**

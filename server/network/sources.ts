@@ -12,9 +12,13 @@ export function faresSources({ fares, railFares, netexFares }: NetworkFile['time
   return new Map(all.flatMap(([key, source]) => (source ? [[key, source]] : [])));
 }
 
-function importedSources({ timetables, streets, region, postcodes, naptan }: NetworkFile): Source[] {
-  const tables = timetables.flatMap((timetable) => [timetable.gtfs, ...faresSources(timetable).values()]);
-  return [...tables, streets, region, postcodes, naptan].filter((source) => source !== undefined);
+function tablesOf({ timetables }: NetworkFile): Source[] {
+  return timetables.flatMap((timetable) => [timetable.gtfs, ...faresSources(timetable).values()]);
+}
+
+function importedSources(file: NetworkFile): Source[] {
+  const { streets, region, postcodes, naptan } = file;
+  return [...tablesOf(file), streets, region, postcodes, naptan].filter((source) => source !== undefined);
 }
 
 /** The sources that the network file gives as paths. */
@@ -30,12 +34,12 @@ export function ownFiles(file: NetworkFile): LocalFiles {
 /** A source's newest copy on this machine, and the last that was imported. */
 export type Copies = Pick<Download, 'good' | 'untried' | 'isJustFetched' | 'update' | 'accept' | 'distrust'>;
 
-/** Of the sources that it gives as URLs, and of its fares wherever they are. One that is named twice is held once. */
+/** Of the sources that it gives as URLs, and of its timetables and fares wherever they are. One that is named twice is held once. */
 export function copiesOf(file: NetworkFile, folder: string): Map<Source, Copies> {
-  const fares = new Set(file.timetables.flatMap((timetable) => [...faresSources(timetable).values()]));
+  const tables = new Set(tablesOf(file));
   const byLocation = new Map<string, Copies>();
   const copies = new Map<Source, Copies>();
-  for (const source of importedSources(file).filter((each) => 'url' in each || fares.has(each))) {
+  for (const source of importedSources(file).filter((each) => 'url' in each || tables.has(each))) {
     const located = locate(file, source);
     const location = 'url' in located ? located.url : located.path;
     const own =

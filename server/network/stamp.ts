@@ -8,7 +8,7 @@ export async function stampOf(paths: Iterable<string>): Promise<string> {
   const stamps = [...paths].map(async (path) => {
     const entry = await stat(path).catch((error: unknown) => Promise.reject(unreadable(path, error)));
     if (entry.isDirectory()) return stampOf((await readdir(path)).map((name) => join(path, name)));
-    return `${basename(path)} ${entry.size} ${entry.mtimeMs}`;
+    return `${basename(path)} ${entry.size} ${entry.mtime.getTime()}`;
   });
   return (await Promise.all(stamps)).join('\n');
 }
