@@ -4,8 +4,10 @@ import { WALK_KMH, secondsAt } from '../../model/streets/speeds';
 import { Trait } from '../../model/streets/street-ways';
 import { AStar } from './graph/a-star';
 import { Dijkstra } from './graph/dijkstra';
+import { HierarchySearch } from './graph/hierarchy-search';
+import type { SiteRamps } from './site-index';
 import { straightDirections, trailDirections } from './graph/directions';
-import { rampBetween, rampsOff, rampsOn } from './graph/ramps';
+import { rampsOff, rampsOn } from './graph/ramps';
 import type { Snap } from './graph/snap';
 import { COST_PER_SECOND, type ModeGraph, type StreetGraph, UNREACHED } from './graph/street-graph';
 import { trailPath } from './graph/trail-path';
@@ -15,7 +17,7 @@ import type { RouteMode, StepFree, StreetRoute, Travel } from './street-route';
 const SAME_STREET_M = 10;
 
 /** Two points on streets that join up. */
-export interface Ends {
+interface Ends {
   from: SnappedPoint;
   to: SnappedPoint;
   start: Snap;
@@ -23,20 +25,16 @@ export interface Ends {
 }
 
 /** The gaps between the points and their streets are covered on foot, whatever the mode. */
-function gapSeconds({ start, end }: Ends): number {
-  return secondsAt(WALK_KMH, start.gapM + end.gapM);
-}
-
-function travelOf(ends: Ends, cost: number, streetM: number): Travel {
+function travelOf(gapsM: number, cost: number, streetM: number): Travel {
   return {
-    seconds: Math.round(cost / COST_PER_SECOND + gapSeconds(ends)),
-    distanceM: Math.round(streetM + ends.start.gapM + ends.end.gapM),
+    seconds: Math.round(cost / COST_PER_SECOND + secondsAt(WALK_KMH, gapsM)),
+    distanceM: Math.round(streetM + gapsM),
   };
 }
 
 /** The highest cost that rounds to no more than `maxSeconds`. */
-function costLimit(ends: Ends, maxSeconds: number): number {
-  return Math.min(UNREACHED - 1, Math.ceil((maxSeconds + 0.5 - gapSeconds(ends)) * COST_PER_SECOND) - 1);
+function costLimit(gapsM: number, maxSeconds: number): number {
+  return Math.min(UNREACHED - 1, Math.ceil((maxSeconds + 0.5 - secondsAt(WALK_KMH, gapsM)) * COST_PER_SECOND) - 1);
 }
 
 /** Two points that are nearer each other than the street have nothing between them to go round. */
@@ -65,9 +63,9 @@ function skipsSteps(point: SnappedPoint, snap: Snap): boolean {
 
 /** One mode's searches over loaded streets. */
 export class ModeRouter {
-  private readonly graph: ModeGraph;
+  readonly graph: ModeGraph;
   private readonly aStar: AStar;
-  private readonly dijkstra: Dijkstra;
+  private readonly toMany: Pick<Dijkstra, 'start' | 'costOf' | 'distanceM'>;
 
   constructor(
     private readonly mode: RouteMode,
@@ -75,7 +73,7 @@ export class ModeRouter {
   ) {
     this.graph = streets.modes[mode];
     this.aStar = new AStar(this.graph);
-    this.dijkstra = new Dijkstra(this.graph);
+    this.toMany = this.graph.hierarchy ? new HierarchySearch(this.graph.hierarchy) : new Dijkstra(this.graph);
   }
 
   /** Null unless the loaded streets join the two. */
@@ -90,9 +88,9 @@ export class ModeRouter {
     const { from, to, start, end } = ends;
     const straight = shortcut(ends);
     if (straight) return straight;
-    const trail = this.aStar.search(start, end, costLimit(ends, maxSeconds));
+    const trail = this.aStar.search(start, end, costLimit(start.gapM + end.gapM, maxSeconds));
     if (!trail) return null;
-    const { seconds, distanceM } = travelOf(ends, trail.cost, trail.distanceM);
+    const { seconds, distanceM } = travelOf(start.gapM + end.gapM, trail.cost, trail.distanceM);
     const estimated = Math.max(start.gapM, end.gapM) > ROADSIDE_M;
     return {
       seconds,
@@ -112,27 +110,25 @@ export class ModeRouter {
     };
   }
 
-  /** One search for many pairs that all leave the same point, or else all arrive at it. It stops when all are settled. */
-  travelsOf(pairs: readonly Ends[], leaving: boolean, maxSeconds: (ends: Ends) => number): (Travel | null)[] {
-    if (pairs.length === 0) return [];
-    const { graph, dijkstra } = this;
-    if (leaving) dijkstra.start(rampsOn(graph, pairs[0].start), 'forward');
-    else dijkstra.start(rampsOff(graph, pairs[0].end), 'backward');
-    return pairs.map((ends) => {
-      const straight = shortcut(ends);
-      if (straight) return straight;
-      const limit = costLimit(ends, maxSeconds(ends));
-      const direct = rampBetween(graph, ends.start, ends.end);
-      let cost = direct ? direct.cost : UNREACHED;
-      let streetM = direct ? direct.distanceM : 0;
-      for (const ramp of leaving ? rampsOff(graph, ends.end) : rampsOn(graph, ends.start)) {
-        const total = dijkstra.costOf(ramp.junction, Math.min(limit, cost) - ramp.cost) + ramp.cost;
-        if (total >= cost) continue;
-        cost = total;
-        streetM = dijkstra.distanceM[ramp.junction] + ramp.distanceM;
-      }
-      return cost <= limit ? travelOf(ends, cost, streetM) : null;
-    });
+  /** Begins a search between one point and many sites, for `travelBy`. */
+  spreadFrom(snap: Snap, isLeaving: boolean): void {
+    if (isLeaving) this.toMany.start(rampsOn(this.graph, snap), 'forward');
+    else this.toMany.start(rampsOff(this.graph, snap), 'backward');
+  }
+
+  /** To or from a site on another edge, by the quickest of its ramps. */
+  travelBy(ramps: SiteRamps, site: number, gapsM: number, maxSeconds: number): Travel | null {
+    const { toMany } = this;
+    const limit = costLimit(gapsM, maxSeconds);
+    let [cost, streetM] = [limit + 1, 0];
+    for (let ramp = ramps.first[site]; ramp < ramps.first[site + 1]; ramp++) {
+      const junction = ramps.junction[ramp];
+      const total = toMany.costOf(junction, cost - ramps.cost[ramp]) + ramps.cost[ramp];
+      if (total >= cost) continue;
+      cost = total;
+      streetM = toMany.distanceM[junction] + ramps.distanceM[ramp];
+    }
+    return cost <= limit ? travelOf(gapsM, cost, streetM) : null;
   }
 
   private stepFree(steps: readonly number[], estimated: boolean): StepFree {

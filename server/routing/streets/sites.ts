@@ -50,12 +50,9 @@ export function linkSites(data: StreetData, points: Points): Sites {
   return { lat, lon, grid, snaps };
 }
 
-export function pointOfSite(data: StreetData, { lat, lon, snaps }: Sites, site: number): SnappedPoint {
-  const snapFor = (mode: RouteMode): Snap | null => {
-    const [edge, share, gapM] = snaps[mode].subarray(3 * site);
-    return edge === NONE ? null : { edge: edge | 0, share, gapM };
-  };
-  return new SnappedPoint(data, lat[site], lon[site], byRouteMode(snapFor));
+export function snapOfSite({ snaps }: Sites, mode: RouteMode, site: number): Snap | null {
+  const [edge, share, gapM] = snaps[mode].subarray(3 * site);
+  return edge === NONE ? null : { edge: edge | 0, share, gapM };
 }
 
 /** Every located site within `radiusM`, and perhaps some just beyond. */

@@ -1,10 +1,12 @@
 import type { LatLon } from '@/lib/domain/geo';
 
+import { NONE } from '../../model/schedule';
 import { KMH_PER_METRE_A_SECOND, TOP_KMH } from '../../model/streets/speeds';
 import { chordM } from './globe';
-import { estimateRoute, estimateTravel } from './land/estimate';
-import { type Ends, ModeRouter } from './mode-router';
-import { type Points, type Sites, linkSites, sitesNear, pointOfSite } from './sites';
+import { estimateRoute, estimateTravel, FAR_M, knownCourses, travelAlong } from './land/estimate';
+import { ModeRouter } from './mode-router';
+import { SiteIndex } from './site-index';
+import { type Points, type Sites, linkSites, sitesNear } from './sites';
 import { SnappedPoint } from './snapped-point';
 import type { StreetData } from './street-data';
 import {
@@ -25,7 +27,7 @@ export interface SiteTrip extends Travel {
 /** Enough for the points of one search, which asks about each of them many times. */
 const RECENT_POINTS = 256;
 /** About as many as it takes for a look round the horizon to pay. */
-const MANY_SITES = 500;
+const MANY_SITES = 200;
 
 /** A route at an extract's edge that takes longer than this is going round a street that the extract lacks. */
 const DETOUR_FACTOR = 3;
@@ -47,7 +49,7 @@ function isWithin({ seconds, distanceM }: Travel, { maxSeconds, maxDistanceM = I
 export class StreetRouter {
   private readonly streets: Record<RouteMode, ModeRouter> | null;
   private readonly recentPoints = new Map<number, SnappedPoint>();
-  private readonly sitePoints = new WeakMap<Sites, SnappedPoint[]>();
+  private readonly indexes = new WeakMap<Sites, SiteIndex>();
 
   constructor(private readonly data: StreetData) {
     const { graph } = data;
@@ -80,44 +82,55 @@ export class StreetRouter {
   /** The trips from a point to each site within the limit, or else to it, in no order. `route` gives each the same time. */
   trips(mode: RouteMode, point: LatLon, sites: Sites, leaving: boolean, limit: TravelLimit): SiteTrip[] {
     const { maxSeconds, maxDistanceM = Infinity, orWithinM = 0 } = limit;
-    const hub = this.snappedAt(point);
-    const trips: SiteTrip[] = [];
-    const offer = (site: number, travel: Travel | null, own: TravelLimit): void => {
-      if (travel && isWithin(travel, own)) trips.push({ site, seconds: travel.seconds, distanceM: travel.distanceM });
-    };
-
-    const streets = hub.snap(mode) ? this.streets?.[mode] : undefined;
-    const streetMode = streetModeOf(mode);
-    const snapped = this.pointsOf(sites);
-    const joinedSites: number[] = [];
-    const joinedEnds: Ends[] = [];
+    const [hub, streetMode] = [this.snappedAt(point), streetModeOf(mode)];
     const timeM = ((maxSeconds + 1) * TOP_KMH[streetMode]) / KMH_PER_METRE_A_SECOND;
     const near = sitesNear(sites, hub, Math.max(orWithinM, Math.min(maxDistanceM + 1, timeM)));
-    if (near.length > MANY_SITES && streetMode !== 'walk') hub.landPoint?.middle().scanHorizon();
+    const index = this.indexOf(sites);
+    const onStreets = this.travelsOnStreets(mode, hub, sites, leaving);
+    const courses = knownCourses(streetMode, hub);
+
+    const trips: SiteTrip[] = [];
+    let estimates = 0;
     for (const site of near) {
-      const other = (snapped[site] ??= pointOfSite(this.data, sites, site));
-      const from = leaving ? hub : other;
-      const to = leaving ? other : hub;
-      const ends = streets?.endsOf(from, to);
-      if (ends && !mayBeCutOff(mode, from, to)) {
-        joinedSites.push(site);
-        joinedEnds.push(ends);
-      } else {
-        const own = limitBetween(limit, from, to);
-        offer(
-          site,
-          ends
-            ? this.routeBetween(mode, from, to, hub, own.maxSeconds)
-            : estimateTravel(this.data.land, streetMode, hub, other, own.maxSeconds),
-          own,
-        );
+      const straightM = index.straightM(site, hub.globe);
+      const own = straightM <= orWithinM ? NO_LIMIT : limit;
+      let travel = onStreets?.(site, straightM, own.maxSeconds);
+      const course = travel === undefined && straightM > FAR_M ? courses?.get(index.square[site]) : undefined;
+      if (course !== undefined) travel = travelAlong(streetMode, course, straightM);
+      else if (travel === undefined) {
+        if (++estimates === MANY_SITES && courses) hub.landPoint?.middle().scanHorizon();
+        const other = index.point(site);
+        travel = estimateTravel(this.data.land, streetMode, hub, other, own.maxSeconds);
+        if (courses) index.square[site] = other.landPoint?.middle().square ?? NONE;
       }
+      if (travel && isWithin(travel, own)) trips.push({ site, seconds: travel.seconds, distanceM: travel.distanceM });
     }
-    const limitOf = ({ from, to }: Ends): TravelLimit => limitBetween(limit, from, to);
-    streets
-      ?.travelsOf(joinedEnds, leaving, (ends) => limitOf(ends).maxSeconds)
-      .forEach((travel, at) => offer(joinedSites[at], travel, limitOf(joinedEnds[at])));
     return trips;
+  }
+
+  /** It gives undefined for a site that the streets don't join to the hub. */
+  private travelsOnStreets(
+    mode: RouteMode,
+    hub: SnappedPoint,
+    sites: Sites,
+    leaving: boolean,
+  ): ((site: number, straightM: number, maxSeconds: number) => Travel | null | undefined) | null {
+    const [streets, snap] = [this.streets?.[mode], hub.snap(mode)];
+    if (!streets || !snap) return null;
+    const [index, snaps, { component }] = [this.indexOf(sites), sites.snaps[mode], streets.graph];
+    const ramps = index.rampsBy(mode, streets.graph, leaving);
+    const isAtEdge = hub.isAtExtractEdge(mode);
+    streets.spreadFrom(snap, leaving);
+    return (site, straightM, maxSeconds) => {
+      const [edge, gapM] = [snaps[3 * site], snaps[3 * site + 2]];
+      if (edge === NONE || component[edge] !== component[snap.edge]) return undefined;
+      const isBeside = edge === snap.edge || straightM < 1 + Math.max(gapM, snap.gapM);
+      if (!isBeside && !(isAtEdge && index.point(site).isAtExtractEdge(mode))) {
+        return streets.travelBy(ramps, site, snap.gapM + gapM, maxSeconds);
+      }
+      const other = index.point(site);
+      return this.routeBetween(mode, leaving ? hub : other, leaving ? other : hub, hub, maxSeconds);
+    };
   }
 
   private routeBetween(
@@ -135,10 +148,10 @@ export class StreetRouter {
     return (ends && streets?.route(ends, plausibleSeconds)) ?? estimate;
   }
 
-  private pointsOf(sites: Sites): SnappedPoint[] {
-    let snapped = this.sitePoints.get(sites);
-    if (!snapped) this.sitePoints.set(sites, (snapped = new Array<SnappedPoint>(sites.lat.length)));
-    return snapped;
+  private indexOf(sites: Sites): SiteIndex {
+    let index = this.indexes.get(sites);
+    if (!index) this.indexes.set(sites, (index = new SiteIndex(this.data, sites)));
+    return index;
   }
 
   private snappedAt({ lat, lon }: LatLon): SnappedPoint {

@@ -6,6 +6,7 @@ import { type ArrayType, sharedArray } from '../shared-array';
 import { barIslands } from './components';
 import { cutEdges } from './edges';
 import { buildExits } from './exits';
+import { buildHierarchy } from './hierarchy';
 import { type Variant, copyJunctions } from './junction-copies';
 import { buildLabels } from './labels';
 import { measureLandmarks } from './landmarks';
@@ -119,6 +120,6 @@ export function buildStreetGraph(ways: StreetWays): StreetGraph {
   // A bike can be wheeled wherever one can walk. Cars have far fewer junctions, and are quicker with their own.
   const [walk, cycle] = buildModeGraphs(ways, geometry, ['walk', 'cycle']);
   const [drive] = buildModeGraphs(ways, geometry, ['drive']);
-  const modes = { walk, step_free: withoutSteps(walk), cycle, drive };
+  const modes = { walk, step_free: withoutSteps(walk), cycle, drive: { ...drive, hierarchy: buildHierarchy(drive) } };
   return { geometry, labels: buildLabels(ways, geometry, drive), bounds: boundsOf(geometry), modes };
 }

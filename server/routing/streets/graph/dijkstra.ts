@@ -1,21 +1,22 @@
 import { MinHeap } from '../../min-heap';
 import type { Ramp } from './ramps';
-import { BARRED, type ModeGraph, UNREACHED } from './street-graph';
+import { BARRED, type Streets, UNREACHED } from './street-graph';
 
 /** Dijkstra's search, which goes only as far as it is asked to. Its arrays are kept from one search to the next. */
 export class Dijkstra {
   /** By junction, along the quickest way. Final once `costOf` has given that junction's cost. */
   readonly distanceM: Float32Array;
-  private readonly cost: Int32Array;
+  readonly cost: Int32Array;
   private readonly reached: Int32Array;
   private reachedCount = 0;
   /** 1 to take each step in reverse. */
   private flip = 0;
   private readonly queue = new MinHeap();
 
-  constructor(private readonly graph: Pick<ModeGraph, 'edges' | 'exits' | 'cost'>) {
+  constructor(private readonly graph: Streets) {
     const { junctionCount } = graph.edges;
-    this.cost = new Int32Array(junctionCount).fill(UNREACHED);
+    // One more than there are, which is never reached.
+    this.cost = new Int32Array(junctionCount + 1).fill(UNREACHED);
     this.distanceM = new Float32Array(junctionCount);
     this.reached = new Int32Array(junctionCount);
   }
@@ -51,6 +52,11 @@ export class Dijkstra {
       }
     }
     return cost[target];
+  }
+
+  /** Goes as far as there is to go. */
+  finish(): void {
+    this.costOf(this.graph.edges.junctionCount, UNREACHED);
   }
 
   private reach(junction: number, cost: number, distanceM: number): void {

@@ -47,6 +47,21 @@ export interface Landmarks {
   unit: number;
 }
 
+/** All that Dijkstra's search reads. */
+export interface Streets {
+  edges: Pick<Edges, 'junctionCount' | 'tail' | 'lengthM'>;
+  exits: Pick<Exits, 'first' | 'steps'>;
+  cost: Int32Array;
+}
+
+/**
+ * The same junctions, with steps that lead only to more important ones, or within a core of the most important. The
+ * quickest way between two points is found where the searches from its two ends meet.
+ */
+export interface Hierarchy extends Streets {
+  isCore: Uint8Array;
+}
+
 /** The streets as one mode sees them. Modes that use much the same streets share `edges`, `exits` and `grid`. */
 export interface ModeGraph {
   edges: Edges;
@@ -65,6 +80,8 @@ export interface ModeGraph {
   /** The further steps, to and from such copies, that stand for a step. */
   variants: Map<number, number[]>;
   landmarks: Landmarks;
+  /** For a mode that goes far enough to need one. */
+  hierarchy?: Hierarchy;
 }
 
 export interface StreetGraph {

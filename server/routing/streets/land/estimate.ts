@@ -9,7 +9,7 @@ import { likelyTravel, townMetres } from './pace';
 import { apartM, unproject } from './plane';
 
 /** Beyond this, the way between two points is taken to be like that between the middles of their squares. */
-const FAR_M = 3000;
+export const FAR_M = 3000;
 
 /** Null where there is no way. */
 function courseBetween(map: LandMap, mode: StreetMode, start: LandPoint, end: LandPoint): Course | null {
@@ -25,6 +25,15 @@ function courseBetween(map: LandMap, mode: StreetMode, start: LandPoint, end: La
   const lineM = ways.metres[last] + apartM(bend, to);
   const townM = isDrive ? ways.townM[last] + townMetres(map, bend, to) : 0;
   return { detourM: ways.exactM[last] + apartM(bend, to) - apartM(from, to), townShare: townM / lineM };
+}
+
+/** What is already known of long ways from a hub, by the square at their other end. */
+export function knownCourses(mode: StreetMode, hub: SnappedPoint): ReadonlyMap<number, Course | null> | undefined {
+  return mode !== 'walk' && hub.landPoint?.isOpenTo(mode) ? hub.landPoint.middle().coursesBy(mode) : undefined;
+}
+
+export function travelAlong(mode: StreetMode, course: Course | null, straightM: number): Travel | null {
+  return course && likelyTravel(mode, straightM + course.detourM, course.townShare);
 }
 
 /**
@@ -51,7 +60,7 @@ export function estimateTravel(
     course = courseBetween(map, mode, from, to);
     known?.set(to.square, course);
   }
-  return course && likelyTravel(mode, straightM + course.detourM, course.townShare);
+  return travelAlong(mode, course, straightM);
 }
 
 export function estimateRoute(
