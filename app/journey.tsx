@@ -15,9 +15,12 @@ import { ShareButton } from '@/components/results/ShareButton';
 import { Unopened } from '@/components/results/Unopened';
 import { Screen } from '@/components/screen/Screen';
 import { useTheme } from '@/components/ui/theme';
+import { VehicleNotes } from '@/components/vehicles/VehicleNotes';
+import { withVehicles } from '@/components/vehicles/markers';
 import { canBeBooked } from '@/lib/domain/comparison/assessment';
 import { searchOf } from '@/lib/domain/comparison/option-link';
 import { pointOfFailure, replanSearch, searchFromDoor } from '@/lib/domain/comparison/replan';
+import type { LatLon } from '@/lib/domain/geo';
 import { isWithheld, type Search } from '@/lib/domain/journey/search-link';
 import { formatPrice } from '@/lib/format/amounts';
 import { co2Text, durationText, joinFacts, placeName, timesText } from '@/lib/format/journey';
@@ -31,6 +34,7 @@ import { startSearch, type Found } from '@/providers/results/results';
 import { useMessageAbout } from '@/providers/results/sharing';
 import { useOnline } from '@/providers/server/connection';
 import { useMinute, useSampleNotice } from '@/providers/server/service';
+import { useVehicles } from '@/providers/vehicles/vehicles';
 
 export default function JourneyRoute(): ReactElement {
   const { t } = useTranslation();
@@ -64,6 +68,8 @@ function JourneyScreen({
   const [option] = options;
   const signed = found[0].journey;
   const drawing = useMemo(() => drawJourney(signed, theme), [signed, theme]);
+  const vehicles = useVehicles(option.journey);
+  const [closeUp, setCloseUp] = useState<LatLon[]>();
   const own = searchOf(search, signed);
   const names = { from: placeName(own.from), to: placeName(own.to) };
   const failure = pointOfFailure(option);
@@ -100,7 +106,15 @@ function JourneyScreen({
       onBack={onBack}
       actions={<ShareButton message={message} />}
       sample={sample}
-      map={<RegionMap base={base} accessibilityLabel={t('journey.mapLabel', names)} fit="content" {...drawing} />}
+      map={
+        <RegionMap
+          base={base}
+          accessibilityLabel={t('journey.mapLabel', names)}
+          fit="content"
+          {...withVehicles(drawing, vehicles.seen, theme)}
+          closeUp={closeUp}
+        />
+      }
       footer={mainAction()}
     >
       <Cautions online={online} changed={changed} retryOutlook={outlooks.retry} />
@@ -110,6 +124,7 @@ function JourneyScreen({
         withAccess={search.preferences?.stepFree === true}
         onReplan={option.lapse ? null : () => searchFor(searchFromDoor(own, signed))}
       />
+      <VehicleNotes {...vehicles} onShow={setCloseUp} />
       <Timeline option={option} fromName={names.from} toName={names.to} nowMs={nowMs} />
       <JourneyFacts option={option} outlookPending={outlooks.pending} onShowWorking={() => setWorking(true)} />
       <WorkingSheet option={working ? option : null} onClose={() => setWorking(false)} />

@@ -13,6 +13,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { ListState } from '@/components/feedback/ListState';
 import { FailureNotice } from '@/components/feedback/Notice';
 import { useTask } from '@/components/forms/form';
+import { VehicleCard } from '@/components/vehicles/VehicleCard';
 import { fetchCancellationTerms } from '@/lib/api/bookings';
 import type { Booking } from '@/lib/domain/booking/booking';
 import { canCancel, isUpcoming } from '@/lib/domain/booking/trips';
@@ -23,11 +24,13 @@ import { retryCheckout } from '@/providers/checkout/checkout';
 import { openPayment, takePaymentPage } from '@/providers/checkout/payment';
 import { useGoBack } from '@/providers/navigation/go-back';
 import { usePageAccess } from '@/providers/navigation/page-access';
+import { useMapBase } from '@/providers/places/atlas';
 import { useLiveJourney, useWithDelays } from '@/providers/results/live';
 import { useNow } from '@/providers/server/service';
 import { replanTrip, useBooking } from '@/providers/trips/booking';
 import { useContactChanger } from '@/providers/account/contact-changer';
 import { cancelBooking, useTicketsKept } from '@/providers/trips/trips';
+import { useVehicles } from '@/providers/vehicles/vehicles';
 
 export default function BookingRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -107,6 +110,7 @@ function BookingScreen({ id }: { id: string }): ReactElement {
               />
             )}
             <TravelPapers {...{ booking, now, online, changer }} isKept={isKept || !travelling} />
+            {travelling && booking.status === 'confirmed' && <Vehicles booking={booking} />}
             {travelling ? <LiveSummary booking={booking} /> : <BookingSummary booking={booking} />}
             <Cancellation
               offered={online && canCancel(booking, now)}
@@ -123,6 +127,13 @@ function BookingScreen({ id }: { id: string }): ReactElement {
 
 function LiveSummary({ booking }: { booking: Booking }): ReactElement {
   return <BookingSummary booking={booking} live={useWithDelays([booking.journeySnapshot])[0]} />;
+}
+
+function Vehicles({ booking }: { booking: Booking }): ReactElement | null {
+  const [journey] = useWithDelays([booking.journeySnapshot]);
+  const vehicles = useVehicles(journey);
+  const base = useMapBase();
+  return vehicles.seen.length > 0 ? <VehicleCard {...vehicles} journey={booking.journeySnapshot} base={base} /> : null;
 }
 
 /** Watches the journey's services, and says when one is cancelled or a change can no longer be made. */

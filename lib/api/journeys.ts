@@ -2,6 +2,7 @@ import type { JourneyOption } from '../domain/journey/journey';
 import type { Outlook, OutlookRequestBody } from '../domain/journey/outlook';
 import type { JourneyQuery, OpenRequest } from '../domain/journey/query';
 import type { RealtimeUpdate } from '../domain/journey/realtime';
+import type { VehiclePosition, VehicleQuery } from '../domain/journey/vehicle-position';
 import { request } from './client';
 import { isNotFound } from './failure';
 
@@ -21,4 +22,8 @@ export function fetchOutlooks(data: OutlookRequestBody): Promise<Outlook[]> {
 
 export function fetchRealtime(tripIds: readonly string[], dates: readonly string[]): Promise<RealtimeUpdate[]> {
   return request({ method: 'GET', url: '/realtime', params: { tripIds: tripIds.join(','), dates: dates.join(',') } });
+}
+
+export function fetchVehicle(params: VehicleQuery): Promise<{ vehicle: VehiclePosition | null }> {
+  return request({ method: 'GET', url: '/vehicle', params });
 }

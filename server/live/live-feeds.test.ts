@@ -1,12 +1,15 @@
+import { readFileSync } from 'node:fs';
+
 import { gzipSync, zipSync } from 'fflate';
 import type { transit_realtime } from 'gtfs-realtime-bindings';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { realtimeUpdateSchema } from '@/lib/domain/journey/realtime';
 
-import { Alert, TripDescriptor, TripUpdate } from '../feeds/gtfs-realtime/message';
+import { Alert, FeedMessage, TripDescriptor, TripUpdate } from '../feeds/gtfs-realtime/message';
 import { readGtfs } from '../feeds/gtfs/read-gtfs';
 import { createApi } from '../http/api';
+import { runKey } from '../model/live';
 import { serveOnLoopback } from '../testing/loopback-server';
 import { encode, type Entity, liveOn } from '../testing/live';
 import { realData, withoutRealData } from '../testing/real-data';
@@ -386,6 +389,31 @@ describe.skipIf(withoutRealData)('real feeds', () => {
     ]);
     const [first] = network.journeys('70242', '70272', '2023-11-07 17:10', { live: feeds.runs() });
     expect([first.departAt, first.arriveAt]).toEqual([1699405801, 1699406518]);
+  });
+
+  it("works out from Ember's positions alone much the same delays as Ember does", async () => {
+    const { feeds, network } = await replay('ember.zip', 'ember-2024-01-18.pb', '2024-01-18T15:48:00Z');
+    const { entity } = FeedMessage.decode(readFileSync(realData('realtime/ember-2024-01-18.pb')));
+    const read = async () =>
+      encode(
+        entity.filter(({ vehicle }) => vehicle),
+        1705592841,
+      );
+    const clock = new SettableClock('2024-01-18T15:48:00Z');
+    const positions = new LiveFeeds({
+      schedule: network.schedule,
+      sources: [{ feedId: 'real', read }],
+      clock,
+      log: { warn: vi.fn(), info: vi.fn() },
+    });
+    await positions.poll();
+    const errors = [...positions.runs().values()].map(({ trip, day, departDelaySec }) => {
+      const next = departDelaySec.findIndex((sec) => Math.abs(sec) < 1e6);
+      const theirs = feeds.runs().get(runKey(trip, day))!.departDelaySec;
+      return Math.min(...[next - 1, next].map((call) => Math.abs(theirs[call] - departDelaySec[next])));
+    });
+    expect(errors).toHaveLength(3);
+    expect(Math.max(...errors)).toBeLessThan(90);
   });
 
   it("uses those of Ember's trips that its timetable has, and says which stops must be booked", async () => {

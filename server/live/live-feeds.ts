@@ -6,6 +6,7 @@ import type { RealtimeUpdate } from '@/lib/domain/journey/realtime';
 import type { VehiclePosition, VehicleQuery } from '@/lib/domain/journey/vehicle-position';
 
 import type { Clock } from '../clock';
+import { describeSource } from '../feeds/source';
 import type { LiveRuns, ReportedRun, RunName } from '../model/live';
 import type { Schedule } from '../model/schedule';
 import type { Footpaths, Timetable } from '../routing/transit/timetable/timetable';
@@ -168,11 +169,14 @@ export class LiveFeeds {
 
   private async read(source: LiveSource, merger: Merger | MergerThread): Promise<void> {
     const { sources, schedule } = this.options;
-    const { feedId, format = 'gtfs-realtime' } = source;
+    const { feedId, format = 'gtfs-realtime', location } = source;
+    const from = { source: sources.indexOf(source), format, feed: schedule.feedIds.indexOf(feedId) };
     try {
-      const bytes = await source.read();
-      const feed = schedule.feedIds.indexOf(feedId);
-      this.report(source, await merger.read({ source: sources.indexOf(source), format, feed, bytes, now: this.now() }));
+      const problem =
+        location && merger instanceof MergerThread
+          ? await merger.fetch({ ...from, location, now: this.now() })
+          : await merger.read({ ...from, bytes: await source.read(), now: this.now() });
+      this.report(source, problem);
     } catch (error) {
       this.report(source, error instanceof Error ? error.message : String(error));
     }
@@ -193,7 +197,7 @@ export class LiveFeeds {
   private report(source: LiveSource | undefined, problem: string | undefined): void {
     const { log } = this.options;
     if (this.isStopped || problem === this.problems.get(source)) return;
-    const about = { feedId: source?.feedId, source: source?.name };
+    const about = { feedId: source?.feedId, source: source?.location && describeSource(source.location) };
     if (problem === undefined) {
       this.problems.delete(source);
       log.info(about, 'live feed is back');

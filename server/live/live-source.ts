@@ -1,5 +1,5 @@
 import { MAX_MESSAGE_BYTES } from '../feeds/live/unpacked';
-import { describeSource, readSource, type Source } from '../feeds/source';
+import { readSource, type Source } from '../feeds/source';
 
 export type LiveFormat = 'gtfs-realtime' | 'siri';
 
@@ -8,11 +8,11 @@ export interface LiveSource {
   feedId: string;
   /** GTFS-Realtime, unless it says otherwise. */
   format?: LiveFormat;
-  /** For the log. */
-  name?: string;
+  /** Where `read` goes, so that another thread can go there instead. */
+  location?: Source;
   read(): Promise<Uint8Array>;
 }
 
 export function liveSourceAt(feedId: string, source: Source, format?: LiveFormat): LiveSource {
-  return { feedId, format, name: describeSource(source), read: () => readSource(source, MAX_MESSAGE_BYTES) };
+  return { feedId, format, location: source, read: () => readSource(source, MAX_MESSAGE_BYTES) };
 }

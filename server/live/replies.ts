@@ -42,6 +42,11 @@ function operatorOf({ trips, routes, agencies }: Schedule, trip: number): string
 function updatesOfRun({ schedule, alerts }: LiveView, name: RunName, run: ReportedRun | undefined): RealtimeUpdate[] {
   const { trips, calls, stops } = schedule;
   const updates: RealtimeUpdate[] = [];
+  const which = {
+    tripId: trips.id[name.trip],
+    operatorId: operatorOf(schedule, name.trip),
+    serviceDate: dateOfDay(name.day),
+  };
 
   for (let position = 0; position < trips.callCount[name.trip]; position++) {
     const call = trips.firstCall[name.trip] + position;
@@ -61,9 +66,7 @@ function updatesOfRun({ schedule, alerts }: LiveView, name: RunName, run: Report
     };
     if (news.delaySec === null && !news.cancelled && !news.skipped && !news.alertText && !platform) continue;
     updates.push({
-      tripId: trips.id[name.trip],
-      operatorId: operatorOf(schedule, name.trip),
-      serviceDate: dateOfDay(name.day),
+      ...which,
       stopId: stops.id[calls.stop[call]],
       departAt: instant(startOf(schedule, name) + calls.departSec[call]),
       ...news,

@@ -1,5 +1,7 @@
 import { workerData } from 'piscina';
 
+import { MAX_MESSAGE_BYTES } from '../../feeds/live/unpacked';
+import { readSource } from '../../feeds/source';
 import { DAY_SEC } from '../../model/service-day';
 import { layOut } from '../../routing/transit/runs/runs-cache';
 import { SharedValueWriter } from '../../shared-value';
@@ -7,7 +9,7 @@ import { openSnapshot } from '../../snapshot';
 import { Overlay } from '../overlay/overlay';
 import type { SearchData } from '../overlay/search-live';
 import { type Delivery, Merger } from './merger';
-import type { Published, ThreadData } from './merger-thread';
+import type { Order, Published, ThreadData } from './merger-thread';
 
 /** Enough for a journey that is under way, and for any search that starts within a day. */
 const LAID_OUT_SEC = { before: DAY_SEC / 4, after: 2.5 * DAY_SEC };
@@ -24,6 +26,13 @@ function publish(now: number): Published {
   return { ...state, forSearches: writer.write({ overlay: state.overlay, laidOut, laidOutAt: now }) };
 }
 
-export default function run(task: Delivery | number): Promise<string | undefined> | Published {
-  return typeof task === 'number' ? publish(task) : merger.read(task);
+async function fetchAndRead({ location, now, ...from }: Order): Promise<string | undefined> {
+  const askedAt = performance.now();
+  const bytes = await readSource(location, MAX_MESSAGE_BYTES);
+  return merger.read({ ...from, bytes, now: now + Math.floor((performance.now() - askedAt) / 1000) });
+}
+
+export default function run(task: Order | Delivery | number): Promise<string | undefined> | Published {
+  if (typeof task === 'number') return publish(task);
+  return 'location' in task ? fetchAndRead(task) : merger.read(task);
 }

@@ -1,11 +1,14 @@
 import { Piscina } from 'piscina';
 
+import type { Source } from '../../feeds/source';
 import type { Footpaths, Timetable } from '../../routing/transit/timetable/timetable';
 import type { SharedValue } from '../../shared-value';
 import type { Snapshot } from '../../snapshot';
 import type { Delivery, LiveState } from './merger';
 
 export type ThreadData = Snapshot<{ planning: { timetable: Timetable; footpaths: { walk: Footpaths } } }>;
+
+export type Order = Omit<Delivery, 'bytes'> & { location: Source };
 
 export interface Published extends LiveState {
   /** A `SearchData`. Only a thread makes one. */
@@ -22,12 +25,20 @@ export class MergerThread {
       workerData: snapshot,
       minThreads: 1,
       maxThreads: 1,
+      // It goes on with the other sources while it waits for one.
+      concurrentTasksPerWorker: 1000,
+      atomics: 'disabled',
     });
     this.thread.on('error', onError);
   }
 
   read(delivery: Delivery): Promise<string | undefined> {
     return this.thread.run(delivery);
+  }
+
+  /** Fetches there too, since even to receive a national feed would keep the main thread busy. */
+  fetch(order: Order): Promise<string | undefined> {
+    return this.thread.run(order);
   }
 
   state(now: number): Promise<Published> {

@@ -8,6 +8,9 @@ import { type Pass, passesBy } from './passes';
 const AT_STOP_M = 75;
 const AT_TERMINUS_M = 200;
 
+/** A driver who is early waits for time, and so takes about this much longer than the timetable. */
+const EASING_SHARE = 0.25;
+
 /** A vehicle at one place on one run, at one instant. */
 export interface Placing extends RunName, Pass {
   /** From the run's first stop, in metres and in timetabled seconds of driving. */
@@ -69,7 +72,7 @@ export function hasArrived({ trips, calls }: Schedule, { trip, alongM }: Placing
   return calls.distanceM[trips.firstCall[trip] + trips.callCount[trip] - 1] - alongM <= AT_TERMINUS_M;
 }
 
-/** The delay holds at the calls ahead. A timetabled wait makes up lateness, and holds a bus that is early. */
+/** Lateness holds at the calls ahead, less any timetabled wait. Earliness holds at the next, and then wears off. */
 export function predictedRun(schedule: Schedule, place: Placing, recordedAt: number): ReportedRun {
   const { trips, calls } = schedule;
   const run = blankRun(schedule, place, recordedAt);
@@ -81,6 +84,10 @@ export function predictedRun(schedule: Schedule, place: Placing, recordedAt: num
     // A call that it has passed has no data, unless the timetable would still offer it.
     if (position < next && calls.departSec[first + position] < elapsedSec) continue;
     const waitSec = position < next ? 0 : calls.departSec[first + position] - calls.arriveSec[first + position];
+    if (position > next && delaySec < 0) {
+      const hopSec = calls.arriveSec[first + position] - calls.departSec[first + position - 1];
+      delaySec = Math.min(0, delaySec + Math.round(hopSec * EASING_SHARE));
+    }
     run.arriveDelaySec[position] = delaySec;
     if (waitSec > 0) delaySec = Math.max(0, position === place.standing ? delaySec : delaySec - waitSec);
     run.departDelaySec[position] = delaySec;

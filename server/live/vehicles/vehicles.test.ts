@@ -29,6 +29,7 @@ describe('a position', () => {
     ['10:08', -3.25, ['B 180', 'C 0', 'D 0']],
     ['10:13', -3.25, ['B 480', 'C 180', 'D 180']],
     ['10:08', -3.19, ['B -180', 'C 0', 'D 0']],
+    ['10:02', -3.25, ['B -180', 'C 0', 'D 0']],
     ['10:23', -3.1, ['C 0', 'D 0']],
     ['10:27', -3.1, ['C 120', 'D 120']],
     ['09:50', -3.302, ['A 0', 'B 0', 'C 0', 'D 0']],
@@ -65,13 +66,13 @@ describe('a position', () => {
         await live.publish(entity);
         live.clock.advance(60_000);
       }
-      return live.delays().at(-1);
+      return live.delays().find((row) => row.startsWith('B'));
     };
     expect(await delaysAfter(at(-3.15))).toBeUndefined();
-    expect(await delaysAfter(at(-3.15, { bearing: 90 }))).toBe('A 540');
-    expect(await delaysAfter(at(-3.15, { bearing: 270 }))).toBe('A -60');
-    expect(await delaysAfter(at(-3.15), at(-3.14))).toBe('A 540');
-    expect(await delaysAfter(at(-3.15), at(-3.16))).toBe('A -60');
+    expect(await delaysAfter(at(-3.15, { bearing: 90 }))).toBe('B 540');
+    expect(await delaysAfter(at(-3.15, { bearing: 270 }))).toBe('B -60');
+    expect(await delaysAfter(at(-3.15), at(-3.14))).toBe('B 540');
+    expect(await delaysAfter(at(-3.15), at(-3.16))).toBe('B -60');
   });
 
   it("gives way to the operator's own prediction, and to a second bus that tells another story", async () => {
