@@ -8,6 +8,7 @@ import { radius, space, TARGET } from '@/lib/theme';
 
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../ui/Text';
+import { late } from '../ui/late';
 import { useLayout } from '../ui/layout';
 import { makeStyles, useTheme } from '../ui/theme';
 import { paddingOf } from './framing';
@@ -15,8 +16,9 @@ import type { MapProps } from './map-props';
 import { useMapLibre, useTileStyle } from './maplibre';
 import { useFraming, type Camera } from './use-framing';
 import { useSingleClick } from './use-single-click';
-import { atlasSources } from './web-sources';
-import { styleOf } from './web-style';
+
+/** It is of no use before MapLibre has loaded. */
+const useWebStyle = late(() => import('./web-style'));
 
 const FILL = { position: 'absolute', inset: 0 } as const;
 
@@ -36,8 +38,9 @@ export function RegionMap(props: MapProps): ReactElement {
   const map = loaded === 'failed' ? null : loaded;
 
   const tiles = useTileStyle(base.online ? base.styleUrl : null);
-  const atlas = useMemo(() => base.atlas && atlasSources(base.atlas), [base.atlas]);
-  const draw = useEffectEvent(() => atlas && map?.setStyle(styleOf(props, theme, atlas, tiles)));
+  const style = useWebStyle();
+  const atlas = useMemo(() => base.atlas && style?.atlasSources(base.atlas), [style, base.atlas]);
+  const draw = useEffectEvent(() => style && atlas && map?.setStyle(style.styleOf(props, theme, atlas, tiles)));
   const content = JSON.stringify([props.lines, props.markers, props.stops, props.position, props.fit, base.tiles]);
   useEffect(() => void draw(), [map, atlas, tiles, theme, content]);
 

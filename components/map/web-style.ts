@@ -12,6 +12,8 @@ import { CASING_WIDTH, LINE_WIDTH } from './marker-looks';
 import { contentSources } from './web-sources';
 import { streetLayers, streetNameLayers, tileSources } from './web-streets';
 
+export { atlasSources } from './web-sources';
+
 const DASHES = { solid: undefined, dashed: [1.2, 1.8], dotted: [0.01, 1.8] };
 
 type TextLook = Pick<SymbolLayerSpecification, 'layout' | 'paint' | 'filter' | 'maxzoom'>;

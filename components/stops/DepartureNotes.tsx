@@ -22,15 +22,14 @@ export function DepartureNotes({ departure, currency }: { departure: Departure; 
   const { boarding, bookBy, headwayMin, operatorPhone: phone } = departure;
   const standing = standingOf(departure, departure.departAt, departure.reportedAt, currency);
   const status = statusOf(standing, currency);
-  const countdown = !hasGone(departure, currency.nowMs) && countdownOf(standing, currency.nowMs);
+  const countdown = countdownOf(standing, currency.nowMs);
+  const leaving = countdown && countdown !== t('stops.due') ? t('stops.leavesIn', { countdown }) : countdown;
+  const isPast = hasGone(departure, currency.nowMs) && !departure.cancelled;
   const isLoose = standing.kind !== 'live' && standing.kind !== 'cancelled';
   return (
     <>
       <Text bold tone={status.tone} role="status">
-        {joinFacts(
-          status.text,
-          countdown && (countdown === t('stops.due') ? countdown : t('stops.leavesIn', { countdown })),
-        )}
+        {joinFacts(status.text, isPast ? t('stops.gone') : leaving)}
       </Text>
       {alertsStand(currency) && departure.alerts.map((alert) => <Banner key={alert} tone="warning" message={alert} />)}
       {onwardTexts(departure).map((text) => (

@@ -11,6 +11,7 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../ui/Icon';
 import { ModeIcon } from '../ui/ModeIcon';
 import { Text } from '../ui/Text';
+import { useLayout } from '../ui/layout';
 import { makeStyles, useTheme } from '../ui/theme';
 
 interface Props {
@@ -21,22 +22,23 @@ interface Props {
 
 const NEAREST = 6;
 
-/** The saved stops and then the nearest others, in a row that scrolls sideways. */
+/** The saved stops and then the nearest others, in a row that a thumb slides. A mouse can't, so there they wrap. */
 export function StopCards({ saved, nearby, onOpen }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { wide } = useLayout();
   const isSaved = (id: string): boolean => saved.some((stop) => stop.id === id);
   const stops = [...saved, ...nearby.filter(({ id }) => !isSaved(id)).slice(0, NEAREST)];
   if (stops.length === 0) return null;
   return (
     <ScrollView
-      horizontal
+      horizontal={!wide}
       role="group"
       aria-label={t('stops.list')}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
-      contentContainerStyle={styles.cards}
+      contentContainerStyle={[styles.cards, wide && styles.wrapped]}
     >
       {stops.map(({ id, name, towards, mode, vehicle }) => {
         const metres = nearby.find((stop) => stop.id === id)?.distanceM;
@@ -71,7 +73,9 @@ export function StopCards({ saved, nearby, onOpen }: Props): ReactElement | null
 const useStyles = makeStyles(({ colors }) => ({
   strip: { flexGrow: 0, marginHorizontal: -space.md },
   cards: { gap: space.sm, paddingHorizontal: space.md },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   card: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -5,7 +5,7 @@ import type { NearbyStop, Stop } from '@/lib/domain/stops/stop';
 
 import { append, groupIndexes, type Groups, membersOf } from '../model/groups';
 import { mercatorX, mercatorY } from '../model/mercator';
-import { isTrain, NONE, type Schedule } from '../model/schedule';
+import { NONE, type Schedule } from '../model/schedule';
 import type { Timetable } from '../routing/transit/timetable/timetable';
 import { type Boarding, boardingsAt, destinationAt } from './boardings';
 import { sameStops } from './same-stops';
@@ -17,6 +17,19 @@ function commonestFirst<Key>(counted: readonly [key: Key, count: number][]): Key
   const totals = new Map<Key, number>();
   for (const [key, count] of counted) totals.set(key, (totals.get(key) ?? 0) + count);
   return [...totals].sort(([, a], [, b]) => b - a).map(([key]) => key);
+}
+
+/** As at one side of a street: the mean of their headings, each of length 1, is over half of that. */
+function leaveOneWay({ trips, calls, stops }: Schedule, boardings: readonly Boarding[]): boolean {
+  let [east, south, count] = [0, 0, 0];
+  for (const { trips: alike, position } of boardings) {
+    const [from, to] = calls.stop.subarray(trips.firstCall[alike[0]] + position);
+    const x = mercatorX(stops.lon[to]) - mercatorX(stops.lon[from]);
+    const y = mercatorY(stops.lat[to]) - mercatorY(stops.lat[from]);
+    const weight = alike.length / (Math.hypot(x, y) || Infinity);
+    [east, south, count] = [east + weight * x, south + weight * y, count + alike.length];
+  }
+  return Math.hypot(east, south) > count / 2;
 }
 
 /** Stops as travellers know them: a station is one with its platforms, and a stop is one however many feeds list it. */
@@ -86,7 +99,6 @@ export class StopDirectory {
     const commonest = <Key>(keyOf: (trip: number, position: number) => Key): Key[] =>
       commonestFirst(boardings.map((each) => [keyOf(each.trips[0], each.position), each.trips.length]));
     const lines = commonest((trip) => routes[trips.route[trip]]);
-    const isStation = membersOf(this.platforms, stop).length > 1 || lines.some(isTrain);
     return {
       id: this.idOf(stop),
       name: stops.name[stop],
@@ -95,7 +107,7 @@ export class StopDirectory {
       mode: lines.at(0)?.mode ?? 'bus',
       vehicle: lines.at(0)?.vehicle ?? null,
       lines: [...new Set(lines.map(({ name }) => name))],
-      towards: isStation ? null : (commonest((trip, at) => destinationAt(schedule, trip, at)).at(0) ?? null),
+      towards: leaveOneWay(schedule, boardings) ? commonest((trip, at) => destinationAt(schedule, trip, at))[0] : null,
     };
   }
 

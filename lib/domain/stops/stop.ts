@@ -19,7 +19,7 @@ export const stopSchema = latLonSchema.extend({
   ...lineSchema.omit({ line: true }).shape,
   /** Those that can be boarded here, the busiest first. */
   lines: z.array(z.string()),
-  /** Where most of its vehicles go, which tells apart the two sides of a street. A station has none. */
+  /** Where most of its vehicles go, which tells apart the two sides of a street. Null where they leave both ways. */
   towards: z.string().nullable(),
 });
 export type Stop = z.infer<typeof stopSchema>;

@@ -1,6 +1,6 @@
 export const directions = {
   title: 'Directions',
-  none: 'No directions: this way is an estimate, as we lack some of its streets.',
+  none: 'No directions: this way is an estimate.',
   head: {
     north: 'Head north',
     north_east: 'Head north-east',

@@ -29,6 +29,7 @@ export const stops = {
   remembered: '{{status}} at {{time}}',
   due: 'Due',
   leavesIn: 'Leaves in {{countdown}}',
+  gone: 'Due to have left',
   every: 'About every {{count}} min',
   boarding: { phone: 'Phone first', ask: 'Request stop' },
   alighting: { no: 'Pick-up only', phone: 'Phone first', ask: 'Request stop' },
