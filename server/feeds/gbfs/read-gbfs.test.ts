@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 
 import { legPriceSchema } from '@/lib/domain/journey/journey';
 import { ONE_ADULT } from '@/lib/domain/journey/party';
+import { travellersOf } from '@/lib/domain/journey/travellers';
 
 import { serviceSettingsSchema } from '../../model/services';
 import { Hire } from '../../planning/modes/hire';
@@ -48,7 +49,12 @@ function documentsOf({ station, status, types, plans }: Case): GbfsDocuments {
   };
 }
 
-const hirerOf = (fleet, party, now = NOW) => ({ context: { now, hire: [fleet] }, party, staySec: null });
+const hirerOf = (fleet, party, now = NOW) => ({
+  context: { now, hire: [fleet] },
+  party,
+  travellers: travellersOf(party),
+  staySec: null,
+});
 const hireOf = (fleet, party) => new Hire(fleet, hirerOf(fleet, party), NOW / 1000);
 const canTake = (fleet, station, party) => hireOf(fleet, party).canTake(station);
 const canReturn = (fleet, station, party) => hireOf(fleet, party).canReturn(station);

@@ -129,7 +129,7 @@ it('from a thread of its own, live data reaches searches in other threads, reope
   ]);
   expect(ridesOf(await post('/journeys/open', { ref: mended.ref }))).toEqual(ridesOf(mended));
   expect(ridesOf(await post('/journeys/open', { ref: usual.ref }))[0]).toEqual(['T-1', null, null, true]);
-  expect(server.network.reprice(mended, [mended.legs.find((leg) => leg.tripId).id], mended.party)).toMatchObject([
+  expect(server.network.reprice(mended, [mended.legs.find((leg) => leg.tripId).id], mended.travellers)).toMatchObject([
     { tripId: 'extra' },
   ]);
 }, 60_000);

@@ -81,7 +81,8 @@ class Contraction {
     this.isCore = new Uint8Array(junctionCount).fill(1);
     this.cost = new Int32Array(junctionCount).fill(UNREACHED);
     cost.forEach((each, step) => {
-      if (each !== BARRED && tail[step] !== tail[step ^ 1]) this.arcs.add(tail[step], tail[step ^ 1], each, lengthM[step >> 1]);
+      if (each !== BARRED && tail[step] !== tail[step ^ 1])
+        this.arcs.add(tail[step], tail[step ^ 1], each, lengthM[step >> 1]);
     });
   }
 
@@ -117,7 +118,8 @@ class Contraction {
     for (let into = arcs.firstAt(junction, 1); into !== NONE; into = arcs.after(into, 1)) {
       this.searchRound(junction, arcs.from[into], arcs.cost[into] + longest);
       for (let onward = arcs.firstAt(junction, 0); onward !== NONE; onward = arcs.after(onward, 0)) {
-        if (cost[arcs.to[onward]] > arcs.cost[into] + arcs.cost[onward] && shortcuts.push([into, onward]) > most) return null;
+        if (cost[arcs.to[onward]] > arcs.cost[into] + arcs.cost[onward] && shortcuts.push([into, onward]) > most)
+          return null;
       }
     }
     return shortcuts;
@@ -153,7 +155,7 @@ class Contraction {
 export function contract(streets: Streets): { arcs: Arcs; isCore: Uint8Array } {
   const contraction = new Contraction(streets);
   let left: Int32Array = Int32Array.from(contraction.isCore.keys());
-  for (let mostAdded = -2; mostAdded <= MOST_ARCS_ADDED; ) {
+  for (let mostAdded = -2; mostAdded <= MOST_ARCS_ADDED;) {
     const before = left.length;
     left = contraction.pass(left, mostAdded);
     if (before - left.length <= SLOW_PASS * before) mostAdded += 2;

@@ -14,7 +14,9 @@ export function buildHierarchy(streets: Streets): Hierarchy {
       const arriving: number[] = [];
       for (let arc = arcs.firstAt(junction, 1); arc !== NONE; arc = arcs.after(arc, 1)) arriving.push(arc);
       for (let out = arcs.firstAt(junction, 0); out !== NONE; out = arcs.after(out, 0)) {
-        const at = arriving.findIndex((arc) => arcs.from[arc] === arcs.to[out] && arcs.lengthM[arc] === arcs.lengthM[out]);
+        const at = arriving.findIndex(
+          (arc) => arcs.from[arc] === arcs.to[out] && arcs.lengthM[arc] === arcs.lengthM[out],
+        );
         visit(junction, out, at === NONE ? NONE : arriving.splice(at, 1)[0]);
       }
       for (const back of arriving) visit(junction, NONE, back);
@@ -29,7 +31,10 @@ export function buildHierarchy(streets: Streets): Hierarchy {
   let edge = 0;
   forEachEdge((junction, out, back) => {
     tail.set([junction, out === NONE ? arcs.from[back] : arcs.to[out]], 2 * edge);
-    cost.set([out, back].map((arc) => (arc === NONE ? BARRED : arcs.cost[arc])), 2 * edge);
+    cost.set(
+      [out, back].map((arc) => (arc === NONE ? BARRED : arcs.cost[arc])),
+      2 * edge,
+    );
     lengthM[edge] = arcs.lengthM[out === NONE ? back : out];
     steps[edge] = 2 * edge++;
   });
