@@ -43,3 +43,15 @@ export function bookingTerms(
     deadline: deadlines.length > 0 ? Math.min(...deadlines) : null,
   };
 }
+
+/** The last instant at which to book, under some rules, a ride that boards a run at one of its calls. */
+export function bookByAt(
+  schedule: Schedule,
+  { trip, day, position }: { trip: number; day: number; position: number },
+  rules: readonly (BookingRule | null)[],
+): number {
+  const { timeZone, trips, calls } = schedule;
+  const { noticeSec, deadline } = bookingTerms(schedule, day + trips.daysEarlier[trip], rules);
+  const departSec = trips.startSec[trip] + calls.departSec[trips.firstCall[trip] + position];
+  return Math.min(serviceDayStart(timeZone, day) + departSec - noticeSec, deadline ?? Infinity);
+}

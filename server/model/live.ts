@@ -16,6 +16,8 @@ export interface LiveRun extends RunName {
   arriveDelaySec: Int32Array;
   departDelaySec: Int32Array;
   skipped: Uint8Array;
+  /** `CallRule` bits that hold for this run alone, as when it is too late to book it. */
+  barred?: Uint8Array;
 }
 
 export interface ReportedRun extends LiveRun {

@@ -1,8 +1,7 @@
 import type { Leg, RideFacts } from '@/lib/domain/journey/journey';
 
-import { bookingTerms } from './booking-terms';
+import { bookByAt, bookingTerms } from './booking-terms';
 import { CallRule, headsignAt, type Schedule } from './schedule';
-import { serviceDayStart } from './service-day';
 
 /** Positions count from 0 within the trip. */
 interface Ride {
@@ -45,10 +44,8 @@ export function rideFacts(
 
   const rules = [calls.details[calls.detail[from]].pickupRule, calls.details[calls.detail[to]].dropOffRule];
   if (rules.some(Boolean)) {
-    const { phone, noticeSec, deadline } = bookingTerms(schedule, day + trips.daysEarlier[trip], rules);
-    const departAt = serviceDayStart(schedule.timeZone, day) + trips.startSec[trip] + calls.departSec[from];
-    facts.operatorPhone = phone ?? agency.phone;
-    facts.bookBy = new Date(Math.min(departAt - noticeSec, deadline ?? Infinity) * 1000).toISOString();
+    facts.operatorPhone = bookingTerms(schedule, day, rules).phone ?? agency.phone;
+    facts.bookBy = new Date(bookByAt(schedule, { trip, day, position: fromPosition }, rules) * 1000).toISOString();
   }
   return facts;
 }

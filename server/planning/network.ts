@@ -5,6 +5,7 @@ import type { Schedule } from '../model/schedule';
 import { StreetRouter } from '../routing/streets/street-router';
 import type { Timetable } from '../routing/transit/timetable/timetable';
 import { TransitRouter } from '../routing/transit/transit-router';
+import { BookingDeadlines } from './booking-deadlines';
 import { DrtTimetable } from './modes/drt-timetable';
 import { Parking } from './modes/parking';
 import { Instants } from './options/instants';
@@ -29,13 +30,14 @@ export interface OpenNetwork {
   parking: Parking;
   instants: Instants;
   rides: RideFinder;
+  deadlines: BookingDeadlines;
 }
 
 /** The parts that depend on which trips there are. Live data can add some, though never a stop or a route. */
 function overTimetable(
   data: PlanningData,
   region: Region,
-): Pick<OpenNetwork, 'data' | 'schedule' | 'fares' | 'transit' | 'stops' | 'rides'> {
+): Pick<OpenNetwork, 'data' | 'schedule' | 'fares' | 'transit' | 'stops' | 'rides' | 'deadlines'> {
   const { timetable } = data;
   return {
     data,
@@ -44,6 +46,7 @@ function overTimetable(
     transit: new TransitRouter(timetable),
     stops: new StopIndex(timetable, region),
     rides: new RideFinder(timetable.schedule),
+    deadlines: new BookingDeadlines(timetable.schedule),
   };
 }
 

@@ -100,7 +100,7 @@ export class PlanRequest {
       modes: query.modes.filter(isTimetabled) as RideFilter['modes'],
       withWheelchair: preferences.stepFree === true,
       changeRule: this.walker.changeRule,
-      live: context.live,
+      live: network.deadlines.over(context.live, this.arrangedAt, this.horizon),
     };
     this.pricing = pricingFor(network, this.travellers);
   }

@@ -62,7 +62,8 @@ export function liveTiming(schedule: Schedule, parts: readonly Part[], day: numb
     endSec = offsetSec + arriveSec[last];
 
     for (let position = 0; position <= last; position++) {
-      const rules = calls.rules[trips.firstCall[trip] + fromPosition + position];
+      const barred = run?.barred?.[fromPosition + position] ?? 0;
+      const rules = calls.rules[trips.firstCall[trip] + fromPosition + position] | barred;
       const stops = !run?.skipped[fromPosition + position];
       const setsDown = stops && part === parts.length - 1 && position > 0 && !(rules & CallRule.noDropOff);
       const picksUp = stops && part === 0 && position < last && !(rules & CallRule.noPickup);
