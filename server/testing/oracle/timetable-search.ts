@@ -39,6 +39,13 @@ interface Arrival {
   paidPence: number;
   trains: Ridden[];
   trainPence: number;
+  round: number;
+}
+
+interface Rider {
+  from: Arrival;
+  run: Run;
+  at: number;
 }
 
 export interface Ending {
@@ -59,6 +66,11 @@ export interface Trial {
   /** Without it, price is ignored. Dearer journeys than `maxPence` are too. */
   price?(rides: readonly Ridden[]): number;
   maxPence: number;
+}
+
+function keepBest<T>(best: T[], rival: T, isNoWorse: (a: T, b: T) => boolean): void {
+  if (best.some((each) => isNoWorse(each, rival))) return;
+  best.splice(0, best.length, ...best.filter((each) => !isNoWorse(rival, each)), rival);
 }
 
 export class TimetableSearch {
@@ -107,53 +119,62 @@ export class TimetableSearch {
   }
 
   /** The ends of the journeys that nothing beats on both time and price, among others. */
-  endings(trial: Trial): Ending[] {
+  endings(given: Trial): Ending[] {
+    const trial = { ...given };
     const lines = this.lines.filter(([run]) => trial.allows(run.trip));
-    const known = this.walks.map((): Arrival[] => []);
+    const [setDown, waiting] = [0, 1].map(() => this.walks.map((): Arrival[] => []));
     const endings: Ending[] = [];
-    const flatness = new Map<Run[], boolean | undefined>();
-    let fresh: Arrival[][] | null = null;
-    do {
-      const before: Arrival[][] | null = fresh;
-      const found = this.walks.map((): Arrival[] => []);
+    const flatness = new Map<Run[], boolean>();
+    let boarders = (runs: Run[], at: number): Iterable<[Arrival, Run]> => this.starts(trial, runs, at);
+    for (let round = 1; ; round++) {
       for (const runs of lines) {
-        let isFlat = flatness.get(runs);
-        const aboard: { from: Arrival; run: Run; at: number }[] = [];
+        const isFlat = (): boolean => {
+          if (!flatness.has(runs)) flatness.set(runs, this.isFlat(trial, runs[0]));
+          return flatness.get(runs)!;
+        };
+        // A fare that is the same from every stop leaves nothing to choose between two who are on one run.
+        const covers = (a: Rider, b: Rider): boolean =>
+          a.run.calls[0].leaves <= b.run.calls[0].leaves &&
+          (!trial.price || (!b.run.isTrain && (a.at === b.at || isFlat()))) &&
+          this.isNoWorse(trial, a.from, b.from);
+        const aboard: Rider[] = [];
         runs[0].calls.forEach(({ stop, canBoard, canAlight }, at) => {
           for (const rider of canAlight ? aboard : []) {
             const arrival = this.alight(trial, rider.from, rider.run, rider.at, at);
-            if (!arrival || known[stop].some((other) => this.isNoWorse(trial, other, arrival))) continue;
-            known[stop].push(arrival);
-            found[stop].push(arrival);
-            endings.push(...this.leave(trial, arrival));
+            if (arrival) keepBest(setDown[stop], { ...arrival, round }, (a, b) => this.isNoWorse(trial, a, b));
           }
-          for (const [from, run] of canBoard
-            ? before
-              ? this.changes(trial, before, runs, at)
-              : this.starts(trial, runs, at)
-            : []) {
-            // A fare that is the same from every stop leaves nothing to choose between two who are on one run.
-            const isCovered = (other: (typeof aboard)[number]): boolean =>
-              other.run.calls[0].leaves <= run.calls[0].leaves &&
-              (!trial.price || (!run.isTrain && (other.at === at || (isFlat ??= this.isFlat(trial, run))))) &&
-              this.isNoWorse(trial, { ...other.from, time: 0 }, { ...from, time: 0 });
-            if (!aboard.some(isCovered)) aboard.push({ from, run, at });
+          for (const [from, run] of canBoard ? boarders(runs, at) : []) {
+            if (run.calls[at].leaves <= trial.limit) keepBest(aboard, { from: { ...from, time: 0 }, run, at }, covers);
           }
         });
-        flatness.set(runs, isFlat);
       }
-      fresh = found;
-    } while (fresh.some((arrivals) => arrivals.length > 0));
-    return endings;
+      const fresh = setDown.map((arrivals) => arrivals.filter((arrival) => arrival.round === round));
+      if (fresh.every((arrivals) => arrivals.length === 0)) return endings;
+      for (const ending of fresh.flat().flatMap((arrival) => this.leave(trial, arrival))) {
+        endings.push(ending);
+        if (!trial.price) trial.limit = Math.min(trial.limit, ending.time);
+      }
+      const ready = this.walks.map((walks, stop) => {
+        for (const walk of walks) {
+          for (const arrival of fresh[walk.stop]) {
+            const walked = { ...arrival, time: arrival.time + walk.seconds };
+            keepBest(waiting[stop], walked, (a, b) => this.isNoWorse(trial, a, b));
+          }
+        }
+        return waiting[stop].filter((arrival) => arrival.round === round);
+      });
+      boarders = (runs, at) => this.changes(trial, ready[runs[0].calls[at].stop], runs, at);
+    }
   }
 
   private *starts({ near, time, windowEnd }: Trial, runs: Run[], at: number): Generator<[Arrival, Run]> {
     const { stop } = runs[0].calls[at];
     for (const way of near[stop]) {
       const seconds = this.secondsOf(way, this.sign > 0, runs[0].isTrain);
-      const from = { stop, time, wasTrain: false, paidPence: way.pence, trains: [], trainPence: 0 };
+      const from = { stop, time, wasTrain: false, paidPence: way.pence, trains: [], trainPence: 0, round: 0 };
       for (const run of runs) {
         const latest = run.calls[at].leaves - seconds;
+        if (latest < time) continue;
         const starts = this.hoursOf(way, seconds, this.sign < 0)
           .filter((open) => open.from <= latest)
           .map(({ until }) => Math.min(until, latest));
@@ -163,15 +184,13 @@ export class TimetableSearch {
     }
   }
 
-  private *changes(trial: Trial, before: Arrival[][], runs: Run[], at: number): Generator<[Arrival, Run]> {
-    for (const walk of this.walks[runs[0].calls[at].stop]) {
-      for (const from of before[walk.stop]) {
-        const ready = from.time + walk.seconds + ((this.sign > 0 ? runs[0].isTrain : from.wasTrain) ? 300 : 120);
-        const run = runs.find(({ calls }) => calls[at].leaves >= ready);
-        if (!run) continue;
-        if (trial.price && run.isTrain && from.trains.length > 0) yield [from, run];
-        yield [{ ...from, paidPence: from.paidPence + from.trainPence, trains: [], trainPence: 0 }, run];
-      }
+  private *changes(trial: Trial, waiting: Arrival[], runs: Run[], at: number): Generator<[Arrival, Run]> {
+    for (const from of waiting) {
+      const ready = from.time + ((this.sign > 0 ? runs[0].isTrain : from.wasTrain) ? 300 : 120);
+      const run = runs.find(({ calls }) => calls[at].leaves >= ready);
+      if (!run) continue;
+      if (trial.price && run.isTrain && from.trains.length > 0) yield [from, run];
+      yield [{ ...from, paidPence: from.paidPence + from.trainPence, trains: [], trainPence: 0 }, run];
     }
   }
 
