@@ -6,6 +6,13 @@ import { journeyOptionSchema, type JourneyOption } from '@/lib/domain/journey/jo
 import { outlookRequestSchema, outlookSchema } from '@/lib/domain/journey/outlook';
 import { journeyQuerySchema, type JourneyQuery, openRequestSchema } from '@/lib/domain/journey/query';
 import { checkQuery } from '@/lib/domain/journey/query-check';
+import {
+  choiceSchema,
+  choicesRequestSchema,
+  openOutingSchema,
+  outingQuerySchema,
+  outingSchema,
+} from '@/lib/domain/outing/outing';
 import type { Region } from '@/lib/domain/region/region';
 
 import type { Clock } from '../clock';
@@ -54,6 +61,15 @@ export function registerJourneyRoutes(api: Api, { network, clock, signingKey, tu
     throw journeyInvalid(field, 'That journey is not one that we offered. Search again.');
   };
 
+  const search = async (ip: string, query: JourneyQuery, task: SearchTask): Promise<SearchReply> => {
+    const { region } = network();
+    const refusal = checkQuery(query, { region, now: clock.now() });
+    if (refusal) throw new Refusal(422, refusal);
+    const found = await answer(ip, task);
+    if (found.offered) onSearch?.((region.locate(query.from) ?? region.locate(query.to))?.code ?? '', found.offered);
+    return found;
+  };
+
   api.post(
     '/journeys/search',
     { schema: { body: journeyQuerySchema, response: { 200: z.array(journeyOptionSchema) } }, config: SEARCH_RATE },
@@ -64,12 +80,7 @@ export function registerJourneyRoutes(api: Api, { network, clock, signingKey, tu
           throw journeyInvalid('replanOf', 'A re-plan must start on its journey, and keep its destination.');
         }
       }
-      const refusal = checkQuery(query, { region: network().region, now: clock.now() });
-      if (refusal) throw new Refusal(422, refusal);
-      const found = await answer(ip, { query, signingKey });
-      const { region } = network();
-      if (found.offered) onSearch?.((region.locate(query.from) ?? region.locate(query.to))?.code ?? '', found.offered);
-      return send(reply, found);
+      return send(reply, await search(ip, query, { query, signingKey }));
     },
   );
 
@@ -77,6 +88,24 @@ export function registerJourneyRoutes(api: Api, { network, clock, signingKey, tu
     '/journeys/open',
     { schema: { body: openRequestSchema, response: { 200: journeyOptionSchema } }, config: SEARCH_RATE },
     async ({ body: open, ip }, reply) => send(reply, await answer(ip, { open, signingKey })),
+  );
+
+  api.post(
+    '/journeys/there-and-back',
+    { schema: { body: outingQuerySchema, response: { 200: z.array(outingSchema) } }, config: SEARCH_RATE },
+    async ({ body: outings, ip }, reply) => send(reply, await search(ip, outings, { outings, signingKey })),
+  );
+
+  api.post(
+    '/journeys/there-and-back/open',
+    { schema: { body: openOutingSchema, response: { 200: outingSchema } }, config: SEARCH_RATE },
+    async ({ body: outing, ip }, reply) => send(reply, await answer(ip, { outing, signingKey })),
+  );
+
+  api.post(
+    '/journeys/there-and-back/choices',
+    { schema: { body: choicesRequestSchema, response: { 200: z.array(choiceSchema) } }, config: SEARCH_RATE },
+    async ({ body: choices, ip }, reply) => send(reply, await search(ip, choices, { choices, signingKey })),
   );
 
   api.post(

@@ -1,5 +1,5 @@
 import { fillLink } from '@/lib/domain/journey/booking-link';
-import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
+import { isEndOfHire, type Leg, type UnsignedOption } from '@/lib/domain/journey/journey';
 import { partySize, type Party } from '@/lib/domain/journey/party';
 import { isTimetabled } from '@/lib/domain/mode';
 
@@ -45,7 +45,7 @@ function linkFor(leg: Leg, link: string, party: Party): string {
 
 export function withSales(option: UnsignedOption, { hosted, links }: Sales): UnsignedOption {
   const legs = option.legs.map((leg) => {
-    const link = links.get(leg.operatorId ?? '');
+    const link = isEndOfHire(leg) ? undefined : links.get(leg.operatorId ?? '');
     if (link) return { ...leg, bookable: false, bookingUrl: linkFor(leg, link, option.party) };
     return hosted.has(leg.operatorId ?? '') && !hasPublishedPrice(leg) ? { ...leg, bookable: false } : leg;
   });

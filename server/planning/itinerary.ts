@@ -68,7 +68,7 @@ function keyOf({ mode, stop }: StreetPath): string {
   return mode === 'walk' ? mode : `${mode}/${stop}`;
 }
 
-function completed(
+export function completed(
   { weights, party }: PlanRequest,
   parts: Omit<Itinerary, 'needs' | 'tier' | 'pence' | 'vehicles' | 'cost'>,
 ): Itinerary {

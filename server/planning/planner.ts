@@ -4,19 +4,16 @@ import type { Traveller } from '@/lib/domain/journey/travellers';
 import type { JourneyQuery, OpenRequest } from '@/lib/domain/journey/query';
 
 import type { Timetable } from '../routing/transit/timetable/timetable';
-import { checkCoverage, checkReachable, checkTimetableDates } from './coverage';
-import { directItineraries } from './direct';
 import { type OpenNetwork, openNetwork, withTimetable } from './network';
 import { Options } from './options/options';
+import { Outings } from './outings/outings';
 import { outlooksOf } from './outlook';
 import type { PlanningData } from './planning-data';
 import { reopen } from './reopen';
 import { reprice } from './reprice';
 import { type PlanningContext, PlanRequest } from './request';
-import { departuresOf } from './transit/departures';
-import { withTransitItineraries } from './transit/itineraries';
 import { TransitSearch } from './transit/transit-search';
-import { waysOf } from './ways';
+import { waysFor } from './ways-for';
 
 /** Plans on one network. It holds the routers' scratch space, so each thread keeps its own. It throws `Refusal`s. */
 export class Planner {
@@ -37,21 +34,10 @@ export class Planner {
     return this.extended;
   }
 
-  /** The ways that really differ, in Best order, each with all its departures in the window. */
+  /** Every departure of each way, in Best order. */
   search(query: JourneyQuery, context: PlanningContext): UnsignedOption[] {
     const request = new PlanRequest(this.network, query, context);
-    checkReachable(request);
-
-    const direct = directItineraries(request);
-    const transit = new TransitSearch(request);
-    const wantsTransit = request.filter.modes.length > 0;
-    const found = wantsTransit ? withTransitItineraries(transit, direct) : direct;
-    if (wantsTransit && found.length === direct.length) {
-      checkTimetableDates(request);
-      if (direct.length === 0) checkCoverage(request);
-    }
-
-    const ways = waysOf(request, found, (model) => departuresOf(transit, model));
+    const { ways } = waysFor(new TransitSearch(request));
     const options = new Options(request, query.replanOf !== undefined);
     return ways.flatMap((way) => way.departures.map((departure) => options.of(departure, way)));
   }
@@ -59,6 +45,11 @@ export class Planner {
   /** The journey that a `ref` names, as it now stands. */
   open(request: OpenRequest, context: PlanningContext): UnsignedOption {
     return reopen(this.network, request, context);
+  }
+
+  /** Searches and opens journeys there and back. */
+  outings(context: PlanningContext): Outings {
+    return new Outings(this.network, context);
   }
 
   /** What a missed change would cost, how often each way runs, and the last one back. */

@@ -22,8 +22,9 @@ import { downToMinute, HOUR_SEC, LOOK_AHEAD_SEC, secondsOf } from './time';
 const LONGEST_ACCESS_SEC = 6 * HOUR_SEC;
 
 type Reopened = { request: PlanRequest; itinerary: Itinerary };
+type Opening = OpenRequest & Pick<PlanQuery, 'hired'>;
 
-function gone(): Refusal {
+export function gone(): Refusal {
   return new Refusal(404, {
     code: 'journey_gone',
     message: 'That journey is no longer on offer. Search again for another way.',
@@ -43,7 +44,7 @@ class Reopening {
 
   constructor(
     private readonly network: OpenNetwork,
-    private readonly open: Omit<OpenRequest, 'ref'> & Pick<PlanQuery, 'staySec'>,
+    private readonly open: Omit<Opening, 'ref'>,
     private readonly context: PlanningContext,
   ) {
     this.now = downToMinute(context.now / 1000);
@@ -119,11 +120,7 @@ class Reopening {
   }
 }
 
-export function reopen(
-  network: OpenNetwork,
-  { ref: text, ...open }: OpenRequest & Pick<PlanQuery, 'staySec'>,
-  context: PlanningContext,
-): UnsignedOption {
+export function reopened(network: OpenNetwork, { ref: text, ...open }: Opening, context: PlanningContext): Reopened {
   const ref = readRef(text);
   const isNear = ({ departAt }: { departAt: number }): boolean =>
     Math.abs(1000 * departAt - context.now) <= (MAX_DAYS_AHEAD + 2) * DAY_MS;
@@ -132,9 +129,13 @@ export function reopen(
   if (refusal) throw new Refusal(422, refusal);
 
   const reopening = new Reopening(network, open, context);
-  const { request, itinerary } = ref.rides
+  return ref.rides
     ? reopening.byTransit(ref.access, ref.rides, ref.egress)
     : reopening.direct(ref.access, ref.departAt);
-  const option = new Options(request, ref.isReplan).of(itinerary);
+}
+
+export function reopen(network: OpenNetwork, open: OpenRequest, context: PlanningContext): UnsignedOption {
+  const { request, itinerary } = reopened(network, open, context);
+  const option = new Options(request, readRef(open.ref)?.isReplan ?? false).of(itinerary);
   return { ...option, askedFor: open.time ? network.instants.of(Math.floor(secondsOf(open.time))) : option.departAt };
 }

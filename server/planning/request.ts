@@ -13,6 +13,7 @@ import type { RideFilter, TransitRequest, Weights } from '../routing/transit/req
 import { weightsFor } from './cost';
 import { doorOf } from './door';
 import type { OpenNetwork } from './network';
+import type { StreetLeg } from './streets/street-path';
 import type { Walker } from './streets/walker';
 import { downToMinute, HORIZON_SEC, MINUTE_SEC, secondsOf, WINDOW_SEC } from './time';
 
@@ -32,6 +33,8 @@ export type End = 'access' | 'egress';
 export interface PlanQuery extends Omit<JourneyQuery, 'replanOf'> {
   /** How long the traveller stays at the destination, where that is known. */
   staySec?: number;
+  /** The drive that took a club car from its bay. It must go back there, and no other is hired. */
+  hired?: StreetLeg;
   /** When the journey is arranged, if not now: nothing leaves before it, and notice counts from it. */
   arrangedAt?: number;
   /** Lifts the usual limits on walking and cycling. */

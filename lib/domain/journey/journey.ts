@@ -116,6 +116,8 @@ const legSchema = legPriceSchema.extend({
   bookBy: instantSchema.nullable(),
   /** A hire so far ahead that nobody knows yet what will be at its stations. */
   availabilityUnknown: z.boolean(),
+  /** On both legs of a club car that is kept for the way back: the whole hire, which is booked with the first. */
+  hire: z.object({ from: instantSchema, until: instantSchema, distanceM: z.number().int().min(0) }).optional(),
   vehicleRef: z.string().nullable(),
   stationId: z.string().nullable(),
   tripId: z.string().nullable(),
@@ -133,6 +135,11 @@ const legSchema = legPriceSchema.extend({
   ...rideFactsSchema.shape,
 });
 export type Leg = z.infer<typeof legSchema>;
+
+/** The drive that takes a kept club car back to its bay. */
+export function isEndOfHire({ hire, departAt }: Pick<Leg, 'hire' | 'departAt'>): boolean {
+  return hire !== undefined && hire.from !== departAt;
+}
 
 export const refSchema = z.string().max(600);
 

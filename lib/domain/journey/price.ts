@@ -1,11 +1,11 @@
-import type { LegPrice } from './journey';
+import { z } from 'zod';
+
+import { type LegPrice, penceSchema } from './journey';
 import { knownPricePence } from './totals';
 
 /** How much of a price is known. `pence` is the sum of the known legs. */
-export interface Price {
-  kind: 'exact' | 'estimate' | 'partial' | 'unknown';
-  pence: number;
-}
+export const priceSchema = z.object({ kind: z.enum(['exact', 'estimate', 'partial', 'unknown']), pence: penceSchema });
+export type Price = z.infer<typeof priceSchema>;
 
 export function priceOf(legs: readonly Pick<LegPrice, 'pricePence' | 'priceKind'>[]): Price {
   const pence = knownPricePence(legs);

@@ -15,18 +15,23 @@ export const QUERY_MESSAGES = {
   outside_region: 'Journeys must start or end in the region',
   too_close: `From and To must be at least ${MIN_DISTANCE_M} m apart.`,
   time_out_of_range: `Choose a time between now and ${MAX_DAYS_AHEAD} days ahead.`,
+  back_too_soon: 'Choose a time to come back that is after you set off.',
   no_modes: 'Turn on at least one way to travel.',
 } as const;
 
 export type QueryRefusal = {
   code: keyof typeof QUERY_MESSAGES;
   message: string;
-  field?: 'from' | 'to' | 'time' | 'modes';
+  field?: 'from' | 'to' | 'time' | 'back.time' | 'modes';
   /** With `outside_region`: an end is within the known error of the boundaries, and may be inside. */
   unsure?: true;
 };
 
-type DraftQuery = Pick<JourneyQuery, 'time' | 'modes' | 'replanOf'> & { from: LatLon | null; to: LatLon | null };
+type DraftQuery = Pick<JourneyQuery, 'time' | 'modes' | 'replanOf'> & {
+  from: LatLon | null;
+  to: LatLon | null;
+  back?: { time: string } | null;
+};
 
 function refusal(code: QueryRefusal['code'], field?: QueryRefusal['field']): QueryRefusal {
   return { code, message: QUERY_MESSAGES[code], field };
@@ -62,6 +67,9 @@ export function checkQuery(query: DraftQuery, { region, now }: { region: Region;
   const ends = checkEnds(from, to, query.replanOf ? null : region);
   if (ends) return ends;
   if (!isTimeInRange(Date.parse(query.time), now.getTime())) return refusal('time_out_of_range', 'time');
+  const backMs = query.back && Date.parse(query.back.time);
+  if (backMs && backMs <= Date.parse(query.time)) return refusal('back_too_soon', 'back.time');
+  if (backMs && !isTimeInRange(backMs, now.getTime())) return refusal('time_out_of_range', 'back.time');
   if (query.modes.length === 0) return refusal('no_modes', 'modes');
   return null;
 }

@@ -24,7 +24,8 @@ function parkedIn(service: Service, carPark: CarPark, { network, staySec, time }
   const charge: Service['charge'] = (bill, leg, departAt = time) => {
     service.charge?.(bill, leg, departAt);
     const from = departAt + leg.seconds;
-    const pence = network.parking.penceAt(carPark, staySec === null ? null : { from, until: from + staySec });
+    const stay = leg.kept?.staySec ?? staySec;
+    const pence = network.parking.penceAt(carPark, stay === null ? null : { from, until: from + stay });
     if (pence === null) bill.isWhole = false;
     else bill.add('parking', 1, pence, carPark.name);
   };

@@ -23,6 +23,8 @@ const COUNTS_HOLD_SEC = 3 * HOUR_SEC;
 /** A feed may move a station a little without its being another. */
 const SAME_STATION_M = 30;
 
+/** A leg, with the whole hire where a club car's way back is known. */
+type Hired = Travel & { kept?: { whole: Travel } };
 type Hirer = Pick<PlanRequest, 'context' | 'party' | 'travellers' | 'staySec' | 'arrangedAt'>;
 
 /** One fleet, as one party would find it at one time. */
@@ -55,16 +57,17 @@ export class Hire {
     return docks === null || docks >= this.wanted || (!this.isCounted && stock.length > 0);
   }
 
-  price(station: HireStation, leg: Travel): LegPrice {
+  price(station: HireStation, leg: Hired): LegPrice {
     return Bill.itemised((bill) => this.charge(bill, this.stockAt(station), leg));
   }
 
   /** A club car is also charged for the stay, where that is known, and for the drive back to its bay. */
-  private charge(bill: Bill, stock: readonly HireStock[], leg: Travel): void {
+  private charge(bill: Bill, stock: readonly HireStock[], leg: Hired): void {
     const { mode, minimumMinutes } = this.fleet;
     const isCar = mode === 'car_club';
     const seconds = isCar ? 2 * leg.seconds - HANDOVER_SEC[mode] + (this.request.staySec ?? 0) : leg.seconds;
-    chargeHire(bill, stock, this.wanted, { seconds, distanceM: (isCar ? 2 : 1) * leg.distanceM, minimumMinutes });
+    const use = leg.kept?.whole ?? { seconds, distanceM: (isCar ? 2 : 1) * leg.distanceM };
+    chargeHire(bill, stock, this.wanted, { ...use, minimumMinutes });
   }
 
   serviceFrom(station: HireStation): Service {
@@ -111,7 +114,8 @@ function reprice(mode: HireMode, leg: Leg, request: PlanRequest): LegPrice {
   const hasRoom = hire.fleet.stations.some((dock) => distanceM(dock, leg.to) <= SAME_STATION_M && hire.canReturn(dock));
   if (mode === 'bike_hire' && !hasRoom)
     throw unavailable(leg, 'no_dock', `There is no room to return a bike at ${leg.toName}.`);
-  return hire.price(station, travelOf(leg));
+  const whole = leg.hire && { ...leg.hire, seconds: secondsOf(leg.hire.until) - secondsOf(leg.hire.from) };
+  return hire.price(station, { ...travelOf(leg), kept: whole && { whole } });
 }
 
 /** A ride, and the walk between it and the door. The price goes with the time on the bike. */
@@ -184,10 +188,25 @@ function clubCarPaths(search: StreetSearch, hire: Hire): Offered[] {
   });
 }
 
+/** From where a drive left a club car, which is the door or a stop, back to its bay. */
+function pathsToBay(search: StreetSearch, { from: bay, to: left, service: hired }: StreetLeg): Offered[] {
+  const route = search.request.network.streets.route('drive', left, bay);
+  if (!route || !hired) return [];
+  const service = { ...hired, facts: { ...hired.facts, bookable: false }, hours: undefined, charge: undefined };
+  if (search.end === 'access') {
+    return [search.thenOnFoot(null, search.leg(service, search.door, bay, route), bay, search.walksFrom(bay))];
+  }
+  const drive = search.leg(service, bay, left, route);
+  return search.nearDoor([bay]).map(({ walk }) => search.thenOnFoot(walk, drive, left, search.walksFrom(left)));
+}
+
 export const carClub: StreetModeRules = {
   tier: 'hired',
   streets: 'drive',
-  paths: (search) =>
-    Hire.of('car_club', search.request, search.request.window.from).flatMap((hire) => clubCarPaths(search, hire)),
+  paths(search) {
+    const { request } = search;
+    if (request.query.hired) return pathsToBay(search, request.query.hired);
+    return Hire.of('car_club', request, request.window.from).flatMap((hire) => clubCarPaths(search, hire));
+  },
   reprice: (leg, request) => reprice('car_club', leg, request),
 };

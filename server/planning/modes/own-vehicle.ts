@@ -15,15 +15,13 @@ interface OwnVehicle {
 
 /** A car or bike sets out from the door, unless it is parked somewhere. It is then fetched, on the way to the door. */
 export function ownVehiclePaths(search: StreetSearch, mode: 'car' | 'cycle', vehicle: OwnVehicle): Offered[] {
-  const { parked, network, to } = search.request;
+  const { parked, network, from, to } = search.request;
   if (parked?.mode !== mode) return vehicle.fromDoor();
   if (search.end === 'access' && !search.isDoorToDoor) return [];
 
-  const place = {
-    name: network.parking.siteAt(parked)?.name ?? `Your ${mode === 'car' ? 'car' : 'bike'}`,
-    lat: parked.lat,
-    lon: parked.lon,
-  };
+  const { lat, lon } = parked;
+  const name = network.parking.siteAt(parked)?.name ?? `Your ${mode === 'car' ? 'car' : 'bike'}`;
+  const place = lat === from.lat && lon === from.lon ? from : { name, lat, lon };
   const route = network.streets.route(mode === 'car' ? 'drive' : 'cycle', place, to, vehicle.limit);
   if (!route) return [];
   const service = vehicle.serviceTo(to);

@@ -7,7 +7,7 @@ import type { Span } from '../../model/span';
 import { dailyWithin, HOUR_SEC, MINUTE_SEC } from '../time';
 
 /** A stop this close to a park-and-ride site is in it. */
-const AT_SITE_M = 250;
+export const AT_SITE_M = 250;
 
 /** Where parking is not simply free. Outside its sites and zones, it is. */
 export class Parking {

@@ -15,7 +15,9 @@ export type StreetLegMode = Exclude<Mode, 'bus' | 'rail'>;
 export interface Service {
   mode: Exclude<StreetLegMode, 'walk'>;
   /** What its leg says of it. */
-  facts?: Partial<Pick<Leg, 'stationId' | 'routeId' | 'line' | 'stepFree' | 'availabilityUnknown'>>;
+  facts?: Partial<
+    Pick<Leg, 'stationId' | 'routeId' | 'line' | 'stepFree' | 'availabilityUnknown' | 'bookable' | 'hire'>
+  >;
   operator?: { id: string; name: string; phone: string | null };
   /** Tells apart one operator's services at different hours. */
   rate?: string;
@@ -41,6 +43,8 @@ export interface StreetLeg extends Travel {
   to: NamedPoint;
   /** Null on foot. */
   service: Service | null;
+  /** Once a way back is chosen for its car: how long the car stands, and its whole use from here until it is back. */
+  kept?: { staySec: number; whole: Travel };
 }
 
 export function priceOf(leg: StreetLeg, departAt: number): LegPrice {

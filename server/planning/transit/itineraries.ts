@@ -14,6 +14,18 @@ const MOST_LABELS = 20_000;
 /** A line's departures are all found later. A few are enough to tell which lines connect well. */
 const DEPARTURE_STEP_SEC = 30 * MINUTE_SEC;
 
+/** The best journey on each run of lines between some modes, least in cost first. */
+export function modelsOf(search: TransitSearch, ends: Ends, goal: Goal): Itinerary[] {
+  const { lineOfPattern } = search.request.network.stops;
+  const models = new Map<string, Itinerary>();
+  const asked = { maxLabels: MOST_LABELS, departureStepSec: DEPARTURE_STEP_SEC, ...goal };
+  for (const journey of search.journeys('best', ends, asked)) {
+    const lines = journey.patterns.map((pattern) => lineOfPattern[pattern]).join();
+    if (!models.has(lines)) models.set(lines, search.itineraryOf(journey));
+  }
+  return [...models.values()];
+}
+
 /** Gathers the journeys by bus and train that may deserve a card. Each search is bounded by what the others have found. */
 class Itineraries {
   readonly found: Itinerary[];
@@ -124,17 +136,7 @@ class Itineraries {
   }
 
   private addWays(ends: Ends, goal: Goal): void {
-    const { lineOfPattern } = this.search.request.network.stops;
-    const seen = new Set<string>();
-    for (const journey of this.search.journeys('best', ends, {
-      maxLabels: MOST_LABELS,
-      departureStepSec: DEPARTURE_STEP_SEC,
-      ...goal,
-    })) {
-      const lines = journey.patterns.map((pattern) => lineOfPattern[pattern]).join();
-      if (!seen.has(lines)) this.found.push(this.search.itineraryOf(journey));
-      seen.add(lines);
-    }
+    this.found.push(...modelsOf(this.search, ends, goal));
   }
 }
 
