@@ -12,6 +12,7 @@ import { Screen } from '@/components/screen/Screen';
 import { Section } from '@/components/screen/Section';
 import { Text } from '@/components/ui/Text';
 import { refusalOf } from '@/lib/api/failure';
+import { lastArrivalMs } from '@/lib/domain/booking/both-ways';
 import { sortTrips } from '@/lib/domain/booking/trips';
 import type { Proof } from '@/lib/domain/contact/account';
 import { closeAccount, useProving } from '@/providers/account/account';
@@ -28,9 +29,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const proving = useProving('/account/delete');
   const now = useNow(30_000);
   const bookings = trips.useFresh().data;
-  const ahead = sortTrips(bookings, now).upcoming.filter(
-    ({ journeySnapshot }) => Date.parse(journeySnapshot.arriveAt) > now,
-  );
+  const ahead = sortTrips(bookings, now).upcoming.filter((booking) => lastArrivalMs(booking) > now);
   const [deleted, setDeleted] = useState(false);
 
   async function submit(proof: Proof): Promise<void> {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Booking } from '../domain/booking/booking';
+import { lastArrivalMs } from '../domain/booking/both-ways';
 import { storedBooking, upgradeBooking } from '../domain/stored/booking';
 import { storedFormat } from '../domain/stored/format';
 import { kept, type Kept } from './kept';
@@ -25,7 +26,7 @@ export function ticketsOwner(): string | undefined {
 }
 
 function latestFirst(a: Booking, b: Booking): number {
-  return Date.parse(b.journeySnapshot.arriveAt) - Date.parse(a.journeySnapshot.arriveAt);
+  return lastArrivalMs(b) - lastArrivalMs(a);
 }
 
 /** One traveller's bookings, for when there is no signal. */

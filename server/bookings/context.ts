@@ -19,7 +19,7 @@ export interface BookingDeps {
   publicUrl(): string;
   authenticate: Authenticate;
   verifyJourney(journey: JourneyOption): boolean;
-  /** The chosen legs at today's prices for these travellers. It refuses legs that can no longer be had. */
+  /** The chosen legs, of `legsBothWays`, at today's prices for these travellers. It refuses any that can no longer be had. */
   reprice(journey: JourneyOption, legIds: string[], travellers: Traveller[]): Promise<Leg[]>;
 }
 

@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 
 import { newBookingSchema } from '@/lib/domain/booking/booking';
+import { lastArrivalMs } from '@/lib/domain/booking/both-ways';
 import type { Contact } from '@/lib/domain/contact/contact';
 import { contactInputSchema } from '@/lib/domain/contact/phone';
 import { hasPickup } from '@/lib/domain/mode';
@@ -65,7 +66,7 @@ export async function createBooking(context: BookingContext, caller: Caller, req
     throw new Refusal(409, { code: 'price_changed', message, quote });
   }
 
-  const { journey, fromName, toName, fromLabel = '', toLabel = '' } = request;
+  const { journey, back, fromName, toName, fromLabel = '', toLabel = '' } = request;
   const returnBase = context.urls.returnBase(request.returnTo, caller.origin);
   return context.storage.db.transaction(async (tx) => {
     const store = context.store.within(tx);
@@ -97,6 +98,7 @@ export async function createBooking(context: BookingContext, caller: Caller, req
         payments: paymentFor(rows, context.gateways.current),
         travel: {
           journey,
+          back: back ? { journey: back.journey } : null,
           fromName,
           toName,
           fromLabel,
@@ -107,7 +109,7 @@ export async function createBooking(context: BookingContext, caller: Caller, req
           returnBase,
         },
         contact,
-        eraseAt: eraseAtAfter(Date.parse(journey.arriveAt)),
+        eraseAt: eraseAtAfter(lastArrivalMs(request)),
         createdAt: now,
         updatedAt: now,
       },

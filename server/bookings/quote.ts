@@ -1,11 +1,14 @@
 import type { Quote, QuotedLeg, QuoteRequest } from '@/lib/domain/booking/booking';
+import { backLegId, isBackLeg, legsBothWays } from '@/lib/domain/booking/both-ways';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import type { Leg } from '@/lib/domain/journey/journey';
 import type { Party } from '@/lib/domain/journey/party';
+import { coveringLegs } from '@/lib/domain/journey/tickets';
 import { knownPricePence } from '@/lib/domain/journey/totals';
 import { partyOf, type Traveller, travellersIn } from '@/lib/domain/journey/travellers';
 import { hasPickup, isTimetabled } from '@/lib/domain/mode';
 
+import { append } from '../model/groups';
 import type { Sale } from '../operators/directory';
 import { leavesAtMs } from '../operators/protocol';
 import { OperatorSilence, type Seller } from '../operators/seller';
@@ -39,16 +42,30 @@ function travellersFor({ passengers, party, travellers: given }: QuoteRequest): 
   throw invalid('invalid_input', given ? 'travellers' : 'party', message);
 }
 
-/** The legs to book, in the journey's order, from a journey that this server made. */
-export function chosenLegs({ verifyJourney }: BookingContext, { journey, legIds }: QuoteRequest): Leg[] {
+function checkChosen(
+  { verifyJourney }: BookingContext,
+  { journey, legIds }: Pick<QuoteRequest, 'journey' | 'legIds'>,
+  path: string,
+): void {
   if (!verifyJourney(journey)) {
-    throw invalid('journey_invalid', 'journey', 'This journey can’t be booked as it is. Search for it again.');
+    throw invalid('journey_invalid', `${path}journey`, 'This journey can’t be booked as it is. Search for it again.');
   }
-  const legs = journey.legs.filter((leg) => legIds.includes(leg.id));
-  if (legs.length !== legIds.length) {
-    throw invalid('journey_invalid', 'legIds', 'Choose each leg once, and only from this journey.');
+  if (journey.legs.filter((leg) => legIds.includes(leg.id)).length !== legIds.length) {
+    throw invalid('journey_invalid', `${path}legIds`, 'Choose each leg once, and only from this journey.');
   }
-  return legs;
+}
+
+/** The legs to book, in the order of travel, from journeys that this server made. */
+export function chosenLegs(context: BookingContext, request: QuoteRequest): Leg[] {
+  const { journey, back } = request;
+  const legIds = [...request.legIds, ...(back?.legIds.map(backLegId) ?? [])];
+  if (legIds.length === 0) throw invalid('invalid_input', 'legIds', 'Choose at least one part of the journey to book.');
+  checkChosen(context, request, '');
+  if (back) checkChosen(context, back, 'back.');
+  if (back && Date.parse(back.journey.departAt) < Date.parse(journey.arriveAt)) {
+    throw invalid('journey_invalid', 'back.journey', 'The way back leaves before the way out arrives.');
+  }
+  return legsBothWays(request).filter((leg) => legIds.includes(leg.id));
 }
 
 /** A ride that has no timetable can start a little later than planned, and its operator will say when. */
@@ -59,7 +76,28 @@ function checkNotGone(leg: Leg, now: Date): void {
   throw new Refusal(409, { code: 'journey_unavailable', message, legId: leg.id, cause: 'departed' });
 }
 
-async function firmPrices(seller: Seller, operatorId: string, legs: Leg[], party: Party): Promise<QuotedLeg[]> {
+type RepricedLeg = Leg & Pick<QuotedLeg, 'coveredBy'>;
+
+function withCover(legs: readonly Leg[]): RepricedLeg[] {
+  return legs.map((leg) => {
+    const coveredBy = coveringLegs(legs, leg).map(({ id }) => id);
+    return coveredBy.length > 0 ? { ...leg, coveredBy } : leg;
+  });
+}
+
+/**
+ * An operator's legs are one order. Its way back is an order apart, which can be driven or cancelled by itself, unless
+ * that would split a ticket or add a payment page.
+ */
+function ordersOf(legs: readonly RepricedLeg[], { paidTo }: Sale): RepricedLeg[][] {
+  const isOwnOut = (legId: string): boolean => !isBackLeg(legId) && legs.some(({ id }) => id === legId);
+  const isWhole = paidTo === 'operator' || legs.some(({ id, coveredBy }) => isBackLeg(id) && coveredBy?.some(isOwnOut));
+  const orders = new Map<boolean, RepricedLeg[]>();
+  for (const leg of legs) append(orders, !isWhole && isBackLeg(leg.id), leg);
+  return [...orders.values()];
+}
+
+async function firmPrices(seller: Seller, operatorId: string, legs: RepricedLeg[], party: Party): Promise<QuotedLeg[]> {
   const asked = legs.map((leg) => orderLeg(leg, { ...leg, included: leg.priceKind === 'included' }));
   const prices = await seller.quote({ operatorId, party, legs: asked });
   return legs.map((leg) => {
@@ -67,7 +105,13 @@ async function firmPrices(seller: Seller, operatorId: string, legs: Leg[], party
     if (pricePence === undefined) throw new OperatorSilence(`${seller.id} left a leg unpriced`);
     const asPublished = pricePence === leg.pricePence;
     const included = asPublished && leg.priceKind === 'included';
-    return { legId: leg.id, pricePence, included, priceLines: asPublished ? leg.priceLines : [] };
+    return {
+      legId: leg.id,
+      pricePence,
+      included,
+      coveredBy: leg.coveredBy,
+      priceLines: asPublished ? leg.priceLines : [],
+    };
   });
 }
 
@@ -89,10 +133,16 @@ export async function quoteFor(
   for (const leg of legs) checkNotGone(leg, context.clock.now());
 
   const legIds = legs.map(({ id }) => id);
-  const repriced = await context.reprice(request.journey, legIds, travellers);
+  const bothWays = { ...request.journey, legs: legsBothWays(request) };
+  const repriced = withCover(await context.reprice(bothWays, legIds, travellers));
+  const orders = [...sales.values()].flatMap((sale) => {
+    const own = repriced.filter((leg) => leg.operatorId === sale.operatorId);
+    return ordersOf(own, sale).map((order) => ({ sale, own: order }));
+  });
+  orders.sort((a, b) => repriced.indexOf(a.own[0]) - repriced.indexOf(b.own[0]));
   const parts = await Promise.all(
-    [...sales].map(async ([operatorId, sale]): Promise<QuotedPart> => {
-      const own = repriced.filter((leg) => leg.operatorId === operatorId);
+    orders.map(async ({ sale, own }): Promise<QuotedPart> => {
+      const { operatorId } = sale;
       const operatorName = own[0].operatorName ?? operatorId;
       const quoted = await askOperator(context.log, operatorName, 'operator_refused', () =>
         firmPrices(context.operators.seller(sale), operatorId, own, party),

@@ -1,4 +1,5 @@
 import type { Booking, BookingPart } from '@/lib/domain/booking/booking';
+import { backLegId } from '@/lib/domain/booking/both-ways';
 import { partySize } from '@/lib/domain/journey/party';
 
 import { isClosed } from '../operators/protocol';
@@ -15,6 +16,7 @@ import {
   openParts,
   type OwnedBooking,
   type Part,
+  partsBack,
   pickupsOf,
   upcomingPickup,
   wasDeclined,
@@ -66,12 +68,13 @@ function partView(booking: OwnedBooking, part: Part): BookingPart {
 /** A booking as its traveller sees it. */
 export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooking): Booking {
   const { id, uid, status, totalPence, failureReason, contact, payments } = booking;
-  const { journey, fromName, toName, fromLabel, toLabel, party, travellers, forSomeoneElse } = booking.travel;
+  const { journey, back, fromName, toName, fromLabel, toLabel, party, travellers, forSomeoneElse } = booking.travel;
   const now = clock.now();
   const parts = booking.parts.map((part) => partView(booking, part));
   const leading = parts.find((part) => part.status === 'confirmed') ?? parts[0];
   const booked = new Set(parts.flatMap((part) => part.legs.map(({ legId }) => legId)));
   const open = openParts(booking);
+  const homeward = partsBack(booking);
   const cancelling = isCancelling(booking);
   const pickupTimesMs = open
     .flatMap((part) => upcomingPickup(booking, part, now) ?? [])
@@ -87,6 +90,11 @@ export function bookingView({ urls, clock }: BookingContext, booking: OwnedBooki
     fromLabel,
     toLabel,
     legIds: journey.legs.map((leg) => leg.id).filter((legId) => booked.has(legId)),
+    back: back && {
+      journey: back.journey,
+      legIds: back.journey.legs.map((leg) => leg.id).filter((legId) => booked.has(backLegId(legId))),
+      cancelBy: homeward.length > 0 ? cancelBy(booking, homeward).toISOString() : null,
+    },
     passengers: partySize(party),
     party,
     travellers,

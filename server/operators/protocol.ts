@@ -39,6 +39,8 @@ const orderLegSchema = z.object({
   pricePence: amountSchema.nullable(),
   /** A ticket sold with an earlier leg of the journey covers this one. */
   included: z.boolean(),
+  /** The earlier legs whose tickets cover this one, for any traveller. They may be in another operator's order. */
+  coveredBy: z.array(z.string()).optional(),
   /** The tickets that make up a published fare. Someone with a pass or a ticket of their own needs none. */
   tickets: z
     .array(

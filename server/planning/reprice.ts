@@ -1,3 +1,4 @@
+import { isBackLeg } from '@/lib/domain/booking/both-ways';
 import type { Leg, UnsignedOption } from '@/lib/domain/journey/journey';
 import { partyOf, type Traveller } from '@/lib/domain/journey/travellers';
 
@@ -12,6 +13,7 @@ import { type PlanningContext, PlanRequest } from './request';
 import type { StreetLegMode } from './streets/street-path';
 
 interface Choice {
+  /** The legs of any way back follow its own, with their ids marked. */
   journey: UnsignedOption;
   legIds: readonly string[];
   travellers: Traveller[];
@@ -54,7 +56,9 @@ export function reprice(
     ...runningRide(request, leg),
     staysAboard: leg.staysAboard && legs.includes(journey.legs[journey.legs.indexOf(leg) - 1]),
   }));
-  const [fares] = priceJourneys(network, [rides], travellers);
+  const ridesOut = timetabled.filter(({ id }) => !isBackLeg(id)).length;
+  const ways = [rides.slice(0, ridesOut), rides.slice(ridesOut)].filter((way) => way.length > 0);
+  const fares = ways.length > 0 ? priceJourneys(network, ways, travellers).flat() : [];
   return legs.map((leg) => ({
     ...leg,
     ...(fares[timetabled.indexOf(leg)] ?? STREET_MODES[leg.mode as StreetLegMode].reprice?.(leg, request)),

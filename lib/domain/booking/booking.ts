@@ -11,10 +11,12 @@ import { modeSchema } from '../mode';
 /** A booking that is still pending this long after it was made has expired. */
 export const BOOKING_EXPIRY_MS = 20 * MINUTE_MS;
 
+const chosenSchema = z.object({ journey: journeyOptionSchema, legIds: z.array(z.string()).max(40) });
+
 /** `POST /bookings/quote`. Without `travellers` or `party`, all passengers are adults. */
-export const quoteRequestSchema = z.object({
-  journey: journeyOptionSchema,
-  legIds: z.array(z.string()).min(1, 'Choose at least one part of the journey to book.').max(40),
+export const quoteRequestSchema = chosenSchema.extend({
+  /** The way home. Its `legIds` are its journey's own. In all else that a booking says, each has `back-` before it. */
+  back: chosenSchema.nullish(),
   passengers: z.number().int(PARTY_SIZE_RULE).min(1, PARTY_SIZE_RULE).max(MAX_PARTY_SIZE, PARTY_SIZE_RULE),
   party: partySchema.nullish(),
   travellers: travellersSchema.nullish(),
@@ -27,6 +29,8 @@ const quotedLegSchema = z.object({
   pricePence: penceSchema,
   /** A ticket priced on an earlier leg covers this one. */
   included: z.boolean(),
+  /** The earlier legs whose tickets cover this one, for any traveller. */
+  coveredBy: z.array(z.string()).optional(),
   /** Empty when the operator gave only a total. */
   priceLines: z.array(priceLineSchema),
 });
@@ -120,7 +124,7 @@ export type Pickup = z.infer<typeof pickupSchema>;
 const paidToSchema = z.enum(['forthway', 'operator', 'driver']);
 export type PaidTo = z.infer<typeof paidToSchema>;
 
-/** One operator's share of a booking. */
+/** One order at one operator. */
 const bookingPartSchema = z.object({
   id: z.uuid(),
   operatorId: z.string(),
@@ -170,6 +174,8 @@ export const bookingSchema = z.object({
   fromLabel: z.string(),
   toLabel: z.string(),
   legIds: z.array(z.string()),
+  /** Until `cancelBy`, the parts that are for the way back alone can be cancelled by themselves. Null if there are none. */
+  back: chosenSchema.extend({ cancelBy: instantSchema.nullable() }).nullable(),
   passengers: z.number().int(),
   party: partySchema,
   travellers: travellersSchema,
@@ -228,8 +234,12 @@ export const cancellationTermsSchema = z.object({
 });
 export type CancellationTerms = z.infer<typeof cancellationTermsSchema>;
 
+/** Without `only`, the whole booking is meant. */
+export const cancelScopeSchema = z.object({ only: z.literal('back').optional() });
+export type CancelScope = z.infer<typeof cancelScopeSchema>;
+
 /** `POST /bookings/:id/cancel`. With the refund that was shown, a smaller one is a 409 `refund_changed`. */
-export const cancelRequestSchema = z.object({ refundPence: penceSchema.optional() });
+export const cancelRequestSchema = cancelScopeSchema.extend({ refundPence: penceSchema.optional() });
 
 export const DISCLOSED_FIELDS = ['name', 'phone', 'assistance', 'note', 'pickup_point'] as const;
 export type DisclosedField = (typeof DISCLOSED_FIELDS)[number];

@@ -2,6 +2,7 @@ import { distanceM } from '../geo';
 import { MINUTE_MS } from '../instant';
 import type { Leg } from '../journey/journey';
 import type { Booking, BookingPart } from './booking';
+import { legsBothWays } from './both-ways';
 
 /** A second search puts the same taxi a little later, or at the station's other door. */
 export const SAME_TIME_MS = 15 * MINUTE_MS;
@@ -18,8 +19,8 @@ export function isSameRide(a: Leg, b: Leg): boolean {
   return a.tripId === b.tripId && aLeavesMs < Date.parse(b.arriveAt) && bLeavesMs < Date.parse(a.arriveAt);
 }
 
-function legsOfPart({ journeySnapshot }: Booking, { legs }: BookingPart): Leg[] {
-  return journeySnapshot.legs.filter(({ id }) => legs.some(({ legId }) => legId === id));
+function legsOfPart(booking: Booking, { legs }: BookingPart): Leg[] {
+  return legsBothWays(booking).filter(({ id }) => legs.some(({ legId }) => legId === id));
 }
 
 function partsSharing(booking: Booking, legs: readonly Leg[]): BookingPart[] {
@@ -39,6 +40,6 @@ export function alreadyHeld(bookings: readonly Booking[], legs: readonly Leg[]):
 
 /** The firms that have turned down this booking, or an earlier try at any of its rides. */
 export function firmsThatDeclined(booking: Booking, all: readonly Booking[]): string[] {
-  const parts = [booking, ...all].flatMap((each) => partsSharing(each, booking.journeySnapshot.legs));
+  const parts = [booking, ...all].flatMap((each) => partsSharing(each, legsBothWays(booking)));
   return [...new Set(parts.filter(({ declined }) => declined).map(({ operatorId }) => operatorId))];
 }

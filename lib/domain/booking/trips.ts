@@ -1,10 +1,11 @@
 import type { UserProfile } from '../contact/profile';
 import { HOUR_MS, MINUTE_MS } from '../instant';
-import type { Leg } from '../journey/journey';
+import type { JourneyOption, Leg } from '../journey/journey';
 import { queryFinding } from '../journey/recheck';
 import type { Search } from '../journey/search-link';
 import { MODES } from '../mode';
 import type { Booking, BookingPart, Pickup, Ticket } from './booking';
+import { lastArrivalMs, legsBothWays } from './both-ways';
 
 /** A late bus must not move its ticket out of reach. */
 export const UPCOMING_AFTER_ARRIVAL_MS = 3 * HOUR_MS;
@@ -12,13 +13,18 @@ export const UPCOMING_AFTER_ARRIVAL_MS = 3 * HOUR_MS;
 const TO_THE_BARRIER_MS = 15 * MINUTE_MS;
 const NEAREST_TRIPS = 5;
 
-export function isUpcoming({ status, journeySnapshot }: Booking, nowMs: number): boolean {
-  const live = status === 'confirmed' || status === 'pending';
-  return live && nowMs < Date.parse(journeySnapshot.arriveAt) + UPCOMING_AFTER_ARRIVAL_MS;
+export function isUpcoming(booking: Booking, nowMs: number): boolean {
+  const live = booking.status === 'confirmed' || booking.status === 'pending';
+  return live && nowMs < lastArrivalMs(booking) + UPCOMING_AFTER_ARRIVAL_MS;
 }
 
-function isBehind({ arriveAt }: { arriveAt: string }, nowMs: number): boolean {
-  return nowMs > Date.parse(arriveAt) + TO_THE_BARRIER_MS;
+function isBehind({ arriveAt, hire }: Pick<Leg, 'arriveAt' | 'hire'>, nowMs: number): boolean {
+  return nowMs > Date.parse(hire?.until ?? arriveAt) + TO_THE_BARRIER_MS;
+}
+
+/** The way out until that is over, and then any way back. */
+export function journeyToHand({ journeySnapshot, back }: Booking, nowMs: number): JourneyOption {
+  return back && isBehind(journeySnapshot, nowMs) ? back.journey : journeySnapshot;
 }
 
 function departMs(booking: Booking): number {
@@ -37,16 +43,19 @@ export function sortTrips(bookings: readonly Booking[], nowMs: number): { upcomi
 /** The trip whose tickets are wanted: the one under way or next to leave, or else the one that has just ended. */
 export function currentTrip(upcoming: readonly Booking[], nowMs: number): Booking | undefined {
   const confirmed = upcoming.filter((booking) => booking.status === 'confirmed');
-  return confirmed.find(({ journeySnapshot }) => !isBehind(journeySnapshot, nowMs)) ?? confirmed.at(-1);
+  const leavesMs = (booking: Booking): number => Date.parse(journeyToHand(booking, nowMs).departAt);
+  const ahead = confirmed.filter((booking) => !isBehind(journeyToHand(booking, nowMs), nowMs));
+  return ahead.sort((a, b) => leavesMs(a) - leavesMs(b)).at(0) ?? confirmed.at(-1);
 }
 
 /** A pickup card or a ticket, and the legs that it is for. */
 export type Paper = { part: BookingPart; legs: Leg[] } & ({ pickup: Pickup } | { ticket: Ticket });
 
 /** In the order of travel, whoever's they are, with those for rides that are over at the end. */
-export function papersToHand({ parts, journeySnapshot }: Booking, nowMs: number): Paper[] {
-  const legsWith = (ids: string[]): Leg[] => journeySnapshot.legs.filter(({ id }) => ids.includes(id));
-  const papers = parts
+export function papersToHand(booking: Booking, nowMs: number): Paper[] {
+  const all = legsBothWays(booking);
+  const legsWith = (ids: string[]): Leg[] => all.filter(({ id }) => ids.includes(id));
+  const papers = booking.parts
     .filter(({ status }) => status === 'confirmed')
     .flatMap((part): Paper[] => [
       ...part.pickups.map((pickup) => ({ part, pickup, legs: legsWith([pickup.legId]) })),
@@ -55,14 +64,14 @@ export function papersToHand({ parts, journeySnapshot }: Booking, nowMs: number)
   // A ticket for several rides takes the place of the next of them.
   const rank = ({ legs }: Paper): number => {
     const next = legs.find((leg) => !isBehind(leg, nowMs));
-    return journeySnapshot.legs.indexOf(next ?? legs[0]) + (next ? 0 : journeySnapshot.legs.length);
+    return all.indexOf(next ?? legs[0]) + (next ? 0 : all.length);
   };
   return papers.sort((a, b) => rank(a) - rank(b));
 }
 
 /** It failed or was cancelled, and its time has not yet gone by. */
 export function isCalledOff(booking: Booking, nowMs: number): boolean {
-  return !isUpcoming(booking, nowMs) && nowMs < Date.parse(booking.journeySnapshot.arriveAt);
+  return !isUpcoming(booking, nowMs) && nowMs < lastArrivalMs(booking);
 }
 
 /** Those that a traveller who needs help is likeliest to mean. */
@@ -87,6 +96,10 @@ export function pollEveryMs(bookings: readonly Booking[], nowMs: number): number
 
 export function canCancel(booking: Booking, nowMs: number): boolean {
   return booking.cancellable && !booking.cancelling && nowMs < Date.parse(booking.cancelBy);
+}
+
+export function canCancelBack({ back, cancelling }: Booking, nowMs: number): boolean {
+  return !!back?.cancelBy && !cancelling && nowMs < Date.parse(back.cancelBy);
 }
 
 export function canEditContact({ contactEditableUntil }: Booking, nowMs: number): boolean {

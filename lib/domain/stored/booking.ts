@@ -5,7 +5,14 @@ import type { AssistanceNeed, Contact, ReachBy } from '../contact/contact';
 import { travellersOf } from '../journey/travellers';
 import type { Mode } from '../mode';
 import { each, flag, number, point, text, word } from './format';
-import { storedJourney, storedParty, storedPriceLine, upgradeJourney, upgradePriceLine } from './journey';
+import {
+  type StoredJourney,
+  storedJourney,
+  storedParty,
+  storedPriceLine,
+  upgradeJourney,
+  upgradePriceLine,
+} from './journey';
 
 export const storedContact = z.object({
   ...each(text, 'name', 'note'),
@@ -50,6 +57,11 @@ export const storedBooking = z.object({
   contact: storedContact.nullable(),
 });
 
+/** What later releases store, which has an upgrade of its own. */
+interface Later {
+  back?: (Omit<NonNullable<Booking['back']>, 'journey'> & { journey: StoredJourney }) | null;
+}
+
 export function upgradeContact(contact: StoredContact): Contact {
   return contact;
 }
@@ -73,7 +85,7 @@ function upgradePart(part: z.infer<typeof storedPart>): BookingPart {
   };
 }
 
-export function upgradeBooking(booking: z.infer<typeof storedBooking>): Booking {
+export function upgradeBooking({ back, ...booking }: z.infer<typeof storedBooking> & Later): Booking {
   return {
     // As the server's migration made it.
     reference: booking.id.slice(0, 8).toUpperCase(),
@@ -83,6 +95,7 @@ export function upgradeBooking(booking: z.infer<typeof storedBooking>): Booking 
     toLabel: '',
     travellers: travellersOf(booking.party),
     ...booking,
+    back: back ? { ...back, journey: upgradeJourney(back.journey) } : null,
     journeySnapshot: upgradeJourney(booking.journeySnapshot),
     parts: booking.parts.map(upgradePart),
     contact: booking.contact && upgradeContact(booking.contact),

@@ -1,5 +1,6 @@
 import ical, { ICalEventStatus } from 'ical-generator';
 
+import { endsFor } from '@/lib/domain/booking/both-ways';
 import type { Leg } from '@/lib/domain/journey/journey';
 import type { SupportContact } from '@/lib/domain/service-info';
 
@@ -32,12 +33,16 @@ interface Ride {
 const BANK_TIME = 'A bank can take up to 10 working days to show it.';
 
 function ridesOf(booking: OwnedBooking, { isConfirmed }: Audience): Ride[] {
-  const { fromName, toName } = isConfirmed ? booking.travel : { fromName: '', toName: '' };
+  const ends = isConfirmed ? booking.travel : { fromName: '', toName: '' };
   const rides = booking.parts.flatMap((part) => {
     const spans = spansOf(booking, [part]);
     return legsOf(booking, part).map((leg, index) => {
-      const [from, to] = [leg.fromName || fromName || 'your start', leg.toName || toName || 'your destination'];
-      return { part, leg, ...spans[index], title: `${MODE_WORDS[leg.mode]} from ${from} to ${to}` };
+      const named = endsFor(leg.id, {
+        fromName: ends.fromName || 'your start',
+        toName: ends.toName || 'your destination',
+      });
+      const route = `from ${leg.fromName || named.fromName} to ${leg.toName || named.toName}`;
+      return { part, leg, ...spans[index], title: `${MODE_WORDS[leg.mode]} ${route}${leg.hire ? ', and back' : ''}` };
     });
   });
   return rides.sort((a, b) => a.departMs - b.departMs);

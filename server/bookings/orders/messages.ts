@@ -1,3 +1,4 @@
+import { endsFor } from '@/lib/domain/booking/both-ways';
 import type { LatLon } from '@/lib/domain/geo';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup } from '@/lib/domain/mode';
@@ -18,24 +19,25 @@ function roughly({ lat, lon }: LatLon): LatLon {
 
 export function orderLeg(
   leg: Leg,
-  price: Pick<OrderLeg, 'pricePence' | 'included'> & Pick<Leg, 'priceLines'>,
+  price: Pick<OrderLeg, 'pricePence' | 'included' | 'coveredBy'> & Pick<Leg, 'priceLines'>,
 ): OrderLeg {
-  const { id, mode, departAt, arriveAt, delayMin, distanceM, tripId, serviceDate, vehicleRef, stationId } = leg;
+  const { id, mode, departAt, delayMin, tripId, serviceDate, vehicleRef, stationId } = leg;
   return {
     id,
     mode,
     from: { ...roughly(leg.from), name: leg.fromName, stopId: leg.stops.at(0)?.stopId ?? null },
     to: { ...roughly(leg.to), name: leg.toName, stopId: leg.stops.at(-1)?.stopId ?? null },
     departAt,
-    arriveAt,
+    arriveAt: leg.hire?.until ?? leg.arriveAt,
     delayMin,
-    distanceM,
+    distanceM: (leg.hire ?? leg).distanceM,
     tripId,
     serviceDate,
     vehicleRef,
     stationId,
     pricePence: price.pricePence,
     included: price.included,
+    coveredBy: price.coveredBy,
     tickets: price.priceLines.flatMap(({ kind, name, quantity, unitPence, ticket }) =>
       ticket?.use === 'bought'
         ? { kind, name, quantity, unitPence, railcard: ticket.railcard, between: ticket.between }
@@ -74,13 +76,12 @@ export function travellerMessage(
   version: number,
 ): Traveller {
   const { name, phone, reachBy, assistance } = contact;
-  const { fromName, toName } = booking.travel;
   const legs = legsOf(booking, part)
     .filter((leg) => hasPickup(leg.mode))
     .map((leg) => ({
       id: leg.id,
-      from: { ...leg.from, name: leg.fromName || fromName, stopId: null },
-      to: { ...leg.to, name: leg.toName || toName, stopId: null },
+      from: { ...leg.from, name: leg.fromName || endsFor(leg.id, booking.travel).fromName, stopId: null },
+      to: { ...leg.to, name: leg.toName || endsFor(leg.id, booking.travel).toName, stopId: null },
       note: noteFor(contact, leg.id),
     }));
   // An operator may show its drivers this line alone.

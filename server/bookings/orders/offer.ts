@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { endsFor, isBackLeg, legsBothWays } from '@/lib/domain/booking/both-ways';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup, isTimetabled } from '@/lib/domain/mode';
@@ -13,24 +14,25 @@ import { expiresAt, legsOf, type OwnedBooking, type Part } from '../record/recor
 const TIME_TO_FINISH_MS = MINUTE_MS;
 
 function connectionOf(legs: Leg[], leg: Leg): string | null {
-  const rides = legs.filter(({ mode }) => mode !== 'walk');
-  const [before, after] = [rides[rides.indexOf(leg) - 1], rides[rides.indexOf(leg) + 1]];
+  const rides = legs.filter(({ id, mode }) => mode !== 'walk' && isBackLeg(id) === isBackLeg(leg.id));
+  const at = rides.findIndex(({ id }) => id === leg.id);
+  const [before, after] = [rides[at - 1], rides[at + 1]];
   if (before && isTimetabled(before.mode)) return `meets the ${clockTime(before.departAt)} from ${before.fromName}`;
   return after && isTimetabled(after.mode) ? `for the ${clockTime(after.departAt)} to ${after.toName}` : null;
 }
 
 /** An answer is of no use once the booking has expired, or one of its services has left. */
 export function offerMessage(booking: OwnedBooking, part: Part): Offer {
-  const { journey, fromName, toName } = booking.travel;
+  const { travel } = booking;
   const services = booking.parts.flatMap((each) => legsOf(booking, each)).filter(({ mode }) => isTimetabled(mode));
   const lastMs = Math.min(expiresAt(booking).getTime(), ...services.map(leavesAtMs));
   const rides = legsOf(booking, part)
     .filter(({ mode }) => hasPickup(mode))
     .map((leg) => ({
       legId: leg.id,
-      fromName: leg.fromName || fromName,
-      toName: leg.toName || toName,
-      connection: connectionOf(journey.legs, leg),
+      fromName: leg.fromName || endsFor(leg.id, travel).fromName,
+      toName: leg.toName || endsFor(leg.id, travel).toName,
+      connection: connectionOf(legsBothWays(travel), leg),
     }));
   const assistance = rides.length > 0 ? (booking.contact?.assistance ?? []) : [];
   return { usefulUntil: new Date(lastMs - TIME_TO_FINISH_MS).toISOString(), assistance, rides };

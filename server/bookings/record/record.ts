@@ -1,4 +1,5 @@
 import { BOOKING_EXPIRY_MS, type Pickup as PickupShown } from '@/lib/domain/booking/booking';
+import { endsFor, isBackLeg, legsBothWays } from '@/lib/domain/booking/both-ways';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { hasPickup } from '@/lib/domain/mode';
 
@@ -58,27 +59,32 @@ export function openParts(booking: BookingRecord): Part[] {
   return isOpen(booking) ? booking.parts.filter((part) => !isClosed(part.status)) : [];
 }
 
-export function legsOf(booking: BookingRecord, part: Part): Leg[] {
-  return booking.travel?.journey.legs.filter((leg) => part.legs.some(({ legId }) => legId === leg.id)) ?? [];
+/** Those of a confirmed booking that are for the way back alone. */
+export function partsBack(booking: BookingRecord): Part[] {
+  if (booking.status !== 'confirmed') return [];
+  return openParts(booking).filter(({ legs }) => legs.every(({ legId }) => isBackLeg(legId)));
+}
+
+export function legsOf({ travel }: BookingRecord, part: Part): Leg[] {
+  return travel ? legsBothWays(travel).filter((leg) => part.legs.some(({ legId }) => legId === leg.id)) : [];
 }
 
 function departureOf(part: Part, leg: Leg): string {
   return part.movedPickups.find(({ legId }) => legId === leg.id)?.at ?? leg.departAt;
 }
 
-/** When each leg of these parts leaves and arrives, allowing for pickups that an operator has moved. */
+/** When each leg of these parts leaves and arrives, allowing for pickups that an operator has moved. A hire lasts until its end. */
 export function spansOf(booking: BookingRecord, parts: Part[]): { departMs: number; arriveMs: number }[] {
   return parts.flatMap((part) =>
     legsOf(booking, part).map((leg) => {
       const departMs = Date.parse(departureOf(part, leg));
-      return { departMs, arriveMs: departMs + Date.parse(leg.arriveAt) - Date.parse(leg.departAt) };
+      return { departMs, arriveMs: departMs + Date.parse(leg.hire?.until ?? leg.arriveAt) - Date.parse(leg.departAt) };
     }),
   );
 }
 
 /** The first departure that is still booked. */
-export function cancelBy(booking: OwnedBooking): Date {
-  const parts = isOpen(booking) ? openParts(booking) : booking.parts;
+export function cancelBy(booking: OwnedBooking, parts = isOpen(booking) ? openParts(booking) : booking.parts): Date {
   return new Date(Math.min(...spansOf(booking, parts).map(({ departMs }) => departMs)));
 }
 
@@ -94,8 +100,8 @@ export function pickupsOf(booking: OwnedBooking, part: Part): Pickup[] {
     .filter((leg) => hasPickup(leg.mode))
     .map((leg) => {
       const at = departureOf(part, leg);
-      const placeName = leg.fromName || booking.travel.fromName;
-      const placeLabel = leg.fromName ? '' : booking.travel.fromLabel;
+      const { fromName, fromLabel } = endsFor(leg.id, booking.travel);
+      const [placeName, placeLabel] = leg.fromName ? [leg.fromName, ''] : [fromName, fromLabel];
       return { legId: leg.id, mode: leg.mode, at, moved: at !== leg.departAt, placeName, placeLabel, place: leg.from };
     });
 }

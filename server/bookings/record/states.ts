@@ -6,6 +6,7 @@ import type { Payment } from '../../storage/schema/payments';
 import { balance } from '../money/balancing';
 import { dropTravelDetails } from './erasure';
 import { type BookingRecord, expiresAt, isOwned, isPaid, type Part, partOf } from './record';
+import { cancelUnpaidFor } from './shared-tickets';
 
 const EXPIRED = 'The booking was not completed within 20 minutes.';
 
@@ -46,6 +47,7 @@ function judgePending(booking: BookingRecord, now: Date): void {
  */
 export function judge(booking: BookingRecord, now: Date): void {
   if (booking.status === 'pending') judgePending(booking, now);
+  if (booking.status === 'confirmed') cancelUnpaidFor(booking, now);
   if (booking.status === 'confirmed' && booking.parts.every((part) => isClosed(part.status))) {
     const byOperator = booking.parts.find((part) => !part.cancelRequest && part.notice);
     end(booking, 'cancelled', byOperator ? failureOf(byOperator) : null);

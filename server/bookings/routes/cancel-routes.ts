@@ -3,7 +3,10 @@ import {
   type CancellationTerms,
   cancellationTermsSchema,
   cancelRequestSchema,
+  type CancelScope,
+  cancelScopeSchema,
 } from '@/lib/domain/booking/booking';
+import { isBackLeg } from '@/lib/domain/booking/both-ways';
 
 import type { Api } from '../../http/api';
 import { recordParams as params } from '../../http/records';
@@ -11,31 +14,43 @@ import { Refusal } from '../../refusal';
 import type { BookingContext } from '../context';
 import { refundablePence, sumOf } from '../money/ledger';
 import { askOperator } from '../orders/ask-operator';
-import { cancelBy, isCancelling, isOpen, openParts, type OwnedBooking, type Part, partOf } from '../record/record';
+import { cancelBy, isOpen, openParts, type OwnedBooking, type Part, partOf, partsBack } from '../record/record';
 import { bookingView } from '../view';
 
 type Offer = { part: Part; refundPence: number };
+type Asked = CancelScope & { refundPence?: number };
 
 function conflict(code: string, message: string): Refusal {
   return new Refusal(409, { code, message });
 }
 
-function isAlreadyAsked(booking: OwnedBooking): boolean {
-  return booking.status === 'cancelled' || isCancelling(booking);
+function partsIn(booking: OwnedBooking, { only }: CancelScope): Part[] {
+  return only ? partsBack(booking) : openParts(booking);
 }
 
-function checkCancellable(booking: OwnedBooking, now: Date): void {
+function isAlreadyAsked(booking: OwnedBooking, scope: CancelScope): boolean {
+  const parts = partsIn(booking, scope);
+  const wasBackAsked = booking.parts.some(({ legs, cancelRequest }) => cancelRequest && isBackLeg(legs[0].legId));
+  if (booking.status === 'cancelled') return true;
+  return parts.length > 0 ? parts.every(({ cancelRequest }) => cancelRequest) : wasBackAsked;
+}
+
+function checkCancellable(booking: OwnedBooking, scope: CancelScope, now: Date): void {
   if (!isOpen(booking)) throw conflict('not_cancellable', 'This booking has already ended.');
-  if (booking.status === 'confirmed' && now >= cancelBy(booking)) {
+  const parts = partsIn(booking, scope);
+  if (parts.length === 0) {
+    throw conflict('not_cancellable', 'Nothing here is booked for the way back alone, so it can’t be cancelled alone.');
+  }
+  if (booking.status === 'confirmed' && now >= cancelBy(booking, parts)) {
     throw conflict('departed', 'A booking can’t be cancelled after departure.');
   }
 }
 
 /** A pending booking gives everything back. A confirmed one needs every operator to be willing. */
-function refundOffers(context: BookingContext, booking: OwnedBooking): Promise<Offer[]> {
-  checkCancellable(booking, context.clock.now());
+function refundOffers(context: BookingContext, booking: OwnedBooking, scope: CancelScope): Promise<Offer[]> {
+  checkCancellable(booking, scope, context.clock.now());
   return Promise.all(
-    openParts(booking).map(async (part) => {
+    partsIn(booking, scope).map(async (part) => {
       if (booking.status === 'pending') return { part, refundPence: part.paidPence };
       const { refundPence } = await askOperator(context.log, part.operatorName, 'cancel_refused', () =>
         context.operators.seller(part).refundOffer(part.id),
@@ -60,18 +75,18 @@ function termsOf(offers: Offer[]): CancellationTerms {
 }
 
 /** Puts the wish on record, so that it is carried out whatever happens to this request. */
-async function requestCancellation(context: BookingContext, seen: OwnedBooking, shownPence = 0): Promise<void> {
-  const offers = await refundOffers(context, seen);
+async function requestCancellation(context: BookingContext, seen: OwnedBooking, asked: Asked): Promise<void> {
+  const offers = await refundOffers(context, seen, asked);
   const terms = termsOf(offers);
-  if (terms.refundPence < shownPence) {
+  if (terms.refundPence < (asked.refundPence ?? 0)) {
     const message = 'The refund has changed. Check the new one before you cancel.';
     throw new Refusal(409, { code: 'refund_changed', message, terms });
   }
 
   let wasConfirmedMeanwhile = false;
   await context.store.changeOwned(seen.uid, seen.id, (booking, now) => {
-    if (isAlreadyAsked(booking)) return;
-    checkCancellable(booking, now);
+    if (isAlreadyAsked(booking, asked)) return;
+    checkCancellable(booking, asked, now);
     if (booking.status === 'pending') booking.status = 'cancelled';
     else if (seen.status === 'pending') wasConfirmedMeanwhile = true;
     else {
@@ -81,14 +96,12 @@ async function requestCancellation(context: BookingContext, seen: OwnedBooking, 
       }
     }
   });
-  if (wasConfirmedMeanwhile)
-    await requestCancellation(context, await context.store.owned(seen.uid, seen.id), shownPence);
+  if (wasConfirmedMeanwhile) await requestCancellation(context, await context.store.owned(seen.uid, seen.id), asked);
 }
 
 /** An operator that was willing a moment ago can still refuse, after another has agreed. */
-function checkNoneRefused(booking: OwnedBooking): void {
-  const open = openParts(booking);
-  const refuser = open.find((part) => part.cancelRefusal);
+function checkNoneRefused(booking: OwnedBooking, scope: CancelScope): void {
+  const refuser = partsIn(booking, scope).find((part) => part.cancelRefusal);
   if (!refuser) return;
   const rest = booking.parts.some((part) => part.cancelRequest) ? ' The rest of the booking is being cancelled.' : '';
   throw conflict('cancel_refused', `${refuser.operatorName}: ${refuser.cancelRefusal}${rest}`);
@@ -97,24 +110,25 @@ function checkNoneRefused(booking: OwnedBooking): void {
 export function registerCancelRoutes(api: Api, context: BookingContext): void {
   const { authenticate, store, settler } = context;
 
-  const preview = { params, response: { 200: cancellationTermsSchema } };
+  const preview = { params, querystring: cancelScopeSchema, response: { 200: cancellationTermsSchema } };
   api.get('/bookings/:id/cancellation', { schema: preview }, async (request) => {
     const booking = await store.owned(await authenticate(request), request.params.id);
-    return termsOf(await refundOffers(context, booking));
+    return termsOf(await refundOffers(context, booking, request.query));
   });
 
   const schema = { params, body: cancelRequestSchema.nullish(), response: { 200: bookingSchema } };
   api.post('/bookings/:id/cancel', { schema }, async (request) => {
     const seen = await store.owned(await authenticate(request), request.params.id);
+    const asked = request.body ?? {};
     try {
-      if (!isAlreadyAsked(seen)) await requestCancellation(context, seen, request.body?.refundPence);
+      if (!isAlreadyAsked(seen, asked)) await requestCancellation(context, seen, asked);
     } catch (error) {
       // A second tap finds no refund on offer if the first has just been granted.
-      if (!isAlreadyAsked(await store.owned(seen.uid, seen.id))) throw error;
+      if (!isAlreadyAsked(await store.owned(seen.uid, seen.id), asked)) throw error;
     }
     await settler.settle(seen.id);
     const booking = await store.owned(seen.uid, seen.id);
-    checkNoneRefused(booking);
+    checkNoneRefused(booking, asked);
     return bookingView(context, booking);
   });
 }

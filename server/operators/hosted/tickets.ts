@@ -9,7 +9,9 @@ import type { HostedOrder } from './rules';
 export function signedTickets({ id, firmId, reference, hold }: HostedOrder, key: string): Ticket[] {
   const fares: string[][] = [];
   for (const leg of hold?.legs ?? []) {
-    const covering = leg.included && fares.at(-1);
+    const covering = leg.coveredBy
+      ? fares.find((legIds) => legIds.some((legId) => leg.coveredBy?.includes(legId)))
+      : leg.included && fares.at(-1);
     if (covering) covering.push(leg.id);
     else fares.push([leg.id]);
   }

@@ -19,11 +19,16 @@ export const upgradeTicket = (ticket: { code: string; legIds: string[] }): Ticke
 /** Who goes where. `returnBase` is where checkout ends, less the booking's own path. */
 interface StoredTravel extends Record<'fromName' | 'toName' | 'returnBase', string> {
   journey: StoredJourney;
+  back?: { journey: StoredJourney } | null;
   party: Party;
   forSomeoneElse: boolean;
 }
-type Travel = Omit<StoredTravel, 'journey'> &
-  Record<'fromLabel' | 'toLabel', string> & { journey: JourneyOption; travellers: Traveller[] };
+type Travel = Omit<StoredTravel, 'journey' | 'back'> &
+  Record<'fromLabel' | 'toLabel', string> & {
+    journey: JourneyOption;
+    back: { journey: JourneyOption } | null;
+    travellers: Traveller[];
+  };
 export function upgradeTravel(was: StoredTravel): Travel {
   return {
     fromLabel: '',
@@ -31,6 +36,7 @@ export function upgradeTravel(was: StoredTravel): Travel {
     travellers: travellersOf(was.party),
     ...was,
     journey: upgradeJourney(was.journey),
+    back: was.back ? { journey: upgradeJourney(was.back.journey) } : null,
   };
 }
 
@@ -56,7 +62,7 @@ export function upgradeDisclosure(disclosure: StoredDisclosure): StoredDisclosur
 type StoredOrderLeg = Ride &
   Record<'tripId' | 'serviceDate' | 'vehicleRef' | 'stationId', string | null> &
   Record<'delayMin' | 'pricePence', number | null> &
-  Record<'departAt' | 'arriveAt', string> & { mode: Mode; distanceM: number; included: boolean };
+  Record<'departAt' | 'arriveAt', string> & { mode: Mode; distanceM: number; included: boolean; coveredBy?: string[] };
 
 export type StoredHold = Record<'operatorId' | 'operatorName' | 'expiresAt' | 'callbackUrl' | 'returnUrl', string> & {
   party: Party;
