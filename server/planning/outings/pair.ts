@@ -2,7 +2,7 @@ import { fareKeyOf } from '../../fares/fare-key';
 import { priceJourneys } from '../../fares/price-journeys';
 import { append } from '../../model/groups';
 import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
-import { completed, isInWindow, type Itinerary, rankOf } from '../itinerary';
+import { completed, isInWindow, rankOf } from '../itinerary';
 import type { Half } from './halves';
 import { pathsForStay } from './kept';
 
