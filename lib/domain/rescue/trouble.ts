@@ -1,0 +1,93 @@
+import type { Booking, BookingPart, Pickup } from '../booking/booking';
+import { type BothWays, journeysOf } from '../booking/both-ways';
+import { UPCOMING_AFTER_ARRIVAL_MS } from '../booking/trips';
+import { boardings, type TimedLeg, timeLegs } from '../comparison/timing';
+import { MINUTE_MS } from '../instant';
+import type { Leg } from '../journey/journey';
+import type { LiveLeg } from '../journey/realtime';
+import { hasPickup, isTimetabled } from '../mode';
+
+/** A driver is counted on to wait this long. */
+const DRIVER_WAITS_MS = 10 * MINUTE_MS;
+
+/** All of a `Booking` that says how it can be travelled. */
+export type Booked = BothWays &
+  Pick<Booking, 'status' | 'failureReason'> & {
+    parts: (Pick<BookingPart, 'status'> & { legs: { legId: string }[]; pickups: Pick<Pickup, 'legId' | 'at'>[] })[];
+    givenUpLegIds?: string[];
+    notRunLegIds?: string[];
+  };
+
+/** A leg with the latest news of its trip, in place of what its search found. */
+export type Live = (leg: Leg) => LiveLeg;
+
+export interface Trouble {
+  /** The service is `cancelled`, its operator has `withdrawn` the ticket or the driver, or the ride will be `missed`. */
+  kind: 'cancelled' | 'withdrawn' | 'missed';
+  /** The first ride that can't be had. A pickup's `departAt` is the time that its driver now has. */
+  leg: LiveLeg;
+  /** The ride before, which for a missed one is late or has been moved. */
+  after: TimedLeg | undefined;
+  /** When the traveller reaches the ride's start. */
+  readyMs: number;
+  /** The whole journey that it is in, out or back, as that now stands. */
+  legs: TimedLeg[];
+}
+
+/** The same ride, starting at another time. */
+export function movedTo(leg: Leg, at: string): Leg {
+  const byMs = Date.parse(at) - Date.parse(leg.departAt);
+  return byMs === 0 ? leg : { ...leg, departAt: at, arriveAt: new Date(Date.parse(leg.arriveAt) + byMs).toISOString() };
+}
+
+/** The way out and any way back, by live delays and the times that drivers now have. */
+export function asTheyStand(booking: Booked, live: Live): TimedLeg[][] {
+  const pickups = booking.parts.flatMap((part) => part.pickups);
+  const standing = (leg: Leg): LiveLeg => {
+    const pickup = pickups.find(({ legId }) => legId === leg.id);
+    if (pickup) return movedTo(leg, pickup.at);
+    return booking.notRunLegIds?.includes(leg.id) ? { ...leg, cancelled: true } : live(leg);
+  };
+  return journeysOf(booking).map(({ legs }) => timeLegs(legs.map(standing)));
+}
+
+/** The rides that will have gone when the traveller gets to them, each with when that is. */
+export function missedRides(legs: readonly TimedLeg[]): (TimedLeg & { readyMs: number })[] {
+  return boardings(legs).filter(({ leg, departMs, readyMs }) =>
+    isTimetabled(leg.mode)
+      ? readyMs > departMs
+      : hasPickup(leg.mode) && readyMs > Date.parse(leg.departAt) + DRIVER_WAITS_MS,
+  );
+}
+
+function firstTrouble({ parts, givenUpLegIds = [] }: Booked, legs: TimedLeg[]): Trouble | null {
+  const withdrawn = parts.flatMap((part) => (part.status === 'cancelled' ? part.legs : []));
+  const missed = missedRides(legs);
+  for (const [index, { leg, departMs }] of legs.entries()) {
+    if (givenUpLegIds.includes(leg.id)) continue;
+    const after = legs.slice(0, index).findLast((each) => each.leg.mode !== 'walk');
+    // Nobody knows how someone who gave up the ride before is getting here.
+    const late = givenUpLegIds.includes(after?.leg.id ?? '') ? undefined : missed.find((each) => each.leg === leg);
+    const isWithdrawn = withdrawn.some(({ legId }) => legId === leg.id);
+    const kind = leg.cancelled ? 'cancelled' : isWithdrawn ? 'withdrawn' : late && 'missed';
+    if (kind) return { kind, leg, after, readyMs: late?.readyMs ?? departMs, legs };
+  }
+  return null;
+}
+
+/**
+ * What is wrong with a booked journey now: the first ride, out or back, that the traveller still wants and can't have.
+ * A booking that its operators have cancelled whole is in trouble too.
+ */
+export function troubleOf(booking: Booked, live: Live, nowMs: number): Trouble | null {
+  const { status, failureReason } = booking;
+  if (status !== 'confirmed' && !(status === 'cancelled' && failureReason)) return null;
+  const journeys = asTheyStand(booking, live);
+  for (const [index, legs] of journeys.entries()) {
+    const overMs = legs[legs.length - 1].arriveMs + UPCOMING_AFTER_ARRIVAL_MS;
+    const trouble =
+      nowMs < Math.min(overMs, journeys[index + 1]?.[0].departMs ?? Infinity) && firstTrouble(booking, legs);
+    if (trouble) return trouble;
+  }
+  return null;
+}
