@@ -22,7 +22,7 @@ import { optionLetter, summarySentences } from '@/lib/format/comparison';
 import { endsTitle, joinFacts } from '@/lib/format/journey';
 import { optionLine, sharedOption } from '@/lib/format/share-text';
 import { daysLater, formatDay } from '@/lib/format/time';
-import { formatParty } from '@/lib/format/words';
+import { travellersLabel } from '@/lib/format/travellers';
 import { bookOption } from '@/providers/checkout/checkout';
 import { useMapBase } from '@/providers/places/atlas';
 import { useWatched } from '@/providers/results/comparison';
@@ -104,7 +104,7 @@ function CompareScreen({
       subtitle={joinFacts(
         endsTitle(search),
         daysLater(nowMs, startMs) !== 0 && formatDay(startMs, nowMs),
-        formatParty(search.party),
+        travellersLabel(search.travellers),
       )}
       onBack={onBack}
       actions={<ShareButton message={message} />}

@@ -140,7 +140,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   return (
     <Screen
       title={endsTitle(search)}
-      subtitle={searchSubtitle(page?.query ?? search, nowMs)}
+      subtitle={searchSubtitle({ ...search, ...page?.query, travellers: search.travellers }, nowMs)}
       onBack={goBack}
       actions={
         <IconButton

@@ -9,7 +9,6 @@ import { ApiFailure } from '@/lib/api/failure';
 import { fetchOutlooks, fetchRealtime, searchJourneys } from '@/lib/api/journeys';
 import { cancellationsFile } from '@/lib/device/kept-files';
 import type { Leg } from '@/lib/domain/journey/journey';
-import { ONE_ADULT } from '@/lib/domain/journey/party';
 import { MODES } from '@/lib/domain/mode';
 import { checkoutDraft } from '@/providers/personal/checkout-draft';
 import { erasePersonal } from '@/providers/personal/store';
@@ -68,7 +67,9 @@ async function search() {
   const from = { name: 'Home', lat: 55.971234, lon: -3.171234, personal: true, near };
   const to = { name: 'Melrose', lat: 55.6, lon: -2.72 };
   act(() =>
-    router.push(startSearch({ from, to, time: null, timeType: 'depart', modes: [...MODES], party: ONE_ADULT })),
+    router.push(
+      startSearch({ from, to, time: null, timeType: 'depart', modes: [...MODES], travellers: [{ age: 'adult' }] }),
+    ),
   );
   await pass(0);
 }

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Quote, QuotedLeg } from '@/lib/domain/booking/booking';
 import { isSearchedParty, purchasedLegs, type Purchase, type QuoteState } from '@/lib/domain/booking/purchase';
 import type { Leg, PriceLine } from '@/lib/domain/journey/journey';
-import type { Party } from '@/lib/domain/journey/party';
 import { priceOf } from '@/lib/domain/journey/price';
+import { partyOf, travellersOf } from '@/lib/domain/journey/travellers';
 import { formatPence, formatPrice } from '@/lib/format/amounts';
 import { joinFacts } from '@/lib/format/journey';
 import { formatParty } from '@/lib/format/words';
@@ -23,7 +23,7 @@ import { Text } from '../ui/Text';
 interface Props {
   purchase: Purchase & Ends;
   quoteState: QuoteState;
-  onChange: (change: { party?: Party; skippedLegIds?: string[] }) => void;
+  onChange: (change: Partial<Purchase>) => void;
 }
 
 /** "Single: 2 adults, 1 child". */
@@ -86,7 +86,10 @@ export function PurchaseCard({ purchase, quoteState, onChange }: Props): ReactEl
     <Card>
       {rides.map(row)}
       <Divider />
-      <PartyPicker value={purchase.party} onChange={(party) => onChange({ party })} />
+      <PartyPicker
+        value={partyOf(purchase.travellers)}
+        onChange={(party) => onChange({ travellers: travellersOf(party) })}
+      />
       <Divider />
       <View accessible role="status" aria-live="polite" style={styles.total}>
         <Text variant="heading">{t('booking.checkout.total')}</Text>

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Preferences } from '@/lib/domain/journey/preferences';
 import type { Search } from '@/lib/domain/journey/search-link';
+import { partyOf, travellersOf } from '@/lib/domain/journey/travellers';
 import { preferencesText } from '@/lib/format/preferences';
 import { formatClock, formatDay } from '@/lib/format/time';
-import { formatParty } from '@/lib/format/words';
+import { travellersLabel } from '@/lib/format/travellers';
 import { space } from '@/lib/theme';
 
 import { Button } from '../controls/Button';
@@ -18,7 +19,7 @@ import { Sheet } from '../screen/Sheet';
 import { PreferencesSheet } from './PreferencesSheet';
 import { TimeSheet } from './TimeSheet';
 
-type Options = Pick<Search, 'time' | 'timeType' | 'modes' | 'party'>;
+type Options = Pick<Search, 'time' | 'timeType' | 'modes' | 'travellers'>;
 
 interface Props {
   value: Options;
@@ -37,7 +38,7 @@ export function TripOptions({ value, preferences, nowMs, onChange, onPrefer }: P
   const when = time
     ? t(`plan.time.${timeType}At`, { day: formatDay(time, nowMs), time: formatClock(time) })
     : t('plan.time.now');
-  const party = formatParty(value.party);
+  const party = travellersLabel(value.travellers);
   const walking = preferencesText(preferences) || t('preferences.chip');
 
   return (
@@ -71,7 +72,10 @@ export function TripOptions({ value, preferences, nowMs, onChange, onPrefer }: P
         onClose={close}
         footer={<Button label={t('common.done')} onPress={close} />}
       >
-        <PartyPicker value={value.party} onChange={(changed) => onChange({ party: changed })} />
+        <PartyPicker
+          value={partyOf(value.travellers)}
+          onChange={(changed) => onChange({ travellers: travellersOf(changed) })}
+        />
       </Sheet>
     </View>
   );

@@ -4,9 +4,11 @@ import { z } from 'zod';
 import type { CheckoutDraft } from '../domain/booking/purchase';
 import type { AssistanceNeed, ReachBy } from '../domain/contact/contact';
 import type { UserProfile } from '../domain/contact/profile';
+import type { Member } from '../domain/journey/members';
 import type { Preferences } from '../domain/journey/preferences';
 import type { JourneyQuery } from '../domain/journey/query';
 import type { SearchEnd } from '../domain/journey/search-link';
+import { travellersOf, type Age, type Traveller } from '../domain/journey/travellers';
 import type { Mode } from '../domain/mode';
 import type { PlaceKind, PlaceMatch } from '../domain/places/place';
 import type { SavedPlace } from '../domain/places/saved-place';
@@ -90,6 +92,20 @@ export interface OwnEnd {
 const storedOwnEnd = z.object({ end: point.extend({ name: text }), usedAtMs: number });
 export const ownEndsFile = kept('own-ends', z.array(storedFormat(storedOwnEnd, (own): OwnEnd => own)));
 
+const storedTraveller = z.object({ age: word<Age>() });
+export const ownTravellerFile = kept(
+  'traveller',
+  storedFormat(storedTraveller, (own): Traveller => own),
+);
+
+export interface OwnParty {
+  key: string;
+  members: Member[];
+  usedAtMs: number;
+}
+const storedOwnParty = z.object({ key: text, members: z.array(storedTraveller), usedAtMs: number });
+export const ownPartiesFile = kept('own-parties', z.array(storedFormat(storedOwnParty, (own): OwnParty => own)));
+
 export const cancellationsFile = kept('cancellations', z.record(text, number));
 
 const storedDraft = z.object({
@@ -103,13 +119,14 @@ const storedDraft = z.object({
     party: storedParty,
     replanOf: storedJourney.optional(),
   }),
-  party: storedParty,
+  party: storedParty.optional(),
   skippedLegIds: z.array(text).readonly(),
   earlier: z.object({ contact: storedContact, forSomeoneElse: flag }).nullable(),
 });
 
 function upgradeDraft({ journey, query, earlier, ...draft }: z.infer<typeof storedDraft>): CheckoutDraft {
   return {
+    travellers: travellersOf(draft.party ?? journey.party),
     ...draft,
     journey: upgradeJourney(journey),
     query: { ...query, replanOf: query.replanOf && upgradeJourney(query.replanOf) },

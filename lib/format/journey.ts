@@ -8,7 +8,8 @@ import { t } from '../i18n';
 import { formatCo2, formatPence } from './amounts';
 import { preferencesText } from './preferences';
 import { formatClock, formatClockAfter, formatDay, formatDuration, formatTimeRange } from './time';
-import { formatList, formatParty, modeName } from './words';
+import { travellersLabel } from './travellers';
+import { formatList, modeName } from './words';
 
 /** Joins the parts of a line of facts. */
 export function joinFacts(...facts: (string | false | null | undefined)[]): string {
@@ -25,13 +26,13 @@ export function endsTitle({ from, to }: { from: { name: string }; to: { name: st
 
 /** "Today from 09:00 · 1 adult". */
 export function searchSubtitle(
-  { time, timeType, party, preferences }: Pick<Search, 'time' | 'timeType' | 'party' | 'preferences'>,
+  { time, timeType, travellers, preferences }: Pick<Search, 'time' | 'timeType' | 'travellers' | 'preferences'>,
   nowMs: number,
 ): string {
   const at = time ?? nowMs;
   return joinFacts(
     t(`results.when.${timeType}`, { day: formatDay(at, nowMs), time: formatClock(at) }),
-    formatParty(party),
+    travellersLabel(travellers),
     preferencesText(preferences),
   );
 }

@@ -1,5 +1,6 @@
 import { assess, type Assessment } from '../domain/comparison/assessment';
 import { publicPart } from '../domain/comparison/option-link';
+import { holdsMore, publicParty } from '../domain/journey/members';
 import { publicEnd, type Search } from '../domain/journey/search-link';
 import { t } from '../i18n';
 import { formatPrice } from './amounts';
@@ -47,6 +48,9 @@ interface Message {
 /** A message for someone else, so its ends have their public names, and its day a date. */
 export function shareMessage({ search, on, lines, url, notice }: Message): string {
   const title = endsTitle({ from: publicEnd(search.from), to: publicEnd(search.to) });
-  const heading = t('results.share.heading', { title, date: formatDate(on), party: formatParty(search.party) });
-  return [heading, ...lines, notice, url].filter(Boolean).join('\n');
+  const party = formatParty(publicParty(search.travellers));
+  const heading = t('results.share.heading', { title, date: formatDate(on), party });
+  return [heading, ...lines, search.travellers.some(holdsMore) && t('travellers.ownDiscounts'), notice, url]
+    .filter(Boolean)
+    .join('\n');
 }

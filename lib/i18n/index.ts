@@ -12,8 +12,23 @@ import { preferences } from './en/preferences';
 import { results } from './en/results';
 import { saved } from './en/saved';
 import { stops } from './en/stops';
+import { travellers } from './en/travellers';
 
-const en = { account, booking, common, compare, directions, journey, map, plan, preferences, results, saved, stops };
+const en = {
+  account,
+  booking,
+  common,
+  compare,
+  directions,
+  journey,
+  map,
+  plan,
+  preferences,
+  results,
+  saved,
+  stops,
+  travellers,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -3,9 +3,10 @@ import { z } from 'zod';
 
 import { kept } from '@/lib/device/kept';
 import type { Booking } from '@/lib/domain/booking/booking';
-import { isSearchedParty, notesOf, pickupKey, type CheckoutDraft, type Purchase } from '@/lib/domain/booking/purchase';
+import { notesOf, pickupKey, type CheckoutDraft, type Purchase } from '@/lib/domain/booking/purchase';
 import { firmsThatDeclined } from '@/lib/domain/booking/same-ride';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { areAlike } from '@/lib/domain/journey/members';
 import { queryFinding } from '@/lib/domain/journey/recheck';
 import type { Search } from '@/lib/domain/journey/search-link';
 
@@ -34,12 +35,12 @@ export async function bookOption(search: Search, found: Found): Promise<Href> {
   const held = checkoutDraft.get();
   // Another look at the same two places loses nothing that was chosen or typed.
   const draft = held && endsOf(held.journey) === endsOf(found.journey) ? held : null;
-  const isSameSearch = draft && isSearchedParty({ ...draft, party: found.journey.party });
+  const isSameSearch = draft && areAlike(draft.journey.travellers, found.journey.travellers);
   holdDraft({
     ...found,
     ...ends,
     link: linkTo(search, [found]),
-    party: isSameSearch ? draft.party : found.journey.party,
+    travellers: isSameSearch ? draft.travellers : search.travellers,
     skippedLegIds: draft?.journey.id === found.journey.id ? draft.skippedLegIds : [],
     earlier: draft?.earlier ?? null,
   });
@@ -71,7 +72,7 @@ export function retryCheckout(booking: Booking): void {
     toName,
     fromLabel,
     toLabel,
-    party,
+    travellers,
     legIds,
     contact,
     forSomeoneElse,
@@ -86,5 +87,5 @@ export function retryCheckout(booking: Booking): void {
     preferences: currentPreferences(),
     avoidOperators: firmsThatDeclined(booking, trips.get()),
   };
-  holdDraft({ journey, query, ...ends, party, skippedLegIds, earlier });
+  holdDraft({ journey, query, ...ends, travellers, skippedLegIds, earlier });
 }

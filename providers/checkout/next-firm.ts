@@ -16,7 +16,7 @@ function modesOf({ legs }: JourneyOption): string {
 
 /** The same trains and buses with another firm, or if it is too late for those, the soonest journey by the same modes. */
 export async function withNextFirm(draft: CheckoutDraft): Promise<JourneyOption | undefined> {
-  const [{ journey }, query] = [draft, queryOf(draft, draft.party)];
+  const [{ journey }, query] = [draft, queryOf(draft, draft.travellers)];
   const isGood = (option: JourneyOption): boolean =>
     modesOf(option) === modesOf(journey) &&
     Date.parse(option.departAt) >= serverNow() &&

@@ -14,9 +14,9 @@ import {
 } from '@/lib/domain/booking/purchase';
 import { assess, canBeBooked } from '@/lib/domain/comparison/assessment';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
-import type { Party } from '@/lib/domain/journey/party';
 import { openingOf } from '@/lib/domain/journey/query';
 import { hasSameTerms, isStale, nearestOfWay, queryAgain } from '@/lib/domain/journey/recheck';
+import type { Traveller } from '@/lib/domain/journey/travellers';
 
 import { checkoutDraft } from '../personal/checkout-draft';
 import { queryClient, refresh } from '../server/query-client';
@@ -42,9 +42,9 @@ interface QuoteOptions {
 }
 
 /** The journey in hand, opened afresh from its ref. Only if that can't be had does a search offer another. */
-async function asItStands(draft: CheckoutDraft, party: Party): Promise<JourneyOption | undefined> {
+async function asItStands(draft: CheckoutDraft, travellers: Traveller[]): Promise<JourneyOption | undefined> {
   const { journey: held, skippedLegIds } = draft;
-  const query = queryOf(draft, party);
+  const query = queryOf(draft, travellers);
   const isOnSale = (journey: JourneyOption): boolean => canBeBooked(assess(journey, { nowMs: serverNow() }));
   const opened = await openJourney({ ...openingOf(query), ref: held.ref });
   // A ride that comes before all that is being bought may well have left.
@@ -63,7 +63,7 @@ async function askForQuote({ again, seenPence }: QuoteOptions, signal: AbortSign
   }
   if (again || isStale(draft.journey, serverNow())) {
     // A refusal may be about the party, such as one that has outgrown its taxi.
-    const journey = await asItStands(draft, again ? draft.party : draft.journey.party);
+    const journey = await asItStands(draft, again ? draft.travellers : draft.journey.travellers);
     if (signal.aborted) return WAITING;
     if (!journey) return { is: 'gone' };
     if (!hasSameTerms(draft.journey, journey)) return { is: 'changed', journey };

@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { reachability } from '@/lib/api/client';
 import type { UserProfile } from '@/lib/domain/contact/profile';
 import type { LatLon } from '@/lib/domain/geo';
-import { ONE_ADULT } from '@/lib/domain/journey/party';
 import { checkQuery, type QueryRefusal } from '@/lib/domain/journey/query-check';
 import type { Search } from '@/lib/domain/journey/search-link';
 import { MODES } from '@/lib/domain/mode';
@@ -20,7 +19,7 @@ import { serverNow } from '../server/service';
 import { userProfile } from '../session/session';
 import { isBlank, isPin, planEndOf, resolveEnd, type PlanEnd, type Surroundings } from './ends';
 
-type PlanOptions = Pick<Search, 'time' | 'timeType' | 'modes' | 'party'>;
+type PlanOptions = Pick<Search, 'time' | 'timeType' | 'modes' | 'travellers'>;
 
 interface Plan extends PlanOptions, Record<EndField, PlanEnd> {
   /** The field that the traveller last opened and has yet to fill, which a tap on the map sets. */
@@ -41,7 +40,7 @@ const form = personal<PlanForm>({
   time: null,
   timeType: 'depart',
   modes: [...MODES],
-  party: ONE_ADULT,
+  travellers: [{ age: 'adult' }],
   focused: null,
   replaced: null,
   refused: null,
@@ -82,11 +81,11 @@ export function setEnd(field: EndField, end: PlanEnd): void {
 }
 
 /** A Plan with no destination takes that of a search which did not come from it, with the rest of that search. */
-export function fillEmptyPlan({ from, to, time, timeType, modes, party, replanOf, replanRef }: Search): void {
+export function fillEmptyPlan({ from, to, time, timeType, modes, travellers, replanOf, replanRef }: Search): void {
   if (planOf().to !== null || replanOf || replanRef) return;
   const isAhead = time !== null && Date.parse(time) > serverNow();
   const [start, end] = [from, to].map((each) => planEndOf(each, savedPlaces.get()));
-  edit({ from: start, to: end, modes, party, ...(isAhead && { time, timeType }) });
+  edit({ from: start, to: end, modes, travellers, ...(isAhead && { time, timeType }) });
 }
 
 export function focusEnd(field: EndField): void {
@@ -121,11 +120,11 @@ export function undoPin(): void {
 }
 
 function judge(plan: Plan, around: Surroundings, { region }: Atlas): Search | QueryRefusal {
-  const { time, timeType, modes, party } = plan;
+  const { time, timeType, modes, travellers } = plan;
   const [from, to] = [plan.from, plan.to].map((end) => resolveEnd(end, around));
   const now = new Date(serverNow());
   const refusal = checkQuery({ from, to, modes, time: time ?? now.toISOString() }, { region, now });
-  return refusal ?? ({ from, to, time, timeType, modes, party } as Search);
+  return refusal ?? ({ from, to, time, timeType, modes, travellers } as Search);
 }
 
 /** The last refusal, for as long as it is still so: a position or new boundaries may cure it with no edit. */

@@ -24,8 +24,9 @@ function stepBefore(step: number): number {
 }
 
 /** The journey that a re-plan's link names, signed afresh. */
-async function continuedBy({ replanRef: ref, to: { lat, lon }, party }: Search): Promise<Search['replanOf']> {
-  return (ref && (await openJourney({ ref, to: { lat, lon }, party }))) || undefined;
+async function continuedBy(search: Search): Promise<Search['replanOf']> {
+  const [ref, { to, party, travellers }] = [search.replanRef, queryFor(search, serverNow())];
+  return (ref && (await openJourney({ ref, to, party, travellers }))) || undefined;
 }
 
 /** Null when the page's time has passed. */

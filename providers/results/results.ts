@@ -84,9 +84,9 @@ export function startSearch(search: Search): Href {
 function searchNamedBy(params: LinkParams): Search | null {
   const linked = searchFromLink(params);
   if (!linked) return null;
-  const { from, to } = withOwnEnds(linked);
+  const search = withOwnEnds(linked);
   const plain = (end: SearchEnd): SearchEnd => (isWithheld(end) ? { ...end, key: undefined } : end);
-  return { ...linked, from: plain(from), to: plain(to) };
+  return { ...search, from: plain(search.from), to: plain(search.to) };
 }
 
 /** The results that a link names: those in hand, or else a new search. Undefined at first, and null for a damaged link. */

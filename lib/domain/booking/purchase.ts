@@ -1,16 +1,17 @@
 import type { Contact, PickupNotes } from '../contact/contact';
 import type { LatLon } from '../geo';
 import type { JourneyOption, Leg } from '../journey/journey';
-import { partySize, type Party } from '../journey/party';
+import { areAlike, travellerOf, type Member } from '../journey/members';
 import { priceOf } from '../journey/price';
 import type { JourneyQuery } from '../journey/query';
+import { partyOf, type Traveller } from '../journey/travellers';
 import { hasPickup } from '../mode';
 import type { Pickup, Quote, QuoteRequest } from './booking';
 
 /** What the traveller is asking to buy. */
 export interface Purchase {
   journey: JourneyOption;
-  party: Party;
+  travellers: Member[];
   /** Bookable legs that the traveller will pay for some other way. */
   skippedLegIds: readonly string[];
 }
@@ -75,19 +76,22 @@ export function pickupNotesOf({ notes }: Passenger, pickups: Pick<Pickup, 'legId
 }
 
 export function quoteRequestOf(purchase: Purchase): QuoteRequest {
-  const { journey, party } = purchase;
-  return { journey, legIds: purchasedLegs(purchase).map((leg) => leg.id), passengers: partySize(party), party };
+  const { journey, travellers } = purchase;
+  return {
+    journey,
+    legIds: purchasedLegs(purchase).map((leg) => leg.id),
+    passengers: travellers.length,
+    travellers: travellers.map(travellerOf),
+  };
 }
 
 /** The journey's own prices are for the party that was searched for. */
-export function isSearchedParty({ journey, party }: Purchase): boolean {
-  return (['adults', 'children', 'busPass'] as const).every((kind) => party[kind] === journey.party[kind]);
+export function isSearchedParty({ journey, travellers }: Purchase): boolean {
+  return areAlike(travellers, journey.travellers);
 }
 
-/** The draft's query for a party. Its own travellers hold only while the party is the one that was searched for. */
-export function queryOf(draft: CheckoutDraft, party: Party): JourneyQuery {
-  const travellers = isSearchedParty({ ...draft, party }) ? draft.journey.travellers : undefined;
-  return { ...draft.query, party, travellers };
+export function queryOf({ query }: CheckoutDraft, travellers: readonly Traveller[]): JourneyQuery {
+  return { ...query, party: partyOf(travellers), travellers: travellers.map(travellerOf) };
 }
 
 /** The price that Results promised for this very purchase, if it promised one. */

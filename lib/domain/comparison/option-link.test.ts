@@ -6,7 +6,6 @@ import { forRandomSearches } from '@/server/testing/random-searches';
 import { samplePlanner } from '@/server/testing/sample-planner';
 import { at, journeyOf } from '@/testing/journeys';
 
-import { ONE_ADULT } from '../journey/party';
 import { openingOf } from '../journey/query';
 import { queryFor, type Search } from '../journey/search-link';
 import { MODES } from '../mode';
@@ -18,7 +17,7 @@ const HOME = { name: 'Home', lat: 55.971234, lon: -3.171234, personal: true, key
 const SEARCH: Search = {
   from: HOME,
   to: { name: 'Melrose', lat: 55.6, lon: -2.72 },
-  ...{ time: null, timeType: 'depart', modes: [...MODES], party: ONE_ADULT },
+  ...{ time: null, timeType: 'depart', modes: [...MODES], travellers: [{ age: 'adult' }] },
 };
 
 test('a link names its options by their refs', () => {

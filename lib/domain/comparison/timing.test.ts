@@ -98,7 +98,7 @@ test('a re-plan starts where the journey fails, when the traveller is there, wit
 
 test('before setting out, a re-plan is from the door, by the same deadline and modes', () => {
   const ends = { from: { name: 'Leith', lat: 55.97, lon: -3.17 }, to: { name: 'Melrose', lat: 55.6, lon: -2.72 } };
-  const search = { ...ends, time: at('11:00'), timeType: 'arrive' as const, modes: [...MODES], party: ONE_ADULT };
+  const search = { ...ends, time: at('11:00'), timeType: 'arrive' as const, modes: [...MODES], travellers: [] };
   const text = 'walk 09:00-09:11 | rail 09:11-10:06';
   const failure = pointOfFailure(assessed(`${text} cancelled`))!;
   expect(replanSearch(search, journeyOf(text), failure, ms('07:20'))).toEqual(search);

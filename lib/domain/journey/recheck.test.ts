@@ -51,22 +51,28 @@ describe('the check before paying', () => {
 
 describe('an order', () => {
   const journey = journeyOf('walk 09:00-09:11 | rail 09:11-10:08 £14.10 | bus 67 10:14-10:25 £2.10');
-  const order = { journey, party: journey.party, skippedLegIds: [] };
+  const order = { journey, travellers: journey.travellers, skippedLegIds: [] };
 
   it('asks for the bookable legs that were not skipped', () => {
-    const party = { adults: 2, children: 1, busPass: 1 };
-    expect(quoteRequestOf({ journey, party, skippedLegIds: ['leg-1'] })).toEqual({
+    const travellers = [{ age: 'adult', railcard: 'SRN' } as const, { age: 'child' } as const];
+    expect(
+      quoteRequestOf({
+        journey,
+        travellers: travellers.map((each) => ({ ...each, name: 'Jo' })),
+        skippedLegIds: ['leg-1'],
+      }),
+    ).toEqual({
       journey,
-      party,
+      travellers,
       legIds: ['leg-2'],
-      passengers: 4,
+      passengers: 2,
     });
   });
 
   it('was promised a price only if it is whole, exact and for the same party', () => {
     expect(advertisedPence(order)).toBe(1620);
     expect(advertisedPence({ ...order, skippedLegIds: ['leg-1'] })).toBeNull();
-    expect(advertisedPence({ ...order, party: { adults: 2, children: 0, busPass: 0 } })).toBeNull();
+    expect(advertisedPence({ ...order, travellers: [{ age: 'adult', railcard: 'YNG' }] })).toBeNull();
     expect(advertisedPence({ ...order, journey: held })).toBeNull();
   });
 });

@@ -9,7 +9,14 @@ export function isStale(journey: JourneyOption, nowMs: number): boolean {
 }
 
 /** A search that finds the journey again, for when the one that first found it is no longer known. */
-export function queryFinding({ legs, departAt, arriveAt, askedFor, party, travellers }: JourneyOption): JourneyQuery {
+export function queryFinding({
+  legs,
+  departAt,
+  arriveAt,
+  askedFor,
+  party,
+  travellers,
+}: JourneyOption): JourneyQuery & Pick<JourneyOption, 'travellers'> {
   const modes = [...new Set([...legs.map((leg) => leg.mode), 'walk' as const])];
   // Only a deadline is no earlier than the arrival.
   const hadDeadline = Date.parse(askedFor) >= Date.parse(arriveAt);

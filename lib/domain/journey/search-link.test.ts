@@ -4,8 +4,8 @@ import { expect, test } from 'vitest';
 import { at } from '@/testing/journeys';
 
 import { MODES } from '../mode';
-import { ONE_ADULT } from './party';
 import { queryFor, searchFromLink, searchQueryString, type Search } from './search-link';
+import { travellersOf } from './travellers';
 
 const SEARCH: Search = {
   from: { name: 'Bo’ness', lat: 56.01667, lon: -3.61667 },
@@ -13,7 +13,7 @@ const SEARCH: Search = {
   time: null,
   timeType: 'depart',
   modes: [...MODES],
-  party: ONE_ADULT,
+  travellers: [{ age: 'adult' }],
 };
 const paramsOf = (text: string) => Object.fromEntries(new URLSearchParams(text));
 
@@ -29,7 +29,9 @@ test('a link reopens the search that made it', () => {
     time: fc.constant('2027-06-01T08:30:00Z'),
     timeType: fc.constantFrom('depart', 'arrive'),
     modes: fc.subarray([...MODES], { minLength: 1 }),
-    party: fc.record({ adults: fc.nat(2), children: fc.nat(2), busPass: fc.integer({ min: 1, max: 2 }) }),
+    travellers: fc
+      .record({ adults: fc.nat(2), children: fc.nat(2), busPass: fc.integer({ min: 1, max: 2 }) })
+      .map(travellersOf),
   });
   fc.assert(
     fc.property(change, (changed) => {
@@ -49,6 +51,22 @@ test('a link holds neither the sender’s position nor their own name for it', (
     fromAt: '55.98,-3.17',
   });
   expect(searchQueryString({ ...SEARCH, to: home })).toMatch(/&fromAt=[^&]+&toAt=55\.97,-3\.17$/);
+});
+
+test('a link only counts the travellers, and the server is not told who they are', () => {
+  const tickets = [{ kind: 'rail_season' as const, fromStationId: 'GAL', toStationId: 'EDB' }];
+  const travellers: Search['travellers'] = [
+    { id: 'me', age: 'adult', railcard: 'DIS', busPass: false, tickets },
+    { id: 'p1', name: 'Dad', age: 'adult', busPass: true, tickets: [] },
+    { age: 'child', busPass: true },
+  ];
+  const search = { ...SEARCH, travellers, partyKey: 'k1' };
+  expect(searchQueryString(search)).toBe(`${searchQueryString(SEARCH)}&party=1,1,1&partyKey=k1`);
+  expect(queryFor(search, 0).travellers).toStrictEqual([
+    { age: 'adult', railcard: 'DIS', tickets },
+    { age: 'adult', busPass: true },
+    { age: 'child', busPass: true },
+  ]);
 });
 
 test.each([

@@ -5,8 +5,10 @@ import { instantSchema } from '../instant';
 import { MODES, modeSchema, type Mode } from '../mode';
 import type { NamedPoint } from '../places/place';
 import { refSchema } from './journey';
-import { partySchema, type Party } from './party';
+import { publicParty, travellerOf, type Member } from './members';
+import { partySchema } from './party';
 import type { JourneyQuery } from './query';
+import { partyOf, travellersOf } from './travellers';
 
 export interface SearchEnd extends NamedPoint {
   /** The point or its name is the traveller's own: their position, a saved place or a pin. It stays out of links. */
@@ -32,7 +34,10 @@ export interface Search {
   time: string | null;
   timeType: 'depart' | 'arrive';
   modes: Mode[];
-  party: Party;
+  /** Links only count them, as a railcard may tell of a disability, and a season ticket of a home. */
+  travellers: Member[];
+  /** A random word that stands for the rest in links. Only the device that made it knows the travellers by it. */
+  partyKey?: string;
   /** Links leave them out, as they may tell of a disability. */
   preferences?: JourneyQuery['preferences'];
   /** The signed journey that this search continues. */
@@ -43,7 +48,7 @@ export interface Search {
 
 /** A time that has passed is searched from now, so an old link still gives something to catch. */
 export function queryFor(search: Search, nowMs: number): JourneyQuery {
-  const { from, to, time, timeType, modes, party, preferences, replanOf } = search;
+  const { from, to, time, timeType, modes, travellers, preferences, replanOf } = search;
   const ahead = time !== null && Date.parse(time) > nowMs;
   return {
     from: { lat: from.lat, lon: from.lon },
@@ -51,7 +56,8 @@ export function queryFor(search: Search, nowMs: number): JourneyQuery {
     time: ahead ? time : new Date(nowMs).toISOString(),
     timeType: ahead ? timeType : 'depart',
     modes,
-    party,
+    party: partyOf(travellers),
+    travellers: travellers.map(travellerOf),
     ...(preferences && { preferences }),
     ...(replanOf && { replanOf }),
   };
@@ -77,7 +83,8 @@ export function searchQueryString(search: Search, extra: Record<string, string> 
   const from = publicEnd(search.from);
   const to = publicEnd(search.to);
   const modes = MODES.filter((mode) => search.modes.includes(mode));
-  const party = [search.party.adults, search.party.children, search.party.busPass].join(',');
+  const { adults, children, busPass } = publicParty(search.travellers);
+  const party = [adults, children, busPass].join(',');
   const params = {
     from: from.name,
     fromAt: pointText(from),
@@ -89,6 +96,7 @@ export function searchQueryString(search: Search, extra: Record<string, string> 
     [search.timeType]: search.time === null ? '' : new Date(search.time).toISOString().replace('.000Z', 'Z'),
     modes: modes.length === MODES.length ? '' : modes.join(','),
     party: party === '1,0,0' ? '' : party,
+    partyKey: search.partyKey ?? '',
     replan: search.replanOf?.ref ?? search.replanRef ?? '',
     ...extra,
   };
@@ -110,6 +118,7 @@ const linkSchema = z.object({
   to: name,
   toAt: point,
   toKey: key,
+  partyKey: key,
   replan: refSchema.optional(),
   depart: instantSchema.optional(),
   arrive: instantSchema.optional(),
@@ -134,7 +143,8 @@ export function searchFromLink(params: LinkParams): Search | null {
     time: link.arrive ?? link.depart ?? null,
     timeType: link.arrive ? 'arrive' : 'depart',
     modes: link.modes,
-    party: link.party,
+    travellers: travellersOf(link.party),
+    partyKey: link.partyKey || undefined,
     replanRef: link.replan,
   };
 }
