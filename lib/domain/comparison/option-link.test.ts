@@ -8,6 +8,7 @@ import { at, journeyOf } from '@/testing/journeys';
 
 import { openingOf } from '../journey/query';
 import { queryFor, type Search } from '../journey/search-link';
+import { travellersIn } from '../journey/travellers';
 import { MODES } from '../mode';
 import { assess } from './assessment';
 import { hasTimetable } from './kinds';
@@ -62,6 +63,7 @@ test('between two personal ends, a link opens what its text says, and that opens
     const withEnds = (personal: boolean) => ({
       ...SEARCH,
       ...query,
+      travellers: travellersIn(query),
       from: { ...HOME, personal },
       to: { ...HOME, personal },
     });
