@@ -9,9 +9,12 @@ import { setI18n } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ErrorState } from '@/components/feedback/ErrorState';
+import { Online } from '@/components/feedback/online';
 import { useTheme } from '@/components/ui/theme';
+import { whenReachable } from '@/lib/api/client';
 import { i18n, t } from '@/lib/i18n';
 import { fonts } from '@/lib/theme';
+import { useOnline } from '@/providers/server/connection';
 import { StateProvider } from '@/providers/StateProvider';
 
 setI18n(i18n);
@@ -27,6 +30,7 @@ export default function RootLayout(): ReactElement {
 
 function Screens(): ReactElement | null {
   const { dark, colors } = useTheme();
+  const online = useOnline();
   const [loaded, failure] = useFonts({
     [fonts.regular]: AtkinsonHyperlegibleNext_400Regular,
     [fonts.bold]: AtkinsonHyperlegibleNext_700Bold,
@@ -42,7 +46,9 @@ function Screens(): ReactElement | null {
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.ground, primary: colors.brand } }}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }} />
+      <Online value={online}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </Online>
     </ThemeProvider>
   );
 }
@@ -51,6 +57,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElemen
   const { colors } = useTheme();
   // On the web a screen's code is fetched when it opens, and only a fresh page asks for it a second time.
   const unfetched = error.name === 'AsyncRequireError';
+  useEffect(() => (unfetched ? whenReachable(() => void reloadAppAsync()) : undefined), [unfetched]);
   return (
     <View role="main" style={{ flex: 1, backgroundColor: colors.ground }}>
       {unfetched ? (

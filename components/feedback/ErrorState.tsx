@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
+import { useFailureWords } from './online';
 
 interface Props {
   title?: string;
@@ -12,11 +13,12 @@ interface Props {
 
 export function ErrorState({ title, message, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
+  const words = useFailureWords(message);
   return (
     <EmptyState
       icon={mdiAlertCircleOutline}
-      title={title ?? message}
-      message={title && message}
+      title={title ?? words}
+      message={title && words}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
     />
   );

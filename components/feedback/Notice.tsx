@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from './Banner';
+import { useFailureWords } from './online';
 
 interface FailureProps {
   title?: string;
@@ -13,12 +14,13 @@ interface FailureProps {
 
 export function FailureNotice({ title, message, onRetry, onDismiss }: FailureProps): ReactElement | null {
   const { t } = useTranslation();
-  if (!message) return null;
+  const words = useFailureWords(message);
+  if (!words) return null;
   return (
     <Banner
       tone="danger"
       title={title}
-      message={message}
+      message={words}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
       dismiss={onDismiss && { label: t('common.close'), onPress: onDismiss }}
     />

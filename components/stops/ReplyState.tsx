@@ -31,7 +31,7 @@ export function ReplyState({ currency, online, failure }: Props): ReactElement |
   return (
     <Banner
       tone="warning"
-      {...((!online || kind === 'timeout') && { icon: mdiWifiOff, title: t('common.noConnection') })}
+      {...(!online && { icon: mdiWifiOff, title: t('common.noConnection') })}
       message={t('stops.asOf', { time: formatWhen(currency.fetchedMs, currency.nowMs) })}
       action={failure ? { label: t('common.retry'), onPress: failure.retry } : undefined}
     />

@@ -2,10 +2,12 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
-import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import axios from 'axios';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { clearTokens, readTokens, writeTokens } from '../device/tokens';
 import { reachability, request, signInEnded } from './client';
+import { LostInOutage } from './failure';
 
 vi.mock('../device/keychain', () => {
   const secrets = new Map();
@@ -31,7 +33,7 @@ const rotated = reply(200, { accessToken: 'access-2', refreshToken: 'refresh-2' 
 
 let routes: Record<string, Handler>;
 let calls: string[];
-let reached: boolean[];
+let reached: boolean[] = [];
 let endings: number;
 
 const server = createServer((incoming, response) => {
@@ -46,6 +48,7 @@ signInEnded.listen(() => (endings += 1));
 const fetchMe = () => request({ url: '/me', signedIn: true });
 
 beforeEach(() => {
+  reachability.emit(true);
   [calls, reached, endings] = [[], [], 0];
   writeTokens({ uid: 'ann', accessToken: 'access-1', refreshToken: 'refresh-1' });
   routes = {
@@ -131,4 +134,34 @@ it.each([
   routes['/info'] = handler;
   await expect(request({ url: '/info', timeout: kind === 'timeout' ? 30 : 5000 })).rejects.toMatchObject({ kind });
   expect(reached).toEqual(reachable);
+});
+
+describe('a call that hangs', () => {
+  const hang: Handler = () => undefined;
+
+  /** Lets the call wait long enough to be doubted. The probe's own patience is cut short. */
+  async function hangUntil(verdict: boolean): Promise<unknown> {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    const hurry = axios.interceptors.request.use((call) => ({ ...call, timeout: call.url === '/health' ? 200 : 600 }));
+    onTestFinished(() => {
+      vi.useRealTimers();
+      axios.interceptors.request.eject(hurry);
+    });
+    routes['/search'] = hang;
+    const failure = request({ url: '/search' }).catch((error: unknown) => error);
+    vi.advanceTimersToNextTimer();
+    await expect.poll(() => reached).toEqual([verdict]);
+    return failure;
+  }
+
+  it('is only slow while the server answers a probe', async () => {
+    routes['/health'] = reply(200, { status: 'ok' });
+    expect(await hangUntil(true)).toMatchObject({ kind: 'timeout' });
+  });
+
+  it('is a lost connection when the probe hangs too', async () => {
+    routes['/health'] = hang;
+    expect(await hangUntil(false)).toBeInstanceOf(LostInOutage);
+    expect(reached).toEqual([false]);
+  });
 });

@@ -3,10 +3,12 @@ import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosRespo
 import { clearTokens, readTokens, withTokenLock, writeTokens, type HeldTokens } from '../device/tokens';
 import { refusalSchema } from '../domain/refusal';
 import { serverAddress } from './address';
-import { ApiFailure } from './failure';
+import { ApiFailure, failureKind, LostInOutage } from './failure';
 import { createSignal } from './signal';
 
 const TIMEOUT_MS = 15_000;
+const PROBE_EVERY_MS = 3000;
+const PROBE_TIMEOUT_MS = 5000;
 const UNAUTHORISED = 401;
 
 export interface Call extends AxiosRequestConfig {
@@ -31,7 +33,11 @@ function failureOf(error: unknown): unknown {
   return new ApiFailure(status < 500 ? 'refusal' : 'fault', status, refusal);
 }
 
-async function transmit<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+/** Counts the verdicts, and keeps the latest of each kind, so that a call can tell what was learnt while it waited. */
+const verdicts = { count: 0, reached: 0, lost: -1 };
+reachability.listen((reached) => (verdicts[reached ? 'reached' : 'lost'] = ++verdicts.count));
+
+async function exchange<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
   try {
     const response = await axios.request<T>({
       baseURL: serverAddress(),
@@ -48,6 +54,42 @@ async function transmit<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>
       reachability.emit(failure.kind !== 'offline');
     }
     throw failure;
+  }
+}
+
+let isProbing = false;
+
+/** A slow search and a dead signal look alike, until the server is asked something that it answers at once. */
+async function probe(): Promise<void> {
+  if (isProbing) return;
+  isProbing = true;
+  const { reached } = verdicts;
+  await exchange({ url: '/health', timeout: PROBE_TIMEOUT_MS }).catch((error: unknown) => {
+    if (failureKind(error) === 'timeout' && verdicts.reached === reached) reachability.emit(false);
+  });
+  isProbing = false;
+}
+
+function keepProbing(): () => void {
+  const timer = setInterval(() => void probe(), PROBE_EVERY_MS);
+  return () => clearInterval(timer);
+}
+
+/** Gives the way to stop waiting. */
+export function whenReachable(act: () => void): () => void {
+  const stops = [keepProbing(), reachability.listen((reached) => reached && act())];
+  return () => stops.forEach((stop) => stop());
+}
+
+async function transmit<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+  const { count } = verdicts;
+  const stopProbing = keepProbing();
+  try {
+    return await exchange<T>(config);
+  } catch (error) {
+    throw failureKind(error) === 'timeout' && verdicts.lost >= count ? new LostInOutage() : error;
+  } finally {
+    stopProbing();
   }
 }
 

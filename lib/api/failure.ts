@@ -16,6 +16,13 @@ export class ApiFailure extends Error {
   }
 }
 
+/** It hung in a spell without signal, which may be over by the time that it gives up. */
+export class LostInOutage extends ApiFailure {
+  constructor() {
+    super('offline');
+  }
+}
+
 export function failureKind(error: unknown): FailureKind {
   return error instanceof ApiFailure ? error.kind : 'fault';
 }

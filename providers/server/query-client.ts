@@ -1,6 +1,7 @@
 import {
   noop,
   notifyManager,
+  onlineManager,
   QueryClient,
   skipToken,
   useQuery,
@@ -9,15 +10,19 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { failureKind } from '@/lib/api/failure';
+import { failureKind, LostInOutage } from '@/lib/api/failure';
 
 /** Starts the key of what is the same for everyone. Every other query is personal, and leaves with the traveller. */
 export const PUBLIC = 'public';
 
+/** The catching up passed it by, as it was still waiting then. */
+const missedTheSignal = (_tries: number, error: Error): boolean =>
+  error instanceof LostInOutage && onlineManager.isOnline();
+
 // A call is tried even when the last one failed, as only a call can show that the server is back.
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
+    queries: { networkMode: 'always', refetchOnReconnect: true, retry: missedTheSignal, retryDelay: 0 },
     mutations: { networkMode: 'always' },
   },
 });

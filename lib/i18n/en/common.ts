@@ -8,6 +8,8 @@ export const common = {
   retry: 'Try again',
   loading: 'Loading',
   noConnection: 'No connection',
+  stillTrying: 'No connection. Still trying.',
+  didNotGetThrough: 'That didn’t get through. Try again.',
   sampleNotice: 'Sample timetables: not for real travel',
   standInNotice: 'Taxis, hire vehicles and tickets are samples',
   tabs: { plan: 'Plan', trips: 'Trips', saved: 'Saved', account: 'Account' },
