@@ -13,7 +13,7 @@ import { FailureNotice } from '../feedback/Notice';
 import { useFormatPhone } from '../forms/WithPhoneRules';
 import { Section } from '../screen/Section';
 import { Facts } from '../ui/Facts';
-import { pickupPlace } from './words';
+import { feederTold, pickupPlace } from './words';
 
 interface Props {
   part: BookingPart;
@@ -36,6 +36,7 @@ export function PickupCard({ part, pickup, now, onEdit }: Props): ReactElement {
       hint={t('booking.pickup.place', { day: formatDay(pickup.at, now), place: pickupPlace(pickup) })}
     >
       {pickup.moved && <Banner tone="warning" message={t('booking.pickup.moved')} />}
+      {pickup.feeder && <Banner message={feederTold(pickup.feeder, operator)} />}
       <Facts
         facts={[
           { label: t('booking.pickup.passenger'), value: contact?.name },

@@ -1,7 +1,9 @@
 import type { Pickup, QuotedLeg } from '@/lib/domain/booking/booking';
+import type { Feeder } from '@/lib/domain/booking/feeder';
 import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
 import { needsNoOperator } from '@/lib/domain/mode';
 import { formatPence } from '@/lib/format/amounts';
+import { serviceName } from '@/lib/format/journey';
 import { formatClock, formatDay } from '@/lib/format/time';
 import { t } from '@/lib/i18n';
 
@@ -35,6 +37,16 @@ export function dayAndTime(instant: string, now: number): string {
 
 export function pickupPlace({ placeName, placeLabel }: Pick<Pickup, 'placeName' | 'placeLabel'>): string {
   return placeLabel || placeName || t('booking.pickup.unnamed');
+}
+
+export function feederTold(feeder: Feeder, operator: string): string {
+  const { status, delayMin: count } = feeder;
+  const service = serviceName({ ...feeder, line: null }).toLowerCase();
+  return t(`booking.pickup.feeder.${status === 'running' && count > 0 ? 'late' : status}`, {
+    operator,
+    service,
+    count,
+  });
 }
 
 export function quotedPrice({ included, pricePence }: QuotedLeg): string {

@@ -40,7 +40,7 @@ interface RegisterDeps extends BookingDeps, HostingDeps {
 export async function registerBookings(
   api: Api,
   deps: RegisterDeps,
-): Promise<{ privacy: BookingPrivacy; standIns: StandIns | undefined }> {
+): Promise<{ bookings: BookingContext; privacy: BookingPrivacy; standIns: StandIns | undefined }> {
   const { clock } = deps;
   const { db, jobs, secret } = deps.storage;
   const mail = defineBookingMail({ ...deps, store: () => store });
@@ -78,5 +78,5 @@ export async function registerBookings(
     registerContactRoutes(scope, context);
   });
   await api.register(async (scope: Api) => registerCallbackRoute(scope, context));
-  return { privacy: bookingPrivacy(context), standIns };
+  return { bookings: context, privacy: bookingPrivacy(context), standIns };
 }

@@ -59,6 +59,7 @@ function partView(booking: OwnedBooking, part: Part): BookingPart {
       ...pickup,
       note: noteFor(booking.contact, pickup.legId),
       driverNote: noteFor(driverContact, pickup.legId),
+      feeder: part.feederNews?.feeders.find(({ legId }) => legId === pickup.legId),
     })),
     driverContact,
     contactUndelivered: hasDriver && (booking.nextContact !== null || !part.disclosures.at(-1)?.deliveredAt),

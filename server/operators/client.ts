@@ -3,6 +3,7 @@ import type { z } from 'zod';
 
 import {
   type CancelOrder,
+  type FeederNews,
   type Hold,
   operatorRefusalSchema,
   type Order,
@@ -18,6 +19,11 @@ import { OperatorRefusal, OperatorSilence, type Seller } from './seller';
 
 /** Two calls in a row must fit in the 15 s that the app waits. */
 export const OPERATOR_TIMEOUT_MS = 5000;
+
+/** How an operator answers an optional call that it does not provide. */
+const NOT_PROVIDED = [404, 405, 501];
+
+class NotProvided extends OperatorSilence {}
 
 export interface OperatorAddress {
   id: string;
@@ -74,6 +80,16 @@ export class OperatorClient implements Seller {
     await this.call('DELETE', `/orders/${orderId}/traveller`);
   }
 
+  async tellFeeders(orderId: string, news: FeederNews): Promise<boolean> {
+    try {
+      await this.call('PUT', `/orders/${orderId}/feeders`, news);
+      return true;
+    } catch (error) {
+      if (error instanceof NotProvided) return false;
+      throw error;
+    }
+  }
+
   /** Whether this operator signed a callback's body within the last five minutes. */
   signed(body: string, headers: Record<string, string>): boolean {
     try {
@@ -103,7 +119,8 @@ export class OperatorClient implements Seller {
         throw new OperatorSilence(`${this.id} gave no answer to ${method} ${path}: ${error.message}`);
       });
     if (status === 409) throw new OperatorRefusal(this.read(operatorRefusalSchema, text).message);
-    if (status >= 300) throw new OperatorSilence(`${this.id} answered ${method} ${path} with ${status}`);
+    const Silence = NOT_PROVIDED.includes(status) ? NotProvided : OperatorSilence;
+    if (status >= 300) throw new Silence(`${this.id} answered ${method} ${path} with ${status}`);
     return text;
   }
 

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import { isTimetabled } from '@/lib/domain/mode';
 
-import { leavesAtMs, type Order, type OrderLeg, type Traveller } from './protocol';
+import { type FeederNews, leavesAtMs, type Order, type OrderLeg, type Traveller } from './protocol';
 
 // What the protocol asks of any operator, and so of both the hosted ones and the stand-ins.
 
@@ -39,4 +39,12 @@ export function setTraveller(
 ): void {
   const isNewer = traveller.version > (order.traveller?.version ?? 0);
   if (order.status === 'committed' && !order.erased && isNewer) order.traveller = traveller;
+}
+
+export function setFeederNews(
+  order: { status: string; erased: boolean; feederNews: FeederNews | null },
+  news: FeederNews,
+): void {
+  const isNewer = news.version > (order.feederNews?.version ?? 0);
+  if (order.status === 'committed' && !order.erased && isNewer) order.feederNews = news;
 }

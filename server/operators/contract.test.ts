@@ -187,6 +187,16 @@ it('cancels once for the refund that it offered, or says why not', async () => {
   await expect.poll(() => cancel(offer.refundPence), PATIENCE).toMatchObject(outcome);
 });
 
+it('takes news of a late train in any order, or says that it takes none', async () => {
+  const { id, reference } = await committed();
+  const [{ id: legId, departAt }] = legs;
+  const feeders = [{ legId, mode: 'rail', vehicle: null, departAt, status: 'running', delayMin: 9, readyAt: departAt }];
+  const answers = new Set<boolean>();
+  for (const version of [2, 1, 2]) answers.add(await operator.tellFeeders(id, { version, feeders }));
+  expect(answers.size).toBe(1);
+  expect(await operator.order(id)).toMatchObject({ status: 'committed', reference });
+});
+
 it('takes the traveller’s details in any order, and erases them as often as asked', async () => {
   const { id, reference } = await committed();
   for (const version of [3, 2, 3]) await operator.updateTraveller(id, traveller(version));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ticketSchema } from '@/lib/domain/booking/booking';
+import { feederSchema } from '@/lib/domain/booking/feeder';
 import { contactSchema } from '@/lib/domain/contact/contact';
 import { latLonSchema } from '@/lib/domain/geo';
 import { instantSchema, MINUTE_MS } from '@/lib/domain/instant';
@@ -89,6 +90,14 @@ export const travellerSchema = z.object({
     .nullable(),
 });
 export type Traveller = z.infer<typeof travellerSchema>;
+
+/** It replaces all earlier news. A pickup that it leaves out is as booked. */
+export const feederNewsSchema = z.object({
+  /** Rises with each change. An operator keeps the highest that it has seen. */
+  version: z.number().int().min(1),
+  feeders: z.array(feederSchema).max(40),
+});
+export type FeederNews = z.infer<typeof feederNewsSchema>;
 
 const orderStatusSchema = z.enum(['held', 'paid', 'committed', 'failed', 'released', 'cancelled']);
 export type OrderStatus = z.infer<typeof orderStatusSchema>;

@@ -1,6 +1,16 @@
 import type { AssistanceNeed } from '@/lib/domain/contact/contact';
 
-import type { CancelOrder, Hold, Order, OrderStatus, PriceRequest, Prices, RefundOffer, Traveller } from './protocol';
+import type {
+  CancelOrder,
+  FeederNews,
+  Hold,
+  Order,
+  OrderStatus,
+  PriceRequest,
+  Prices,
+  RefundOffer,
+  Traveller,
+} from './protocol';
 
 /** The operator said no, in words meant for the traveller. */
 export class OperatorRefusal extends Error {}
@@ -38,6 +48,8 @@ export interface Seller {
   cancel(orderId: string, request: CancelOrder): Promise<OrderState>;
   updateTraveller(orderId: string, traveller: Traveller): Promise<void>;
   eraseTraveller(orderId: string): Promise<void>;
+  /** False if the operator takes no such news. */
+  tellFeeders(orderId: string, news: FeederNews): Promise<boolean>;
 }
 
 export type HostedHold = Omit<Hold, 'callbackUrl' | 'returnUrl' | 'expiresAt'> & {

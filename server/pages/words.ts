@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 
 import type { Party } from '@/lib/domain/journey/party';
 import type { Mode } from '@/lib/domain/mode';
+import type { Vehicle } from '@/lib/domain/vehicle';
 
 // How the server's own pages, mail and reports write sums and times.
 
@@ -22,6 +23,11 @@ export const MODE_WORDS: Record<Mode, string> = {
   cycle: 'Cycle',
   walk: 'Walk',
 };
+
+/** For the middle of a sentence: "train", "tram" or "ferry". */
+export function vehicleWord({ mode, vehicle }: { mode: Mode; vehicle: Vehicle | null }): string {
+  return vehicle?.replaceAll('_', ' ') ?? MODE_WORDS[mode].toLowerCase();
+}
 
 export function pounds(pence: number): string {
   return POUNDS.format(pence / 100);

@@ -7,6 +7,7 @@ import { journeyOptionSchema, penceSchema, priceLineSchema } from '../journey/jo
 import { MAX_PARTY_SIZE, PARTY_SIZE_RULE, partySchema } from '../journey/party';
 import { travellersSchema } from '../journey/travellers';
 import { modeSchema } from '../mode';
+import { feederSchema } from './feeder';
 
 /** A booking that is still pending this long after it was made has expired. */
 export const BOOKING_EXPIRY_MS = 20 * MINUTE_MS;
@@ -117,6 +118,8 @@ const pickupSchema = z.object({
   note: z.string(),
   /** As the operator has acknowledged it. */
   driverNote: z.string(),
+  /** What the operator has acknowledged of the bus or train that it meets, once that has been late or off. */
+  feeder: feederSchema.optional(),
 });
 export type Pickup = z.infer<typeof pickupSchema>;
 

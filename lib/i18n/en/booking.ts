@@ -124,6 +124,12 @@ export const booking = {
   pickup: {
     title: 'Pickup at {{time}}',
     moved: 'The operator moved this pickup. Check the time.',
+    feeder: {
+      late: '{{operator}} has been told that your {{service}} is {{count}} min late.',
+      running: '{{operator}} has been told that your {{service}} is running as timetabled again.',
+      cancelled: '{{operator}} has been told that your {{service}} is cancelled.',
+      missed: '{{operator}} has been told that you will miss your {{service}}.',
+    },
     unnamed: 'your starting point',
     place: '{{day}}, from {{place}}',
     passenger: 'Passenger',

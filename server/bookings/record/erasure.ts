@@ -23,6 +23,7 @@ export const NO_TRAVEL_DETAILS = {
   tickets: [],
   movedPickups: [],
   disclosures: [],
+  feederNews: null,
   notice: null,
   cancelRefusal: null,
   checkoutUrl: null,

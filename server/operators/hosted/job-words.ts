@@ -1,6 +1,6 @@
 import type { AssistanceNeed } from '@/lib/domain/contact/contact';
 
-import { clockTime, dayAndTime, dayOf, facts, momentOf, partyWords } from '../../pages/words';
+import { clockTime, dayAndTime, dayOf, facts, momentOf, partyWords, vehicleWord } from '../../pages/words';
 import type { HostedOrder, Ride } from './rules';
 
 // A job in the words that its page, its mail and the statement share. None of them names the passenger.
@@ -41,6 +41,16 @@ function needsWords({ traveller, offer }: HostedOrder): string {
 
 export function connectionWords({ offer }: HostedOrder, ride: Ride): string | null | undefined {
   return offer?.rides.find(({ legId }) => legId === ride.id)?.connection;
+}
+
+export function feederWords({ feederNews }: HostedOrder, ride: Ride): string | null {
+  const feeder = feederNews?.feeders.find(({ legId }) => legId === ride.id);
+  if (!feeder) return null;
+  const service = vehicleWord(feeder);
+  if (feeder.status === 'missed') return `They will miss their ${service}`;
+  if (!feeder.readyAt) return `Their ${service} is cancelled`;
+  const standing = feeder.delayMin > 0 ? `${feeder.delayMin} min late` : 'running as timetabled again';
+  return `Their ${service} is ${standing}: expect them at ${clockTime(feeder.readyAt)}`;
 }
 
 export function passengersWords(order: HostedOrder): string {

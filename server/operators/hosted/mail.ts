@@ -4,11 +4,11 @@ import { clockTime, dayAndTime, facts, partyWords, pounds } from '../../pages/wo
 import type { Database } from '../../storage/database';
 import { isClosed } from '../protocol';
 import type { Firm, Firms } from './firms';
-import { connectionWords, distanceWords, routeWords, statusWords } from './job-words';
+import { connectionWords, distanceWords, feederWords, routeWords, statusWords } from './job-words';
 import { type HostedOrder, isJob, isKnownToFirm, ridesOf } from './rules';
 import { type FirmSignIn, LINK_LASTS_MINUTES } from './sign-in';
 
-const JOB_KINDS = ['job_offered', 'job_booked', 'job_changed', 'job_off'] as const;
+const JOB_KINDS = ['job_offered', 'job_booked', 'job_changed', 'job_feeder', 'job_off'] as const;
 type JobKind = (typeof JOB_KINDS)[number];
 type About = { firmId: string; orderId?: string };
 
@@ -29,6 +29,8 @@ export interface FirmMail {
 function newsBetween(before: HostedOrder, after: HostedOrder): JobKind | null {
   if (!isJob(after) || !isKnownToFirm(after)) return null;
   if (after.status === before.status) {
+    if (after.feederNews?.feeders.length && after.feederNews.version !== before.feederNews?.version)
+      return 'job_feeder';
     return after.traveller && after.traveller.version !== before.traveller?.version ? 'job_changed' : null;
   }
   if (after.ending) return after.ending === 'by_firm' ? null : 'job_off';
@@ -40,6 +42,11 @@ function openingOf(kind: JobKind, order: HostedOrder): [subject: string, text: s
   if (kind === 'job_off') return ['Job off', `${statusWords(order)}. Don’t send a driver.`];
   if (isClosed(order.status)) return null;
   if (kind === 'job_changed') return ['Job changed', 'The passenger has changed their details. See them on your page.'];
+  if (kind === 'job_feeder') {
+    const news = ridesOf(order).flatMap((ride) => feederWords(order, ride) ?? []);
+    const advice = 'The pickup stands unless it is moved or cancelled. You can move it on your page.';
+    return news.length > 0 ? [news.join('. '), `${news.join('. ')}. ${advice}`] : null;
+  }
   if (kind === 'job_booked') return ['Job booked', 'This job is booked. The name and number are on your page.'];
   if (order.status !== 'offered' || !order.answerBy) return null;
   const deadline = clockTime(order.answerBy);

@@ -155,6 +155,13 @@ export function move(order: HostedOrder, legId: string, time: string, now: Date)
 
 /** Leaves the accounts: when, what for, and how it ended. */
 export function erase(order: HostedOrder): void {
-  Object.assign(order, { erased: true, traveller: null, offer: null, movedPickups: [], notice: null });
+  Object.assign(order, {
+    erased: true,
+    traveller: null,
+    offer: null,
+    feederNews: null,
+    movedPickups: [],
+    notice: null,
+  });
   order.hold &&= { ...order.hold, legs: [] };
 }

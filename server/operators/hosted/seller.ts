@@ -1,5 +1,5 @@
-import { setTraveller } from '../conduct';
-import type { OrderLeg, PriceRequest, Prices, RefundOffer, Traveller } from '../protocol';
+import { setFeederNews, setTraveller } from '../conduct';
+import type { FeederNews, OrderLeg, PriceRequest, Prices, RefundOffer, Traveller } from '../protocol';
 import {
   type HostedHold,
   type HostedOrderState,
@@ -67,6 +67,11 @@ export class HostedSeller implements Seller {
 
   async eraseTraveller(orderId: string): Promise<void> {
     await this.orders.change(orderId, rules.erase);
+  }
+
+  async tellFeeders(orderId: string, news: FeederNews): Promise<boolean> {
+    await this.apply(orderId, (order) => setFeederNews(order, news));
+    return this.firm !== undefined;
   }
 
   private async apply(orderId: string, rule: Rule, firmId?: string): Promise<HostedOrderState> {

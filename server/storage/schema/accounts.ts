@@ -48,6 +48,8 @@ export const sessions = pgTable(
     refreshedAt: instant('refreshed_at').notNull(),
     /** Began with an e-mail link, which for a few minutes is proof enough to change the account. */
     fromLink: boolean('from_link').notNull(),
+    /** Expo's address for the phone. It is here so that whatever ends the sign-in ends its notifications. */
+    pushToken: text('push_token').unique(),
   },
   (table) => [index('sessions_uid').on(table.uid)],
 );

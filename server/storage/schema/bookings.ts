@@ -78,6 +78,8 @@ export const bookingParts = pgTable(
     cancelRefusal: text('cancel_refusal'),
     /** Oldest first. The last is what the operator should have. */
     disclosures: upgradedList('sendings', formats.upgradeDisclosure).notNull(),
+    /** The last that its operator acknowledged. */
+    feederNews: jsonb('feeder_news').$type<formats.StoredFeederNews>(),
     erasedByOperator: boolean('erased_by_operator').notNull().default(false),
   },
   (table) => [index('booking_parts_booking').on(table.bookingId)],

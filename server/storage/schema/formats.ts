@@ -4,6 +4,7 @@ import type { Contact, PickupNotes } from '@/lib/domain/contact/contact';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { type Traveller, travellersOf } from '@/lib/domain/journey/travellers';
 import type { Mode } from '@/lib/domain/mode';
+import type { Vehicle } from '@/lib/domain/vehicle';
 import { type StoredContact, upgradeContact } from '@/lib/domain/stored/booking';
 import { type StoredJourney, upgradeJourney } from '@/lib/domain/stored/journey';
 
@@ -74,4 +75,16 @@ export interface StoredTraveller {
   version: number;
   name: string;
   pickup: (Omit<StoredContact, 'name'> & { legs: (Ride & { note?: string })[] }) | null;
+}
+
+/** What an operator is told of the buses and trains that its pickups meet. */
+export interface StoredFeederNews {
+  version: number;
+  feeders: (Record<'legId' | 'departAt', string> & {
+    mode: Mode;
+    vehicle: Vehicle | null;
+    status: 'running' | 'cancelled' | 'missed';
+    delayMin: number;
+    readyAt: string | null;
+  })[];
 }

@@ -4,7 +4,7 @@ import type { AssistanceNeed } from '@/lib/domain/contact/contact';
 
 import { bookingParts } from './bookings';
 import { instant } from './columns';
-import type { StoredHold, StoredHostedStatus, StoredMovedPickup, StoredTraveller } from './formats';
+import type { StoredFeederNews, StoredHold, StoredHostedStatus, StoredMovedPickup, StoredTraveller } from './formats';
 
 type Hold = Omit<StoredHold, 'callbackUrl' | 'returnUrl' | 'expiresAt'> & { reference: string; paidInVehicle: boolean };
 
@@ -30,6 +30,7 @@ export const hostedOrders = pgTable(
     hold: jsonb('hold').$type<Hold>(),
     offer: jsonb('offer').$type<Offer>(),
     traveller: jsonb('traveller').$type<StoredTraveller>(),
+    feederNews: jsonb('feeder_news').$type<StoredFeederNews>(),
     movedPickups: jsonb('moved_pickups').$type<StoredMovedPickup[]>().notNull().default([]),
     notice: text('notice'),
     /** When its first and last rides leave. */

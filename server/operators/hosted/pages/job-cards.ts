@@ -4,7 +4,15 @@ import type { LatLon } from '@/lib/domain/geo';
 import { type Content, type Html, html } from '../../../pages/html';
 import { factList } from '../../../pages/page';
 import { clockTime, dayAndTime, dayOf, facts, pounds } from '../../../pages/words';
-import { connectionWords, distanceWords, passengersWords, routeWords, statusWords, whenWords } from '../job-words';
+import {
+  connectionWords,
+  distanceWords,
+  feederWords,
+  passengersWords,
+  routeWords,
+  statusWords,
+  whenWords,
+} from '../job-words';
 import { canCancel, canMove, type HostedOrder, type Ride, ridesOf } from '../rules';
 import { form, HOME, note, type Visitor } from './visitor';
 
@@ -25,10 +33,14 @@ function endingWords(order: HostedOrder, now: Date): string {
   return `${statusWords(order)} ${when}`;
 }
 
-function changesWords({ traveller }: HostedOrder, ride: Ride): string {
+function changesWords(order: HostedOrder, ride: Ride): string {
   const isMoved = ride.atMs !== Date.parse(ride.departAt);
-  const isEdited = (traveller?.version ?? 1) > 1;
-  return facts(isMoved && `Moved from ${clockTime(ride.departAt)}`, isEdited && 'Their details have changed');
+  const isEdited = (order.traveller?.version ?? 1) > 1;
+  return facts(
+    feederWords(order, ride),
+    isMoved && `Moved from ${clockTime(ride.departAt)}`,
+    isEdited && 'Their details have changed',
+  );
 }
 
 /** Until it is accepted, an order holds no name or number to show. */
