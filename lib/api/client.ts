@@ -57,40 +57,40 @@ async function exchange<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>
   }
 }
 
-let isProbing = false;
+let probing: Promise<boolean> | null = null;
 
 /** A slow search and a dead signal look alike, until the server is asked something that it answers at once. */
-async function probe(): Promise<void> {
-  if (isProbing) return;
-  isProbing = true;
-  const { reached } = verdicts;
+async function probe(): Promise<boolean> {
+  const { count } = verdicts;
   await exchange({ url: '/health', timeout: PROBE_TIMEOUT_MS }).catch((error: unknown) => {
-    if (failureKind(error) === 'timeout' && verdicts.reached === reached) reachability.emit(false);
+    if (failureKind(error) === 'timeout' && verdicts.reached <= count) reachability.emit(false);
   });
-  isProbing = false;
+  probing = null;
+  return verdicts.reached > count;
 }
 
-function keepProbing(): () => void {
-  const timer = setInterval(() => void probe(), PROBE_EVERY_MS);
+/** Probes from time to time, and acts on each answer. Gives the way to stop. */
+export function whenReachable(act: () => void): () => void {
+  const timer = setInterval(() => void (probing ??= probe()).then((reached) => reached && act()), PROBE_EVERY_MS);
   return () => clearInterval(timer);
 }
 
-/** Gives the way to stop waiting. */
-export function whenReachable(act: () => void): () => void {
-  const stops = [keepProbing(), reachability.listen((reached) => reached && act())];
-  return () => stops.forEach((stop) => stop());
+/** What changes nothing need not be waited for, once the outage that swallowed it is over. */
+function isRead({ method = 'GET', url = '' }: AxiosRequestConfig): boolean {
+  return method === 'GET' || url.startsWith('/journeys/');
 }
 
-async function transmit<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
+function transmit<T>(config: AxiosRequestConfig): Promise<AxiosResponse<T>> {
   const { count } = verdicts;
-  const stopProbing = keepProbing();
-  try {
-    return await exchange<T>(config);
-  } catch (error) {
-    throw failureKind(error) === 'timeout' && verdicts.lost >= count ? new LostInOutage() : error;
-  } finally {
-    stopProbing();
-  }
+  const metOutage = (): boolean => verdicts.lost >= count;
+  return new Promise((resolve, reject) => {
+    const stop = whenReachable(() => metOutage() && isRead(config) && reject(new LostInOutage()));
+    exchange<T>(config)
+      .then(resolve, (error: unknown) =>
+        reject(failureKind(error) === 'timeout' && metOutage() ? new LostInOutage() : error),
+      )
+      .finally(stop);
+  });
 }
 
 function isUnauthorised(error: unknown): boolean {
