@@ -4,6 +4,7 @@ import { ANY_AREA, type Clause, type Days, type Fares, type RouteClass, type Tim
 import { dateOfDay, runsOn, type Schedule, spanOf, weekdayBit } from '../../model/schedule';
 import { serviceDayAt, serviceDayStart } from '../../model/service-day';
 import { Memo } from '../memo';
+import { unionOf } from './ascending';
 import { conditionsOfTariff } from './tariff-conditions';
 
 /** A train may run through a station that is no further than this out of the straight line between two of its calls. */
@@ -85,6 +86,7 @@ export class ClassConditions {
   private readonly ofCourse: Numbered<'calls_in' | 'may_pass'>;
   private readonly ofTrips: Numbered<'trip'>;
   private readonly namedTrips: Set<number>;
+  private readonly metByHop = new Memo<number, readonly number[]>();
   private readonly metByCourse = new Memo<number, readonly number[]>();
 
   constructor(
@@ -118,13 +120,10 @@ export class ClassConditions {
     const key = firstCall * MAX_POSITIONS + lastCall - firstCall;
     const known = this.metByCourse.get(key);
     if (known) return known;
-    const stops = [...this.schedule.calls.stop.subarray(firstCall, lastCall + 1)];
-    const { places, placeOfStop } = this.fares;
-    const areas = new Set(stops.flatMap((stop) => places[placeOfStop[stop]]));
-    const met = this.ofCourse.filter(({ clause }) =>
-      clause.kind === 'calls_in' ? areas.has(clause.area) : this.mayPass(stops, clause.lat, clause.lon),
-    );
-    return this.metByCourse.keep(key, conditionsOf(met));
+    const { stop } = this.schedule.calls;
+    let met = NOTHING_MET;
+    for (let call = firstCall; call < lastCall; call++) met = unionOf(met, this.onHop(stop[call], stop[call + 1]));
+    return this.metByCourse.keep(key, met);
   }
 
   onTrip(trip: number, departAt: number): readonly number[] {
@@ -135,15 +134,21 @@ export class ClassConditions {
     );
   }
 
-  private mayPass(called: readonly number[], lat: number, lon: number): boolean {
+  private onHop(from: number, to: number): readonly number[] {
     const { stops } = this.schedule;
-    const awayM = called.map((stop) => haversineM(stops.lat[stop], stops.lon[stop], lat, lon));
-    return called.slice(1).some((to, hop) => {
-      const from = called[hop];
-      const straightM = haversineM(stops.lat[from], stops.lon[from], stops.lat[to], stops.lon[to]);
-      return (
-        Math.max(awayM[hop], awayM[hop + 1]) < straightM && awayM[hop] + awayM[hop + 1] < straightM * PASSING_DETOUR
-      );
+    const key = from * stops.count + to;
+    const known = this.metByHop.get(key);
+    if (known) return known;
+    const { places, placeOfStop } = this.fares;
+    const areas = [...places[placeOfStop[from]], ...places[placeOfStop[to]]];
+    const awayM = (stop: number, lat: number, lon: number): number =>
+      haversineM(stops.lat[stop], stops.lon[stop], lat, lon);
+    const straightM = awayM(from, stops.lat[to], stops.lon[to]);
+    const met = this.ofCourse.filter(({ clause }) => {
+      if (clause.kind === 'calls_in') return areas.includes(clause.area);
+      const [beforeM, afterM] = [awayM(from, clause.lat, clause.lon), awayM(to, clause.lat, clause.lon)];
+      return Math.max(beforeM, afterM) < straightM && beforeM + afterM < straightM * PASSING_DETOUR;
     });
+    return this.metByHop.keep(key, conditionsOf(met));
   }
 }
