@@ -14,11 +14,12 @@ import { registerOpenApi } from './http/openapi';
 import { registerProtection } from './http/protection';
 import { registerSignedIn } from './http/signed-in';
 import { registerWebApp } from './http/web-app';
-import { registerJourneyRoutes } from './journeys/journey-routes';
+import { type JourneyDeps, registerJourneyRoutes, searcherOf } from './journeys/journey-routes';
 import { isAuthentic } from './journeys/signature';
 import { registerRealtimeRoutes } from './live/realtime-routes';
 import type { Mailer } from './mail/mailer';
 import { Outbox } from './mail/outbox';
+import { dayOfDate } from './model/schedule';
 import { registerInfoRoute } from './network/info-route';
 import type { Network } from './network/network';
 import type { NetworkFile } from './network/network-file';
@@ -89,13 +90,14 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const searches = new SearchCounter(storage.db, clock, log);
   api.addHook('onClose', () => searches.save());
   const searchers = Math.max(1, settings.SEARCH_WORKERS);
-  registerJourneyRoutes(api, {
+  const journeys: JourneyDeps = {
     network,
     clock,
     signingKey,
     turns: new Turns({ atOnce: searchers, eachAtOnce: searchers, limitsRate }),
     onSearch: (...search) => searches.count(...search),
-  });
+  };
+  registerJourneyRoutes(api, journeys);
   registerStopRoutes(api, { network, clock });
   registerTileRoute(api, { tiles: () => network().tiles });
   registerRealtimeRoutes(api, { live: () => network().live });
@@ -123,6 +125,8 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     followers: [],
     verifyJourney: (journey) => isAuthentic(journey, signingKey),
     reprice: async (journey, legIds, travellers) => network().reprice(journey, legIds, travellers),
+    search: searcherOf(journeys),
+    liveUpdates: (tripId, serviceDate) => network().live.updates([tripId], [dayOfDate(serviceDate)]),
   });
   await registerSignedIn(api, authenticate, (scope) => {
     registerSavedPlaces(scope, places, authenticate);

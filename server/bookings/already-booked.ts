@@ -1,27 +1,46 @@
-import { isSameRide, SAME_TIME_MS } from '@/lib/domain/booking/same-ride';
+import { type BothWays, journeysOf } from '@/lib/domain/booking/both-ways';
+import { isSameRide } from '@/lib/domain/booking/same-ride';
+import { UPCOMING_AFTER_ARRIVAL_MS } from '@/lib/domain/booking/trips';
 import { namesSamePerson } from '@/lib/domain/contact/contact';
 import type { Leg } from '@/lib/domain/journey/journey';
+import { standsInFor, troubleOf } from '@/lib/domain/rescue/trouble';
 
 import { Refusal } from '../refusal';
+import type { BookingContext } from './context';
 import { eraseAtAfter } from './record/erasure';
 import { stillOpen } from './record/listings';
-import { legsOf, openParts } from './record/record';
-import type { BookingStore } from './record/store';
+import { awaitedParts, legsOf } from './record/record';
+import { liveOf } from './rescue/news';
+import { bookingView } from './view';
 
-/** Refuses legs of which the same person already has one, with any operator. A pending booking counts: it can still be paid. */
+/**
+ * Refuses legs of which the same person already has one, with any operator. A pending booking counts: it can still be
+ * paid. So does one that has gone wrong on its way to the same place, which a rescue mends for less.
+ */
 export async function checkNotBooked(
-  store: BookingStore,
+  context: BookingContext,
   who: { uid: string; name: string; forSomeoneElse: boolean },
+  ways: BothWays,
   legs: Leg[],
 ): Promise<void> {
-  const own = await store.allOwned(who.uid, stillOpen(eraseAtAfter(Date.parse(legs[0].departAt) - SAME_TIME_MS)));
-  const earlier = own.find(
-    (booking) =>
-      booking.travel.forSomeoneElse === who.forSomeoneElse &&
-      (!who.forSomeoneElse || namesSamePerson(booking.contact?.name ?? '', who.name)) &&
-      openParts(booking)
-        .flatMap((part) => legsOf(booking, part))
-        .some((booked) => legs.some((leg) => isSameRide(booked, leg))),
+  const sinceMs = Date.parse(legs[0].departAt) - UPCOMING_AFTER_ARRIVAL_MS;
+  const own = (await context.store.allOwned(who.uid, stillOpen(eraseAtAfter(sinceMs)))).filter(
+    ({ travel, contact }) =>
+      travel.forSomeoneElse === who.forSomeoneElse &&
+      (!who.forSomeoneElse || namesSamePerson(contact?.name ?? '', who.name)),
+  );
+  const broken = own.find((booking) => {
+    const trouble = troubleOf(bookingView(context, booking), liveOf(context), context.clock.now().getTime());
+    return trouble && journeysOf(ways).some((journey) => standsInFor(journey, trouble));
+  });
+  if (broken) {
+    const message = `You have paid for this journey in booking ${broken.reference}. Switch from there, and pay only any difference.`;
+    throw new Refusal(409, { code: 'already_booked', message, bookingId: broken.id });
+  }
+  const earlier = own.find((booking) =>
+    awaitedParts(booking)
+      .flatMap((part) => legsOf(booking, part))
+      .some((booked) => legs.some((leg) => isSameRide(booked, leg))),
   );
   if (!earlier) return;
   const state =

@@ -1,4 +1,6 @@
 import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
+import type { JourneyQuery } from '@/lib/domain/journey/query';
+import type { RealtimeUpdate } from '@/lib/domain/journey/realtime';
 import type { Traveller } from '@/lib/domain/journey/travellers';
 
 import type { Clock } from '../clock';
@@ -21,6 +23,9 @@ export interface BookingDeps {
   verifyJourney(journey: JourneyOption): boolean;
   /** The chosen legs, of `legsBothWays`, at today's prices for these travellers. It refuses any that can no longer be had. */
   reprice(journey: JourneyOption, legIds: string[], travellers: Traveller[]): Promise<Leg[]>;
+  /** Signed options, in Best order. A search that is refused finds none. */
+  search(query: JourneyQuery, ip: string): Promise<JourneyOption[]>;
+  liveUpdates(tripId: string, serviceDate: string): RealtimeUpdate[];
 }
 
 /** What the booking routes share. */

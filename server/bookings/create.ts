@@ -11,6 +11,7 @@ import { hasPickup } from '@/lib/domain/mode';
 import { readUser, type User } from '../accounts/users';
 import { newReference } from '../operators/conduct';
 import { Refusal } from '../refusal';
+import { UNMENDED } from '../storage/schema/formats';
 import { checkNotBooked } from './already-booked';
 import type { BookingContext } from './context';
 import { paymentFor } from './money/ledger';
@@ -75,7 +76,8 @@ export async function createBooking(context: BookingContext, caller: Caller, req
     const twin = await store.findByKey(uid, idempotencyKey);
     if (twin) return idOfRepeat(twin, requestHash);
 
-    if (!request.bookAgain) await checkNotBooked(store, { uid, name: contact.name, forSomeoneElse }, legs);
+    if (!request.bookAgain)
+      await checkNotBooked({ ...context, store }, { uid, name: contact.name, forSomeoneElse }, request, legs);
 
     const id = randomUUID();
     const now = context.clock.now();
@@ -107,6 +109,7 @@ export async function createBooking(context: BookingContext, caller: Caller, req
           travellers: quote.travellers,
           forSomeoneElse,
           returnBase,
+          ...UNMENDED,
         },
         contact,
         eraseAt: eraseAtAfter(lastArrivalMs(request)),

@@ -23,7 +23,7 @@ import type { Part } from './record/record';
 
 const ON_DEMAND_GRACE_MS = 15 * MINUTE_MS;
 
-type QuotedPart = Sale &
+export type QuotedPart = Sale &
   Pick<Part, 'operatorName' | 'legs' | 'pricePence'> & {
     hasPickup: boolean;
   };
@@ -76,9 +76,9 @@ function checkNotGone(leg: Leg, now: Date): void {
   throw new Refusal(409, { code: 'journey_unavailable', message, legId: leg.id, cause: 'departed' });
 }
 
-type RepricedLeg = Leg & Pick<QuotedLeg, 'coveredBy'>;
+export type RepricedLeg = Leg & Pick<QuotedLeg, 'coveredBy'>;
 
-function withCover(legs: readonly Leg[]): RepricedLeg[] {
+export function withCover(legs: readonly Leg[]): RepricedLeg[] {
   return legs.map((leg) => {
     const coveredBy = coveringLegs(legs, leg).map(({ id }) => id);
     return coveredBy.length > 0 ? { ...leg, coveredBy } : leg;
@@ -115,32 +115,32 @@ async function firmPrices(seller: Seller, operatorId: string, legs: RepricedLeg[
   });
 }
 
-/** Prices the legs again, then has each operator make its price firm. */
-export async function quoteFor(
-  context: BookingContext,
-  request: QuoteRequest,
-  legs: Leg[],
-): Promise<{ quote: Quote; parts: QuotedPart[] }> {
-  const travellers = travellersFor(request);
-  const party = partyOf(travellers);
-  const sales = new Map<string, Sale>();
-  for (const { bookable, operatorId, mode } of legs) {
-    const sale = bookable && operatorId && context.operators.saleOf(operatorId, mode);
-    if (!sale) throw invalid('not_bookable', 'legIds', 'Part of this journey can’t be booked here. Pay on the day.');
-    sales.set(operatorId, sale);
-  }
+function saleOf({ operators }: BookingContext, { bookable, operatorId, mode }: Leg): Sale {
+  const sale = bookable && operatorId && operators.saleOf(operatorId, mode);
+  if (!sale) throw invalid('not_bookable', 'legIds', 'Part of this journey can’t be booked here. Pay on the day.');
+  return sale;
+}
 
+export function checkBookable(context: BookingContext, legs: Leg[]): void {
+  for (const leg of legs) saleOf(context, leg);
   for (const leg of legs) checkNotGone(leg, context.clock.now());
+}
 
-  const legIds = legs.map(({ id }) => id);
-  const bothWays = { ...request.journey, legs: legsBothWays(request) };
-  const repriced = withCover(await context.reprice(bothWays, legIds, travellers));
+export function checkChargeable(cardPence: number): void {
+  if (cardPence === 0 || cardPence >= LEAST_CHARGE_PENCE) return;
+  const message = `A card can’t be charged less than ${pounds(LEAST_CHARGE_PENCE)}. Pay on the day.`;
+  throw invalid('not_bookable', 'legIds', message);
+}
+
+/** Has each operator make its price firm. The parts are in the order of travel. */
+export function quotedParts(context: BookingContext, legs: RepricedLeg[], party: Party): Promise<QuotedPart[]> {
+  const sales = new Map(legs.map((leg) => [leg.operatorId, saleOf(context, leg)]));
   const orders = [...sales.values()].flatMap((sale) => {
-    const own = repriced.filter((leg) => leg.operatorId === sale.operatorId);
+    const own = legs.filter((leg) => leg.operatorId === sale.operatorId);
     return ordersOf(own, sale).map((order) => ({ sale, own: order }));
   });
-  orders.sort((a, b) => repriced.indexOf(a.own[0]) - repriced.indexOf(b.own[0]));
-  const parts = await Promise.all(
+  orders.sort((a, b) => legs.indexOf(a.own[0]) - legs.indexOf(b.own[0]));
+  return Promise.all(
     orders.map(async ({ sale, own }): Promise<QuotedPart> => {
       const { operatorId } = sale;
       const operatorName = own[0].operatorName ?? operatorId;
@@ -156,17 +156,25 @@ export async function quoteFor(
       };
     }),
   );
+}
 
+/** Prices the legs again, and has those prices made firm. */
+export async function quoteFor(
+  context: BookingContext,
+  request: QuoteRequest,
+  legs: Leg[],
+): Promise<{ quote: Quote; parts: QuotedPart[] }> {
+  const travellers = travellersFor(request);
+  const party = partyOf(travellers);
+  checkBookable(context, legs);
+
+  const legIds = legs.map(({ id }) => id);
+  const bothWays = { ...request.journey, legs: legsBothWays(request) };
+  const parts = await quotedParts(context, withCover(await context.reprice(bothWays, legIds, travellers)), party);
   const paidTo = (payee: Sale['paidTo']): QuotedPart[] =>
     parts.filter((part) => part.paidTo === payee && part.pricePence > 0);
   const cardPence = knownPricePence(paidTo('forthway'));
-  if (cardPence > 0 && cardPence < LEAST_CHARGE_PENCE) {
-    throw invalid(
-      'not_bookable',
-      'legIds',
-      `A card can’t be charged less than ${pounds(LEAST_CHARGE_PENCE)}. Pay on the day.`,
-    );
-  }
+  checkChargeable(cardPence);
 
   const quote: Quote = {
     totalPence: knownPricePence(parts),

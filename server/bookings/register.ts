@@ -21,6 +21,7 @@ import { watch } from './orders/watch';
 import { bookingPrivacy, purgeAccountingRows } from './privacy';
 import type { Follower } from './record/events';
 import { BookingStore, MONEY_JOB, SETTLE_JOB } from './record/store';
+import { registerRescueRoutes } from './rescue/rescue-routes';
 import { registerBookingRoutes, registerQuoteRoute } from './routes/booking-routes';
 import { registerCancelRoutes } from './routes/cancel-routes';
 import { registerCallbackRoute, registerCheckoutRoute } from './routes/checkout-routes';
@@ -76,6 +77,7 @@ export async function registerBookings(
     registerBookingRoutes(scope, context);
     registerCancelRoutes(scope, context);
     registerContactRoutes(scope, context);
+    registerRescueRoutes(scope, context);
   });
   await api.register(async (scope: Api) => registerCallbackRoute(scope, context));
   return { bookings: context, privacy: bookingPrivacy(context), standIns };

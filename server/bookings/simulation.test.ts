@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { seededRandom } from '@/bench/row';
 
-import { audit } from '../testing/bookings/audit';
+import { allParts, audit } from '../testing/bookings/audit';
 import { Rig } from '../testing/bookings/rig';
 import { Simulation } from '../testing/bookings/simulation';
 
@@ -17,11 +17,16 @@ it(`keeps money and tickets right over ${BOOKINGS} troubled bookings`, { timeout
   let ownCheckoutParts = 0;
   for (let done = 0; done < BOOKINGS; done += WAVE) {
     for (const attempt of await simulation.wave(WAVE)) {
-      const { status, parts } = await audit(rig, attempt, count).catch(async (error: Error) => {
+      const booking = await audit(rig, attempt, count).catch(async (error: Error) => {
         throw new Error(await rig.desk.answer({ command: 'booking', reference: attempt.acknowledgedIds[0] }), {
           cause: error,
         });
       });
+      const [{ status, rescue }, parts] = [booking, allParts(booking)];
+      if (rescue) count(`last rescue ${rescue.status}`);
+      const undone = booking.formerParts.filter((part) => part.status === 'failed');
+      if (undone.length > 0) count('a rescue failed halfway');
+      if (undone.some(({ paidPence }) => paidPence > 0)) count('a rescue failed once it was paid for');
       const own = parts.filter(({ paidTo }) => paidTo === 'operator').length;
       count(`ended ${status}`);
       count(`kind: ${own === parts.length ? 'own checkout' : own > 0 ? 'mixed' : 'hosted'}`);
@@ -43,6 +48,8 @@ it(`keeps money and tickets right over ${BOOKINGS} troubled bookings`, { timeout
       'call unanswered',
       'kind: mixed',
       'pence transferred',
+      'last rescue made',
+      'a rescue failed halfway',
     ]),
   );
 });

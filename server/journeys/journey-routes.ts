@@ -23,7 +23,7 @@ import type { Turns } from '../turns';
 import type { SearchReply, SearchTask } from './search-task';
 import { isAuthentic } from './signature';
 
-interface JourneyDeps {
+export interface JourneyDeps {
   network(): { region: Region; answer(task: SearchTask): Promise<SearchReply> };
   clock: Clock;
   signingKey: string;
@@ -32,6 +32,8 @@ interface JourneyDeps {
   /** Hears of each search that was answered: the area of its start, or else of its end, and what it offered. */
   onSearch?(areaCode: string, offered: NonNullable<SearchReply['offered']>): void;
 }
+
+type Searcher = (query: JourneyQuery, ip: string) => Promise<JourneyOption[]>;
 
 const SEARCH_RATE = { rateLimit: { max: 300, timeWindow: '1 minute' } };
 /** A leg's ends and the query's are rounded apart. */
@@ -52,6 +54,14 @@ function continues({ from, to }: JourneyQuery, { legs }: JourneyOption): boolean
 
 function send(reply: FastifyReply, { status, json }: SearchReply): FastifyReply {
   return reply.status(status).type('application/json').send(json);
+}
+
+/** For the server's own use, so no rule of the region applies. A search that is refused finds nothing. */
+export function searcherOf({ network, signingKey, turns }: JourneyDeps): Searcher {
+  return async (query: JourneyQuery, ip: string): Promise<JourneyOption[]> => {
+    const { status, json } = await turns.take(ip, () => network().answer({ query, signingKey }));
+    return status === 200 ? (JSON.parse(json) as JourneyOption[]) : [];
+  };
 }
 
 export function registerJourneyRoutes(api: Api, { network, clock, signingKey, turns, onSearch }: JourneyDeps): void {

@@ -64,8 +64,9 @@ export class OperatorClient implements Seller {
     return this.orderCall('POST', orderId, '/release');
   }
 
-  async refundOffer(orderId: string): Promise<RefundOffer> {
-    return this.read(refundOfferSchema, await this.call('GET', `/orders/${orderId}/cancellation`));
+  async refundOffer(orderId: string, cause?: CancelOrder['cause']): Promise<RefundOffer> {
+    const query = cause ? `?cause=${cause}` : '';
+    return this.read(refundOfferSchema, await this.call('GET', `/orders/${orderId}/cancellation${query}`));
   }
 
   cancel(orderId: string, request: CancelOrder): Promise<Order> {

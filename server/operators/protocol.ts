@@ -71,6 +71,8 @@ export type Prices = z.infer<typeof pricesSchema>;
 export const holdSchema = priceRequestSchema.extend({
   operatorName: z.string(),
   totalPence: amountSchema,
+  /** Your order that this one is to take the place of. It stands until you are asked to cancel it. */
+  replaces: z.uuid().optional(),
   expiresAt: instantSchema,
   callbackUrl: pageSchema,
   returnUrl: pageSchema,
@@ -139,7 +141,10 @@ export const orderEventSchema = z.object({ type: z.literal('order.changed'), dat
 export const refundOfferSchema = z.object({ refundPence: amountSchema });
 export type RefundOffer = z.infer<typeof refundOfferSchema>;
 
-export const cancelOrderSchema = refundOfferSchema.extend({ requestedAt: instantSchema });
+/** `disruption`: the journey broke, and the traveller did not merely change their mind. */
+const causeSchema = z.literal('disruption').optional();
+
+export const cancelOrderSchema = refundOfferSchema.extend({ requestedAt: instantSchema, cause: causeSchema });
 export type CancelOrder = z.infer<typeof cancelOrderSchema>;
 
 /** The body of a 409, which only quoting and cancelling may give. */

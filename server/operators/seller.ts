@@ -44,7 +44,7 @@ export interface Seller {
   order(orderId: string): Promise<OrderState>;
   commit(orderId: string, traveller: Traveller): Promise<OrderState>;
   release(orderId: string): Promise<OrderState>;
-  refundOffer(orderId: string): Promise<RefundOffer>;
+  refundOffer(orderId: string, cause?: CancelOrder['cause']): Promise<RefundOffer>;
   cancel(orderId: string, request: CancelOrder): Promise<OrderState>;
   updateTraveller(orderId: string, traveller: Traveller): Promise<void>;
   eraseTraveller(orderId: string): Promise<void>;

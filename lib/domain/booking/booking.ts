@@ -170,7 +170,7 @@ export const bookingSchema = z.object({
   reference: z.string(),
   uid: z.string(),
   status: bookingStatusSchema,
-  /** Exactly as it was signed. The prices paid are on `parts`. */
+  /** Exactly as it was signed, until a rescue changes it. The prices paid are on `parts`. */
   journeySnapshot: journeyOptionSchema,
   fromName: z.string(),
   toName: z.string(),
@@ -198,6 +198,24 @@ export const bookingSchema = z.object({
   /** Why it failed or expired, or why an operator cancelled it. */
   failureReason: z.string().nullable(),
   parts: z.array(bookingPartSchema),
+  /** Those that a rescue replaced, or tried and failed to book. Their money is in the booking's totals. */
+  formerParts: z.array(bookingPartSchema),
+  /** Legs that the traveller no longer wants. */
+  givenUpLegIds: z.array(z.string()),
+  /** Services that were still cancelled when they should have left. */
+  notRunLegIds: z.array(z.string()),
+  /** The last try at mending the journey. While it is pending, its `parts` are what it is booking. */
+  rescue: z
+    .object({
+      status: z.enum(['pending', 'made', 'failed']),
+      parts: z.array(bookingPartSchema),
+      /** Null unless something is still to be paid. */
+      checkoutUrl: z.string().nullable(),
+      expiresAt: instantSchema,
+      /** Null if the traveller abandoned it. */
+      failureReason: z.string().nullable(),
+    })
+    .nullable(),
   /** Null once erased. Without a pickup it holds only the name. */
   contact: contactSchema.nullable(),
   forSomeoneElse: z.boolean(),
@@ -237,8 +255,8 @@ export const cancellationTermsSchema = z.object({
 });
 export type CancellationTerms = z.infer<typeof cancellationTermsSchema>;
 
-/** Without `only`, the whole booking is meant. */
-export const cancelScopeSchema = z.object({ only: z.literal('back').optional() });
+/** With neither, the whole booking is meant. */
+export const cancelScopeSchema = z.object({ only: z.literal('back').optional(), partId: z.guid().optional() });
 export type CancelScope = z.infer<typeof cancelScopeSchema>;
 
 /** `POST /bookings/:id/cancel`. With the refund that was shown, a smaller one is a 409 `refund_changed`. */

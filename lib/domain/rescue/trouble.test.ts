@@ -19,7 +19,15 @@ function wrongWith(out: string, { back, off, moved = {}, now = '09:00', ...rest 
     legs: [{ legId }],
     pickups: legId in moved ? [{ legId, at: at(moved[legId]) }] : [],
   }));
-  const booking: Booked = { status: 'confirmed', failureReason: null, parts, ...ways, ...rest };
+  const booking: Booked = {
+    status: 'confirmed',
+    failureReason: null,
+    givenUpLegIds: [],
+    notRunLegIds: [],
+    parts,
+    ...ways,
+    ...rest,
+  };
   const trouble = troubleOf(booking, (leg) => leg, Date.parse(at(now)));
   return trouble ? `${trouble.leg.id} ${trouble.kind}` : undefined;
 }

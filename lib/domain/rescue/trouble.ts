@@ -2,20 +2,21 @@ import type { Booking, BookingPart, Pickup } from '../booking/booking';
 import { type BothWays, journeysOf } from '../booking/both-ways';
 import { UPCOMING_AFTER_ARRIVAL_MS } from '../booking/trips';
 import { boardings, type TimedLeg, timeLegs } from '../comparison/timing';
+import { distanceM } from '../geo';
 import { MINUTE_MS } from '../instant';
-import type { Leg } from '../journey/journey';
+import type { JourneyOption, Leg } from '../journey/journey';
 import type { LiveLeg } from '../journey/realtime';
 import { hasPickup, isTimetabled } from '../mode';
 
 /** A driver is counted on to wait this long. */
 const DRIVER_WAITS_MS = 10 * MINUTE_MS;
+/** Two searches for one place can end this far apart. */
+export const SAME_END_M = 1000;
 
 /** All of a `Booking` that says how it can be travelled. */
 export type Booked = BothWays &
-  Pick<Booking, 'status' | 'failureReason'> & {
+  Pick<Booking, 'status' | 'failureReason' | 'givenUpLegIds' | 'notRunLegIds'> & {
     parts: (Pick<BookingPart, 'status'> & { legs: { legId: string }[]; pickups: Pick<Pickup, 'legId' | 'at'>[] })[];
-    givenUpLegIds?: string[];
-    notRunLegIds?: string[];
   };
 
 /** A leg with the latest news of its trip, in place of what its search found. */
@@ -35,7 +36,7 @@ export interface Trouble {
 }
 
 /** The same ride, starting at another time. */
-export function movedTo(leg: Leg, at: string): Leg {
+function movedTo(leg: Leg, at: string): Leg {
   const byMs = Date.parse(at) - Date.parse(leg.departAt);
   return byMs === 0 ? leg : { ...leg, departAt: at, arriveAt: new Date(Date.parse(leg.arriveAt) + byMs).toISOString() };
 }
@@ -46,7 +47,7 @@ export function asTheyStand(booking: Booked, live: Live): TimedLeg[][] {
   const standing = (leg: Leg): LiveLeg => {
     const pickup = pickups.find(({ legId }) => legId === leg.id);
     if (pickup) return movedTo(leg, pickup.at);
-    return booking.notRunLegIds?.includes(leg.id) ? { ...leg, cancelled: true } : live(leg);
+    return booking.notRunLegIds.includes(leg.id) ? { ...leg, cancelled: true } : live(leg);
   };
   return journeysOf(booking).map(({ legs }) => timeLegs(legs.map(standing)));
 }
@@ -60,15 +61,17 @@ export function missedRides(legs: readonly TimedLeg[]): (TimedLeg & { readyMs: n
   );
 }
 
-function firstTrouble({ parts, givenUpLegIds = [] }: Booked, legs: TimedLeg[]): Trouble | null {
-  const withdrawn = parts.flatMap((part) => (part.status === 'cancelled' ? part.legs : []));
+function firstTrouble({ status, parts, givenUpLegIds }: Booked, legs: TimedLeg[], nowMs: number): Trouble | null {
+  if (status === 'cancelled' && legs.some(({ leg }) => givenUpLegIds.includes(leg.id))) return null;
+  const withdrawn = parts.flatMap((part) => (part.status === 'cancelled' ? [part.legs.map(({ legId }) => legId)] : []));
   const missed = missedRides(legs);
-  for (const [index, { leg, departMs }] of legs.entries()) {
+  for (const [index, { leg, departMs, arriveMs }] of legs.entries()) {
     if (givenUpLegIds.includes(leg.id)) continue;
     const after = legs.slice(0, index).findLast((each) => each.leg.mode !== 'walk');
     // Nobody knows how someone who gave up the ride before is getting here.
     const late = givenUpLegIds.includes(after?.leg.id ?? '') ? undefined : missed.find((each) => each.leg === leg);
-    const isWithdrawn = withdrawn.some(({ legId }) => legId === leg.id);
+    // An order is cancelled whole, even when its earlier rides have been made.
+    const isWithdrawn = withdrawn.some((ids) => ids.includes(leg.id) && (nowMs < arriveMs || ids.at(-1) === leg.id));
     const kind = leg.cancelled ? 'cancelled' : isWithdrawn ? 'withdrawn' : late && 'missed';
     if (kind) return { kind, leg, after, readyMs: late?.readyMs ?? departMs, legs };
   }
@@ -86,8 +89,21 @@ export function troubleOf(booking: Booked, live: Live, nowMs: number): Trouble |
   for (const [index, legs] of journeys.entries()) {
     const overMs = legs[legs.length - 1].arriveMs + UPCOMING_AFTER_ARRIVAL_MS;
     const trouble =
-      nowMs < Math.min(overMs, journeys[index + 1]?.[0].departMs ?? Infinity) && firstTrouble(booking, legs);
+      nowMs < Math.min(overMs, journeys[index + 1]?.[0].departMs ?? Infinity) && firstTrouble(booking, legs, nowMs);
     if (trouble) return trouble;
   }
   return null;
+}
+
+/** Services that did not run, and whose tickets the traveller still holds. */
+export function claimableLegIds({ parts, notRunLegIds, givenUpLegIds }: Booked): string[] {
+  const held = parts.flatMap(({ status, legs }) => (status === 'confirmed' ? legs.map(({ legId }) => legId) : []));
+  return notRunLegIds.filter((id) => held.includes(id) && !givenUpLegIds.includes(id));
+}
+
+/** It goes to the same place, at about the time of the journey that has gone wrong. */
+export function standsInFor(journey: JourneyOption, { legs }: Trouble): boolean {
+  const [last, end] = [legs[legs.length - 1], journey.legs[journey.legs.length - 1]];
+  const isNear = Math.abs(Date.parse(journey.arriveAt) - last.arriveMs) <= UPCOMING_AFTER_ARRIVAL_MS;
+  return isNear && distanceM(last.leg.to, end.to) <= SAME_END_M;
 }

@@ -45,7 +45,7 @@ export function upgradePriceLine(line: z.infer<typeof storedPriceLine>): PriceLi
   return line;
 }
 
-function upgradeLeg(leg: z.infer<typeof storedLeg>): Leg {
+export function upgradeLeg(leg: z.infer<typeof storedLeg>): Leg {
   return {
     fromPence: null,
     availabilityUnknown: false,

@@ -13,7 +13,7 @@ import { bookingHistory } from '../../storage/schema/bookings';
 import type { Storage } from '../../storage/storage';
 import { refundOwedPence, sumOf } from '../money/ledger';
 import { type BookingEvent, bouncedRefunds, type Follower } from '../record/events';
-import { isCancelling, isOwned, type OwnedBooking } from '../record/record';
+import { currentParts, isCancelling, isOwned, type OwnedBooking } from '../record/record';
 import type { BookingStore } from '../record/store';
 import { BOOKING_MAILS, bookingLetter, type BookingMail, calendarOf } from './letters';
 
@@ -65,9 +65,12 @@ function newsOf({ type }: BookingEvent, booking: OwnedBooking): [BookingMail, un
     case 'failed':
     case 'expired':
       return wasUnderWay ? ['not_booked', null] : null;
+    case 'rescue_failed':
+      return booking.travel.rescueFailure ? [type, booking.rescues.length] : null;
     case 'changed':
+    case 'rescued':
     case 'part_cancelled': {
-      const standing = parts.map((part) => [
+      const standing = currentParts(booking).map((part) => [
         isClosed(part.status),
         part.movedPickups,
         part.notice,

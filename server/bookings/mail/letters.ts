@@ -10,9 +10,26 @@ import { isClosed } from '../../operators/protocol';
 import { STAND_IN_ID } from '../../operators/settings';
 import { dayAndTime, facts, local, MODE_WORDS, partyWords, pounds } from '../../pages/words';
 import { refundOwedPence, sumOf } from '../money/ledger';
-import { legsOf, openParts, type OwnedBooking, type Part, spansOf, wasDeclined } from '../record/record';
+import {
+  currentParts,
+  legsOf,
+  openParts,
+  type OwnedBooking,
+  type Part,
+  spansOf,
+  wasConfirmed,
+  wasDeclined,
+} from '../record/record';
 
-export const BOOKING_MAILS = ['confirmed', 'changed', 'cancelled', 'not_booked', 'refunded', 'refund_failed'] as const;
+export const BOOKING_MAILS = [
+  'confirmed',
+  'changed',
+  'cancelled',
+  'not_booked',
+  'refunded',
+  'refund_failed',
+  'rescue_failed',
+] as const;
 export type BookingMail = (typeof BOOKING_MAILS)[number];
 
 export interface Audience {
@@ -32,9 +49,9 @@ interface Ride {
 
 const BANK_TIME = 'A bank can take up to 10 working days to show it.';
 
-function ridesOf(booking: OwnedBooking, { isConfirmed }: Audience): Ride[] {
+function ridesOf(booking: OwnedBooking, parts: Part[], { isConfirmed }: Audience): Ride[] {
   const ends = isConfirmed ? booking.travel : { fromName: '', toName: '' };
-  const rides = booking.parts.flatMap((part) => {
+  const rides = parts.flatMap((part) => {
     const spans = spansOf(booking, [part]);
     return legsOf(booking, part).map((leg, index) => {
       const named = endsFor(leg.id, {
@@ -77,8 +94,8 @@ function moneyRows(booking: OwnedBooking): [string, string][] {
   return sums.filter(([, pence]) => pence > 0).map(([label, pence]) => [label, pounds(pence)]);
 }
 
-function notices({ parts }: OwnedBooking): string[] {
-  return parts.flatMap(({ operatorName, notice, status, cancelRequest }) => {
+function notices(booking: OwnedBooking): string[] {
+  return currentParts(booking).flatMap(({ operatorName, notice, status, cancelRequest }) => {
     if (isClosed(status) && !cancelRequest) return `${operatorName} has cancelled your ride. ${notice ?? ''}`.trim();
     return notice && !isClosed(status) ? `${operatorName}: ${notice}` : [];
   });
@@ -113,6 +130,11 @@ function openingOf(kind: BookingMail, booking: OwnedBooking): [title: string, ..
       return refundedPence > 0
         ? ['Refunded', `${pounds(refundedPence)} has gone back to you for this booking. ${BANK_TIME}`]
         : null;
+    case 'rescue_failed': {
+      const { rescueFailure } = booking.travel;
+      const text = 'Your tickets are as they were, and you pay nothing for this try. Open the booking for another way.';
+      return isOn && rescueFailure ? ['New way not booked', rescueFailure, text] : null;
+    }
     case 'refund_failed': {
       const text = `${pounds(owedPence)} did not reach your card. We will keep trying. If that card has closed, tell us.`;
       return owedPence > 0 ? ['Refund delayed', text] : null;
@@ -123,11 +145,11 @@ function openingOf(kind: BookingMail, booking: OwnedBooking): [title: string, ..
 export function bookingLetter(kind: BookingMail, booking: OwnedBooking, audience: Audience): Letter | null {
   const [title, ...opening] = openingOf(kind, booking) ?? [];
   if (!title) return null;
-  const rides = ridesOf(booking, audience);
+  const rides = ridesOf(booking, currentParts(booking), audience);
   const helpers = [audience.support.email, audience.support.phone].filter(Boolean).join(' or ');
   const isStandIn = booking.parts.some(({ sellerId }) => sellerId === STAND_IN_ID);
   return {
-    subject: `${title}: your journey on ${dayAndTime(rides[0].departMs)} (${booking.reference})`,
+    subject: `${title}: your journey on ${dayAndTime(rides.at(0)?.departMs ?? booking.travel.journey.departAt)} (${booking.reference})`,
     title,
     opening: [
       ...(isStandIn ? ['This is a trial. No money is taken, and it is not valid for travel.'] : []),
@@ -148,7 +170,8 @@ export function bookingLetter(kind: BookingMail, booking: OwnedBooking, audience
 /** An event for each ride. Each keeps its id, so a later file moves or cancels it in the calendar. */
 export function calendarOf(booking: OwnedBooking, audience: Audience, now: Date): Attachment {
   const calendar = ical({ prodId: { company: 'Forthway', product: 'Bookings' } });
-  for (const { part, leg, departMs, arriveMs, title } of ridesOf(booking, audience)) {
+  const parts = booking.parts.filter((part) => wasConfirmed(booking, part));
+  for (const { part, leg, departMs, arriveMs, title } of ridesOf(booking, parts, audience)) {
     calendar.createEvent({
       id: `${part.id}-${leg.id}`,
       sequence: part.version,

@@ -5,7 +5,7 @@ import { DAY_MS } from '@/lib/domain/instant';
 import { SETTLED_AFTER_MS } from '../../operators/hosted/rules';
 import { STAND_IN_ID } from '../../operators/settings';
 import type { LedgerEntry } from '../../storage/schema/payments';
-import { type BookingRecord, spansOf } from '../record/record';
+import { type BookingRecord, fellThrough, spansOf, wasConfirmed } from '../record/record';
 import {
   type Account,
   accountsOf,
@@ -61,7 +61,7 @@ function payoutGapPence(booking: BookingRecord, account: Account): number {
 /** As `payoutGapPence`, once it has fallen due. */
 export function payoutOwedPence(booking: BookingRecord, account: Account): number {
   const gapPence = payoutGapPence(booking, account);
-  const isEarned = booking.confirmedAt !== null && readAtMs(account) >= earnedAtMs(booking, account);
+  const isEarned = wasConfirmed(booking, account.part) && readAtMs(account) >= earnedAtMs(booking, account);
   return gapPence < 0 || isEarned ? gapPence : 0;
 }
 
@@ -104,7 +104,7 @@ function needsStaffsEye(booking: BookingRecord): boolean {
 /** Enters whatever is newly owed, and brings each hosted part's totals up to date. Nothing moves during a dispute. */
 export function balance(booking: BookingRecord, now: Date): void {
   for (const payment of booking.payments) {
-    if (payment.status === 'new' && booking.status !== 'pending') payment.status = 'released';
+    if (payment.status === 'new' && fellThrough(booking, payment)) payment.status = 'released';
   }
   for (const account of accountsOf(booking).filter(({ payment }) => !isDisputed(payment))) {
     balanceRefunds(booking, account, now);

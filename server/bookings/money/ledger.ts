@@ -66,7 +66,7 @@ export function isDisputed({ entries }: Payment): boolean {
 
 /** What the traveller should have back in the end: all of a ride that is off, and else whatever was promised. */
 export function promisedPence(booking: BookingRecord, account: Account): number {
-  if (fellThrough(booking) || isClosed(account.part.status)) return account.chargedPence;
+  if (fellThrough(booking, account.part) || isClosed(account.part.status)) return account.chargedPence;
   return Math.min(account.chargedPence, penceIn(entriesOf(account, 'credit'), 'made'));
 }
 

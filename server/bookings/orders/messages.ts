@@ -7,7 +7,7 @@ import type { Hold, OrderLeg, Traveller } from '../../operators/protocol';
 import type { HostedHold } from '../../operators/seller';
 import type { BookedContact } from '../../storage/schema/formats';
 import { noteFor } from '../record/disclosures';
-import { expiresAt, legsOf, type OwnedBooking, type Part } from '../record/record';
+import { expiresAt, legsOf, type OwnedBooking, type Part, partOf, rescueOf } from '../record/record';
 import type { BookingUrls } from '../urls';
 
 // Everything that an operator is told is put together here, or for a hosted firm's offer, in offer.ts.
@@ -56,10 +56,17 @@ function whatIsHeld(booking: OwnedBooking, part: Part): Omit<Hold, 'expiresAt' |
   };
 }
 
+/** The same operator's order that a rescue will give up, or trim, once this one is safe. */
+export function replacedBy(booking: OwnedBooking, part: Part): Part | undefined {
+  const surrendered = rescueOf(booking, part)?.surrenders.map(({ partId }) => partOf(booking, partId));
+  return surrendered?.find(({ operatorId }) => operatorId === part.operatorId);
+}
+
 export function holdMessage(booking: OwnedBooking, part: Part, urls: BookingUrls): Hold {
   return {
     ...whatIsHeld(booking, part),
-    expiresAt: expiresAt(booking).toISOString(),
+    replaces: replacedBy(booking, part)?.id,
+    expiresAt: expiresAt(booking, rescueOf(booking, part)).toISOString(),
     callbackUrl: urls.callback(part.sellerId),
     returnUrl: urls.checkout(booking.id, part.id),
   };

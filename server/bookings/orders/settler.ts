@@ -92,6 +92,8 @@ export class Settler {
         return this.note(part, await seller.release(part.id));
       case 'cancel':
         return this.cancel(part);
+      case 'trim':
+        return this.note(part, await this.operators.hosted(part).trim(part.id, part.legs));
       case 'erase_traveller':
         await seller.eraseTraveller(part.id);
         await this.store.change(part.bookingId, (current) => (partOf(current, part.id).erasedByOperator = true));
@@ -115,8 +117,10 @@ export class Settler {
 
   private async cancel(part: Part): Promise<void> {
     if (!part.cancelRequest) return;
+    const { refundPence, requestedAt, cause } = part.cancelRequest;
+    const request = { refundPence, requestedAt, cause: cause === 'disruption' ? cause : undefined };
     try {
-      await this.note(part, await this.operators.seller(part).cancel(part.id, part.cancelRequest));
+      await this.note(part, await this.operators.seller(part).cancel(part.id, request));
     } catch (error) {
       if (!(error instanceof OperatorRefusal)) throw error;
       await this.store.change(part.bookingId, (booking) => {

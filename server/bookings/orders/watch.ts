@@ -1,8 +1,16 @@
 import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import type { BookingContext } from '../context';
+import { noteNotRun } from '../rescue/news';
 import { eraseContact } from '../record/erasure';
-import { type BookingRecord, expiresAt, openParts, spansOf } from '../record/record';
+import {
+  awaitedParts,
+  type BookingRecord,
+  openParts,
+  purchaseUnderWay,
+  rescueUnderWay,
+  spansOf,
+} from '../record/record';
 
 export const FIRST_LOOK_MS = 10_000;
 const LONGEST_PENDING_GAP_MS = MINUTE_MS;
@@ -18,9 +26,11 @@ function clamp(value: number, least: number, most: number): number {
  * cancel a ride that did not run, so there is a last look after travel, until it is answered.
  */
 function nextLook(booking: BookingRecord, nowMs: number, wasAnswered: boolean): Date {
-  if (booking.status === 'pending') {
-    const gapMs = clamp((nowMs - booking.createdAt.getTime()) / 4, FIRST_LOOK_MS, LONGEST_PENDING_GAP_MS);
-    return new Date(Math.min(nowMs + gapMs, expiresAt(booking).getTime()));
+  const purchase = purchaseUnderWay(booking);
+  if (purchase) {
+    const startedMs = new Date(rescueUnderWay(booking)?.startedAt ?? booking.createdAt).getTime();
+    const gapMs = clamp((nowMs - startedMs) / 4, FIRST_LOOK_MS, LONGEST_PENDING_GAP_MS);
+    return new Date(Math.min(nowMs + gapMs, purchase.expiresAt.getTime()));
   }
   const spans = spansOf(booking, openParts(booking));
   const nextDepartMs = Math.min(...spans.map(({ departMs }) => departMs).filter((departMs) => departMs > nowMs));
@@ -36,13 +46,16 @@ function nextLook(booking: BookingRecord, nowMs: number, wasAnswered: boolean): 
  * One job follows each booking through its life. It expires it, makes up for lost callbacks, and at last
  * erases its contact. It returns when to look again.
  */
-export async function watch({ store, settler, clock }: BookingContext, id: string): Promise<Date | void> {
+export async function watch(context: BookingContext, id: string): Promise<Date | void> {
+  const { store, settler, clock } = context;
   const seen = await store.find(id);
   if (!seen?.contact) return;
   if (clock.now() >= seen.eraseAt) {
     await store.change(id, eraseContact);
     return;
   }
-  const [wasAnswered] = await Promise.all([settler.refresh(openParts(seen)), settler.refreshPayments(seen)]);
-  return nextLook(seen, clock.now().getTime(), wasAnswered);
+  await noteNotRun(context, seen);
+  const [wasAnswered] = await Promise.all([settler.refresh(awaitedParts(seen)), settler.refreshPayments(seen)]);
+  // A rescue may have begun meanwhile.
+  return nextLook((await store.find(id)) ?? seen, clock.now().getTime(), wasAnswered);
 }

@@ -2,11 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { isClosed } from '../../operators/protocol';
 import type { Database } from '../../storage/database';
-import { type BookingRecord, type Part, partOf } from './record';
+import { type BookingRecord, currentParts, openParts, type Part, partOf } from './record';
 
 /** It holds no personal data, so it can be a job's. */
 export type BookingEvent = { bookingId: string } & (
-  | { type: 'confirmed' | 'cancelled' | 'failed' | 'expired' | 'refund_failed' }
+  | { type: 'confirmed' | 'cancelled' | 'failed' | 'expired' | 'refund_failed' | 'rescued' | 'rescue_failed' }
   | { type: 'changed' | 'part_cancelled'; partId: string }
   | { type: 'refunded'; partId: string; pence: number }
 );
@@ -26,9 +26,9 @@ export function bouncedRefunds({ payments }: BookingRecord): number {
 
 export function* eventsBetween(before: BookingRecord, after: BookingRecord): Generator<BookingEvent> {
   const bookingId = after.id;
-  for (const part of after.parts) {
-    const [was, about] = [partOf(before, part.id), { bookingId, partId: part.id }];
-    if (before.status === 'confirmed' && !isClosed(was.status)) {
+  for (const was of before.parts) {
+    const [part, about] = [partOf(after, was.id), { bookingId, partId: was.id }];
+    if (before.status === 'confirmed' && openParts(before).includes(was) && currentParts(after).includes(part)) {
       // Erasure alters the arrangements too, and is not news.
       const isChanged = after.contact && !isDeepStrictEqual(arrangements(was), arrangements(part));
       if (isClosed(part.status)) yield { type: 'part_cancelled', ...about };
@@ -36,6 +36,10 @@ export function* eventsBetween(before: BookingRecord, after: BookingRecord): Gen
     }
     const pence = part.refundedPence - was.refundedPence;
     if (pence > 0) yield { type: 'refunded', ...about, pence };
+  }
+  for (const [index, { status }] of after.rescues.entries()) {
+    const isNews = status !== 'pending' && status !== before.rescues[index]?.status;
+    if (isNews) yield { type: status === 'made' ? 'rescued' : 'rescue_failed', bookingId };
   }
   if (bouncedRefunds(after) > bouncedRefunds(before)) yield { type: 'refund_failed', bookingId };
   if (after.status !== before.status && after.status !== 'pending') yield { type: after.status, bookingId };

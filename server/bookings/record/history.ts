@@ -47,6 +47,13 @@ export function* historyBetween(before: BookingRecord, after: BookingRecord): Ge
     ))
       yield `${part.operatorName}: ${line}`;
   }
+  for (const [index, { status, buys }] of after.rescues.entries()) {
+    if (status === before.rescues[index]?.status) continue;
+    yield `Rescue ${status}`;
+    for (const { partId, carriedPence } of status === 'made' ? buys : []) {
+      if (carriedPence > 0) yield `${pounds(carriedPence)} carried over to ${partOf(after, partId).operatorName}`;
+    }
+  }
   if (after.status !== before.status) yield `Booking ${after.status}`;
   const statuses = new Map(before.payments.flatMap(({ entries }) => entries.map(({ id, status }) => [id, status])));
   for (const entry of after.payments.flatMap(({ entries }) => entries)) {

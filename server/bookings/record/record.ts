@@ -5,6 +5,8 @@ import { hasPickup } from '@/lib/domain/mode';
 
 import { isClosed } from '../../operators/protocol';
 import type { bookingParts, bookings } from '../../storage/schema/bookings';
+import type { Payment } from '../../storage/schema/payments';
+import type { Rescue } from '../../storage/schema/rescues';
 
 type Pickup = Omit<PickupShown, 'note' | 'driverNote'>;
 export type Part = typeof bookingParts.$inferSelect;
@@ -22,13 +24,53 @@ export function partOf(booking: BookingRecord, partId: string): Part {
   return part;
 }
 
-export function expiresAt(booking: BookingRecord): Date {
-  return new Date(booking.createdAt.getTime() + BOOKING_EXPIRY_MS);
+/** The rescue that brought a part or a payment, unless the booking was made with it. */
+export function rescueOf({ rescues }: BookingRecord, { id }: Part | Payment): Rescue | undefined {
+  return rescues.find(({ buys, paymentId }) => paymentId === id || buys.some(({ partId }) => partId === id));
 }
 
-/** It ended without ever being confirmed, so every penny goes back. */
-export function fellThrough(booking: BookingRecord): boolean {
-  return booking.status !== 'pending' && booking.confirmedAt === null;
+export function rescueUnderWay({ rescues }: BookingRecord): Rescue | undefined {
+  return rescues.find(({ status }) => status === 'pending');
+}
+
+export function expiresAt(booking: BookingRecord, rescue?: Rescue): Date {
+  return new Date(new Date(rescue?.startedAt ?? booking.createdAt).getTime() + BOOKING_EXPIRY_MS);
+}
+
+/** Parts and payments that are confirmed together or not at all: a booking's first, or a rescue's. */
+export interface Purchase {
+  parts: Part[];
+  payments: Payment[];
+  expiresAt: Date;
+}
+
+export function purchaseUnderWay(booking: BookingRecord): Purchase | undefined {
+  const rescue = rescueUnderWay(booking);
+  if (!rescue && booking.status !== 'pending') return undefined;
+  const isIn = (each: Part | Payment): boolean => rescueOf(booking, each) === rescue;
+  return {
+    parts: booking.parts.filter(isIn),
+    payments: booking.payments.filter(isIn),
+    expiresAt: expiresAt(booking, rescue),
+  };
+}
+
+export function wasConfirmed(booking: BookingRecord, part: Part): boolean {
+  const rescue = rescueOf(booking, part);
+  return rescue ? rescue.status === 'made' : booking.confirmedAt !== null;
+}
+
+/** Its purchase ended without ever being confirmed, so every penny goes back. */
+export function fellThrough(booking: BookingRecord, bought: Part | Payment): boolean {
+  const rescue = rescueOf(booking, bought);
+  return rescue ? rescue.status === 'failed' : booking.status !== 'pending' && booking.confirmedAt === null;
+}
+
+/** Those for the journey as it now is, whether they stand or not. */
+export function currentParts(booking: BookingRecord): Part[] {
+  const replaced = booking.rescues.flatMap(({ status, replaces }) => (status === 'made' ? replaces : []));
+  const isBought = (part: Part): boolean => (rescueOf(booking, part)?.status ?? 'made') === 'made';
+  return booking.parts.filter((part) => isBought(part) && !replaced.includes(part.id));
 }
 
 /** By an operator's own checkout. */
@@ -44,7 +86,7 @@ export function wasDeclined({ status, answerBy }: Part): boolean {
 /** What an operator with its own checkout is bound to give back, and has not yet said that it has. */
 export function refundDuePence(booking: BookingRecord, part: Part): number {
   const agreedPence = isClosed(part.status) ? (part.cancelRequest?.refundPence ?? 0) : 0;
-  return Math.max(0, (fellThrough(booking) ? part.paidPence : agreedPence) - part.refundedPence);
+  return Math.max(0, (fellThrough(booking, part) ? part.paidPence : agreedPence) - part.refundedPence);
 }
 
 export function isCancelling(booking: BookingRecord): boolean {
@@ -56,7 +98,12 @@ export function isOpen(booking: BookingRecord): boolean {
 }
 
 export function openParts(booking: BookingRecord): Part[] {
-  return isOpen(booking) ? booking.parts.filter((part) => !isClosed(part.status)) : [];
+  return isOpen(booking) ? currentParts(booking).filter((part) => !isClosed(part.status)) : [];
+}
+
+/** Those whose operators may have news: the open ones, and any that a rescue is booking. */
+export function awaitedParts(booking: BookingRecord): Part[] {
+  return [...new Set([...openParts(booking), ...(purchaseUnderWay(booking)?.parts ?? [])])];
 }
 
 /** Those of a confirmed booking that are for the way back alone. */
@@ -66,7 +113,8 @@ export function partsBack(booking: BookingRecord): Part[] {
 }
 
 export function legsOf({ travel }: BookingRecord, part: Part): Leg[] {
-  return travel ? legsBothWays(travel).filter((leg) => part.legs.some(({ legId }) => legId === leg.id)) : [];
+  const legs = travel ? [...legsBothWays(travel), ...travel.otherLegs] : [];
+  return legs.filter((leg) => part.legs.some(({ legId }) => legId === leg.id));
 }
 
 function departureOf(part: Part, leg: Leg): string {
@@ -84,13 +132,19 @@ export function spansOf(booking: BookingRecord, parts: Part[]): { departMs: numb
 }
 
 /** The first departure that is still booked. */
-export function cancelBy(booking: OwnedBooking, parts = isOpen(booking) ? openParts(booking) : booking.parts): Date {
-  return new Date(Math.min(...spansOf(booking, parts).map(({ departMs }) => departMs)));
+export function cancelBy(booking: OwnedBooking, parts = openParts(booking)): Date {
+  const spans = spansOf(booking, parts.length > 0 ? parts : booking.parts);
+  return new Date(Math.min(...spans.map(({ departMs }) => departMs)));
+}
+
+/** The time for its first booked ride has come, whether or not that ran. */
+export function hasDeparted(booking: OwnedBooking, now: Date): boolean {
+  return now >= cancelBy(booking, currentParts(booking));
 }
 
 export function isUpcoming(booking: BookingRecord, now: Date): boolean {
   return (
-    booking.status === 'pending' ||
+    purchaseUnderWay(booking) !== undefined ||
     spansOf(booking, openParts(booking)).some(({ arriveMs }) => arriveMs > now.getTime())
   );
 }

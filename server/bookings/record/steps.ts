@@ -2,13 +2,21 @@ import { isClosed } from '../../operators/protocol';
 import type { LedgerEntry, Payment } from '../../storage/schema/payments';
 import { isDisputed, isSecured } from '../money/ledger';
 import { wantsPickupDetails } from './disclosures';
-import { type BookingRecord, fellThrough, isPaid, type Part, refundDuePence } from './record';
+import {
+  type BookingRecord,
+  fellThrough,
+  isPaid,
+  type Part,
+  type Purchase,
+  purchaseUnderWay,
+  refundDuePence,
+} from './record';
 
 // What is owed follows from the record alone, so any instance can take up a booking after any fault.
 
 /** A call that is owed to an operator. */
 export interface Step {
-  kind: 'hold' | 'offer' | 'commit' | 'release' | 'cancel' | 'update_traveller' | 'erase_traveller';
+  kind: 'hold' | 'offer' | 'commit' | 'release' | 'cancel' | 'trim' | 'update_traveller' | 'erase_traveller';
   part: Part;
 }
 
@@ -18,7 +26,7 @@ export type MoneyStep = { payment: Payment } & (
 );
 
 /** Hold all, secure all the money, ask the hosted firms, and commit all. Only then is the card charged. */
-function stepsWhilePending({ parts, payments }: BookingRecord): Step[] {
+function stepsWhilePending({ parts, payments }: Purchase): Step[] {
   const stepsFor = (kind: Step['kind'], status: Part['status']): Step[] =>
     parts.filter((part) => part.status === status).map((part) => ({ kind, part }));
   const has = (status: Part['status']): boolean => parts.some((part) => part.status === status);
@@ -33,31 +41,40 @@ function stepsWhilePending({ parts, payments }: BookingRecord): Step[] {
   return part ? [{ kind: 'commit', part }] : [];
 }
 
+/** A rescue has given up some legs of a hosted order, which still has tickets for them. */
+function needsTrimming({ paidTo, legs, tickets }: Part): boolean {
+  const isKept = (id: string): boolean => legs.some(({ legId }) => legId === id);
+  return paidTo !== 'operator' && tickets.some(({ legIds }) => !legIds.every(isKept));
+}
+
 function kindOwed(booking: BookingRecord, part: Part): Step['kind'] | null {
   const isRefundDue = part.paidTo === 'operator' && refundDuePence(booking, part) > 0;
-  if (fellThrough(booking)) {
+  if (fellThrough(booking, part)) {
     if (!isClosed(part.status) || isRefundDue) return 'release';
   } else if (isClosed(part.status)) {
     if (isRefundDue) return 'cancel';
   } else {
     if (part.cancelRequest) return 'cancel';
+    if (needsTrimming(part)) return 'trim';
     if (booking.contact && !part.disclosures.at(-1)?.deliveredAt) return 'update_traveller';
   }
   return null;
 }
 
 export function stepsOwed(booking: BookingRecord): Step[] {
-  if (booking.status === 'pending') return stepsWhilePending(booking);
-  return booking.parts.flatMap((part) => {
+  const purchase = purchaseUnderWay(booking);
+  const settled = booking.parts.filter((part) => !purchase?.parts.includes(part));
+  const steps = settled.flatMap((part) => {
     // Erasure waits only for the operator to know of the order, so that no late hold can undo it.
     const owesErasure = !booking.contact && part.status !== null && !part.erasedByOperator;
     const kinds = [kindOwed(booking, part), owesErasure ? ('erase_traveller' as const) : null];
     return kinds.flatMap((kind) => (kind ? { kind, part } : []));
   });
+  return purchase ? [...stepsWhilePending(purchase), ...steps] : steps;
 }
 
 function moneyStepsOwed(booking: BookingRecord): MoneyStep[] {
-  const isAgreed = booking.parts.every(({ status }) => status === 'committed');
+  const isAgreed = purchaseUnderWay(booking)?.parts.every(({ status }) => status === 'committed');
   return booking.payments.flatMap((payment): MoneyStep[] => {
     const { status, entries } = payment;
     if (status === 'new') return [{ kind: 'open', payment }];
@@ -65,7 +82,7 @@ function moneyStepsOwed(booking: BookingRecord): MoneyStep[] {
     if (status === 'captured') {
       return entries.filter((entry) => entry.status === 'owed').map((entry) => ({ kind: 'move', payment, entry }));
     }
-    if (fellThrough(booking)) return [{ kind: 'release', payment }];
+    if (fellThrough(booking, payment)) return [{ kind: 'release', payment }];
     return status === 'authorised' && isAgreed ? [{ kind: 'capture', payment }] : [];
   });
 }
@@ -77,6 +94,6 @@ export function allOwed(booking: BookingRecord): (Step | MoneyStep)[] {
 /** Equal for two steps that would send the same thing. */
 export function stepKey(step: Step | MoneyStep): string {
   if ('part' in step)
-    return `${step.kind} ${step.part.id} ${step.part.disclosures.at(-1)?.version} ${step.part.paidPence}`;
+    return `${step.kind} ${step.part.id} ${step.part.disclosures.at(-1)?.version} ${step.part.paidPence} ${step.part.legs.length}`;
   return `${step.kind} ${step.kind === 'move' ? step.entry.id : step.payment.id} ${step.payment.status}`;
 }

@@ -15,7 +15,7 @@ import { NO_OWNER, NO_TRAVEL_DETAILS } from './erasure';
 import { eventsBetween, type Follower } from './events';
 import { historyBetween } from './history';
 import { type Listing, NEWEST_FIRST } from './listings';
-import { type BookingRecord, expiresAt, isOwned, type OwnedBooking, type Part } from './record';
+import { type BookingRecord, isOwned, type OwnedBooking, type Part, purchaseUnderWay } from './record';
 import { judge } from './states';
 import { allOwed, stepKey } from './steps';
 
@@ -117,7 +117,7 @@ export class BookingStore {
         .orderBy(bookingParts.position);
 
       const before = { ...row, parts };
-      const booking = { ...row, parts: structuredClone(parts), payments: structuredClone(row.payments) };
+      const booking = { ...row, ...structuredClone({ parts, payments: row.payments, rescues: row.rescues }) };
       const now = this.clock.now();
       judge(booking, now);
       edit(booking, now);
@@ -131,10 +131,11 @@ export class BookingStore {
         .update(bookings)
         .set({ ...rowChanges, updatedAt: now })
         .where(eq(bookings.id, id));
-      for (const [index, part] of booking.parts.entries()) {
-        const partChanges = changedFields(parts[index], part);
+      for (const [index, part] of parts.entries()) {
+        const partChanges = changedFields(part, booking.parts[index]);
         if (partChanges) await tx.update(bookingParts).set(partChanges).where(eq(bookingParts.id, part.id));
       }
+      if (booking.parts.length > parts.length) await tx.insert(bookingParts).values(booking.parts.slice(parts.length));
       const alreadyOwed = new Set(allOwed(before).map(stepKey));
       if (allOwed(booking).some((step) => !alreadyOwed.has(stepKey(step)))) await this.settleLater(tx, id);
       const nextLook = nextLookAtMoney(booking);
@@ -199,7 +200,8 @@ export class BookingStore {
       found.set(row.id, { ...row, parts: [...(found.get(row.id)?.parts ?? []), part] });
     }
     for (const booking of found.values()) {
-      const isOverdue = booking.status === 'pending' && this.clock.now() >= expiresAt(booking);
+      const purchase = purchaseUnderWay(booking);
+      const isOverdue = purchase !== undefined && this.clock.now() >= purchase.expiresAt;
       if (isOverdue) found.set(booking.id, await this.change(booking.id, judge));
     }
     return [...found.values()];

@@ -20,7 +20,9 @@ import { listingOf } from '../record/listings';
 import { bookingView } from '../view';
 
 const NEEDS_KEY = 'Send an Idempotency-Key header of up to 255 characters, new for each booking.';
-const headers = z.looseObject({ 'idempotency-key': z.string(NEEDS_KEY).min(1, NEEDS_KEY).max(255, NEEDS_KEY) });
+export const keyedHeaders = z.looseObject({
+  'idempotency-key': z.string(NEEDS_KEY).min(1, NEEDS_KEY).max(255, NEEDS_KEY),
+});
 
 /** A guest may ask for one. */
 export function registerQuoteRoute(api: Api, context: BookingContext): void {
@@ -38,7 +40,7 @@ export function registerBookingRoutes(api: Api, context: BookingContext): void {
     200: createdBookingSchema,
     409: z.union([priceChangedSchema, alreadyBookedSchema, refusalSchema]),
   };
-  const schema = { headers, body: bookingRequestSchema, response };
+  const schema = { headers: keyedHeaders, body: bookingRequestSchema, response };
   api.post('/bookings', { schema }, async (request) => {
     const uid = await authenticate(request);
     const { 'idempotency-key': idempotencyKey, origin } = request.headers;

@@ -14,7 +14,17 @@ import { Refusal } from '../../refusal';
 import type { BookingContext } from '../context';
 import { refundablePence, sumOf } from '../money/ledger';
 import { askOperator } from '../orders/ask-operator';
-import { cancelBy, isOpen, openParts, type OwnedBooking, type Part, partOf, partsBack } from '../record/record';
+import {
+  cancelBy,
+  currentParts,
+  hasDeparted,
+  isOpen,
+  openParts,
+  type OwnedBooking,
+  type Part,
+  partOf,
+  partsBack,
+} from '../record/record';
 import { bookingView } from '../view';
 
 type Offer = { part: Part; refundPence: number };
@@ -24,24 +34,30 @@ function conflict(code: string, message: string): Refusal {
   return new Refusal(409, { code, message });
 }
 
-function partsIn(booking: OwnedBooking, { only }: CancelScope): Part[] {
+function partsIn(booking: OwnedBooking, { only, partId }: CancelScope): Part[] {
+  if (partId) return booking.status === 'confirmed' ? openParts(booking).filter(({ id }) => id === partId) : [];
   return only ? partsBack(booking) : openParts(booking);
 }
 
 function isAlreadyAsked(booking: OwnedBooking, scope: CancelScope): boolean {
   const parts = partsIn(booking, scope);
-  const wasBackAsked = booking.parts.some(({ legs, cancelRequest }) => cancelRequest && isBackLeg(legs[0].legId));
+  const isMeant = ({ id, legs }: Part): boolean => (scope.partId ? id === scope.partId : isBackLeg(legs[0].legId));
+  const wasAsked = booking.parts.some((part) => part.cancelRequest && isMeant(part));
   if (booking.status === 'cancelled') return true;
-  return parts.length > 0 ? parts.every(({ cancelRequest }) => cancelRequest) : wasBackAsked;
+  return parts.length > 0 ? parts.every(({ cancelRequest }) => cancelRequest) : wasAsked;
 }
 
 function checkCancellable(booking: OwnedBooking, scope: CancelScope, now: Date): void {
   if (!isOpen(booking)) throw conflict('not_cancellable', 'This booking has already ended.');
   const parts = partsIn(booking, scope);
   if (parts.length === 0) {
-    throw conflict('not_cancellable', 'Nothing here is booked for the way back alone, so it can’t be cancelled alone.');
+    const message = scope.only
+      ? 'Nothing here is booked for the way back alone, so it can’t be cancelled alone.'
+      : 'There is no such ticket left to cancel.';
+    throw conflict('not_cancellable', message);
   }
   if (booking.status === 'confirmed' && now >= cancelBy(booking, parts)) {
+    if (scope.partId) throw conflict('departed', 'A ticket can’t be cancelled once its first ride has left.');
     throw conflict('departed', 'A booking can’t be cancelled after departure.');
   }
 }
@@ -74,6 +90,11 @@ function termsOf(offers: Offer[]): CancellationTerms {
   };
 }
 
+/** Offers that were made before a confirmation or a rescue are for another booking. */
+function standingOf({ status, rescues }: OwnedBooking): string {
+  return `${status} ${rescues.filter((rescue) => rescue.status === 'made').length}`;
+}
+
 /** Puts the wish on record, so that it is carried out whatever happens to this request. */
 async function requestCancellation(context: BookingContext, seen: OwnedBooking, asked: Asked): Promise<void> {
   const offers = await refundOffers(context, seen, asked);
@@ -83,27 +104,31 @@ async function requestCancellation(context: BookingContext, seen: OwnedBooking, 
     throw new Refusal(409, { code: 'refund_changed', message, terms });
   }
 
-  let wasConfirmedMeanwhile = false;
+  let hasMovedOn = false;
   await context.store.changeOwned(seen.uid, seen.id, (booking, now) => {
     if (isAlreadyAsked(booking, asked)) return;
     checkCancellable(booking, asked, now);
     if (booking.status === 'pending') booking.status = 'cancelled';
-    else if (seen.status === 'pending') wasConfirmedMeanwhile = true;
+    else if (standingOf(booking) !== standingOf(seen)) hasMovedOn = true;
     else {
+      const keepsBooking = Boolean(asked.partId) && hasDeparted(booking, now);
       for (const { part, refundPence } of offers) {
-        const cancelRequest = { refundPence, requestedAt: now.toISOString() };
+        const cancelRequest = { refundPence, requestedAt: now.toISOString(), keepsBooking };
         Object.assign(partOf(booking, part.id), { cancelRequest, cancelRefusal: null });
       }
     }
   });
-  if (wasConfirmedMeanwhile) await requestCancellation(context, await context.store.owned(seen.uid, seen.id), asked);
+  if (hasMovedOn) await requestCancellation(context, await context.store.owned(seen.uid, seen.id), asked);
 }
 
 /** An operator that was willing a moment ago can still refuse, after another has agreed. */
 function checkNoneRefused(booking: OwnedBooking, scope: CancelScope): void {
   const refuser = partsIn(booking, scope).find((part) => part.cancelRefusal);
   if (!refuser) return;
-  const rest = booking.parts.some((part) => part.cancelRequest) ? ' The rest of the booking is being cancelled.' : '';
+  const rest =
+    !scope.partId && currentParts(booking).some((part) => part.cancelRequest)
+      ? ' The rest of the booking is being cancelled.'
+      : '';
   throw conflict('cancel_refused', `${refuser.operatorName}: ${refuser.cancelRefusal}${rest}`);
 }
 

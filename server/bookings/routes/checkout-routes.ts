@@ -8,7 +8,7 @@ import { orderEventSchema } from '../../operators/protocol';
 import { Refusal } from '../../refusal';
 import type { BookingContext } from '../context';
 import { isSecured } from '../money/ledger';
-import { isOwned, isPaid, openParts, type OwnedBooking } from '../record/record';
+import { awaitedParts, isOwned, isPaid, type OwnedBooking, purchaseUnderWay } from '../record/record';
 import { noteOrder } from '../record/states';
 
 const MAX_CALLBACK_BYTES = 256_000;
@@ -16,14 +16,15 @@ const MAX_CALLBACK_BYTES = 256_000;
 /** The next page to pay on, or else the app. A browser that comes back without paying is not sent round again. */
 function nextStop(booking: OwnedBooking, afterId: string | undefined): string {
   const result = `${booking.travel.returnBase}booking/${booking.id}`;
+  const { parts = [], payments = [] } = purchaseUnderWay(booking) ?? {};
   const unpaid = [
-    ...booking.payments.filter((payment) => !isSecured(payment)),
-    ...booking.parts
+    ...payments.filter((payment) => !isSecured(payment)),
+    ...parts
       .filter((part) => part.paidTo === 'operator' && !isPaid(part))
       .map(({ id, checkoutUrl }) => ({ id, pageUrl: checkoutUrl })),
   ];
-  const canPay = booking.parts.every(({ status }) => status) && unpaid.every(({ id }) => id !== afterId);
-  return (booking.status === 'pending' && canPay && unpaid[0]?.pageUrl) || result;
+  const canPay = parts.every(({ status }) => status) && unpaid.every(({ id }) => id !== afterId);
+  return (canPay && unpaid[0]?.pageUrl) || result;
 }
 
 /** The redirect that leads a browser through Forthway's payment page, and then each other operator's. */
@@ -35,7 +36,7 @@ export function registerCheckoutRoute(api: Api, { store, settler, urls }: Bookin
     const booking = urls.opensCheckout(id, query.token) ? await store.find(id) : undefined;
     if (!booking || !isOwned(booking)) throw recordNotFound('booking');
     // The browser often beats the callback, and says nothing that can be trusted.
-    await settler.refresh(openParts(booking).filter((part) => part.id === query.after && !isPaid(part)));
+    await settler.refresh(awaitedParts(booking).filter((part) => part.id === query.after && !isPaid(part)));
     await settler.refreshPayments(booking);
     await settler.settle(id);
     const location = nextStop(await store.owned(booking.uid, id), query.after);

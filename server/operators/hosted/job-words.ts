@@ -16,6 +16,7 @@ const ENDINGS: Record<NonNullable<HostedOrder['ending']>, string> = {
   by_firm: 'Turned down by you',
   unanswered: 'Not answered',
   by_passenger: 'Cancelled by the passenger',
+  exchanged: 'The passenger’s journey has changed',
   released: 'Withdrawn by Forthway',
   too_late: 'Too late to book',
 };

@@ -8,7 +8,7 @@ import { connectionWords, distanceWords, feederWords, routeWords, statusWords } 
 import { type HostedOrder, isJob, isKnownToFirm, ridesOf } from './rules';
 import { type FirmSignIn, LINK_LASTS_MINUTES } from './sign-in';
 
-const JOB_KINDS = ['job_offered', 'job_booked', 'job_changed', 'job_feeder', 'job_off'] as const;
+const JOB_KINDS = ['job_offered', 'job_booked', 'job_changed', 'job_feeder', 'job_trimmed', 'job_off'] as const;
 type JobKind = (typeof JOB_KINDS)[number];
 type About = { firmId: string; orderId?: string };
 
@@ -29,6 +29,7 @@ export interface FirmMail {
 function newsBetween(before: HostedOrder, after: HostedOrder): JobKind | null {
   if (!isJob(after) || !isKnownToFirm(after)) return null;
   if (after.status === before.status) {
+    if (ridesOf(after).length < ridesOf(before).length) return 'job_trimmed';
     if (after.feederNews?.feeders.length && after.feederNews.version !== before.feederNews?.version)
       return 'job_feeder';
     return after.traveller && after.traveller.version !== before.traveller?.version ? 'job_changed' : null;
@@ -47,6 +48,8 @@ function openingOf(kind: JobKind, order: HostedOrder): [subject: string, text: s
     const advice = 'The pickup stands unless it is moved or cancelled. You can move it on your page.';
     return news.length > 0 ? [news.join('. '), `${news.join('. ')}. ${advice}`] : null;
   }
+  if (kind === 'job_trimmed')
+    return ['Ride off', 'The passenger’s journey has changed. Only these rides of the job stand.'];
   if (kind === 'job_booked') return ['Job booked', 'This job is booked. The name and number are on your page.'];
   if (order.status !== 'offered' || !order.answerBy) return null;
   const deadline = clockTime(order.answerBy);

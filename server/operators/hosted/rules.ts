@@ -1,4 +1,6 @@
+import type { QuotedLeg } from '@/lib/domain/booking/booking';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
+import { knownPricePence } from '@/lib/domain/journey/totals';
 import { hasPickup } from '@/lib/domain/mode';
 
 import { clockTime } from '../../pages/words';
@@ -125,6 +127,24 @@ export function cancelForTraveller(order: HostedOrder, now: Date): void {
   if (order.status !== 'committed') return;
   checkUnused(order);
   close(order, 'by_passenger', null, now);
+}
+
+/** Its fare has already gone to the ticket that replaces it, so it can't be refused. */
+export function exchange(order: HostedOrder, now: Date): void {
+  if (order.status === 'committed') close(order, 'exchanged', null, now);
+}
+
+/** Leaves the order with these legs alone, at these prices. No leg ever comes back, so a late call undoes nothing. */
+export function trim(order: HostedOrder, kept: QuotedLeg[]): void {
+  const isKept = (id: string): boolean => kept.some(({ legId }) => legId === id);
+  const { hold, traveller } = order;
+  if (order.status !== 'committed' || !hold || hold.legs.every(({ id }) => isKept(id))) return;
+  const legs = hold.legs.flatMap((leg) =>
+    kept.flatMap(({ legId, pricePence, coveredBy }) => (legId === leg.id ? { ...leg, pricePence, coveredBy } : [])),
+  );
+  order.hold = { ...hold, legs, totalPence: knownPricePence(legs) };
+  order.movedPickups = order.movedPickups.filter(({ legId }) => isKept(legId));
+  if (traveller?.pickup) traveller.pickup.legs = traveller.pickup.legs.filter(({ id }) => isKept(id));
 }
 
 export function cancelForFirm(order: HostedOrder, reason: string, now: Date): void {

@@ -1,5 +1,7 @@
+import type { QuotedLeg } from '@/lib/domain/booking/booking';
+
 import { setFeederNews, setTraveller } from '../conduct';
-import type { FeederNews, OrderLeg, PriceRequest, Prices, RefundOffer, Traveller } from '../protocol';
+import type { CancelOrder, FeederNews, OrderLeg, PriceRequest, Prices, RefundOffer, Traveller } from '../protocol';
 import {
   type HostedHold,
   type HostedOrderState,
@@ -57,8 +59,17 @@ export class HostedSeller implements Seller {
     return { refundPence: order.hold?.totalPence ?? 0 };
   }
 
-  cancel(orderId: string): Promise<HostedOrderState> {
-    return this.apply(orderId, rules.cancelForTraveller);
+  /** When its ticket was checked, if it has been. */
+  async checkedAt(orderId: string): Promise<Date | null> {
+    return this.found(await this.orders.find(orderId)).checkedAt;
+  }
+
+  cancel(orderId: string, { cause }: CancelOrder): Promise<HostedOrderState> {
+    return this.apply(orderId, cause ? rules.exchange : rules.cancelForTraveller);
+  }
+
+  trim(orderId: string, kept: QuotedLeg[]): Promise<HostedOrderState> {
+    return this.apply(orderId, (order) => rules.trim(order, kept));
   }
 
   async updateTraveller(orderId: string, traveller: Traveller): Promise<void> {

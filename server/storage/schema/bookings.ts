@@ -9,6 +9,7 @@ import { users } from './accounts';
 import { instant, upgraded, upgradedList } from './columns';
 import * as formats from './formats';
 import type { Payment } from './payments';
+import type { CancelRequest, Rescue } from './rescues';
 
 export const bookings = pgTable(
   'bookings',
@@ -24,6 +25,8 @@ export const bookings = pgTable(
     failureReason: text('failure_reason'),
     totalPence: integer('total_pence').notNull(),
     payments: jsonb('payments').$type<Payment[]>().notNull().default([]),
+    /** Oldest first. Only the last can be pending. */
+    rescues: jsonb('rescues').$type<Rescue[]>().notNull().default([]),
     /** Set while a refund, a transfer or a dispute is outstanding. */
     owingSince: instant('owing_since'),
     /** Null once the account is deleted. */
@@ -74,7 +77,7 @@ export const bookingParts = pgTable(
     movedPickups: jsonb('moved_pickups').$type<formats.StoredMovedPickup[]>().notNull().default([]),
     notice: text('notice'),
 
-    cancelRequest: jsonb('cancel_request').$type<{ refundPence: number; requestedAt: string }>(),
+    cancelRequest: jsonb('cancel_request').$type<CancelRequest>(),
     cancelRefusal: text('cancel_refusal'),
     /** Oldest first. The last is what the operator should have. */
     disclosures: upgradedList('sendings', formats.upgradeDisclosure).notNull(),

@@ -24,7 +24,7 @@ export const hostedOrders = pgTable(
     firmId: text('firm_id').notNull(),
     version: integer('version').notNull().default(0),
     status: text('status').$type<StoredHostedStatus>().notNull().default('held'),
-    ending: text('ending').$type<'by_firm' | 'by_passenger' | 'unanswered' | 'too_late' | 'released'>(),
+    ending: text('ending').$type<'by_firm' | 'by_passenger' | 'unanswered' | 'too_late' | 'released' | 'exchanged'>(),
     reference: text('reference'),
     /** Null if the order was released before it was held. */
     hold: jsonb('hold').$type<Hold>(),

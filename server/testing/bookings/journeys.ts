@@ -62,8 +62,10 @@ function legOf(text: string, index: number, count: number, departMs: number): Le
  * A signed journey of 20-minute legs, from a line like `rail 1410, walk, taxi ? cabs`. Each leg is a mode, a
  * price in pence or `?`, and an operator, which by default is named after the mode.
  */
-export function journeyOf(line: string, departAt: Date): JourneyOption {
-  const legs = line.split(',').map((text, index, all) => legOf(text, index, all.length, departAt.getTime()));
+export function journeyOf(line: string, departAt: Date, edit = (leg: Leg, _index: number): Leg => leg): JourneyOption {
+  const legs = line
+    .split(',')
+    .map((text, index, all) => edit(legOf(text, index, all.length, departAt.getTime()), index));
   const option = {
     id: line,
     ref: '',

@@ -17,6 +17,7 @@ import { Desk } from '../../support/desk';
 import { SettableClock } from '../settable-clock';
 import { type Message, StripeApi } from '../stripe/api';
 import { createTestDatabase, type TestDatabase, type TestStorage } from '../test-storage';
+import { Disruption } from './disruption';
 import { repriced, SIGNING_KEY } from './journeys';
 
 export const RIG_URL = 'https://forthway.invalid';
@@ -60,6 +61,7 @@ export class Rig {
   instance!: Instance;
   /** As a job that follows them was given them. */
   readonly events: BookingEvent[] = [];
+  readonly disruption = new Disruption();
   readonly mails: Mail[] = [];
   readonly stripe = new StripeApi(this.clock, () => STRIPE_URL, `${RIG_URL}/payments/stripe`);
 
@@ -142,6 +144,8 @@ export class Rig {
       authenticate: async (request) => String(request.headers.uid),
       verifyJourney: (journey) => isAuthentic(journey, SIGNING_KEY),
       reprice: async (journey, legIds, travellers) => repriced(journey, legIds, partyOf(travellers), this.risePence),
+      search: async (query) => this.disruption.search(query),
+      liveUpdates: (tripId) => this.disruption.updates(tripId),
       send: async (url, init) => {
         if (isDead) return forever;
         const headers = Object.fromEntries(new Headers(init?.headers));

@@ -1,9 +1,11 @@
 import type { Booking } from '@/lib/domain/booking/booking';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
+import type { Stop, WayOn } from '@/lib/domain/rescue/ways-on';
 
 import { clockTime } from '../../pages/words';
 import { SetupError } from '../../setup-error';
 import { ApiError, type Card } from '../stripe/account';
+import { onTrips } from './disruption';
 import { FirmUser } from './firm';
 import { Crash, isCallback, type Message, type Rig, STRIPE_URL } from './rig';
 import { type BookingRequest, isPaymentPage, type Outcome, Traveller } from './traveller';
@@ -28,7 +30,16 @@ const JOURNEYS = [
 ];
 const FIRMS = ['handcabs', 'autocabs', 'cashcabs'];
 const ODD_CARDS: Card[] = ['tok_threeDSecure2Required', 'tok_pendingRefund', 'tok_refundFail'];
+const WAYS_ON = [
+  'rail 1310 railway, taxi 1865 handcabs',
+  'bus 760 coaches',
+  'taxi 4200 autocabs',
+  'rail 1410, taxi 900 cashcabs',
+  'rail 1320 railway',
+];
 const ROUNDS = 7;
+/** Further rounds, in which journeys go wrong and travellers try to mend them. */
+const RESCUE_ROUNDS = 5;
 /** After the booking itself: the days in which operators are paid, and banks change their minds. */
 const TROUBLED_DAYS = 2;
 const CALM_DAYS = [1, 1, 2, 4];
@@ -45,6 +56,8 @@ export interface Attempt {
   /** The parts on which a firm pressed Accept. */
   accepted: string[];
   cancelledByFirm?: boolean;
+  /** Someone has asked for a part to be cancelled, or disputed its payment. */
+  mayLoseTickets?: boolean;
   /** What staff gave back, by part, and in Stripe's Dashboard. */
   goodwill: Map<string, number>;
   byHandPence: number;
@@ -83,6 +96,13 @@ export class Simulation {
       await this.together(attempts.map((attempt) => this.act(attempt)));
       rig.clock.advance(this.random() * 6 * MINUTE_MS);
     }
+    for (let round = 0; round < RESCUE_ROUNDS; round += 1) {
+      rig.disruption.waysOn = [this.pick(WAYS_ON), this.pick(WAYS_ON)];
+      const booked = attempts.filter(({ seen }) => seen.some(({ status }) => status === 'confirmed'));
+      if (round === 1) this.messagesUntilRestart = Math.ceil(this.random() * booked.length * 2);
+      await this.together(booked.map((attempt) => this.actInTrouble(attempt)));
+      rig.clock.advance(this.random() * 10 * MINUTE_MS);
+    }
     rig.wire = rig.deliver;
     for (const attempt of attempts) if (attempt.acknowledgedIds.length === 0) await this.place(attempt);
 
@@ -118,7 +138,8 @@ export class Simulation {
   private async newAttempt(): Promise<Attempt> {
     const [line, passengers] = [this.pick(JOURNEYS), this.pick([1, 1, 2, 6])];
     const traveller = await Traveller.of(this.rig);
-    const order = await traveller.order(line, { passengers }, LEAVES_IN_MS);
+    const journey = onTrips(line, new Date(this.rig.clock.now().getTime() + LEAVES_IN_MS));
+    const order = await traveller.order(line, { passengers, journey });
     return { traveller, order, acknowledgedIds: [], seen: [], accepted: [], goodwill: new Map(), byHandPence: 0 };
   }
 
@@ -203,7 +224,7 @@ export class Simulation {
       await this.tap(() => firm.act(id, action));
     } else if (dice > 0.98) {
       this.count(`firm: cancel while ${status}`);
-      attempt.cancelledByFirm = true;
+      attempt.cancelledByFirm = attempt.mayLoseTickets = true;
       await firm.act(id, 'cancel');
     } else if (status === 'confirmed' && dice > 0.95) {
       this.count('firm: move');
@@ -224,6 +245,7 @@ export class Simulation {
     const dice = this.random();
     try {
       if (dice < 0.015 && sale.disputes.length === 0) {
+        attempt.mayLoseTickets = true;
         sale.dispute();
         this.count('dispute');
       } else if (dice < 0.3 && sale.disputes[0]?.status === 'needs_response') {
@@ -263,6 +285,51 @@ export class Simulation {
     if (![200, 409, 503].includes(status)) throw new Error(`${route} was answered with ${status}.`);
   }
 
+  private breakJourney(attempt: Attempt, { journeySnapshot, parts }: Booking): Promise<unknown> | void {
+    const trips = journeySnapshot.legs.filter(({ tripId }) => tripId);
+    if (trips.length > 0 && this.random() < 0.8) {
+      return this.rig.disruption.tell(this.pick(trips), this.pick(['cancelled', 'cancelled', 40] as const));
+    }
+    attempt.mayLoseTickets = attempt.cancelledByFirm = true;
+    const part = parts.at(-1);
+    const firm = this.firms.find(({ id }) => id === part?.operatorId);
+    return part && (firm ? firm.act(part.id, 'cancel') : this.rig.instance.standIns.cancel(part.id, 'No driver.'));
+  }
+
+  /** Takes a way on, and then pays, waits, gives up or cancels, while everything else goes on around it. */
+  private async actInTrouble(attempt: Attempt): Promise<void> {
+    const { traveller } = attempt;
+    const [id] = attempt.acknowledgedIds;
+    const booking = await traveller.read(id);
+    attempt.seen.push(booking);
+    const { rescue } = booking;
+    if (booking.status !== 'confirmed') return;
+    if (rescue?.status === 'pending') {
+      const abandons = this.random() < 0.15 || !this.tally['rescue abandoned'];
+      if (abandons) this.count('rescue abandoned');
+      await Promise.all(
+        [
+          rescue.checkoutUrl && this.random() < 0.8 ? this.pay(attempt, rescue.checkoutUrl) : undefined,
+          abandons ? this.send(attempt, `DELETE /bookings/${id}/rescue`) : undefined,
+          this.random() < 0.3 ? this.act(attempt) : undefined,
+          ...rescue.parts.map((part) => this.actAsFirm(attempt, part)),
+        ].map((action) => action?.catch(ignoreCrash)),
+      );
+      return;
+    }
+
+    const { ways, stops } = await traveller.waysOn(id);
+    if (ways.length + stops.length === 0) return void (await this.breakJourney(attempt, booking));
+    const stopsHere = ways.length === 0 || this.random() < 0.1;
+    if (stopsHere) attempt.mayLoseTickets = true;
+    const [option, key] = [this.pick<WayOn | Stop>(stopsHere ? stops : ways), String(this.random())];
+    attempt.openPage = undefined;
+    await this.tap(async () => {
+      const { status, body } = await traveller.switchTo(id, option, this.random() < 0.5 ? key : undefined);
+      if (![200, 409, 503].includes(status)) throw new Error(`A rescue was answered with ${status}: ${body.message}`);
+    });
+  }
+
   private async act(attempt: Attempt): Promise<void> {
     if (attempt.acknowledgedIds.length === 0 || this.random() < 0.05) await this.tap(() => this.place(attempt));
     const [id] = attempt.acknowledgedIds;
@@ -276,11 +343,13 @@ export class Simulation {
       actions.push(this.pay(attempt, booking.checkoutUrl ?? ''));
     }
     if (this.random() < 0.05) {
+      attempt.mayLoseTickets = true;
       this.count(`cancel while ${booking.status}`);
       actions.push(this.tap(() => this.send(attempt, `POST /bookings/${id}/cancel`)));
     }
     actions.push(this.meddle(attempt), ...booking.parts.map((part) => this.actAsFirm(attempt, part)));
-    if (this.random() < 0.02) {
+    if (this.random() < 0.02 && booking.parts.length > 0) {
+      attempt.mayLoseTickets = true;
       this.count('operator cancels');
       actions.push(this.rig.instance.standIns.cancel(this.pick(booking.parts).id, 'It has broken down.'));
     }

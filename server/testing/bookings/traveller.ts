@@ -4,6 +4,7 @@ import type { Booking, CreatedBooking, NewBooking, Quote } from '@/lib/domain/bo
 import type { ContactInput } from '@/lib/domain/contact/phone';
 import { HOUR_MS } from '@/lib/domain/instant';
 import type { RefusalBody } from '@/lib/domain/refusal';
+import type { Stop, WayOn, WaysOn } from '@/lib/domain/rescue/ways-on';
 
 import type { StandInOrder } from '../../operators/stand-in/order-rules';
 import { users } from '../../storage/schema/accounts';
@@ -74,6 +75,14 @@ export class Traveller {
 
   async read(id: string): Promise<Booking> {
     return (await this.call(`GET /bookings/${id}`)).body;
+  }
+
+  async waysOn(id: string): Promise<WaysOn> {
+    return (await this.call<WaysOn>(`POST /bookings/${id}/ways-on`, {})).body;
+  }
+
+  switchTo(id: string, { choice, extraPence }: WayOn | Stop, key: string = randomUUID()): Promise<Reply<Booking>> {
+    return this.call(`POST /bookings/${id}/rescue`, { choice, extraPence }, { 'idempotency-key': key });
   }
 
   /** Where a link redirects to, or where a payment page's form does when given an outcome. */

@@ -1,0 +1,58 @@
+import { bookingSchema } from '@/lib/domain/booking/booking';
+import { waysOnRequestSchema, waysOnSchema } from '@/lib/domain/rescue/ways-on';
+
+import type { Api } from '../../http/api';
+import { recordParams as params } from '../../http/records';
+import type { BookingContext } from '../context';
+import { type OwnedBooking, rescueUnderWay } from '../record/record';
+import { keyedHeaders as headers } from '../routes/booking-routes';
+import { bookingView } from '../view';
+import { noteNotRun } from './news';
+import { contactOf, rescueBodySchema, startRescue } from './starting';
+import { failRescue } from './switching';
+import { Remedies } from './ways-on';
+
+/** Each is up to four searches, and a quote for each way. */
+const WAYS_RATE = { rateLimit: { max: 60, timeWindow: '1 minute' } };
+
+export function registerRescueRoutes(api: Api, context: BookingContext): void {
+  const { authenticate, store, settler } = context;
+
+  const ways = { params, body: waysOnRequestSchema.nullish(), response: { 200: waysOnSchema } };
+  api.post('/bookings/:id/ways-on', { schema: ways, config: WAYS_RATE }, async (request) => {
+    const booking = await store.owned(await authenticate(request), request.params.id);
+    await noteNotRun(context, booking);
+    const hasPhone = Boolean((await contactOf(context, booking))?.phone);
+    return new Remedies(context, booking).all(request.body?.preferences, hasPhone, request.ip);
+  });
+
+  const response = { 200: bookingSchema };
+  api.post(
+    '/bookings/:id/rescue',
+    { schema: { params, headers, body: rescueBodySchema, response } },
+    async (request) => {
+      const [uid, { id }] = [await authenticate(request), request.params];
+      const { 'idempotency-key': key, origin } = request.headers;
+      const isStarted = ({ rescues }: OwnedBooking): boolean => rescues.some((rescue) => rescue.key === key);
+      const seen = await store.owned(uid, id);
+      try {
+        if (!isStarted(seen)) await startRescue(context, seen, { uid, key, origin }, request.body);
+      } catch (error) {
+        // A second tap finds the booking changed by the first.
+        if (!isStarted(await store.owned(uid, id))) throw error;
+      }
+      await settler.settle(id);
+      return bookingView(context, await store.owned(uid, id));
+    },
+  );
+
+  api.delete('/bookings/:id/rescue', { schema: { params, response } }, async (request) => {
+    const [uid, { id }] = [await authenticate(request), request.params];
+    await store.changeOwned(uid, id, (booking) => {
+      const rescue = rescueUnderWay(booking);
+      if (rescue) failRescue(booking, rescue, null);
+    });
+    await settler.settle(id);
+    return bookingView(context, await store.owned(uid, id));
+  });
+}

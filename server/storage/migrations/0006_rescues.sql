@@ -1,0 +1,1 @@
+ALTER TABLE "bookings" ADD COLUMN "rescues" jsonb DEFAULT '[]'::jsonb NOT NULL;
