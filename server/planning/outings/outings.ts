@@ -1,7 +1,7 @@
 import type { UnsignedOption } from '@/lib/domain/journey/journey';
 import { type Price, priceOf } from '@/lib/domain/journey/price';
 import { totalPricePence } from '@/lib/domain/journey/totals';
-import type { ChoicesRequest, OpenOuting, Outing, OutingQuery, When } from '@/lib/domain/outing/outing';
+import type { ChoicesRequest, OpenOuting, Outing, OutingQuery } from '@/lib/domain/outing/outing';
 
 import { append } from '../../model/groups';
 import { Refusal } from '../../refusal';
@@ -10,7 +10,7 @@ import type { OpenNetwork } from '../network';
 import { Options } from '../options/options';
 import { gone, reopened } from '../reopen';
 import { type PlanningContext, type PlanQuery, PlanRequest } from '../request';
-import { secondsOf } from '../time';
+import { MINUTE_SEC, secondsOf } from '../time';
 import { TransitSearch } from '../transit/transit-search';
 import { type Half, halvesFor } from './halves';
 import { bringsBack, keptKeyOf, vehiclesAfter } from './kept';
@@ -37,8 +37,9 @@ export class Outings {
     const byVehicles = new Map<string, Half[]>();
     for (const out of outs) append(byVehicles, keptKeyOf(out.itinerary), out);
 
-    const waysBack = this.waysBack({ ...query, ...back });
-    const pairs = [...byVehicles.values()].flatMap((alike) => pairsOf(alike, this.backsFor(alike, waysBack)));
+    const pairs = [...byVehicles.values()].flatMap((alike) =>
+      pairsOf(alike, this.backsFor(alike, { ...query, ...back })),
+    );
     const publicLeads = outs.length > 0 && isPublicTransport(outs[0].itinerary);
     return listingOf(pairs, publicLeads).map(({ pair, isMarginal }) => this.outingOf(pair, isMarginal));
   }
@@ -55,7 +56,7 @@ export class Outings {
     const query = { ...asked, time, timeType, modes };
     const out = this.reopenedOut(asked);
     let couples: [Half, Half][];
-    if (direction === 'back') couples = this.backsFor([out], this.waysBack(query)).map((back) => [out, back]);
+    if (direction === 'back') couples = this.backsFor([out], query).map((back) => [out, back]);
     else {
       const back = this.reopenedBack(asked, out);
       const outs = this.waysOut({ ...query, staySec: Math.max(0, staySec(out, back)) });
@@ -75,17 +76,17 @@ export class Outings {
     return halvesFor(new TransitSearch(new PlanRequest(this.network, query, this.context)));
   }
 
-  /** `from` and `to` are those of the way out. Whoever may walk or cycle any distance out may do so back, and nobody else. */
-  private waysBack(query: PlanQuery & When): WaysBack {
+  /** For ways out that all leave the same vehicles in the same places. The query's `from` and `to` are theirs. */
+  private backsFor(outs: readonly Half[], query: PlanQuery): Half[] {
     const { network, context } = this;
-    const { isUncapped } = new PlanRequest(network, query, context);
-    return new WaysBack(network, { ...query, from: query.to, to: query.from, isUncapped }, context);
-  }
-
-  /** For ways out that all leave the same vehicles in the same places. */
-  private backsFor(outs: readonly Half[], waysBack: WaysBack): Half[] {
     const itineraries = outs.map(({ itinerary }) => itinerary);
+    const thereAt = Math.min(...itineraries.map(({ arriveAt }) => arriveAt)) + MINUTE_SEC;
+    const isTooSoon = query.timeType === 'depart' && secondsOf(query.time) < thereAt;
+    const time = isTooSoon ? network.instants.of(thereAt) : query.time;
+    // Whoever may walk or cycle any distance out may do so back, and nobody else.
+    const { isUncapped } = new PlanRequest(network, query, context);
     try {
+      const waysBack = new WaysBack(network, { ...query, from: query.to, to: query.from, time, isUncapped }, context);
       if (keptKeyOf(itineraries[0]) === '') return waysBack.withoutVehicle(itineraries);
       return waysBack.withVehiclesOf(itineraries[0]).filter((back) => bringsBack(itineraries[0], back.itinerary));
     } catch (error) {
