@@ -100,7 +100,7 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
         online={online}
         paying={passenger.busy}
         onPay={passenger.run}
-        onAccept={(journey) => changePurchase({ journey })}
+        onAccept={changePurchase}
         onPriceAgain={(again) => void requote({ again })}
         onOpenBooking={openBooking}
         onBookAgain={() => changePurchase({ bookAgain: true })}
@@ -110,10 +110,11 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
   );
   const to = draft.toLabel || draft.toName;
   const when = dayAndTime(draft.journey.departAt, now);
+  const out = to ? t('booking.between', { from: when, to }) : when;
   return (
     <Screen
       title={t('booking.checkout.title')}
-      subtitle={to ? t('booking.between', { from: when, to }) : when}
+      subtitle={draft.back ? t('booking.andBack', { out }) : out}
       onBack={onBack}
       sample={sample}
       footer={footer}
@@ -126,13 +127,7 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
         />
       )}
       {quoteState.is === 'changed' && (
-        <JourneyChange
-          held={draft.journey}
-          offered={quoteState.journey}
-          nextFirm={quoteState.nextFirm}
-          ends={draft}
-          now={now}
-        />
+        <JourneyChange held={draft} offered={quoteState.ways} nextFirm={quoteState.nextFirm} ends={draft} now={now} />
       )}
       {quoteState.is !== 'gone' && quoteState.is !== 'changed' && (
         <>

@@ -21,6 +21,7 @@ import { isWithheld } from '@/lib/domain/journey/search-link';
 import { optionLetter, summarySentences } from '@/lib/format/comparison';
 import { endsTitle, joinFacts } from '@/lib/format/journey';
 import { optionLine, sharedOption } from '@/lib/format/share-text';
+import { tableRows } from '@/lib/format/table-cells';
 import { daysLater, formatDay } from '@/lib/format/time';
 import { travellersLabel } from '@/lib/format/travellers';
 import { bookOption } from '@/providers/checkout/checkout';
@@ -125,7 +126,7 @@ function CompareScreen({
           <>
             <ComparisonTable
               options={options}
-              timeType={search.timeType}
+              rows={tableRows(options, search.timeType)}
               outlookPending={outlooks.pending}
               onShowWorking={setWorking}
             />

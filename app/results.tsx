@@ -11,6 +11,7 @@ import { WorkingSheet } from '@/components/journey/WorkingSheet';
 import { drawWays } from '@/components/journey/drawing';
 import { RegionMap } from '@/components/map/RegionMap';
 import { PlaceRefusalCard } from '@/components/plan/PlaceRefusalCard';
+import { ReturnSheet } from '@/components/plan/TimeSheet';
 import { DamagedLink } from '@/components/results/DamagedLink';
 import { FailureState } from '@/components/results/FailureState';
 import { MissingServices } from '@/components/results/MissingServices';
@@ -95,6 +96,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   const sample = useSampleNotice();
   const info = useServiceInfo();
   const [working, setWorking] = useState<Assessment | null>(null);
+  const [addingReturn, setAddingReturn] = useState(false);
 
   const { search, picked } = results;
   const { page, loading, failure } = usePage(search, results.step);
@@ -106,6 +108,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
   // In an order that no sort changes, or each would redraw the map.
   const journeys = shown.map((way) => way.shown.journey).sort((a, b) => (a.id < b.id ? -1 : 1));
   const placeRefusal = failure && placeRefusalSchema.safeParse(refusalOf(failure.error)).data;
+  const isReplan = search.replanOf !== undefined || search.replanRef !== undefined;
   const pickedIds = picked.map(({ journey }) => journey.id);
 
   const actions = useMemo((): WayActions => {
@@ -141,6 +144,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
     <Screen
       title={endsTitle(search)}
       subtitle={searchSubtitle({ ...search, ...page?.query, travellers: search.travellers }, nowMs)}
+      link={isReplan ? undefined : { label: t('plan.back.add'), onPress: () => setAddingReturn(true) }}
       onBack={goBack}
       actions={
         <IconButton
@@ -190,6 +194,14 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
         <LoadingState label={t('results.searching')} />
       )}
       {page && shown.length > 0 && <ShareButton worded message={() => message(page.query.time)} />}
+      {addingReturn && (
+        <ReturnSheet
+          search={search}
+          nowMs={nowMs}
+          onChange={({ back }) => back && router.push(store.startSearch({ ...search, back }))}
+          onClose={() => setAddingReturn(false)}
+        />
+      )}
       <WorkingSheet option={working} onClose={() => setWorking(null)} />
     </Screen>
   );

@@ -13,7 +13,7 @@ import { ListHeading } from '@/components/screen/ListHeading';
 import type { Booking } from '@/lib/domain/booking/booking';
 import { currentTrip, isCalledOff, pollEveryMs, sortTrips } from '@/lib/domain/booking/trips';
 import { usePageAccess } from '@/providers/navigation/page-access';
-import { useLiveJourney } from '@/providers/results/live';
+import { useLiveWays } from '@/providers/trips/live-ways';
 import { useNow } from '@/providers/server/service';
 import { useContactChanger } from '@/providers/account/contact-changer';
 import { pastTrips, trips, upcomingTrips, useTicketsKept } from '@/providers/trips/trips';
@@ -74,5 +74,5 @@ export default function TripsScreen(): ReactElement {
 }
 
 function LiveTripRow(props: ComponentProps<typeof TripRow>): ReactElement {
-  return <TripRow {...props} live={useLiveJourney(props.booking.journeySnapshot)} />;
+  return <TripRow {...props} live={useLiveWays(props.booking)} />;
 }

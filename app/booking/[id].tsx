@@ -7,7 +7,7 @@ import { BookingSummary } from '@/components/booking/BookingSummary';
 import { Cancellation } from '@/components/booking/Cancellation';
 import { StatusCard } from '@/components/booking/StatusCard';
 import { TravelPapers } from '@/components/booking/TravelPapers';
-import { between, dayAndTime } from '@/components/booking/words';
+import { between, bookedTimes } from '@/components/booking/words';
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { ListState } from '@/components/feedback/ListState';
@@ -16,9 +16,10 @@ import { useTask } from '@/components/forms/form';
 import { VehicleCard } from '@/components/vehicles/VehicleCard';
 import { fetchCancellationTerms } from '@/lib/api/bookings';
 import type { Booking } from '@/lib/domain/booking/booking';
-import { canCancel, isUpcoming } from '@/lib/domain/booking/trips';
+import { canCancel, canCancelBack, isUpcoming, journeyToHand } from '@/lib/domain/booking/trips';
 import { assess } from '@/lib/domain/comparison/assessment';
 import { pointOfFailure } from '@/lib/domain/comparison/replan';
+import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { troubleText } from '@/lib/format/journey';
 import { retryCheckout } from '@/providers/checkout/checkout';
 import { openPayment, takePaymentPage } from '@/providers/checkout/payment';
@@ -29,6 +30,7 @@ import { useLiveJourney, useWithDelays } from '@/providers/results/live';
 import { useNow } from '@/providers/server/service';
 import { replanTrip, useBooking } from '@/providers/trips/booking';
 import { useContactChanger } from '@/providers/account/contact-changer';
+import { useLiveWays } from '@/providers/trips/live-ways';
 import { cancelBooking, useTicketsKept } from '@/providers/trips/trips';
 import { useVehicles } from '@/providers/vehicles/vehicles';
 
@@ -82,7 +84,7 @@ function BookingScreen({ id }: { id: string }): ReactElement {
   return (
     <AccountPage
       title={booking ? between(booking) : t('booking.result.title')}
-      subtitle={booking && dayAndTime(booking.journeySnapshot.departAt, now)}
+      subtitle={booking && bookedTimes(booking, now)}
       onBack={useGoBack('/trips')}
       footer={(booking || failure) && mainAction(booking)}
       {...access}
@@ -110,12 +112,18 @@ function BookingScreen({ id }: { id: string }): ReactElement {
               />
             )}
             <TravelPapers {...{ booking, now, online, changer }} isKept={isKept || !travelling} />
-            {travelling && booking.status === 'confirmed' && <Vehicles booking={booking} />}
+            {travelling && booking.status === 'confirmed' && <Vehicles journey={journeyToHand(booking, now)} />}
             {travelling ? <LiveSummary booking={booking} /> : <BookingSummary booking={booking} />}
             <Cancellation
               offered={online && canCancel(booking, now)}
               onAskTerms={() => fetchCancellationTerms(id)}
               onCancel={(refundPence) => cancelBooking(id, refundPence)}
+            />
+            <Cancellation
+              onlyBack
+              offered={online && canCancelBack(booking, now)}
+              onAskTerms={() => fetchCancellationTerms(id, { only: 'back' })}
+              onCancel={(refundPence) => cancelBooking(id, refundPence, { only: 'back' })}
             />
             <Button kind="quiet" label={t('booking.help.open')} onPress={() => router.push('/account/help')} />
           </>
@@ -126,14 +134,13 @@ function BookingScreen({ id }: { id: string }): ReactElement {
 }
 
 function LiveSummary({ booking }: { booking: Booking }): ReactElement {
-  return <BookingSummary booking={booking} live={useWithDelays([booking.journeySnapshot])[0]} />;
+  return <BookingSummary booking={booking} live={useLiveWays(booking)} />;
 }
 
-function Vehicles({ booking }: { booking: Booking }): ReactElement | null {
-  const [journey] = useWithDelays([booking.journeySnapshot]);
-  const vehicles = useVehicles(journey);
+function Vehicles({ journey }: { journey: JourneyOption }): ReactElement | null {
+  const vehicles = useVehicles(useWithDelays([journey])[0]);
   const base = useMapBase();
-  return vehicles.seen.length > 0 ? <VehicleCard {...vehicles} journey={booking.journeySnapshot} base={base} /> : null;
+  return vehicles.seen.length > 0 ? <VehicleCard {...vehicles} journey={journey} base={base} /> : null;
 }
 
 /** Watches the journey's services, and says when one is cancelled or a change can no longer be made. */

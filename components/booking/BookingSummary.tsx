@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/lib/domain/booking/booking';
+import { journeysOf } from '@/lib/domain/booking/both-ways';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { formatPence } from '@/lib/format/amounts';
 import { formatParty } from '@/lib/format/words';
@@ -10,32 +11,35 @@ import { Section } from '../screen/Section';
 import { Divider } from '../ui/Divider';
 import { Facts } from '../ui/Facts';
 import { LegRow } from './LegRow';
+import { RidesEachWay } from './RidesEachWay';
 import { toDriverPence } from './money';
-import { quotedPrice, ridesOf } from './words';
+import { quotedPrice, unbookedPrice } from './words';
 
 /** The legs, with their live times, and what was paid for each. */
-export function BookingSummary({ booking, live }: { booking: Booking; live?: JourneyOption }): ReactElement {
+export function BookingSummary({ booking, live }: { booking: Booking; live?: JourneyOption[] }): ReactElement {
   const { t } = useTranslation();
   const { parts, totalPence, paidPence, refundedPence } = booking;
   const toDriver = toDriverPence(booking);
   const prices = parts.flatMap((part) => part.legs);
   return (
     <Section title={t('booking.result.journey')}>
-      {ridesOf(live ?? booking.journeySnapshot).map((leg) => {
-        const quoted = prices.find(({ legId }) => legId === leg.id);
-        const price = quoted ? quotedPrice(quoted) : t('booking.checkout.payOnTheDay');
-        return (
-          <LegRow
-            key={leg.id}
-            leg={leg}
-            ends={booking}
-            price={price}
-            aside={!quoted}
-            outdated={!live}
-            detail={leg.operatorName ?? undefined}
-          />
-        );
-      })}
+      <RidesEachWay journeys={live ?? journeysOf(booking)}>
+        {(leg) => {
+          const quoted = prices.find(({ legId }) => legId === leg.id);
+          const price = quoted ? quotedPrice(quoted) : unbookedPrice(leg);
+          return (
+            <LegRow
+              key={leg.id}
+              leg={leg}
+              ends={booking}
+              price={price}
+              aside={!quoted}
+              outdated={!live}
+              detail={leg.operatorName ?? undefined}
+            />
+          );
+        }}
+      </RidesEachWay>
       <Divider />
       <Facts
         facts={[

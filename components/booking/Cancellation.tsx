@@ -15,6 +15,8 @@ import { Facts } from '../ui/Facts';
 interface Props {
   /** A refusal can end the offer, and its reason must outlast that. */
   offered: boolean;
+  /** It is for the way back alone. */
+  onlyBack?: boolean;
   onAskTerms: () => Promise<CancellationTerms>;
   onCancel: (refundPence: number) => Promise<void>;
 }
@@ -27,7 +29,7 @@ function refundWords({ paidPence, refundPence }: CancellationTerms): string {
 }
 
 /** Shows the refund first, and cancels for no less than it showed. */
-export function Cancellation({ offered, onAskTerms, onCancel }: Props): ReactElement {
+export function Cancellation({ offered, onlyBack, onAskTerms, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const [terms, setTerms] = useState<CancellationTerms | null>(null);
   const step = useTask(async (agreed?: CancellationTerms) => {
@@ -40,21 +42,20 @@ export function Cancellation({ offered, onAskTerms, onCancel }: Props): ReactEle
       throw error;
     }
   });
+  const words = onlyBack ? 'booking.cancel.back' : 'booking.cancel';
   const failure = <FailureNotice message={step.failure} />;
   return (
     <>
       {!terms && failure}
-      {offered && (
-        <Button kind="danger" label={t('booking.cancel.action')} busy={step.busy && !terms} onPress={step.run} />
-      )}
+      {offered && <Button kind="danger" label={t(`${words}.action`)} busy={step.busy && !terms} onPress={step.run} />}
       {terms && (
         <ConfirmDialog
           visible
           destructive
-          title={t('booking.cancel.title')}
+          title={t(`${words}.title`)}
           message={refundWords(terms)}
           confirmLabel={t('booking.cancel.confirm')}
-          cancelLabel={t('booking.cancel.keep')}
+          cancelLabel={t(`${words}.keep`)}
           busy={step.busy}
           onConfirm={() => step.run(terms)}
           onCancel={() => setTerms(null)}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Ends } from '@/lib/domain/booking/both-ways';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { joinFacts, serviceName } from '@/lib/format/journey';
 import { formatTimeRange } from '@/lib/format/time';
@@ -10,7 +11,7 @@ import { LiveBadge } from '../journey/LiveBadge';
 import { ModePill } from '../ui/ModePill';
 import { Text } from '../ui/Text';
 import { useLayout } from '../ui/layout';
-import { rideName, type Ends } from './words';
+import { rideName } from './words';
 
 interface Props {
   leg: Leg;

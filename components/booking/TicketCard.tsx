@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Booking, BookingPart, Ticket } from '@/lib/domain/booking/booking';
+import { journeysOf } from '@/lib/domain/booking/both-ways';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { joinFacts } from '@/lib/format/journey';
 import { formatParty } from '@/lib/format/words';
+import { ticketTerms } from '@/lib/format/working';
 import { radius, space } from '@/lib/theme';
 
 import { Section } from '../screen/Section';
@@ -28,12 +30,23 @@ interface Props {
 export function TicketCard({ booking, part, ticket, legs, now }: Props): ReactElement {
   const { t } = useTranslation();
   const qr = useQrLibrary();
-  const rides = unbrokenRides(booking.journeySnapshot, legs);
+  const [out, back = []] = journeysOf(booking).map((journey) => unbrokenRides(journey, legs));
   const leaves = ([{ id, departAt }]: Leg[]): string =>
     dayAndTime(part.pickups.find(({ legId }) => legId === id)?.at ?? departAt, now);
-  const title = rides.map((ride) => rideName(ride, booking)).join(t('booking.ticket.then')) || part.operatorName;
+  const inTurn = (rides: Leg[][], word: (ride: Leg[]) => string): string =>
+    rides.map(word).join(t('booking.ticket.then'));
+  const isReturn = out.length > 0 && back.length > 0;
+  const name = inTurn(out.length > 0 ? out : back, (ride) => rideName(ride, booking)) || part.operatorName;
+  const title = isReturn || legs.some(({ hire }) => hire) ? t('booking.andBack', { out: name }) : name;
+  const times = isReturn
+    ? t('booking.ticket.outAndBack', { out: inTurn(out, leaves), back: inTurn(back, leaves) })
+    : inTurn([...out, ...back], leaves);
+  const bought = part.legs
+    .flatMap(({ legId, priceLines }) => (ticket.legIds.includes(legId) ? priceLines : []))
+    .flatMap(({ name, ticket }) => (name && ticket?.use === 'bought' ? [`${name}.`, ...ticketTerms(ticket)] : []));
+  const until = legs.find(({ hire }) => hire)?.hire?.until;
   return (
-    <Section title={title} hint={joinFacts(rides.map(leaves).join(t('booking.ticket.then')), part.operatorName)}>
+    <Section title={title} hint={joinFacts(times, part.operatorName)}>
       <View style={styles.middle}>
         {part.standIn && (
           <View>
@@ -56,6 +69,8 @@ export function TicketCard({ booking, part, ticket, legs, now }: Props): ReactEl
       </View>
       <Facts
         facts={[
+          { label: t('booking.ticket.kind'), value: [...new Set(bought)].join(' ') },
+          { label: t('booking.ticket.hireUntil'), value: until && dayAndTime(until, now) },
           { label: t('booking.result.reference'), value: part.reference },
           { label: t('booking.result.travellers'), value: formatParty(booking.party) },
         ]}

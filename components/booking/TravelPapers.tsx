@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/lib/domain/booking/booking';
+import { isBackLeg } from '@/lib/domain/booking/both-ways';
 import { canEditContact, papersToHand } from '@/lib/domain/booking/trips';
 
 import { Banner } from '../feedback/Banner';
@@ -32,12 +33,15 @@ export function TravelPapers({ booking, now, online, isKept, changer }: Props): 
       {!isKept && (
         <Banner tone="warning" title={t('booking.ticket.notKept')} message={t('booking.ticket.notKeptMessage')} />
       )}
-      {booking.parts.map(({ id, status, operatorName: operator, notice }) =>
+      {booking.parts.map(({ id, status, operatorName: operator, notice, legs }) =>
         status === 'cancelled' ? (
           <Banner
             key={id}
             tone="danger"
-            title={t('booking.result.partCancelled', { operator })}
+            title={t(
+              `booking.result.${legs.every(({ legId }) => isBackLeg(legId)) ? 'backCancelled' : 'partCancelled'}`,
+              { operator },
+            )}
             message={notice ?? undefined}
           />
         ) : (

@@ -1,8 +1,10 @@
 import { mdiChevronRight } from '@mdi/js';
 import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Booking } from '@/lib/domain/booking/booking';
+import { journeysOf } from '@/lib/domain/booking/both-ways';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { legLabel } from '@/lib/format/journey';
 import { formatDay, formatTimeRange } from '@/lib/format/time';
@@ -22,23 +24,32 @@ import { between, ridesOf } from './words';
 
 interface Props {
   booking: Booking;
-  /** The journey with its live delays. Those in the booking's own copy are from the day it was searched for. */
-  live?: JourneyOption;
+  /** Each way with its live delays. Those in the booking's own copy are from the day it was searched for. */
+  live?: JourneyOption[];
   now: number;
   onPress: () => void;
 }
 
 export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
   const { colors } = useTheme();
-  const { journeySnapshot } = booking;
+  const { t } = useTranslation();
   const { headline, detail } = moneyInBrief(booking);
-  const { departAt, arriveAt } = journeySnapshot;
+  const [out, back] = live ?? journeysOf(booking);
+  const when = ({ departAt, arriveAt }: JourneyOption): string =>
+    `${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`;
+  const pills = (journey: JourneyOption): ReactElement[] =>
+    ridesOf(journey).map((leg) => (
+      <Fragment key={leg.id}>
+        <ModePill mode={leg.mode} vehicle={leg.vehicle} label={legLabel(leg)} />
+        {live && <LiveBadge leg={leg} />}
+      </Fragment>
+    ));
   return (
     <Touchable onPress={onPress} style={styles.target}>
       <Card style={styles.card}>
         <View style={styles.words}>
           <View style={[styles.line, styles.apart]}>
-            <Text variant="heading">{`${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`}</Text>
+            <Text variant="heading">{when(out)}</Text>
             <Text bold>{headline}</Text>
           </View>
           <Text>{between(booking)}</Text>
@@ -48,16 +59,17 @@ export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
             </Text>
           )}
           <View style={styles.line}>
-            {ridesOf(live ?? journeySnapshot).map((leg) => (
-              <Fragment key={leg.id}>
-                <ModePill mode={leg.mode} vehicle={leg.vehicle} label={legLabel(leg)} />
-                {live && <LiveBadge leg={leg} />}
-              </Fragment>
-            ))}
+            {pills(out)}
             <View style={styles.status}>
               <Badge {...statusOf(booking)} />
             </View>
           </View>
+          {back && (
+            <View style={styles.line}>
+              <Text variant="label">{t('booking.trips.back', { when: when(back) })}</Text>
+              {pills(back)}
+            </View>
+          )}
         </View>
         <Icon path={mdiChevronRight} color={colors.muted} />
       </Card>

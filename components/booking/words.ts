@@ -1,20 +1,16 @@
-import type { Pickup, QuotedLeg } from '@/lib/domain/booking/booking';
+import type { Booking, Pickup, QuotedLeg } from '@/lib/domain/booking/booking';
+import { endsFor, type Ends } from '@/lib/domain/booking/both-ways';
 import type { Feeder } from '@/lib/domain/booking/feeder';
-import type { JourneyOption, Leg } from '@/lib/domain/journey/journey';
+import { isEndOfHire, type JourneyOption, type Leg } from '@/lib/domain/journey/journey';
+import { needsNoBooking } from '@/lib/domain/journey/line-ticket';
 import { needsNoOperator } from '@/lib/domain/mode';
 import { formatPence } from '@/lib/format/amounts';
 import { serviceName } from '@/lib/format/journey';
 import { formatClock, formatDay } from '@/lib/format/time';
+import { legPriceText } from '@/lib/format/working';
 import { t } from '@/lib/i18n';
 
-/** A journey's two ends. The traveller's own label for one, such as Home, is shown in place of its name. */
-export interface Ends {
-  fromName: string;
-  toName: string;
-  fromLabel?: string;
-  toLabel?: string;
-}
-
+/** The traveller's own label for an end, such as Home, is shown in place of its name. */
 export function between({ fromName, toName, fromLabel, toLabel }: Ends): string {
   return t('booking.between', {
     from: fromLabel || fromName || t('booking.start'),
@@ -23,7 +19,8 @@ export function between({ fromName, toName, fromLabel, toLabel }: Ends): string 
 }
 
 /** A leg leaves the journey's own ends unnamed. Legs that follow one another read as one ride. */
-export function rideName(legs: readonly Leg[], ends: Ends): string {
+export function rideName(legs: readonly Leg[], endsOut: Ends): string {
+  const ends = endsFor(legs[0]?.id ?? '', endsOut);
   return between({
     ...ends,
     fromLabel: legs[0]?.fromName || ends.fromLabel,
@@ -33,6 +30,12 @@ export function rideName(legs: readonly Leg[], ends: Ends): string {
 
 export function dayAndTime(instant: string, now: number): string {
   return t('booking.dayAndTime', { day: formatDay(instant, now), time: formatClock(instant) });
+}
+
+/** When a booking leaves, and when any way back does. */
+export function bookedTimes({ journeySnapshot, back }: Booking, now: number): string {
+  const out = dayAndTime(journeySnapshot.departAt, now);
+  return back ? t('booking.ticket.outAndBack', { out, back: dayAndTime(back.journey.departAt, now) }) : out;
 }
 
 export function pickupPlace({ placeName, placeLabel }: Pick<Pickup, 'placeName' | 'placeLabel'>): string {
@@ -53,6 +56,12 @@ export function quotedPrice({ included, pricePence }: QuotedLeg): string {
   return included ? t('booking.checkout.included') : formatPence(pricePence);
 }
 
+/** Stands for the price of a ride that is no part of a booking. */
+export function unbookedPrice(leg: Leg): string {
+  if (isEndOfHire(leg)) return t('booking.checkout.sameHire');
+  return needsNoBooking(leg) ? legPriceText(leg) : t('booking.checkout.payOnTheDay');
+}
+
 /** The legs that an operator is paid for, here or on the day. */
 export function ridesOf({ legs }: JourneyOption): Leg[] {
   return legs.filter(({ mode }) => !needsNoOperator(mode));
@@ -62,7 +71,7 @@ export function ridesOf({ legs }: JourneyOption): Leg[] {
 export function unbrokenRides(journey: JourneyOption, legs: readonly Leg[]): Leg[][] {
   const rides: Leg[][] = [[]];
   for (const leg of ridesOf(journey)) {
-    if (legs.includes(leg)) rides[rides.length - 1].push(leg);
+    if (legs.some(({ id }) => id === leg.id)) rides[rides.length - 1].push(leg);
     else rides.push([]);
   }
   return rides.filter((ride) => ride.length > 0);

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { QuoteState } from '@/lib/domain/booking/purchase';
-import type { JourneyOption } from '@/lib/domain/journey/journey';
+import type { QuoteState, Ways } from '@/lib/domain/booking/purchase';
 import { formatPence } from '@/lib/format/amounts';
 
 import { Button } from '../controls/Button';
@@ -12,7 +11,7 @@ interface Props {
   online: boolean;
   paying: boolean;
   onPay: () => void;
-  onAccept: (journey: JourneyOption) => void;
+  onAccept: (ways: Ways) => void;
   onPriceAgain: (searchAgain: boolean) => void;
   onFindAnother: () => void;
   onOpenBooking: (id: string) => void;
@@ -37,7 +36,7 @@ export function CheckoutAction({
     case 'waiting':
       return <Button busy label={t('booking.checkout.pricing')} onPress={onPay} />;
     case 'changed':
-      return <Button label={t('booking.checkout.accept')} onPress={() => onAccept(quoteState.journey)} />;
+      return <Button label={t('booking.checkout.accept')} onPress={() => onAccept(quoteState.ways)} />;
     case 'gone':
       return <Button label={t('booking.checkout.findAnother')} onPress={onFindAnother} />;
     case 'booked':

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { journeysOf, legsBothWays, type Ends } from '@/lib/domain/booking/both-ways';
+import type { Ways } from '@/lib/domain/booking/purchase';
 import { priceOf } from '@/lib/domain/journey/price';
 import { formatPrice } from '@/lib/format/amounts';
 import { joinFacts } from '@/lib/format/journey';
@@ -9,15 +10,15 @@ import { formatDay, formatTimeRange } from '@/lib/format/time';
 import { formatParty } from '@/lib/format/words';
 
 import { LegRow } from '../booking/LegRow';
-import { ridesOf, type Ends } from '../booking/words';
+import { RidesEachWay } from '../booking/RidesEachWay';
 import { Banner } from '../feedback/Banner';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Facts } from '../ui/Facts';
 
 interface Props {
-  held: JourneyOption;
-  offered: JourneyOption;
+  held: Ways;
+  offered: Ways;
   /** It is offered because a firm declined. */
   nextFirm?: boolean;
   ends: Ends;
@@ -27,12 +28,14 @@ interface Props {
 /** The journey as it was and as it is now, to agree to before anything is booked. */
 export function JourneyChange({ held, offered, nextFirm, ends, now }: Props): ReactElement {
   const { t } = useTranslation();
-  const parties = [held, offered].map(({ party }) => formatParty(party));
-  const summary = ({ departAt, arriveAt, legs, party }: JourneyOption): string =>
+  const parties = [held, offered].map(({ journey }) => formatParty(journey.party));
+  const summary = (ways: Ways): string =>
     joinFacts(
-      `${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`,
-      formatPrice(priceOf(legs)),
-      parties[0] !== parties[1] && formatParty(party),
+      ...journeysOf(ways).map(
+        ({ departAt, arriveAt }) => `${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`,
+      ),
+      formatPrice(priceOf(legsBothWays(ways))),
+      parties[0] !== parties[1] && formatParty(ways.journey.party),
     );
   return (
     <>
@@ -49,15 +52,17 @@ export function JourneyChange({ held, offered, nextFirm, ends, now }: Props): Re
           ]}
         />
         <Divider />
-        {ridesOf(offered).map((leg) => (
-          <LegRow
-            key={leg.id}
-            leg={leg}
-            ends={ends}
-            price={formatPrice(priceOf([leg]))}
-            detail={leg.operatorName ?? undefined}
-          />
-        ))}
+        <RidesEachWay journeys={journeysOf(offered)}>
+          {(leg) => (
+            <LegRow
+              key={leg.id}
+              leg={leg}
+              ends={ends}
+              price={formatPrice(priceOf([leg]))}
+              detail={leg.operatorName ?? undefined}
+            />
+          )}
+        </RidesEachWay>
       </Card>
     </>
   );

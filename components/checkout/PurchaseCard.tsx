@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Quote, QuotedLeg } from '@/lib/domain/booking/booking';
+import { journeysOf, legsBothWays, type Ends } from '@/lib/domain/booking/both-ways';
 import { isSearchedParty, purchasedLegs, type Purchase, type QuoteState } from '@/lib/domain/booking/purchase';
 import type { Leg, PriceLine } from '@/lib/domain/journey/journey';
 import { priceOf } from '@/lib/domain/journey/price';
@@ -13,7 +14,8 @@ import { formatParty } from '@/lib/format/words';
 import { t } from '@/lib/i18n';
 
 import { LegRow } from '../booking/LegRow';
-import { quotedPrice, rideName, ridesOf, type Ends } from '../booking/words';
+import { RidesEachWay } from '../booking/RidesEachWay';
+import { quotedPrice, rideName, unbookedPrice } from '../booking/words';
 import { Checkbox } from '../controls/Checkbox';
 import { PartyPicker } from '../controls/PartyPicker';
 import { Card } from '../ui/Card';
@@ -45,8 +47,7 @@ export function PurchaseCard({ purchase, quoteState, onChange }: Props): ReactEl
   if (quoteState.is !== 'waiting' && firm !== quote) setQuote(firm);
 
   const purchased = purchasedLegs(purchase);
-  const rides = ridesOf(purchase.journey);
-  const canSkip = rides.filter((leg) => leg.bookable).length > 1;
+  const canSkip = legsBothWays(purchase).filter((leg) => leg.bookable).length > 1;
 
   function include(leg: Leg, on: boolean): void {
     const others = purchase.skippedLegIds.filter((id) => id !== leg.id);
@@ -54,7 +55,7 @@ export function PurchaseCard({ purchase, quoteState, onChange }: Props): ReactEl
   }
 
   function row(leg: Leg): ReactElement {
-    const booked = purchased.includes(leg);
+    const booked = purchased.some(({ id }) => id === leg.id);
     const quoted = quote?.legs.find(({ legId }) => legId === leg.id);
     const price = priceOf([leg]);
     const guide = isSearchedParty(purchase) && price.pence > 0 ? formatPrice(price) : undefined;
@@ -63,7 +64,7 @@ export function PurchaseCard({ purchase, quoteState, onChange }: Props): ReactEl
         key={leg.id}
         leg={leg}
         ends={purchase}
-        price={booked ? quoted && quotedPrice(quoted) : t('booking.checkout.payOnTheDay')}
+        price={booked ? quoted && quotedPrice(quoted) : unbookedPrice(leg)}
         aside={!booked}
         detail={booked ? quoted && fareTypes(quoted) : guide}
         trailing={
@@ -84,7 +85,7 @@ export function PurchaseCard({ purchase, quoteState, onChange }: Props): ReactEl
 
   return (
     <Card>
-      {rides.map(row)}
+      <RidesEachWay journeys={journeysOf(purchase)}>{row}</RidesEachWay>
       <Divider />
       <PartyPicker
         value={partyOf(purchase.travellers)}

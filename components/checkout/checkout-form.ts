@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { endsFor } from '@/lib/domain/booking/both-ways';
 import { purchasedPickups, type CheckoutDraft, type Passenger } from '@/lib/domain/booking/purchase';
 import { namesSamePerson } from '@/lib/domain/contact/contact';
 import { t } from '@/lib/i18n';
@@ -33,8 +34,8 @@ export function useCheckoutForm({ draft, savesOwn, onType, onSubmit, ...options 
   const { profile, saved, rules } = options;
   const pickups = purchasedPickups(draft).map((leg) => ({
     place: leg.from,
-    placeName: leg.fromName || draft.fromName,
-    placeLabel: leg.fromName ? '' : (draft.fromLabel ?? ''),
+    placeName: leg.fromName || endsFor(leg.id, draft).fromName,
+    placeLabel: leg.fromName ? '' : endsFor(leg.id, draft).fromLabel,
     operatorName: leg.operatorName ?? t('booking.contact.operator'),
   }));
   const [start] = useState(draft.earlier);

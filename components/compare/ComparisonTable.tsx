@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
-import { comparisonRows, type RowName } from '@/lib/domain/comparison/table';
-import type { JourneyQuery } from '@/lib/domain/journey/query';
 import { delayTexts } from '@/lib/format/card';
 import { optionLetter } from '@/lib/format/comparison';
 import { wayName } from '@/lib/format/journey';
-import { CELLS } from '@/lib/format/table-cells';
+import type { TableRow } from '@/lib/format/table-cells';
 import { space } from '@/lib/theme';
 
 import { Touchable } from '../controls/Touchable';
@@ -19,12 +17,11 @@ import { OptionHeading } from './OptionHeading';
 
 interface Props {
   options: readonly Assessment[];
-  timeType: JourneyQuery['timeType'];
+  rows: readonly TableRow[];
   outlookPending: boolean;
   onShowWorking: (option: Assessment) => void;
 }
 
-const HAS_WORKING: readonly RowName[] = ['price', 'co2'];
 /** The narrowest that a column of values may be, at normal text size. */
 const LEAST_COLUMN_WIDTH = 84;
 const NAME_WIDTH = 100;
@@ -58,21 +55,18 @@ export function TableHeadings({ options }: Pick<Props, 'options'>): ReactElement
   );
 }
 
-export function ComparisonTable({ options, timeType, outlookPending, onShowWorking }: Props): ReactElement {
+export function ComparisonTable({ options, rows, outlookPending, onShowWorking }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { stacked, nameStyle, cellStyle } = useColumns(options.length);
-  const startMs = Math.min(...options.map(({ departMs }) => departMs));
-  const rows = comparisonRows(options, timeType, (name, option) => CELLS[name](option, startMs));
 
-  function cell(name: RowName, index: number, best: boolean): ReactElement {
+  function cell({ label, cells, hasWorking: working }: TableRow, index: number): ReactElement {
     const option = options[index];
     const letter = optionLetter(index);
-    const text = CELLS[name](option, startMs);
+    const { text, best } = cells[index];
     const value = text ?? t(outlookPending ? 'compare.cells.pending' : 'compare.cells.notKnown');
-    const plain = t('compare.cell', { row: t(`compare.rows.${name}`), letter, value });
+    const plain = t('compare.cell', { row: label, letter, value });
     const spoken = best ? t('compare.bestCell', { cell: plain }) : plain;
-    const working = HAS_WORKING.includes(name);
     const content = (
       <View style={styles.value}>
         {stacked && (
@@ -117,14 +111,14 @@ export function ComparisonTable({ options, timeType, outlookPending, onShowWorki
           </Text>
         ))}
       </View>
-      {rows.map(({ name, best }) => (
-        <View key={name} role="row" style={styles.row}>
+      {rows.map((row) => (
+        <View key={row.label} role="row" style={styles.row}>
           <View role="rowheader" style={nameStyle}>
             <Text variant="label" tone="muted">
-              {t(`compare.rows.${name}`)}
+              {row.label}
             </Text>
           </View>
-          {best.map((isBest, index) => cell(name, index, isBest))}
+          {row.cells.map((_, index) => cell(row, index))}
         </View>
       ))}
     </View>

@@ -1,4 +1,10 @@
-import { mdiAccountMultipleOutline, mdiClockOutline, mdiTuneVariant, mdiWheelchairAccessibility } from '@mdi/js';
+import {
+  mdiAccountMultipleOutline,
+  mdiClockOutline,
+  mdiKeyboardReturn,
+  mdiTuneVariant,
+  mdiWheelchairAccessibility,
+} from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,9 +23,9 @@ import { ModeToggles } from '../controls/ModeToggles';
 import { PartyPicker } from '../controls/PartyPicker';
 import { Sheet } from '../screen/Sheet';
 import { PreferencesSheet } from './PreferencesSheet';
-import { TimeSheet } from './TimeSheet';
+import { ReturnSheet, TimeSheet } from './TimeSheet';
 
-type Options = Pick<Search, 'time' | 'timeType' | 'modes' | 'travellers'>;
+type Options = Pick<Search, 'time' | 'timeType' | 'back' | 'modes' | 'travellers'>;
 
 interface Props {
   value: Options;
@@ -32,12 +38,15 @@ interface Props {
 /** When, who and how. */
 export function TripOptions({ value, preferences, nowMs, onChange, onPrefer }: Props): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<'time' | 'party' | 'preferences' | null>(null);
+  const [open, setOpen] = useState<'time' | 'back' | 'party' | 'preferences' | null>(null);
   const close = (): void => setOpen(null);
-  const { time, timeType, modes } = value;
+  const { time, timeType, back, modes } = value;
   const when = time
     ? t(`plan.time.${timeType}At`, { day: formatDay(time, nowMs), time: formatClock(time) })
     : t('plan.time.now');
+  const whenBack = back
+    ? t(`plan.back.${back.timeType}At`, { day: formatDay(back.time, nowMs), time: formatClock(back.time) })
+    : t('plan.back.add');
   const party = travellersLabel(value.travellers);
   const walking = preferencesText(preferences) || t('preferences.chip');
 
@@ -50,6 +59,7 @@ export function TripOptions({ value, preferences, nowMs, onChange, onPrefer }: P
           spokenLabel={t('plan.time.spoken', { time: when })}
           onPress={() => setOpen('time')}
         />
+        <Chip icon={mdiKeyboardReturn} label={whenBack} onPress={() => setOpen('back')} />
         <Chip
           icon={mdiAccountMultipleOutline}
           label={party}
@@ -65,6 +75,7 @@ export function TripOptions({ value, preferences, nowMs, onChange, onPrefer }: P
       </View>
       <ModeToggles value={modes} onChange={(changed) => onChange({ modes: changed })} />
       {open === 'time' && <TimeSheet value={value} nowMs={nowMs} onChange={onChange} onClose={close} />}
+      {open === 'back' && <ReturnSheet search={value} nowMs={nowMs} onChange={onChange} onClose={close} />}
       {open === 'preferences' && <PreferencesSheet value={preferences} onChange={onPrefer} onClose={close} />}
       <Sheet
         visible={open === 'party'}

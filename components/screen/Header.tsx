@@ -5,7 +5,9 @@ import { View } from 'react-native';
 
 import { space } from '@/lib/theme';
 
+import type { Action } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
+import { TextLink } from '../controls/TextLink';
 import { Text } from '../ui/Text';
 import { useLayout } from '../ui/layout';
 import { makeStyles, useTheme } from '../ui/theme';
@@ -13,6 +15,8 @@ import { makeStyles, useTheme } from '../ui/theme';
 export interface HeaderProps {
   title: string;
   subtitle?: string;
+  /** Follows the subtitle, and changes something that it says. */
+  link?: Action;
   onBack?: () => void;
   /** Icon buttons, at the far end. */
   actions?: ReactNode;
@@ -20,7 +24,7 @@ export interface HeaderProps {
   tabs?: ReactNode;
 }
 
-export function Header({ title, subtitle, onBack, actions, tabs }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, link, onBack, actions, tabs }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -32,11 +36,18 @@ export function Header({ title, subtitle, onBack, actions, tabs }: HeaderProps):
       <Text variant={roomy && !tabs ? 'title' : 'heading'} heading={1} numberOfLines={3}>
         {title}
       </Text>
-      {subtitle ? (
-        <Text variant="label" tone="muted">
-          {subtitle}
-        </Text>
-      ) : null}
+      <View style={styles.subtitle}>
+        {subtitle ? (
+          <Text variant="label" tone="muted" style={styles.shrink}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {link && (
+          <View style={styles.link}>
+            <TextLink {...link} />
+          </View>
+        )}
+      </View>
     </View>
   );
   return (
@@ -63,6 +74,10 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomColor: colors.line,
     backgroundColor: colors.surface,
   },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  shrink: { flexShrink: 1 },
+  // The target is taller than the line that it sits in.
+  link: { marginVertical: -12 },
   gap: { flex: 1 },
   beneath: { width: '100%', paddingHorizontal: space.sm },
   inset: { paddingLeft: space.lg },

@@ -2,6 +2,7 @@ import type {
   Booking,
   BookingsQuery,
   CancellationTerms,
+  CancelScope,
   CreatedBooking,
   Disclosure,
   NewBooking,
@@ -34,12 +35,12 @@ export function fetchBooking(id: string): Promise<Booking> {
   return request({ url: pathOf(id), signedIn: true });
 }
 
-export function fetchCancellationTerms(id: string): Promise<CancellationTerms> {
-  return request({ url: `${pathOf(id)}/cancellation`, signedIn: true });
+export function fetchCancellationTerms(id: string, params?: CancelScope): Promise<CancellationTerms> {
+  return request({ url: `${pathOf(id)}/cancellation`, params, signedIn: true });
 }
 
-export function postCancellation(id: string, refundPence: number): Promise<Booking> {
-  return request({ method: 'POST', url: `${pathOf(id)}/cancel`, data: { refundPence }, signedIn: true });
+export function postCancellation(id: string, refundPence: number, scope?: CancelScope): Promise<Booking> {
+  return request({ method: 'POST', url: `${pathOf(id)}/cancel`, data: { ...scope, refundPence }, signedIn: true });
 }
 
 export function putContact(

@@ -3,6 +3,7 @@ import type { Outlook, OutlookRequestBody } from '../domain/journey/outlook';
 import type { JourneyQuery, OpenRequest } from '../domain/journey/query';
 import type { RealtimeUpdate } from '../domain/journey/realtime';
 import type { VehiclePosition, VehicleQuery } from '../domain/journey/vehicle-position';
+import type { Choice, ChoicesRequest, OpenOuting, Outing, OutingQuery } from '../domain/outing/outing';
 import { request } from './client';
 import { isNotFound } from './failure';
 
@@ -10,10 +11,24 @@ export function searchJourneys(query: JourneyQuery): Promise<JourneyOption[]> {
   return request({ method: 'POST', url: '/journeys/search', data: query });
 }
 
-/** Null for a journey that has gone. */
+function nullIfGone(error: unknown): null | Promise<never> {
+  return isNotFound(error) ? null : Promise.reject(error);
+}
+
 export function openJourney(data: OpenRequest): Promise<JourneyOption | null> {
-  const opening = request<JourneyOption>({ method: 'POST', url: '/journeys/open', data });
-  return opening.catch((error: unknown) => (isNotFound(error) ? null : Promise.reject(error)));
+  return request<JourneyOption>({ method: 'POST', url: '/journeys/open', data }).catch(nullIfGone);
+}
+
+export function searchOutings(data: OutingQuery): Promise<Outing[]> {
+  return request({ method: 'POST', url: '/journeys/there-and-back', data });
+}
+
+export function openOuting(data: OpenOuting): Promise<Outing | null> {
+  return request<Outing>({ method: 'POST', url: '/journeys/there-and-back/open', data }).catch(nullIfGone);
+}
+
+export function fetchChoices(data: ChoicesRequest): Promise<Choice[] | null> {
+  return request<Choice[]>({ method: 'POST', url: '/journeys/there-and-back/choices', data }).catch(nullIfGone);
 }
 
 export function fetchOutlooks(data: OutlookRequestBody): Promise<Outlook[]> {

@@ -111,6 +111,7 @@ export const cancellationsFile = kept('cancellations', z.record(text, number));
 const storedDraft = z.object({
   ...each(text, 'fromName', 'toName'),
   journey: storedJourney,
+  back: z.object({ journey: storedJourney }).nullish(),
   query: z.object({
     ...each(point, 'from', 'to'),
     time: text,
@@ -124,11 +125,12 @@ const storedDraft = z.object({
   earlier: z.object({ contact: storedContact, forSomeoneElse: flag }).nullable(),
 });
 
-function upgradeDraft({ journey, query, earlier, ...draft }: z.infer<typeof storedDraft>): CheckoutDraft {
+function upgradeDraft({ journey, back, query, earlier, ...draft }: z.infer<typeof storedDraft>): CheckoutDraft {
   return {
     travellers: travellersOf(draft.party ?? journey.party),
     ...draft,
     journey: upgradeJourney(journey),
+    back: back && { journey: upgradeJourney(back.journey) },
     query: { ...query, replanOf: query.replanOf && upgradeJourney(query.replanOf) },
     earlier: earlier && { ...earlier, contact: upgradeContact(earlier.contact) },
   };

@@ -1,6 +1,5 @@
 import { isOnOffer, type Assessment } from '../domain/comparison/assessment';
-import { summarise, type Claim } from '../domain/comparison/summary';
-import type { JourneyQuery } from '../domain/journey/query';
+import { summarise, type Claim, type Timing } from '../domain/comparison/summary';
 import { t } from '../i18n';
 import { formatDistance, formatPence } from './amounts';
 import { formatDuration } from './time';
@@ -27,7 +26,7 @@ function claimText({ about, by, precision }: Claim, { journey, co2Grams }: Asses
 }
 
 /** The comparison in one or two sentences. */
-export function summarySentences(options: readonly Assessment[], timeType: JourneyQuery['timeType']): string[] {
+export function summarySentences(options: readonly Assessment[], timeType: Timing): string[] {
   const letters = options.flatMap((option, index) => (isOnOffer(option) ? [] : optionLetter(index)));
   const verdicts = summarise(options, timeType).map(({ index, claims }) =>
     t('compare.verdict', {

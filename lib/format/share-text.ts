@@ -20,7 +20,7 @@ export function sharedOption(option: Assessment, search: Search, nowMs: number):
 }
 
 /** One of `sharedOption`'s on a line, with its stop at each personal end, and anything that has gone wrong. */
-export function optionLine(option: Assessment, search: Search): string {
+export function optionLine(option: Assessment, search: Search, { isPriced = true } = {}): string {
   const { journey, arrives, disruption } = option;
   const from = (search.from.personal && journey.legs[0].stops.at(0)?.name) || '';
   const to = (search.to.personal && journey.legs.at(-1)?.stops.at(-1)?.name) || '';
@@ -29,7 +29,7 @@ export function optionLine(option: Assessment, search: Search): string {
     timesText(option),
     from || to ? t(`results.share.${from && to ? 'between' : from ? 'from' : 'to'}`, { way, from, to }) : way,
     arrives && durationText(option),
-    formatPrice(option.price),
+    isPriced && formatPrice(option.price),
   ];
   const news = [...delayTexts(option), disruption && riskText(option), deadlineText(option), lapseText(option)];
   return [facts.filter(Boolean).join(', '), ...news.map((text) => text?.replace(/\.$/, ''))].filter(Boolean).join('. ');

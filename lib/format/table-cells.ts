@@ -1,6 +1,7 @@
 import type { Assessment } from '../domain/comparison/assessment';
 import { hasTimetable, isDoorToDoor, isIndependent } from '../domain/comparison/kinds';
-import { worstLossMin, type RowName } from '../domain/comparison/table';
+import type { Timing } from '../domain/comparison/summary';
+import { comparisonRows, worstLossMin, type RowName } from '../domain/comparison/table';
 import { costOfMissingMin, LONG_WALK_MIN } from '../domain/comparison/timing';
 import type { Leg } from '../domain/journey/journey';
 import type { Outlook } from '../domain/journey/outlook';
@@ -101,3 +102,23 @@ export const CELLS: Record<RowName, (option: Assessment, startMs: number) => str
   runs,
   lastBack,
 };
+
+export interface TableRow {
+  label: string;
+  /** One for each option. A null text is still to come. */
+  cells: { text: string | null; best: boolean }[];
+  hasWorking?: boolean;
+}
+
+/** All the rows of a comparison, or those named. */
+export function tableRows(options: readonly Assessment[], timeType: Timing, only?: readonly RowName[]): TableRow[] {
+  const startMs = Math.min(...options.map(({ departMs }) => departMs));
+  const textOf = (name: RowName, option: Assessment): string | null => CELLS[name](option, startMs);
+  return comparisonRows(options, timeType, textOf)
+    .filter(({ name }) => only?.includes(name) ?? true)
+    .map(({ name, best }) => ({
+      label: t(`compare.rows.${name}`),
+      cells: options.map((option, index) => ({ text: textOf(name, option), best: best[index] })),
+      hasWorking: name === 'price' || name === 'co2',
+    }));
+}

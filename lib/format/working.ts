@@ -32,21 +32,18 @@ function legName(leg: Leg): string {
   return leg.toName ? t('journey.working.legTo', { service, place: leg.toName }) : service;
 }
 
+/** What a ticket asks of the traveller, in sentences. */
+export function ticketTerms({ conditions, railcard }: LineTicket): string[] {
+  return [...conditions, ...(railcard ? [t('journey.working.ticket.carry')] : [])];
+}
+
 /** Where a ticket goes, what it asks of the traveller, and what else they might pay. */
-function ticketNotes({
-  use,
-  between,
-  railcard,
-  conditions,
-  savingPence,
-  aheadPence,
-  hasAdvance,
-}: LineTicket): string[] {
+function ticketNotes(ticket: LineTicket): string[] {
+  const { use, between, savingPence, aheadPence, hasAdvance } = ticket;
   if (use !== 'bought') return [];
   return [
     ...(between ? [t('journey.working.ticket.between', between)] : []),
-    ...conditions,
-    ...(railcard ? [t('journey.working.ticket.carry')] : []),
+    ...ticketTerms(ticket),
     ...(savingPence ? [t('journey.working.ticket.saving', { amount: formatPence(savingPence) })] : []),
     ...(aheadPence === null ? [] : [t('journey.working.ticket.ahead', { amount: formatPence(aheadPence) })]),
     ...(hasAdvance ? [t('journey.working.ticket.advance')] : []),

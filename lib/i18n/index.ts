@@ -7,6 +7,7 @@ import { compare } from './en/compare';
 import { directions } from './en/directions';
 import { journey } from './en/journey';
 import { map } from './en/map';
+import { outing } from './en/outing';
 import { plan } from './en/plan';
 import { preferences } from './en/preferences';
 import { results } from './en/results';
@@ -22,6 +23,7 @@ const en = {
   directions,
   journey,
   map,
+  outing,
   plan,
   preferences,
   results,

@@ -3,8 +3,10 @@ import { z } from 'zod';
 
 import { kept } from '@/lib/device/kept';
 import type { Booking } from '@/lib/domain/booking/booking';
-import { notesOf, pickupKey, type CheckoutDraft, type Purchase } from '@/lib/domain/booking/purchase';
+import { journeysOf, legsBothWays } from '@/lib/domain/booking/both-ways';
+import { notesOf, pickupKey, type CheckoutDraft, type Purchase, type Ways } from '@/lib/domain/booking/purchase';
 import { firmsThatDeclined } from '@/lib/domain/booking/same-ride';
+import { optionsQueryString } from '@/lib/domain/comparison/option-link';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { areAlike } from '@/lib/domain/journey/members';
 import { queryFinding } from '@/lib/domain/journey/recheck';
@@ -13,7 +15,6 @@ import type { Search } from '@/lib/domain/journey/search-link';
 import { useGoBack } from '../navigation/go-back';
 import { checkoutDraft } from '../personal/checkout-draft';
 import { personal } from '../personal/store';
-import { linkTo } from '../results/opened';
 import type { Found } from '../results/results';
 import { currentPreferences } from '../session/preferences';
 import { userProfile } from '../session/session';
@@ -29,8 +30,14 @@ function endsOf({ legs }: JourneyOption): string {
   return [legs[0].from, legs[legs.length - 1].to].map(pickupKey).join();
 }
 
-/** Takes the journey in hand, and says which screen comes next. */
-export async function bookOption(search: Search, found: Found): Promise<Href> {
+function idOf(ways: Ways): string {
+  return journeysOf(ways)
+    .map(({ id }) => id)
+    .join();
+}
+
+/** Takes the journey and any way back in hand, and says which screen comes next. */
+export async function bookOption(search: Search, found: Found & Ways): Promise<Href> {
   const ends = await bookedEnds(search);
   const held = checkoutDraft.get();
   // Another look at the same two places loses nothing that was chosen or typed.
@@ -39,9 +46,9 @@ export async function bookOption(search: Search, found: Found): Promise<Href> {
   holdDraft({
     ...found,
     ...ends,
-    link: linkTo(search, [found]),
+    link: optionsQueryString(search, journeysOf(found)),
     travellers: isSameSearch ? draft.travellers : search.travellers,
-    skippedLegIds: draft?.journey.id === found.journey.id ? draft.skippedLegIds : [],
+    skippedLegIds: draft && idOf(draft) === idOf(found) ? draft.skippedLegIds : [],
     earlier: draft?.earlier ?? null,
   });
   return signedInUid.get() ? '/checkout' : '/sign-in?next=checkout';
@@ -60,8 +67,8 @@ export function keepTyped(uid: string, earlier: CheckoutDraft['earlier']): void 
 
 /** A new tab has no history, so there Back finds the journey in hand by its link. */
 export function useBackToJourney(): () => void {
-  const link = checkoutDraft.use()?.link;
-  return useGoBack(link ? `/journey?${link}` : '/');
+  const draft = checkoutDraft.use();
+  return useGoBack(draft?.link ? `/${draft.back ? 'outing' : 'journey'}?${draft.link}` : '/');
 }
 
 /** Takes a failed or expired booking in hand again, with everything that was chosen and typed for it. */
@@ -73,11 +80,12 @@ export function retryCheckout(booking: Booking): void {
     fromLabel,
     toLabel,
     travellers,
-    legIds,
     contact,
     forSomeoneElse,
   } = booking;
-  const skippedLegIds = journey.legs.map((leg) => leg.id).filter((id) => !legIds.includes(id));
+  const back = booking.back && { journey: booking.back.journey };
+  const booked = booking.parts.flatMap((part) => part.legs.map(({ legId }) => legId));
+  const skippedLegIds = legsBothWays(booking).flatMap(({ id }) => (booked.includes(id) ? [] : id));
   const earlier = contact && { contact, forSomeoneElse, notes: notesOf(booking.parts.flatMap((part) => part.pickups)) };
   // A number that was to be saved is on the account by now, whichever device the booking was made on.
   if (contact?.phone && !forSomeoneElse && !userProfile.get()?.phone) savesOwnNumber.set(false);
@@ -87,5 +95,5 @@ export function retryCheckout(booking: Booking): void {
     preferences: currentPreferences(),
     avoidOperators: firmsThatDeclined(booking, trips.get()),
   };
-  holdDraft({ journey, query, ...ends, travellers, skippedLegIds, earlier });
+  holdDraft({ journey, back, query, ...ends, travellers, skippedLegIds, earlier });
 }

@@ -1,31 +1,37 @@
-import { openJourney, searchJourneys } from '@/lib/api/journeys';
-import { queryOf, type CheckoutDraft } from '@/lib/domain/booking/purchase';
-import type { JourneyOption } from '@/lib/domain/journey/journey';
-import { openingOf } from '@/lib/domain/journey/query';
+import { searchJourneys } from '@/lib/api/journeys';
+import { legsBothWays } from '@/lib/domain/booking/both-ways';
+import { queryOf, type CheckoutDraft, type Ways } from '@/lib/domain/booking/purchase';
 import { queryAgain } from '@/lib/domain/journey/recheck';
 
 import { serverNow } from '../server/service';
+import { reopenWays } from './reopen';
 
-export function usesFirmThatDeclined({ journey, query }: Pick<CheckoutDraft, 'journey' | 'query'>): boolean {
-  return journey.legs.some(({ operatorId }) => operatorId !== null && query.avoidOperators?.includes(operatorId));
+export function usesFirmThatDeclined(draft: Ways & Pick<CheckoutDraft, 'query'>): boolean {
+  const { avoidOperators = [] } = draft.query;
+  return legsBothWays(draft).some(({ operatorId }) => operatorId !== null && avoidOperators.includes(operatorId));
 }
 
-function modesOf({ legs }: JourneyOption): string {
-  return legs.flatMap(({ mode }) => (mode === 'walk' ? [] : mode)).join();
+function modesOf(ways: Ways): string {
+  return legsBothWays(ways)
+    .flatMap(({ mode }) => (mode === 'walk' ? [] : mode))
+    .join();
 }
 
-/** The same trains and buses with another firm, or if it is too late for those, the soonest journey by the same modes. */
-export async function withNextFirm(draft: CheckoutDraft): Promise<JourneyOption | undefined> {
-  const [{ journey }, query] = [draft, queryOf(draft, draft.travellers)];
-  const isGood = (option: JourneyOption): boolean =>
-    modesOf(option) === modesOf(journey) &&
-    Date.parse(option.departAt) >= serverNow() &&
-    option.legs.some(({ bookable }) => bookable) &&
-    !option.legs.some(({ cancelled }) => cancelled) &&
-    !usesFirmThatDeclined({ journey: option, query });
+/** The same trains and buses with another firm, or for one way that is too late for those, the soonest by the same modes. */
+export async function withNextFirm(draft: CheckoutDraft): Promise<Ways | undefined> {
+  const query = queryOf(draft, draft.travellers);
+  const isGood = (ways: Ways): boolean =>
+    modesOf(ways) === modesOf(draft) &&
+    Date.parse(ways.journey.departAt) >= serverNow() &&
+    legsBothWays(ways).some(({ bookable }) => bookable) &&
+    !legsBothWays(ways).some(({ cancelled }) => cancelled) &&
+    !usesFirmThatDeclined({ ...ways, query });
 
-  const opened = await openJourney({ ...openingOf(query), ref: journey.ref });
+  const opened = await reopenWays(draft, query);
   if (opened && isGood(opened)) return opened;
-  const options = await searchJourneys(queryAgain(query, serverNow()));
-  return options.filter(isGood).sort((a, b) => Date.parse(a.arriveAt) - Date.parse(b.arriveAt))[0];
+  const options = draft.back ? [] : await searchJourneys(queryAgain(query, serverNow()));
+  return options
+    .sort((a, b) => Date.parse(a.arriveAt) - Date.parse(b.arriveAt))
+    .map((journey) => ({ journey }))
+    .find(isGood);
 }

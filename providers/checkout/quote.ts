@@ -3,18 +3,19 @@ import { useIsFocused } from 'expo-router';
 
 import { fetchQuote } from '@/lib/api/bookings';
 import { failureKind, failureMessage } from '@/lib/api/failure';
-import { openJourney, searchJourneys } from '@/lib/api/journeys';
+import { searchJourneys } from '@/lib/api/journeys';
 import type { Quote } from '@/lib/domain/booking/booking';
+import { journeysOf, legsBothWays } from '@/lib/domain/booking/both-ways';
 import {
   advertisedPence,
   queryOf,
   quoteRequestOf,
   type CheckoutDraft,
   type QuoteState,
+  type Ways,
 } from '@/lib/domain/booking/purchase';
 import { assess, canBeBooked } from '@/lib/domain/comparison/assessment';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
-import { openingOf } from '@/lib/domain/journey/query';
 import { hasSameTerms, isStale, nearestOfWay, queryAgain } from '@/lib/domain/journey/recheck';
 import type { Traveller } from '@/lib/domain/journey/travellers';
 
@@ -23,6 +24,7 @@ import { queryClient, refresh } from '../server/query-client';
 import { serverNow } from '../server/service';
 import { signedInUid } from '../session/signed-in';
 import { usesFirmThatDeclined, withNextFirm } from './next-firm';
+import { reopenWays } from './reopen';
 
 const WAITING: QuoteState = { is: 'waiting' };
 const queryKey = ['quote'];
@@ -41,16 +43,21 @@ interface QuoteOptions {
   seenPence?: number;
 }
 
-/** The journey in hand, opened afresh from its ref. Only if that can't be had does a search offer another. */
-async function asItStands(draft: CheckoutDraft, travellers: Traveller[]): Promise<JourneyOption | undefined> {
+/** The journey in hand, opened afresh from its ref. Only if that can't be had does a search offer another, of one way. */
+async function asItStands(draft: CheckoutDraft, travellers: Traveller[]): Promise<Ways | undefined> {
   const { journey: held, skippedLegIds } = draft;
   const query = queryOf(draft, travellers);
   const isOnSale = (journey: JourneyOption): boolean => canBeBooked(assess(journey, { nowMs: serverNow() }));
-  const opened = await openJourney({ ...openingOf(query), ref: held.ref });
+  const opened = await reopenWays(draft, query);
   // A ride that comes before all that is being bought may well have left.
-  const firstBought = opened?.legs.findIndex(({ id, bookable }) => bookable && !skippedLegIds.includes(id)) ?? -1;
-  if (opened && firstBought >= 0 && isOnSale({ ...opened, legs: opened.legs.slice(firstBought) })) return opened;
-  return nearestOfWay(held, (await searchJourneys(queryAgain(query, serverNow()))).filter(isOnSale));
+  const bought = (opened ? journeysOf(opened) : []).flatMap((way) => {
+    const first = way.legs.findIndex(({ id, bookable }) => bookable && !skippedLegIds.includes(id));
+    return first < 0 ? [] : { ...way, legs: way.legs.slice(first) };
+  });
+  if (opened && bought.length > 0 && bought.every(isOnSale)) return opened;
+  if (draft.back) return undefined;
+  const journey = nearestOfWay(held, (await searchJourneys(queryAgain(query, serverNow()))).filter(isOnSale));
+  return journey && { journey };
 }
 
 /** Gets a firm price, after opening the journey again if it is more than five minutes old. */
@@ -58,16 +65,16 @@ async function askForQuote({ again, seenPence }: QuoteOptions, signal: AbortSign
   let draft = checkoutDraft.get();
   if (!draft) return WAITING;
   if (usesFirmThatDeclined(draft)) {
-    const journey = await withNextFirm(draft);
-    return journey ? { is: 'changed', journey, nextFirm: true } : { is: 'gone', nextFirm: true };
+    const ways = await withNextFirm(draft);
+    return ways ? { is: 'changed', ways, nextFirm: true } : { is: 'gone', nextFirm: true };
   }
   if (again || isStale(draft.journey, serverNow())) {
     // A refusal may be about the party, such as one that has outgrown its taxi.
-    const journey = await asItStands(draft, again ? draft.travellers : draft.journey.travellers);
+    const ways = await asItStands(draft, again ? draft.travellers : draft.journey.travellers);
     if (signal.aborted) return WAITING;
-    if (!journey) return { is: 'gone' };
-    if (!hasSameTerms(draft.journey, journey)) return { is: 'changed', journey };
-    draft = { ...draft, journey };
+    if (!ways) return { is: 'gone' };
+    if (!hasSameTerms({ legs: legsBothWays(draft) }, { legs: legsBothWays(ways) })) return { is: 'changed', ways };
+    draft = { ...draft, ...ways };
     checkoutDraft.set(draft);
   }
   return quoted(await fetchQuote(quoteRequestOf(draft)), seenPence ?? advertisedPence(draft));

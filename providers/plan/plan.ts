@@ -19,7 +19,7 @@ import { serverNow } from '../server/service';
 import { userProfile } from '../session/session';
 import { isBlank, isPin, planEndOf, resolveEnd, type PlanEnd, type Surroundings } from './ends';
 
-type PlanOptions = Pick<Search, 'time' | 'timeType' | 'modes' | 'travellers'>;
+type PlanOptions = Pick<Search, 'time' | 'timeType' | 'back' | 'modes' | 'travellers'>;
 
 interface Plan extends PlanOptions, Record<EndField, PlanEnd> {
   /** The field that the traveller last opened and has yet to fill, which a tap on the map sets. */
@@ -81,11 +81,12 @@ export function setEnd(field: EndField, end: PlanEnd): void {
 }
 
 /** A Plan with no destination takes that of a search which did not come from it, with the rest of that search. */
-export function fillEmptyPlan({ from, to, time, timeType, modes, travellers, replanOf, replanRef }: Search): void {
+export function fillEmptyPlan(search: Search): void {
+  const { from, to, time, timeType, back, modes, travellers, replanOf, replanRef } = search;
   if (planOf().to !== null || replanOf || replanRef) return;
   const isAhead = time !== null && Date.parse(time) > serverNow();
   const [start, end] = [from, to].map((each) => planEndOf(each, savedPlaces.get()));
-  edit({ from: start, to: end, modes, travellers, ...(isAhead && { time, timeType }) });
+  edit({ from: start, to: end, back, modes, travellers, ...(isAhead && { time, timeType }) });
 }
 
 export function focusEnd(field: EndField): void {
@@ -120,11 +121,11 @@ export function undoPin(): void {
 }
 
 function judge(plan: Plan, around: Surroundings, { region }: Atlas): Search | QueryRefusal {
-  const { time, timeType, modes, travellers } = plan;
+  const { time, timeType, back, modes, travellers } = plan;
   const [from, to] = [plan.from, plan.to].map((end) => resolveEnd(end, around));
   const now = new Date(serverNow());
-  const refusal = checkQuery({ from, to, modes, time: time ?? now.toISOString() }, { region, now });
-  return refusal ?? ({ from, to, time, timeType, modes, travellers } as Search);
+  const refusal = checkQuery({ from, to, back, modes, time: time ?? now.toISOString() }, { region, now });
+  return refusal ?? ({ from, to, time, timeType, back, modes, travellers } as Search);
 }
 
 /** The last refusal, for as long as it is still so: a position or new boundaries may cure it with no edit. */

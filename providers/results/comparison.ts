@@ -68,11 +68,12 @@ export function useListing(
   return { all, sections, outlooks: useWatch(found, shown) };
 }
 
-/** Opened options, kept up to date. */
+/** Opened options, kept up to date. Only those that are `shown` get their outlooks. */
 export function useWatched(
   search: Search,
   found: readonly Found[],
   nowMs: number,
+  shown = found,
 ): { options: Assessment[]; outlooks: OutlookLoading } {
-  return { options: useAssessments(search, found, nowMs), outlooks: useWatch(found, found) };
+  return { options: useAssessments(search, found, nowMs), outlooks: useWatch(found, shown) };
 }

@@ -49,16 +49,10 @@ function keyOf(search: Search, named: readonly (string | WayPick)[]): unknown[] 
   return ['opened', searchQueryString(search), named];
 }
 
-export function linkTo(search: Search, found: readonly Found[]): string {
-  return optionsQueryString(
-    search,
-    found.map(({ journey }) => journey),
-  );
-}
-
 /** Journey Detail for one option, and Compare for more. */
 export function optionsPath(search: Search, found: readonly Found[]): `/${'journey' | 'compare'}?${string}` {
-  return `/${found.length === 1 ? 'journey' : 'compare'}?${linkTo(search, found)}`;
+  const journeys = found.map(({ journey }) => journey);
+  return `/${found.length === 1 ? 'journey' : 'compare'}?${optionsQueryString(search, journeys)}`;
 }
 
 /** Takes the options in hand, and gives the link to them. */

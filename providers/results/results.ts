@@ -16,6 +16,7 @@ import {
 } from '@/lib/domain/journey/search-link';
 import type { Mode } from '@/lib/domain/mode';
 
+import { startOutings } from '../outing/search';
 import { personal } from '../personal/store';
 import { refreshService } from '../server/service';
 import { currentPreferences } from '../session/preferences';
@@ -77,7 +78,7 @@ function begin(asked: Search, clockKnown?: Promise<void>, kept: Partial<Results>
 
 /** Starts the search at once, and gives the link to its results. Personal ends stay on the device. */
 export function startSearch(search: Search): Href {
-  return begin(search);
+  return search.back ? startOutings({ ...withKeys(search), back: search.back }) : begin(search);
 }
 
 /** To anyone but its sender, a link's stand-in for a personal end is a place like any other. */

@@ -1,7 +1,7 @@
 import { fetchBookings, postCancellation, postOwnContact, putContact } from '@/lib/api/bookings';
 import { opensOffline } from '@/lib/device/offline-copy';
 import { ticketCache } from '@/lib/device/ticket-cache';
-import type { Booking } from '@/lib/domain/booking/booking';
+import type { Booking, CancelScope } from '@/lib/domain/booking/booking';
 import { pickupNotesOf, type Passenger } from '@/lib/domain/booking/purchase';
 import { isUpcoming, pickupsAhead } from '@/lib/domain/booking/trips';
 
@@ -53,8 +53,8 @@ async function changeBookings(call: () => Promise<Booking | Booking[]>): Promise
 }
 
 /** `refundPence` is what the traveller was shown. The server refuses to give less. */
-export function cancelBooking(id: string, refundPence: number): Promise<void> {
-  return changeBookings(() => postCancellation(id, refundPence));
+export function cancelBooking(id: string, refundPence: number, scope?: CancelScope): Promise<void> {
+  return changeBookings(() => postCancellation(id, refundPence, scope));
 }
 
 export function changeContact(booking: Booking, passenger: Passenger): Promise<void> {

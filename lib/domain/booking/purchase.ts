@@ -7,12 +7,18 @@ import type { JourneyQuery } from '../journey/query';
 import { partyOf, type Traveller } from '../journey/travellers';
 import { hasPickup } from '../mode';
 import type { Pickup, Quote, QuoteRequest } from './booking';
+import { backLegId, legsBothWays } from './both-ways';
+
+/** A journey and any way back, as the server signed them. */
+export interface Ways {
+  journey: JourneyOption;
+  back?: { journey: JourneyOption } | null;
+}
 
 /** What the traveller is asking to buy. */
-export interface Purchase {
-  journey: JourneyOption;
+export interface Purchase extends Ways {
   travellers: Member[];
-  /** Bookable legs that the traveller will pay for some other way. */
+  /** Bookable legs that the traveller will pay for some other way, of `legsBothWays`. */
   skippedLegIds: readonly string[];
 }
 
@@ -24,7 +30,7 @@ export interface CheckoutDraft extends Purchase {
   /** The traveller's own names for those, such as Home. */
   fromLabel?: string;
   toLabel?: string;
-  /** The query string of its Journey Detail, for a Back that has nothing behind it. */
+  /** The query string of the screen that it was chosen on, for a Back that has nothing behind it. */
   link?: string;
   /** The traveller knows that they already have this journey. */
   bookAgain?: boolean;
@@ -49,13 +55,13 @@ export interface Passenger {
 export type QuoteState =
   | { is: 'waiting' }
   | { is: 'quoted'; quote: Quote; wasPence: number | null }
-  | { is: 'changed'; journey: JourneyOption; nextFirm?: boolean }
+  | { is: 'changed'; ways: Ways; nextFirm?: boolean }
   | { is: 'gone'; nextFirm?: boolean }
   | { is: 'booked'; bookingId: string }
   | { is: 'failed'; message: string; refused: boolean };
 
-export function purchasedLegs({ journey, skippedLegIds }: Purchase): Leg[] {
-  return journey.legs.filter((leg) => leg.bookable && !skippedLegIds.includes(leg.id));
+export function purchasedLegs(purchase: Purchase): Leg[] {
+  return legsBothWays(purchase).filter((leg) => leg.bookable && !purchase.skippedLegIds.includes(leg.id));
 }
 
 export function purchasedPickups(purchase: Purchase): Leg[] {
@@ -76,10 +82,15 @@ export function pickupNotesOf({ notes }: Passenger, pickups: Pick<Pickup, 'legId
 }
 
 export function quoteRequestOf(purchase: Purchase): QuoteRequest {
-  const { journey, travellers } = purchase;
+  const { journey, back, travellers } = purchase;
+  const bought = new Set(purchasedLegs(purchase).map(({ id }) => id));
+  const idsOf = ({ legs }: JourneyOption): string[] => legs.map(({ id }) => id);
   return {
     journey,
-    legIds: purchasedLegs(purchase).map((leg) => leg.id),
+    legIds: idsOf(journey).filter((id) => bought.has(id)),
+    ...(back && {
+      back: { journey: back.journey, legIds: idsOf(back.journey).filter((id) => bought.has(backLegId(id))) },
+    }),
     passengers: travellers.length,
     travellers: travellers.map(travellerOf),
   };
@@ -98,6 +109,6 @@ export function queryOf({ query }: CheckoutDraft, travellers: readonly Traveller
 export function advertisedPence(purchase: Purchase): number | null {
   const legs = purchasedLegs(purchase);
   const price = priceOf(legs);
-  const whole = legs.length === purchase.journey.legs.filter((leg) => leg.bookable).length;
+  const whole = legs.length === legsBothWays(purchase).filter((leg) => leg.bookable).length;
   return whole && isSearchedParty(purchase) && price.kind === 'exact' ? price.pence : null;
 }

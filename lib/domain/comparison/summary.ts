@@ -17,6 +17,9 @@ interface Verdict {
   claims: Claim[];
 }
 
+/** Null for whole outings, in which neither an early arrival nor a late start is a merit. */
+export type Timing = JourneyQuery['timeType'] | null;
+
 const MAX_VERDICTS = 2;
 const MAX_CLAIMS = 2;
 
@@ -36,11 +39,12 @@ const LEADS: { about: Claim['about']; least: number; over: (ours: Assessment, th
   { about: 'walking', least: 200, over: (ours, theirs) => theirs.walkM - ours.walkM },
 ];
 
-function claimsOf(ours: Assessment, rivals: readonly Assessment[], timeType: JourneyQuery['timeType']): Claim[] {
+function claimsOf(ours: Assessment, rivals: readonly Assessment[], timeType: Timing): Claim[] {
   const claims = LEADS.flatMap(({ about, least, over }): Claim[] => {
     const leads = rivals.map((rival) => over(ours, rival));
     const by = Math.min(...leads);
-    if (by < least || about === (timeType === 'depart' ? 'departure' : 'arrival')) return [];
+    const isIdle = (about === 'arrival' && timeType !== 'depart') || (about === 'departure' && timeType !== 'arrive');
+    if (by < least || isIdle) return [];
     const nearest = rivals[leads.indexOf(by)];
     const gap = about === 'price' ? priceGap(nearest.price, ours.price) : null;
     return [{ about, by, precision: gap?.precision ?? 'exact' }];
@@ -51,7 +55,7 @@ function claimsOf(ours: Assessment, rivals: readonly Assessment[], timeType: Jou
 }
 
 /** At most two verdicts, the weightier first. None means that there is little to choose between the options. */
-export function summarise(options: readonly Assessment[], timeType: JourneyQuery['timeType']): Verdict[] {
+export function summarise(options: readonly Assessment[], timeType: Timing): Verdict[] {
   const running = options.filter(isOnOffer);
   if (running.length < 2) return [];
   const weight = ({ claims }: Verdict): number => LEADS.findIndex(({ about }) => about === claims[0].about);

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../instant';
 import { isComplete } from '../journey/price';
-import type { JourneyQuery } from '../journey/query';
 import { isOnOffer, type Assessment } from './assessment';
 import { hasTimetable, isDoorToDoor } from './kinds';
+import type { Timing } from './summary';
 import { costOfMissingMin } from './timing';
 
 export const MAX_COMPARED = 3;
@@ -17,7 +17,7 @@ function minute(ms: number): number {
   return Math.floor(ms / MINUTE_MS);
 }
 
-type Score = (option: Assessment, timeType: JourneyQuery['timeType']) => number | null;
+type Score = (option: Assessment, timeType: Timing) => number | null;
 
 /** Less is better. Null is unknown, or neither better nor worse. */
 const SCORES = {
@@ -52,7 +52,7 @@ interface Row {
 /** Figures that read alike are equal, whatever rounding has hidden. `textOf` gives a cell as it reads. */
 export function comparisonRows(
   options: readonly Assessment[],
-  timeType: JourneyQuery['timeType'],
+  timeType: Timing,
   textOf: (name: RowName, option: Assessment) => string | null,
 ): Row[] {
   return (Object.keys(SCORES) as RowName[]).map((name) => {

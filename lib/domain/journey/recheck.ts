@@ -32,7 +32,9 @@ export function queryAgain(query: JourneyQuery, nowMs: number): JourneyQuery {
   return { ...query, time: new Date(nowMs).toISOString(), timeType: 'depart' };
 }
 
-function termsOf({ legs }: JourneyOption): string {
+type Legs = Pick<JourneyOption, 'legs'>;
+
+function termsOf({ legs }: Legs): string {
   return legs
     .filter((leg) => leg.mode !== 'walk')
     .map((leg) =>
@@ -50,7 +52,7 @@ function termsOf({ legs }: JourneyOption): string {
 }
 
 /** The same vehicles, places, times and prices. Anything else needs the traveller's agreement. */
-export function hasSameTerms(held: JourneyOption, fresh: JourneyOption): boolean {
+export function hasSameTerms(held: Legs, fresh: Legs): boolean {
   return termsOf(held) === termsOf(fresh);
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { latLonSchema, type LatLon } from '../geo';
 import { instantSchema } from '../instant';
 import { MODES, modeSchema, type Mode } from '../mode';
+import type { When } from '../outing/outing';
 import type { NamedPoint } from '../places/place';
 import { refSchema } from './journey';
 import { publicParty, travellerOf, type Member } from './members';
@@ -33,6 +34,8 @@ export interface Search {
   /** Null is "now". */
   time: string | null;
   timeType: 'depart' | 'arrive';
+  /** When to come back. With it, the search is for outings. */
+  back?: When | null;
   modes: Mode[];
   /** Links only count them, as a railcard may tell of a disability, and a season ticket of a home. */
   travellers: Member[];
@@ -78,6 +81,11 @@ function pointText({ lat, lon }: LatLon): string {
   return [lat, lon].map((degrees) => Number(degrees.toFixed(5))).join(',');
 }
 
+/** In UTC, as the "+" of an offset does not survive every messaging app. */
+function timeText(time: string | null | undefined): string {
+  return time ? new Date(time).toISOString().replace('.000Z', 'Z') : '';
+}
+
 /** The query string that reopens a search, without what is personal or a default. */
 export function searchQueryString(search: Search, extra: Record<string, string> = {}): string {
   const from = publicEnd(search.from);
@@ -92,8 +100,8 @@ export function searchQueryString(search: Search, extra: Record<string, string> 
     to: to.name,
     toAt: pointText(to),
     toKey: search.to.key ?? '',
-    // In UTC, as the "+" of an offset does not survive every messaging app.
-    [search.timeType]: search.time === null ? '' : new Date(search.time).toISOString().replace('.000Z', 'Z'),
+    [search.timeType]: timeText(search.time),
+    [search.back?.timeType === 'arrive' ? 'backBy' : 'backAt']: timeText(search.back?.time),
     modes: modes.length === MODES.length ? '' : modes.join(','),
     party: party === '1,0,0' ? '' : party,
     partyKey: search.partyKey ?? '',
@@ -122,6 +130,8 @@ const linkSchema = z.object({
   replan: refSchema.optional(),
   depart: instantSchema.optional(),
   arrive: instantSchema.optional(),
+  backAt: instantSchema.optional(),
+  backBy: instantSchema.optional(),
   modes: z
     .string()
     .transform((text) => text.split(','))
@@ -137,11 +147,13 @@ const linkSchema = z.object({
 export function searchFromLink(params: LinkParams): Search | null {
   const { data: link } = linkSchema.safeParse(params);
   if (!link) return null;
+  const backTime = link.backBy ?? link.backAt;
   return {
     from: { name: link.from, ...link.fromAt, key: link.fromKey || undefined },
     to: { name: link.to, ...link.toAt, key: link.toKey || undefined },
     time: link.arrive ?? link.depart ?? null,
     timeType: link.arrive ? 'arrive' : 'depart',
+    back: backTime ? { time: backTime, timeType: link.backBy ? 'arrive' : 'depart' } : undefined,
     modes: link.modes,
     travellers: travellersOf(link.party),
     partyKey: link.partyKey || undefined,

@@ -34,6 +34,16 @@ export const plan = {
     clock: 'Time',
     chosen: '{{date}} at {{time}}, UK time',
   },
+  back: {
+    add: 'Add return',
+    change: 'Change return',
+    title: 'Coming back',
+    now: 'No return',
+    depart: 'Leave at',
+    arrive: 'Back by',
+    departAt: 'Return at {{time}} · {{day}}',
+    arriveAt: 'Back by {{time}} · {{day}}',
+  },
   location: {
     finding: 'Finding where you are…',
     denied: 'Location is off for Forthway',
