@@ -43,7 +43,8 @@ export function TicketCard({ booking, part, ticket, legs, now }: Props): ReactEl
     : inTurn([...out, ...back], leaves);
   const bought = part.legs
     .flatMap(({ legId, priceLines }) => (ticket.legIds.includes(legId) ? priceLines : []))
-    .flatMap(({ name, ticket }) => (name && ticket?.use === 'bought' ? [`${name}.`, ...ticketTerms(ticket)] : []));
+    .flatMap(({ name, ticket }) => (ticket?.use === 'bought' ? { name, terms: ticketTerms(ticket) } : []));
+  const terms = [...new Set(bought.flatMap((each) => each.terms))].join(' ');
   const until = legs.find(({ hire }) => hire)?.hire?.until;
   return (
     <Section title={title} hint={joinFacts(times, part.operatorName)}>
@@ -69,12 +70,20 @@ export function TicketCard({ booking, part, ticket, legs, now }: Props): ReactEl
       </View>
       <Facts
         facts={[
-          { label: t('booking.ticket.kind'), value: [...new Set(bought)].join(' ') },
+          {
+            label: t('booking.ticket.kind'),
+            value: [...new Set(bought.flatMap((each) => each.name ?? []))].join(', '),
+          },
           { label: t('booking.ticket.hireUntil'), value: until && dayAndTime(until, now) },
           { label: t('booking.result.reference'), value: part.reference },
           { label: t('booking.result.travellers'), value: formatParty(booking.party) },
         ]}
       />
+      {terms !== '' && (
+        <Text variant="label" tone="muted">
+          {terms}
+        </Text>
+      )}
     </Section>
   );
 }
