@@ -13,7 +13,7 @@ import { withOwnEnds } from '../results/own-ends';
 import { failureOf, queryClient, type Failure } from '../server/query-client';
 import { refreshService } from '../server/service';
 import { currentPreferences } from '../session/preferences';
-import { KEPT_A_WHILE, keyOf, listQuery, queryNow } from './search';
+import { KEPT_A_WHILE, keyOf, listQuery, queryNow } from '../results/outings';
 
 /** What a link names: a search, and perhaps some of its outings. */
 export interface Named {

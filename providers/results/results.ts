@@ -16,10 +16,10 @@ import {
 } from '@/lib/domain/journey/search-link';
 import type { Mode } from '@/lib/domain/mode';
 
-import { startOutings } from '../outing/search';
 import { personal } from '../personal/store';
 import { refreshService } from '../server/service';
 import { currentPreferences } from '../session/preferences';
+import { startOutings } from './outings';
 import { withKeys, withOwnEnds } from './own-ends';
 import { dropPages, loadPage, stepBeside } from './pages';
 

@@ -6,7 +6,7 @@ import { searchQueryString } from '@/lib/domain/journey/search-link';
 import type { Outing, OutingQuery } from '@/lib/domain/outing/outing';
 import { outingQueryFor, type ReturnSearch } from '@/lib/domain/outing/outing-link';
 
-import { supersedeLive } from '../results/live';
+import { supersedeLive } from './live';
 import { ASKED_ONCE, queryClient, refresh } from '../server/query-client';
 import { serverNow } from '../server/service';
 import { currentPreferences } from '../session/preferences';
