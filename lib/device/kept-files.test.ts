@@ -1,17 +1,43 @@
-import { expect, it, vi } from 'vitest';
+import { readdirSync, readFileSync } from 'node:fs';
 
-// Never rewrite this file: travellers' phones hold its like. It has one of each file, by name, in the shape of 0.1.0.
-import released from './fixtures/files-v1.json';
-import { checkoutFile, profileFile, recentPlacesFile, savedPlacesFile, serviceFile } from './kept-files';
+import { describe, expect, it, vi } from 'vitest';
 
-vi.mock('./files', () => ({ readFile: (name) => JSON.stringify(released[name]) }));
+import { bookingSchema } from '../domain/booking/booking';
+import * as files from './kept-files';
+import { ticketCache } from './ticket-cache';
 
-it.each([
-  ['service', serviceFile],
-  ['profile', profileFile],
-  ['places', savedPlacesFile],
-  ['recent-places', recentPlacesFile],
-  ['checkout', checkoutFile],
-])('opens the first release’s %s whole', (name, file) => {
-  expect(file.read()).toMatchObject(released[name]);
+const device = vi.hoisted(() => ({ holds: {} }));
+vi.mock('./files', () => ({ readFile: (name) => JSON.stringify(device.holds[name]) }));
+
+const READERS = {
+  service: files.serviceFile,
+  profile: files.profileFile,
+  places: files.savedPlacesFile,
+  'recent-places': files.recentPlacesFile,
+  checkout: files.checkoutFile,
+  stops: files.savedStopsFile,
+  preferences: files.preferencesFile,
+  'own-ends': files.ownEndsFile,
+  cancellations: files.cancellationsFile,
+};
+
+// Each holds what a release's web build left in a browser. Never rewrite one: travellers' devices hold its like.
+const FIXTURES = new URL('fixtures/', import.meta.url);
+
+describe.each(readdirSync(FIXTURES).filter((name) => name.startsWith('files-')))('%s', (fixture) => {
+  const written = JSON.parse(readFileSync(new URL(fixture, FIXTURES), 'utf8'));
+  const { tickets, ...others } = written;
+
+  it.each(Object.keys(others))('opens its %s whole', (name) => {
+    device.holds = written;
+    expect(READERS[name].read()).toMatchObject(others[name]);
+  });
+
+  it('opens its tickets whole, as bookings of today, and one of them can be cancelled', () => {
+    device.holds = written;
+    const { uid, items } = ticketCache(() => true).read()!;
+    expect({ uid, items }).toMatchObject({ uid: tickets.uid, items: tickets.bookings });
+    expect(bookingSchema.array().safeParse(items).error).toBeUndefined();
+    expect(items).toContainEqual(expect.objectContaining({ status: 'confirmed', cancellable: true }));
+  });
 });
