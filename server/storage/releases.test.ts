@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { isNotNull, isNull } from 'drizzle-orm';
+import { eq, isNotNull, isNull } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { bookingSchema } from '@/lib/domain/booking/booking';
@@ -36,7 +36,11 @@ it.each(readdirSync(RELEASES))('a database written by release %s opens whole, an
   // The old release's job, and nothing else, expires the pending booking.
   server.clock.advance(20 * MINUTE_MS);
   await server.storage.jobs.runDue();
-  expect(await server.standIns!.orders([pending.parts[0].id])).toMatchObject([{ status: 'released' }]);
+  const [stored] = await server.storage.db.select().from(bookings).where(eq(bookings.id, pending.id));
+  expect(stored.status).toBe('expired');
+  // Its taxi firm had a checkout of its own in the first release, and has been hosted since.
+  const orders = await server.standIns!.orders([pending.parts[0].id]);
+  expect(orders.map(({ status }) => status)).toEqual(release === '0.1.0' ? ['released'] : []);
   // So do its jobs for much later, which erase the contacts.
   server.clock.advance(40 * DAY_MS);
   await server.storage.jobs.runDue();
