@@ -72,6 +72,10 @@ const settingsSchema = z
       .startsWith('whsec_', 'must be the endpoint’s signing secret, which starts whsec_')
       .optional(),
     STRIPE_API_URL: z.string().refine(isLoopback, 'must be the loopback address of a stand-in for Stripe').optional(),
+    EXPO_PUSH_URL: address(/^https?$/, 'https://exp.host')
+      .refine((url) => url.startsWith('https:') || isLoopback(url), 'must be https, except on loopback')
+      .default('https://exp.host'),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
     APP_ID: z.string().default(app.id),
     APPLE_TEAM_ID: z
       .string()

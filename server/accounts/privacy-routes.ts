@@ -7,6 +7,7 @@ import type { SavedPlaces } from '../places/saved-places';
 import { Refusal } from '../refusal';
 import type { Database } from '../storage/database';
 import { emailLinks, sessions as sessionRows, users } from '../storage/schema/accounts';
+import { pushes } from '../storage/schema/alerts';
 import type { AccountsContext } from './context';
 import { listPassengers } from './passenger-routes';
 import { requireProof } from './proof';
@@ -37,8 +38,17 @@ export function registerPrivacyRoutes(
       places: await places.list(uid),
       passengers: await listPassengers(db, uid),
       signIns: await db
-        .select({ since: sessionRows.createdAt, lastRefreshedAt: sessionRows.refreshedAt })
+        .select({
+          since: sessionRows.createdAt,
+          lastRefreshedAt: sessionRows.refreshedAt,
+          pushToken: sessionRows.pushToken,
+        })
         .from(sessionRows)
+        .where(eq(sessionRows.uid, uid)),
+      notifications: await db
+        .select({ title: pushes.title, body: pushes.body, sentAt: pushes.sentAt })
+        .from(pushes)
+        .innerJoin(sessionRows, eq(sessionRows.id, pushes.sessionId))
         .where(eq(sessionRows.uid, uid)),
       unusedLinks: await db
         .select({ address: emailLinks.address, purpose: emailLinks.purpose, sentAt: emailLinks.createdAt })

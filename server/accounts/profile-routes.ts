@@ -1,7 +1,8 @@
 import { optionalPhoneSchema } from '@/lib/domain/contact/phone';
 import { profileChangeSchema, userProfileSchema } from '@/lib/domain/contact/profile';
+import { pushTokenSchema } from '@/lib/domain/notifications';
 
-import type { Api } from '../http/api';
+import { type Api, NO_CONTENT } from '../http/api';
 import type { AccountsContext } from './context';
 import { requireReachable } from './reachable';
 import { profileOf, readUser, updateUser } from './users';
@@ -13,6 +14,10 @@ export function registerProfileRoutes(api: Api, { db, sessions }: AccountsContex
   api.get('/me', { schema: { response } }, async (request) => {
     const { uid } = await sessions.of(request);
     return profileOf(await readUser(db, uid));
+  });
+
+  api.put('/me/push-token', { schema: { body: pushTokenSchema, response: NO_CONTENT } }, async (request) => {
+    await sessions.setPushToken(await sessions.of(request), request.body.token);
   });
 
   api.patch('/me', { schema: { body, response } }, async (request) => {

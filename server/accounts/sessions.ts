@@ -66,6 +66,14 @@ export class Sessions {
     return tokens;
   }
 
+  /** A phone has one owner, so it is taken from any sign-in that ended without the server being told. */
+  async setPushToken({ id }: Session, pushToken: string | null): Promise<void> {
+    await this.db.transaction(async (tx) => {
+      if (pushToken) await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.pushToken, pushToken));
+      await tx.update(sessions).set({ pushToken }).where(eq(sessions.id, id));
+    });
+  }
+
   async signOut(refreshToken: string): Promise<void> {
     await this.db.delete(sessions).where(refreshesWith(refreshToken));
   }

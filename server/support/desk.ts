@@ -1,6 +1,7 @@
 import { eq, inArray, or } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { followForAlerts } from '../alerts/register';
 import { BOOKING_MAIL_JOB, type PostBookingMail, queueBookingMail, standingMail } from '../bookings/mail/booking-mail';
 import { allOwing } from '../bookings/money/owing';
 import { type BookingRecord, isOwned } from '../bookings/record/record';
@@ -30,7 +31,7 @@ export class Desk {
     private readonly clock: Clock,
   ) {
     this.db = db;
-    this.store = new BookingStore(db, clock, jobs, [jobs.queueFor(BOOKING_MAIL_JOB)]);
+    this.store = new BookingStore(db, clock, jobs, [jobs.queueFor(BOOKING_MAIL_JOB), followForAlerts(jobs)]);
     this.post = queueBookingMail(queueMail(jobs, clock));
   }
 

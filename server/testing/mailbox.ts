@@ -11,9 +11,13 @@ export class Mailbox {
     this.mails.push(mail);
   };
 
-  async to(address: string): Promise<Mail[]> {
+  async all(): Promise<Mail[]> {
     await this.deliver();
-    return this.mails.filter((mail) => mail.to === address);
+    return this.mails;
+  }
+
+  async to(address: string): Promise<Mail[]> {
+    return (await this.all()).filter((mail) => mail.to === address);
   }
 
   /** The web link in the newest mail to `address` that has one, and whose subject matches. */
