@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 
 import { registerAccounts } from './accounts/accounts';
 import { registerPrivacyRoutes } from './accounts/privacy-routes';
+import { followForAlerts, registerAlerts } from './alerts/register';
 import { registerBookings } from './bookings/register';
 import type { Clock } from './clock';
 import { createApi, type Api } from './http/api';
@@ -108,7 +109,7 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   const places = new SavedPlaces(storage.db, clock, (point) => network().region.locate(point));
   const { STRIPE_SECRET_KEY: secretKey, STRIPE_WEBHOOK_SECRET: webhookSecret, STRIPE_API_URL: apiUrl } = settings;
   checkServed(file, network().operators);
-  const { privacy, standIns } = await registerBookings(api, {
+  const { bookings, privacy, standIns } = await registerBookings(api, {
     storage,
     clock,
     publicUrl,
@@ -122,12 +123,14 @@ export async function startServer(parts: ServerParts): Promise<Server> {
     operators: file.operators,
     knownOperators: () => network().operators,
     standIns: file.standIns,
-    followers: [],
+    followers: [followForAlerts(storage.jobs)],
     verifyJourney: (journey) => isAuthentic(journey, signingKey),
     reprice: async (journey, legIds, travellers) => network().reprice(journey, legIds, travellers),
     search: searcherOf(journeys),
     liveUpdates: (tripId, serviceDate) => network().live.updates([tripId], [dayOfDate(serviceDate)]),
   });
+  const push = { url: settings.EXPO_PUSH_URL, accessToken: settings.EXPO_ACCESS_TOKEN };
+  registerAlerts({ bookings, outbox, live: () => network().live, push });
   await registerSignedIn(api, authenticate, (scope) => {
     registerSavedPlaces(scope, places, authenticate);
     registerPrivacyRoutes(scope, accounts, { places, bookings: privacy });
