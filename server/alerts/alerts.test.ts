@@ -18,7 +18,9 @@ const newToken = (): string => `ExponentPushToken[${randomUUID()}]`;
 async function start() {
   const expo = new PushServiceStandIn();
   expo.accessToken = 'sesame';
-  const server = await startTestServer({ settings: { EXPO_PUSH_URL: await expo.listen(), EXPO_ACCESS_TOKEN: 'sesame' } });
+  const server = await startTestServer({
+    settings: { EXPO_PUSH_URL: await expo.listen(), EXPO_ACCESS_TOKEN: 'sesame' },
+  });
   onTestFinished(server.close);
   expo.clock = server.clock;
   const customer = await new Customer(server).register();
@@ -47,7 +49,9 @@ async function start() {
 
   const read = async ({ id }: Booking): Promise<Booking> => (await customer.call(`GET /bookings/${id}`)).body;
   const subjects = async (address = customer.email): Promise<string[]> =>
-    (await server.mailbox.to(address)).map(({ subject }) => subject).filter((text) => !/^(Booked|Confirm|Job b|New j)/.test(text));
+    (await server.mailbox.to(address))
+      .map(({ subject }) => subject)
+      .filter((text) => !/^(Booked|Confirm|Job b|New j)/.test(text));
   const titles = (): string[] => expo.delivered.map(({ title }) => title);
   return { server, expo, customer, token, pass, book, read, subjects, titles, live: server.network.sampleLive! };
 }
@@ -70,10 +74,18 @@ it('tells the traveller and the taxi firm once for each real change, and names n
   live.delay(tripId, 0);
   await pass();
 
-  const told = [`${name} is 6 min late`, 'You are likely to miss your taxi', `${name} is cancelled`, 'Your journey works as booked again'];
+  const told = [
+    `${name} is 6 min late`,
+    'You are likely to miss your taxi',
+    `${name} is cancelled`,
+    'Your journey works as booked again',
+  ];
   expect(titles()).toEqual(told);
   expect(await subjects()).toEqual(told.map((title) => `${title} (${booking.reference})`));
-  expect(expo.delivered[1]).toMatchObject({ body: expect.stringContaining(`${name} is 40 min late`), data: { path: `/booking/${booking.id}` } });
+  expect(expo.delivered[1]).toMatchObject({
+    body: expect.stringContaining(`${name} is 40 min late`),
+    data: { path: `/booking/${booking.id}` },
+  });
   expect(JSON.stringify(expo.delivered)).not.toMatch(/Marmalade|Granny|Selkirk|55\.5|Sample Traveller/);
   expect((await server.mailbox.all()).flatMap(({ subject }) => subject.match(/^Their [^:]+/) ?? [])).toEqual([
     'Their train is 6 min late',
@@ -107,6 +119,30 @@ it('tells an operator with its own system, through an outage, and notifies what 
   ]);
 });
 
+it('follows a rescue to the new train, and says nothing of the rescue itself', async () => {
+  const { server, customer, pass, book, read, titles, live } = await start();
+  const { booking, tripId } = await book();
+  live.cancel(tripId);
+  await pass();
+  const { ways } = (await customer.call(`POST /bookings/${booking.id}/ways-on`, {})).body;
+  const way = ways.find(({ legs, toPayPence }) => toPayPence === 0 && legs.some(({ mode }) => mode === 'taxi'));
+  await customer.call(`POST /bookings/${booking.id}/rescue`, { choice: way.choice, extraPence: way.extraPence });
+  await pass();
+  const { rescue, journeySnapshot, parts } = await read(booking);
+  expect(rescue?.status).toBe('made');
+  expect(parts.flatMap(({ pickups }) => pickups.map(({ feeder }) => feeder))).toEqual([undefined]);
+
+  const train = journeySnapshot.legs.find((leg) => leg.tripId)!;
+  live.delay(tripId, 0);
+  live.delay(train.tripId!, 7);
+  await pass();
+  expect(titles().slice(1)).toEqual([expect.stringMatching(`^The ${clockTime(train.departAt)} .* is 7 min late$`)]);
+  expect((await server.mailbox.all()).flatMap(({ subject }) => subject.match(/^Their [^:]+/) ?? [])).toEqual([
+    'Their train is cancelled',
+    'Their train is 7 min late',
+  ]);
+});
+
 it('says nothing of a booking that its traveller has cancelled', async () => {
   const { customer, pass, book, titles, live } = await start();
   const { booking, tripId } = await book();
@@ -119,9 +155,15 @@ it('says nothing of a booking that its traveller has cancelled', async () => {
 });
 
 it('watches both ways, and reminds of each: by notification, or else by mail', async () => {
-  const { server, customer, pass, titles, subjects, live } = await start();
+  const { server, customer, token, pass, titles, subjects, live } = await start();
   const out = await customer.order(GALASHIELS, WAVERLEY, ['rail']);
-  const query = { from: WAVERLEY, to: GALASHIELS, time: '2027-06-01T13:00:00Z', timeType: 'depart', modes: ['rail', 'walk'] };
+  const query = {
+    from: WAVERLEY,
+    to: GALASHIELS,
+    time: '2027-06-01T13:00:00Z',
+    timeType: 'depart',
+    modes: ['rail', 'walk'],
+  };
   const [journey] = (await customer.call('POST /journeys/search', query)).body;
   const home = { journey, legIds: journey.legs.flatMap(({ id, bookable }) => (bookable ? id : [])) };
   const request = { ...out, back: home };
@@ -140,11 +182,18 @@ it('watches both ways, and reminds of each: by notification, or else by mail', a
   await pass(1);
   live.delay(home.journey.legs.find(({ tripId }) => tripId)!.tripId!, 11);
   await pass();
-  expect(titles()).toEqual([expect.stringMatching(/^(Leave at|Be ready for the) \d/), expect.stringMatching(/Waverley is 11 min late$/)]);
+  expect(titles()).toEqual([
+    expect.stringMatching(/^(Leave at|Be ready for the) \d/),
+    expect.stringMatching(/Waverley is 11 min late$/),
+  ]);
 
+  await (await customer.signIn()).call('PUT /me/push-token', { token });
   await customer.call('PUT /me/push-token', { token: null });
   await passUntil(home.journey.departAt, 14);
-  expect(await subjects()).toEqual([expect.stringContaining('11 min late'), expect.stringContaining(clockTime(home.journey.departAt))]);
+  expect(await subjects()).toEqual([
+    expect.stringContaining('11 min late'),
+    expect.stringContaining(clockTime(home.journey.departAt)),
+  ]);
   expect(titles()).toHaveLength(2);
 });
 
@@ -199,7 +248,12 @@ describe('the push service', () => {
     expect(await held(customer)).not.toContain(token);
 
     const { body: tokens } = await customer.call('POST /auth/login', { email: customer.email, password: PASSWORD });
-    await server.api.inject({ method: 'PUT', url: '/me/push-token', payload: { token: newToken() }, headers: { authorization: `Bearer ${tokens.accessToken}` } });
+    await server.api.inject({
+      method: 'PUT',
+      url: '/me/push-token',
+      payload: { token: newToken() },
+      headers: { authorization: `Bearer ${tokens.accessToken}` },
+    });
     await customer.call('POST /auth/logout', { refreshToken: tokens.refreshToken });
     live.delay(tripId, 0);
     await pass();

@@ -4,7 +4,7 @@ import type { Booking } from '@/lib/domain/booking/booking';
 import type { Feeder } from '@/lib/domain/booking/feeder';
 import { boardings, minutesBetween, type TimedLeg } from '@/lib/domain/comparison/timing';
 import { isTimetabled } from '@/lib/domain/mode';
-import { asTheyStand, type Booked } from '@/lib/domain/rescue/trouble';
+import { asTheyStand } from '@/lib/domain/rescue/trouble';
 
 import { asTold, REAL_DELAY_MIN, type Told } from './news';
 
@@ -28,7 +28,7 @@ function isRealChange(was: Feeder | undefined, is: Feeder): boolean {
 }
 
 /** What each firm should know of the services that its pickups meet. It follows what the traveller has been told. */
-export function firmNews(booking: Booking & Booked, told: Told): Told['firms'] {
+export function firmNews(booking: Booking, told: Told): Told['firms'] {
   const firms = { ...told.firms };
   const parts = booking.parts.filter(({ status, pickups }) => status === 'confirmed' && pickups.length > 0);
   const journeys = parts.length > 0 ? asTheyStand(booking, (leg) => asTold(told, leg)) : [];

@@ -15,7 +15,13 @@ function watching(text: string) {
   const journeySnapshot = journeyOf(text);
   const taxi = journeySnapshot.legs.find(({ mode }) => mode === 'taxi');
   const pickups = taxi ? [{ legId: taxi.id, at: taxi.departAt }] : [];
-  const booking = { status: 'confirmed', journeySnapshot, parts: [{ id: 'firm', status: 'confirmed', legs: [], pickups }] };
+  const booking = {
+    status: 'confirmed',
+    journeySnapshot,
+    givenUpLegIds: [],
+    notRunLegIds: [],
+    parts: [{ id: 'firm', status: 'confirmed', legs: [], pickups }],
+  };
   let told = NOTHING_TOLD;
 
   function look(clock: string, heard: Heard): string | null {
@@ -41,7 +47,9 @@ const WITH_CHANGE = 'walk 10:00-10:08 | rail 10:13-11:05 | bus 67 11:08-11:20 | 
 it('tells a connection that wavers once as lost, and once as safe', () => {
   const { look, firm } = watching(WITH_CHANGE);
   expect(look('10:20', { lateMin: 3 })).toBeNull();
-  expect(look('10:21', { lateMin: 4 })).toBe('You are likely to miss the 11:08 bus 67 from Galashiels | Open your trip to see other ways.');
+  expect(look('10:21', { lateMin: 4 })).toBe(
+    'You are likely to miss the 11:08 bus 67 from Galashiels | Open your trip to see other ways.',
+  );
   for (const lateMin of [3, 4, 2, 4, 3]) expect(look('10:30', { lateMin })).toBeNull();
   expect(firm()).toMatchObject({ version: 1, feeders: [{ mode: 'bus', status: 'missed' }] });
   expect(look('10:40', { lateMin: 1 })).toMatch(/^Your journey works as booked again/);
@@ -61,7 +69,9 @@ it('takes a newer feed’s silence as a cancellation withdrawn, and never as a t
   const { look } = watching('walk 10:00-10:08 | rail 10:13-11:05 | walk 11:05-11:10');
   look('09:30', { cancelled: true });
   expect(look('09:35', { silentAsOf: '09:35' })).toMatch(`${TRAIN} is no longer cancelled`);
-  expect(look('09:40', { lateMin: 12 })).toBe(`${TRAIN} is 12 min late | It should leave at 10:25, and reach Galashiels at 11:17.`);
+  expect(look('09:40', { lateMin: 12 })).toBe(
+    `${TRAIN} is 12 min late | It should leave at 10:25, and reach Galashiels at 11:17.`,
+  );
   expect(look('09:50', { silentAsOf: '09:50' })).toBeNull();
 });
 

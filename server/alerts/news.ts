@@ -116,16 +116,16 @@ function troubleChanges(
   return isKnown || isOver ? [] : [{ kind: 'trouble', trouble }];
 }
 
-export function newsOf(booking: Booking & Booked, told: Told, hear: Hear, nowMs: number): News {
+export function newsOf(booking: Booking, told: Told, hear: Hear, nowMs: number): News {
   const booked = legsBothWays(booking);
   const known = (leg: Leg): RideNews => told.rides[leg.id] ?? asBooked(leg);
-  const rides = Object.fromEntries(
-    booked.filter(({ tripId }) => tripId).map((leg) => [leg.id, latest(leg, known(leg), hear, nowMs)]),
-  );
+  const heard = (leg: Leg): RideNews =>
+    booking.notRunLegIds.includes(leg.id) ? { ...known(leg), cancelled: true } : latest(leg, known(leg), hear, nowMs);
+  const rides = Object.fromEntries(booked.filter(({ tripId }) => tripId).map((leg) => [leg.id, heard(leg)]));
   const live: Live = (leg) => asTold({ rides }, leg);
   const journeys = asTheyStand(booking, live);
   const isWanted = ({ leg }: TimedLeg): boolean =>
-    booking.status === 'confirmed' && !booking.givenUpLegIds?.includes(leg.id);
+    booking.status === 'confirmed' && !booking.givenUpLegIds.includes(leg.id);
   const wanted = journeys.flat().filter(isWanted);
   const trouble = troubleOf(booking, live, nowMs);
   const next = { ...told, rides: { ...told.rides }, pickups: { ...told.pickups } };
