@@ -6,9 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '@/lib/domain/outing/day';
 import { DIRECTIONS, type Direction } from '@/lib/domain/outing/outing';
 import { changesText, durationText, joinFacts, legLabel, mainLegs, serviceName, wayName } from '@/lib/format/journey';
-import { wayTimes } from '@/lib/format/outing';
-import { lastBackText } from '@/lib/format/table-cells';
-import { daysLater } from '@/lib/format/time';
+import { lastBackNote, wayTimes } from '@/lib/format/outing';
 import { space } from '@/lib/theme';
 
 import { Touchable } from '../controls/Touchable';
@@ -27,17 +25,14 @@ export function BothWays({ day, onOpen }: { day: Day; onOpen: (direction: Direct
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { textScale } = useLayout();
-  const { out, back } = day;
-  // The outlook's last way back is on the day of the way out.
-  const last = daysLater(out.departMs, back.departMs) === 0 && out.outlook && lastBackText(out.outlook, out.departMs);
 
   function row(direction: Direction): ReactElement {
     const { journey, arrives } = day[direction];
-    const [way, times] = [t(`outing.ways.${direction}`), wayTimes(day[direction], out.departMs)];
+    const [way, times] = [t(`outing.ways.${direction}`), wayTimes(day[direction], day.out.departMs)];
     const facts = joinFacts(
       arrives && durationText(day[direction]),
       journey.changes > 0 && changesText(journey),
-      direction === 'back' && last && t('outing.lastBack', { time: last }),
+      direction === 'back' && lastBackNote(day),
     );
     return (
       <Touchable

@@ -53,12 +53,14 @@ export function OtherWays({ days, members, asked, pickedIds, onChoose, onPick }:
           <ModeIcon mode={mode} vehicle={vehicle} size={24} />
           <View style={rowStyles.words}>
             <View style={rowStyles.apart}>
-              <Text bold style={rowStyles.lead}>
-                {name}{' '}
-                <Text variant="caption" tone="muted">
-                  {outingNotes(day)}
+              <View style={[rowStyles.lead, styles.name]}>
+                <Text bold style={styles.shrink}>
+                  {name}
                 </Text>
-              </Text>
+                <Text variant="caption" tone="muted" style={styles.shrink}>
+                  {outingNotes(day).at(0)}
+                </Text>
+              </View>
               <Text bold>{formatPrice(whole.price)}</Text>
             </View>
             <Text variant="caption" tone="muted">
@@ -94,4 +96,8 @@ export function OtherWays({ days, members, asked, pickedIds, onChoose, onPick }:
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md } });
+const styles = StyleSheet.create({
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  shrink: { flexShrink: 1 },
+  pair: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+});

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
 import type { Member } from '@/lib/domain/journey/members';
 import { priceOf } from '@/lib/domain/journey/price';
 import { billOf } from '@/lib/domain/outing/bill';
 import { formatPence, formatPrice } from '@/lib/format/amounts';
-import { costText, shareText } from '@/lib/format/outing';
+import { costText, ticketsText } from '@/lib/format/outing';
 import { holdingsText, travellerName } from '@/lib/format/travellers';
 import { modeName } from '@/lib/format/words';
 import { legPriceText } from '@/lib/format/working';
@@ -70,7 +70,7 @@ export function Tickets({ whole, members, onShowWorking }: Props): ReactElement 
             aside={holdingsText(members[index])}
             amount={formatPrice(share.price)}
           >
-            <Detail text={shareText(share)} />
+            <Detail text={ticketsText(share)} />
           </Line>
         ))}
         {others.map((legs) => {
@@ -83,11 +83,11 @@ export function Tickets({ whole, members, onShowWorking }: Props): ReactElement 
           );
         })}
         <Line key="total" name={t('journey.working.total')} amount={formatPrice(whole.price)}>
-          <View style={[rowStyles.apart, { alignItems: 'center' }]}>
+          <View style={[rowStyles.apart, styles.middle]}>
             <Text variant="label" bold tone="brand" style={rowStyles.lead}>
               {savingPence > 0 && t('outing.saving', { amount: formatPence(savingPence) })}
             </Text>
-            <View style={{ marginVertical: -10 }}>
+            <View style={styles.link}>
               <TextLink label={t('journey.working.show')} onPress={onShowWorking} />
             </View>
           </View>
@@ -96,3 +96,9 @@ export function Tickets({ whole, members, onShowWorking }: Props): ReactElement 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  middle: { alignItems: 'center' },
+  // The target is taller than the line that it sits in.
+  link: { marginVertical: -10 },
+});

@@ -3,6 +3,7 @@ import { minutesBetween } from '../domain/comparison/timing';
 import type { Leg } from '../domain/journey/journey';
 import { ME, type Member } from '../domain/journey/members';
 import { priceOf } from '../domain/journey/price';
+import { isTimetabled } from '../domain/mode';
 import { billOf, type Share, type TicketLine } from '../domain/outing/bill';
 import type { Day } from '../domain/outing/day';
 import { DIRECTIONS } from '../domain/outing/outing';
@@ -12,10 +13,10 @@ import { formatPence, formatPrice } from './amounts';
 import { provisos } from './card';
 import { durationText, joinFacts, timesText, wayName } from './journey';
 import { optionLine, sharedOption } from './share-text';
-import { CELLS, tableRows, type TableRow } from './table-cells';
+import { CELLS, lastBackText, tableRows, type TableRow } from './table-cells';
 import { daysLater, formatClock, formatClockAfter, formatDate, formatDuration } from './time';
 import { travellerName } from './travellers';
-import { formatList } from './words';
+import { formatList, modeName } from './words';
 import { ticketTerms } from './working';
 
 /** "Train", or "Train, back by Bus X95". A way back that retraces the way out needs no name of its own. */
@@ -45,7 +46,7 @@ function counted(lines: readonly TicketLine[]): string[] {
 }
 
 /** "Anytime Day Return. Come back the same day. Carry the railcard." */
-export function shareText({ lines }: Share): string {
+export function ticketsText({ lines }: Share): string {
   const bought = lines.map(({ ticket }) => ticket).filter(({ use }) => use === 'bought');
   const advance = bought.some(({ hasAdvance }) => hasAdvance) ? [t('journey.working.ticket.advance')] : [];
   return [`${counted(lines).join(', ')}.`, ...new Set(bought.flatMap(ticketTerms)), ...advance].join(' ');
@@ -74,9 +75,9 @@ function savingTickets({ whole }: Day): string[] {
   return [...new Set(lines.filter(({ ticket }) => ticket.use === 'bought' && ticket.savingPence).map(ticketName))];
 }
 
-/** What follows an outing's name in a list, in lower case. */
-export function outingNotes(day: Day): string {
-  return [...savingTickets(day).map((name) => name.toLowerCase()), ...provisos(day.whole)].join(', ');
+/** In lower case. The first follows an outing's name in a list. */
+export function outingNotes(day: Day): string[] {
+  return [...savingTickets(day).map((name) => name.toLowerCase()), ...provisos(day.whole)];
 }
 
 function ridesFree({ whole }: Day, members: readonly Member[]): string | null {
@@ -98,7 +99,21 @@ export function outingFacts(day: Day, members: readonly Member[]): string {
     }),
     out === back ? t('outing.eachWay', { duration: out }) : t('outing.outAndBack', { out, back }),
     ridesFree(day, members),
+    ...outingNotes(day).slice(1),
   );
+}
+
+/** When the last way back leaves, and by what if the ticket in hand may be no good for it. */
+export function lastBackNote({ out, back }: Day): string | null {
+  // The outlook's last way back is on the day of the way out.
+  const time = daysLater(out.departMs, back.departMs) === 0 && out.outlook && lastBackText(out.outlook, out.departMs);
+  if (!time) return null;
+  const modes = [...new Set(out.outlook?.lastBackBy)];
+  const isOther =
+    modes.every(isTimetabled) && modes.some((mode) => !back.journey.legs.some((leg) => leg.mode === mode));
+  const by =
+    isOther && t('compare.cells.backBy', { modes: formatList(modes.map((mode) => modeName(mode).toLowerCase())) });
+  return [t('outing.lastBack', { time }), by].filter(Boolean).join(' ');
 }
 
 /** With what it will cost now, where that is known. */
@@ -119,7 +134,8 @@ export function outingRows(days: readonly Day[], members: readonly Member[]): Ta
   });
   const fareOf = (day: Day, index: number): string => {
     const share = billOf(day.whole.journey).shares.at(index);
-    return share ? `${formatPrice(share.price)}, ${counted(share.lines).join(', ')}` : t('compare.cells.none');
+    if (!share) return t('compare.cells.none');
+    return [...(share.price.pence > 0 ? [formatPrice(share.price)] : []), ...counted(share.lines)].join(', ');
   };
   const wholes = days.map(({ whole }) => whole);
   const [takes, price, ...rest] = tableRows(wholes, null, WHOLE_ROWS);

@@ -25,7 +25,7 @@ export const outingSchema = z.object({
   back: journeyOptionSchema,
   /** Null when any leg's price is. */
   totalPricePence: penceSchema.nullable(),
-  /** It is listed only for being the cheapest or the quickest of its kind, and few would choose it. */
+  /** Few would choose it: it is only the cheapest or quickest of its kind, or its car or taxi gains nothing. */
   marginal: z.boolean(),
 });
 export type Outing = z.infer<typeof outingSchema>;

@@ -8,7 +8,6 @@ import type { Pair } from './pair';
 
 export interface Listed {
   pair: Pair;
-  /** It is here only for being the cheapest or the quickest of its kind. */
   isMarginal: boolean;
 }
 
@@ -74,6 +73,13 @@ function winnersOf(pairs: readonly Pair[]): { best: Pair[]; extremes: Pair[] } {
   };
 }
 
+/** A car or a taxi to the stop that saves neither time nor money, over the whole day. */
+function gainsNothing(pair: Pair, other: Pair): boolean {
+  const needsLess = needsNoMore(needsOf(other), needsOf(pair)) && !needsNoMore(needsOf(pair), needsOf(other));
+  const isNoWorse = other.pence <= pair.pence && other.pence < UNKNOWN_PENCE && other.seconds <= pair.seconds;
+  return needsLess && isNoWorse && other.isSoon && isPublic(other) && pair.out.itinerary.rides.length > 0;
+}
+
 /** The outings worth a row, in Best order: in the two groups that the ways out have, and those that are not soon last. */
 export function listingOf(pairs: readonly Pair[], publicLeads: boolean): Listed[] {
   const { best, extremes } = winnersOf(pairs);
@@ -88,7 +94,10 @@ export function listingOf(pairs: readonly Pair[], publicLeads: boolean): Listed[
         (!pair.isSoon || (!isOfOneKind(pair) && other.rank <= pair.rank)),
     );
   const chosen = new Set(candidates.filter((pair) => best.includes(pair) || !isNeedless(pair)));
-  const listed = [...new Set([...chosen, ...extremes])].map((pair) => ({ pair, isMarginal: !chosen.has(pair) }));
+  const listed = [...new Set([...chosen, ...extremes])].map((pair) => ({
+    pair,
+    isMarginal: !chosen.has(pair) || [...chosen].some((other) => gainsNothing(pair, other)),
+  }));
   const placeOf = ({ pair, isMarginal }: Listed): number =>
     4 * Number(!pair.isSoon) + 2 * Number(isMarginal) + Number(isPublicTransport(pair.out.itinerary) !== publicLeads);
   return listed.sort((a, b) => placeOf(a) - placeOf(b) || a.pair.rank - b.pair.rank);
