@@ -149,7 +149,7 @@ function OutingScreen(named: Named): ReactElement {
       {refs.length > 0 && opened.found?.length === 0 && <Banner message={t('outing.replaced')} />}
       {named.withheld && <Banner message={t('journey.withheld', names)} />}
       {missing}
-      <Concerns day={day} asked={asked} nowMs={nowMs} />
+      <Concerns day={day} asked={asked} nowMs={nowMs} onComeBack={(back) => searchInstead({ back })} />
       <BothWays
         day={day}
         onOpen={(way) =>

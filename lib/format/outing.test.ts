@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 
-import { at, journeyOf } from '@/testing/journeys';
+import { at, journeyOf, outlookOf } from '@/testing/journeys';
 
 import { assess, canBeBooked } from '../domain/comparison/assessment';
 import type { JourneyOption, PriceLine } from '../domain/journey/journey';
 import type { LineTicket } from '../domain/journey/line-ticket';
 import type { Member } from '../domain/journey/members';
 import { billOf } from '../domain/outing/bill';
-import { dayOf, isFarFrom, type Day } from '../domain/outing/day';
+import { dayOf, isFarFrom, lastMissed, type Day } from '../domain/outing/day';
 import { bookLabel, costText, outingFacts, outingName, sharedLines, ticketsText } from './outing';
 
 const MEMBERS: Member[] = [
@@ -100,6 +100,15 @@ test('the morning’s first bus is far from the night before', () => {
   const asked = { time: at('23:50'), timeType: 'depart' } as const;
   const [night, morning] = ['bus N44 24:23-25:10', 'bus X95 30:18-31:50'].map((text) => assess(journeyOf(text)));
   expect([isFarFrom(asked, night), isFarFrom(asked, morning)]).toEqual([false, true]);
+});
+
+test('the last bus is offered to someone who has just missed it, and not to one who comes back days later', () => {
+  const out = wayOf('bus X95 10:00-11:30');
+  const outlook = outlookOf(out, {}, { lastBackAt: at('22:18') });
+  const missed = (asked: string, back: string): string | null =>
+    lastMissed({ ...day(out, wayOf(back)), out: assess(out, { outlook }) }, { time: at(asked), timeType: 'depart' });
+  expect(missed('23:50', 'bus X95 30:18-31:50')).toBe(at('22:18'));
+  expect(missed('75:00', 'bus X95 78:18-79:50')).toBeNull();
 });
 
 test('a message gives the price once, for the whole day', () => {

@@ -1,6 +1,7 @@
 import { asWayBack } from '../booking/both-ways';
 import { assess, type Assessment } from '../comparison/assessment';
 import { hasFixedTime } from '../comparison/kinds';
+import { DAY_MS } from '../instant';
 import { SEARCH_WINDOW_MS } from '../journey/query';
 import type { Direction, Outing, When } from './outing';
 
@@ -40,4 +41,12 @@ export function dayOf(outing: Outing, out: Assessment, back: Assessment): Day {
 export function isFarFrom({ time, timeType }: When, { departMs, arriveMs }: Assessment): boolean {
   const askedMs = Date.parse(time);
   return (timeType === 'depart' ? departMs - askedMs : askedMs - arriveMs) >= SEARCH_WINDOW_MS;
+}
+
+/** When the day's last way back leaves, where the traveller has asked for just after it and so has a long wait. */
+export function lastMissed({ out, back }: Day, asked: When): string | null {
+  const last = out.outlook?.lastBackAt;
+  if (!last || asked.timeType !== 'depart' || !isFarFrom(asked, back)) return null;
+  const [lastMs, askedMs] = [Date.parse(last), Date.parse(asked.time)];
+  return lastMs < askedMs && askedMs - lastMs < DAY_MS / 2 ? last : null;
 }

@@ -16,6 +16,8 @@ export const outing = {
     out: { depart: 'This doesn’t set off until {{time}}.', arrive: 'This gets you there as early as {{time}}.' },
     back: { depart: 'This doesn’t come back until {{time}}.', arrive: 'This has you back as early as {{time}}.' },
   },
+  lastBefore: 'The last way back before that leaves at {{time}}.',
+  comeBackAt: 'Come back at {{time}}',
   missesBack: 'The way out is now too late for the way back.',
   tickets: 'Your tickets',
   costs: 'What it costs',
