@@ -38,7 +38,7 @@ export function Concerns({ day, asked, nowMs, onComeBack }: Props): ReactElement
       {banners}
       {missedLast && (
         <Banner
-          message={t('outing.lastBefore', { time: lastBackText(outlook, day.out.departMs) })}
+          message={t('outing.lastBefore', { time: lastBackText(outlook, day.out.departMs) ?? '' })}
           action={{
             label: t('outing.comeBackAt', { time: formatClock(missedLast) }),
             onPress: () => onComeBack({ time: missedLast, timeType: 'depart' }),
