@@ -15,6 +15,8 @@ import { MINUTE_SEC } from './time';
 const MOST_WAYS = 6;
 /** An extra fare or change must save more than this. */
 const WORTHWHILE_SEC = 10 * MINUTE_SEC;
+/** And a journey that is worse in every other way must save more than this share of its price. */
+const WORTHWHILE_SAVING = 0.05;
 
 /** Whether one itinerary gives a reason to leave another out, beside the better ones that are being kept. */
 type Filter = (itinerary: Itinerary, kept: readonly Itinerary[], request: PlanRequest) => boolean;
@@ -41,6 +43,10 @@ export function gainsLittle(a: Itinerary, b: Itinerary): boolean {
   );
 }
 
+function savesLittle(a: Itinerary, b: Itinerary): boolean {
+  return !isOtherMode(a, b) && beats(a, { ...b, pence: b.pence * (1 + WORTHWHILE_SAVING) });
+}
+
 function linesOf({ lines }: Itinerary): string[] {
   return lines.split(' ').slice(1, -1);
 }
@@ -59,7 +65,7 @@ const FILTERS = {
         rankOf(request, itinerary) > (isOtherMode(other, itinerary) ? COST.slack(most) : most)
       );
     }),
-  beaten: (itinerary, kept) => kept.some((other) => beats(other, itinerary) || gainsLittle(other, itinerary)),
+  beaten: (itinerary, kept) => kept.some((other) => [beats, gainsLittle, savesLittle].some((test) => test(other, itinerary))),
   /** It is a better way with more vehicles added, or has a line that two better ways have. */
   similar: (itinerary, kept, request) => {
     const better = kept.filter(
