@@ -65,7 +65,8 @@ const FILTERS = {
         rankOf(request, itinerary) > (isOtherMode(other, itinerary) ? COST.slack(most) : most)
       );
     }),
-  beaten: (itinerary, kept) => kept.some((other) => [beats, gainsLittle, savesLittle].some((test) => test(other, itinerary))),
+  beaten: (itinerary, kept) =>
+    kept.some((other) => [beats, gainsLittle, savesLittle].some((test) => test(other, itinerary))),
   /** It is a better way with more vehicles added, or has a line that two better ways have. */
   similar: (itinerary, kept, request) => {
     const better = kept.filter(

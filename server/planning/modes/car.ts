@@ -81,4 +81,5 @@ export const car: StreetModeRules = {
       serviceTo: () => service,
     });
   },
+  reachM: ({ network }, pence) => pence && (1000 * pence) / network.data.services.car.runningCostPerKmPence,
 };

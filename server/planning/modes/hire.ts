@@ -5,6 +5,7 @@ import { partySize } from '@/lib/domain/journey/party';
 
 import { Bill } from '../../fares/bill';
 import { chargeHire } from '../../fares/hire-price';
+import { secondsAt, TOP_KMH } from '../../model/streets/speeds';
 import type { HireFleet, HireMode, HireStation, HireStock } from '../../model/hire';
 import type { Travel } from '../../routing/streets/street-route';
 import type { PlanRequest } from '../request';
@@ -22,6 +23,7 @@ const HANDOVER_SEC: Record<HireMode, number> = { bike_hire: 2 * MINUTE_SEC, car_
 const COUNTS_HOLD_SEC = 3 * HOUR_SEC;
 /** A feed may move a station a little without its being another. */
 const SAME_STATION_M = 30;
+const FURTHEST_M = 1_000_000;
 
 /** A leg, with the whole hire where a club car's way back is known. */
 type Hired = Travel & { kept?: { whole: Travel } };
@@ -59,6 +61,18 @@ export class Hire {
 
   price(station: HireStation, leg: Hired): LegPrice {
     return Bill.itemised((bill) => this.charge(bill, this.stockAt(station), leg));
+  }
+
+  /** No drive longer than this costs less than a price, at any of the fleet's tariffs and the top speed. */
+  reachM(pence: number): number {
+    const byTariff = new Map(this.fleet.stations.flatMap(({ stock }) => stock.map((each) => [each.tariff, each])));
+    const stock = [...byTariff.values()].map((each) => ({ ...each, count: this.wanted }));
+    for (let distanceM = 0; distanceM < FURTHEST_M; distanceM = Math.max(1000, 1.5 * distanceM)) {
+      const seconds = HANDOVER_SEC[this.fleet.mode] + secondsAt(TOP_KMH.drive, distanceM);
+      const { pricePence } = Bill.itemised((bill) => this.charge(bill, stock, { seconds, distanceM }));
+      if ((pricePence ?? Infinity) >= pence) return distanceM;
+    }
+    return Infinity;
   }
 
   /** A club car is also charged for the stay, where that is known, and for the drive back to its bay. */
@@ -208,5 +222,9 @@ export const carClub: StreetModeRules = {
     if (request.query.hired) return pathsToBay(search, request.query.hired);
     return Hire.of('car_club', request, request.window.from).flatMap((hire) => clubCarPaths(search, hire));
   },
+  reachM: (request, pence) =>
+    request.query.hired
+      ? Infinity
+      : Math.max(...Hire.of('car_club', request, request.window.from).map((hire) => hire.reachM(pence))),
   reprice: (leg, request) => reprice('car_club', leg, request),
 };

@@ -17,6 +17,8 @@ export interface StreetModeRules {
   streets: RouteMode;
   /** Every path worth having between a search's door and its targets, each able to price itself. */
   paths(search: StreetSearch): Offered[];
+  /** Of a mode that drives: no drive longer than this costs less than a price. */
+  reachM?(request: PlanRequest, pence: number): number;
   /** A leg's price as things now stand. It throws if the leg can no longer be had. */
   reprice?(leg: Leg, request: PlanRequest): LegPrice;
 }

@@ -89,6 +89,12 @@ export const taxi: StreetModeRules = {
       search.fan(services[0][0], null, search.drivesFrom(door), { leastPence: leastPenceOf(operators), pathsBy }),
     ];
   },
+  reachM: (request, pence) =>
+    Math.max(
+      ...operatorsFor(request).map(({ tariff }) =>
+        tariff && pence > tariff.basePence ? ROUNDING_M + (1000 * (pence - tariff.basePence)) / tariff.perKmPence : 0,
+      ),
+    ),
   reprice(leg, { network, party }) {
     const operator = network.data.services.taxis.find(({ id }) => id === leg.operatorId);
     if (!operator) throw unavailable(leg, 'gone', `${leg.operatorName} no longer takes bookings here.`);

@@ -5,7 +5,7 @@ import type { AreaCode } from '@/lib/domain/region/council-area';
 import { NONE } from '../../model/schedule';
 import { LONGEST_CHANGE_WALK_M, SHORT_WALK } from '../../routing/streets/footpaths';
 import { NO_LIMIT, type RouteMode, type Travel, type TravelLimit } from '../../routing/streets/street-route';
-import type { SiteTrip } from '../../routing/streets/street-router';
+import { SiteTrip } from '../../routing/streets/street-router';
 import type { End, PlanRequest } from '../request';
 import { MINUTE_SEC, upToMinute } from '../time';
 import { Fan } from './fan';
@@ -61,7 +61,7 @@ export class StreetSearch {
     if (this.targets === 'stops') return streets.trips(mode, place, data.stopSites, this.end === 'access', limit);
     const site = this.targets === 'door' ? NONE : this.targets;
     const route = this.route(mode, place, this.pointOf(site), limit);
-    return route ? [{ site, seconds: route.seconds, distanceM: route.distanceM }] : [];
+    return route ? [new SiteTrip(site, route)] : [];
   }
 
   /** As `trips`, within the `driveLimit`. Taxis and cars share the search. */

@@ -1,8 +1,7 @@
-import { UNKNOWN_PENCE } from '../../routing/transit/pricing';
 import type { TravelLimit } from '../../routing/streets/street-route';
 import { COST, type Objective, OBJECTIVES } from '../cost';
 import { isInWindow, type Itinerary, needsNoMore, needsOf, rankOf, waitSec } from '../itinerary';
-import { TIERS } from '../modes/mode';
+import { type StreetModeRules, TIERS } from '../modes/mode';
 import { STREET_LEG_MODES, STREET_MODES } from '../modes/modes';
 import type { StreetLegMode } from '../streets/street-path';
 import { MINUTE_SEC } from '../time';
@@ -107,26 +106,17 @@ class Itineraries {
    */
   driveLimit(): TravelLimit {
     const { request } = this.search;
-    const { taxis, car } = request.network.data.services;
-    const score = (objective: Objective, tier: number): number => {
-      const winner = winnerOf(request, this.found, objective, tier);
+    const score = (objective: Objective, { tier }: StreetModeRules): number => {
+      const winner = winnerOf(request, this.found, objective, TIERS.indexOf(tier));
       return winner ? scoreOf(request, objective, winner) : Infinity;
     };
-    const [hired, own] = [TIERS.indexOf('hired'), TIERS.indexOf('own')];
-    const lowest = this.modes.includes('taxi') || this.modes.includes('car_club') ? hired : own;
-    if (score('mostDirect', lowest) > 2) return { maxSeconds: Infinity };
-    const tariffs = request.context.hire.flatMap(({ mode, stations }) =>
-      mode === 'car_club' && stations.length > 0 ? [0] : [],
-    );
-    const leastPerKm = Math.min(
-      ...taxis.map(({ tariff }) => tariff?.perKmPence ?? Infinity),
-      ...tariffs.map(() => car.runningCostPerKmPence),
-    );
-    const km = Math.max(
-      lowest === hired ? score('cheapest', hired) / leastPerKm : 0,
-      this.modes.includes('car') ? score('cheapest', own) / car.runningCostPerKmPence : 0,
-    );
-    return { maxSeconds: score('soonest', lowest), orWithinM: Math.min(UNKNOWN_PENCE, 1000 * (km || 0)) };
+    const driven = this.modes.map((mode) => STREET_MODES[mode]).filter(({ reachM }) => reachM);
+    if (driven.some((mode) => score('mostDirect', mode) > 2)) return { maxSeconds: Infinity };
+    const reaches = driven.map((mode) => mode.reachM?.(request, score('cheapest', mode)) ?? 0);
+    return {
+      maxSeconds: Math.max(0, ...driven.map((mode) => score('soonest', mode))),
+      orWithinM: Math.max(0, ...reaches),
+    };
   }
 
   /** Null where a tier has nothing that the one below lacks. */

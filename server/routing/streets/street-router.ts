@@ -19,9 +19,18 @@ import {
   type TravelLimit,
 } from './street-route';
 
-export interface SiteTrip extends Travel {
+/** Thousands are read in a row, so each holds small whole numbers alone, which need no memory of their own. */
+export class SiteTrip implements Travel {
   /** Its index in the points that were linked. */
-  site: number;
+  readonly site: number = 0;
+  readonly seconds: number = 0;
+  readonly distanceM: number = 0;
+
+  constructor(site: number, { seconds, distanceM }: Travel) {
+    this.site = site;
+    this.seconds = seconds | 0;
+    this.distanceM = distanceM | 0;
+  }
 }
 
 /** Enough for the points of one search, which asks about each of them many times. */
@@ -93,17 +102,19 @@ export class StreetRouter {
     let estimates = 0;
     for (const site of near) {
       const straightM = index.straightM(site, hub.globe);
-      const own = straightM <= orWithinM ? NO_LIMIT : limit;
-      let travel = onStreets?.(site, straightM, own.maxSeconds);
+      const isFree = straightM <= orWithinM;
+      const ownSeconds = isFree ? Infinity : maxSeconds;
+      let travel = onStreets?.(site, straightM, ownSeconds);
       const course = travel === undefined && straightM > FAR_M ? courses?.get(index.square[site]) : undefined;
       if (course !== undefined) travel = travelAlong(streetMode, course, straightM);
       else if (travel === undefined) {
         if (++estimates === MANY_SITES && courses) hub.landPoint?.middle().scanHorizon();
         const other = index.point(site);
-        travel = estimateTravel(this.data.land, streetMode, hub, other, own.maxSeconds);
+        travel = estimateTravel(this.data.land, streetMode, hub, other, ownSeconds);
         if (courses) index.square[site] = other.landPoint?.middle().square ?? NONE;
       }
-      if (travel && isWithin(travel, own)) trips.push({ site, seconds: travel.seconds, distanceM: travel.distanceM });
+      if (travel && travel.seconds <= ownSeconds && (isFree || travel.distanceM <= maxDistanceM))
+        trips.push(new SiteTrip(site, travel));
     }
     return trips;
   }
