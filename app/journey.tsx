@@ -1,3 +1,4 @@
+import { mdiNavigationVariantOutline } from '@mdi/js';
 import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +23,7 @@ import { searchOf } from '@/lib/domain/comparison/option-link';
 import { pointOfFailure, replanSearch, searchFromDoor } from '@/lib/domain/comparison/replan';
 import type { LatLon } from '@/lib/domain/geo';
 import { isWithheld, type Search } from '@/lib/domain/journey/search-link';
+import { canBeFollowed } from '@/lib/domain/under-way/step-in-hand';
 import { formatPrice } from '@/lib/format/amounts';
 import { co2Text, durationText, joinFacts, placeName, timesText } from '@/lib/format/journey';
 import { optionLine, sharedOption } from '@/lib/format/share-text';
@@ -34,6 +36,7 @@ import { startSearch, type Found } from '@/providers/results/results';
 import { useMessageAbout } from '@/providers/results/sharing';
 import { useOnline } from '@/providers/server/connection';
 import { useMinute, useSampleNotice } from '@/providers/server/service';
+import { follow } from '@/providers/under-way/followed';
 import { useVehicles } from '@/providers/vehicles/vehicles';
 
 export default function JourneyRoute(): ReactElement {
@@ -78,6 +81,11 @@ function JourneyScreen({
   function message(): string {
     const shared = sharedOption(option, search, nowMs);
     return messageAbout(optionsPath(search, found), shared.departMs, [optionLine(shared, search)]);
+  }
+
+  function startFollowing(): void {
+    follow({ journey: signed, search: own });
+    router.push('/under-way');
   }
 
   function mainAction(): ReactElement | null {
@@ -126,6 +134,14 @@ function JourneyScreen({
       />
       <VehicleNotes {...vehicles} onShow={setCloseUp} />
       <Timeline option={option} fromName={names.from} toName={names.to} nowMs={nowMs} />
+      {!failure && canBeFollowed(signed, nowMs) && (
+        <Button
+          kind="secondary"
+          icon={mdiNavigationVariantOutline}
+          label={t('journey.underWay.follow')}
+          onPress={startFollowing}
+        />
+      )}
       <JourneyFacts option={option} outlookPending={outlooks.pending} onShowWorking={() => setWorking(true)} />
       <WorkingSheet option={working ? option : null} onClose={() => setWorking(false)} />
     </Screen>

@@ -1,3 +1,4 @@
+import { mdiNavigationVariantOutline } from '@mdi/js';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ import { holdKeys } from '@/lib/device/type-ahead';
 import type { LatLon } from '@/lib/domain/geo';
 import type { SearchEnd } from '@/lib/domain/journey/search-link';
 import type { EndField } from '@/lib/domain/places/refusal-help';
+import { endsTitle } from '@/lib/format/journey';
 import { useMapBase } from '@/providers/places/atlas';
 import { locate, useLocating } from '@/providers/places/location';
 import { isBlank, resolveEnd, type PlanEnd } from '@/providers/plan/ends';
@@ -30,6 +32,7 @@ import { userProfile } from '@/providers/session/session';
 import { boardLink } from '@/providers/stops/links';
 import { useMapStops, useNearbyStops } from '@/providers/stops/nearby';
 import { savedStops } from '@/providers/stops/saved-stops';
+import { useFollowed } from '@/providers/under-way/followed';
 
 export default function PlanScreen(): ReactElement {
   useLocating();
@@ -42,6 +45,7 @@ export default function PlanScreen(): ReactElement {
   const nowMs = useNow(30_000);
   const { wide, largeText } = useLayout();
   const base = useMapBase();
+  const followed = useFollowed();
   const { atlas, location } = around;
   const refusal = actions.standingRefusal(plan, around);
   const fix = location.status === 'found' ? location.fix : null;
@@ -123,6 +127,14 @@ export default function PlanScreen(): ReactElement {
       }
     >
       {!base.online && <OfflineNotice message={t('plan.offline')} />}
+      {followed && (
+        <Banner
+          icon={mdiNavigationVariantOutline}
+          title={t('journey.underWay.title')}
+          message={endsTitle(followed.search)}
+          action={{ label: t('journey.underWay.open'), onPress: () => router.push('/under-way') }}
+        />
+      )}
       {stopsLead && stopCards}
       {!largeText && notice}
       <EndFields
