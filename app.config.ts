@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     package: APP_ID,
     // Tickets and contact details stay on the device that signed in.
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     intentFilters: linkedHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -55,6 +56,8 @@ const config: ExpoConfig = {
       'android.permission.VIBRATE',
     ],
   },
+  // Without it there is no push token, and the app offers no notifications.
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   web: { output: 'single', favicon: './assets/icons/icon.png', lang: 'en-GB', themeColor: BRAND },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true } }],
@@ -71,6 +74,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/icons/mark.png', color: BRAND }],
     ['expo-splash-screen', { image: './assets/icons/mark.png', imageWidth: 220, backgroundColor: BRAND }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
   ],

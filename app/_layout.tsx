@@ -14,6 +14,7 @@ import { useTheme } from '@/components/ui/theme';
 import { whenReachable } from '@/lib/api/client';
 import { i18n, t } from '@/lib/i18n';
 import { fonts } from '@/lib/theme';
+import { useNotificationTaps } from '@/providers/notifications/notifications';
 import { useOnline } from '@/providers/server/connection';
 import { StateProvider } from '@/providers/StateProvider';
 
@@ -40,6 +41,7 @@ function Screens(): ReactElement | null {
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
+  useNotificationTaps(ready);
   if (!ready) return null;
 
   const base = dark ? DarkTheme : DefaultTheme;

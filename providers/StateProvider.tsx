@@ -5,6 +5,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { signInEnded } from '@/lib/api/client';
 import { keepAppOffline } from '@/lib/device/offline-copy';
 
+import { useNotifications } from './notifications/notifications';
 import { savedPlaces } from './places/saved-places';
 import { useOnline } from './server/connection';
 import { queryClient } from './server/query-client';
@@ -24,6 +25,7 @@ function BackgroundSync(): null {
   useQuery(savedPlaces.queryOf(uid));
   useQuery(trips.queryOf(uid));
   useStandingOfLapsed();
+  useNotifications();
 
   useEffect(keepAppOffline, []);
   useEffect(followOtherTabs, []);

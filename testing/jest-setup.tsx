@@ -54,6 +54,20 @@ jest.mock('expo-secure-store', () => {
   return { getItem: (key: string) => keychain.get(key) ?? null, setItem: keychain.set.bind(keychain) };
 });
 
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+
 // The query cache's timers would hold the process open.
 function unheld(timer: ReturnType<typeof setTimeout>): ReturnType<typeof setTimeout> {
   return timer.unref?.() ?? timer;

@@ -12,10 +12,12 @@ import { useDetailsForm } from '@/components/account/details-form';
 import { IconButton } from '@/components/controls/IconButton';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { usePhoneRules, type PhoneRules } from '@/components/forms/phone-rules';
+import { NotificationOffer } from '@/components/notifications/NotificationOffer';
 import type { UserProfile } from '@/lib/domain/contact/profile';
 import { downloadData } from '@/providers/account/account';
 import { useOwnDetails } from '@/providers/account/own-details';
 import { usePageAccess } from '@/providers/navigation/page-access';
+import { askForNotifications, useNotificationPermission } from '@/providers/notifications/notifications';
 import { serverNow } from '@/providers/server/service';
 import { signOut, updateProfile, userProfile } from '@/providers/session/session';
 
@@ -69,6 +71,7 @@ function Account({ page, profile, rules }: { page: Page; profile: UserProfile; r
     >
       <DetailsFields details={details} rules={rules} />
       <DefaultModes modes={profile.defaultModes} onChange={(defaultModes) => updateProfile({ defaultModes })} />
+      <NotificationOffer permission={useNotificationPermission()} onAsk={askForNotifications} />
       <AccountMenus
         profile={profile}
         onOpen={(name) => router.push(`/account/${name}`)}

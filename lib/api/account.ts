@@ -46,3 +46,7 @@ export function patchPassenger(id: string, passenger: NewPassenger): Promise<Sav
 export function deletePassenger(id: string): Promise<void> {
   return request({ method: 'DELETE', url: `/me/passengers/${id}`, signedIn: true });
 }
+
+export function putPushToken(token: string | null): Promise<void> {
+  return request({ method: 'PUT', url: '/me/push-token', data: { token }, signedIn: true });
+}

@@ -215,6 +215,13 @@ export const account = {
     doneMessage:
       'Your details are gone from our server and from this device. We are telling each operator that had any to erase them.',
   },
+  notifications: {
+    channel: 'Your journeys',
+    offer: 'Get a notification when it is time to leave, or if a booked journey changes.',
+    turnOn: 'Turn on',
+    blocked: 'Notifications are off for Forthway, so news of your journeys comes by e-mail alone.',
+    settings: 'Open Settings',
+  },
   credits: {
     title: 'Credits',
     data: 'Data',
