@@ -1,21 +1,25 @@
 import { mdiTicketOutline } from '@mdi/js';
 import { useRouter } from 'expo-router';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
 import { TravelPapers } from '@/components/booking/TravelPapers';
 import { TripRow } from '@/components/booking/TripRow';
 import { Button } from '@/components/controls/Button';
+import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListState } from '@/components/feedback/ListState';
+import { troubleTitle } from '@/components/rescue/words';
 import { ListHeading } from '@/components/screen/ListHeading';
 import type { Booking } from '@/lib/domain/booking/booking';
+import { isBackLeg } from '@/lib/domain/booking/both-ways';
 import { currentTrip, isCalledOff, pollEveryMs, sortTrips } from '@/lib/domain/booking/trips';
 import { usePageAccess } from '@/providers/navigation/page-access';
 import { useLiveWays } from '@/providers/trips/live-ways';
 import { useNow } from '@/providers/server/service';
 import { useContactChanger } from '@/providers/account/contact-changer';
+import { strandingTrips, useTrouble } from '@/providers/trips/rescue';
 import { pastTrips, trips, upcomingTrips, useTicketsKept } from '@/providers/trips/trips';
 
 export default function TripsScreen(): ReactElement {
@@ -31,8 +35,10 @@ export default function TripsScreen(): ReactElement {
   const sorted = sortTrips(bookings, now);
   const { items: upcoming, showMore: showLater } = upcomingTrips.useShown(sorted.upcoming, trips);
   const { items: ended, showMore: showEarlier } = pastTrips.useShown(sorted.past, trips);
-  const calledOff = ended.filter((booking) => isCalledOff(booking, now)).reverse();
-  const past = ended.filter((booking) => !isCalledOff(booking, now));
+  const stranding = strandingTrips(bookings, now);
+  const over = ended.filter((booking) => !stranding.includes(booking));
+  const calledOff = over.filter((booking) => isCalledOff(booking, now)).reverse();
+  const past = over.filter((booking) => !isCalledOff(booking, now));
   const current = currentTrip(upcoming, now);
   const others = upcoming.filter((booking) => booking !== current);
   const rowOf = (booking: Booking): ComponentProps<typeof TripRow> => ({
@@ -51,9 +57,16 @@ export default function TripsScreen(): ReactElement {
             action={{ label: t('common.planJourney'), onPress: () => router.navigate('/') }}
           />
         )}
+        {stranding.length > 0 && <ListHeading text={t('rescue.needsAction')} />}
+        {stranding.map((booking) => (
+          <LiveTripRow key={booking.id} {...rowOf(booking)} />
+        ))}
         {upcoming.length > 0 && <ListHeading text={t('booking.trips.upcoming')} />}
-        {current && <LiveTripRow {...rowOf(current)} />}
-        {current && <TravelPapers key={current.id} booking={current} {...{ now, online, isKept, changer }} />}
+        {current && (
+          <LiveTripRow key={current.id} {...rowOf(current)}>
+            <TravelPapers booking={current} {...{ now, online, isKept, changer }} />
+          </LiveTripRow>
+        )}
         {current && others.length > 0 && <ListHeading text={t('booking.trips.others')} />}
         {others.map((booking) => (
           <LiveTripRow key={booking.id} {...rowOf(booking)} />
@@ -73,6 +86,17 @@ export default function TripsScreen(): ReactElement {
   );
 }
 
-function LiveTripRow(props: ComponentProps<typeof TripRow>): ReactElement {
-  return <TripRow {...props} live={useLiveWays(props.booking)} />;
+function LiveTripRow({ children, ...props }: PropsWithChildren<ComponentProps<typeof TripRow>>): ReactElement {
+  const { t } = useTranslation();
+  const { booking, now, onPress } = props;
+  const trouble = useTrouble(booking, now);
+  // The ticket for a first ride that is off is not the one to open on.
+  const isDead = trouble?.kind === 'cancelled' && !trouble.after && !isBackLeg(trouble.leg.id);
+  return (
+    <>
+      <TripRow {...props} live={useLiveWays(booking)} isDisrupted={trouble !== null} />
+      {trouble && <Banner tone="danger" title={troubleTitle(trouble)} action={{ label: t('rescue.open'), onPress }} />}
+      {!isDead && children}
+    </>
+  );
 }

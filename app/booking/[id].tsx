@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
@@ -7,30 +7,32 @@ import { BookingSummary } from '@/components/booking/BookingSummary';
 import { Cancellation } from '@/components/booking/Cancellation';
 import { StatusCard } from '@/components/booking/StatusCard';
 import { TravelPapers } from '@/components/booking/TravelPapers';
+import { statusOf } from '@/components/booking/status';
 import { between, bookedTimes } from '@/components/booking/words';
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { ListState } from '@/components/feedback/ListState';
 import { FailureNotice } from '@/components/feedback/Notice';
 import { useTask } from '@/components/forms/form';
+import { RescuePanel } from '@/components/rescue/RescuePanel';
+import { serviceInWords } from '@/components/rescue/words';
 import { VehicleCard } from '@/components/vehicles/VehicleCard';
 import { fetchCancellationTerms } from '@/lib/api/bookings';
 import type { Booking } from '@/lib/domain/booking/booking';
-import { canCancel, canCancelBack, isUpcoming, journeyToHand } from '@/lib/domain/booking/trips';
-import { assess } from '@/lib/domain/comparison/assessment';
-import { pointOfFailure } from '@/lib/domain/comparison/replan';
+import { canCancel, canCancelBack, cancellableParts, isUpcoming, journeyToHand } from '@/lib/domain/booking/trips';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
-import { troubleText } from '@/lib/format/journey';
+import { formatClock } from '@/lib/format/time';
 import { retryCheckout } from '@/providers/checkout/checkout';
 import { openPayment, takePaymentPage } from '@/providers/checkout/payment';
 import { useGoBack } from '@/providers/navigation/go-back';
 import { usePageAccess } from '@/providers/navigation/page-access';
 import { useMapBase } from '@/providers/places/atlas';
-import { useLiveJourney, useWithDelays } from '@/providers/results/live';
+import { useWithDelays } from '@/providers/results/live';
 import { useNow } from '@/providers/server/service';
-import { replanTrip, useBooking } from '@/providers/trips/booking';
+import { useBooking } from '@/providers/trips/booking';
 import { useContactChanger } from '@/providers/account/contact-changer';
 import { useLiveWays } from '@/providers/trips/live-ways';
+import { useRemedy, useTrouble } from '@/providers/trips/rescue';
 import { cancelBooking, useTicketsKept } from '@/providers/trips/trips';
 import { useVehicles } from '@/providers/vehicles/vehicles';
 
@@ -92,8 +94,7 @@ function BookingScreen({ id }: { id: string }): ReactElement {
       <ListState loaded={booking !== undefined} failure={failure} offline={!online} onRetry={refresh}>
         {booking && (
           <>
-            <StatusCard {...{ booking, now, isKept }} />
-            {travelling && <Trouble booking={booking} />}
+            <Standing {...{ booking, now, isKept, online }} />
             <FailureNotice message={payment.failure} />
             {checkoutUrl && (
               <Button
@@ -125,6 +126,15 @@ function BookingScreen({ id }: { id: string }): ReactElement {
               onAskTerms={() => fetchCancellationTerms(id, { only: 'back' })}
               onCancel={(refundPence) => cancelBooking(id, refundPence, { only: 'back' })}
             />
+            {cancellableParts(booking, now).map(({ part: { id: partId }, first }) => (
+              <Cancellation
+                key={partId}
+                only={{ time: formatClock(first.departAt), service: serviceInWords(first) }}
+                offered={online}
+                onAskTerms={() => fetchCancellationTerms(id, { partId })}
+                onCancel={(refundPence) => cancelBooking(id, refundPence, { partId })}
+              />
+            ))}
             <Button kind="quiet" label={t('booking.help.open')} onPress={() => router.push('/account/help')} />
           </>
         )}
@@ -143,12 +153,15 @@ function Vehicles({ journey }: { journey: JourneyOption }): ReactElement | null 
   return vehicles.seen.length > 0 ? <VehicleCard {...vehicles} journey={journey} base={base} /> : null;
 }
 
-/** Watches the journey's services, and says when one is cancelled or a change can no longer be made. */
-function Trouble({ booking }: { booking: Booking }): ReactElement | null {
-  const { t } = useTranslation();
-  const router = useRouter();
-  const failure = pointOfFailure(assess(useLiveJourney(booking.journeySnapshot)));
-  if (!failure) return null;
-  const action = { label: t('journey.replan'), onPress: (): void => router.push(replanTrip(booking, failure)) };
-  return <Banner tone="danger" message={troubleText(failure.leg)} action={action} />;
+/** A journey that can't be made is never shown as simply confirmed. */
+function Standing({ online, ...props }: ComponentProps<typeof StatusCard> & { online: boolean }): ReactElement {
+  const { booking, now } = props;
+  const trouble = useTrouble(booking, now);
+  const remedy = useRemedy(booking, trouble);
+  return (
+    <>
+      {!(trouble && statusOf(booking).tone === 'success') && <StatusCard {...props} />}
+      <RescuePanel {...{ booking, trouble, online }} {...remedy} />
+    </>
+  );
 }

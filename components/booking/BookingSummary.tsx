@@ -26,14 +26,15 @@ export function BookingSummary({ booking, live }: { booking: Booking; live?: Jou
       <RidesEachWay journeys={live ?? journeysOf(booking)}>
         {(leg) => {
           const quoted = prices.find(({ legId }) => legId === leg.id);
-          const price = quoted ? quotedPrice(quoted) : unbookedPrice(leg);
+          const isGivenUp = booking.status === 'confirmed' && booking.givenUpLegIds.includes(leg.id);
+          const price = isGivenUp ? t('rescue.givenUp') : quoted ? quotedPrice(quoted) : unbookedPrice(leg);
           return (
             <LegRow
               key={leg.id}
               leg={leg}
               ends={booking}
               price={price}
-              aside={!quoted}
+              aside={!quoted || isGivenUp}
               outdated={!live}
               detail={leg.operatorName ?? undefined}
             />

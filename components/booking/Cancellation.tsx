@@ -17,6 +17,8 @@ interface Props {
   offered: boolean;
   /** It is for the way back alone. */
   onlyBack?: boolean;
+  /** Or for one part, by its first ride. */
+  only?: { time: string; service: string };
   onAskTerms: () => Promise<CancellationTerms>;
   onCancel: (refundPence: number) => Promise<void>;
 }
@@ -29,7 +31,7 @@ function refundWords({ paidPence, refundPence }: CancellationTerms): string {
 }
 
 /** Shows the refund first, and cancels for no less than it showed. */
-export function Cancellation({ offered, onlyBack, onAskTerms, onCancel }: Props): ReactElement {
+export function Cancellation({ offered, onlyBack, only, onAskTerms, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const [terms, setTerms] = useState<CancellationTerms | null>(null);
   const step = useTask(async (agreed?: CancellationTerms) => {
@@ -42,17 +44,24 @@ export function Cancellation({ offered, onlyBack, onAskTerms, onCancel }: Props)
       throw error;
     }
   });
-  const words = onlyBack ? 'booking.cancel.back' : 'booking.cancel';
+  const words = only ? 'rescue.cancelPart' : onlyBack ? 'booking.cancel.back' : 'booking.cancel';
   const failure = <FailureNotice message={step.failure} />;
   return (
     <>
       {!terms && failure}
-      {offered && <Button kind="danger" label={t(`${words}.action`)} busy={step.busy && !terms} onPress={step.run} />}
+      {offered && (
+        <Button
+          kind={only ? 'quiet' : 'danger'}
+          label={t(`${words}.action`, { ...only })}
+          busy={step.busy && !terms}
+          onPress={step.run}
+        />
+      )}
       {terms && (
         <ConfirmDialog
           visible
           destructive
-          title={t(`${words}.title`)}
+          title={t(`${words}.title`, { ...only })}
           message={refundWords(terms)}
           confirmLabel={t('booking.cancel.confirm')}
           cancelLabel={t(`${words}.keep`)}

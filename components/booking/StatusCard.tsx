@@ -38,9 +38,14 @@ function explanation({ booking, now, isKept }: Props): string[] {
   if (status === 'pending') return whatIsAwaited(booking, now);
   if (status !== 'confirmed') return [failureReason ? translateSentence(failureReason) : t(`booking.result.${status}`)];
   const references = [...new Set(parts.flatMap((part) => (part.status === 'confirmed' && part.reference) || []))];
+  if (references.length === 0) references.push(booking.reference);
   const named = t('booking.result.confirmed', { count: references.length, references: references.join(', ') });
   const count = parts.flatMap(({ tickets }) => tickets).length;
-  return [isKept && isUpcoming(booking, now) ? `${named} ${t('booking.result.kept', { count })}` : named];
+  const isChanged = booking.rescue?.status === 'made' && booking.formerParts.length > 0;
+  return [
+    ...(isChanged ? [t('rescue.made')] : []),
+    isKept && count > 0 && isUpcoming(booking, now) ? `${named} ${t('booking.result.kept', { count })}` : named,
+  ];
 }
 
 export function StatusCard({ booking, now, isKept }: Props): ReactElement {

@@ -26,11 +26,13 @@ interface Props {
   booking: Booking;
   /** Each way with its live delays. Those in the booking's own copy are from the day it was searched for. */
   live?: JourneyOption[];
+  /** Its journey can't be made as it stands. */
+  isDisrupted?: boolean;
   now: number;
   onPress: () => void;
 }
 
-export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
+export function TripRow({ booking, live, isDisrupted, now, onPress }: Props): ReactElement {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const { headline, detail } = moneyInBrief(booking);
@@ -61,7 +63,11 @@ export function TripRow({ booking, live, now, onPress }: Props): ReactElement {
           <View style={styles.line}>
             {pills(out)}
             <View style={styles.status}>
-              <Badge {...statusOf(booking)} />
+              {isDisrupted && booking.status === 'confirmed' ? (
+                <Badge tone="danger" label={t('rescue.disrupted')} />
+              ) : (
+                <Badge {...statusOf(booking)} />
+              )}
             </View>
           </View>
           {back && (

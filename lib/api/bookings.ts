@@ -14,8 +14,13 @@ import type { PickupNotes } from '../domain/contact/contact';
 import type { ContactInput } from '../domain/contact/phone';
 import { request } from './client';
 
-function pathOf(id: string): string {
+export function pathOf(id: string): string {
   return `/bookings/${encodeURIComponent(id)}`;
+}
+
+/** A key need only be unique to its user, and `crypto.randomUUID` is missing from pages served over plain HTTP. */
+export function newIdempotencyKey(): string {
+  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 }
 
 export function fetchQuote(quoted: QuoteRequest): Promise<Quote> {

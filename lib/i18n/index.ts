@@ -10,6 +10,7 @@ import { map } from './en/map';
 import { outing } from './en/outing';
 import { plan } from './en/plan';
 import { preferences } from './en/preferences';
+import { rescue } from './en/rescue';
 import { results } from './en/results';
 import { saved } from './en/saved';
 import { stops } from './en/stops';
@@ -26,6 +27,7 @@ const en = {
   outing,
   plan,
   preferences,
+  rescue,
   results,
   saved,
   stops,

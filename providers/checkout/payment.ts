@@ -1,4 +1,4 @@
-import { postBooking } from '@/lib/api/bookings';
+import { newIdempotencyKey, postBooking } from '@/lib/api/bookings';
 import { failureKind, refusalOf } from '@/lib/api/failure';
 import { openCheckoutPage, RETURN_TO } from '@/lib/device/browser';
 import { alreadyBookedSchema, priceChangedSchema } from '@/lib/domain/booking/booking';
@@ -63,9 +63,7 @@ export async function pay(passenger: Passenger): Promise<string | null> {
     draft = checkoutDraft.get();
     if (!draft || firmQuote()?.totalPence !== agreedPence) return null;
     await rememberNumber(passenger);
-    // A key need only be unique to its user, and `crypto.randomUUID` is missing from pages served over plain HTTP.
-    const key = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
-    request = { body: JSON.stringify(bodyOf(draft, agreedPence, passenger)), key };
+    request = { body: JSON.stringify(bodyOf(draft, agreedPence, passenger)), key: newIdempotencyKey() };
     unanswered.set(request);
   }
 

@@ -1,16 +1,13 @@
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useIsFocused, type Href } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 
 import { fetchBooking } from '@/lib/api/bookings';
 import { failureMessage, isNotFound, refusalOf } from '@/lib/api/failure';
 import type { Booking } from '@/lib/domain/booking/booking';
-import { pollEveryMs, searchBehind } from '@/lib/domain/booking/trips';
-import { replanSearch, type PointOfFailure } from '@/lib/domain/comparison/replan';
+import { pollEveryMs } from '@/lib/domain/booking/trips';
 import { t } from '@/lib/i18n';
 
-import { startSearch } from '../results/results';
 import { queryClient, refresh } from '../server/query-client';
-import { serverNow } from '../server/service';
 import { including } from '../session/own-record';
 import { signedInUid } from '../session/signed-in';
 import { BOOKING, trips } from './trips';
@@ -56,9 +53,4 @@ export function useBooking(id: string, now: number): WatchedBooking {
   // It may lie beyond the pages that Trips has read.
   const booking = listed ?? data;
   return { booking, failure: error && whyUnread(error), refresh: () => refreshBooking(id) };
-}
-
-/** Searches for another way, when a leg of a booked journey will not be caught. */
-export function replanTrip(booking: Booking, failure: PointOfFailure): Href {
-  return startSearch(replanSearch(searchBehind(booking), booking.journeySnapshot, failure, serverNow()));
 }

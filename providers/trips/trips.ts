@@ -42,7 +42,7 @@ export const trips = ownRecord<Booking[]>({
 export const BOOKING = 'booking';
 
 /** A booking is never guessed at: it shows only as the server has it. */
-async function changeBookings(call: () => Promise<Booking | Booking[]>): Promise<void> {
+export async function changeBookings(call: () => Promise<Booking | Booking[]>): Promise<void> {
   try {
     await trips.change(async () => including(...[await call()].flat()));
   } finally {

@@ -69,9 +69,13 @@ export async function storyOf(db: Database, booking: BookingRecord): Promise<str
     booking.parts.flatMap((part) => partLines(booking, part)),
     [moneyTable(booking)],
     ledger,
-    [{ at: createdAt, text: `Booking made, for ${pounds(booking.totalPence)}` }, ...history].map(
-      ({ at, text }) => `${local(at, 'yyyy-MM-dd HH:mm:ss')}  ${text}`,
-    ),
+    [
+      {
+        at: createdAt,
+        text: booking.rescues.length > 0 ? 'Booking made' : `Booking made, for ${pounds(booking.totalPence)}`,
+      },
+      ...history,
+    ].map(({ at, text }) => `${local(at, 'yyyy-MM-dd HH:mm:ss')}  ${text}`),
   ];
   return sections.flatMap((lines) => lines.join('\n') || []).join('\n\n');
 }

@@ -40,9 +40,13 @@ export function sortTrips(bookings: readonly Booking[], nowMs: number): { upcomi
   };
 }
 
+function isGivenUp({ parts }: Booking): boolean {
+  return parts.length > 0 && parts.every(({ status }) => status === 'cancelled');
+}
+
 /** The trip whose tickets are wanted: the one under way or next to leave, or else the one that has just ended. */
 export function currentTrip(upcoming: readonly Booking[], nowMs: number): Booking | undefined {
-  const confirmed = upcoming.filter((booking) => booking.status === 'confirmed');
+  const confirmed = upcoming.filter((booking) => booking.status === 'confirmed' && !isGivenUp(booking));
   const leavesMs = (booking: Booking): number => Date.parse(journeyToHand(booking, nowMs).departAt);
   const ahead = confirmed.filter((booking) => !isBehind(journeyToHand(booking, nowMs), nowMs));
   return ahead.sort((a, b) => leavesMs(a) - leavesMs(b)).at(0) ?? confirmed.at(-1);
@@ -87,7 +91,8 @@ export function nearestTrips(bookings: readonly Booking[], nowMs: number): Booki
 
 /** How often to ask after these bookings. An operator can cancel or move a trip until it is over. */
 export function pollEveryMs(bookings: readonly Booking[], nowMs: number): number | undefined {
-  if (bookings.some(({ status, cancelling }) => status === 'pending' || cancelling)) return 3000;
+  if (bookings.some(({ status, cancelling, rescue }) => [status, rescue?.status].includes('pending') || cancelling))
+    return 3000;
   const undelivered = bookings.flatMap(({ parts }) => parts).some((part) => part.contactUndelivered);
   if (undelivered || bookings.some(({ refundDuePence, heldPence }) => refundDuePence > 0 || heldPence > 0))
     return 10_000;
@@ -100,6 +105,17 @@ export function canCancel(booking: Booking, nowMs: number): boolean {
 
 export function canCancelBack({ back, cancelling }: Booking, nowMs: number): boolean {
   return !!back?.cancelBy && !cancelling && nowMs < Date.parse(back.cancelBy);
+}
+
+/** Each part that has yet to leave, with its first ride, unless cancelling it would be cancelling the whole booking. */
+export function cancellableParts(booking: Booking, nowMs: number): { part: BookingPart; first: Leg }[] {
+  const standing = booking.parts.filter(({ status }) => status === 'confirmed');
+  if (standing.length < 2 || booking.cancelling) return [];
+  return standing.flatMap((part) => {
+    const leg = legsBothWays(booking).find(({ id }) => id === part.legs[0].legId);
+    const first = leg && { ...leg, departAt: part.pickups.find(({ legId }) => legId === leg.id)?.at ?? leg.departAt };
+    return first && nowMs < Date.parse(first.departAt) ? { part, first } : [];
+  });
 }
 
 export function canEditContact({ contactEditableUntil }: Booking, nowMs: number): boolean {

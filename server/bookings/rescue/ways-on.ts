@@ -51,9 +51,10 @@ function minutesLost(plight: Plight, fork: number, ahead: TimedLeg[]): number {
   return lateMin + EARLY_WEIGHT * earlyMin + (isAsChosen ? 0 : OTHER_MEANS_MIN);
 }
 
-function linesOf({ mended }: Candidate): string {
+/** Keeping a ride is another way from changing it for a later one. */
+function linesOf({ mended }: Candidate, mark: string): string {
   const rides = mended.legs.filter(({ mode }) => mode !== 'walk');
-  return rides.map(({ mode, operatorId, routeId }) => [mode, operatorId, routeId]).join();
+  return rides.map(({ id, mode, operatorId, routeId }) => [mode, operatorId, routeId, id.includes(mark)]).join();
 }
 
 function costOf({ extraPence, legs }: WayOn): number {
@@ -157,7 +158,7 @@ export class Remedies {
       }
     }
     found.sort(byLeast(({ lostMin }) => lostMin));
-    const lines = found.map(linesOf);
+    const lines = found.map((candidate) => linesOf(candidate, plight.mark));
     return found.filter((_, index) => lines.indexOf(lines[index]) === index).slice(0, WAYS_PRICED);
   }
 

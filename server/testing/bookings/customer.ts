@@ -59,10 +59,14 @@ export class Customer {
   /** Presses the same button on each operator's page. */
   async book(order: BookingRequest, outcome: Outcome = 'succeed'): Promise<Booking> {
     const { id, checkoutUrl } = (await this.call<CreatedBooking>('POST /bookings', order)).body;
+    await this.pay(checkoutUrl, outcome);
+    return (await this.call(`GET /bookings/${id}`)).body;
+  }
+
+  async pay(checkoutUrl: string, outcome: Outcome = 'succeed'): Promise<void> {
     let page = await fetch(checkoutUrl);
     while (page.url.includes('/stand-in/')) {
       page = await fetch(page.url, { method: 'POST', body: new URLSearchParams({ outcome }) });
     }
-    return (await this.call(`GET /bookings/${id}`)).body;
   }
 }

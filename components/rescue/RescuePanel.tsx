@@ -1,0 +1,84 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Booking } from '@/lib/domain/booking/booking';
+import { legsBothWays } from '@/lib/domain/booking/both-ways';
+import { claimableLegIds, type Trouble } from '@/lib/domain/rescue/trouble';
+import type { WaysOn } from '@/lib/domain/rescue/ways-on';
+import { formatClock } from '@/lib/format/time';
+import { translateSentence } from '@/lib/i18n/sentence';
+
+import { Button } from '../controls/Button';
+import { Banner } from '../feedback/Banner';
+import { ListState } from '../feedback/ListState';
+import { Choices } from './Choices';
+import { RescueUnderWay } from './RescueUnderWay';
+import { TroubleCard } from './TroubleCard';
+import { outlookText, troubleCause, troubleTitle } from './words';
+
+interface Props {
+  booking: Booking;
+  trouble: Trouble | null;
+  online: boolean;
+  choices: WaysOn | undefined;
+  failure: string | null;
+  retry: () => Promise<void>;
+  choose: ComponentProps<typeof Choices>['onChoose'];
+  abandon: () => Promise<void>;
+  openPage: (url: string) => Promise<void>;
+  replan: () => void;
+}
+
+/** What has gone wrong with a booked journey, and what can be done about it. It is empty when all is well. */
+export function RescuePanel({ booking, trouble, online, choices, ...remedy }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { rescue, status, contact, formerParts } = booking;
+  const notRun = legsBothWays(booking).find(({ id }) => claimableLegIds(booking).includes(id));
+  const isUnderWay = rescue?.status === 'pending';
+
+  function outlook(wrong: Trouble): string | undefined {
+    if (!online) return t('rescue.outlook.offline');
+    if (!choices) return undefined;
+    return choices.ways.length > 0 ? outlookText(choices.ways[0], wrong, booking) : t('rescue.outlook.none');
+  }
+
+  return (
+    <>
+      {trouble && (
+        <TroubleCard title={troubleTitle(trouble)} lines={[troubleCause(trouble, booking), outlook(trouble)]} />
+      )}
+      {!trouble && notRun && (
+        <Banner tone="warning" title={t('rescue.trouble.notRun', { time: formatClock(notRun.departAt) })} />
+      )}
+      {isUnderWay && <RescueUnderWay {...{ rescue, online }} onOpen={remedy.openPage} onAbandon={remedy.abandon} />}
+      {trouble && rescue?.status === 'failed' && rescue.failureReason && (
+        <Banner
+          tone="warning"
+          title={t('rescue.failed')}
+          message={t('rescue.failedSafely', { reason: translateSentence(rescue.failureReason) })}
+        />
+      )}
+      {(trouble || notRun) && online && !isUnderWay && (
+        <ListState loaded={choices !== undefined} failure={remedy.failure} offline={false} onRetry={remedy.retry}>
+          {choices && (
+            <Choices
+              {...choices}
+              isAfresh={status === 'cancelled'}
+              isOver={!trouble}
+              passenger={contact?.name ?? ''}
+              onChoose={remedy.choose}
+            />
+          )}
+        </ListState>
+      )}
+      {trouble && online && !isUnderWay && <Button kind="quiet" label={t('journey.replan')} onPress={remedy.replan} />}
+      {formerParts.map(
+        ({ id, operatorName: operator, paidTo, paidPence, refundedPence, notice }) =>
+          paidTo === 'operator' &&
+          paidPence > 0 &&
+          refundedPence === 0 &&
+          !!notice && <Banner key={id} tone="warning" title={t('rescue.notRefunded', { operator })} message={notice} />,
+      )}
+    </>
+  );
+}
