@@ -5,7 +5,7 @@ import type { Booking, BookingPart } from './booking';
 import { legsBothWays } from './both-ways';
 
 /** A second search puts the same taxi a little later, or at the station's other door. */
-export const SAME_TIME_MS = 15 * MINUTE_MS;
+const SAME_TIME_MS = 15 * MINUTE_MS;
 const SAME_PLACE_M = 300;
 
 function isSameWay(a: Leg, b: Leg): boolean {
