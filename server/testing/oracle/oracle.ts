@@ -6,7 +6,7 @@ import { Allowed } from '../../model/schedule';
 import { serviceDayAt, serviceDayStart } from '../../model/service-day';
 import type { PlanningData } from '../../planning/planning-data';
 import type { PlanningContext } from '../../planning/request';
-import { pursesOf } from './purses';
+import { type Purse, pursesOf } from './purses';
 import { type StreetWay, StreetWays } from './street-ways';
 import { type Ending, TimetableSearch, type Trial } from './timetable-search';
 
@@ -28,6 +28,7 @@ export class Oracle {
   private readonly near: StreetWay[][];
   private readonly far: StreetWay[][];
   private readonly timetable: TimetableSearch;
+  private readonly purses: Purse[];
 
   constructor(
     private readonly data: PlanningData,
@@ -51,6 +52,7 @@ export class Oracle {
     [this.near, this.far] = sign > 0 ? [first, last] : [last, first];
     this.whole = streets.between(from, to, 'whole', who);
     this.timetable = new TimetableSearch(schedule, data.footpaths.walk, sign, time);
+    this.purses = pursesOf({ fares: data.fares, schedule }, travellersOf(party), modes);
 
     // A journey is over by 04:00, or else within three hours of the window's end.
     const edge = time + sign * (2 * HOUR - 1);
@@ -71,11 +73,9 @@ export class Oracle {
    * counts only if it costs just `maxPence`.
    */
   cheapestPence(kind: readonly Mode[], maxPence: number): number {
-    const { fares, timetable } = this.data;
     const most = Math.min(maxPence, Number.MAX_VALUE);
-    const purses = pursesOf({ fares, schedule: timetable.schedule }, travellersOf(this.query.party));
     const within = (given: Pick<Trial, 'time' | 'windowEnd'>): Ending[] =>
-      purses
+      this.purses
         .filter(({ spentPence }) => spentPence <= most)
         .flatMap(({ spentPence, price }) =>
           this.endings(kind, { ...given, price, maxPence: most - spentPence }).map(({ time, pence }) => ({

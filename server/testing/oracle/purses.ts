@@ -1,4 +1,5 @@
 import type { Traveller } from '@/lib/domain/journey/travellers';
+import type { Mode } from '@/lib/domain/mode';
 
 import { priceJourneys } from '../../fares/price-journeys';
 import type { FareNetwork } from '../../fares/rides/fare-ride';
@@ -13,36 +14,46 @@ export interface Purse {
   price(rides: readonly Ridden[]): number;
 }
 
-/** One for each set of the sample's day tickets that the network takes. Nobody with a bus pass buys any. */
-export function pursesOf(network: FareNetwork, travellers: readonly Traveller[]): Purse[] {
-  const { agencies, trips, calls } = network.schedule;
+/** One for each set of the sample's day tickets that the network's lines take. Nobody with a bus pass buys any. */
+export function pursesOf(network: FareNetwork, travellers: readonly Traveller[], modes: readonly Mode[]): Purse[] {
+  const { agencies, routes, trips, calls } = network.schedule;
   const sellers = new Map<string, { operatorId: string; pence: number }[]>();
   for (const [key, { network: name = key, dayTicketPence }] of Object.entries<TimetableOperator>(OPERATORS)) {
     const operatorId = `sample:${key}`;
-    const isThere = agencies.some((agency) => agency.operatorId === operatorId);
+    const isThere = routes.some(
+      ({ agency, mode }) => agencies[agency].operatorId === operatorId && modes.includes(mode),
+    );
     if (dayTicketPence && isThere) append(sellers, name, { operatorId, pence: dayTicketPence });
   }
   const fullFares = travellers.reduce((sum, { age, busPass }) => sum + (busPass ? 0 : age === 'child' ? 0.5 : 1), 0);
 
+  const sellerOf = routes.map(({ agency }) =>
+    [...sellers.values()].findIndex((own) => own.some(({ operatorId }) => operatorId === agencies[agency].operatorId)),
+  );
+  const tickets = [...sellers.values()].flat().map(({ operatorId }) => ({ kind: 'operator' as const, operatorId }));
+  const holders = travellers.map((each) => (each.busPass ? each : { ...each, tickets }));
+  const known = new Map<string, number>();
+
   return Array.from({ length: 2 ** sellers.size }, (_, bits): Purse => {
-    const bought = [...sellers.values()].filter((__, at) => bits & (1 << at));
-    const tickets = bought.flat().map(({ operatorId }) => ({ kind: 'operator' as const, operatorId }));
-    const holders = travellers.map((each) => (each.busPass || bits === 0 ? each : { ...each, tickets }));
-    const known = new Map<string, number>();
+    const isBought = (seller: number): boolean => seller >= 0 && (bits & (1 << seller)) > 0;
+    const bought = [...sellers.values()].filter((__, seller) => isBought(seller));
     return {
       spentPence: fullFares * bought.reduce((sum, [{ pence }]) => sum + pence, 0),
       price(rides) {
-        const key = rides
-          .map(({ trip, fromPosition, toPosition, departAt, isTrain }) => {
-            const stops = [fromPosition, toPosition].map((position) => calls.stop[trips.firstCall[trip] + position]);
-            return [trips.route[trip], stops, isTrain ? departAt : 0];
-          })
-          .join();
-        const pence =
-          known.get(key) ??
-          priceJourneys(network, [rides], holders)[0].reduce((sum, leg) => sum + (leg.pricePence ?? Infinity), 0);
-        known.set(key, pence);
-        return pence;
+        const isHeld = isBought(sellerOf[trips.route[rides[0].trip]]);
+        let key = `${isHeld}`;
+        for (const { trip, fromPosition, toPosition, departAt, isTrain } of rides) {
+          const [route, first] = [trips.route[trip], trips.firstCall[trip]];
+          key += ` ${route} ${calls.stop[first + fromPosition]} ${calls.stop[first + toPosition]} ${isTrain && departAt}`;
+        }
+        if (!known.has(key)) {
+          const [legs] = priceJourneys(network, [rides], isHeld ? holders : travellers);
+          known.set(
+            key,
+            legs.reduce((sum, leg) => sum + (leg.pricePence ?? Infinity), 0),
+          );
+        }
+        return known.get(key)!;
       },
     };
   });

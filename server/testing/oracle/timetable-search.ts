@@ -120,7 +120,8 @@ export class TimetableSearch {
 
   /** The ends of the journeys that nothing beats on both time and price, among others. */
   endings(given: Trial): Ending[] {
-    const trial = { ...given };
+    const leastLastPence = Math.min(...given.far.flat().map(({ pence }) => pence));
+    const trial = { ...given, maxPence: given.price ? given.maxPence - leastLastPence : Infinity };
     const lines = this.lines.filter(([run]) => trial.allows(run.trip));
     const [setDown, waiting] = [0, 1].map(() => this.walks.map((): Arrival[] => []));
     const endings: Ending[] = [];
@@ -135,16 +136,19 @@ export class TimetableSearch {
         // A fare that is the same from every stop leaves nothing to choose between two who are on one run.
         const covers = (a: Rider, b: Rider): boolean =>
           a.run.calls[0].leaves <= b.run.calls[0].leaves &&
-          (!trial.price || (!b.run.isTrain && (a.at === b.at || isFlat()))) &&
+          (!trial.price || a.at === b.at || isFlat()) &&
           this.isNoWorse(trial, a.from, b.from);
         const aboard: Rider[] = [];
         runs[0].calls.forEach(({ stop, canBoard, canAlight }, at) => {
           for (const rider of canAlight ? aboard : []) {
-            const arrival = this.alight(trial, rider.from, rider.run, rider.at, at);
-            if (arrival) keepBest(setDown[stop], { ...arrival, round }, (a, b) => this.isNoWorse(trial, a, b));
+            const arrival = this.alight(trial, rider.from, rider.run, rider.at, at, round);
+            if (arrival) keepBest(setDown[stop], arrival, (a, b) => this.isNoWorse(trial, a, b));
           }
           for (const [from, run] of canBoard ? boarders(runs, at) : []) {
-            if (run.calls[at].leaves <= trial.limit) keepBest(aboard, { from: { ...from, time: 0 }, run, at }, covers);
+            if (run.calls[at].leaves > trial.limit) continue;
+            const rider = { from: { ...from, time: 0 }, run, at };
+            if (trial.price && run.isTrain) aboard.push(rider);
+            else keepBest(aboard, rider, covers);
           }
         });
       }
@@ -200,10 +204,20 @@ export class TimetableSearch {
     run: Run,
     boarded: number,
     at: number,
+    round: number,
   ): Arrival | null {
     const [first, last] = [run.calls[boarded], run.calls[at]];
-    const arrival = { ...from, stop: last.stop, time: last.arrives, wasTrain: run.isTrain };
-    if (arrival.time > limit) return null;
+    if (last.arrives > limit) return null;
+    const { paidPence, trains, trainPence } = from;
+    const arrival = {
+      stop: last.stop,
+      time: last.arrives,
+      wasTrain: run.isTrain,
+      paidPence,
+      trains,
+      trainPence,
+      round,
+    };
     if (!price) return arrival;
     const [start, end] = this.sign > 0 ? [first, last] : [last, first];
     const times =
