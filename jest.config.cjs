@@ -25,6 +25,8 @@ function project(platform, skipped) {
     testMatch: ['**/*.test.ts?(x)'],
     testPathIgnorePatterns: skipped,
     setupFilesAfterEnv: ['<rootDir>/testing/jest-setup.tsx'],
+    // Given a faked immediate to clear, as by an animation that outlasts the fakes, Node loses count and stops running them.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     transformIgnorePatterns: [...preset.transformIgnorePatterns, ...COMPILED],
   };

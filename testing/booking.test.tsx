@@ -2,26 +2,29 @@ import { spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 
 import axios from 'axios';
-import { openURL } from 'expo-linking';
 import { addNetworkStateListener } from 'expo-network';
-import { router } from 'expo-router';
-import { act, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { getItem } from 'expo-secure-store';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { getItem, setItem } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
-import { readFile } from '@/lib/device/files';
-import { signOut } from '@/providers/session/session';
+import { readFile, writeFile } from '@/lib/device/files';
+import released from '@/lib/device/fixtures/files-0.1.0.json';
 
 // Node's build of axios, as jest has no XMLHttpRequest.
 jest.mock('axios', () => jest.requireActual('../node_modules/axios/dist/node/axios.cjs'));
-jest.mock('@/lib/api/address', () => ({ serverAddress: () => mockServer.url }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
-jest.mock('@/lib/device/location', () => ({
-  findLocation: async () => ({ status: 'found', fix: { lat: 55.952, lon: -3.189, accuracyM: 10 } }),
-  locationAllowed: async () => true,
-  watchPermission: () => () => undefined,
+jest.mock('expo-location', () => ({
+  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
+  hasServicesEnabledAsync: async () => true,
+  getLastKnownPositionAsync: async () => ({ coords: { latitude: 55.952, longitude: -3.189, accuracy: 10 } }),
 }));
+// A build has the address written in. Here it can change, which takes the server out of reach.
+jest.mock('@/lib/api/address', () => ({ serverAddress: () => mockServer.url }));
+
+const Linking = jest.requireMock('expo-linking');
+const linkListeners = jest.spyOn(Linking, 'addEventListener');
+const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
 
 const ANN = { displayName: 'Ann O’Example', email: 'ann@example.com', password: 'last bus home' };
 
@@ -40,19 +43,46 @@ beforeAll(async () => {
 }, 180_000);
 afterAll(() => void server.stdin.end());
 
-configure({ asyncUtilTimeout: 30_000 });
-
-async function press(name: string | RegExp) {
-  const target = await waitFor(() => screen.queryAllByLabelText(name).at(0) ?? screen.getAllByText(name).at(-1));
-  fireEvent.press(target);
+/** A look through the whole app is slow, so the app has time of its own before each, and draws all that came in it. */
+async function until<T>(look: () => T | null | undefined | false, failure: string) {
+  for (const giveUpAt = Date.now() + 30_000; Date.now() < giveUpAt;) {
+    await act(() => new Promise((resolve) => setTimeout(resolve, 150)));
+    const found = look();
+    if (found) return found;
+  }
+  throw new Error(failure);
 }
-const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const see = (name: string | RegExp) =>
+  until(() => screen.queryAllByLabelText(name).at(0) ?? screen.queryAllByText(name).at(-1), `Nothing says ${name}`);
+const press = async (name: string | RegExp) => fireEvent.press(await see(name));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await until(() => screen.queryByLabelText(label), `No field is called ${label}`), text);
 const setNetwork = (isConnected: boolean) =>
   act(() => jest.mocked(addNetworkStateListener).mock.lastCall![0]({ isConnected }));
 
 async function mailedCode() {
   server.stdin.write(`${ANN.email}\n`);
   return (await lines.next()).value;
+}
+
+/** As the phone does when a link is tapped while the app is open. */
+const openLink = (url: string) => act(() => void linkListeners.mock.lastCall![1]({ url }));
+
+async function signOut() {
+  await press(/^Account/);
+  await press('Sign out');
+  await see('Sign out?');
+  fireEvent.press(screen.getAllByText('Sign out').at(-1)!);
+  await see(/^Sign in/);
+  expect([readFile('tickets'), getItem('tokens')]).toEqual([null, '']);
+}
+
+/** Takes the server out of reach, and gives the way to put it back. */
+function loseSignal() {
+  const { url } = mockServer;
+  mockServer.url = url.replace(/\d+$/, '1');
+  return () => (mockServer.url = url);
 }
 
 /** Pays on each operator's page, until the server sends the browser back to the app. */
@@ -65,11 +95,32 @@ async function payInBrowser(url: string, appLink: string) {
   }
 }
 
-test('plan, results, detail, sign in, pay, ticket, and the same ticket with no signal', async () => {
-  jest.mocked(openAuthSessionAsync).mockImplementation(async (url, appLink) => {
-    await payInBrowser(url, appLink!);
-    return { type: 'dismiss' };
-  });
+// It comes first, since the app reads its files as its code loads.
+test('a cold start with no signal shows the tickets that the first release left on the phone', async () => {
+  const { tickets, profile, service } = released;
+  const clockOffsetMs = Date.parse(service.info.now) - Date.now();
+  for (const [name, held] of Object.entries({ tickets, profile, service: { ...service, clockOffsetMs } })) {
+    writeFile(name, JSON.stringify(held));
+  }
+  setItem('tokens', JSON.stringify({ uid: tickets.uid, accessToken: 'old', refreshToken: 'old' }));
+  const regainSignal = loseSignal();
+  renderRouter('app', { initialUrl: '/trips' });
+  jest.useRealTimers();
+
+  await see('Showing the bookings saved on this device.');
+  expect(screen.getAllByLabelText(/^QR code of ticket/)).not.toHaveLength(0);
+  await signOut();
+  regainSignal();
+});
+
+test('plan, results, detail, a sign-in link, pay, ticket, and the same ticket with no signal', async () => {
+  jest
+    .mocked(openAuthSessionAsync)
+    .mockResolvedValueOnce({ type: 'cancel' })
+    .mockImplementation(async (url, appLink) => {
+      await payInBrowser(url, appLink!);
+      return { type: 'success', url: appLink };
+    });
   renderRouter('app');
   jest.useRealTimers();
   await press(/^To:/);
@@ -83,10 +134,9 @@ test('plan, results, detail, sign in, pay, ticket, and the same ticket with no s
   await type('E-mail address', ANN.email);
   await press('E-mail me a sign-in link');
   await press('Send link');
-  await screen.findByText('Check your e-mail');
-  const code = await mailedCode();
-  act(() => router.navigate(`/sign-in?code=${code}`));
-  await screen.findByText(/^Pay £/);
+  await see('Check your e-mail');
+  openLink(`https://forthway.example/sign-in?code=${await mailedCode()}`);
+  await see(/^Pay £/);
   await press('Back');
   expect(screen).toHavePathname('/journey');
   await press('Book');
@@ -95,24 +145,24 @@ test('plan, results, detail, sign in, pay, ticket, and the same ticket with no s
   expect(screen).toHavePathname('/checkout');
   expect(screen.getByLabelText('Phone')).toHaveProp('inputMode', 'tel');
   await press(/^Pay £/);
-  await screen.findByText(/^Your reference is \w{8}\. The tickets open without a signal/);
-  expect(openAuthSessionAsync).toHaveBeenCalledTimes(1);
+  // The browser is closed by hand, unpaid.
+  await press('Open the payment page');
+  await see(/^Your reference is \w{8}\. The tickets open without a signal/);
+  expect(openAuthSessionAsync).toHaveBeenCalledTimes(2);
   expect(screen.getAllByLabelText(/^QR code of ticket/)).toHaveLength(2);
   expect(getItem('tokens')).toContain('refreshToken');
   expect(readFile('tickets')).toContain('+441314960123');
 
-  const { url } = mockServer;
-  mockServer.url = url.replace(/\d+$/, '1');
+  const regainSignal = loseSignal();
   setNetwork(false);
   await press('See all trips');
-  await screen.findByText('Showing the bookings saved on this device.');
+  await see('Showing the bookings saved on this device.');
   expect(screen.getAllByLabelText(/^QR code of ticket/)).toHaveLength(2);
   await press(/^Call /);
   expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/^tel:\+?\d+$/));
 
-  mockServer.url = url;
+  regainSignal();
   setNetwork(true);
-  await waitFor(() => expect(screen.queryByText('No connection')).toBeNull());
-  act(signOut);
-  expect([readFile('tickets'), getItem('tokens')]).toEqual([null, '']);
+  await until(() => !screen.queryByText('No connection'), 'It is still offline');
+  await signOut();
 }, 180_000);
