@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Booking } from '@/lib/domain/booking/booking';
-import { journeysOf } from '@/lib/domain/booking/both-ways';
+import { isBackCancelled, journeysOf } from '@/lib/domain/booking/both-ways';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { legLabel } from '@/lib/format/journey';
 import { formatDay, formatTimeRange } from '@/lib/format/time';
@@ -70,7 +70,8 @@ export function TripRow({ booking, live, isDisrupted, now, onPress }: Props): Re
               )}
             </View>
           </View>
-          {back && (
+          {isBackCancelled(booking) && <Badge tone="danger" label={t('booking.trips.backCancelled')} />}
+          {back && !isBackCancelled(booking) && (
             <View style={styles.line}>
               <Text variant="label">{t('booking.trips.back', { when: when(back) })}</Text>
               {pills(back)}

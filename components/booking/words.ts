@@ -1,5 +1,5 @@
 import type { Booking, Pickup, QuotedLeg } from '@/lib/domain/booking/booking';
-import { endsFor, type Ends } from '@/lib/domain/booking/both-ways';
+import { endsFor, isBackCancelled, type Ends } from '@/lib/domain/booking/both-ways';
 import type { Feeder } from '@/lib/domain/booking/feeder';
 import { isEndOfHire, type JourneyOption, type Leg } from '@/lib/domain/journey/journey';
 import { needsNoBooking } from '@/lib/domain/journey/line-ticket';
@@ -33,9 +33,12 @@ export function dayAndTime(instant: string, now: number): string {
 }
 
 /** When a booking leaves, and when any way back does. */
-export function bookedTimes({ journeySnapshot, back }: Booking, now: number): string {
+export function bookedTimes(booking: Booking, now: number): string {
+  const { journeySnapshot, back } = booking;
   const out = dayAndTime(journeySnapshot.departAt, now);
-  return back ? t('booking.ticket.outAndBack', { out, back: dayAndTime(back.journey.departAt, now) }) : out;
+  return back && !isBackCancelled(booking)
+    ? t('booking.ticket.outAndBack', { out, back: dayAndTime(back.journey.departAt, now) })
+    : out;
 }
 
 export function pickupPlace({ placeName, placeLabel }: Pick<Pickup, 'placeName' | 'placeLabel'>): string {

@@ -1,6 +1,7 @@
 import { afterAll, expect, it } from 'vitest';
 
 import type { Booking, CancellationTerms, Quote } from '@/lib/domain/booking/booking';
+import { isBackCancelled } from '@/lib/domain/booking/both-ways';
 import type { LatLon } from '@/lib/domain/geo';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import type { Traveller } from '@/lib/domain/journey/travellers';
@@ -78,7 +79,8 @@ it('charges for a way back that was included, if the way out is left out', async
 
 it('picks up at each end in turn, and cancels the ride home after the ride out has gone', async () => {
   const { customer, order } = await dayOut(GALASHIELS, MELROSE, 'drt');
-  const { id, parts } = await customer.book(order);
+  const booking = await customer.book(order);
+  const { id, parts } = booking;
   expect(parts.map(({ pickups }) => pickups.map(({ placeName }) => placeName))).toEqual([['Here'], ['There']]);
 
   const started = server.clock.now();
@@ -90,7 +92,9 @@ it('picks up at each end in turn, and cancels the ride home after the ride out h
   const cancel = (): Promise<{ body: Booking }> => customer.call(`POST /bookings/${id}/cancel`, { only: 'back' });
   const left = { status: 'confirmed', refundedPence: 350, parts: [{ status: 'confirmed' }, { status: 'cancelled' }] };
   expect((await cancel()).body).toMatchObject(left);
-  expect((await cancel()).body).toMatchObject(left);
+  const again = (await cancel()).body;
+  expect(again).toMatchObject(left);
+  expect([booking, again].map(isBackCancelled)).toEqual([false, true]);
   server.clock.set(started.toISOString());
 });
 

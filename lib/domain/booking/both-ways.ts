@@ -1,4 +1,5 @@
 import type { JourneyOption, Leg } from '../journey/journey';
+import type { Booking } from './booking';
 
 // A leg's id is unique only within its journey. Wherever both ways of a booking meet, those of the way back are marked.
 
@@ -30,6 +31,12 @@ export function journeysOf(ways: BothWays): JourneyOption[] {
 
 export function legsBothWays(ways: BothWays): Leg[] {
   return journeysOf(ways).flatMap(({ legs }) => legs);
+}
+
+/** Of a booking that goes ahead: all that was booked for the way back has been cancelled, by either side. */
+export function isBackCancelled({ status, parts }: Pick<Booking, 'status' | 'parts'>): boolean {
+  const homeward = parts.filter(({ legs }) => legs.some(({ legId }) => isBackLeg(legId)));
+  return status === 'confirmed' && homeward.length > 0 && homeward.every((part) => part.status === 'cancelled');
 }
 
 /** When it is all over. */

@@ -170,6 +170,7 @@ export const booking = {
     offline: 'Showing the bookings saved on this device.',
     others: 'Other upcoming trips',
     back: 'Back: {{when}}',
+    backCancelled: 'Way back cancelled',
     upcoming: 'Upcoming',
     calledOff: 'Not going ahead',
     past: 'Past',
