@@ -136,7 +136,7 @@ describe('flat fares from a network file', () => {
   it('charges once for staying aboard', async () => {
     const network = await faresOf(BUSES, { fares });
     expect(network.describe([THREE_BUSES[0], `${THREE_BUSES[1]} aboard`])).toEqual([220, 'included']);
-    const pricing = pricingFor(network, [ADULT])('first_to_last');
+    const pricing = pricingFor(network, [ADULT], 0)('first_to_last');
     const rides = network.rides(THREE_BUSES.slice(0, 2));
     expect(stepBy(pricing, NO_TICKETS, rides, [Joins.after, Joins.before]).pence).toBe(220);
   });

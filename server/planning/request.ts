@@ -105,7 +105,7 @@ export class PlanRequest {
       changeRule: this.walker.changeRule,
       live: network.deadlines.over(context.live, this.arrangedAt, this.horizon),
     };
-    this.pricing = pricingFor(network, this.travellers);
+    this.pricing = pricingFor(network, this.travellers, this.time);
   }
 
   doorAt(end: End): NamedPoint {

@@ -45,7 +45,7 @@ function leastAfresh(pricing: Pricing, payer: Payer, rides: readonly Met[]): num
 export function searchedPence(network: FareNetwork, travellers: Traveller[], rides: readonly TripRide[]): number[] {
   const { trips, calls } = network.schedule;
   return (['first_to_last', 'last_to_first'] as const).map((order) => {
-    const pricing = pricingFor(network, travellers)(order);
+    const pricing = pricingFor(network, travellers, rides[0]?.departAt ?? 0)(order);
     const inOrder = <Item>(items: readonly Item[]): Item[] =>
       order === 'first_to_last' ? [...items] : items.toReversed();
     const all = inOrder(rides);

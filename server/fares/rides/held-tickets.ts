@@ -38,9 +38,36 @@ export function mayCover({ schedule }: FareNetwork, ticket: HeldTicket, { operat
     : railwayOf(schedule).operatorIds.has(operatorId);
 }
 
+export function hasRunOut(fares: Fares, { until }: HeldTicket, instant: number): boolean {
+  return Boolean(until && travelDay(fares, instant) > dayOfDate(until));
+}
+
+interface Season {
+  one: number;
+  other: number;
+  stations: Set<number>;
+}
+
+/** Null unless it is a rail season between two of the timetable's stations. */
+function seasonOf(schedule: Schedule, ticket: HeldTicket): Season | null {
+  if (ticket.kind !== 'rail_season') return null;
+  const railway = railwayOf(schedule);
+  const [one, other] = [ticket.fromStationId, ticket.toStationId].map((id) => railway.stationsById.get(id));
+  return one === undefined || other === undefined
+    ? null
+    : { one, other, stations: railway.stationsBetween(one, other) };
+}
+
+/** The places at which any rail season among these is good. */
+export function seasonPlaces({ fares, schedule }: FareNetwork, tickets: readonly HeldTicket[]): Set<number> {
+  const stations = new Set(tickets.flatMap((ticket) => [...(seasonOf(schedule, ticket)?.stations ?? [])]));
+  if (stations.size === 0) return stations;
+  return new Set(fares.placeOfStop.filter((_, stop) => stations.has(stationOf(schedule, stop))));
+}
+
 function stretchOf(network: FareNetwork, ticket: HeldTicket, ride: TripRide): Stretch | null {
   const { fares, schedule } = network;
-  if (ticket.until && travelDay(fares, ride.departAt) > dayOfDate(ticket.until)) return null;
+  if (hasRunOut(fares, ticket, ride.departAt)) return null;
   const { trips, routes, agencies, calls, stops } = schedule;
   const { trip, fromPosition, toPosition } = ride;
   const routeClass = fares.classOfRoute[trips.route[trip]];
@@ -50,10 +77,9 @@ function stretchOf(network: FareNetwork, ticket: HeldTicket, ride: TripRide): St
     return premiumClasses(fares)[routeClass] ? null : { name: `${name} ticket`, fromPosition, toPosition };
   }
 
-  const railway = railwayOf(schedule);
-  const [one, other] = [ticket.fromStationId, ticket.toStationId].map((id) => railway.stationsById.get(id));
-  if (one === undefined || other === undefined) return null;
-  const stations = railway.stationsBetween(one, other);
+  const season = seasonOf(schedule, ticket);
+  if (!season) return null;
+  const { one, other, stations } = season;
   const isGood = Array.from(
     calls.stop.subarray(trips.firstCall[trip] + fromPosition, trips.firstCall[trip] + toPosition + 1),
     (stop) => stations.has(stationOf(schedule, stop)),

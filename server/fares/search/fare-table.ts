@@ -11,7 +11,7 @@ export class FareTable {
 
   constructor(
     private readonly fares: Fares,
-    private readonly tariffs: readonly number[],
+    readonly tariffs: readonly number[],
     places: Iterable<number>,
   ) {
     const isFlat = tariffs.every((tariff) => {

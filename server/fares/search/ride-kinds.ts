@@ -28,6 +28,8 @@ interface Basis {
   isFlat: boolean;
   /** A ticket has a time limit, so the very times count. */
   isTimed: boolean;
+  /** A rail season may cover some of a ride, so the calls on the way and their times count. */
+  takesSeason: boolean;
   /** It depends on more than the route and the two stops. */
   isParticular: boolean;
   /** Those that can change the party's price. */
@@ -44,15 +46,12 @@ export class RideKinds {
   private readonly plain = new Map<number, RideKind>();
   private readonly particular = new Map<number | string, { ride: FareRide; kind: RideKind }[]>();
   private readonly alike = new Map<string, RideKind>();
-  private readonly hasTickets: boolean;
 
   constructor(
     private readonly network: FareNetwork,
     private readonly party: readonly Riders[],
     private readonly books: readonly FareBook[],
-  ) {
-    this.hasTickets = party.some(({ tickets }) => tickets.length > 0);
-  }
+  ) {}
 
   basisOf(routeClass: number): Basis {
     return (this.bases[routeClass] ??= this.findBasis(this.network.fares.routeClasses[routeClass]));
@@ -91,7 +90,7 @@ export class RideKinds {
   private particularKind(stopsKey: number, basis: Basis, tripRide: TripRide, ride: FareRide, joins: number): RideKind {
     const { trip, fromPosition, toPosition, departAt } = tripRide;
     const key =
-      basis.isTimed || this.hasTickets ? `${trip} ${fromPosition} ${toPosition} ${departAt} ${joins}` : stopsKey;
+      basis.isTimed || basis.takesSeason ? `${trip} ${fromPosition} ${toPosition} ${departAt} ${joins}` : stopsKey;
     let variants = this.particular.get(key);
     if (!variants) this.particular.set(key, (variants = []));
     for (const { ride: other, kind } of variants) {
@@ -151,8 +150,8 @@ export class RideKinds {
     const isLimited = (group: number): boolean =>
       transfers.some((rule) => rule.limit !== null && (rule.fromGroup === group || rule.toGroup === group));
     const isTimed = tariffs.some(({ limit, group }) => limit !== null || isLimited(group));
-    const held = this.party.flatMap(({ tickets }) =>
-      tickets.filter((ticket) => mayCover(this.network, ticket, routeClass)),
+    const takesSeason = this.party.some(({ tickets }) =>
+      tickets.some((ticket) => ticket.kind === 'rail_season' && mayCover(this.network, ticket, routeClass)),
     );
     const isFlat = tariffs.every(
       ({ firstRow, endRow, anyFromExcludes, anyToExcludes }) =>
@@ -161,9 +160,9 @@ export class RideKinds {
     );
     const [timeBars, timeNeeds] = [new Set(bars.filter(isOfTime)), [...new Set(needs.filter(isOfTime))]];
     const isParticular =
-      isTimed || conditions.size > 0 || held.length > 0 || tariffs.some(({ through }) => through !== null);
+      isTimed || conditions.size > 0 || takesSeason || tariffs.some(({ through }) => through !== null);
     const isAlike = isFlat && !isParticular && tariffs.every(({ maxRides }) => maxRides === 1);
-    return { isAlike, isFlat, isTimed, isParticular, conditions, timeBars, timeNeeds };
+    return { isAlike, isFlat, isTimed, takesSeason, isParticular, conditions, timeBars, timeNeeds };
   }
 }
 

@@ -1,7 +1,7 @@
 import { NONE } from '../../model/schedule';
 import type { Payer, WithTickets } from '../../routing/transit/pricing';
 import type { FareNetwork } from '../rides/fare-ride';
-import { mayCover } from '../rides/held-tickets';
+import { mayCover, seasonPlaces } from '../rides/held-tickets';
 import type { FareState } from '../tickets/fare-state';
 import type { FareLeg } from '../tickets/leg';
 import type { Riders } from '../tickets/riders';
@@ -16,6 +16,7 @@ export class RiderPayer implements Payer {
   readonly share: number;
   private readonly count: number;
   private readonly ranges: ReturnType<typeof ticketRangesOf>;
+  private readonly seasonPlaces: ReadonlySet<number>;
   /** To each zone and from it, in turn. A class's routes share a table. */
   private readonly known = new Map<FareTable, (Float64Array | undefined)[]>();
 
@@ -29,6 +30,7 @@ export class RiderPayer implements Payer {
     this.count = riders.places.length;
     this.share = this.count / partySize;
     this.ranges = ticketRangesOf(network);
+    this.seasonPlaces = seasonPlaces(network, riders.tickets);
   }
 
   leastPenceTo(range: number, zone: number): Float64Array {
@@ -70,16 +72,47 @@ export class RiderPayer implements Payer {
     return (byZone[2 * zone + Number(isOnward)] ??= this.findLeast(own, zone, isOnward));
   }
 
-  private findLeast({ table, routeClass, mayBeWaived }: TableRange, zone: number, isOnward: boolean): Float64Array {
+  private findLeast(range: TableRange, zone: number, isOnward: boolean): Float64Array {
+    const { table, routeClass, mayBeWaived } = range;
     const { network, riders, count } = this;
     const { book } = this.floors;
     const own = network.fares.routeClasses[routeClass];
     const isShown =
       (book.rider.busPass && own.takesBusPass) ||
       (own.takesRailcards && book.rider.buysFor.length === 0) ||
-      riders.tickets.some((held) => mayCover(network, held, own));
+      riders.tickets.some((held) => held.kind === 'operator' && mayCover(network, held, own));
     if (isShown || mayBeWaived) return new Float64Array(table.zoneCount);
     const penceOf = (row: number): number => count * book.leastPence(row, own.takesRailcards);
-    return table.leastBetween(zone, isOnward !== book.isMirrored, penceOf);
+    const leastAt = (end: number): Float64Array => table.leastBetween(end, isOnward !== book.isMirrored, penceOf);
+    return this.takesSeason(range) ? withSeason(table, zone, this.seasonPlaces, leastAt) : leastAt(zone);
   }
+
+  /** A route whose tickets are all in other ranges is left to those. */
+  private takesSeason({ table, routes }: TableRange): boolean {
+    const { network, riders } = this;
+    const { routeClasses, classOfRoute } = network.fares;
+    return routes.some((route) => {
+      const own = routeClasses[classOfRoute[route]];
+      const isElsewhere = table.tariffs.length === 0 && own.tariffs.length > 0;
+      return !isElsewhere && riders.tickets.some((held) => held.kind === 'rail_season' && mayCover(network, held, own));
+    });
+  }
+}
+
+/** A rail season makes its stations as one: it is free between them, and a fare may start or end at any of them. */
+function withSeason(
+  table: FareTable,
+  zone: number,
+  places: ReadonlySet<number>,
+  leastAt: (zone: number) => Float64Array,
+): Float64Array {
+  if (table.places.length === 0) return new Float64Array(1);
+  const zones = [...places].map((place) => table.zoneOf(place)).filter((each) => each !== NONE);
+  const isWithin = zones.includes(zone);
+  const least = (isWithin ? zones : [zone])
+    .map(leastAt)
+    .reduce((all, own) => all.map((pence, at) => Math.min(pence, own[at])));
+  const toSeason = isWithin ? 0 : Math.min(...zones.map((each) => least[each]));
+  for (const each of zones) least[each] = toSeason;
+  return least;
 }

@@ -5,6 +5,7 @@ import { NONE } from '../../model/schedule';
 import type { FareChoice, FareStep, Payer, Pricing, RideOrder, TicketRange } from '../../routing/transit/pricing';
 import { oncePer } from '../memo';
 import type { FareNetwork } from '../rides/fare-ride';
+import { hasRunOut } from '../rides/held-tickets';
 import { BestStates } from '../tickets/best-states';
 import { FareBook } from '../tickets/fare-book';
 import { type FareState, NOTHING_PAID } from '../tickets/fare-state';
@@ -184,8 +185,21 @@ function keyOf({ held, open }: FareState): string {
 /** The most recently used is last. */
 const pricingsOf = oncePer((_: Fares) => new Map<string, PartyPricing>());
 
-/** Prices for the router. Each rider on each ride with no known fare counts one `UNKNOWN_PENCE`. */
-export function pricingFor(network: FareNetwork, travellers: readonly Traveller[]): (order: RideOrder) => Pricing {
+/**
+ * Prices for the router. Each rider on each ride with no known fare counts one `UNKNOWN_PENCE`. A held ticket that is
+ * good at `instant` is good throughout, so that rides on any day are priced alike.
+ */
+export function pricingFor(
+  network: FareNetwork,
+  holders: readonly Traveller[],
+  instant: number,
+): (order: RideOrder) => Pricing {
+  const travellers = holders.map((holder) => ({
+    ...holder,
+    tickets: holder.tickets?.flatMap((held) =>
+      hasRunOut(network.fares, held, instant) ? [] : { ...held, until: null },
+    ),
+  }));
   const party = ridersOf(travellers, (place) => !travellers[place].tickets?.some(({ kind }) => kind === 'rail_season'));
   const partyKey = JSON.stringify(party.map(({ key, tickets, places }) => [key, tickets, places.length]));
   const pricings = pricingsOf(network.fares);
