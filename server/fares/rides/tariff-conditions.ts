@@ -11,6 +11,8 @@ export interface TariffConditions {
   lapses: Set<number>;
   /** Those that take a discount away on the way out, by its railcard. */
   discountBars: Map<Railcard | null, Set<number>>;
+  /** The bars, the lapses and the discounts' bars together. */
+  closing: Set<number>;
   /** With those of the way back. */
   all: Set<number>;
 }
@@ -23,6 +25,7 @@ function gather({ tariffs, prices, products }: Fares, tariff: number): TariffCon
     bars: new Set(),
     lapses: new Set(),
     discountBars: new Map(),
+    closing: new Set(),
     all: new Set(),
   };
   const add = (conditions: readonly number[], to = found.all): void => {
@@ -46,6 +49,7 @@ function gather({ tariffs, prices, products }: Fares, tariff: number): TariffCon
     add(bars, found.discountBars.get(railcard));
     add(backBars);
   }
+  for (const some of [found.bars, found.lapses, ...found.discountBars.values()]) add([...some], found.closing);
   return found;
 }
 

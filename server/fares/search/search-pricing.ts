@@ -156,7 +156,7 @@ class PartyPricing implements Pricing {
     const states = paid.map(({ held, open }, rider) => ({
       ...NOTHING_PAID,
       held,
-      open: open && { ...open, changes: this.through[rider].tellingChanges(open) },
+      open: open && this.through[rider].essentialsOf(open),
     }));
     const key = states.map(keyOf).join('|');
     let number = this.numbers.get(key);

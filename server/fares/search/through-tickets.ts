@@ -3,7 +3,9 @@ import type { FareLeg } from '../tickets/leg';
 import { priceTableOf } from '../tickets/price-table';
 
 /** Where a through rail ticket from one station can still end, after some changes. */
-export interface Reach {
+interface Reach {
+  /** As bits, by the origin's `places`. */
+  places: bigint;
   /** Those of the changes that rule any station out which the others do not. */
   changes: readonly number[];
   /** Infinite if it can end nowhere. */
@@ -16,6 +18,8 @@ interface Origin {
   leastPence: number[];
   /** By a place of changing: a bit for each of `places` that is reasonable by way of it. */
   byWayOf: Map<number, bigint>;
+  /** By condition: a bit for each of `places` whose fares ask about it. */
+  askedBy: Map<number, bigint>;
   reaches: Map<string, Reach>;
 }
 
@@ -25,8 +29,12 @@ export class ThroughTickets {
 
   constructor(private readonly book: FareBook) {}
 
-  tellingChanges(leg: FareLeg): readonly number[] {
-    return leg.changes.length > 1 && leg.tariffs.length === 1 ? this.reachOf(leg.tariffs[0], leg).changes : leg.changes;
+  /** The leg without the changes and conditions that make no difference to any ticket that it can still end with. */
+  essentialsOf(leg: FareLeg): FareLeg {
+    if (leg.changes.length === 0 || leg.tariffs.length > 1) return leg;
+    const { askedBy } = this.originAt(leg.tariffs[0], leg.from.place);
+    const { changes, places } = this.reachOf(leg.tariffs[0], leg);
+    return { ...leg, changes, met: leg.met.filter((condition) => ((askedBy.get(condition) ?? 0n) & places) !== 0n) };
   }
 
   reachOf(tariff: number, { from, changes }: FareLeg): Reach {
@@ -45,7 +53,7 @@ export class ThroughTickets {
       if (others.length > 0 && leftBy(others) === left) telling = others;
     }
     const cheapest = (left & -left).toString(2).length - 1;
-    reach = { changes: telling, leastPence: left === 0n ? Infinity : origin.leastPence[cheapest] };
+    reach = { places: left, changes: telling, leastPence: left === 0n ? Infinity : origin.leastPence[cheapest] };
     origin.reaches.set(key, reach);
     return reach;
   }
@@ -72,13 +80,29 @@ export class ThroughTickets {
       })
       .filter(({ pence }) => pence < Infinity)
       .sort((a, b) => a.pence - b.pence);
+    const places = fares.map(({ place }) => place);
     origin = {
-      places: fares.map(({ place }) => place),
+      places,
       leastPence: fares.map(({ pence }) => pence),
       byWayOf: new Map(),
+      askedBy: this.conditionsTo(tariff, from, places),
       reaches: new Map(),
     };
     this.origins.set(key, origin);
     return origin;
+  }
+
+  private conditionsTo(tariff: number, from: number, places: readonly number[]): Map<number, bigint> {
+    const askedBy = new Map<number, bigint>();
+    places.forEach((place, at) => {
+      const asked = new Set<number>();
+      for (const row of this.book.between(tariff, from, place).all) {
+        const { needs, bars, lapse, discounts } = this.book.productAt(row);
+        for (const some of [needs, bars, [lapse], ...discounts.map((each) => each.bars)])
+          for (const each of some) asked.add(each);
+      }
+      for (const condition of asked) askedBy.set(condition, (askedBy.get(condition) ?? 0n) | (1n << BigInt(at)));
+    });
+    return askedBy;
   }
 }

@@ -47,7 +47,7 @@ export class BestStates {
 
   /** The most by which `a` can end up dearer than `b`, after the same further rides. */
   worstGap(a: FareState, b: FareState): number {
-    if (a.ridesBack !== b.ridesBack || !isAsGood(a.open, b.open)) return Infinity;
+    if (a.ridesBack !== b.ridesBack || !isAsGood(this.book.fares, a.open, b.open)) return Infinity;
     let gap = a.pence - b.pence;
     for (const wanted of b.held) {
       const passPence = this.mostPenceOfGroup.get(wanted.group);

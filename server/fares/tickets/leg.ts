@@ -2,6 +2,7 @@ import type { Fares, TimeLimit } from '../../model/fares';
 import { NONE } from '../../model/schedule';
 import { areEqual, isSubset, unionOf } from '../rides/ascending';
 import type { FareRide, RideEnd } from '../rides/fare-ride';
+import { conditionsOfTariff } from '../rides/tariff-conditions';
 
 export interface Times {
   departAt: number;
@@ -86,8 +87,19 @@ export function keptOpen({ tariffs: all }: Fares, leg: FareLeg, ride: FareRide):
   };
 }
 
+/** Among the railway's fares, meeting one more condition can only open tickets, or only close them. */
+function meetsAsWell(fares: Fares, { met: own, tariffs: [tariff] }: FareLeg, { met: other }: FareLeg): boolean {
+  if (areEqual(own, other)) return true;
+  if (!fares.tariffs[tariff].isNational) return false;
+  const { needs, lapses, closing } = conditionsOfTariff(fares, tariff);
+  return (
+    own.every((condition) => other.includes(condition) || !closing.has(condition)) &&
+    other.every((condition) => own.includes(condition) || !(needs.has(condition) || lapses.has(condition)))
+  );
+}
+
 /** Whether every ticket that could end leg `b` could end `a` too. */
-export function isAsGood(a: FareLeg | null, b: FareLeg | null): boolean {
+export function isAsGood(fares: Fares, a: FareLeg | null, b: FareLeg | null): boolean {
   if (a === null || b === null) return a === b;
   return (
     a.from.place === b.from.place &&
@@ -96,7 +108,7 @@ export function isAsGood(a: FareLeg | null, b: FareLeg | null): boolean {
     a.arriveAt >= b.arriveAt &&
     areEqual(a.tariffs, b.tariffs) &&
     areEqual(a.through, b.through) &&
-    areEqual(a.met, b.met) &&
-    isSubset(a.changes, b.changes)
+    isSubset(a.changes, b.changes) &&
+    meetsAsWell(fares, a, b)
   );
 }
