@@ -392,6 +392,20 @@ describe('passes and tickets already held', () => {
     ]);
   });
 
+  it('lets the search prune by the fares that a season leaves, and by all of them once it has run out', async () => {
+    const network = await trains();
+    const [{ departAt }] = network.rides([TWO_TRAINS[0]]);
+    const boundFor = (until: string) => {
+      const holder = holding({ ...season('Stow', 'Edinburgh'), until });
+      const { ranges, payers } = pricingFor(network, holder, departAt)('first_to_last');
+      const [from, to] = ['Galashiels', 'Edinburgh'].map((id) => network.schedule.stops.id.indexOf(id));
+      return Math.min(
+        ...ranges.map(({ zoneOf }, at) => payers[0].leastPenceTo(at, zoneOf(to))[zoneOf(from)] ?? Infinity),
+      );
+    };
+    expect(['2027-06-01', '2027-05-31'].map(boundFor)).toEqual([400, 1200]);
+  });
+
   it('lists the operators and stations that a ticket can name', async () => {
     const { operators, stations } = ticketChoices((await trains()).schedule);
     expect(operators).toEqual([{ id: 'test:test', name: 'Test Transport' }]);
