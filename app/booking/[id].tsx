@@ -14,8 +14,10 @@ import { Banner } from '@/components/feedback/Banner';
 import { ListState } from '@/components/feedback/ListState';
 import { FailureNotice } from '@/components/feedback/Notice';
 import { useTask } from '@/components/forms/form';
+import { NotificationOffer } from '@/components/notifications/NotificationOffer';
 import { RescuePanel } from '@/components/rescue/RescuePanel';
 import { serviceInWords } from '@/components/rescue/words';
+import { StepCard } from '@/components/under-way/StepCard';
 import { VehicleCard } from '@/components/vehicles/VehicleCard';
 import { fetchCancellationTerms } from '@/lib/api/bookings';
 import type { Booking } from '@/lib/domain/booking/booking';
@@ -26,6 +28,7 @@ import { retryCheckout } from '@/providers/checkout/checkout';
 import { openPayment, takePaymentPage } from '@/providers/checkout/payment';
 import { useGoBack } from '@/providers/navigation/go-back';
 import { usePageAccess } from '@/providers/navigation/page-access';
+import { askForNotifications, useNotificationPermission } from '@/providers/notifications/notifications';
 import { useMapBase } from '@/providers/places/atlas';
 import { useWithDelays } from '@/providers/results/live';
 import { useNow } from '@/providers/server/service';
@@ -34,6 +37,7 @@ import { useContactChanger } from '@/providers/account/contact-changer';
 import { useLiveWays } from '@/providers/trips/live-ways';
 import { useRemedy, useTrouble } from '@/providers/trips/rescue';
 import { cancelBooking, useTicketsKept } from '@/providers/trips/trips';
+import { useBookedStep } from '@/providers/under-way/booked-step';
 import { useVehicles } from '@/providers/vehicles/vehicles';
 
 export default function BookingRoute(): ReactElement {
@@ -95,6 +99,7 @@ function BookingScreen({ id }: { id: string }): ReactElement {
         {booking && (
           <>
             <Standing {...{ booking, now, isKept, online }} />
+            {travelling && booking.status === 'confirmed' && <OnTheDay booking={booking} />}
             <FailureNotice message={payment.failure} />
             {checkoutUrl && (
               <Button
@@ -140,6 +145,17 @@ function BookingScreen({ id }: { id: string }): ReactElement {
         )}
       </ListState>
     </AccountPage>
+  );
+}
+
+function OnTheDay({ booking }: { booking: Booking }): ReactElement {
+  const inHand = useBookedStep(booking);
+  const permission = useNotificationPermission();
+  return (
+    <>
+      {inHand && <StepCard {...inHand} />}
+      {permission === 'unasked' && <NotificationOffer permission={permission} onAsk={askForNotifications} />}
+    </>
   );
 }
 

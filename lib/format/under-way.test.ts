@@ -52,6 +52,10 @@ it('goes by each stop’s live time', () => {
   expect(shownAt(legs, '10:39')).toContain('3 stops to go | Get off at Galashiels, 11:09 | Next stop: Eskbank');
 });
 
+it('gives a driver’s own time, however late the train', () => {
+  expect(shownAt(homeward({ delayMin: 9, arrivalDelayMin: 9 }), '11:00')).toContain(TAXI);
+});
+
 it('counts through a vehicle that goes on as another', () => {
   const legs = legsOf('walk 10:00-10:05 | bus 67 10:05-10:20 | bus 68 10:22-10:40 | walk 10:40-10:45', {
     2: { staysAboard: true },

@@ -1,6 +1,6 @@
 import { minutesBetween } from '../domain/comparison/timing';
 import type { Leg } from '../domain/journey/journey';
-import { isTimetabled } from '../domain/mode';
+import { hasPickup, isTimetabled } from '../domain/mode';
 import { isCarried, type Ride, type StepInHand } from '../domain/under-way/step-in-hand';
 import { t } from '../i18n';
 import { joinFacts, platformName, serviceName } from './journey';
@@ -35,10 +35,15 @@ function withCountdown(when: string, atMs: number, nowMs: number): string {
   return minutes > 0 ? t('journey.underWay.leavesIn', { when, duration: formatDuration(minutes) }) : when;
 }
 
+/** A driver keeps the time that was agreed, however late the traveller is. */
+function dueMs({ first: { leg, departMs } }: Ride): number {
+  return hasPickup(leg.mode) ? Date.parse(leg.departAt) : departMs;
+}
+
 /** What to do now, and then the facts that go with it. */
 export function stepText(step: StepInHand, ends: EndNames, nowMs: number): [headline: string, ...facts: string[]] {
   const { ride } = step;
-  const { leg, departMs } = ride.first;
+  const [{ leg }, departMs] = [ride.first, dueMs(ride)];
   const [time, arrival] = [formatClock(departMs), formatClock(ride.last.arriveMs)];
   const thereBy = t('journey.underWay.thereBy', { time: arrival });
   switch (step.is) {
@@ -68,7 +73,7 @@ export function stepText(step: StepInHand, ends: EndNames, nowMs: number): [head
 
 export function thenText(ride: Ride, ends: EndNames): string {
   if (!isCarried(ride)) return goText(ride, ends);
-  const { leg, departMs } = ride.first;
-  const from = t('journey.underWay.thenFrom', { time: formatClock(departMs), place: startOf(ride, ends) });
+  const { leg } = ride.first;
+  const from = t('journey.underWay.thenFrom', { time: formatClock(dueMs(ride)), place: startOf(ride, ends) });
   return joinFacts(vehicleText(leg), from, platformName(leg, leg.platform));
 }
