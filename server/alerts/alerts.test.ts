@@ -119,6 +119,28 @@ it('tells an operator with its own system, through an outage, and notifies what 
   ]);
 });
 
+it('warns in the booking’s own mail when a firm moves a pickup too late for the train', async () => {
+  const { server, customer, pass, titles } = await start();
+  const booking = await customer.book(await customer.order(HOME, WAVERLEY, ['taxi', 'rail']));
+  const [train, taxi] = [
+    booking.journeySnapshot.legs.find(({ tripId }) => tripId)!,
+    booking.parts.find(({ pickups }) => pickups.length > 0)!,
+  ];
+  const page = await (await fetch(taxi.orderUrl!)).text();
+  const token = /name="token" value="([^"]+)"/.exec(page)?.[1] ?? '';
+  const move = {
+    token,
+    action: 'move',
+    legId: taxi.pickups[0].legId,
+    time: clockTime(Date.parse(train.departAt) - 2 * MINUTE_MS),
+  };
+  await fetch(taxi.orderUrl!, { method: 'POST', body: new URLSearchParams(move) });
+  await pass();
+  const warning = `likely to miss the ${clockTime(train.departAt)} train`;
+  expect(titles()).toEqual([expect.stringContaining(warning)]);
+  expect((await server.mailbox.to(customer.email)).filter(({ text }) => text.includes(warning))).toHaveLength(1);
+});
+
 it('follows a rescue to the new train, and says nothing of the rescue itself', async () => {
   const { server, customer, pass, book, read, titles, live } = await start();
   const { booking, tripId } = await book();

@@ -95,9 +95,10 @@ export class Watcher {
 
   private newsOf(booking: OwnedBooking, told: Told): News {
     const live = this.live();
-    const hear: Hear = ({ tripId, serviceDate, operatorId }) => {
+    const hear: Hear = ({ tripId, serviceDate, operatorId, stops }) => {
+      const ends = [stops[0], stops[stops.length - 1]].map(({ departAt }) => Date.parse(departAt) / 1000);
       const updates = live
-        .updates([tripId!], [dayOfDate(serviceDate!)])
+        .updates([tripId!], [dayOfDate(serviceDate!)], ends)
         .filter((each) => each.operatorId === operatorId);
       return { updates, atMs: Math.max(live.heardAtMs(tripId!), updates[0] ? Date.parse(updates[0].receivedAt) : 0) };
     };

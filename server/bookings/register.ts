@@ -1,6 +1,7 @@
 import type { Registry } from 'prom-client';
 
 import { DAY_MS } from '@/lib/domain/instant';
+import { troubleOf } from '@/lib/domain/rescue/trouble';
 import type { SupportContact } from '@/lib/domain/service-info';
 
 import type { BookingPrivacy } from '../accounts/privacy-routes';
@@ -22,11 +23,13 @@ import { bookingPrivacy, purgeAccountingRows } from './privacy';
 import type { Follower } from './record/events';
 import { BookingStore, MONEY_JOB, SETTLE_JOB } from './record/store';
 import { registerRescueRoutes } from './rescue/rescue-routes';
+import { liveOf } from './rescue/news';
 import { registerBookingRoutes, registerQuoteRoute } from './routes/booking-routes';
 import { registerCancelRoutes } from './routes/cancel-routes';
 import { registerCallbackRoute, registerCheckoutRoute } from './routes/checkout-routes';
 import { registerContactRoutes } from './routes/contact-routes';
 import { BookingUrls } from './urls';
+import { bookingView } from './view';
 
 interface RegisterDeps extends BookingDeps, HostingDeps {
   stripe: StripeSettings | undefined;
@@ -44,7 +47,11 @@ export async function registerBookings(
 ): Promise<{ bookings: BookingContext; privacy: BookingPrivacy; standIns: StandIns | undefined }> {
   const { clock } = deps;
   const { db, jobs, secret } = deps.storage;
-  const mail = defineBookingMail({ ...deps, store: () => store });
+  const mail = defineBookingMail({
+    ...deps,
+    store: () => store,
+    troubleWith: (booking) => troubleOf(bookingView(context, booking), liveOf(context), clock.now().getTime()),
+  });
   const store: BookingStore = new BookingStore(db, clock, jobs, [mail, ...deps.followers]);
   const urls = new BookingUrls(deps.publicUrl, await secret('checkout'));
 

@@ -153,12 +153,12 @@ export class LiveFeeds {
     return sources.length > 0 ? 1000 * Math.min(...sources.map((source) => this.heardAt.get(source) ?? 0)) : 0;
   }
 
-  /** Of some service days, or else of the runs about now. */
-  updates(tripIds: readonly string[], days?: readonly number[]): RealtimeUpdate[] {
+  /** Of some service days, or else of the runs about now. `leavingAt` keeps only the calls timetabled for those seconds. */
+  updates(tripIds: readonly string[], days?: readonly number[], leavingAt?: readonly number[]): RealtimeUpdate[] {
     const view = this.current();
     return tripIds
       .flatMap((id) => this.tripIds.find(view.schedule, id))
-      .flatMap((trip) => updatesOfTrip(view, trip, this.now(), days));
+      .flatMap((trip) => updatesOfTrip(view, trip, this.now(), days, leavingAt));
   }
 
   vehicle(query: VehicleQuery): VehiclePosition | null {

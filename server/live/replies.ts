@@ -39,9 +39,15 @@ function operatorOf({ trips, routes, agencies }: Schedule, trip: number): string
   return agencies[routes[trips.route[trip]].agency].operatorId;
 }
 
-function updatesOfRun({ schedule, alerts }: LiveView, name: RunName, run: ReportedRun | undefined): RealtimeUpdate[] {
+function updatesOfRun(
+  { schedule, alerts }: LiveView,
+  name: RunName,
+  run: ReportedRun | undefined,
+  leavingAt?: readonly number[],
+): RealtimeUpdate[] {
   const { trips, calls, stops } = schedule;
   const updates: RealtimeUpdate[] = [];
+  const start = startOf(schedule, name);
   const which = {
     tripId: trips.id[name.trip],
     operatorId: operatorOf(schedule, name.trip),
@@ -50,6 +56,7 @@ function updatesOfRun({ schedule, alerts }: LiveView, name: RunName, run: Report
 
   for (let position = 0; position < trips.callCount[name.trip]; position++) {
     const call = trips.firstCall[name.trip] + position;
+    if (leavingAt && !leavingAt.includes(start + calls.departSec[call])) continue;
     const notices = alerts.noticesAt(name, position);
     const assigned = run?.assignedStop[position] ?? NONE;
     const platform = stops.platform[assigned] || undefined;
@@ -68,7 +75,7 @@ function updatesOfRun({ schedule, alerts }: LiveView, name: RunName, run: Report
     updates.push({
       ...which,
       stopId: stops.id[calls.stop[call]],
-      departAt: instant(startOf(schedule, name) + calls.departSec[call]),
+      departAt: instant(start + calls.departSec[call]),
       ...news,
       receivedAt: instant((run ?? notices[0].alert).reportedAt),
     });
@@ -77,7 +84,13 @@ function updatesOfRun({ schedule, alerts }: LiveView, name: RunName, run: Report
 }
 
 /** A row for each call of which something is known. Unless days are named, alerts are given for the next 24 hours. */
-export function updatesOfTrip(view: LiveView, trip: number, now: number, days?: readonly number[]): RealtimeUpdate[] {
+export function updatesOfTrip(
+  view: LiveView,
+  trip: number,
+  now: number,
+  days?: readonly number[],
+  leavingAt?: readonly number[],
+): RealtimeUpdate[] {
   const { schedule } = view;
   const today = serviceDayAt(schedule.timeZone, now);
   return (days ?? Array.from({ length: DAYS_AHEAD + 3 }, (_, index) => today - 2 + index)).flatMap((day) => {
@@ -85,7 +98,7 @@ export function updatesOfTrip(view: LiveView, trip: number, now: number, days?: 
     const run = runsOn(schedule.services, schedule.trips.service[trip], day) ? view.runs.get(runKey(trip, day)) : null;
     const isSoon = days !== undefined || (endOf(schedule, name) >= now && startOf(schedule, name) <= now + DAY_SEC);
     const isWanted = run ? !(run.hidden && run.cancelled) : run !== null && isSoon;
-    return isWanted ? updatesOfRun(view, name, run ?? undefined) : [];
+    return isWanted ? updatesOfRun(view, name, run ?? undefined, leavingAt) : [];
   });
 }
 

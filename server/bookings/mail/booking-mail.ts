@@ -1,5 +1,6 @@
 import { and, desc, eq, like } from 'drizzle-orm';
 
+import type { Trouble } from '@/lib/domain/rescue/trouble';
 import type { SupportContact } from '@/lib/domain/service-info';
 
 import type { Clock } from '../../clock';
@@ -22,6 +23,7 @@ interface MailDeps {
   clock: Clock;
   outbox: Outbox;
   store(): BookingStore;
+  troubleWith(booking: OwnedBooking): Trouble | null;
   publicUrl(): string;
   support: SupportContact;
 }
@@ -86,7 +88,15 @@ function newsOf({ type }: BookingEvent, booking: OwnedBooking): [BookingMail, un
   }
 }
 
-export function defineBookingMail({ storage, clock, outbox, store, publicUrl, support }: MailDeps): Follower {
+export function defineBookingMail({
+  storage,
+  clock,
+  outbox,
+  store,
+  troubleWith,
+  publicUrl,
+  support,
+}: MailDeps): Follower {
   const kinds = BOOKING_MAILS.map((kind) => `booking_${kind}` as const);
   const queue = outbox.define<Kind, About>(kinds, async ({ about }) => {
     const booking = await store().find(about.bookingId);
@@ -97,7 +107,7 @@ export function defineBookingMail({ storage, clock, outbox, store, publicUrl, su
       support,
       isConfirmed: user?.emailConfirmed ?? false,
     };
-    const letter = bookingLetter(about.kind, booking, audience);
+    const letter = bookingLetter(about.kind, booking, audience, about.kind === 'changed' ? troubleWith(booking) : null);
     const hasCalendar = booking.confirmedAt && ['confirmed', 'changed', 'cancelled'].includes(about.kind);
     return (
       letter && { ...wordsOf(letter), attachments: hasCalendar ? [calendarOf(booking, audience, clock.now())] : [] }

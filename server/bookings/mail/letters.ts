@@ -2,13 +2,14 @@ import ical, { ICalEventStatus } from 'ical-generator';
 
 import { endsFor } from '@/lib/domain/booking/both-ways';
 import type { Leg } from '@/lib/domain/journey/journey';
+import type { Trouble } from '@/lib/domain/rescue/trouble';
 import type { SupportContact } from '@/lib/domain/service-info';
 
 import type { Letter } from '../../mail/letter';
 import type { Attachment } from '../../mail/mailer';
 import { isClosed } from '../../operators/protocol';
 import { STAND_IN_ID } from '../../operators/settings';
-import { dayAndTime, facts, local, MODE_WORDS, partyWords, pounds } from '../../pages/words';
+import { clockTime, dayAndTime, facts, local, MODE_WORDS, partyWords, pounds, vehicleWord } from '../../pages/words';
 import { refundOwedPence, sumOf } from '../money/ledger';
 import {
   currentParts,
@@ -142,7 +143,17 @@ function openingOf(kind: BookingMail, booking: OwnedBooking): [title: string, ..
   }
 }
 
-export function bookingLetter(kind: BookingMail, booking: OwnedBooking, audience: Audience): Letter | null {
+function warningOf({ kind, leg }: Trouble): string {
+  const missed = `You are now likely to miss the ${clockTime(leg.departAt)} ${vehicleWord(leg)}. `;
+  return `${kind === 'missed' ? missed : ''}To see other ways to travel, open the booking.`;
+}
+
+export function bookingLetter(
+  kind: BookingMail,
+  booking: OwnedBooking,
+  audience: Audience,
+  trouble: Trouble | null,
+): Letter | null {
   const [title, ...opening] = openingOf(kind, booking) ?? [];
   if (!title) return null;
   const rides = ridesOf(booking, currentParts(booking), audience);
@@ -153,6 +164,7 @@ export function bookingLetter(kind: BookingMail, booking: OwnedBooking, audience
     title,
     opening: [
       ...(isStandIn ? ['This is a trial. No money is taken, and it is not valid for travel.'] : []),
+      ...(trouble ? [warningOf(trouble)] : []),
       ...opening,
     ],
     link: { label: 'Open the booking', url: audience.url },
