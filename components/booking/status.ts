@@ -19,7 +19,9 @@ const LOOKS: Record<BookingStatus | 'partly', Look> = {
   expired: { tone: 'neutral', icon: mdiClockAlert },
 };
 
-export function statusOf({ status, parts }: Booking): Look & { label: string } {
+export function statusOf({ status, parts, givenUpLegIds }: Booking): Look & { label: string } {
   const shown = status === 'confirmed' && parts.some((part) => part.status === 'cancelled') ? 'partly' : status;
+  const isGivenUp = shown === 'partly' && parts.every((part) => part.status === 'cancelled');
+  if (isGivenUp && givenUpLegIds.length > 0) return { ...LOOKS.cancelled, label: t('rescue.givenUp') };
   return { ...LOOKS[shown], label: t(`booking.status.${shown}`) };
 }

@@ -1,5 +1,5 @@
 import { mdiCashRefund, mdiChevronRight } from '@mdi/js';
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,7 +30,7 @@ import { Text } from '../ui/Text';
 import { makeStyles, useTheme } from '../ui/theme';
 import { changeTexts, priceText } from './words';
 
-type Option = WayOn | Stop;
+export type Option = WayOn | Stop;
 
 interface Props extends WaysOn {
   /** The booking has ended, so a way is booked afresh at Checkout. */
@@ -39,10 +39,12 @@ interface Props extends WaysOn {
   isOver: boolean;
   /** Whose number a way may ask for. */
   passenger: string;
+  picked: Option;
+  onPick: (option: Option) => void;
   onChoose: (option: Option, contact?: ContactInput) => Promise<void>;
 }
 
-function keyOf({ choice }: Option): string {
+export function keyOf({ choice }: Option): string {
   return `${choice.afterLegId} ${choice.onward?.id}`;
 }
 
@@ -55,16 +57,12 @@ function stopName({ atName }: Stop, isOver: boolean): string {
   return atName === null ? t('rescue.dontTravel') : t('rescue.stopAt', { place: atName });
 }
 
-/** The best way on, ready to take, and the others in rows. A tap on a row puts it in the best one's place. */
-export function Choices({ ways, stops, isAfresh, isOver, passenger, onChoose }: Props): ReactElement | null {
+/** One choice, ready to take, and the others in rows. A tap on a row picks it. */
+export function Choices({ ways, stops, isAfresh, isOver, passenger, picked, onPick, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [pickedKey, pick] = useState<string | null>(null);
   const task = useTask(onChoose);
   const options: Option[] = [...ways, ...stops];
-  const picked = options.find((option) => keyOf(option) === pickedKey) ?? options.at(0);
-  if (!picked) return null;
-
   const way = 'legs' in picked ? picked : null;
   const label = t(way ? (isAfresh ? 'rescue.book' : 'rescue.switch') : isOver ? 'rescue.claim' : 'rescue.giveUp');
   const others = options.filter((option) => option !== picked);
@@ -107,7 +105,7 @@ export function Choices({ ways, stops, isAfresh, isOver, passenger, onChoose }: 
           {others.map((option, index) => (
             <Fragment key={keyOf(option)}>
               {index > 0 && <Divider />}
-              <OptionRow option={option} onPress={() => task.busy || pick(keyOf(option))} />
+              <OptionRow option={option} onPress={() => task.busy || onPick(option)} />
             </Fragment>
           ))}
         </Card>

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/lib/domain/booking/booking';
@@ -11,7 +11,7 @@ import { translateSentence } from '@/lib/i18n/sentence';
 import { Button } from '../controls/Button';
 import { Banner } from '../feedback/Banner';
 import { ListState } from '../feedback/ListState';
-import { Choices } from './Choices';
+import { Choices, keyOf, type Option } from './Choices';
 import { RescueUnderWay } from './RescueUnderWay';
 import { TroubleCard } from './TroubleCard';
 import { outlookText, troubleCause, troubleTitle } from './words';
@@ -35,11 +35,15 @@ export function RescuePanel({ booking, trouble, online, choices, ...remedy }: Pr
   const { rescue, status, contact, formerParts } = booking;
   const notRun = legsBothWays(booking).find(({ id }) => claimableLegIds(booking).includes(id));
   const isUnderWay = rescue?.status === 'pending';
+  const [pickedKey, pick] = useState<string | null>(null);
+  const options: Option[] = choices ? [...choices.ways, ...choices.stops] : [];
+  const picked = options.find((option) => keyOf(option) === pickedKey) ?? options.at(0);
 
   function outlook(wrong: Trouble): string | undefined {
     if (!online) return t('rescue.outlook.offline');
     if (!choices) return undefined;
-    return choices.ways.length > 0 ? outlookText(choices.ways[0], wrong, booking) : t('rescue.outlook.none');
+    const way = picked && 'legs' in picked ? picked : choices.ways.at(0);
+    return way ? outlookText(way, wrong, booking) : t('rescue.outlook.none');
   }
 
   return (
@@ -60,12 +64,14 @@ export function RescuePanel({ booking, trouble, online, choices, ...remedy }: Pr
       )}
       {(trouble || notRun) && online && !isUnderWay && (
         <ListState loaded={choices !== undefined} failure={remedy.failure} offline={false} onRetry={remedy.retry}>
-          {choices && (
+          {choices && picked && (
             <Choices
               {...choices}
               isAfresh={status === 'cancelled'}
               isOver={!trouble}
               passenger={contact?.name ?? ''}
+              picked={picked}
+              onPick={(option) => pick(keyOf(option))}
               onChoose={remedy.choose}
             />
           )}

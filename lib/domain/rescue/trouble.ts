@@ -78,6 +78,12 @@ function firstTrouble({ status, parts, givenUpLegIds }: Booked, legs: TimedLeg[]
   return null;
 }
 
+/** A feed forgets a trip once it has run, which neither makes nor breaks a connection. So the booking's own figure stands. */
+function lastKnown(booked: Leg, live: LiveLeg): LiveLeg {
+  if (live.delayMin !== null) return live;
+  return { ...live, delayMin: booked.delayMin, arrivalDelayMin: live.arrivalDelayMin ?? booked.arrivalDelayMin };
+}
+
 /**
  * What is wrong with a booked journey now: the first ride, out or back, that the traveller still wants and can't have.
  * A booking that its operators have cancelled whole is in trouble too.
@@ -85,7 +91,7 @@ function firstTrouble({ status, parts, givenUpLegIds }: Booked, legs: TimedLeg[]
 export function troubleOf(booking: Booked, live: Live, nowMs: number): Trouble | null {
   const { status, failureReason } = booking;
   if (status !== 'confirmed' && !(status === 'cancelled' && failureReason)) return null;
-  const journeys = asTheyStand(booking, live);
+  const journeys = asTheyStand(booking, (leg) => lastKnown(leg, live(leg)));
   for (const [index, legs] of journeys.entries()) {
     const overMs = legs[legs.length - 1].arriveMs + UPCOMING_AFTER_ARRIVAL_MS;
     const trouble =

@@ -34,7 +34,7 @@ export const rescue = {
     keeps: 'You keep your {{time}} {{service}}.',
     moves: 'Your {{service}} moves from {{from}} to {{to}}.',
     replaces: 'Your {{amount}} {{service}} ticket is exchanged for the {{time}}.',
-    refunds: 'Your {{time}} {{service}} is cancelled, which gives back {{amount}}.',
+    refunds: 'You give up the {{time}} {{service}}, and get its {{amount}} back.',
     unasked: 'We will ask {{operator}} to cancel your {{time}} {{service}}. It has not said what it will give back.',
     refuses: '{{operator}} won’t take back your {{time}} {{service}}.',
     buys: 'We book the {{time}} {{service}} with {{operator}}, for {{amount}}.',

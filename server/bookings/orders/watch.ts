@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import type { BookingContext } from '../context';
-import { noteNotRun } from '../rescue/news';
+import { noteNews } from '../rescue/news';
 import { eraseContact } from '../record/erasure';
 import {
   awaitedParts,
@@ -54,8 +54,9 @@ export async function watch(context: BookingContext, id: string): Promise<Date |
     await store.change(id, eraseContact);
     return;
   }
-  await noteNotRun(context, seen);
+  const isRunningLate = await noteNews(context, seen);
   const [wasAnswered] = await Promise.all([settler.refresh(awaitedParts(seen)), settler.refreshPayments(seen)]);
   // A rescue may have begun meanwhile.
-  return nextLook((await store.find(id)) ?? seen, clock.now().getTime(), wasAnswered);
+  const next = nextLook((await store.find(id)) ?? seen, clock.now().getTime(), wasAnswered);
+  return isRunningLate ? new Date(Math.min(next.getTime(), clock.now().getTime() + SHORTEST_CONFIRMED_GAP_MS)) : next;
 }

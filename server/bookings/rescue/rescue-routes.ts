@@ -7,7 +7,7 @@ import type { BookingContext } from '../context';
 import { type OwnedBooking, rescueUnderWay } from '../record/record';
 import { keyedHeaders as headers } from '../routes/booking-routes';
 import { bookingView } from '../view';
-import { noteNotRun } from './news';
+import { noteNews } from './news';
 import { contactOf, rescueBodySchema, startRescue } from './starting';
 import { failRescue } from './switching';
 import { Remedies } from './ways-on';
@@ -21,7 +21,7 @@ export function registerRescueRoutes(api: Api, context: BookingContext): void {
   const ways = { params, body: waysOnRequestSchema.nullish(), response: { 200: waysOnSchema } };
   api.post('/bookings/:id/ways-on', { schema: ways, config: WAYS_RATE }, async (request) => {
     const booking = await store.owned(await authenticate(request), request.params.id);
-    await noteNotRun(context, booking);
+    await noteNews(context, booking);
     const hasPhone = Boolean((await contactOf(context, booking))?.phone);
     return new Remedies(context, booking).all(request.body?.preferences, hasPhone, request.ip);
   });

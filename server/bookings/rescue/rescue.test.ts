@@ -182,6 +182,20 @@ describe('after departure', () => {
     expect(await settled(id)).toBe('autocabs 1865, paid 3175, railway 0, refunded 1310');
   });
 
+  it.each([
+    [40, 1],
+    [5, 0],
+  ])('remembers that a train came in %i minutes late, once the feed has forgotten it', async (lateMin, ways) => {
+    const { id, journeySnapshot } = await book(SELKIRK);
+    disruption.waysOn = ['taxi 1865 autocabs'];
+    for (let minutes = 0; minutes < 70; minutes += 5) {
+      disruption.tell(journeySnapshot.legs[0], minutes < 45 ? 30 : lateMin);
+      await rig.pass(5 * MINUTE_MS);
+    }
+    disruption.forget();
+    expect((await traveller.waysOn(id)).ways).toHaveLength(ways);
+  });
+
   it('gives nothing back for a ticket that was used on a later train', async () => {
     const { id, parts } = await broken('rail 1310 railway', []);
     await rig.pass(40 * MINUTE_MS);

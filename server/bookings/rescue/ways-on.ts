@@ -18,7 +18,7 @@ import { liveOf } from './news';
 import { plannedOf, queriesFrom } from './searching';
 
 const WAYS_PRICED = 10;
-const WAYS_SHOWN = 3;
+const LEAST_WAYS_SHOWN = 3;
 /** What a minute is worth to someone who is being asked for more money. Money back does not make a way better. */
 const PENCE_PER_MINUTE = 25;
 /** Nobody planned their day around leaving earlier. */
@@ -33,6 +33,8 @@ interface Candidate {
   mended: Mended & { ahead: TimedLeg[] };
   /** How far it is from what was booked. */
   lostMin: number;
+  /** It is by the means that were booked. */
+  isAsChosen: boolean;
 }
 
 function byLeast<Item>(measure: (item: Item) => number): (a: Item, b: Item) => number {
@@ -43,12 +45,12 @@ function modesOf(legs: TimedLeg[]): string {
   return legs.flatMap(({ leg }) => (leg.mode === 'walk' ? [] : leg.mode)).join();
 }
 
-function minutesLost(plight: Plight, fork: number, ahead: TimedLeg[]): number {
+function likenessOf(plight: Plight, fork: number, ahead: TimedLeg[]): Pick<Candidate, 'lostMin' | 'isAsChosen'> {
   const planned = plannedOf(plight);
   const lateMin = Math.max(0, minutesBetween(planned.arriveMs, ahead[ahead.length - 1].arriveMs));
   const earlyMin = Math.max(0, minutesBetween(ahead[0].departMs, planned.departMs));
   const isAsChosen = modesOf(ahead) === modesOf(plight.trouble.legs.slice(fork));
-  return lateMin + EARLY_WEIGHT * earlyMin + (isAsChosen ? 0 : OTHER_MEANS_MIN);
+  return { isAsChosen, lostMin: lateMin + EARLY_WEIGHT * earlyMin + (isAsChosen ? 0 : OTHER_MEANS_MIN) };
 }
 
 /** Keeping a ride is another way from changing it for a later one. */
@@ -83,7 +85,7 @@ export class Remedies {
     this.exchanger = new Exchanger(context, booking, mark);
   }
 
-  /** The best, the cheapest and the soonest ways on, and each place at which the traveller could stop. */
+  /** The ways on that are best, by the same means, cheapest and soonest, and each place to stop at. */
   async all(preferences: Preferences | null | undefined, hasPhone: boolean, ip: string): Promise<WaysOn> {
     const candidates = this.plight ? await this.candidates(this.plight, preferences, ip) : [];
     const priced = await Promise.all(candidates.map((candidate) => this.priced(candidate, hasPhone)));
@@ -94,12 +96,14 @@ export class Remedies {
     const leaders = [costOf, (way: WayOn) => way.lateMin].flatMap((measure) =>
       ways.toSorted(byLeast(measure)).slice(0, 1),
     );
+    const asChosen = ranked.find(({ isAsChosen }) => isAsChosen)?.way ?? [];
+    const musts = new Set([...ways.slice(0, 1), ...[asChosen].flat(), ...leaders]);
     const stops = this.stops().map(async ({ mended, ...stop }) => ({
       ...stop,
       ...this.termsOf(await this.exchanger.exchangeFor(mended), hasPhone),
     }));
     return {
-      ways: [...new Set([...ways.slice(0, 1), ...leaders, ...ways])].slice(0, WAYS_SHOWN),
+      ways: [...new Set([...musts, ...ways])].slice(0, Math.max(musts.size, LEAST_WAYS_SHOWN)),
       stops: await Promise.all(stops),
     };
   }
@@ -152,8 +156,11 @@ export class Remedies {
         for (const onward of fetching.length > 0 ? fetching : options) {
           const mended = mendedBy(plight, fork, onward);
           if (!mended) continue;
-          const lostMin = minutesLost(plight, fork, mended.ahead);
-          found.push({ choice: { afterLegId: this.legBefore(fork), onward }, mended, lostMin });
+          found.push({
+            choice: { afterLegId: this.legBefore(fork), onward },
+            mended,
+            ...likenessOf(plight, fork, mended.ahead),
+          });
         }
       }
     }
@@ -163,10 +170,8 @@ export class Remedies {
   }
 
   /** Nothing, if an operator won't sell it or can't be reached. */
-  private async priced(
-    { choice, mended, lostMin }: Candidate,
-    hasPhone: boolean,
-  ): Promise<{ way: WayOn; lostMin: number }[]> {
+  private async priced(candidate: Candidate, hasPhone: boolean): Promise<(Candidate & { way: WayOn })[]> {
+    const { choice, mended } = candidate;
     const { ahead } = mended;
     const { arriveMs } = ahead[ahead.length - 1];
     try {
@@ -178,7 +183,7 @@ export class Remedies {
         arriveAt: new Date(arriveMs).toISOString(),
         lateMin: this.plight ? minutesBetween(plannedOf(this.plight).arriveMs, arriveMs) : 0,
       };
-      return [{ way, lostMin }];
+      return [{ ...candidate, way }];
     } catch (error) {
       if (error instanceof Refusal) return [];
       throw error;
