@@ -41,7 +41,8 @@ function explanation({ booking, now, isKept }: Props): string[] {
   if (references.length === 0) references.push(booking.reference);
   const named = t('booking.result.confirmed', { count: references.length, references: references.join(', ') });
   const count = parts.flatMap(({ tickets }) => tickets).length;
-  const isChanged = booking.rescue?.status === 'made' && booking.formerParts.length > 0;
+  const isChanged =
+    booking.rescue?.status === 'made' && booking.formerParts.some((part) => part.status === 'cancelled');
   return [
     ...(isChanged ? [t('rescue.made')] : []),
     isKept && count > 0 && isUpcoming(booking, now) ? `${named} ${t('booking.result.kept', { count })}` : named,
