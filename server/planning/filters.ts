@@ -28,9 +28,10 @@ export function beats(a: Itinerary, b: Itinerary, graceSec = 0): boolean {
   return lastSettingOff(a) >= lastSettingOff(b) - graceSec && a.arriveAt <= b.arriveAt + graceSec;
 }
 
-/** The train beside a bus, or the bus beside a train, is a choice of its own. */
+/** The train beside a bus, or the bus beside a train, is a choice of its own, unless most of its time goes on getting to it and away. */
 function isOtherMode(a: Itinerary, b: Itinerary): boolean {
-  return b.lineMode !== null && b.lineMode !== a.lineMode && a.rides.length > 0 && b.vehicles <= a.vehicles;
+  if (b.lineMode === null || b.lineMode === a.lineMode || a.rides.length === 0 || b.vehicles > a.vehicles) return false;
+  return b.access.seconds + (b.egress?.seconds ?? 0) <= (b.arriveAt - b.departAt) / 2;
 }
 
 /** Whether it costs more, or takes another vehicle, for a few minutes at most. */

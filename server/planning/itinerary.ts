@@ -53,9 +53,9 @@ export function needsOf(modes: readonly StreetPath['mode'][]): number {
   return modes.reduce((needs, mode) => (mode === 'walk' ? needs : needs | (1 << STREET_LEG_MODES.indexOf(mode))), 0);
 }
 
-/** Whether someone who can make journey `b` can make `a`. */
+/** Whether someone who can make journey `b` can make `a`. Whoever will arrange any vehicle will book DRT. */
 export function needsNoMore(a: Pick<Itinerary, 'needs'>, b: Pick<Itinerary, 'needs'>): boolean {
-  return (a.needs & ~b.needs) === 0;
+  return (a.needs & ~(b.needs && b.needs | needsOf(['drt']))) === 0;
 }
 
 /** By bus, train or DRT, in part. The rest are door to door. */

@@ -77,7 +77,9 @@ test('no option is beaten by another that needs no more', () => {
     const options = search();
     const beats = (a, b) =>
       a !== b &&
-      needsOf(a).every((mode) => needsOf(b).includes(mode)) &&
+      // An unknown price may be the lower.
+      (a.totalPricePence === null) === (b.totalPricePence === null) &&
+      needsOf(a).every((mode) => needsOf(b).includes(mode) || (mode === 'drt' && needsOf(b).length > 0)) &&
       figures(a).every((figure, at) => figure <= figures(b)[at]);
     expect(options.filter((option) => options.some((other) => beats(other, option))).map(told)).toEqual([]);
   });

@@ -53,8 +53,9 @@ function unbeaten(request: PlanRequest, ways: readonly Way[]): Way[] {
   for (const { way, departure } of all.sort((a, b) => a.departure.cost - b.departure.cost)) {
     const isWinner = winners.has(departure);
     const isBeatenBy = (other: Itinerary): boolean =>
-      isInWindow(request, other) >= isInWindow(request, departure) &&
-      (beats(other, departure) || (!isWinner && gainsLittle(other, departure)));
+      isInWindow(request, other) >= isInWindow(request, departure)
+        ? beats(other, departure) || (!isWinner && gainsLittle(other, departure))
+        : !isWinner && beats(other, departure);
     const isTwin = (other: Itinerary): boolean =>
       startsAlike(other, departure) && (winners.has(other) || listed.includes(other));
     if (listed.some(isBeatenBy) || (!isWinner && way.departures.some(isTwin))) continue;

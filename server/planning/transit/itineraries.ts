@@ -89,14 +89,14 @@ class Itineraries {
   /** For each vehicle, or pair of them, the best way that it feeds, if that beats every way that needs less. */
   addWaysWithVehicles(): void {
     const { request } = this.search;
-    for (const far of this.modes) {
-      const pairs = this.modes.map((near) => ({ near: [near], far: [far] })).slice(far === 'walk' ? 1 : 0);
-      for (const ends of pairs) {
-        const needs = needsOf([ends.near[0], far]);
-        const rivals = this.found.filter((other) => needsNoMore(other, { needs }) && other.vehicles > 0);
-        const maxCost = Math.min(...rivals.map((other) => rankOf(request, other)));
-        this.addWays(ends, { maxCost });
-      }
+    const pairs = this.modes.flatMap((far) => this.modes.map((near) => [near, far])).slice(1);
+    const isPublic = (pair: StreetLegMode[]): number =>
+      Number(pair.every((mode) => STREET_MODES[mode].tier === 'public'));
+    for (const [near, far] of pairs.sort((a, b) => isPublic(b) - isPublic(a))) {
+      const needs = needsOf([near, far]);
+      const rivals = this.found.filter((other) => needsNoMore(other, { needs }) && other.vehicles > 0);
+      const maxCost = Math.min(...rivals.map((other) => rankOf(request, other)));
+      this.addWays({ near: [near], far: [far] }, { maxCost });
     }
   }
 
