@@ -19,7 +19,7 @@ import { makeStyles, useTheme } from '../../ui/theme';
 import { Departures } from './Departures';
 import { LegStrip } from './LegStrip';
 import { PriceTag } from './PriceTag';
-import { briefDuration, Face, OpenButton, PickBox, type WayProps } from './parts';
+import { briefDuration, Face, looksAlike, OpenButton, PickBox, type WayProps } from './parts';
 
 /** All that lies under the leg strip. The card's button says it aloud. */
 function Facts({ way, day, nowMs, withAccess }: WayProps): ReactElement {
@@ -74,7 +74,7 @@ function Facts({ way, day, nowMs, withAccess }: WayProps): ReactElement {
   );
 }
 
-/** A way with a bus, train or DRT in it. Memoised, so that a tick redraws no other. */
+/** A way with a bus, train or DRT in it. Memoised, so that a tick or a delay redraws no other. */
 export const WayCard = memo(function WayCard(props: WayProps): ReactElement {
   const { way, picked, actions } = props;
   const { t } = useTranslation();
@@ -121,7 +121,7 @@ export const WayCard = memo(function WayCard(props: WayProps): ReactElement {
       {expanded && hasOthers && <Departures way={way} onChoose={actions.onChoose} />}
     </View>
   );
-});
+}, looksAlike);
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { borderRadius: radius.lg, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },

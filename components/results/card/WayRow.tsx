@@ -12,7 +12,7 @@ import { ModeIcon } from '../../ui/ModeIcon';
 import { Text } from '../../ui/Text';
 import { makeStyles } from '../../ui/theme';
 import { PriceTag } from './PriceTag';
-import { briefDuration, Face, OpenButton, PickBox, type WayProps } from './parts';
+import { briefDuration, Face, looksAlike, OpenButton, PickBox, type WayProps } from './parts';
 
 /** Rows that follow each other share one card. */
 interface Props extends WayProps {
@@ -73,7 +73,7 @@ export const WayRow = memo(function WayRow({ joinsAbove, joinsBelow, ...props }:
       </Face>
     </View>
   );
-});
+}, looksAlike);
 
 const useStyles = makeStyles(({ colors }) => ({
   row: { borderRadius: radius.lg, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },

@@ -1,4 +1,5 @@
 // What a card and a door-to-door row have in common.
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
@@ -32,6 +33,11 @@ export interface WayProps {
   /** The traveller asked for step-free journeys. */
   withAccess: boolean;
   actions: WayActions;
+}
+
+/** Every live reply makes all the ways anew, though it seldom changes one. */
+export function looksAlike(before: WayProps, after: WayProps): boolean {
+  return replaceEqualDeep(before, after) === before;
 }
 
 type Part = Pick<WayProps, 'way' | 'actions'>;
