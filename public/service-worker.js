@@ -24,6 +24,12 @@ async function networkFirst(request, path) {
   return (await keptCopy(path)) ?? fresh;
 }
 
+/** The page's headers follow the server's settings, which change between releases. */
+async function renewHeaders() {
+  const [fresh, kept] = await Promise.all([fetch(SHELL, { cache: 'no-cache' }), keptCopy(SHELL)]);
+  if ((await fresh.clone().text()) === (await kept?.text())) await (await caches.open(CACHE)).put(SHELL, fresh);
+}
+
 // A new release waits until the old one's tabs have closed, since they may still load the old one's files.
 self.addEventListener('install', (event) => {
   const requests = [SHELL, ...OFFLINE.files].map(
@@ -47,9 +53,12 @@ self.addEventListener('fetch', (event) => {
   const pathname = decodeURIComponent(encoded);
   if (request.method !== 'GET' || origin !== self.location.origin) return;
 
+  // The app opens from the device at once. The browser looks for a new release meanwhile, and the next visit has it.
+  const answer = self.registration.waiting && !NAMED_BY_CONTENT.test(pathname) ? networkFirst : keptFirst;
   if (request.mode === 'navigate' && OFFLINE.screens.includes(pathname.split('/')[1])) {
-    event.respondWith(networkFirst(request, SHELL));
+    event.respondWith(answer(request, SHELL));
+    event.waitUntil(renewHeaders().catch(() => undefined));
   } else if (OFFLINE.files.includes(pathname)) {
-    event.respondWith((NAMED_BY_CONTENT.test(pathname) ? keptFirst : networkFirst)(request, pathname));
+    event.respondWith(answer(request, pathname));
   }
 });
