@@ -36,8 +36,12 @@ function EndRow({
   const { colors } = useTheme();
   const [label, prompt] = [t(`plan.${field}.label`), t(`plan.${field}.prompt`)];
   const icon = end?.isHere ? mdiCrosshairsGps : field === 'from' ? mdiCircleOutline : mdiMapMarker;
-  const onKeyDown = ({ key, ctrlKey, metaKey, altKey }: KeyboardEvent): void => {
-    if (/^[\p{L}\d]$/u.test(key) && !ctrlKey && !metaKey && !altKey) onOpen(field, key);
+  const onKeyDown = (event: KeyboardEvent): void => {
+    const { key, ctrlKey, metaKey, altKey } = event;
+    if (!/^[\p{L}\d]$/u.test(key) || ctrlKey || metaKey || altKey) return;
+    // The next screen's field may have the focus before the browser types the key, and would get it twice.
+    event.preventDefault();
+    onOpen(field, key);
   };
   return (
     <Touchable
