@@ -70,7 +70,7 @@ export class Oracle {
 
   /**
    * The lowest price in the window, if it is `maxPence` or less. A journey that one past the window beats outright
-   * counts only if it costs just `maxPence`.
+   * belongs to the next page, and shows only that `maxPence` is not too low.
    */
   cheapestPence(kind: readonly Mode[], maxPence: number): number {
     const most = Math.min(maxPence, Number.MAX_VALUE);
@@ -90,10 +90,7 @@ export class Oracle {
     const later = found.some(({ pence }) => pence < maxPence) ? within({ time: windowEnd, windowEnd: Infinity }) : [];
     const isBeaten = ({ time, pence }: Ending): boolean =>
       later.some((other) => other.time <= time && other.pence <= pence);
-    return found.reduce(
-      (least, ending) => (ending.pence === maxPence || !isBeaten(ending) ? Math.min(least, ending.pence) : least),
-      Infinity,
-    );
+    return found.reduce((least, ending) => Math.min(least, isBeaten(ending) ? maxPence : ending.pence), Infinity);
   }
 
   private endings(kind: readonly Mode[], given: Partial<Trial> & Pick<Trial, 'windowEnd'>): Ending[] {
