@@ -3,7 +3,7 @@ import { legsBothWays } from '@/lib/domain/booking/both-ways';
 import type { TimedLeg } from '@/lib/domain/comparison/timing';
 import { MINUTE_MS } from '@/lib/domain/instant';
 import type { Leg } from '@/lib/domain/journey/journey';
-import { liveLeg, type RealtimeUpdate } from '@/lib/domain/journey/realtime';
+import { type RealtimeUpdate, updatesAtEnds, withRealtime } from '@/lib/domain/journey/realtime';
 import { asTheyStand, type Booked, type Live, type Trouble, troubleOf } from '@/lib/domain/rescue/trouble';
 
 import type { bookingWatches } from '../storage/schema/alerts';
@@ -59,14 +59,14 @@ function latest(leg: Leg, known: RideNews, hear: Hear, nowMs: number): RideNews 
   const { updates, atMs } = hear(leg);
   // Another instance has told of something that this one has yet to hear.
   if (atMs < known.atMs) return known;
-  const live = liveLeg(leg, updates);
+  const live = withRealtime(leg, updates);
   const news = {
     // A feed also stops listing a cancelled run once its time has gone.
     cancelled: live.cancelled || (known.cancelled && updates.length === 0 && nowMs > Date.parse(leg.departAt)),
     // No data is not "on time".
     delayMin: live.delayMin ?? known.delayMin,
     arrivalDelayMin: live.arrivalDelayMin ?? live.delayMin ?? known.arrivalDelayMin,
-    platform: updates.length > 0 ? live.platform : known.platform,
+    platform: updates.length > 0 ? (updatesAtEnds(leg, updates)[0]?.platform ?? leg.platform) : known.platform,
     atMs,
   };
   return hasArrived(leg, known, nowMs) && hasArrived(leg, news, nowMs) ? known : news;

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
 import { and, arrayOverlaps, eq, gt, inArray, isNull, lte } from 'drizzle-orm';
@@ -79,6 +80,7 @@ export class Watcher {
         if (told && isOwned(booking)) await this.lookIfNews(booking, told);
         unseenBookings.delete(booking.id);
         if (performance.now() > stopAtMs) return;
+        await setImmediate();
       }
       for (const id of ids) unseenBookings.delete(id);
     }

@@ -48,35 +48,33 @@ function updatesOfRun(
   const { trips, calls, stops } = schedule;
   const updates: RealtimeUpdate[] = [];
   const start = startOf(schedule, name);
-  const which = {
-    tripId: trips.id[name.trip],
-    operatorId: operatorOf(schedule, name.trip),
-    serviceDate: dateOfDay(name.day),
-  };
 
   for (let position = 0; position < trips.callCount[name.trip]; position++) {
     const call = trips.firstCall[name.trip] + position;
     if (leavingAt && !leavingAt.includes(start + calls.departSec[call])) continue;
     const notices = alerts.noticesAt(name, position);
     const assigned = run?.assignedStop[position] ?? NONE;
-    const platform = stops.platform[assigned] || undefined;
+    const platform = assigned === NONE ? undefined : stops.platform[assigned] || undefined;
     const moved = assigned === NONE || platform ? [] : [`It calls at ${stops.name[assigned]} instead.`];
-    const news = {
-      delaySec: knownDelay(run?.departDelaySec[position]),
-      arrivalDelaySec: knownDelay(run?.arriveDelaySec[position]),
-      cancelled: run?.cancelled ?? false,
-      skipped: run?.skipped[position] === 1,
-      platform,
-      alertText: lines([...moved, ...notices.map(({ alert }) => alert.text)]) || null,
-      stopAlertText:
-        lines([...moved, ...notices.filter((each) => each.isAboutStop).map(({ alert }) => alert.text)]) || undefined,
-    };
-    if (news.delaySec === null && !news.cancelled && !news.skipped && !news.alertText && !platform) continue;
+    const delaySec = knownDelay(run?.departDelaySec[position]);
+    const [cancelled, skipped] = [run?.cancelled ?? false, run?.skipped[position] === 1];
+    const alertText = lines([...moved, ...notices.map(({ alert }) => alert.text)]) || null;
+    if (delaySec === null && !cancelled && !skipped && !alertText && !platform) continue;
+    // One literal: spreading parts into it takes V8 ten times as long.
     updates.push({
-      ...which,
+      tripId: trips.id[name.trip],
+      operatorId: operatorOf(schedule, name.trip),
+      serviceDate: dateOfDay(name.day),
       stopId: stops.id[calls.stop[call]],
       departAt: instant(start + calls.departSec[call]),
-      ...news,
+      delaySec,
+      arrivalDelaySec: knownDelay(run?.arriveDelaySec[position]),
+      cancelled,
+      skipped,
+      platform,
+      alertText,
+      stopAlertText:
+        lines([...moved, ...notices.filter((each) => each.isAboutStop).map(({ alert }) => alert.text)]) || undefined,
       receivedAt: instant((run ?? notices[0].alert).reportedAt),
     });
   }

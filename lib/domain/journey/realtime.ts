@@ -49,7 +49,7 @@ function updateAt(leg: Leg, stop: LegStop, updates: readonly RealtimeUpdate[]): 
   );
 }
 
-function updatesAtEnds(leg: Leg, updates: readonly RealtimeUpdate[]): (RealtimeUpdate | undefined)[] {
+export function updatesAtEnds(leg: Leg, updates: readonly RealtimeUpdate[]): (RealtimeUpdate | undefined)[] {
   return [leg.stops[0], leg.stops[leg.stops.length - 1]].map((stop) => stop && updateAt(leg, stop, updates));
 }
 
