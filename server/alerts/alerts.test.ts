@@ -71,7 +71,9 @@ it('tells the traveller and the taxi firm once for each real change, and names n
   await server.network.live.poll();
   // As if several instances looked at once.
   const { db, jobs } = server.storage;
-  await db.transaction((tx) => Promise.all([1, 2, 3, 4].map(() => jobs.queueFor(LOOK_JOB)(tx, booking.id))));
+  await db.transaction(async (tx) => {
+    for (let count = 0; count < 4; count += 1) await jobs.queueFor(LOOK_JOB)(tx, booking.id);
+  });
   await pass();
   await pass();
   const taxi = booking.parts.find(({ pickups }) => pickups.length > 0)!;
