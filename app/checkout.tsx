@@ -21,10 +21,13 @@ import { Screen } from '@/components/screen/Screen';
 import { purchasedLegs, type CheckoutDraft, type QuoteState } from '@/lib/domain/booking/purchase';
 import { alreadyHeld } from '@/lib/domain/booking/same-ride';
 import type { UserProfile } from '@/lib/domain/contact/profile';
-import { savedPassengers } from '@/providers/account/passengers';
+import { ME } from '@/lib/domain/journey/members';
+import { holdingsText } from '@/lib/format/travellers';
+import { savedPassengers } from '@/providers/travellers/passengers';
 import { changePurchase, keepTyped, savesOwnNumber, useBackToJourney } from '@/providers/checkout/checkout';
 import { pay } from '@/providers/checkout/payment';
 import { requote, useQuote } from '@/providers/checkout/quote';
+import { useCheckoutRoster } from '@/providers/checkout/travellers';
 import { usePageAccess } from '@/providers/navigation/page-access';
 import { checkoutDraft } from '@/providers/personal/checkout-draft';
 import { useOnline } from '@/providers/server/connection';
@@ -75,6 +78,7 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
   const sample = useSampleNotice();
   const now = useNow(60_000);
   const saved = savedPassengers.useFresh().data;
+  const roster = useCheckoutRoster(draft);
   const quote = quoteState.is === 'quoted' ? quoteState.quote : null;
   const held = alreadyHeld(trips.use(), purchasedLegs(draft));
   const openBooking = (id: string): void => router.replace(`/booking/${id}`);
@@ -90,6 +94,9 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
       if (id) openBooking(id);
     },
   });
+
+  const me = draft.travellers.find(({ id }) => id === ME);
+  const holdings = passenger.typed.forSomeoneElse && me && holdingsText(me);
 
   const footer = (
     <>
@@ -141,8 +148,11 @@ function Checkout({ profile, draft, quoteState, rules, onBack }: Props): ReactEl
           <PurchaseCard
             purchase={draft}
             quoteState={quoteState}
+            roster={roster}
+            nowMs={now}
             onChange={(change) => !passenger.busy && changePurchase(change)}
           />
+          {holdings ? <Banner tone="warning" message={t('travellers.notYours', { holdings })} /> : null}
           <PassengerCard passenger={passenger} />
           {quote && <PaymentNotes quote={quote} />}
         </>

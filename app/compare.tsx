@@ -139,7 +139,7 @@ function CompareScreen({
       <Cautions online={online} changed={changed} retryOutlook={outlooks.retry} />
       {[search.from, search.to].some(isWithheld) && <Banner message={t('compare.withheld')} />}
       <Summary sentences={sentences} />
-      <WorkingSheet option={working} onClose={() => setWorking(null)} />
+      <WorkingSheet travellers={search.travellers} option={working} onClose={() => setWorking(null)} />
     </Screen>
   );
 }

@@ -143,7 +143,7 @@ function JourneyScreen({
         />
       )}
       <JourneyFacts option={option} outlookPending={outlooks.pending} onShowWorking={() => setWorking(true)} />
-      <WorkingSheet option={working ? option : null} onClose={() => setWorking(false)} />
+      <WorkingSheet travellers={search.travellers} option={working ? option : null} onClose={() => setWorking(false)} />
     </Screen>
   );
 }

@@ -202,7 +202,7 @@ function ResultsScreen({ results }: { results: store.Results }): ReactElement {
           onClose={() => setAddingReturn(false)}
         />
       )}
-      <WorkingSheet option={working} onClose={() => setWorking(null)} />
+      <WorkingSheet travellers={search.travellers} option={working} onClose={() => setWorking(null)} />
     </Screen>
   );
 }

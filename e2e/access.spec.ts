@@ -57,7 +57,7 @@ test('the keyboard alone goes from Plan to a ticket', WITH_MAP, async ({ page, s
   await press(page, button(page, 'Done'));
   await expect(button(page, /^When: Leave at 10:/)).toBeFocused();
   await press(page, button(page, /^Travellers/));
-  await press(page, button(page, 'Children: one more'), 'Space');
+  await press(page, button(page, 'Add child'), 'Space');
   await page.keyboard.press('Escape');
   await expect(button(page, 'Travellers: 1 adult, 1 child')).toBeFocused();
   await press(page, page.getByRole('checkbox', { name: 'Taxi' }), 'Space');

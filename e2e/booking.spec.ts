@@ -42,7 +42,7 @@ test('a guest signs in, keeps the journey, pays for a train with no phone, and c
   await expect(field(page, 'Name')).toHaveValue(SEONAID.displayName);
   await expect(field(page, 'Phone')).toBeHidden();
   await expect(button(page, 'Pay £13.90')).toBeEnabled();
-  await button(page, 'Adults: one more').click();
+  await button(page, 'Add adult').click();
   await expect(button(page, 'Pay £27.80')).toBeEnabled();
   await payEveryone(page, 1);
 
@@ -137,7 +137,7 @@ test('a booking for someone else fails, is tried again as it was typed, and outg
   await field(page, 'Name').fill('');
   await button(page, 'Book for 李').click();
 
-  for (let count = 0; count < 4; count += 1) await button(page, 'Children: one more').click();
+  for (let count = 0; count < 4; count += 1) await button(page, 'Add child').click();
   await expect(page.getByRole('alert')).toContainText('can seat only 4');
   await button(page, 'Search again').click();
   await expect(shown(page, /Taxi · Reiver Minibuses/)).toBeVisible();

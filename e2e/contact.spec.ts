@@ -134,7 +134,7 @@ test('each driver gets the right person, their needs, and that pickup’s note a
   await atHome.fill('Green door');
   await atStation.fill('By the rank');
   await tick(page, 'Save this number').click();
-  await button(page, 'Adults: one more').click();
+  await button(page, 'Add adult').click();
   await button(page, 'Back').click();
   await button(page, 'Book').click();
   await expect(tick(page, 'Save this number')).not.toBeChecked();

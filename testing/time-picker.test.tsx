@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { DateTimeFields } from '@/components/plan/DateTimeFields';
+import { DateTimeFields } from '@/components/controls/DateTimeFields';
 
 test("each phone's own picker takes a time in the network's zone", () => {
   const [nowMs, chosenMs] = ['2027-06-01T08:00:00Z', '2027-06-02T10:30:00Z'].map(Date.parse);

@@ -12,6 +12,7 @@ import { LocationNotice } from '@/components/plan/LocationNotice';
 import { PlaceRefusalCard } from '@/components/plan/PlaceRefusalCard';
 import { PlanLayout } from '@/components/plan/PlanLayout';
 import { PlanMap } from '@/components/plan/PlanMap';
+import { RecentJourneys } from '@/components/plan/RecentJourneys';
 import { StepFreeOffer } from '@/components/plan/StepFreeOffer';
 import { TripOptions } from '@/components/plan/TripOptions';
 import { StopCards } from '@/components/stops/StopCards';
@@ -26,12 +27,14 @@ import { useMapBase } from '@/providers/places/atlas';
 import { locate, useLocating } from '@/providers/places/location';
 import { isBlank, resolveEnd, type PlanEnd } from '@/providers/plan/ends';
 import * as actions from '@/providers/plan/plan';
+import { forgetJourneys, useRecentJourneys } from '@/providers/plan/recent-journeys';
 import { useNow, useSampleNotice } from '@/providers/server/service';
 import { changePreferences, usePreferences } from '@/providers/session/preferences';
 import { userProfile } from '@/providers/session/session';
 import { boardLink } from '@/providers/stops/links';
 import { useMapStops, useNearbyStops } from '@/providers/stops/nearby';
 import { savedStops } from '@/providers/stops/saved-stops';
+import { useRoster } from '@/providers/travellers/roster';
 import { useFollowed } from '@/providers/under-way/followed';
 
 export default function PlanScreen(): ReactElement {
@@ -53,6 +56,7 @@ export default function PlanScreen(): ReactElement {
   const tapped = actions.tappedField(plan, around);
   const [closeView, setCloseView] = useState<LatLon | null>(null);
   const [saved, nearby, mapStops] = [savedStops.use(), useNearbyStops(from), useMapStops(closeView)];
+  const [roster, recent] = [useRoster(), useRecentJourneys(plan, around)];
   const openBoard = (id: string): void => router.push(boardLink(id));
 
   function shown(end: PlanEnd, at: SearchEnd | null): ShownEnd | null {
@@ -93,7 +97,19 @@ export default function PlanScreen(): ReactElement {
 
   // The sheet grows upwards and the panel downwards, so the fields stay put when the stops come.
   const stopsLead = !wide && !largeText;
-  const stopCards = !refusalCard && <StopCards saved={saved} nearby={nearby} onOpen={openBoard} />;
+  const shortcuts = !refusalCard && (
+    <>
+      <StopCards saved={saved} nearby={nearby} onOpen={openBoard} />
+      <RecentJourneys
+        journeys={recent}
+        onChoose={({ ends }) => {
+          actions.setEnds(ends);
+          void search();
+        }}
+        onClear={forgetJourneys}
+      />
+    </>
+  );
 
   return (
     <PlanLayout
@@ -135,7 +151,7 @@ export default function PlanScreen(): ReactElement {
           action={{ label: t('journey.underWay.open'), onPress: () => router.push('/under-way') }}
         />
       )}
-      {stopsLead && stopCards}
+      {stopsLead && shortcuts}
       {!largeText && notice}
       <EndFields
         ends={{ from: shown(plan.from, from), to: shown(plan.to, to) }}
@@ -147,11 +163,12 @@ export default function PlanScreen(): ReactElement {
       <TripOptions
         value={plan}
         preferences={preferences}
+        roster={roster}
         nowMs={nowMs}
         onChange={actions.setOptions}
         onPrefer={changePreferences}
       />
-      {!stopsLead && stopCards}
+      {!stopsLead && shortcuts}
     </PlanLayout>
   );
 }

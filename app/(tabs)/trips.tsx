@@ -1,10 +1,11 @@
 import { mdiTicketOutline } from '@mdi/js';
 import { useRouter } from 'expo-router';
-import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
+import { Fragment, type ComponentProps, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountPage } from '@/components/account/AccountPage';
 import { TravelPapers } from '@/components/booking/TravelPapers';
+import { TripActions } from '@/components/booking/TripActions';
 import { TripRow } from '@/components/booking/TripRow';
 import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
@@ -16,6 +17,7 @@ import type { Booking } from '@/lib/domain/booking/booking';
 import { isBackLeg } from '@/lib/domain/booking/both-ways';
 import { currentTrip, isCalledOff, pollEveryMs, sortTrips } from '@/lib/domain/booking/trips';
 import { usePageAccess } from '@/providers/navigation/page-access';
+import { planFromBooking } from '@/providers/plan/plan';
 import { useLiveWays } from '@/providers/trips/live-ways';
 import { useNow } from '@/providers/server/service';
 import { useContactChanger } from '@/providers/account/contact-changer';
@@ -46,6 +48,23 @@ export default function TripsScreen(): ReactElement {
     now,
     onPress: () => router.push(`/booking/${booking.id}`),
   });
+  const actionsFor = (booking: Booking): ReactElement => (
+    <TripActions
+      booking={booking}
+      now={now}
+      onPlan={(trip) => {
+        planFromBooking(booking, trip);
+        router.navigate('/');
+      }}
+    />
+  );
+  const listed = (some: Booking[], Row: typeof TripRow): ReactElement[] =>
+    some.map((booking) => (
+      <Fragment key={booking.id}>
+        <Row {...rowOf(booking)} />
+        {actionsFor(booking)}
+      </Fragment>
+    ));
   return (
     <AccountPage inTabs title={t('common.tabs.trips')} {...access}>
       <ListState {...status} offline={!online}>
@@ -67,19 +86,14 @@ export default function TripsScreen(): ReactElement {
             <TravelPapers booking={current} {...{ now, online, isKept, changer }} />
           </LiveTripRow>
         )}
+        {current && actionsFor(current)}
         {current && others.length > 0 && <ListHeading text={t('booking.trips.others')} />}
-        {others.map((booking) => (
-          <LiveTripRow key={booking.id} {...rowOf(booking)} />
-        ))}
+        {listed(others, LiveTripRow)}
         {showLater && <Button kind="quiet" label={t('booking.trips.more.upcoming')} onPress={showLater} />}
         {calledOff.length > 0 && <ListHeading text={t('booking.trips.calledOff')} />}
-        {calledOff.map((booking) => (
-          <TripRow key={booking.id} {...rowOf(booking)} />
-        ))}
+        {listed(calledOff, TripRow)}
         {past.length > 0 && <ListHeading text={t('booking.trips.past')} />}
-        {past.map((booking) => (
-          <TripRow key={booking.id} {...rowOf(booking)} />
-        ))}
+        {listed(past, TripRow)}
         {showEarlier && <Button kind="quiet" label={t('booking.trips.more.past')} onPress={showEarlier} />}
       </ListState>
     </AccountPage>

@@ -104,7 +104,7 @@ function CompareOutings({ search, outings, onBack }: Props): ReactElement {
     >
       <Cautions online={online} changed={false} retryOutlook={outlooks.retry} />
       <Summary sentences={summarySentences(wholes, null)} />
-      <WorkingSheet option={working} onClose={() => setWorking(null)} />
+      <WorkingSheet travellers={search.travellers} option={working} onClose={() => setWorking(null)} />
     </Screen>
   );
 }

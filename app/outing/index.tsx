@@ -173,7 +173,11 @@ function OutingScreen(named: Named): ReactElement {
           message={stepFreeText(whole)}
         />
       )}
-      <WorkingSheet option={sheet === 'working' ? whole : null} onClose={() => setSheet(null)} />
+      <WorkingSheet
+        travellers={search.travellers}
+        option={sheet === 'working' ? whole : null}
+        onClose={() => setSheet(null)}
+      />
       {returnSheet}
     </Screen>
   );

@@ -6,6 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { NOBODY } from '@/lib/domain/contact/contact';
 import type { ContactInput } from '@/lib/domain/contact/phone';
 import type { NewPassenger, SavedPassenger } from '@/lib/domain/contact/profile';
+import { areAlike, travellerOf, type Catalogue } from '@/lib/domain/journey/members';
+import type { Traveller } from '@/lib/domain/journey/travellers';
+import { holdingsText } from '@/lib/format/travellers';
 
 import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
@@ -19,15 +22,23 @@ import type { PhoneRules } from '../forms/phone-rules';
 import { ConfirmDialog } from '../screen/ConfirmDialog';
 import { EditSheet } from '../screen/EditSheet';
 import { Section } from '../screen/Section';
+import { TravellerFields } from '../travellers/TravellerFields';
 
-interface ListProps {
+const ADULT: Traveller = { age: 'adult' };
+
+interface Fares {
+  catalogue: Catalogue;
+  nowMs: number;
+}
+
+interface ListProps extends Fares {
   passengers: readonly SavedPassenger[];
   rules: PhoneRules;
   onEdit: (id: string, passenger: NewPassenger) => Promise<void>;
   onRemove: (id: string) => Promise<void>;
 }
 
-export function PassengerList({ passengers, rules, onEdit, onRemove }: ListProps): ReactElement {
+export function PassengerList({ passengers, rules, onEdit, onRemove, ...fares }: ListProps): ReactElement {
   const { t } = useTranslation();
   const [editing, setEditing] = useState<SavedPassenger | null>(null);
   const [leaving, setLeaving] = useState<SavedPassenger | null>(null);
@@ -47,6 +58,8 @@ export function PassengerList({ passengers, rules, onEdit, onRemove }: ListProps
                 passenger.reachBy === 'text' && t('account.fields.text'),
                 ...passenger.assistance.map((need) => t(`account.needs.${need}`)),
                 passenger.note,
+                passenger.traveller?.age === 'child' && t('travellers.ages.child'),
+                holdingsText(passenger.traveller ?? ADULT),
               ]
                 .filter(Boolean)
                 .join(' · ')}
@@ -71,6 +84,7 @@ export function PassengerList({ passengers, rules, onEdit, onRemove }: ListProps
       )}
       {editing && (
         <PassengerSheet
+          {...fares}
           passenger={editing}
           rules={rules}
           onSubmit={(typed) => onEdit(editing.id, typed)}
@@ -128,23 +142,27 @@ function PassengerSheet({
   rules,
   onSubmit,
   onClose,
-}: FormProps & { passenger: SavedPassenger; onClose: () => void }): ReactElement {
+  ...fares
+}: FormProps & Fares & { passenger: SavedPassenger; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const saved = passenger.traveller ?? ADULT;
+  const [traveller, setTraveller] = useState(saved);
   const { form, ...task } = useSchemaForm<ContactInput, NewPassenger>(
     rules.pickupContactSchema,
     { ...passenger, phone: rules.formatPhone(passenger.phone) },
-    (typed) => onSubmit(typed).then(onClose),
+    (typed) => onSubmit({ ...typed, traveller: travellerOf(traveller) }).then(onClose),
   );
   return (
     <EditSheet
       title={t('account.passengers.edit', { name: passenger.name })}
-      edited={form.formState.isDirty}
+      edited={form.formState.isDirty || !areAlike([traveller], [saved])}
       onClose={onClose}
       {...task}
     >
       <FormProvider {...form}>
         <PersonFields rules={rules} onSubmit={task.run} />
       </FormProvider>
+      <TravellerFields {...fares} value={traveller} onChange={setTraveller} />
     </EditSheet>
   );
 }

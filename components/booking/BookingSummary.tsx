@@ -5,7 +5,7 @@ import type { Booking } from '@/lib/domain/booking/booking';
 import { journeysOf } from '@/lib/domain/booking/both-ways';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
 import { formatPence } from '@/lib/format/amounts';
-import { formatParty } from '@/lib/format/words';
+import { formatTravellers } from '@/lib/format/travellers';
 
 import { Section } from '../screen/Section';
 import { Divider } from '../ui/Divider';
@@ -45,7 +45,7 @@ export function BookingSummary({ booking, live }: { booking: Booking; live?: Jou
       <Facts
         facts={[
           { label: t('booking.pickup.passenger'), value: booking.contact?.name },
-          { label: t('booking.result.travellers'), value: formatParty(booking.party) },
+          { label: t('booking.result.travellers'), value: formatTravellers(booking.travellers) },
           { label: t('booking.checkout.total'), value: formatPence(totalPence) },
           { label: t('booking.result.paid'), value: paidPence > 0 && formatPence(paidPence) },
           { label: t('booking.result.toDriverLabel'), value: toDriver > 0 && formatPence(toDriver) },

@@ -6,7 +6,7 @@ import type { Booking, BookingPart, Ticket } from '@/lib/domain/booking/booking'
 import { journeysOf } from '@/lib/domain/booking/both-ways';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { joinFacts } from '@/lib/format/journey';
-import { formatParty } from '@/lib/format/words';
+import { formatTravellers } from '@/lib/format/travellers';
 import { ticketTerms } from '@/lib/format/working';
 import { radius, space } from '@/lib/theme';
 
@@ -76,7 +76,7 @@ export function TicketCard({ booking, part, ticket, legs, now }: Props): ReactEl
           },
           { label: t('booking.ticket.hireUntil'), value: until && dayAndTime(until, now) },
           { label: t('booking.result.reference'), value: part.reference },
-          { label: t('booking.result.travellers'), value: formatParty(booking.party) },
+          { label: t('booking.result.travellers'), value: formatTravellers(booking.travellers) },
         ]}
       />
       {terms !== '' && (

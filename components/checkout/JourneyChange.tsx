@@ -7,7 +7,7 @@ import { priceOf } from '@/lib/domain/journey/price';
 import { formatPrice } from '@/lib/format/amounts';
 import { joinFacts } from '@/lib/format/journey';
 import { formatDay, formatTimeRange } from '@/lib/format/time';
-import { formatParty } from '@/lib/format/words';
+import { formatTravellers } from '@/lib/format/travellers';
 
 import { LegRow } from '../booking/LegRow';
 import { RidesEachWay } from '../booking/RidesEachWay';
@@ -28,14 +28,14 @@ interface Props {
 /** The journey as it was and as it is now, to agree to before anything is booked. */
 export function JourneyChange({ held, offered, nextFirm, ends, now }: Props): ReactElement {
   const { t } = useTranslation();
-  const parties = [held, offered].map(({ journey }) => formatParty(journey.party));
+  const parties = [held, offered].map(({ journey }) => formatTravellers(journey.travellers));
   const summary = (ways: Ways): string =>
     joinFacts(
       ...journeysOf(ways).map(
         ({ departAt, arriveAt }) => `${formatDay(departAt, now)} ${formatTimeRange(departAt, arriveAt)}`,
       ),
       formatPrice(priceOf(legsBothWays(ways))),
-      parties[0] !== parties[1] && formatParty(ways.journey.party),
+      parties[0] !== parties[1] && formatTravellers(ways.journey.travellers),
     );
   return (
     <>

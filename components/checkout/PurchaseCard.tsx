@@ -6,8 +6,8 @@ import type { Quote, QuotedLeg } from '@/lib/domain/booking/booking';
 import { journeysOf, legsBothWays, type Ends } from '@/lib/domain/booking/both-ways';
 import { isSearchedParty, purchasedLegs, type Purchase, type QuoteState } from '@/lib/domain/booking/purchase';
 import type { Leg, PriceLine } from '@/lib/domain/journey/journey';
+import type { Roster } from '@/lib/domain/journey/members';
 import { priceOf } from '@/lib/domain/journey/price';
-import { partyOf, travellersOf } from '@/lib/domain/journey/travellers';
 import { formatPence, formatPrice } from '@/lib/format/amounts';
 import { joinFacts } from '@/lib/format/journey';
 import { formatParty } from '@/lib/format/words';
@@ -17,7 +17,7 @@ import { LegRow } from '../booking/LegRow';
 import { RidesEachWay } from '../booking/RidesEachWay';
 import { quotedPrice, rideName, unbookedPrice } from '../booking/words';
 import { Checkbox } from '../controls/Checkbox';
-import { PartyPicker } from '../controls/PartyPicker';
+import { TravellerPicker } from '../travellers/TravellerPicker';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Text } from '../ui/Text';
@@ -25,6 +25,8 @@ import { Text } from '../ui/Text';
 interface Props {
   purchase: Purchase & Ends;
   quoteState: QuoteState;
+  roster: Roster;
+  nowMs: number;
   onChange: (change: Partial<Purchase>) => void;
 }
 
@@ -39,9 +41,9 @@ function fareTypes({ priceLines }: QuotedLeg): string {
   return joinFacts(...fares);
 }
 
-export function PurchaseCard({ purchase, quoteState, onChange }: Props): ReactElement {
+export function PurchaseCard({ purchase, quoteState, roster, nowMs, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  // The last fares stay until the next arrive, so that the steppers don't jump under the thumb.
+  // The last fares stay until the next arrive, so that the travellers don't jump under the thumb.
   const [quote, setQuote] = useState<Quote | null>(null);
   const firm = quoteState.is === 'quoted' ? quoteState.quote : null;
   if (quoteState.is !== 'waiting' && firm !== quote) setQuote(firm);
@@ -87,9 +89,11 @@ export function PurchaseCard({ purchase, quoteState, onChange }: Props): ReactEl
     <Card>
       <RidesEachWay journeys={journeysOf(purchase)}>{row}</RidesEachWay>
       <Divider />
-      <PartyPicker
-        value={partyOf(purchase.travellers)}
-        onChange={(party) => onChange({ travellers: travellersOf(party) })}
+      <TravellerPicker
+        value={purchase.travellers}
+        roster={roster}
+        nowMs={nowMs}
+        onChange={(travellers) => onChange({ travellers })}
       />
       <Divider />
       <View accessible role="status" aria-live="polite" style={styles.total}>

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Assessment } from '@/lib/domain/comparison/assessment';
+import type { Member } from '@/lib/domain/journey/members';
 import { formatCo2, formatPrice } from '@/lib/format/amounts';
 import { optionName } from '@/lib/format/journey';
-import { formatParty } from '@/lib/format/words';
+import { formatAges, formatTravellers } from '@/lib/format/travellers';
 import { co2Working, priceWorking, type WorkingLine } from '@/lib/format/working';
 import { space } from '@/lib/theme';
 
@@ -53,24 +54,26 @@ function Sum({ title, lines, total }: { title: string; lines: WorkingLine[]; tot
 /** How an option's price and CO₂ come about, line by line. */
 export function WorkingSheet({
   option,
+  travellers,
   onClose,
 }: {
   option: Assessment | null;
+  /** Those of the search that found it. */
+  travellers: readonly Member[];
   onClose: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
   if (!option) return null;
   const { journey } = option;
-  const party = formatParty(journey.party);
   return (
     <Sheet visible title={optionName(option)} onClose={onClose}>
       <Sum
-        title={t('journey.working.price', { party })}
-        lines={priceWorking(journey)}
+        title={t('journey.working.price', { party: formatTravellers(journey.travellers) })}
+        lines={priceWorking(journey, travellers)}
         total={formatPrice(option.price)}
       />
       <Sum
-        title={t('journey.working.co2', { party })}
+        title={t('journey.working.co2', { party: formatAges(journey.travellers) })}
         lines={co2Working(journey)}
         total={formatCo2(option.co2Grams, 'working')}
       />

@@ -11,7 +11,7 @@ import { Segmented } from '../controls/Segmented';
 import { Banner } from '../feedback/Banner';
 import { Sheet } from '../screen/Sheet';
 import { Text } from '../ui/Text';
-import { DateTimeFields } from './DateTimeFields';
+import { DateTimeFields } from '../controls/DateTimeFields';
 
 type When = Pick<Search, 'time' | 'timeType'>;
 

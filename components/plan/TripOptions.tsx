@@ -9,9 +9,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Roster } from '@/lib/domain/journey/members';
 import type { Preferences } from '@/lib/domain/journey/preferences';
 import type { Search } from '@/lib/domain/journey/search-link';
-import { partyOf, travellersOf } from '@/lib/domain/journey/travellers';
 import { preferencesText } from '@/lib/format/preferences';
 import { formatClock, formatDay } from '@/lib/format/time';
 import { travellersLabel } from '@/lib/format/travellers';
@@ -20,8 +20,8 @@ import { space } from '@/lib/theme';
 import { Button } from '../controls/Button';
 import { Chip } from '../controls/Chip';
 import { ModeToggles } from '../controls/ModeToggles';
-import { PartyPicker } from '../controls/PartyPicker';
 import { Sheet } from '../screen/Sheet';
+import { TravellerPicker } from '../travellers/TravellerPicker';
 import { PreferencesSheet } from './PreferencesSheet';
 import { ReturnSheet, TimeSheet } from './TimeSheet';
 
@@ -30,13 +30,14 @@ type Options = Pick<Search, 'time' | 'timeType' | 'back' | 'modes' | 'travellers
 interface Props {
   value: Options;
   preferences: Preferences;
+  roster: Roster;
   nowMs: number;
   onChange: (change: Partial<Options>) => void;
   onPrefer: (change: Preferences) => void;
 }
 
 /** When, who and how. */
-export function TripOptions({ value, preferences, nowMs, onChange, onPrefer }: Props): ReactElement {
+export function TripOptions({ value, preferences, roster, nowMs, onChange, onPrefer }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState<'time' | 'back' | 'party' | 'preferences' | null>(null);
   const close = (): void => setOpen(null);
@@ -79,13 +80,15 @@ export function TripOptions({ value, preferences, nowMs, onChange, onPrefer }: P
       {open === 'preferences' && <PreferencesSheet value={preferences} onChange={onPrefer} onClose={close} />}
       <Sheet
         visible={open === 'party'}
-        title={t('plan.travellers')}
+        title={t('travellers.title')}
         onClose={close}
         footer={<Button label={t('common.done')} onPress={close} />}
       >
-        <PartyPicker
-          value={partyOf(value.travellers)}
-          onChange={(changed) => onChange({ travellers: travellersOf(changed) })}
+        <TravellerPicker
+          value={value.travellers}
+          roster={roster}
+          nowMs={nowMs}
+          onChange={(travellers) => onChange({ travellers })}
         />
       </Sheet>
     </View>

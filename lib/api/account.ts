@@ -39,7 +39,7 @@ export function postPassenger(passenger: NewPassenger): Promise<SavedPassenger> 
   return request({ method: 'POST', url: '/me/passengers', data: passenger, signedIn: true });
 }
 
-export function patchPassenger(id: string, passenger: NewPassenger): Promise<SavedPassenger> {
+export function patchPassenger(id: string, passenger: Partial<NewPassenger>): Promise<SavedPassenger> {
   return request({ method: 'PATCH', url: `/me/passengers/${id}`, data: passenger, signedIn: true });
 }
 

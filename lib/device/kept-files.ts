@@ -4,13 +4,14 @@ import { z } from 'zod';
 import type { CheckoutDraft } from '../domain/booking/purchase';
 import type { AssistanceNeed, ReachBy } from '../domain/contact/contact';
 import type { UserProfile } from '../domain/contact/profile';
+import type { LatLon } from '../domain/geo';
 import type { Member } from '../domain/journey/members';
 import type { Preferences } from '../domain/journey/preferences';
 import type { JourneyQuery } from '../domain/journey/query';
 import type { SearchEnd } from '../domain/journey/search-link';
 import { travellersOf, type Age, type Traveller } from '../domain/journey/travellers';
 import type { Mode } from '../domain/mode';
-import type { PlaceKind, PlaceMatch } from '../domain/places/place';
+import type { NamedPoint, PlaceKind, PlaceMatch } from '../domain/places/place';
 import type { SavedPlace } from '../domain/places/saved-place';
 import { packedBoundariesSchema } from '../domain/region/packing';
 import type { ServiceInfo } from '../domain/service-info';
@@ -71,6 +72,17 @@ export const savedPlacesFile = kept('places', z.object({ uid: text, items: z.arr
 const storedMatch = place.extend({ kind: word<PlaceKind>(), locality: text.nullable() });
 const matchFormat = storedFormat(storedMatch, (match): PlaceMatch => match);
 export const recentPlacesFile = kept('recent-places', z.array(matchFormat));
+
+export type RecentEnd = 'here' | { savedId: string } | { pin: LatLon } | NamedPoint;
+export type RecentJourney = Record<'from' | 'to', RecentEnd>;
+const storedEnd = z.union([
+  z.literal('here'),
+  z.object({ savedId: text }),
+  z.object({ pin: point }),
+  point.extend({ name: text }),
+]);
+const journeyFormat = storedFormat(z.object(each(storedEnd, 'from', 'to')), (recent): RecentJourney => recent);
+export const recentJourneysFile = kept('recent-journeys', z.array(journeyFormat));
 
 const storedStop = z.object({
   ...each(text, 'id', 'name'),

@@ -1,6 +1,7 @@
 import { ME, type Member } from '../domain/journey/members';
-import { partyOf, type Traveller } from '../domain/journey/travellers';
+import { partyOf, type HeldTicket, type TicketChoices, type Traveller } from '../domain/journey/travellers';
 import { t } from '../i18n';
+import { dateOf, formatCalendarDate } from './time';
 import { formatList, formatParty } from './words';
 
 /** "You", "Dad", or "Adult 2" for the second adult. */
@@ -25,9 +26,14 @@ export function holdingsText({ railcard, busPass, tickets }: Traveller): string 
     .join(', ');
 }
 
+/** "2 adults, 1 child". */
+export function formatAges(travellers: readonly Traveller[]): string {
+  return formatParty(partyOf(travellers.map(({ age }) => ({ age }))));
+}
+
 /** "2 adults with a railcard and a bus pass". */
 export function formatTravellers(travellers: readonly Traveller[]): string {
-  const who = formatParty(partyOf(travellers.map(({ age }) => ({ age }))));
+  const who = formatAges(travellers);
   const counts = {
     railcard: travellers.filter(({ railcard }) => railcard).length,
     busPass: travellers.filter(({ busPass }) => busPass).length,
@@ -43,4 +49,20 @@ export function formatTravellers(travellers: readonly Traveller[]): string {
 export function travellersLabel(travellers: readonly Traveller[]): string {
   const isLong = travellers.length > 1 && travellers.some((traveller) => holdingsText(traveller));
   return isLong ? t('travellers.count', { count: travellers.length }) : formatTravellers(travellers);
+}
+
+/** Without `choices`, or once the timetables have dropped what it names, a ticket goes by its kind. */
+export function heldTicketName(ticket: HeldTicket, choices: TicketChoices | undefined): string {
+  const nameOf = (among: keyof TicketChoices, wanted: string): string | undefined =>
+    choices?.[among].find(({ id }) => id === wanted)?.name;
+  const kind = t(`travellers.ticket.kinds.${ticket.kind}`);
+  if (ticket.kind === 'operator') return nameOf('operators', ticket.operatorId) ?? kind;
+  const [from, to] = [ticket.fromStationId, ticket.toStationId].map((id) => nameOf('stations', id));
+  return from && to ? t('travellers.ticket.between', { from, to }) : kind;
+}
+
+export function lastDayText({ until }: HeldTicket, nowMs: number): string | null {
+  if (!until) return null;
+  const day = `${formatCalendarDate(until)} ${until.slice(0, 4)}`;
+  return t(until < dateOf(nowMs) ? 'travellers.ticket.ranOut' : 'travellers.ticket.until', { day });
 }

@@ -3,7 +3,7 @@ import type { Party } from '../domain/journey/party';
 import type { Mode } from '../domain/mode';
 import { t } from '../i18n';
 
-export const PASSENGER_KINDS = ['adults', 'children', 'busPass'] as const;
+const PASSENGER_KINDS = ['adults', 'children', 'busPass'] as const;
 
 export function modeName(mode: Mode, vehicle: Leg['vehicle'] = null): string {
   return t(`common.modes.${vehicle ?? mode}`);

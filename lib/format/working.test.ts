@@ -46,3 +46,21 @@ test('a ride on a pass says to show it, and not that it costs nothing', () => {
   ];
   expect(legPriceText(leg)).toBe('Show your pass');
 });
+
+test('the working says whose each ticket is', () => {
+  const journey = journeyOf('rail 09:20-09:40 £20 20km');
+  const line = { kind: 'adult', name: 'Single', quantity: 1, unitPence: 500, pence: 500 } as const;
+  journey.legs[0].priceLines = [
+    { ...line, ticket: { ...TICKET, railcard: 'TST' } },
+    { ...line, ticket: { ...TICKET, travellers: [1, 2] } },
+  ];
+  const members = [
+    { id: 'me', age: 'adult', railcard: 'TST' },
+    { id: 'p1', name: 'Dad', age: 'adult' },
+    { age: 'adult' },
+  ] as const;
+  expect(priceWorking(journey, members).slice(1)).toMatchObject([
+    { label: 'You · 26-30 Railcard · Single' },
+    { label: 'Dad and Adult 3 · Single' },
+  ]);
+});

@@ -1,11 +1,14 @@
 import type { JourneyOption, Leg, PriceLine } from '../domain/journey/journey';
 import { type LineTicket, needsNoBooking } from '../domain/journey/line-ticket';
+import type { Member } from '../domain/journey/members';
 import { partySize } from '../domain/journey/party';
 import { priceOf } from '../domain/journey/price';
 import { CO2_GRAMS_PER_KM, isSharedByParty, partyCo2Grams } from '../domain/journey/totals';
 import { t } from '../i18n';
 import { formatCo2, formatPence, formatPrice } from './amounts';
-import { serviceName } from './journey';
+import { joinFacts, serviceName } from './journey';
+import { holdingsText, travellerName } from './travellers';
+import { formatList } from './words';
 
 /** One line of a sum. A `step` explains the line above it. */
 export interface WorkingLine {
@@ -50,11 +53,19 @@ function ticketNotes(ticket: LineTicket): string[] {
   ];
 }
 
-function priceStep({ kind, name, quantity, unitPence, pence, ticket }: PriceLine): WorkingLine {
+/** A fare goes by its travellers' names where they are more than a count of adults and children. */
+function lineLabel({ kind, name, ticket }: PriceLine, members: readonly Member[]): string {
   const who = t(`journey.working.lines.${kind}`);
-  const label = ticket?.railcard
-    ? t('journey.working.withCard', { who, card: t(`journey.railcards.${ticket.railcard}`) })
-    : who;
+  const card = ticket?.railcard && t(`journey.railcards.${ticket.railcard}`);
+  if (ticket && members.length > 1 && members.some((member) => member.name || holdingsText(member))) {
+    return joinFacts(formatList(ticket.travellers.map((place) => travellerName(members, place))), card, name ?? who);
+  }
+  const label = card ? t('journey.working.withCard', { who, card }) : who;
+  return name ? t('journey.working.named', { kind: label, name }) : label;
+}
+
+function priceStep(line: PriceLine, members: readonly Member[]): WorkingLine {
+  const { kind, quantity, unitPence, pence, ticket } = line;
   const rate = kind === 'per_km' || kind === 'per_minute' || kind === 'per_hour' ? kind : null;
   // A rate can hold a fraction of a penny, which pounds would round away.
   const unit = Number.isInteger(unitPence)
@@ -63,7 +74,7 @@ function priceStep({ kind, name, quantity, unitPence, pence, ticket }: PriceLine
   const sum = t(`journey.working.sums.${rate ?? 'each'}`, { quantity: toHundredths(quantity), unit });
   const details = [...(rate || quantity !== 1 ? [sum] : []), ...(ticket ? [ticketNotes(ticket).join(' ')] : [])];
   return {
-    label: name ? t('journey.working.named', { kind: label, name }) : label,
+    label: lineLabel(line, members),
     detail: details.filter(Boolean).join('\n') || undefined,
     amount: ticket?.use === 'included' ? t('journey.included') : formatPence(pence),
     step: true,
@@ -78,12 +89,15 @@ function priceNote({ priceKind, mode, fromPence }: Leg): string | undefined {
   return priceKind === 'estimate' ? t('journey.working.estimates.fare') : undefined;
 }
 
-export function priceWorking({ legs }: JourneyOption): WorkingLine[] {
+export function priceWorking(
+  { legs, travellers }: JourneyOption,
+  members: readonly Member[] = travellers,
+): WorkingLine[] {
   const charged = legs.filter((leg) => leg.mode !== 'walk' && leg.mode !== 'cycle');
   if (charged.length === 0) return [{ label: t('journey.working.free'), step: true }];
   return charged.flatMap((leg) => [
     { label: legName(leg), detail: priceNote(leg), amount: legPriceText(leg) },
-    ...leg.priceLines.map(priceStep),
+    ...leg.priceLines.map((line) => priceStep(line, members)),
   ]);
 }
 

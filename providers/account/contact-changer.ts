@@ -1,6 +1,6 @@
 import type { SavedPassenger, UserProfile } from '@/lib/domain/contact/profile';
 
-import { savedPassengers } from './passengers';
+import { savedPassengers } from '../travellers/passengers';
 import { userProfile } from '../session/session';
 import { changeContact } from '../trips/trips';
 

@@ -8,7 +8,7 @@ import { notesOf, pickupKey, type CheckoutDraft, type Purchase, type Ways } from
 import { firmsThatDeclined } from '@/lib/domain/booking/same-ride';
 import { optionsQueryString } from '@/lib/domain/comparison/option-link';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
-import { areAlike } from '@/lib/domain/journey/members';
+import { areAlike, withMe } from '@/lib/domain/journey/members';
 import { queryFinding } from '@/lib/domain/journey/recheck';
 import type { Search } from '@/lib/domain/journey/search-link';
 
@@ -19,6 +19,7 @@ import type { Found } from '../results/results';
 import { currentPreferences } from '../session/preferences';
 import { userProfile } from '../session/session';
 import { signedInUid } from '../session/signed-in';
+import { knownTravellers } from '../travellers/roster';
 import { trips } from '../trips/trips';
 import { bookedEnds } from './ends';
 import { holdDraft } from './quote';
@@ -95,5 +96,6 @@ export function retryCheckout(booking: Booking, wantsEveryLeg = false): void {
     preferences: currentPreferences(),
     avoidOperators: firmsThatDeclined(booking, trips.get()),
   };
-  holdDraft({ journey, back, query, ...ends, travellers, skippedLegIds, earlier });
+  const members = forSomeoneElse ? travellers : withMe(travellers, knownTravellers()[0]);
+  holdDraft({ journey, back, query, ...ends, travellers: members, skippedLegIds, earlier });
 }

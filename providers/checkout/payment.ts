@@ -11,7 +11,7 @@ import {
 } from '@/lib/domain/booking/purchase';
 import { isStale } from '@/lib/domain/journey/recheck';
 
-import { savePassenger } from '../account/passengers';
+import { savePassenger } from '../travellers/passengers';
 import { checkoutDraft } from '../personal/checkout-draft';
 import { personal } from '../personal/store';
 import { serverNow } from '../server/service';

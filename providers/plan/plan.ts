@@ -2,13 +2,18 @@ import type { Href } from 'expo-router';
 import { useMemo } from 'react';
 
 import { reachability } from '@/lib/api/client';
+import { searchAgain, searchBack, type FurtherTrip } from '@/lib/domain/booking/again';
+import type { Booking } from '@/lib/domain/booking/booking';
+import { legsBothWays } from '@/lib/domain/booking/both-ways';
 import type { UserProfile } from '@/lib/domain/contact/profile';
 import type { LatLon } from '@/lib/domain/geo';
+import { areAlike, ME, upToDate, withMe, type Member } from '@/lib/domain/journey/members';
 import { checkQuery, type QueryRefusal } from '@/lib/domain/journey/query-check';
 import type { Search } from '@/lib/domain/journey/search-link';
 import { MODES } from '@/lib/domain/mode';
 import type { EndField } from '@/lib/domain/places/refusal-help';
 import type { Atlas } from '@/lib/domain/region/atlas';
+import { networkTimeZone } from '@/lib/format/time';
 
 import { personal } from '../personal/store';
 import { loadAtlas, settledAtlas, useAtlas } from '../places/atlas';
@@ -17,7 +22,9 @@ import { savedPlaces } from '../places/saved-places';
 import { startSearch } from '../results/results';
 import { serverNow } from '../server/service';
 import { userProfile } from '../session/session';
+import { knownTravellers, useKnownTravellers } from '../travellers/roster';
 import { isBlank, isPin, planEndOf, resolveEnd, type PlanEnd, type Surroundings } from './ends';
+import { rememberJourney } from './recent-journeys';
 
 type PlanOptions = Pick<Search, 'time' | 'timeType' | 'back' | 'modes' | 'travellers'>;
 
@@ -40,20 +47,25 @@ const form = personal<PlanForm>({
   time: null,
   timeType: 'depart',
   modes: [...MODES],
-  travellers: [{ age: 'adult' }],
+  travellers: [{ id: ME, age: 'adult' }],
   focused: null,
   replaced: null,
   refused: null,
   submitting: false,
 });
 
-function planOf(held: PlanForm = form.get(), profile: UserProfile | null = userProfile.get()): PlanForm {
+function planOf(
+  held: PlanForm = form.get(),
+  profile: UserProfile | null = userProfile.get(),
+  known: Member[] = knownTravellers(),
+): PlanForm {
+  const plan = { ...held, travellers: upToDate(held.travellers, known) };
   const modes = profile?.defaultModes;
-  return modes && modes.join() !== held.overDefaults ? { ...held, modes, overDefaults: modes.join() } : held;
+  return modes && modes.join() !== held.overDefaults ? { ...plan, modes, overDefaults: modes.join() } : plan;
 }
 
 export function usePlan(): Plan {
-  return planOf(form.use(), userProfile.use());
+  return planOf(form.use(), userProfile.use(), useKnownTravellers());
 }
 
 function surroundings(atlas: Atlas | null): Surroundings {
@@ -86,7 +98,31 @@ export function fillEmptyPlan(search: Search): void {
   if (planOf().to !== null || replanOf || replanRef) return;
   const isAhead = time !== null && Date.parse(time) > serverNow();
   const [start, end] = [from, to].map((each) => planEndOf(each, savedPlaces.get()));
-  edit({ from: start, to: end, back, modes, travellers, ...(isAhead && { time, timeType }) });
+  // A link that says nothing of its travellers is no reason to leave out the user's own pass or railcard.
+  const saysWho = !areAlike(travellers, [{ age: 'adult' }]);
+  edit({ from: start, to: end, back, modes, ...(saysWho && { travellers }), ...(isAhead && { time, timeType }) });
+}
+
+/** Fills Plan with a booking's trip, or with its way back, for the traveller to settle the time. */
+export function planFromBooking(booking: Booking, which: FurtherTrip): void {
+  const search =
+    which === 'again' ? searchAgain(booking, serverNow(), networkTimeZone()) : searchBack(booking, serverNow());
+  const { time, timeType, back } = search;
+  const [from, to] = [search.from, search.to].map((end): PlanEnd => {
+    const saved = savedPlaces
+      .get()
+      .find(({ label, lat, lon }) => label === end.name && lat === end.lat && lon === end.lon);
+    return saved ? { saved } : end;
+  });
+  const travellers = booking.forSomeoneElse ? search.travellers : withMe(search.travellers, knownTravellers()[0]);
+  const booked = legsBothWays(booking).map(({ mode }) => mode);
+  const modes = search.modes.filter((mode) => booked.includes(mode) || planOf().modes.includes(mode));
+  edit({ from, to, time, timeType, back, modes, travellers, focused: null, replaced: null });
+}
+
+export function setEnds({ from, to }: Record<EndField, PlanEnd>): void {
+  setEnd('from', from);
+  setEnd('to', to);
 }
 
 export function focusEnd(field: EndField): void {
@@ -150,5 +186,7 @@ export async function submitPlan(): Promise<Href | null> {
   const outcome = await verdict();
   update({ submitting: false, replaced: null, refused: outcome && 'code' in outcome ? outcome.code : null });
   if (!outcome) reachability.emit(false);
-  return outcome && !('code' in outcome) ? startSearch(outcome) : null;
+  if (!outcome || 'code' in outcome) return null;
+  rememberJourney(planOf());
+  return startSearch(outcome);
 }

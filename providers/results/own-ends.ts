@@ -3,10 +3,11 @@
 import type { Kept } from '@/lib/device/kept';
 import { ownEndsFile, ownPartiesFile } from '@/lib/device/kept-files';
 import { DAY_MS } from '@/lib/domain/instant';
-import { areJustCounts, type Member } from '@/lib/domain/journey/members';
+import { areJustCounts, withMe, type Member } from '@/lib/domain/journey/members';
 import type { Search, SearchEnd } from '@/lib/domain/journey/search-link';
 
 import { personal } from '../personal/store';
+import { knownTravellers } from '../travellers/roster';
 
 /** They are a trail of where the traveller has been, so few are kept, and not for long. */
 const MOST_KEPT = 30;
@@ -70,6 +71,6 @@ export function withOwnEnds(search: Search): Search {
   const restored = (linked: SearchEnd): SearchEnd =>
     ownEnds.get().find(({ end }) => end.key === linked.key)?.end ?? linked;
   const party = ownParties.get().find(({ key }) => key === search.partyKey);
-  const travellers = party?.members ?? search.travellers;
+  const travellers = party?.members ?? withMe(search.travellers, knownTravellers()[0]);
   return { ...search, from: restored(search.from), to: restored(search.to), travellers, partyKey: party?.key };
 }

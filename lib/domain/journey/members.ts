@@ -1,5 +1,5 @@
 import type { Party } from './party';
-import { partyOf, travellersOf, type Traveller } from './travellers';
+import { partyOf, travellersOf, type TicketChoices, type Traveller } from './travellers';
 
 export const ME = 'me';
 
@@ -33,4 +33,31 @@ export function holdsMore({ age, busPass, railcard, tickets }: Traveller): boole
 /** Counts are enough to make them again. */
 export function areJustCounts(members: readonly Member[]): boolean {
   return !members.some(({ name }) => name) && areAlike(members, travellersOf(publicParty(members)));
+}
+
+/** Links and bookings do not say who their travellers are, so the first who pays as the user does is taken for them. */
+export function withMe(members: readonly Member[], me: Member): Member[] {
+  const mine = members.some(({ id }) => id) ? -1 : members.findIndex((member) => areAlike([member], [me]));
+  return members.map((member, index) => (index === mine ? me : member));
+}
+
+/** Each known member as they now stand. */
+export function upToDate(members: readonly Member[], known: readonly Member[]): Member[] {
+  return members.map((member) => known.find(({ id }) => id === member.id) ?? member);
+}
+
+/** What a held ticket can name. Without `choices`, it is loading or has failed. */
+export interface Catalogue {
+  choices: TicketChoices | undefined;
+  failure: string | null;
+  load: () => void;
+}
+
+/** Those whose passes and cards are remembered: the user, and then their saved passengers. */
+export interface Roster {
+  known: Member[];
+  catalogue: Catalogue;
+  /** Reads the saved passengers afresh. */
+  load: () => void;
+  remember: (id: string, traveller: Traveller) => Promise<void>;
 }

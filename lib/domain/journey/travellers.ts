@@ -8,7 +8,9 @@ export type Railcard = (typeof RAILCARDS)[number];
 
 export const railcardSchema = z.enum(RAILCARDS, `Give a railcard by its code: ${RAILCARDS.join(', ')}.`);
 
-const MAX_HELD_TICKETS = 5;
+export const AGES = ['adult', 'child'] as const;
+
+export const MAX_HELD_TICKETS = 5;
 const idSchema = z.string().min(1).max(200);
 /** The last day on which a ticket is good. Without one it is taken to be good on any day. */
 const untilSchema = z.iso.date('Give the last day as YYYY-MM-DD.').nullish();
@@ -22,7 +24,7 @@ export type HeldTicket = z.infer<typeof heldTicketSchema>;
 
 const travellerSchema = z.object({
   /** A child is 5 to 15. */
-  age: z.enum(['adult', 'child'], 'A traveller is an "adult" or a "child".'),
+  age: z.enum(AGES, 'A traveller is an "adult" or a "child".'),
   busPass: z.boolean().nullish(),
   railcard: z
     .preprocess((code) => (typeof code === 'string' ? code.trim().toUpperCase() : code), railcardSchema)
@@ -31,6 +33,10 @@ const travellerSchema = z.object({
 });
 export type Traveller = z.infer<typeof travellerSchema>;
 export type Age = Traveller['age'];
+
+export function railcardsFor(age: Age): readonly Railcard[] {
+  return age === 'adult' ? RAILCARDS : ['DIS'];
+}
 
 export const travellersSchema = z.array(travellerSchema).min(1, PARTY_SIZE_RULE).max(MAX_PARTY_SIZE, PARTY_SIZE_RULE);
 

@@ -19,7 +19,6 @@ export const common = {
   },
   notFound: { title: 'Page not found', message: 'The link may be incomplete or out of date.' },
   planJourney: 'Plan a journey',
-  stepper: { fewer: '{{label}}: one fewer', more: '{{label}}: one more' },
   modesLabel: 'Ways to travel',
   modes: {
     bus: 'Bus',
@@ -41,9 +40,6 @@ export const common = {
     school_bus: 'School bus',
   },
   party: {
-    adults: { label: 'Adults', detail: '16 and over' },
-    children: { label: 'Children', detail: '5 to 15' },
-    busPass: { label: 'Bus pass holders', detail: 'Ride buses free' },
     adultsCount_one: '{{count}} adult',
     adultsCount_other: '{{count}} adults',
     childrenCount_one: '{{count}} child',

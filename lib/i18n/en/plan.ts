@@ -19,7 +19,7 @@ export const plan = {
   offline: 'Searching needs a connection. Your tickets are still in Trips.',
   mapLabel: 'Map of the eight council areas. Places can also be typed in From and To.',
   credits: 'Map credits',
-  travellers: 'Travellers',
+  recent: { title: 'Recent journeys', here: 'Here', clear: 'Clear', clearAll: 'Clear recent journeys' },
   spokenTravellers: 'Travellers: {{party}}',
   errors: QUERY_MESSAGES,
   time: {

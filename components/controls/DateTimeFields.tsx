@@ -6,11 +6,11 @@ import { Platform } from 'react-native';
 
 import { formatClock, formatDay, networkTimeZone } from '@/lib/format/time';
 
-import { ListRow } from '../controls/ListRow';
+import { ListRow } from './ListRow';
 import { useTheme } from '../ui/theme';
 import type { DateTimeProps } from './date-time-props';
 
-export function DateTimeFields({ initialMs, minMs, maxMs, onChange }: DateTimeProps): ReactElement {
+export function DateTimeFields({ initialMs, minMs, maxMs, dayLabel, onChange }: DateTimeProps): ReactElement {
   const { t } = useTranslation();
   const { dark } = useTheme();
   const [ms, setMs] = useState(initialMs);
@@ -25,7 +25,10 @@ export function DateTimeFields({ initialMs, minMs, maxMs, onChange }: DateTimePr
     },
   };
   if (Platform.OS === 'ios') {
-    return <DateTimePicker {...picker} mode="datetime" display="spinner" themeVariant={dark ? 'dark' : 'light'} />;
+    const themeVariant = dark ? 'dark' : 'light';
+    if (!dayLabel) return <DateTimePicker {...picker} mode="datetime" display="spinner" themeVariant={themeVariant} />;
+    const day = <DateTimePicker {...picker} mode="date" display="compact" themeVariant={themeVariant} />;
+    return <ListRow title={dayLabel} trailing={day} />;
   }
   // Android has no picker of both, and shows each as a dialog.
   const open = (mode: 'date' | 'time'): void => DateTimePickerAndroid.open({ ...picker, mode, is24Hour: true });
@@ -34,15 +37,17 @@ export function DateTimeFields({ initialMs, minMs, maxMs, onChange }: DateTimePr
       <ListRow
         icon={mdiCalendarOutline}
         title={formatDay(ms, minMs)}
-        detail={t('plan.time.date')}
+        detail={dayLabel ?? t('plan.time.date')}
         onPress={() => open('date')}
       />
-      <ListRow
-        icon={mdiClockOutline}
-        title={formatClock(ms)}
-        detail={t('plan.time.clock')}
-        onPress={() => open('time')}
-      />
+      {!dayLabel && (
+        <ListRow
+          icon={mdiClockOutline}
+          title={formatClock(ms)}
+          detail={t('plan.time.clock')}
+          onPress={() => open('time')}
+        />
+      )}
     </>
   );
 }

@@ -3,6 +3,8 @@ export interface DateTimeProps {
   initialMs: number;
   minMs: number;
   maxMs: number;
+  /** With it, only a day is asked for. */
+  dayLabel?: string;
   /** NaN while what is typed is incomplete. */
   onChange: (ms: number) => void;
 }

@@ -21,7 +21,7 @@ function msOf({ date, clock }: { date: string; clock: string }): number {
 }
 
 /** The browser's own pickers, which know no zone: what they hold is read as the network's time. */
-export function DateTimeFields({ initialMs, minMs, maxMs, onChange }: DateTimeProps): ReactElement {
+export function DateTimeFields({ initialMs, minMs, maxMs, dayLabel, onChange }: DateTimeProps): ReactElement {
   const { t } = useTranslation();
   const { dark, colors } = useTheme();
   const [typed, setTyped] = useState({ date: dateOf(initialMs), clock: formatClock(initialMs) });
@@ -40,7 +40,7 @@ export function DateTimeFields({ initialMs, minMs, maxMs, onChange }: DateTimePr
   const field = (part: keyof typeof typed, attributes: object): ReactElement => (
     <label style={LABEL}>
       <Text variant="label" bold>
-        {t(`plan.time.${part}`)}
+        {dayLabel ?? t(`plan.time.${part}`)}
       </Text>
       <input
         {...attributes}
@@ -58,7 +58,7 @@ export function DateTimeFields({ initialMs, minMs, maxMs, onChange }: DateTimePr
   return (
     <View style={styles.row}>
       {field('date', { type: 'date', min: dateOf(minMs), max: dateOf(maxMs) })}
-      {field('clock', { type: 'time' })}
+      {!dayLabel && field('clock', { type: 'time' })}
     </View>
   );
 }

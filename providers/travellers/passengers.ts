@@ -9,8 +9,12 @@ export function savePassenger(passenger: NewPassenger): Promise<void> {
   return savedPassengers.change(async () => including(await postPassenger(passenger)));
 }
 
-export function editPassenger(id: string, passenger: NewPassenger): Promise<void> {
-  return savedPassengers.change(async () => including(await patchPassenger(id, passenger)));
+export function editPassenger(id: string, change: Partial<NewPassenger>): Promise<void> {
+  const { traveller } = change;
+  return savedPassengers.change(
+    async () => including(await patchPassenger(id, change)),
+    (held) => held.map((each) => (each.id === id && traveller ? { ...each, traveller } : each)),
+  );
 }
 
 export function removePassenger(id: string): Promise<void> {
