@@ -42,6 +42,10 @@ const MANY_SITES = 200;
 const DETOUR_FACTOR = 3;
 const DETOUR_ALLOWANCE_SEC = 300;
 
+function plausibleSeconds(estimate: Travel | null, maxSeconds: number): number {
+  return estimate ? DETOUR_FACTOR * estimate.seconds + DETOUR_ALLOWANCE_SEC : maxSeconds;
+}
+
 function mayBeCutOff(mode: RouteMode, from: SnappedPoint, to: SnappedPoint): boolean {
   return from.isAtExtractEdge(mode) && to.isAtExtractEdge(mode);
 }
@@ -135,12 +139,13 @@ export class StreetRouter {
     return (site, straightM, maxSeconds) => {
       const [edge, gapM] = [snaps[3 * site], snaps[3 * site + 2]];
       if (edge === NONE || component[edge] !== component[snap.edge]) return undefined;
-      const isBeside = edge === snap.edge || straightM < 1 + Math.max(gapM, snap.gapM);
-      if (!isBeside && !(isAtEdge && index.point(site).isAtExtractEdge(mode))) {
-        return streets.travelBy(ramps, site, snap.gapM + gapM, maxSeconds);
+      if (edge === snap.edge || straightM < 1 + Math.max(gapM, snap.gapM)) {
+        const beside = index.point(site);
+        return this.routeBetween(mode, leaving ? hub : beside, leaving ? beside : hub, hub, maxSeconds);
       }
-      const other = index.point(site);
-      return this.routeBetween(mode, leaving ? hub : other, leaving ? other : hub, hub, maxSeconds);
+      const isCutOff = isAtEdge && index.point(site).isAtExtractEdge(mode);
+      const estimate = isCutOff ? estimateTravel(this.data.land, streetModeOf(mode), hub, index.point(site)) : null;
+      return streets.travelBy(ramps, site, snap.gapM + gapM, plausibleSeconds(estimate, maxSeconds)) ?? estimate;
     };
   }
 
@@ -155,8 +160,7 @@ export class StreetRouter {
     const ends = streets?.endsOf(from, to);
     if (streets && ends && !mayBeCutOff(mode, from, to)) return streets.route(ends, maxSeconds);
     const estimate = estimateRoute(this.data.land, streetModeOf(mode), from, to, hub);
-    const plausibleSeconds = estimate ? DETOUR_FACTOR * estimate.seconds + DETOUR_ALLOWANCE_SEC : maxSeconds;
-    return (ends && streets?.route(ends, plausibleSeconds)) ?? estimate;
+    return (ends && streets?.route(ends, plausibleSeconds(estimate, maxSeconds))) ?? estimate;
   }
 
   private indexOf(sites: Sites): SiteIndex {
