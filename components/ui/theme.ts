@@ -6,13 +6,13 @@ export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
 }
 
-/** Makes a hook that gives the styles for the theme in force. Both sheets are built once. */
+/** Makes a hook that gives the styles for the theme in force. Each sheet is built once, when it is first wanted. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const light = StyleSheet.create(build(lightTheme));
-  const dark = StyleSheet.create(build(darkTheme));
+  const sheets: { light?: Styles; dark?: Styles } = {};
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    const theme = useTheme();
+    return (sheets[theme.dark ? 'dark' : 'light'] ??= StyleSheet.create(build(theme)));
   };
 }

@@ -184,9 +184,13 @@ export async function submitPlan(): Promise<Href | null> {
   if (planOf().submitting) return null;
   edit({ submitting: true });
   const outcome = await verdict();
+  const link = outcome && !('code' in outcome) ? startSearch(outcome) : null;
+  if (link) {
+    // The request leaves now, and the screens are redrawn while it is away.
+    await new Promise((resolve) => setTimeout(resolve));
+    rememberJourney(planOf());
+  }
   update({ submitting: false, replaced: null, refused: outcome && 'code' in outcome ? outcome.code : null });
   if (!outcome) reachability.emit(false);
-  if (!outcome || 'code' in outcome) return null;
-  rememberJourney(planOf());
-  return startSearch(outcome);
+  return link;
 }
