@@ -59,6 +59,8 @@ function WayScreen({ search, outing, direction, onBack }: Props): ReactElement {
   );
   const [option, held] = [days[0][direction], outing[direction]];
   const { from, to } = direction === 'out' ? search : searchBack(search);
+  // The way back needs only what the way out has brought.
+  const withNeeds = direction === 'out' ? option : { ...option, journey: { ...option.journey, needs: null } };
   const names = { from: placeName(from), to: placeName(to) };
 
   const [step, setStep] = useState(0);
@@ -83,7 +85,7 @@ function WayScreen({ search, outing, direction, onBack }: Props): ReactElement {
       map={<WayMap journey={held} names={names} base={base} />}
     >
       <Cautions online={online} changed={false} retryOutlook={outlooks.retry} />
-      <Standing option={option} withAccess={search.preferences?.stepFree === true} onReplan={null} />
+      <Standing option={withNeeds} withAccess={search.preferences?.stepFree === true} onReplan={null} />
       <Timeline option={option} fromName={names.from} toName={names.to} nowMs={nowMs} />
       <ListHeading text={t('outing.choices.times')} />
       <CompareActions kind="secondary" actions={turns} />
