@@ -60,6 +60,8 @@ export function useNow(everyMs: number, stepMs = 1): number {
     const tick = (): void => setNow(roundedNow(stepMs));
     const timer = setInterval(tick, everyMs);
     const stop = new QueryObserver(queryClient, { ...asLastKnown, notifyOnChangeProps: ['data'] }).subscribe(tick);
+    // The server may have told the time since the first render.
+    tick();
     return () => {
       clearInterval(timer);
       stop();
