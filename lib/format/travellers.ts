@@ -31,7 +31,7 @@ export function formatAges(travellers: readonly Traveller[]): string {
   return formatParty(partyOf(travellers.map(({ age }) => ({ age }))));
 }
 
-/** "2 adults with a railcard and a bus pass". */
+/** "2 adults, with a railcard and a bus pass". */
 export function formatTravellers(travellers: readonly Traveller[]): string {
   const who = formatAges(travellers);
   const counts = {
@@ -42,7 +42,7 @@ export function formatTravellers(travellers: readonly Traveller[]): string {
   const held = (['railcard', 'busPass', 'ticket'] as const)
     .filter((kind) => counts[kind] > 0)
     .map((kind) => t(`travellers.held.${kind}`, { count: counts[kind] }));
-  return held.length > 0 ? t('travellers.with', { who, holdings: formatList(held) }) : who;
+  return held.length > 0 ? t('travellers.with', { count: travellers.length, who, holdings: formatList(held) }) : who;
 }
 
 /** For a chip or a subtitle, where what several people hold would not fit. */

@@ -58,7 +58,11 @@ function lineLabel({ kind, name, ticket }: PriceLine, members: readonly Member[]
   const who = t(`journey.working.lines.${kind}`);
   const card = ticket?.railcard && t(`journey.railcards.${ticket.railcard}`);
   if (ticket && members.length > 1 && members.some((member) => member.name || holdingsText(member))) {
-    return joinFacts(formatList(ticket.travellers.map((place) => travellerName(members, place))), card, name ?? who);
+    return joinFacts(
+      formatList(ticket.travellers.map((place) => travellerName(members, place))),
+      card,
+      name ?? (kind === 'bus_pass' && who),
+    );
   }
   const label = card ? t('journey.working.withCard', { who, card }) : who;
   return name ? t('journey.working.named', { kind: label, name }) : label;
