@@ -6,18 +6,23 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { sql } from 'drizzle-orm';
 
+import type { Quote } from '@/lib/domain/booking/booking';
 import { MINUTE_MS } from '@/lib/domain/instant';
+import type { Traveller } from '@/lib/domain/journey/travellers';
 import { Customer, GALASHIELS, LEITH, MELROSE, PASSWORD, WAVERLEY } from '@/server/testing/bookings/customer';
 import { startTestServer } from '@/server/testing/test-server';
 
 import { button, chooseJourney, openTab, signIn, tickets } from '../e2e/booking-steps';
-import { chooseEnd } from '../e2e/plan-steps';
+import { card } from '../e2e/compare-steps';
+import { chooseEnd, search } from '../e2e/plan-steps';
 import { findBrowser } from './find-browser.mjs';
 
 const [, version] = /^## (\S+)/m.exec(readFileSync('CHANGELOG.md', 'utf8')) ?? [];
 /** Secrets, and a large copy of public data. */
 const LEFT_OUT = ['tokens', 'boundaries'];
 const NAME = 'Seònaid O’Example';
+const SENIOR: Traveller = { age: 'adult', railcard: 'SRN' };
+const STAY_MS = 300 * MINUTE_MS;
 const FOLDER = `server/storage/releases/${version}`;
 
 const serverUrl = process.env.TEST_DATABASE_URL;
@@ -27,7 +32,8 @@ const server = await startTestServer({ webFolder: 'dist/web' });
 const customer = await new Customer(server, 'traveller@example.com').register(NAME);
 await customer.call('POST /places', { label: 'Home', name: 'Melrose', ...MELROSE });
 await customer.call('POST /places', { label: 'Work', name: 'Edinburgh Waverley', ...WAVERLEY });
-await customer.call('POST /me/passengers', { name: 'Łucja', phone: '0131 496 0456' });
+await customer.call('POST /me/passengers', { name: 'Łucja', phone: '0131 496 0456', traveller: { age: 'child' } });
+await customer.call('PATCH /me', { traveller: SENIOR, preferences: { walkSpeed: 'slow' } });
 
 const bus = await customer.order(WAVERLEY, LEITH, ['bus']);
 const taxi = await customer.order(GALASHIELS, MELROSE, ['taxi']);
@@ -36,7 +42,19 @@ server.clock.advance(21 * MINUTE_MS);
 await customer.signIn();
 await customer.book(taxi, 'fail');
 await customer.call(`POST /bookings/${(await customer.book(bus)).id}/cancel`);
-const confirmed = await customer.book(await customer.order(WAVERLEY, MELROSE, ['rail', 'taxi']));
+const out = await customer.order(WAVERLEY, MELROSE, ['rail', 'taxi']);
+server.clock.advance(STAY_MS);
+const { journey, legIds } = await customer.order(MELROSE, WAVERLEY, ['rail', 'taxi']);
+server.clock.advance(-STAY_MS);
+const day = {
+  journey: out.journey,
+  legIds: out.legIds,
+  back: { journey, legIds },
+  travellers: [SENIOR],
+  passengers: 1,
+};
+const { totalPence } = (await customer.call<Quote>('POST /bookings/quote', day)).body;
+const confirmed = await customer.book({ ...day, totalPence });
 await customer.book(taxi, 'silent');
 
 const leaver = await new Customer(server).register();
@@ -49,7 +67,12 @@ await signIn(page, { email: customer.email, password: PASSWORD, displayName: NAM
 await openTab(page, 'Saved');
 await button(page, /^Home/).waitFor();
 await openTab(page, 'Plan');
+await chooseEnd(page, 'From', 'Leith');
 await chooseEnd(page, 'To', 'Peebles');
+await search(page);
+await card(page, /Bus/).click();
+await button(page, 'Follow this journey').click();
+await button(page, 'Stop following').waitFor();
 const { body: stops } = await customer.call<{ id: string }[]>(`GET /stops/nearby?lat=${LEITH.lat}&lon=${LEITH.lon}`);
 await page.goto(`/stop?id=${encodeURIComponent(stops[0].id)}`);
 await button(page, 'Save this stop').click();

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
 
 import { bookingSchema } from '../domain/booking/booking';
+import { followedFile } from './followed-file';
 import * as files from './kept-files';
 import { ticketCache } from './ticket-cache';
 
@@ -19,6 +20,10 @@ const READERS = {
   preferences: files.preferencesFile,
   'own-ends': files.ownEndsFile,
   cancellations: files.cancellationsFile,
+  'recent-journeys': files.recentJourneysFile,
+  traveller: files.ownTravellerFile,
+  'own-parties': files.ownPartiesFile,
+  followed: followedFile,
 };
 
 // Each holds what a release's web build left in a browser. Never rewrite one: travellers' devices hold its like.
