@@ -13,7 +13,6 @@ import { Customer, GALASHIELS, LEITH, MELROSE, PASSWORD, WAVERLEY } from '@/serv
 import { startTestServer } from '@/server/testing/test-server';
 
 import { button, chooseJourney, openTab, signIn, tickets } from '../e2e/booking-steps';
-import { card } from '../e2e/compare-steps';
 import { chooseEnd, search } from '../e2e/plan-steps';
 import { findBrowser } from './find-browser.mjs';
 
@@ -70,7 +69,7 @@ await openTab(page, 'Plan');
 await chooseEnd(page, 'From', 'Leith');
 await chooseEnd(page, 'To', 'Peebles');
 await search(page);
-await card(page, /Bus/).click();
+await page.getByRole('listitem').getByRole('button', { name: /Bus/ }).first().click();
 await button(page, 'Follow this journey').click();
 await button(page, 'Stop following').waitFor();
 const { body: stops } = await customer.call<{ id: string }[]>(`GET /stops/nearby?lat=${LEITH.lat}&lon=${LEITH.lon}`);
