@@ -48,7 +48,10 @@ function asBooked({ cancelled, delayMin, arrivalDelayMin, platform }: Leg): Ride
 
 /** The leg as its traveller has been told of it. */
 export function asTold(told: Pick<Told, 'rides'>, leg: Leg): Leg {
-  return { ...leg, ...told.rides[leg.id] };
+  const { cancelled, delayMin, arrivalDelayMin, platform } = told.rides[leg.id] ?? leg;
+  // A copy that gains a field leaves V8 long-lived garbage, which in a sweep adds up to long pauses.
+  const live = { ...leg, cancelled, delayMin, arrivalDelayMin };
+  return platform === leg.platform ? live : { ...live, platform };
 }
 
 function hasArrived(leg: Leg, { delayMin, arrivalDelayMin }: RideNews, nowMs: number): boolean {
