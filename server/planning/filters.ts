@@ -6,6 +6,7 @@ import {
   lastSettingOff,
   needsNoMore,
   rankOf,
+  reachSec,
   waitSec,
 } from './itinerary';
 import type { PlanRequest } from './request';
@@ -68,6 +69,16 @@ const FILTERS = {
     }),
   beaten: (itinerary, kept) =>
     kept.some((other) => [beats, gainsLittle, savesLittle].some((test) => test(other, itinerary))),
+  /** It takes a taxi, bike or car to be no sooner than a better way without. */
+  needless_vehicle: (itinerary, kept, request) =>
+    kept.some(
+      (other) =>
+        isPublicTransport(other) &&
+        other.tier < itinerary.tier &&
+        needsNoMore(other, itinerary) &&
+        rankOf(request, other) <= rankOf(request, itinerary) &&
+        reachSec(request, other) <= reachSec(request, itinerary),
+    ),
   /** It is a better way with more vehicles added, or has a line that two better ways have. */
   similar: (itinerary, kept, request) => {
     const better = kept.filter(
