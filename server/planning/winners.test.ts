@@ -49,3 +49,10 @@ test('on the sample, the soonest and the cheapest of each kind are those of a se
 test.skipIf(withoutRealData)('and so they are on Lothian, with its streets', async () => {
   expectTheOraclesWinners(await lothianPlanner(), LOTHIAN_SEARCHES);
 });
+
+test('a party with too many sets of day tickets to follow still gets the cheapest by singles', async () => {
+  forRandomSearches(await samplePlanner(), 1015, 1, ({ query, search }) => {
+    expect(query.party).toEqual({ adults: 3, children: 2, busPass: 1 });
+    expect(search().map(({ totalPricePence }) => totalPricePence)).toEqual(expect.arrayContaining([8125, 7241]));
+  });
+});

@@ -25,7 +25,7 @@ import type { Ends, Goal, TransitSearch } from './transit-search';
 const NIGHT_WAIT_SEC = 3 * HOUR_SEC;
 /** Time alone, with fewer vehicles and then less effort to settle ties. */
 const BY_TIME = { ...NO_WEIGHTS, second: 1, secondAtDoor: 1, vehicle: 2 ** -4, effort: 2 ** -20 };
-/** Stops a search by price that some tariff has led astray, which then gives the cheapest that it has met. */
+/** A search by price that has this many tickets to follow settles for the cheapest by singles. */
 const MOST_LABELS = 30_000;
 
 type Journey = TransitJourney<StreetPath>;

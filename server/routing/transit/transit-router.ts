@@ -99,7 +99,7 @@ export class TransitRouter {
     const maxCost = Math.min(request.maxCost ?? Infinity, MOST_COST);
     if (!hasStop(problem.entries, weights, maxCost - weights.vehicle)) return [];
     this.measure(problem, request, maxCost);
-    return this.solve(problem, request, { weights, maxCost, prices: null, lastArrival: null });
+    return this.solve(problem, request, { weights, maxCost, prices: null, followsTickets: false, lastArrival: null });
   }
 
   /** The journey of least known price, under `maxCost` pence. The weights choose among those that tie. */
@@ -121,7 +121,7 @@ export class TransitRouter {
       penny: PENNY_FIRST + penny,
       unknownFarePence: UNKNOWN_PENCE,
     };
-    const aim = { weights, maxCost: PENNY_FIRST * maxPence, prices, lastArrival: null };
+    const aim = { weights, maxCost: PENNY_FIRST * maxPence, prices, followsTickets: true, lastArrival: null };
     let found = this.solve(problem, { ...request, maxLabels: FIRST_TRY_LABELS }, aim);
     if (!this.search.isDone) {
       const timeType = request.timeType === 'depart' ? 'arrive' : 'depart';
@@ -135,7 +135,13 @@ export class TransitRouter {
       const left = inTime(problem, back, this.raptor, prices, maxPence);
       this.measured.prices = new Measured();
       prices.measure(left.problem, maxPence, left);
-      found = this.solve(left.problem, request, { ...aim, lastArrival: left.lastArrival });
+      const narrowed = { ...aim, lastArrival: left.lastArrival };
+      found = this.solve(left.problem, request, narrowed);
+      // A mixed party's sets of day tickets can be too many to follow, which singles never are.
+      if (!this.search.isDone) {
+        const bySingles = this.solve(left.problem, request, { ...narrowed, followsTickets: false });
+        found = [...found, ...bySingles].sort((a, b) => a.cost - b.cost).slice(0, 1);
+      }
     }
     return found.map((journey) => ({ ...journey, cost: Math.floor(journey.cost / PENNY_FIRST) }));
   }
@@ -195,7 +201,7 @@ export class TransitRouter {
   private solve<Path extends AccessEgress>(
     problem: Problem,
     request: WeighedRequest<Path>,
-    aim: Pick<Aim, 'weights' | 'maxCost' | 'prices' | 'lastArrival'>,
+    aim: Pick<Aim, 'weights' | 'maxCost' | 'prices' | 'followsTickets' | 'lastArrival'>,
   ): TransitJourney<Path>[] {
     const { slack, maxLabels = Infinity, departureStepSec = 0 } = request;
     return this.search

@@ -20,8 +20,10 @@ export interface Aim extends Pick<WeighedRequest, 'slack'> {
   maxCost: number;
   maxLabels: number;
   departureStepSec: number;
-  /** With these, price comes first, and every ticket that might yet save money is followed. Otherwise each ride is a single. */
+  /** With these, price comes first. */
   prices: PriceBounds | null;
+  /** Every ticket that might yet save money is followed. Otherwise each ride is a single. */
+  followsTickets: boolean;
   /** By transfer node: whoever is set down later can't finish. */
   lastArrival: Int32Array | null;
 }
@@ -209,7 +211,7 @@ export class JourneySearch {
   }
 
   private choicesOf(step: FareStep): readonly FareChoice[] {
-    if (this.aim.prices) return step.choices;
+    if (this.aim.followsTickets) return step.choices;
     this.single[0].pence = step.pence;
     return this.single;
   }
