@@ -42,6 +42,10 @@ const gazetteer = await gazetteerOf({
 const names = (text: string) => gazetteer.search(text).map(({ name }) => name);
 
 describe('searching by name', () => {
+  it('puts a suburb in the region before a village of its name outside', () => {
+    expect(gazetteer.search('Morningside').map(({ locality }) => locality)).toEqual(['Edinburgh', null]);
+  });
+
   it.each([
     ['saint andrews', 'St Andrews'],
     ['st. andrews', 'St Andrews'],

@@ -1,4 +1,4 @@
-import { distanceM } from '@/lib/domain/geo';
+import { distanceM, type LatLon } from '@/lib/domain/geo';
 import { BUNDLED_PLACES } from '@/lib/domain/places/bundled';
 import { keyOf, spellingsOf, wordsOf } from '@/lib/domain/places/name';
 import { NearestPlace } from '@/lib/domain/places/nearest';
@@ -19,6 +19,7 @@ const LOCALITY_WITHIN_M = 5000;
 const STATION_WORDS = 'railway train';
 /** Takes in Glasgow, Perth, Dundee, Carlisle and Newcastle. */
 const NEARBY = { centre: { lat: 55.8, lon: -3.1 }, radiusM: 150_000 };
+const TOWN_POPULATION = 3000;
 
 /** Every place that can be searched for, as plain columns, the most sought-after first. */
 export interface GazetteerData {
@@ -68,6 +69,12 @@ function shortKeyOf(place: Place, words: readonly string[]): string | null {
   return place.kind === 'town' ? keyOf(words.slice(0, at)) : null;
 }
 
+/** A village outside the region is not meant before a namesake inside it, such as Edinburgh's Morningside. */
+function isWellKnown({ population, ...point }: LatLon & { population?: number }, isInside: boolean): boolean {
+  if (population === undefined) return false;
+  return isInside || (population >= TOWN_POPULATION && distanceM(point, NEARBY.centre) < NEARBY.radiusM);
+}
+
 export async function buildGazetteer(
   sources: GazetteerSources,
 ): Promise<{ data: GazetteerData; report: ImportReport }> {
@@ -103,9 +110,7 @@ export async function buildGazetteer(
     localities,
     kinds,
     inside: Uint8Array.from(areas, (area) => Number(area !== null)),
-    wellKnown: Uint8Array.from(places, (place) =>
-      Number(place.population !== undefined && distanceM(place, NEARBY.centre) < NEARBY.radiusM),
-    ),
+    wellKnown: Uint8Array.from(places, (place, i) => Number(isWellKnown(place, areas[i] !== null))),
     lat: Float64Array.from(places, (place) => place.lat),
     lon: Float64Array.from(places, (place) => place.lon),
     byName: buildWordIndex(places, (place, i) => [...keysAndWords(i), ...spell(place.alsoKnownAs)]),
