@@ -1,23 +1,26 @@
 // Takes the README's pictures from the web build, on the sample network.
 import { chromium, type Locator } from '@playwright/test';
 
-import { button, field, fillSignIn, register } from '../e2e/booking-steps';
+import { button, startSignedIn } from '../e2e/booking-steps';
 import { chooseEnd, search } from '../e2e/plan-steps';
+import { Customer, PASSWORD, WAVERLEY } from '../server/testing/bookings/customer';
 import { startTestServer } from '../server/testing/test-server';
 import { findBrowser } from './find-browser.mjs';
 
 /** The map's canvas says nothing when it has finished drawing. */
 const SETTLE_MS = 2500;
+const SELKIRK = { lat: 55.547, lon: -2.839 };
 
 const server = await startTestServer({ webFolder: 'dist/web' });
-const traveller = { displayName: 'Sample Traveller', email: 'traveller@example.com', password: 'the last bus home' };
-await register(server, traveller);
+const customer = await new Customer(server).register();
 const browser = await chromium.launch({ executablePath: findBrowser(), args: ['--enable-unsafe-swiftshader'] });
 const page = await browser.newPage({
+  baseURL: server.url,
   viewport: { width: 390, height: 844 },
   geolocation: { latitude: 55.9533, longitude: -3.1935 },
   permissions: ['geolocation'],
 });
+await startSignedIn(page, server, { displayName: '', email: customer.email, password: PASSWORD });
 const pictures: string[] = [];
 
 async function capture(ready: Locator): Promise<void> {
@@ -26,26 +29,35 @@ async function capture(ready: Locator): Promise<void> {
   pictures.push(`<img src="data:image/png;base64,${(await page.screenshot()).toString('base64')}">`);
 }
 
-await page.goto(server.url);
+await page.goto('/');
 await chooseEnd(page, 'To', 'Melrose');
 await capture(button(page, 'Search'));
 
 await search(page);
-await page.getByRole('radio', { name: 'Cheapest' }).click();
-for (const name of [/^Compare Train \+ Bus/, /^Compare Bus X62 at/]) {
-  await page.getByRole('checkbox', { name }).first().dispatchEvent('click');
-}
-await capture(button(page, 'Compare 2 options'));
-await button(page, 'Compare 2 options').click();
-await capture(page.getByRole('cell', { name: /^Last one back, A: \d/ }));
+await capture(page.getByText(/^Last one back/));
+for (const card of [0, 1, 2])
+  await page
+    .getByRole('checkbox', { name: /^Compare / })
+    .nth(card)
+    .dispatchEvent('click');
+await button(page, 'Compare 3 options').click();
+await capture(page.getByRole('cell', { name: /^Price, A/ }));
 
-await page.goBack();
-await page.getByRole('button', { name: /Train [^;]*then Taxi.*; leaves/ }).click();
-await capture(button(page, 'Book'));
-await button(page, 'Book').click();
-await fillSignIn(page, traveller);
-await field(page, 'Phone').fill('0131 496 0123');
-await capture(button(page, /^Pay £/));
+await page.goto('/');
+await chooseEnd(page, 'From', 'Galashiels');
+await chooseEnd(page, 'To', 'Edinburgh');
+await button(page, 'Add return').click();
+await page.getByLabel('Time', { exact: true }).fill('17:30');
+await button(page, 'Done').click();
+await search(page);
+await capture(button(page, /^Book both ways/));
+
+const order = await customer.order(WAVERLEY, SELKIRK, ['rail', 'taxi']);
+const { id, journeySnapshot } = await customer.book({ ...order, fromName: 'Edinburgh', toName: 'Selkirk' });
+server.network.sampleLive?.cancel(journeySnapshot.legs.flatMap(({ tripId }) => tripId ?? [])[0]);
+await server.network.live.poll();
+await page.goto(`/booking/${id}`);
+await capture(button(page, 'Switch to this'));
 
 const sheet = await browser.newPage({ viewport: { width: 5 * 410 + 20, height: 884 } });
 await sheet.setContent(`<style>body { margin: 20px; display: flex; gap: 20px; background: #d5d9dc }
