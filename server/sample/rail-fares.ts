@@ -83,7 +83,11 @@ export function railFareFiles(lines: readonly Line[]): Record<string, string> {
     RST: [
       fixedRecord({ 0: 'RRHCNC', 136: 'NNN' }),
       ...RESTRICTIONS.flatMap(({ code, until, isMinimumFare }) => [
-        fixedRecord({ 0: `RRHC${code}`, 136: 'NNN' }),
+        fixedRecord({
+          0: `RRHC${code}`,
+          36: `On weekdays, leave after ${until.slice(0, 2)}:${until.slice(2)}`,
+          136: 'NNN',
+        }),
         `RHDC${code}01011231YYYYYNN`,
         ...['O', 'R'].map((way) => `RTRC${code}0001${way}0430${until}D   TA${isMinimumFare ? 'Y' : 'N'}`),
       ]),

@@ -31,7 +31,7 @@ export interface RailFeedText {
 
 export function restriction(code: string, ...times: string[]): string[] {
   return [
-    fixedRecord({ 0: `RRHC${code}`, 136: 'NNY' }),
+    fixedRecord({ 0: `RRHC${code}`, 36: 'NOT IN THE PEAKS', 136: 'NNY' }),
     ...times.map((time, at) =>
       fixedRecord({
         0: `RTRC${code}${digits(at + 1, 4)}${time.replace(/ min$/, '')}`,

@@ -69,12 +69,12 @@ export class RailProducts {
     if (!route) return this.skip('routes that cannot be judged on this timetable', routes.describe(routeCode));
     if (!restriction) return this.skip('restrictions that the feed does not describe', code);
 
-    const { allowsChanges, bars, backBars } = restriction;
+    const { allowsChanges, bars, backBars, words } = restriction;
     const { needs } = route;
     const terms = [
       ...(code === '' || (!allowsChanges && bars.length + backBars.length === 0)
         ? []
-        : [`Not valid on some trains: see rail restriction ${code}.`]),
+        : [`Not valid on some trains: ${words ? `“${words}”` : `see rail restriction ${code}`}.`]),
       ...route.terms,
       ...(allowsChanges ? [] : ['No change of trains.']),
       ...(type.back ? [comingBack(type.back.minDays, type.back.maxDays)] : []),

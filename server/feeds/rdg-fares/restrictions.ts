@@ -17,6 +17,8 @@ export interface Restriction {
   minimums: number[];
   backMinimums: number[];
   allowsChanges: boolean;
+  /** The railway's own words for the way out. It may give none. */
+  words: string;
 }
 
 /** Where a railcard is barred, or has a restriction of its own. A blank stands for any. */
@@ -51,7 +53,10 @@ interface TimeRecord {
 class RestrictionFile {
   /** The first day of the set to come. */
   futureDay = Infinity;
-  readonly headers = new Map<string, { listsValidTrains: Record<Way, boolean>; allowsChanges: boolean }>();
+  readonly headers = new Map<
+    string,
+    { listsValidTrains: Record<Way, boolean> } & Pick<Restriction, 'allowsChanges' | 'words'>
+  >();
   readonly times = new Map<string, TimeRecord[]>();
   readonly trains = new Map<string, { key: string; way: Way; trainId: string }[]>();
   readonly bands = new Map<string, DateBand[]>();
@@ -66,7 +71,8 @@ class RestrictionFile {
     if (type === 'RD' && key.startsWith('F')) this.futureDay = record.day(4, 'start date');
     else if (type === 'RH') {
       const listsValidTrains = { O: record.letter(136) === 'P', R: record.letter(137) === 'P' };
-      this.headers.set(key, { listsValidTrains, allowsChanges: record.choice(138, 'YN', 'change marker') === 'Y' });
+      const allowsChanges = record.choice(138, 'YN', 'change marker') === 'Y';
+      this.headers.set(key, { listsValidTrains, allowsChanges, words: record.text(36, 50) });
     } else if (type === 'TR') {
       append(this.times, key, {
         key: record.text(3, 8),
@@ -162,13 +168,20 @@ function restrictionOf(
     }),
   );
   const allowsChanges = sets.every((set) => file.headers.get(set + code)?.allowsChanges);
-  return { bars, backBars, minimums, backMinimums, allowsChanges };
+  return {
+    bars,
+    backBars,
+    minimums,
+    backMinimums,
+    allowsChanges,
+    words: file.headers.get(sets[0] + code)?.words ?? '',
+  };
 }
 
 export async function readRestrictions(reading: RailReading, locations: Locations): Promise<Restrictions> {
   const file = new RestrictionFile();
   await readRecords(reading.files.get('RST'), (record) => file.add(record));
-  const none = { bars: [], backBars: [], minimums: [], backMinimums: [], allowsChanges: true };
+  const none = { bars: [], backBars: [], minimums: [], backMinimums: [], allowsChanges: true, words: '' };
   const known = new Map<string, Restriction | null>([['', none]]);
   return {
     of: (code) =>
