@@ -74,7 +74,7 @@ export class RailProducts {
     const terms = [
       ...(code === '' || (!allowsChanges && bars.length + backBars.length === 0)
         ? []
-        : [`Not valid on some trains: ${words ? `“${words}”` : `see rail restriction ${code}`}.`]),
+        : [`Not valid on some trains: ${words && `“${words}”, `}rail restriction ${code}.`]),
       ...route.terms,
       ...(allowsChanges ? [] : ['No change of trains.']),
       ...(type.back ? [comingBack(type.back.minDays, type.back.maxDays)] : []),

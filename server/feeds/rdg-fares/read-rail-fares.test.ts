@@ -57,7 +57,10 @@ describe('singles and returns', () => {
 
   it('names the ticket, its conditions and the saving', async () => {
     const [out, back] = (await railway({})).price(['Late GAL EDB', '|', 'Evening EDB GAL'], [ADULT, CHILD, ADULT]);
-    const conditions = ['Not valid on some trains: “NOT IN THE PEAKS”.', 'Come back the same day.'];
+    const conditions = [
+      'Not valid on some trains: “NOT IN THE PEAKS”, rail restriction H1.',
+      'Come back the same day.',
+    ];
     const between = { fromName: 'GAL', toName: 'EDB' };
     expect(out.priceLines).toMatchObject([
       {
