@@ -23,7 +23,7 @@ const requireMapsKey: ConfigPlugin = (expo) =>
 const config: ExpoConfig = {
   name: 'Forthway',
   slug: 'forthway',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: app.scheme,
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
