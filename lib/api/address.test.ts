@@ -8,7 +8,12 @@ function bundling(address: string, platform: string, dev: boolean): () => unknow
   vi.stubEnv('EXPO_PUBLIC_API_URL', address);
   const path = require.resolve('../../metro.config.cjs');
   delete require.cache[path];
-  return () => require(path).resolver.resolveRequest({ dev, resolveRequest: () => 'found' }, 'react', platform);
+  return () =>
+    require(path).resolver.resolveRequest(
+      { dev, originModulePath: 'app/_layout.tsx', resolveRequest: () => 'found' },
+      'react',
+      platform,
+    );
 }
 
 it.each(['ios', 'android'])('a release build for %s fails unless it has an https server', (platform) => {

@@ -12,7 +12,7 @@ import type { Snap } from './graph/snap';
 import { COST_PER_SECOND, type ModeGraph, type StreetGraph, UNREACHED } from './graph/street-graph';
 import { trailPath } from './graph/trail-path';
 import { ROADSIDE_M, type SnappedPoint } from './snapped-point';
-import type { RouteMode, StepFree, StreetRoute, Travel } from './street-route';
+import { RoundedTravel, type RouteMode, type StepFree, type StreetRoute, type Travel } from './street-route';
 
 const SAME_STREET_M = 10;
 
@@ -26,10 +26,7 @@ interface Ends {
 
 /** The gaps between the points and their streets are covered on foot, whatever the mode. */
 function travelOf(gapsM: number, cost: number, streetM: number): Travel {
-  return {
-    seconds: Math.round(cost / COST_PER_SECOND + secondsAt(WALK_KMH, gapsM)),
-    distanceM: Math.round(streetM + gapsM),
-  };
+  return new RoundedTravel(cost / COST_PER_SECOND + secondsAt(WALK_KMH, gapsM), streetM + gapsM);
 }
 
 /** The highest cost that rounds to no more than `maxSeconds`. */

@@ -23,6 +23,20 @@ export interface Travel {
   distanceM: number;
 }
 
+/**
+ * A search makes thousands. A plain object would share its shape with others that hold fractions, and V8 would then
+ * convert each one as it is read.
+ */
+export class RoundedTravel implements Travel {
+  readonly seconds: number = 0;
+  readonly distanceM: number = 0;
+
+  constructor(seconds: number, distanceM: number) {
+    this.seconds = Math.round(seconds) | 0;
+    this.distanceM = Math.round(distanceM) | 0;
+  }
+}
+
 export interface StreetRoute extends Travel {
   /** Some or all of the way is not on loaded streets. */
   estimated: boolean;

@@ -4,6 +4,7 @@ import { NONE } from '../../model/schedule';
 import { KMH_PER_METRE_A_SECOND, TOP_KMH } from '../../model/streets/speeds';
 import { chordM } from './globe';
 import { estimateRoute, estimateTravel, FAR_M, knownCourses, travelAlong } from './land/estimate';
+import { likelyTravel } from './land/pace';
 import { ModeRouter } from './mode-router';
 import { SiteIndex } from './site-index';
 import { type Points, type Sites, linkSites, sitesNear } from './sites';
@@ -111,7 +112,7 @@ export class StreetRouter {
       let travel = onStreets?.(site, straightM, ownSeconds);
       const course = travel === undefined && straightM > FAR_M ? courses?.get(index.square[site]) : undefined;
       if (course !== undefined) travel = travelAlong(streetMode, course, straightM);
-      else if (travel === undefined) {
+      else if (travel === undefined && likelyTravel(streetMode, straightM, 0).seconds <= ownSeconds) {
         if (++estimates === MANY_SITES && courses) hub.landPoint?.middle().scanHorizon();
         const other = index.point(site);
         travel = estimateTravel(this.data.land, streetMode, hub, other, ownSeconds);

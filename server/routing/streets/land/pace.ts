@@ -1,6 +1,6 @@
 import { WALK_KMH, secondsAt } from '../../../model/streets/speeds';
 import type { StreetMode } from '../../../model/streets/street-mode';
-import type { Travel } from '../street-route';
+import { RoundedTravel, type Travel } from '../street-route';
 import type { LandMap } from './land-map';
 import { apartM, type Position } from './plane';
 
@@ -65,5 +65,5 @@ export function likelyTravel(mode: StreetMode, lineM: number, townShare: number)
     mode === 'drive'
       ? secondsAt(TOWN_DRIVE_KMH, townM) + openDriveSeconds(roadM) - openDriveSeconds(townM)
       : secondsAt(mode === 'walk' ? WALK_KMH : CYCLE_KMH, roadM);
-  return { seconds: Math.round(seconds), distanceM: Math.round(roadM) };
+  return new RoundedTravel(seconds, roadM);
 }
