@@ -1,5 +1,7 @@
 import { partySize } from '@/lib/domain/journey/party';
+import type { AreaCode } from '@/lib/domain/region/council-area';
 
+import { append } from '../../model/groups';
 import { Bill } from '../../fares/bill';
 import { kilometres } from '../../fares/price-lines';
 import type { TaxiOperator, TaxiTariff } from '../../model/services';
@@ -75,10 +77,12 @@ export const taxi: StreetModeRules = {
     if (operators.length === 0) return [];
 
     const services = operators.map((operator) => servicesOf(operator, request));
+    const servicesIn = new Map<AreaCode | null, Service[]>();
+    operators.forEach(({ areas }, at) => areas.forEach((area) => services[at].forEach((each) => append(servicesIn, area, each))));
     const pathsBy = (trip: SiteTrip): StreetPath[] => {
       const area = picksUpAtDoor ? doorArea : (search.areaOf(trip.site) ?? doorArea);
       const byRate = new Map<Service['rate'], StreetPath>();
-      for (const service of services.filter((_, at) => area !== null && operators[at].areas.includes(area)).flat()) {
+      for (const service of servicesIn.get(area) ?? []) {
         const path = search.path(trip.site, null, search.leg(service, door, search.pointOf(trip.site), trip));
         const rival = byRate.get(service.rate);
         if (!rival || (path.isPriced && (!rival.isPriced || path.pence < rival.pence))) byRate.set(service.rate, path);

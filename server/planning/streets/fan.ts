@@ -1,3 +1,4 @@
+import { oncePer } from '../../fares/memo';
 import type { SiteTrip } from '../../routing/streets/street-router';
 import type { Paths, Weights } from '../../routing/transit/request';
 import type { StreetPath } from './street-path';
@@ -17,10 +18,23 @@ interface Terms {
 }
 
 const NO_PATHS: readonly StreetPath[] = [];
+const FEW_TRIPS = 64;
+
+/** By stop, one more than its trip's place in a list. Taxis and cars share their list, and so this. */
+const placesIn = oncePer((trips: readonly SiteTrip[]) => {
+  const places = new Int32Array(1 + trips.reduce((last, { site }) => Math.max(last, site), 0));
+  trips.forEach(({ site }, at) => (places[site] = at + 1));
+  return places;
+});
+
+function tripTo(trips: readonly SiteTrip[], stop: number): SiteTrip | undefined {
+  if (trips.length <= FEW_TRIPS) return trips.find(({ site }) => site === stop);
+  const place = placesIn(trips)[stop];
+  return place ? trips[place - 1] : undefined;
+}
 
 /** The paths that differ only in one leg, between a place and each target. Few are of use, so each is made only when it is asked for. */
 export class Fan implements Paths<StreetPath> {
-  private byStop?: Map<number, SiteTrip>;
   private readonly made = new Map<number, readonly StreetPath[]>();
 
   constructor(
@@ -52,11 +66,7 @@ export class Fan implements Paths<StreetPath> {
   at(stop: number): readonly StreetPath[] {
     let paths = this.made.get(stop);
     if (paths) return paths;
-    if (!this.byStop) {
-      this.byStop = new Map();
-      for (const trip of this.trips) this.byStop.set(trip.site, trip);
-    }
-    const trip = this.byStop.get(stop);
+    const trip = tripTo(this.trips, stop);
     if (!trip) return NO_PATHS;
     this.made.set(stop, (paths = this.terms.pathsBy(trip)));
     return paths;

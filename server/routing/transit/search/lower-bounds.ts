@@ -2,6 +2,7 @@ import { CallRule, NONE } from '../../../model/schedule';
 import type { Weights } from '../request';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER } from '../timetable/timing';
+import { least } from './least';
 import { costOfFare, type Problem } from './problem';
 import { NO_FARE, usualFares } from './usual-fares';
 
@@ -10,11 +11,6 @@ const { noPickup: NO_PICKUP, noDropOff: NO_DROP_OFF } = CallRule;
 const MANY_IMPROVED = 1 / 8;
 /** Costs per second are kept in sixteenths. */
 const RATE_BITS = 4;
-
-/** `Math.min` without its branch, which the processor could not predict. */
-function least(a: number, b: number): number {
-  return (b + ((a - b) & ((a - b) >> 31))) | 0;
-}
 
 /** Bounds are whole numbers, so they take no account of the fractions that settle ties. */
 export function wholeWeights({ second, effort, vehicle, penny, unknownFarePence }: Weights): Weights {

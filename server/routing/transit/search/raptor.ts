@@ -4,6 +4,7 @@ import { departureAt, firstLeaving } from '../runs/runs';
 import { type Stretch, stretchOf } from '../stretches';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER } from '../timetable/timing';
+import { least } from './least';
 import { firstStart, type Problem, secondsAt, settingOff, type Solution } from './problem';
 
 const BY_VEHICLES = { ...NO_WEIGHTS, vehicle: 1 };
@@ -157,7 +158,8 @@ export class Raptor {
       for (let at = first[node], end = first[node + 1]; at < end; at++) {
         const call = member[at];
         isMarked[call] = 1;
-        if (call < firstMarked[ofCall[call]]) firstMarked[ofCall[call]] = call;
+        const pattern = ofCall[call];
+        firstMarked[pattern] = least(firstMarked[pattern], call);
       }
     }
     return nodes.length > 0;
