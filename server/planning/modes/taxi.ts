@@ -78,7 +78,9 @@ export const taxi: StreetModeRules = {
 
     const services = operators.map((operator) => servicesOf(operator, request));
     const servicesIn = new Map<AreaCode | null, Service[]>();
-    operators.forEach(({ areas }, at) => areas.forEach((area) => services[at].forEach((each) => append(servicesIn, area, each))));
+    operators.forEach(({ areas }, at) =>
+      areas.forEach((area) => services[at].forEach((each) => append(servicesIn, area, each))),
+    );
     const pathsBy = (trip: SiteTrip): StreetPath[] => {
       const area = picksUpAtDoor ? doorArea : (search.areaOf(trip.site) ?? doorArea);
       const byRate = new Map<Service['rate'], StreetPath>();

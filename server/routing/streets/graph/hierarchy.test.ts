@@ -32,7 +32,9 @@ test('drives by the hierarchy take as long as those found one by one, past one-w
             points.map((point) => router.route('drive', isLeaving ? hub : point, isLeaving ? point : hub)?.seconds),
           );
           const near = router.trips('drive', hub, sites, isLeaving, { maxSeconds: 60 }).map(({ site }) => site);
-          expect(new Set(near)).toEqual(new Set([...found].flatMap(([site, seconds]) => (seconds <= 60 ? [site] : []))));
+          expect(new Set(near)).toEqual(
+            new Set([...found].flatMap(([site, seconds]) => (seconds <= 60 ? [site] : []))),
+          );
         }
       }
     }),

@@ -2,13 +2,11 @@ import { CallRule, NONE } from '../../../model/schedule';
 import type { Weights } from '../request';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER } from '../timetable/timing';
-import { least } from './least';
 import { costOfFare, type Problem } from './problem';
+import { least, MANY_IMPROVED } from './scanning';
 import { NO_FARE, usualFares } from './usual-fares';
 
 const { noPickup: NO_PICKUP, noDropOff: NO_DROP_OFF } = CallRule;
-/** When this share of the nodes has improved, scanning every pattern is quicker than finding which to scan. */
-const MANY_IMPROVED = 1 / 8;
 /** Costs per second are kept in sixteenths. */
 const RATE_BITS = 4;
 

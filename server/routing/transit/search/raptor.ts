@@ -4,8 +4,8 @@ import { departureAt, firstLeaving } from '../runs/runs';
 import { type Stretch, stretchOf } from '../stretches';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER } from '../timetable/timing';
-import { least } from './least';
 import { firstStart, type Problem, secondsAt, settingOff, type Solution } from './problem';
+import { least, MANY_IMPROVED } from './scanning';
 
 const BY_VEHICLES = { ...NO_WEIGHTS, vehicle: 1 };
 
@@ -65,7 +65,7 @@ export class Raptor {
   private readonly arrived: Arrivals;
   private readonly ready: Arrivals;
   private readonly isExit: Uint8Array;
-  /** By call, whether its node improved in the last round. By pattern, the first such call. */
+  /** By transfer node, whether it improved in the last round. By pattern, a call no later than the first such. */
   private readonly isMarked: Uint8Array;
   private readonly firstMarked: Int32Array;
   private boardings = new Int32Array(0);
@@ -82,7 +82,7 @@ export class Raptor {
     this.arrived = new Arrivals(nodes.count);
     this.ready = new Arrivals(nodes.count);
     this.isExit = new Uint8Array(schedule.stops.count);
-    this.isMarked = new Uint8Array(patterns.ofCall.length);
+    this.isMarked = new Uint8Array(nodes.count);
     this.firstMarked = new Int32Array(patterns.count);
   }
 
@@ -147,17 +147,20 @@ export class Raptor {
   private mark(): boolean {
     const { isMarked, firstMarked, cutOff } = this;
     const { first, member } = this.problem.runs.side.boardings;
-    const { ofCall } = this.timetable.patterns;
+    const { ofCall, firstCall } = this.timetable.patterns;
     const { time } = this.ready;
     const nodes = this.ready.take();
     isMarked.fill(0);
-    firstMarked.fill(NEVER);
+    const scansAll = nodes.length > MANY_IMPROVED * isMarked.length;
+    if (scansAll) firstMarked.set(firstCall.subarray(0, firstMarked.length));
+    else firstMarked.fill(NEVER);
     for (let index = 0; index < nodes.length; index++) {
       const node = nodes[index];
       if (time[node] >= cutOff) continue;
+      isMarked[node] = 1;
+      if (scansAll) continue;
       for (let at = first[node], end = first[node + 1]; at < end; at++) {
         const call = member[at];
-        isMarked[call] = 1;
         const pattern = ofCall[call];
         firstMarked[pattern] = least(firstMarked[pattern], call);
       }
@@ -181,7 +184,7 @@ export class Raptor {
         const node = callNode[call];
         const time = runStart + arriveSec[shift + call];
         if (time < arrivedAt[node] && time < cutOff) arrived.improve(node, time, boarding, call);
-        if (!isMarked[call] || before < lowest) continue;
+        if (!isMarked[node] || before < lowest) continue;
         if (start[before] + departSec[timingShift[before] + call] < readyAt[node]) continue;
 
         const run = firstLeaving(runs, lowest, before, call, readyAt[node]);
