@@ -2,9 +2,9 @@ import { useRouter } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CompareActions } from '@/components/compare/CompareActions';
 import { ComparisonTable, TableHeadings } from '@/components/compare/ComparisonTable';
 import { MapKey } from '@/components/compare/MapKey';
+import { BookActions, OpenActions } from '@/components/compare/OptionActions';
 import { Summary } from '@/components/compare/Summary';
 import { Banner } from '@/components/feedback/Banner';
 import { Cautions } from '@/components/journey/Cautions';
@@ -15,7 +15,7 @@ import { ShareButton } from '@/components/results/ShareButton';
 import { Unopened } from '@/components/results/Unopened';
 import { Screen } from '@/components/screen/Screen';
 import { useTheme } from '@/components/ui/theme';
-import { canBeBooked, type Assessment } from '@/lib/domain/comparison/assessment';
+import type { Assessment } from '@/lib/domain/comparison/assessment';
 import { searchOf } from '@/lib/domain/comparison/option-link';
 import { isWithheld } from '@/lib/domain/journey/search-link';
 import { optionLetter, summarySentences } from '@/lib/format/comparison';
@@ -85,19 +85,9 @@ function CompareScreen({
     return messageAbout(optionsPath(search, found), startMs, [...lines, summary]);
   }
 
-  const opens = letters.map((letter, index) => ({
-    label: t('compare.open', { letter }),
-    onPress: () => router.navigate(openOptions(search, [found[index]])),
-  }));
-  const books = letters.map((letter, index) =>
-    canBeBooked(options[index])
-      ? {
-          label: t('compare.book', { letter }),
-          disabled: !online,
-          onPress: () => void bookOption(searchOf(search, found[index].journey), found[index]).then(router.navigate),
-        }
-      : null,
-  );
+  const open = (index: number): void => router.navigate(openOptions(search, [found[index]]));
+  const book = (index: number): void =>
+    void bookOption(searchOf(search, found[index].journey), found[index]).then(router.navigate);
 
   return (
     <Screen
@@ -115,11 +105,10 @@ function CompareScreen({
           base={base}
           accessibilityLabel={t('compare.mapLabel', { routes: routes.join(' ') })}
           fit="content"
-
           {...drawing}
         />
       }
-      footer={<CompareActions kind="secondary" actions={opens} />}
+      footer={<OpenActions options={options} onPress={open} />}
       headed={{
         heading: <TableHeadings options={options} />,
         content: (
@@ -130,7 +119,7 @@ function CompareScreen({
               outlookPending={outlooks.pending}
               onShowWorking={setWorking}
             />
-            {books.some(Boolean) && <CompareActions kind="primary" actions={books} />}
+            <BookActions options={options} online={online} onPress={book} />
           </>
         ),
       }}

@@ -2,15 +2,15 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CompareActions } from '@/components/compare/CompareActions';
 import { ComparisonTable, TableHeadings } from '@/components/compare/ComparisonTable';
+import { BookActions, OpenActions } from '@/components/compare/OptionActions';
 import { Summary } from '@/components/compare/Summary';
 import { Cautions } from '@/components/journey/Cautions';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
 import { ShareButton } from '@/components/results/ShareButton';
 import { Unopened } from '@/components/results/Unopened';
 import { Screen } from '@/components/screen/Screen';
-import { canBeBooked, type Assessment } from '@/lib/domain/comparison/assessment';
+import type { Assessment } from '@/lib/domain/comparison/assessment';
 import type { Outing } from '@/lib/domain/outing/outing';
 import { refsOf, refsText, type ReturnSearch } from '@/lib/domain/outing/outing-link';
 import { optionLetter, summarySentences } from '@/lib/format/comparison';
@@ -61,19 +61,9 @@ function CompareOutings({ search, outings, onBack }: Props): ReactElement {
     return messageAbout(path, startMs, lines);
   }
 
-  const opens = outings.map((outing, index) => ({
-    label: t('compare.open', { letter: optionLetter(index) }),
-    onPress: () => router.dismissTo(outingPath('/outing', search, { ref: holdOutings(search, [outing]) })),
-  }));
-  const books = days.map(({ outing, whole }, index) =>
-    canBeBooked(whole)
-      ? {
-          label: t('compare.book', { letter: optionLetter(index) }),
-          disabled: !online,
-          onPress: () => void bookOuting(search, outing).then(router.navigate),
-        }
-      : null,
-  );
+  const open = (index: number): void =>
+    router.dismissTo(outingPath('/outing', search, { ref: holdOutings(search, [outings[index]]) }));
+  const book = (index: number): void => void bookOuting(search, days[index].outing).then(router.navigate);
 
   return (
     <Screen
@@ -86,7 +76,7 @@ function CompareOutings({ search, outings, onBack }: Props): ReactElement {
       onBack={onBack}
       actions={<ShareButton message={message} />}
       sample={sample}
-      footer={<CompareActions kind="secondary" actions={opens} />}
+      footer={<OpenActions options={wholes} onPress={open} />}
       headed={{
         heading: <TableHeadings options={days.map(({ out }) => out)} />,
         content: (
@@ -97,7 +87,7 @@ function CompareOutings({ search, outings, onBack }: Props): ReactElement {
               outlookPending={outlooks.pending}
               onShowWorking={setWorking}
             />
-            {books.some(Boolean) && <CompareActions kind="primary" actions={books} />}
+            <BookActions options={wholes} online={online} onPress={book} />
           </>
         ),
       }}
