@@ -13,6 +13,7 @@ import type { StreetData } from './street-data';
 import {
   byRouteMode,
   NO_LIMIT,
+  RoundedTravel,
   type RouteMode,
   streetModeOf,
   type StreetRoute,
@@ -20,17 +21,13 @@ import {
   type TravelLimit,
 } from './street-route';
 
-/** Thousands are read in a row, so each holds small whole numbers alone, which need no memory of their own. */
-export class SiteTrip implements Travel {
+export class SiteTrip extends RoundedTravel {
   /** Its index in the points that were linked. */
   readonly site: number = 0;
-  readonly seconds: number = 0;
-  readonly distanceM: number = 0;
 
   constructor(site: number, { seconds, distanceM }: Travel) {
+    super(seconds, distanceM);
     this.site = site;
-    this.seconds = seconds | 0;
-    this.distanceM = distanceM | 0;
   }
 }
 
@@ -115,7 +112,7 @@ export class StreetRouter {
       else if (travel === undefined && likelyTravel(streetMode, straightM, 0).seconds <= ownSeconds) {
         if (++estimates === MANY_SITES && courses) hub.landPoint?.middle().scanHorizon();
         const other = index.point(site);
-        travel = estimateTravel(this.data.land, streetMode, hub, other, ownSeconds);
+        travel = estimateTravel(this.data.land, streetMode, hub, other);
         if (courses) index.square[site] = other.landPoint?.middle().square ?? NONE;
       }
       if (travel && travel.seconds <= ownSeconds && (isFree || travel.distanceM <= maxDistanceM))

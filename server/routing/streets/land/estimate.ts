@@ -37,16 +37,10 @@ export function travelAlong(mode: StreetMode, course: Course | null, straightM: 
 }
 
 /**
- * The likely travel between two points over land and bridges, either way. Null where there is none, and perhaps where
- * it takes over `maxSeconds`. The ways round the water are worked out from `hub`: the end that more estimates share.
+ * The likely travel between two points over land and bridges, either way. Null where there is none.
+ * The ways round the water are worked out from `hub`: the end that more estimates share.
  */
-export function estimateTravel(
-  map: LandMap,
-  mode: StreetMode,
-  hub: SnappedPoint,
-  other: SnappedPoint,
-  maxSeconds = Infinity,
-): Travel | null {
+export function estimateTravel(map: LandMap, mode: StreetMode, hub: SnappedPoint, other: SnappedPoint): Travel | null {
   const start = hub.landPoint;
   const end = other.landPoint;
   if (!start?.isOpenTo(mode) || !end?.isOpenTo(mode)) return null;
@@ -56,7 +50,6 @@ export function estimateTravel(
   const known = to.square === NONE ? undefined : from.coursesBy(mode);
   let course = known?.get(to.square);
   if (course === undefined) {
-    if (likelyTravel(mode, straightM, 0).seconds > maxSeconds) return null;
     course = courseBetween(map, mode, from, to);
     known?.set(to.square, course);
   }
