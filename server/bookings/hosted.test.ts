@@ -111,7 +111,16 @@ describe('a job', () => {
     expect(await paidAfter(15)).toBe(19);
     expect(await paidAfter(0, 6 * MINUTE_MS)).toBe(5);
     expect(await paidAfter(19)).toContain('no time left');
-    expect(await paidAfter(7, 6 * MINUTE_MS)).toContain('already left');
+  });
+
+  it('is not offered once its train has been refused', async () => {
+    const { id, checkoutUrl } = await traveller.start(TRAIN_AND_TAXI, {}, 6 * MINUTE_MS);
+    rig.clock.advance(7 * MINUTE_MS);
+    await traveller.checkOut(checkoutUrl);
+    expect(await traveller.read(id)).toMatchObject({
+      failureReason: expect.stringContaining('already left'),
+      parts: [{ notice: 'That service has already left.' }, { notice: null }],
+    });
   });
 
   it('waits for every other payment, and is withdrawn if another operator then refuses', async () => {

@@ -33,7 +33,12 @@ function stepsWhilePending({ parts, payments }: Purchase): Step[] {
 
   if (has(null)) return stepsFor('hold', null);
   if (!payments.every(isSecured) || parts.some((part) => part.paidTo === 'operator' && !isPaid(part))) return [];
-  if (has('held') || has('offered')) return stepsFor('offer', 'held');
+  if (has('held') || has('offered')) {
+    // Pickups last, so that no driver is asked to meet a train that has been refused.
+    const offers = stepsFor('offer', 'held');
+    const ofTickets = offers.filter(({ part }) => !wantsPickupDetails(part));
+    return ofTickets.length > 0 ? ofTickets : offers;
+  }
   // One at a time and pickups last, so that a driver gets no phone number for a booking that then fails.
   // Among equals, those that may yet refuse go first.
   const turn = (part: Part): number => 2 * Number(wantsPickupDetails(part)) + Number(part.paidTo !== 'operator');
