@@ -74,7 +74,7 @@ export function changeTexts({ keeps, givesUp, buys, toPayPence }: Terms, legs: r
   const unpaired = new Set(buys);
   const given = givesUp.map((old) => {
     const words = wordsFor(old, old.pence);
-    if (old.pence === null) return t('rescue.change.refuses', words);
+    if (old.pence === null) return t(old.isUnasked ? 'rescue.change.unanswered' : 'rescue.change.refuses', words);
     if (old.isUnasked) return t('rescue.change.unasked', words);
     const next = [...unpaired].find(({ operatorId, mode }) => operatorId === old.operatorId && mode === old.mode);
     if (!next) return t('rescue.change.refunds', words);

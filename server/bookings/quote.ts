@@ -10,7 +10,7 @@ import { hasPickup, isTimetabled } from '@/lib/domain/mode';
 
 import { append } from '../model/groups';
 import type { Sale } from '../operators/directory';
-import { leavesAtMs } from '../operators/protocol';
+import { leavesAtMs, type Prices } from '../operators/protocol';
 import { OperatorSilence, type Seller } from '../operators/seller';
 import { STAND_IN_ID } from '../operators/settings';
 import { pounds } from '../pages/words';
@@ -97,22 +97,33 @@ function ordersOf(legs: readonly RepricedLeg[], { paidTo }: Sale): RepricedLeg[]
   return [...orders.values()];
 }
 
-async function firmPrices(seller: Seller, operatorId: string, legs: RepricedLeg[], party: Party): Promise<QuotedLeg[]> {
-  const asked = legs.map((leg) => orderLeg(leg, { ...leg, included: leg.priceKind === 'included' }));
-  const prices = await seller.quote({ operatorId, party, legs: asked });
+/** The working of a published fare stays only where the operator's price is that fare. */
+export function atFirmPrices(
+  legs: (Omit<QuotedLeg, 'pricePence'> & Pick<Leg, 'pricePence'>)[],
+  prices: Prices,
+  sellerId: string,
+): QuotedLeg[] {
   return legs.map((leg) => {
-    const pricePence = prices.legs.find(({ id }) => id === leg.id)?.pricePence;
-    if (pricePence === undefined) throw new OperatorSilence(`${seller.id} left a leg unpriced`);
-    const asPublished = pricePence === leg.pricePence;
-    const included = asPublished && leg.priceKind === 'included';
-    return {
-      legId: leg.id,
-      pricePence,
-      included,
-      coveredBy: leg.coveredBy,
-      priceLines: asPublished ? leg.priceLines : [],
-    };
+    const pricePence = prices.legs.find(({ id }) => id === leg.legId)?.pricePence;
+    if (pricePence === undefined) throw new OperatorSilence(`${sellerId} left a leg unpriced`);
+    return { ...leg, pricePence, ...(pricePence !== leg.pricePence && { included: false, priceLines: [] }) };
   });
+}
+
+async function firmPrices(seller: Seller, operatorId: string, legs: RepricedLeg[], party: Party): Promise<QuotedLeg[]> {
+  const published = legs.map(({ id, pricePence, priceKind, coveredBy, priceLines }) => ({
+    legId: id,
+    pricePence,
+    included: priceKind === 'included',
+    coveredBy,
+    priceLines,
+  }));
+  const prices = await seller.quote({
+    operatorId,
+    party,
+    legs: legs.map((leg, index) => orderLeg(leg, published[index])),
+  });
+  return atFirmPrices(published, prices, seller.id);
 }
 
 function saleOf({ operators }: BookingContext, { bookable, operatorId, mode }: Leg): Sale {

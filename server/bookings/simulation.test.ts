@@ -50,6 +50,7 @@ it(`keeps money and tickets right over ${BOOKINGS} troubled bookings`, { timeout
       'pence transferred',
       'last rescue made',
       'a rescue failed halfway',
+      ...(BOOKINGS >= 500 ? ['own-checkout order trimmed'] : []),
     ]),
   );
 });

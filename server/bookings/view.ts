@@ -24,6 +24,7 @@ import {
   upcomingPickup,
   wasConfirmed,
   wasDeclined,
+  wasTrimmed,
 } from './record/record';
 
 function toPayPence(booking: OwnedBooking, part: Part): number {
@@ -34,9 +35,9 @@ function toPayPence(booking: OwnedBooking, part: Part): number {
 }
 
 /** Less any for legs that a rescue has given up, of which the operator has yet to hear. */
-function ticketsOf({ paidTo, tickets, legs }: Part): Part['tickets'] {
-  if (paidTo === 'operator') return tickets;
-  return tickets.filter(({ legIds }) => legs.some(({ legId }) => legIds.includes(legId)));
+function ticketsOf(booking: OwnedBooking, part: Part): Part['tickets'] {
+  if (!wasTrimmed(booking, part)) return part.tickets;
+  return part.tickets.filter(({ legIds }) => part.legs.some(({ legId }) => legIds.includes(legId)));
 }
 
 function statusOf(booking: OwnedBooking, part: Part): BookingStatus {
@@ -71,7 +72,7 @@ function partView(booking: OwnedBooking, part: Part): BookingPart {
     paidPence,
     refundedPence,
     reference: wasConfirmed(booking, part) ? part.reference : null,
-    tickets: isConfirmed ? ticketsOf(part) : [],
+    tickets: isConfirmed ? ticketsOf(booking, part) : [],
     notice: (!isClosed(part.status) && part.cancelRefusal) || part.notice,
     orderUrl: part.orderUrl,
     pickups: pickups.map((pickup) => ({

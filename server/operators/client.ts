@@ -14,6 +14,7 @@ import {
   type RefundOffer,
   refundOfferSchema,
   type Traveller,
+  type Trim,
 } from './protocol';
 import { OperatorRefusal, OperatorSilence, type Seller } from './seller';
 
@@ -73,6 +74,16 @@ export class OperatorClient implements Seller {
     return this.orderCall('POST', orderId, '/cancel', request);
   }
 
+  /** Null if the operator takes an order back whole or not at all. */
+  async quoteTrim(orderId: string, trim: Trim): Promise<Prices | null> {
+    const text = await this.optionalCall('POST', `/orders/${orderId}/trim-quote`, trim);
+    return text === null ? null : this.read(pricesSchema, text);
+  }
+
+  trim(orderId: string, trim: Trim): Promise<Order> {
+    return this.orderCall('POST', orderId, '/trim', trim);
+  }
+
   async updateTraveller(orderId: string, traveller: Traveller): Promise<void> {
     await this.call('PUT', `/orders/${orderId}/traveller`, traveller);
   }
@@ -82,13 +93,7 @@ export class OperatorClient implements Seller {
   }
 
   async tellFeeders(orderId: string, news: FeederNews): Promise<boolean> {
-    try {
-      await this.call('PUT', `/orders/${orderId}/feeders`, news);
-      return true;
-    } catch (error) {
-      if (error instanceof NotProvided) return false;
-      throw error;
-    }
+    return (await this.optionalCall('PUT', `/orders/${orderId}/feeders`, news)) !== null;
   }
 
   /** Whether this operator signed a callback's body within the last five minutes. */
@@ -105,6 +110,16 @@ export class OperatorClient implements Seller {
     const order = this.read(orderSchema, await this.call(method, `/orders/${orderId}${action}`, body));
     if (order.id !== orderId) throw new OperatorSilence(`${this.id} answered about another order`);
     return order;
+  }
+
+  /** Null if the operator does not provide it. */
+  private async optionalCall(method: string, path: string, body: object): Promise<string | null> {
+    try {
+      return await this.call(method, path, body);
+    } catch (error) {
+      if (error instanceof NotProvided) return null;
+      throw error;
+    }
   }
 
   private async call(method: string, path: string, body?: object): Promise<string> {

@@ -15,7 +15,15 @@ import { journeyOf } from '../testing/bookings/journeys';
 import { startStandaloneOperator } from '../testing/bookings/standalone-stand-ins';
 import { type OperatorAddress, OperatorClient } from './client';
 import { OperatorRefusal } from './seller';
-import { type Hold, type Order, orderEventSchema, priceRequestSchema, type Traveller } from './protocol';
+import {
+  type Hold,
+  type Order,
+  orderEventSchema,
+  priceRequestSchema,
+  type Prices,
+  type Traveller,
+  type Trim,
+} from './protocol';
 
 // The contract that docs/operator-protocol.md describes. It runs against OPERATOR_URL, or else a stand-in on its own server.
 const { OPERATOR_URL, OPERATOR_SECRET = '', OPERATOR_QUOTE, CALLBACK_PORT, CALLBACK_URL } = env;
@@ -30,14 +38,14 @@ async function startStandIn(): Promise<OperatorAddress> {
 const address = OPERATOR_URL ? { id: 'it', url: () => OPERATOR_URL, secret: OPERATOR_SECRET } : await startStandIn();
 const operator = new OperatorClient(address);
 
-const [taxi] = journeyOf('taxi ?', new Date(Date.now() + 24 * HOUR_MS)).legs;
+const taxis = journeyOf('taxi ?, taxi ?', new Date(Date.now() + 24 * HOUR_MS)).legs;
 const request = priceRequestSchema.parse(
   OPERATOR_QUOTE
     ? JSON.parse(readFileSync(OPERATOR_QUOTE, 'utf8'))
     : {
         operatorId: 'taxi',
         party: ONE_ADULT,
-        legs: [orderLeg(taxi, { pricePence: null, included: false, priceLines: [] })],
+        legs: taxis.map((taxi) => orderLeg(taxi, { pricePence: null, included: false, priceLines: [] })),
       },
 );
 
@@ -185,6 +193,44 @@ it('cancels once for the refund that it offered, or says why not', async () => {
   await cancel(offer.refundPence);
   const outcome = { status: 'cancelled', refundedPence: offer.refundPence };
   await expect.poll(() => cancel(offer.refundPence), PATIENCE).toMatchObject(outcome);
+});
+
+describe.skipIf(legs.length < 2)('trimming, where it is provided', () => {
+  function firstLegAt(quoted: Prices): Trim {
+    const [{ id, included, tickets }] = legs;
+    const pricePence = quoted.legs.find((leg) => leg.id === id)?.pricePence ?? NaN;
+    return { legs: [{ id, included, tickets, pricePence }], totalPence: pricePence };
+  }
+
+  async function quotedTrim(id: string, skip: (why: string) => never): Promise<Trim> {
+    const quoted = await operator.quoteTrim(id, firstLegAt(prices)).catch((error: Error) => error);
+    if (quoted instanceof Error) expect(quoted).toBeInstanceOf(OperatorRefusal);
+    if (quoted && !(quoted instanceof Error)) return firstLegAt(quoted);
+    expect(OPERATOR_URL, 'the stand-in trims').toBeDefined();
+    return skip('The operator does not trim this order.');
+  }
+
+  it('changes nothing by quoting, then withdraws the other legs and refunds down to its price, once', async ({
+    skip,
+  }) => {
+    const order = await committed();
+    const trim = await quotedTrim(order.id, skip);
+    expect(trim.totalPence).toBeLessThanOrEqual(totalPence);
+    expect(await operator.order(order.id)).toEqual(order);
+
+    for (const { status, tickets } of await Promise.all([trim, trim].map((each) => operator.trim(order.id, each)))) {
+      expect([status, new Set(tickets.flatMap(({ legIds }) => legIds))]).toEqual(['committed', new Set([legs[0].id])]);
+    }
+    const outcome = { paidPence: totalPence, refundedPence: totalPence - trim.totalPence };
+    await expect.poll(() => operator.trim(order.id, trim), PATIENCE).toMatchObject(outcome);
+  });
+
+  it('neither reopens an order that has closed since the quote, nor refunds it twice', async ({ skip }) => {
+    const { id } = await committed();
+    const trim = await quotedTrim(id, skip);
+    await operator.release(id);
+    await expect.poll(() => operator.trim(id, trim), PATIENCE).toMatchObject({ status: 'released', ...refundedInFull });
+  });
 });
 
 it('takes news of a late train in any order, or says that it takes none', async () => {

@@ -147,5 +147,18 @@ const causeSchema = z.literal('disruption').optional();
 export const cancelOrderSchema = refundOfferSchema.extend({ requestedAt: instantSchema, cause: causeSchema });
 export type CancelOrder = z.infer<typeof cancelOrderSchema>;
 
+/** The legs of an order that a rescue keeps. In a trim quote they have Forthway's prices, and in a trim the quoted ones. */
+export const trimSchema = z.object({
+  legs: z
+    .array(
+      orderLegSchema
+        .pick({ id: true, included: true, coveredBy: true, tickets: true })
+        .extend({ pricePence: amountSchema }),
+    )
+    .max(40),
+  totalPence: amountSchema,
+});
+export type Trim = z.infer<typeof trimSchema>;
+
 /** The body of a 409, which only quoting and cancelling may give. */
 export const operatorRefusalSchema = z.object({ message: textSchema.min(1) });

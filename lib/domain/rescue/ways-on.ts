@@ -34,7 +34,7 @@ const termsSchema = z.object({
   /** A card is needed for this much, which is more than `extraPence` when a refund comes by another road. */
   toPayPence: penceSchema,
   keeps: z.array(ticketSchema),
-  /** `pence` is null where the operator won't take it back, and at least that where it can't be asked. */
+  /** `pence` is null where it stands unrefunded. If its operator gave no answer, more than `pence` may come. */
   givesUp: z.array(ticketSchema.extend({ pence: penceSchema.nullable(), isUnasked: z.boolean() })),
   buys: z.array(ticketSchema.extend({ pence: penceSchema })),
   /** A driver is to be booked, and there is no number to give them. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { isClosed } from '../../operators/protocol';
 import type { LedgerEntry, Payment } from '../../storage/schema/payments';
-import { type BookingRecord, fellThrough, type Part, partOf, refundDuePence } from '../record/record';
+import { type BookingRecord, fellThrough, type Part, partOf, refundDuePence, wasTrimmed } from '../record/record';
 
 // What the ledger says. Nothing here changes it.
 
@@ -99,4 +99,10 @@ export function refundOwedPence(booking: BookingRecord, part: Part): number {
 /** What could yet be given back for a hosted part. */
 export function refundablePence(booking: BookingRecord, part: Part): number {
   return sumOf(accountsOf(booking, part), (account) => keptPence(booking, account));
+}
+
+/** The most that cancelling can bring. An operator's offer may include a trim's refund, which is owed already. */
+export function mostRefundPence(booking: BookingRecord, part: Part): number {
+  if (part.paidTo !== 'operator') return refundablePence(booking, part);
+  return wasTrimmed(booking, part) ? part.pricePence : Infinity;
 }

@@ -1,9 +1,11 @@
+import type { QuotedLeg } from '@/lib/domain/booking/booking';
 import { endsFor } from '@/lib/domain/booking/both-ways';
 import type { LatLon } from '@/lib/domain/geo';
 import type { Leg } from '@/lib/domain/journey/journey';
+import { knownPricePence } from '@/lib/domain/journey/totals';
 import { hasPickup } from '@/lib/domain/mode';
 
-import type { Hold, OrderLeg, Traveller } from '../../operators/protocol';
+import type { Hold, OrderLeg, Traveller, Trim } from '../../operators/protocol';
 import type { HostedHold } from '../../operators/seller';
 import type { BookedContact } from '../../storage/schema/formats';
 import { noteFor } from '../record/disclosures';
@@ -17,10 +19,18 @@ function roughly({ lat, lon }: LatLon): LatLon {
   return { lat: Number(lat.toFixed(3)), lon: Number(lon.toFixed(3)) };
 }
 
-export function orderLeg(
-  leg: Leg,
-  price: Pick<OrderLeg, 'pricePence' | 'included' | 'coveredBy'> & Pick<Leg, 'priceLines'>,
-): OrderLeg {
+type Priced = Pick<OrderLeg, 'pricePence' | 'included' | 'coveredBy'> & Pick<Leg, 'priceLines'>;
+
+function coverOf({ included, coveredBy, priceLines }: Priced): Pick<OrderLeg, 'included' | 'coveredBy' | 'tickets'> {
+  const tickets = priceLines.flatMap(({ kind, name, quantity, unitPence, ticket }) =>
+    ticket?.use === 'bought'
+      ? { kind, name, quantity, unitPence, railcard: ticket.railcard, between: ticket.between }
+      : [],
+  );
+  return { included, coveredBy, tickets };
+}
+
+export function orderLeg(leg: Leg, price: Priced): OrderLeg {
   const { id, mode, departAt, delayMin, tripId, serviceDate, vehicleRef, stationId } = leg;
   return {
     id,
@@ -36,14 +46,14 @@ export function orderLeg(
     vehicleRef,
     stationId,
     pricePence: price.pricePence,
-    included: price.included,
-    coveredBy: price.coveredBy,
-    tickets: price.priceLines.flatMap(({ kind, name, quantity, unitPence, ticket }) =>
-      ticket?.use === 'bought'
-        ? { kind, name, quantity, unitPence, railcard: ticket.railcard, between: ticket.between }
-        : [],
-    ),
+    ...coverOf(price),
   };
+}
+
+/** A deleted account leaves a part its price, and no legs. */
+export function trimMessage(kept: QuotedLeg[], totalPence = knownPricePence(kept)): Trim {
+  const legs = kept.map((leg) => ({ id: leg.legId, pricePence: leg.pricePence, ...coverOf(leg) }));
+  return { legs, totalPence };
 }
 
 function whatIsHeld(booking: OwnedBooking, part: Part): Omit<Hold, 'expiresAt' | 'callbackUrl' | 'returnUrl'> {

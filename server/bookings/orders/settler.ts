@@ -9,7 +9,7 @@ import { noteOrder } from '../record/states';
 import { allOwed, type Step, stepKey, stepsOwed } from '../record/steps';
 import type { BookingStore } from '../record/store';
 import type { BookingUrls } from '../urls';
-import { holdMessage, hostedHoldMessage, travellerMessage } from './messages';
+import { holdMessage, hostedHoldMessage, travellerMessage, trimMessage } from './messages';
 import { offerMessage, recordNeedsOffered } from './offer';
 
 /** Makes the calls that a booking owes. No lock is held during a call, and each is safe to repeat. */
@@ -93,7 +93,7 @@ export class Settler {
       case 'cancel':
         return this.cancel(part);
       case 'trim':
-        return this.note(part, await this.operators.hosted(part).trim(part.id, part.legs));
+        return this.trim(part);
       case 'erase_traveller':
         await seller.eraseTraveller(part.id);
         await this.store.change(part.bookingId, (current) => (partOf(current, part.id).erasedByOperator = true));
@@ -113,6 +113,13 @@ export class Settler {
       await this.store.change(booking.id, (current, now) => recordNeedsOffered(partOf(current, part.id), offer, now));
     }
     await this.note(part, await seller.offer(part.id, offer));
+  }
+
+  private async trim(part: Part): Promise<void> {
+    const order = await (part.paidTo === 'operator'
+      ? this.operators.client(part).trim(part.id, trimMessage(part.legs, part.pricePence))
+      : this.operators.hosted(part).trim(part.id, part.legs));
+    await this.note(part, order);
   }
 
   private async cancel(part: Part): Promise<void> {

@@ -83,9 +83,16 @@ export function wasDeclined({ status, answerBy }: Part): boolean {
   return status === 'failed' && answerBy !== null;
 }
 
+/** A rescue has taken some of its legs, and left it the price of the rest. */
+export function wasTrimmed({ rescues }: BookingRecord, part: Part): boolean {
+  const surrenders = rescues.flatMap((rescue) => (rescue.status === 'made' ? rescue.surrenders : []));
+  return surrenders.some(({ partId, isWhole, refundPence }) => partId === part.id && !isWhole && refundPence !== null);
+}
+
 /** What an operator with its own checkout is bound to give back, and has not yet said that it has. */
 export function refundDuePence(booking: BookingRecord, part: Part): number {
-  const agreedPence = isClosed(part.status) ? (part.cancelRequest?.refundPence ?? 0) : 0;
+  const trimmedPence = wasTrimmed(booking, part) ? part.paidPence - part.pricePence : 0;
+  const agreedPence = trimmedPence + (isClosed(part.status) ? (part.cancelRequest?.refundPence ?? 0) : 0);
   return Math.max(0, (fellThrough(booking, part) ? part.paidPence : agreedPence) - part.refundedPence);
 }
 

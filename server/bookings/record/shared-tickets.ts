@@ -16,7 +16,7 @@ export function cancelUnpaidFor(booking: BookingRecord, now: Date): void {
     if (part.cancelRequest || part.cancelRefusal || !isAhead || !closed.some((seller) => leansOn(part, seller)))
       continue;
     part.cancelRequest = {
-      refundPence: part.paidPence - part.refundedPence,
+      refundPence: Math.min(part.pricePence, part.paidPence - part.refundedPence),
       requestedAt: now.toISOString(),
       cause: 'unpaid',
     };

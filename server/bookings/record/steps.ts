@@ -10,6 +10,7 @@ import {
   type Purchase,
   purchaseUnderWay,
   refundDuePence,
+  wasTrimmed,
 } from './record';
 
 // What is owed follows from the record alone, so any instance can take up a booking after any fault.
@@ -46,10 +47,10 @@ function stepsWhilePending({ parts, payments }: Purchase): Step[] {
   return part ? [{ kind: 'commit', part }] : [];
 }
 
-/** A rescue has given up some legs of a hosted order, which still has tickets for them. */
-function needsTrimming({ paidTo, legs, tickets }: Part): boolean {
-  const isKept = (id: string): boolean => legs.some(({ legId }) => legId === id);
-  return paidTo !== 'operator' && tickets.some(({ legIds }) => !legIds.every(isKept));
+/** A rescue has given up some legs of an order, which still has tickets for them. */
+function needsTrimming(booking: BookingRecord, part: Part): boolean {
+  const isKept = (id: string): boolean => part.legs.some(({ legId }) => legId === id);
+  return wasTrimmed(booking, part) && part.tickets.some(({ legIds }) => !legIds.every(isKept));
 }
 
 function kindOwed(booking: BookingRecord, part: Part): Step['kind'] | null {
@@ -57,11 +58,12 @@ function kindOwed(booking: BookingRecord, part: Part): Step['kind'] | null {
   if (fellThrough(booking, part)) {
     if (!isClosed(part.status) || isRefundDue) return 'release';
   } else if (isClosed(part.status)) {
-    if (isRefundDue) return 'cancel';
+    if (isRefundDue) return part.cancelRequest ? 'cancel' : 'trim';
   } else {
+    if (needsTrimming(booking, part)) return 'trim';
     if (part.cancelRequest) return 'cancel';
-    if (needsTrimming(part)) return 'trim';
     if (booking.contact && !part.disclosures.at(-1)?.deliveredAt) return 'update_traveller';
+    if (isRefundDue) return 'trim';
   }
   return null;
 }

@@ -4,7 +4,6 @@ import type { Leg } from '@/lib/domain/journey/journey';
 import { knownPricePence } from '@/lib/domain/journey/totals';
 import { isTimetabled } from '@/lib/domain/mode';
 
-import { OperatorRefusal, OperatorSilence } from '../../operators/seller';
 import { LEAST_CHARGE_PENCE } from '../../payments/gateway';
 import type { Surrender } from '../../storage/schema/rescues';
 import type { BookingContext } from '../context';
@@ -15,6 +14,7 @@ import { carriablePence } from './carrying';
 import { keptLeg, losesCover, priceTogether, withExcess } from './fares';
 import { type Mended, newLegId } from './mending';
 import { liveOf } from './news';
+import { type Deal, Offers, REFUSED } from './offers';
 
 /** All that a choice would do to a booking's tickets and money. */
 export interface Exchange extends Mended {
@@ -24,16 +24,10 @@ export interface Exchange extends Mended {
   extraPence: number;
 }
 
-/** What an operator says of giving up one of its orders. `mostPence` is null if it won't. */
-interface Offer {
-  mostPence: number | null;
-  isUnasked: boolean;
-}
-
-/** Works out exchanges for one booking as it was seen. It changes nothing, and asks each operator once. */
+/** Works out exchanges for one booking as it was seen. It changes nothing. */
 export class Exchanger {
   private readonly parts: Part[];
-  private readonly offers = new Map<string, Promise<Offer>>();
+  private readonly offers: Offers;
 
   constructor(
     private readonly context: BookingContext,
@@ -41,6 +35,7 @@ export class Exchanger {
     private readonly mark: string,
   ) {
     this.parts = openParts(booking).filter(({ cancelRequest }) => !cancelRequest);
+    this.offers = new Offers(context.operators, booking);
   }
 
   async exchangeFor(mended: Mended): Promise<Exchange> {
@@ -63,8 +58,13 @@ export class Exchanger {
     const freshOf = ({ legId }: QuotedLeg): (typeof priced)[number] | undefined =>
       priced.find(({ id }) => id === legId);
 
+    const dropped = paid.filter(({ legId }) => !isKept(legId));
+    const keptOf = ({ legs }: Part): QuotedLeg[] =>
+      legs.filter(({ legId }) => isKept(legId)).map((leg) => keptLeg(leg, freshOf(leg), dropped));
+
     const uncovered = paid.filter((leg) => isKept(leg.legId) && losesCover(leg, freshOf(leg), (id) => !isKept(id)));
-    const stranded = [...uncovered, ...(await this.keptOfOwnCheckouts(isKept))].filter((leg) => this.isAhead(leg));
+    const takenAlong = await Promise.all(this.parts.map((part) => this.takenAlong(part, keptOf(part))));
+    const stranded = [...uncovered, ...takenAlong.flat()].filter((leg) => this.isAhead(leg));
     if (stranded.length > 0)
       return this.exchangeFor(
         this.without(
@@ -73,17 +73,14 @@ export class Exchanger {
         ),
       );
 
-    const dropped = paid.filter(({ legId }) => !isKept(legId));
     const keptLegs: Exchange['keptLegs'] = {};
     const surrenders: Exchange['surrenders'] = [];
     for (const part of this.parts) {
-      const still = part.legs.filter(({ legId }) => isKept(legId));
-      const kept = still.map((leg) => keptLeg(leg, freshOf(leg), part.paidTo === 'operator' ? [] : dropped));
-      const surrender = await this.surrenderOf(part, kept);
-      if (surrender) surrenders.push(surrender);
-      if (kept.length === 0 || surrender?.refundPence === null) continue;
-      keptLegs[part.id] =
-        part.paidTo === 'operator' ? still.map((leg, index) => ({ ...leg, coveredBy: kept[index].coveredBy })) : kept;
+      const legIds = part.legs.flatMap(({ legId }) => (isKept(legId) ? [] : legId));
+      const { kept, ...terms } = await this.dealFor(part, keptOf(part));
+      if (kept.length > 0) keptLegs[part.id] = kept;
+      if (legIds.length === 0 && knownPricePence(kept) === part.pricePence) continue;
+      surrenders.push({ ...terms, partId: part.id, isWhole: legIds.length === part.legs.length, legIds });
     }
 
     const toBuy = withExcess(
@@ -101,15 +98,12 @@ export class Exchanger {
     return spansOf(this.booking, parts)[0].departMs > this.context.clock.now().getTime();
   }
 
-  /** An operator with its own checkout takes back an order whole or not at all, so its other rides go with the one. */
-  private async keptOfOwnCheckouts(isKept: (legId: string) => boolean): Promise<QuotedLeg[]> {
-    const found: QuotedLeg[] = [];
-    for (const part of this.parts.filter(({ paidTo }) => paidTo === 'operator')) {
-      const kept = part.legs.filter(({ legId }) => isKept(legId));
-      if (kept.length === 0 || kept.length === part.legs.length || !kept.every((leg) => this.isAhead(leg))) continue;
-      if ((await this.offerFor(part)).mostPence) found.push(...kept);
-    }
-    return found;
+  /** Where an operator will take back a whole order and no less, the rides that still serve go with the others. */
+  private async takenAlong(part: Part, kept: QuotedLeg[]): Promise<QuotedLeg[]> {
+    const isSplit = part.paidTo === 'operator' && kept.length > 0 && kept.length < part.legs.length;
+    if (!isSplit || !kept.every((leg) => this.isAhead(leg))) return [];
+    const [trimmed, whole] = await Promise.all([this.offers.for(part, kept), this.offers.for(part, [])]);
+    return trimmed.refundPence === null && whole.refundPence ? kept : [];
   }
 
   /** Someone who goes on buys these rides afresh. Someone who stops gives them up too. */
@@ -119,21 +113,15 @@ export class Exchanger {
     return { legs: legs.map((leg) => (legIds.includes(leg.id) ? afresh(leg) : leg)), givenUpLegIds };
   }
 
-  private async surrenderOf(part: Part, kept: QuotedLeg[]): Promise<Exchange['surrenders'][number] | null> {
-    const going = part.legs.filter(({ legId }) => !kept.some((leg) => leg.legId === legId));
-    const isOwnCheckout = part.paidTo === 'operator';
-    const lessPence = part.pricePence - knownPricePence(kept);
-    if (going.length === 0 && (isOwnCheckout || lessPence === 0)) return null;
-
-    const isWhole = kept.length === 0;
-    const about = { partId: part.id, isWhole, legIds: going.map(({ legId }) => legId), isUnasked: false };
-    if (isOwnCheckout) {
-      const { mostPence, isUnasked } = isWhole ? await this.offerFor(part) : { mostPence: null, isUnasked: false };
-      return { ...about, refundPence: mostPence, isUnasked };
+  private async dealFor(part: Part, kept: QuotedLeg[]): Promise<Deal> {
+    if (part.paidTo === 'operator') {
+      if (kept.length < part.legs.length) return this.offers.for(part, kept);
+      const asPaid = part.legs.map((leg, index) => ({ ...leg, coveredBy: kept[index].coveredBy }));
+      return { refundPence: 0, isUnasked: false, kept: asPaid };
     }
-    if (going[0] === part.legs[0] && (await this.wasUsed(part))) return { ...about, refundPence: null };
+    if (kept.at(0)?.legId !== part.legs[0].legId && (await this.wasUsed(part))) return REFUSED;
     const heldPence = part.paidTo === 'driver' ? part.pricePence : refundablePence(this.booking, part);
-    return { ...about, refundPence: Math.min(lessPence, heldPence) };
+    return { refundPence: Math.min(part.pricePence - knownPricePence(kept), heldPence), isUnasked: false, kept };
   }
 
   /** A check at the barrier is no use of a train that then does not run. */
@@ -142,24 +130,6 @@ export class Exchanger {
     const [first] = legsOf(this.booking, part);
     const isOff = liveOf(this.context)(first).cancelled || this.booking.travel.notRunLegIds.includes(first.id);
     return checkedAt !== null && !(isOff && checkedAt <= new Date(first.departAt));
-  }
-
-  private offerFor(part: Part): Promise<Offer> {
-    const offer = this.offers.get(part.id) ?? this.ask(part);
-    this.offers.set(part.id, offer);
-    return offer;
-  }
-
-  /** One operator's silence must not strand the traveller. It is asked to cancel all the same, for whatever it gives. */
-  private async ask(part: Part): Promise<Offer> {
-    try {
-      const { refundPence } = await this.context.operators.seller(part).refundOffer(part.id, 'disruption');
-      return { mostPence: refundPence, isUnasked: false };
-    } catch (error) {
-      if (error instanceof OperatorRefusal) return { mostPence: null, isUnasked: false };
-      if (error instanceof OperatorSilence) return { mostPence: 0, isUnasked: true };
-      throw error;
-    }
   }
 
   /** Less is carried where the rest would be too little for a card. */

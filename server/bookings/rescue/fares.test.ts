@@ -1,8 +1,9 @@
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 import type { Booking, Quote } from '@/lib/domain/booking/booking';
 import type { LatLon } from '@/lib/domain/geo';
 import type { JourneyOption } from '@/lib/domain/journey/journey';
+import { MODES } from '@/lib/domain/mode';
 import type { Outing } from '@/lib/domain/outing/outing';
 import type { Stop, WayOn, WaysOn } from '@/lib/domain/rescue/ways-on';
 
@@ -82,6 +83,19 @@ it('lets a return that has been used one way cover a later train back, or come d
   expect(await later.take(ways[0])).toEqual([1440, 1, 1]);
   const { stops } = await stopping.cancelTrain(stopping.booking.back?.journey);
   expect(await stopping.take(stops[0])).toEqual([1310, 1]);
+});
+
+it('does the same for a return from an operator with its own checkout', async () => {
+  const { checkoutModes } = server.standIns!;
+  server.standIns!.checkoutModes = MODES;
+  onTestFinished(() => void (server.standIns!.checkoutModes = checkoutModes));
+  const [later, stopping] = [await dayOut('15:00', '18:00'), await dayOut('15:00', '18:00')];
+  server.clock.set('2027-06-01T17:45:00+01:00');
+  const { ways } = await later.cancelTrain(later.booking.back?.journey);
+  expect(await later.take(ways[0])).toEqual([1440, 1, 1]);
+  const { stops } = await stopping.cancelTrain(stopping.booking.back?.journey);
+  expect(await stopping.take(stops[0])).toEqual([1310, 1]);
+  expect(stopping.booking.parts).toMatchObject([{ paidTo: 'operator', refundedPence: 130 }]);
 });
 
 it('keeps the first train of two, and asks nothing for a later second', async () => {

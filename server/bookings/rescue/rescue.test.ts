@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/domain/instant';
 
 import { onTrips } from '../../testing/bookings/disruption';
 import { FirmUser } from '../../testing/bookings/firm';
+import type { Message } from '../../testing/bookings/rig';
 import { sharedRig, timeOut } from '../../testing/bookings/shared-rig';
 import { Traveller } from '../../testing/bookings/traveller';
 
@@ -212,6 +213,102 @@ describe('after departure', () => {
     expect(held(await traveller.read(id))).toEqual(['railway 1310']);
     expect(await traveller.waysOn(id)).toEqual({ ways: [], stops: [] });
     expect(await settled(id)).toBe('paid 3175, railway 1310, refunded 1865');
+  });
+});
+
+describe('a partly used order at an operator with its own checkout', () => {
+  const TWO_TAXIS = 'taxi 700, rail 1080 railway, taxi 900';
+  const isTrim = ({ url }: Message): boolean => url.endsWith('/trim');
+
+  async function afterFirstTaxi(): Promise<Booking> {
+    const booking = await broken(TWO_TAXIS, ['bus 760 coaches'], 1);
+    await rig.pass(15 * MINUTE_MS);
+    return booking;
+  }
+
+  async function firstLedger(id: string): Promise<string> {
+    return (await traveller.ledgers(id))[0];
+  }
+
+  it.each([
+    [undefined, 900],
+    ['cancellation_fee', 450],
+  ] as const)('is trimmed, for the refund that the card showed (fault: %s)', async (fault, pence) => {
+    const { id } = await afterFirstTaxi();
+    if (fault) rig.instance.standIns.faults.set(fault);
+    const [way] = (await traveller.waysOn(id)).ways;
+    expect(way).toMatchObject({ extraPence: 760 - 1080 - pence, givesUp: [{ pence }, { pence: 1080 }] });
+    const { body } = await traveller.switchTo(id, way);
+    expect(held(body)).toEqual([`taxi ${1600 - pence}`, 'coaches 760']);
+    expect(body.parts[0]).toMatchObject({ tickets: [{ legIds: ['leg-0'] }], pickups: [{ legId: 'leg-0' }] });
+    expect([body.paidPence - body.refundedPence, body.totalPence]).toEqual([
+      2680 + way.extraPence,
+      2680 + way.extraPence,
+    ]);
+    expect(await firstLedger(id)).toBe(`committed +1600 -${pence}`);
+    expect((await traveller.atOperators(id))[0].traveller?.pickup?.legs).toMatchObject([{ id: 'leg-0' }]);
+  });
+
+  it.each([
+    ['no_trim', false],
+    ['refuse_cancel', false],
+    ['down', true],
+  ] as const)('stands unrefunded, as the card says, and is not asked again (fault: %s)', async (fault, isUnasked) => {
+    const before = await afterFirstTaxi();
+    rig.instance.standIns.faults.set(fault);
+    const [way] = (await traveller.waysOn(before.id)).ways;
+    expect(way).toMatchObject({ extraPence: 760 - 1080, givesUp: [{ pence: null, isUnasked }, { pence: 1080 }] });
+    await traveller.switchTo(before.id, way);
+    rig.instance.standIns.faults.clear();
+    await rig.pass(HOUR_MS);
+    expect(await traveller.read(before.id)).toMatchObject({ refundDuePence: 0, parts: [before.parts[0], {}] });
+    expect(await firstLedger(before.id)).toBe('committed +1600');
+  });
+
+  it('is untouched by a rescue that comes to nothing', async () => {
+    const { id } = await afterFirstTaxi();
+    disruption.waysOn = ['taxi 4200 autocabs'];
+    expect((await switchToBest(id)).rescue?.status).toBe('pending');
+    await traveller.call(`DELETE /bookings/${id}/rescue`);
+    await rig.pass(HOUR_MS);
+    expect(await firstLedger(id)).toBe('committed +1600');
+  });
+
+  it.each(['request', 'reply'] as const)(
+    'is owed its refund until it is made, once, if the %s is lost',
+    async (lost) => {
+      const { id } = await afterFirstTaxi();
+      timeOut(rig, lost, isTrim);
+      expect(await switchToBest(id)).toMatchObject({ refundDuePence: 900 });
+      await rig.restart();
+      rig.wire = rig.deliver;
+      await rig.pass(HOUR_MS);
+      expect(await traveller.read(id)).toMatchObject({ refundDuePence: 0, parts: [{ refundedPence: 900 }, {}] });
+      expect(await firstLedger(id)).toBe('committed +1600 -900');
+    },
+  );
+
+  it('counts each refund once, when the rest is cancelled before the trim has got through', async () => {
+    const { id, parts } = await broken(TWO_TAXIS, ['bus 760 coaches'], 1);
+    timeOut(rig, 'request', isTrim);
+    const way = (await traveller.waysOn(id)).ways.find(({ choice }) => choice.afterLegId === 'leg-0');
+    await traveller.switchTo(id, way!);
+    const terms = await traveller.call(`GET /bookings/${id}/cancellation?partId=${parts[0].id}`);
+    expect(terms.body).toMatchObject({ refundPence: 700 });
+    await traveller.call(`POST /bookings/${id}/cancel`, { partId: parts[0].id });
+    rig.wire = rig.deliver;
+    await rig.pass(HOUR_MS);
+    expect(await firstLedger(id)).toBe('cancelled +1600 -900 -700');
+    expect(await traveller.read(id)).toMatchObject({ refundDuePence: 0 });
+  });
+
+  it('goes back whole while it is unused, if its operator does not trim, and what still serves is bought again', async () => {
+    const { id } = await broken(TWO_TAXIS, ['bus 760 coaches'], 1);
+    rig.instance.standIns.faults.set('no_trim');
+    expect((await traveller.waysOn(id)).ways.find(({ choice }) => choice.afterLegId === 'leg-0')).toMatchObject({
+      givesUp: [{ pence: 1600 }, { pence: 1080 }],
+      buys: [{ pence: 700 }, { pence: 760 }],
+    });
   });
 });
 

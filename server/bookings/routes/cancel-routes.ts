@@ -12,7 +12,7 @@ import type { Api } from '../../http/api';
 import { recordParams as params } from '../../http/records';
 import { Refusal } from '../../refusal';
 import type { BookingContext } from '../context';
-import { refundablePence, sumOf } from '../money/ledger';
+import { mostRefundPence, sumOf } from '../money/ledger';
 import { askOperator } from '../orders/ask-operator';
 import {
   cancelBy,
@@ -71,8 +71,7 @@ function refundOffers(context: BookingContext, booking: OwnedBooking, scope: Can
       const { refundPence } = await askOperator(context.log, part.operatorName, 'cancel_refused', () =>
         context.operators.seller(part).refundOffer(part.id),
       );
-      const mostPence = part.paidTo === 'operator' ? Infinity : refundablePence(booking, part);
-      return { part, refundPence: Math.min(refundPence, mostPence) };
+      return { part, refundPence: Math.min(refundPence, mostRefundPence(booking, part)) };
     }),
   );
 }

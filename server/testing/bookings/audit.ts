@@ -15,17 +15,27 @@ const LAWFUL_HISTORY = /^(pending )*((confirmed )*(cancelled )*|(failed )*|(expi
 
 const sum = (all: number[]): number => all.reduce((a, b) => a + b, 0);
 
-async function auditOwnCheckout(rig: Rig, booking: Booking, part: BookingPart, wasShown: boolean): Promise<void> {
+async function auditOwnCheckout(
+  rig: Rig,
+  booking: Booking,
+  part: BookingPart,
+  { agreedPence, wasShown }: { agreedPence: number; wasShown: boolean },
+): Promise<void> {
   const [theirs] = await rig.instance.standIns.orders([part.id]);
   const charges = theirs.ledger.filter(({ kind }) => kind === 'charge').map(({ pence }) => pence);
   // Nobody is charged twice, and no ticket was ever shown unpaid.
-  if (charges.length > 0 || (wasShown && part.pricePence > 0)) expect(charges).toEqual([part.pricePence]);
+  if (charges.length > 0 || (wasShown && agreedPence > 0)) expect(charges).toEqual([agreedPence]);
   // Every payment ends in a ticket or a refund, and both sides agree which.
   expect(theirs.status === 'committed').toBe(part.status === 'confirmed');
   expect(theirs.status).not.toMatch(/held|paid/);
   expect(part.tickets).toEqual(ticketsOf(theirs));
   expect(refundablePence(theirs)).toBe(part.tickets.length > 0 ? part.pricePence : 0);
   expect(part.paidPence - part.refundedPence).toBe(refundablePence(theirs));
+  // It keeps the price of the rides that the traveller still has, and is coming for no others.
+  if (part.status === 'confirmed') {
+    const fares = theirs.hold?.legs.map(({ id, pricePence }) => [id, pricePence]);
+    expect(fares).toEqual(part.legs.map(({ legId, pricePence }) => [legId, pricePence]));
+  }
 
   if (part.pickups.length === 0) expect(theirs.traveller?.pickup ?? null).toBeNull();
   else if (part.status === 'confirmed') expect(theirs.traveller?.pickup?.phone).toBe(booking.contact?.phone);
@@ -122,8 +132,10 @@ export async function audit(rig: Rig, attempt: Attempt, count: (what: string, by
       .map(({ tickets }) => tickets.map(({ code }) => code).join())
       .filter(Boolean);
     if (!booking.rescue) expect(new Set(shown).size).toBeLessThanOrEqual(1);
+    const [{ pricePence: agreedPence }] = views.flatMap(allParts).filter(({ id }) => id === part.id);
+    if (part.paidTo === 'operator' && part.pricePence < agreedPence) count('own-checkout order trimmed');
     await (part.paidTo === 'operator'
-      ? auditOwnCheckout(rig, booking, part, shown.length > 0)
+      ? auditOwnCheckout(rig, booking, part, { agreedPence, wasShown: shown.length > 0 })
       : auditHosted(rig, attempt, booking, part));
   }
   auditCard(rig, attempt, booking, count);

@@ -27,6 +27,8 @@ const JOURNEYS = [
   'rail 1080 railway, bike_hire 150',
   'rail 1410, taxi 860 handcabs',
   'car_club 2200, rail 1080 railway, taxi 900 cashcabs',
+  'taxi 700, rail 1080 railway, taxi 900',
+  'bus 240, bus 310, bus 190',
 ];
 const FIRMS = ['handcabs', 'autocabs', 'cashcabs'];
 const ODD_CARDS: Card[] = ['tok_threeDSecure2Required', 'tok_pendingRefund', 'tok_refundFail'];
