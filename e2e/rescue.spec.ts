@@ -14,7 +14,6 @@ import {
   expectAccessibleInBothThemes,
   openTab,
   passMinutes,
-  payEveryone,
   shown,
   startSignedIn,
   status,
@@ -141,7 +140,7 @@ test('a taxi that its firm cancels is refunded, and the way on is paid for once'
   await expectLedger(server, trip, ['ticket', 'ticket'], 1310 + 230);
 });
 
-test('a booking whose only part is cancelled stays at the top of Trips until another way is booked', async ({
+test('a booking whose only part is cancelled stays at the top of Trips until one tap books another way', async ({
   page,
   server,
 }) => {
@@ -150,10 +149,20 @@ test('a booking whose only part is cancelled stays at the top of Trips until ano
   await page.goto('/trips');
   await expect(status(page, 'Needs a new way')).toBeVisible();
   await button(page, 'See other ways').click();
-  await button(page, 'Book this').click();
-  await payEveryone(page, 1);
+  await expect(shown(page, 'You can still be in Selkirk at 10:50, 5 min late, for £2.30.')).toBeVisible();
+  await button(page, 'Book this').dblclick();
+  await expect(status(page, 'Pay Forthway')).toBeVisible();
+
+  await page.goto(`/booking/${trip.booking.id}`);
+  await expect(shown(page, 'You have started booking another way')).toBeVisible();
+  await expect(button(page, 'Book this')).toHaveCount(0);
+  await button(page, 'Finish it').click();
+  await button(page, 'Open the payment page').click();
+  await button(page, /^Pay £2.30/).click();
+  await expect(status(page, 'Confirmed')).toBeVisible();
   await button(page, 'See all trips').click();
   await openTab(page, 'Trips');
   await expect(status(page, 'Needs a new way')).toHaveCount(0);
   await expectLedger(server, trip, ['ticket'], 230);
+  expect((await trip.customer.call<Booking[]>('GET /bookings')).body).toHaveLength(2);
 });

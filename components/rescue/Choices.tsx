@@ -33,7 +33,7 @@ import { changeTexts, priceText } from './words';
 export type Option = WayOn | Stop;
 
 interface Props extends WaysOn {
-  /** The booking has ended, so a way is booked afresh at Checkout. */
+  /** The booking has ended, so a way is a new booking, at its whole price. */
   isAfresh: boolean;
   /** The journey is over, and all that is left is to claim a refund. */
   isOver: boolean;
@@ -75,7 +75,7 @@ export function Choices({ ways, stops, isAfresh, isOver, passenger, picked, onPi
               {'legs' in picked ? formatTimeRange(picked.departAt, picked.arriveAt) : stopName(picked, isOver)}
               {way && <Text tone="muted">{` ${durationOf(way)}`}</Text>}
             </Text>
-            <Text variant="heading">{priceText(picked)}</Text>
+            <Text variant="heading">{priceText(picked, isAfresh)}</Text>
           </View>
           {way && <LegStrip legs={way.legs} />}
           <View>
@@ -87,7 +87,11 @@ export function Choices({ ways, stops, isAfresh, isOver, passenger, picked, onPi
           </View>
         </View>
         <FailureNotice message={task.failure} />
-        {picked.needsPhone && !isAfresh ? (
+        {isAfresh && picked.buys.length === 0 ? (
+          <Text variant="label" tone="muted">
+            {t('rescue.rebooking.nothing')}
+          </Text>
+        ) : picked.needsPhone ? (
           <WithPhoneRules>
             {(rules) => <WithPhone {...{ rules, label, passenger }} onSubmit={(given) => onChoose(picked, given)} />}
           </WithPhoneRules>
@@ -105,7 +109,7 @@ export function Choices({ ways, stops, isAfresh, isOver, passenger, picked, onPi
           {others.map((option, index) => (
             <Fragment key={keyOf(option)}>
               {index > 0 && <Divider />}
-              <OptionRow option={option} onPress={() => task.busy || onPick(option)} />
+              <OptionRow {...{ option, isAfresh }} onPress={() => task.busy || onPick(option)} />
             </Fragment>
           ))}
         </Card>
@@ -143,7 +147,15 @@ function wayFacts(way: WayOn): string {
   return joinFacts(formatTimeRange(way.departAt, way.arriveAt), durationOf(way), from, fare);
 }
 
-function OptionRow({ option, onPress }: { option: Option; onPress: () => void }): ReactElement {
+function OptionRow({
+  option,
+  isAfresh,
+  onPress,
+}: {
+  option: Option;
+  isAfresh: boolean;
+  onPress: () => void;
+}): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -164,7 +176,7 @@ function OptionRow({ option, onPress }: { option: Option; onPress: () => void })
             </Text>
           )}
         </View>
-        <Text bold>{priceText(option)}</Text>
+        <Text bold>{priceText(option, isAfresh)}</Text>
       </View>
       <Icon path={mdiChevronRight} color={colors.muted} />
     </Touchable>

@@ -2,7 +2,7 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Booking } from '@/lib/domain/booking/booking';
-import { legsBothWays } from '@/lib/domain/booking/both-ways';
+import { isBackLeg, legsBothWays } from '@/lib/domain/booking/both-ways';
 import { claimableLegIds, type Trouble } from '@/lib/domain/rescue/trouble';
 import type { WaysOn } from '@/lib/domain/rescue/ways-on';
 import { formatClock } from '@/lib/format/time';
@@ -27,6 +27,7 @@ interface Props {
   abandon: () => Promise<void>;
   openPage: (url: string) => Promise<void>;
   replan: () => void;
+  openRebooking: (() => void) | undefined;
 }
 
 /** What has gone wrong with a booked journey, and what can be done about it. It is empty when all is well. */
@@ -34,7 +35,8 @@ export function RescuePanel({ booking, trouble, online, choices, ...remedy }: Pr
   const { t } = useTranslation();
   const { rescue, status, contact, formerParts } = booking;
   const notRun = legsBothWays(booking).find(({ id }) => claimableLegIds(booking).includes(id));
-  const isUnderWay = rescue?.status === 'pending';
+  const isAfresh = status === 'cancelled';
+  const canChoose = online && rescue?.status !== 'pending' && !remedy.openRebooking;
   const [pickedKey, pick] = useState<string | null>(null);
   const options: Option[] = choices ? [...choices.ways, ...choices.stops] : [];
   const picked = options.find((option) => keyOf(option) === pickedKey) ?? options.at(0);
@@ -54,7 +56,15 @@ export function RescuePanel({ booking, trouble, online, choices, ...remedy }: Pr
       {!trouble && notRun && (
         <Banner tone="warning" title={t('rescue.trouble.notRun', { time: formatClock(notRun.departAt) })} />
       )}
-      {isUnderWay && <RescueUnderWay {...{ rescue, online }} onOpen={remedy.openPage} onAbandon={remedy.abandon} />}
+      {rescue?.status === 'pending' && (
+        <RescueUnderWay {...{ rescue, online }} onOpen={remedy.openPage} onAbandon={remedy.abandon} />
+      )}
+      {remedy.openRebooking && (
+        <Banner
+          title={t('rescue.rebooking.unfinished')}
+          action={{ label: t('rescue.rebooking.open'), onPress: remedy.openRebooking }}
+        />
+      )}
       {trouble && rescue?.status === 'failed' && rescue.failureReason && (
         <Banner
           tone="warning"
@@ -62,12 +72,12 @@ export function RescuePanel({ booking, trouble, online, choices, ...remedy }: Pr
           message={t('rescue.failedSafely', { reason: translateSentence(rescue.failureReason) })}
         />
       )}
-      {(trouble || notRun) && online && !isUnderWay && (
+      {(trouble || notRun) && canChoose && (
         <ListState loaded={choices !== undefined} failure={remedy.failure} offline={false} onRetry={remedy.retry}>
           {choices && picked && (
             <Choices
               {...choices}
-              isAfresh={status === 'cancelled'}
+              isAfresh={isAfresh}
               isOver={!trouble}
               passenger={contact?.name ?? ''}
               picked={picked}
@@ -77,7 +87,10 @@ export function RescuePanel({ booking, trouble, online, choices, ...remedy }: Pr
           )}
         </ListState>
       )}
-      {trouble && online && !isUnderWay && <Button kind="quiet" label={t('journey.replan')} onPress={remedy.replan} />}
+      {isAfresh && !!booking.back?.legIds.length && trouble && !isBackLeg(trouble.leg.id) && (
+        <Banner tone="warning" message={t('rescue.rebooking.outOnly')} />
+      )}
+      {trouble && canChoose && <Button kind="quiet" label={t('journey.replan')} onPress={remedy.replan} />}
       {formerParts.map(
         ({ id, operatorName: operator, paidTo, paidPence, refundedPence, notice }) =>
           paidTo === 'operator' &&

@@ -47,11 +47,13 @@ export function outlookText(way: WayOn, { leg }: Trouble, booking: Booking): str
     duration: formatDuration(Math.max(0, way.lateMin)),
   });
   const isWhole = paidOnTheDay(way.legs).length === 0 && !way.givesUp.some(({ isUnasked }) => isUnasked);
-  const money = !isWhole ? 'plain' : way.extraPence > 0 ? 'more' : way.extraPence < 0 ? 'back' : 'same';
+  const dearer = booking.status === 'cancelled' ? 'afresh' : 'more';
+  const money = !isWhole ? 'plain' : way.extraPence > 0 ? dearer : way.extraPence < 0 ? 'back' : 'same';
   return t(`rescue.outlook.${money}`, { arrival, amount: formatPence(Math.abs(way.extraPence)) });
 }
 
-export function priceText({ extraPence, choice }: Terms & Pick<WayOn, 'choice'>): string {
+export function priceText({ extraPence, choice }: Terms & Pick<WayOn, 'choice'>, isAfresh: boolean): string {
+  if (isAfresh) return formatPence(extraPence);
   if (!choice.onward && extraPence === 0) return t('rescue.price.nothing');
   return t(extraPence < 0 ? 'rescue.price.back' : 'rescue.price.more', { amount: formatPence(Math.abs(extraPence)) });
 }

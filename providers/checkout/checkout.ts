@@ -73,7 +73,7 @@ export function useBackToJourney(): () => void {
 }
 
 /** Takes a failed or expired booking in hand again, with everything that was chosen and typed for it. */
-export function retryCheckout(booking: Booking, wantsEveryLeg = false): void {
+export function retryCheckout(booking: Booking): void {
   const {
     journeySnapshot: journey,
     fromName,
@@ -86,7 +86,7 @@ export function retryCheckout(booking: Booking, wantsEveryLeg = false): void {
   } = booking;
   const back = booking.back && { journey: booking.back.journey };
   const booked = booking.parts.flatMap((part) => part.legs.map(({ legId }) => legId));
-  const skippedLegIds = legsBothWays(booking).flatMap(({ id }) => (wantsEveryLeg || booked.includes(id) ? [] : id));
+  const skippedLegIds = legsBothWays(booking).flatMap(({ id }) => (booked.includes(id) ? [] : id));
   const earlier = contact && { contact, forSomeoneElse, notes: notesOf(booking.parts.flatMap((part) => part.pickups)) };
   // A number that was to be saved is on the account by now, whichever device the booking was made on.
   if (contact?.phone && !forSomeoneElse && !userProfile.get()?.phone) savesOwnNumber.set(false);

@@ -50,6 +50,11 @@ async function rememberNumber({ contact, forSomeoneElse, remember }: Passenger):
     await (forSomeoneElse ? savePassenger({ ...contact, phone }) : updateProfile({ phone, reachBy }));
 }
 
+/** For a booking that has just been made, whose screen is about to open. */
+export function payOnArrival(id: string, pageUrl: string | null): void {
+  created.set({ id, pageUrl });
+}
+
 /** Books at the price on show. Resolves to the booking's id, or to null when `useQuote` has something to say first. */
 export async function pay(passenger: Passenger): Promise<string | null> {
   const agreed = firmQuote();
@@ -69,8 +74,7 @@ export async function pay(passenger: Passenger): Promise<string | null> {
 
   try {
     const booking = await postBooking(bodyOf(draft, agreedPence, passenger), request.key);
-    const hasPage = booking.status === 'pending' && agreed.payments > 0;
-    created.set({ id: booking.id, pageUrl: hasPage ? booking.checkoutUrl : null });
+    payOnArrival(booking.id, booking.status === 'pending' && agreed.payments > 0 ? booking.checkoutUrl : null);
     unanswered.set(null);
     return booking.id;
   } catch (error) {

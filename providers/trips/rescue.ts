@@ -4,14 +4,17 @@ import { standsInFor, type Trouble, troubleOf } from '@/lib/domain/rescue/troubl
 import { useLiveWays } from './live-ways';
 import { trips } from './trips';
 
-/** A booking that its operators cancelled is no trouble to someone who has since booked another way there. */
-function unlessRebooked(booking: Booking, trouble: Trouble | null, all: readonly Booking[]): Trouble | null {
-  if (!trouble || booking.status !== 'cancelled') return trouble;
-  const isRebooked = all.some(
-    ({ status, forSomeoneElse, journeySnapshot }) =>
-      status === 'confirmed' && forSomeoneElse === booking.forSomeoneElse && standsInFor(journeySnapshot, trouble),
+/** The same traveller's other ways there, in place of a booking that its operators cancelled. */
+export function rebookingsOf(booking: Booking, trouble: Trouble | null, all: readonly Booking[]): Booking[] {
+  if (!trouble || booking.status !== 'cancelled') return [];
+  return all.filter(
+    ({ forSomeoneElse, journeySnapshot }) =>
+      forSomeoneElse === booking.forSomeoneElse && standsInFor(journeySnapshot, trouble),
   );
-  return isRebooked ? null : trouble;
+}
+
+function unlessRebooked(booking: Booking, trouble: Trouble | null, all: readonly Booking[]): Trouble | null {
+  return rebookingsOf(booking, trouble, all).some(({ status }) => status === 'confirmed') ? null : trouble;
 }
 
 /** Those that have been cancelled whole by their operators, and leave the traveller with no way there. */

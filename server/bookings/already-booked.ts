@@ -3,7 +3,7 @@ import { isSameRide } from '@/lib/domain/booking/same-ride';
 import { UPCOMING_AFTER_ARRIVAL_MS } from '@/lib/domain/booking/trips';
 import { namesSamePerson } from '@/lib/domain/contact/contact';
 import type { Leg } from '@/lib/domain/journey/journey';
-import { standsInFor, troubleOf } from '@/lib/domain/rescue/trouble';
+import { standsInFor, type Trouble, troubleOf } from '@/lib/domain/rescue/trouble';
 
 import { Refusal } from '../refusal';
 import type { BookingContext } from './context';
@@ -16,12 +16,14 @@ import { bookingView } from './view';
 /**
  * Refuses legs of which the same person already has one, with any operator. A pending booking counts: it can still be
  * paid. So does one that has gone wrong on its way to the same place, which a rescue mends for less.
+ * A cancelled journey that they are `inPlaceOf` needs only one other way, by whatever rides.
  */
 export async function checkNotBooked(
   context: BookingContext,
   who: { uid: string; name: string; forSomeoneElse: boolean },
   ways: BothWays,
   legs: Leg[],
+  inPlaceOf?: Trouble,
 ): Promise<void> {
   const sinceMs = Date.parse(legs[0].departAt) - UPCOMING_AFTER_ARRIVAL_MS;
   const own = (await context.store.allOwned(who.uid, stillOpen(eraseAtAfter(sinceMs)))).filter(
@@ -37,10 +39,12 @@ export async function checkNotBooked(
     const message = `You have paid for this journey in booking ${broken.reference}. Switch from there, and pay only any difference.`;
     throw new Refusal(409, { code: 'already_booked', message, bookingId: broken.id });
   }
-  const earlier = own.find((booking) =>
-    awaitedParts(booking)
-      .flatMap((part) => legsOf(booking, part))
-      .some((booked) => legs.some((leg) => isSameRide(booked, leg))),
+  const earlier = own.find(
+    (booking) =>
+      (inPlaceOf && standsInFor(booking.travel.journey, inPlaceOf)) ||
+      awaitedParts(booking)
+        .flatMap((part) => legsOf(booking, part))
+        .some((booked) => legs.some((leg) => isSameRide(booked, leg))),
   );
   if (!earlier) return;
   const state =

@@ -7,6 +7,7 @@ import { lastArrivalMs } from '@/lib/domain/booking/both-ways';
 import type { Contact } from '@/lib/domain/contact/contact';
 import { contactInputSchema } from '@/lib/domain/contact/phone';
 import { hasPickup } from '@/lib/domain/mode';
+import type { Trouble } from '@/lib/domain/rescue/trouble';
 
 import { readUser, type User } from '../accounts/users';
 import { newReference } from '../operators/conduct';
@@ -28,6 +29,8 @@ interface Caller {
   uid: string;
   idempotencyKey: string;
   origin: string | undefined;
+  /** The journey of a cancelled booking, for which this one stands in. */
+  inPlaceOf?: Trouble;
 }
 
 function idOfRepeat(earlier: BookingRecord, requestHash: string): string {
@@ -47,7 +50,7 @@ function contactFor({ displayName, phone, reachBy }: User, request: BookingReque
 
 /** Records a pending booking and gives its id. No operator holds anything for it yet. */
 export async function createBooking(context: BookingContext, caller: Caller, request: BookingRequest): Promise<string> {
-  const { uid, idempotencyKey } = caller;
+  const { uid, idempotencyKey, inPlaceOf } = caller;
   const requestHash = createHash('sha256').update(JSON.stringify(request)).digest('base64url');
   // Before any check that the passing of time could make fail.
   const earlier = await context.store.findByKey(uid, idempotencyKey);
@@ -77,7 +80,13 @@ export async function createBooking(context: BookingContext, caller: Caller, req
     if (twin) return idOfRepeat(twin, requestHash);
 
     if (!request.bookAgain)
-      await checkNotBooked({ ...context, store }, { uid, name: contact.name, forSomeoneElse }, request, legs);
+      await checkNotBooked(
+        { ...context, store },
+        { uid, name: contact.name, forSomeoneElse },
+        request,
+        legs,
+        inPlaceOf,
+      );
 
     const id = randomUUID();
     const now = context.clock.now();

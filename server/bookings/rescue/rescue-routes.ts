@@ -8,12 +8,33 @@ import { type OwnedBooking, rescueUnderWay } from '../record/record';
 import { keyedHeaders as headers } from '../routes/booking-routes';
 import { bookingView } from '../view';
 import { noteNews } from './news';
-import { contactOf, rescueBodySchema, startRescue } from './starting';
+import { needsRebooking, rebook, rebookingKey } from './rebooking';
+import { type Caller, contactOf, type RescueBody, rescueBodySchema, startRescue } from './starting';
 import { failRescue } from './switching';
 import { Remedies } from './ways-on';
 
 /** Each is up to four searches, and a quote for each way. */
 const WAYS_RATE = { rateLimit: { max: 60, timeWindow: '1 minute' } };
+
+/** Once for each key. Gives the id of the booking that now has the choice. */
+async function takeChoice(context: BookingContext, id: string, caller: Caller, body: RescueBody): Promise<string> {
+  const [{ store }, { uid, key }] = [context, caller];
+  const takenBy = async ({ rescues }: OwnedBooking): Promise<string | undefined> =>
+    rescues.some((rescue) => rescue.key === key) ? id : (await store.findByKey(uid, rebookingKey(id, key)))?.id;
+  const seen = await store.owned(uid, id);
+  const earlier = await takenBy(seen);
+  if (earlier) return earlier;
+  try {
+    if (needsRebooking(seen)) return await rebook(context, seen, caller, body);
+    await startRescue(context, seen, caller, body);
+    return id;
+  } catch (error) {
+    // A second tap finds the booking changed by the first.
+    const twin = await takenBy(await store.owned(uid, id));
+    if (twin) return twin;
+    throw error;
+  }
+}
 
 export function registerRescueRoutes(api: Api, context: BookingContext): void {
   const { authenticate, store, settler } = context;
@@ -31,18 +52,11 @@ export function registerRescueRoutes(api: Api, context: BookingContext): void {
     '/bookings/:id/rescue',
     { schema: { params, headers, body: rescueBodySchema, response } },
     async (request) => {
-      const [uid, { id }] = [await authenticate(request), request.params];
       const { 'idempotency-key': key, origin } = request.headers;
-      const isStarted = ({ rescues }: OwnedBooking): boolean => rescues.some((rescue) => rescue.key === key);
-      const seen = await store.owned(uid, id);
-      try {
-        if (!isStarted(seen)) await startRescue(context, seen, { uid, key, origin }, request.body);
-      } catch (error) {
-        // A second tap finds the booking changed by the first.
-        if (!isStarted(await store.owned(uid, id))) throw error;
-      }
+      const caller = { uid: await authenticate(request), key, origin };
+      const id = await takeChoice(context, request.params.id, caller, request.body);
       await settler.settle(id);
-      return bookingView(context, await store.owned(uid, id));
+      return bookingView(context, await store.owned(caller.uid, id));
     },
   );
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
 
 import { legsBothWays } from '@/lib/domain/booking/both-ways';
-import type { Contact } from '@/lib/domain/contact/contact';
+import type { Contact, PickupNotes } from '@/lib/domain/contact/contact';
 import { contactInputSchema } from '@/lib/domain/contact/phone';
 import { distanceM } from '@/lib/domain/geo';
 import type { Leg } from '@/lib/domain/journey/journey';
@@ -23,6 +23,7 @@ import { waysOf } from './mending';
 import { Remedies } from './ways-on';
 
 export const rescueBodySchema = rescueRequestSchema.extend({ contact: contactInputSchema.nullish() });
+export type RescueBody = z.infer<typeof rescueBodySchema>;
 
 const MOST_RESCUES = 20;
 const SAME_KERB_M = 300;
@@ -45,7 +46,7 @@ const NOT_YET_HELD = {
   erasedByOperator: false,
 } satisfies Partial<Part>;
 
-interface Caller {
+export interface Caller {
   uid: string;
   key: string;
   origin: string | undefined;
@@ -68,13 +69,12 @@ export async function contactOf(
 }
 
 /** A note is about a place, so it goes to whichever driver now comes there. */
-function withNotesMoved(contact: Contact, booking: OwnedBooking, legs: Leg[]): BookedContact {
+export function notesMovedTo(legs: Leg[], booking: OwnedBooking): PickupNotes {
   const old = legsBothWays(booking.travel).filter(({ mode }) => hasPickup(mode));
-  const pickupNotes = legs.flatMap(({ id, mode, from }) => {
+  return legs.flatMap(({ id, mode, from }) => {
     const here = hasPickup(mode) && old.find((leg) => distanceM(leg.from, from) <= SAME_KERB_M);
     return here ? { legId: id, note: noteFor(booking.contact, here.id) } : [];
   });
-  return { ...contact, pickupNotes };
 }
 
 /** All that an exchange is worked out from. */
@@ -130,34 +130,45 @@ function addRescue(
   };
 }
 
+/** What a request comes to and whom it is for, if its choice is still open at the price that was shown. */
+export async function agreedTo(
+  context: BookingContext,
+  remedies: Remedies,
+  seen: OwnedBooking,
+  request: RescueBody,
+): Promise<{ exchange: Exchange; contact: Contact }> {
+  const { choice } = request;
+  if (choice.onward && !context.verifyJourney(choice.onward)) {
+    throw new Refusal(422, { code: 'journey_invalid', field: 'choice.onward', message: GONE });
+  }
+  const exchange = await remedies.exchangeFor(choice);
+  const held = await contactOf(context, seen);
+  if (!exchange || !held) throw conflict('journey_unavailable', GONE);
+  if (exchange.extraPence !== request.extraPence) {
+    throw conflict('price_changed', 'The price has changed. Check the new one before you go on.');
+  }
+  const contact = held.phone ? held : { ...(request.contact ?? held), name: held.name };
+  if (exchange.buys.some((buy) => buy.hasPickup)) requirePhone(contact);
+  return { exchange, contact };
+}
+
 /** Puts a rescue on record, so that it is carried through or undone whatever happens to this request. */
 export async function startRescue(
   context: BookingContext,
   seen: OwnedBooking,
   { uid, key, origin }: Caller,
-  request: z.infer<typeof rescueBodySchema>,
+  request: RescueBody,
 ): Promise<void> {
-  const { choice, returnTo } = request;
   checkFree(seen);
-  if (choice.onward && !context.verifyJourney(choice.onward)) {
-    throw new Refusal(422, { code: 'journey_invalid', field: 'choice.onward', message: GONE });
-  }
-  const exchange = await new Remedies(context, seen).exchangeFor(choice);
-  const held = await contactOf(context, seen);
-  if (!exchange || !held) throw conflict('journey_unavailable', GONE);
-  if (exchange.extraPence !== request.extraPence) {
-    throw conflict('price_changed', 'The price has changed. Check the new one before you switch.');
-  }
-  const given = held.phone ? held : { ...(request.contact ?? held), name: held.name };
-  if (exchange.buys.some((buy) => buy.hasPickup)) requirePhone(given);
-  const contact = withNotesMoved(given, seen, exchange.legs);
+  const { exchange, contact: given } = await agreedTo(context, new Remedies(context, seen), seen, request);
+  const contact = { ...given, pickupNotes: notesMovedTo(exchange.legs, seen) };
 
   await context.storage.db.transaction(async (tx) => {
     await context.store.within(tx).changeOwned(uid, seen.id, (booking, now) => {
       checkFree(booking);
       if (standingOf(booking) !== standingOf(seen)) throw conflict('journey_unavailable', GONE);
       addRescue(context, booking, exchange, { key, contact, now });
-      booking.travel = { ...booking.travel, returnBase: context.urls.returnBase(returnTo, origin) };
+      booking.travel = { ...booking.travel, returnBase: context.urls.returnBase(request.returnTo, origin) };
     });
     await context.watchFrom(tx, seen.id, new Date(context.clock.now().getTime() + FIRST_LOOK_MS));
   });

@@ -71,7 +71,7 @@ function costOf({ extraPence, legs }: WayOn): number {
 /** What can be done about one booking, as it was seen at one moment. */
 export class Remedies {
   readonly view: Booking;
-  private readonly plight: Plight | null;
+  readonly plight: Plight | null;
   private readonly exchanger: Exchanger;
 
   constructor(

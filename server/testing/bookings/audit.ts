@@ -113,16 +113,25 @@ export function allParts({ parts, formerParts }: Booking): BookingPart[] {
   return [...parts, ...formerParts];
 }
 
-export async function audit(rig: Rig, attempt: Attempt, count: (what: string, by?: number) => void): Promise<Booking> {
+export async function audit(
+  rig: Rig,
+  attempt: Attempt,
+  wave: Attempt[],
+  count: (what: string, by?: number) => void,
+): Promise<Booking> {
   const { traveller, order, acknowledgedIds, seen } = attempt;
   const { body: bookings } = await traveller.call<Booking[]>('GET /bookings');
-  expect(bookings).toHaveLength(1);
-  const [booking] = bookings;
+  // The first is the only one, unless it was cancelled whole. Even then, no two go ahead.
+  const own = wave.filter((each) => each.traveller === traveller);
+  expect(bookings).toHaveLength(own.length);
+  if (own.length > 1) expect(bookings.at(-1)?.status).toBe('cancelled');
+  expect(bookings.filter(({ status }) => status === 'confirmed').length).toBeLessThanOrEqual(1);
+  const booking = bookings.find(({ id }) => id === acknowledgedIds[0])!;
   const views = [...seen, booking];
   expect(new Set(acknowledgedIds)).toEqual(new Set([booking.id]));
   expect(views.map(({ status }) => `${status} `).join('')).toMatch(LAWFUL_HISTORY);
   expect(booking).toMatchObject({ refundDuePence: 0, cancelling: false });
-  if (!booking.rescue) expect(booking.totalPence).toBe(order.totalPence);
+  if (order && !booking.rescue) expect(booking.totalPence).toBe(order.totalPence);
   expect([booking.status, booking.rescue?.status]).not.toContain('pending');
   for (const view of views) auditCover(attempt, view);
 

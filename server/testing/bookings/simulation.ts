@@ -50,7 +50,10 @@ const LEAVES_IN_MS = 8 * HOUR_MS;
 /** One traveller's attempt at one booking, and all that they saw of it. */
 export interface Attempt {
   traveller: Traveller;
-  order: BookingRequest;
+  /** None, for the way on from a booking that its operators cancelled whole. */
+  order?: BookingRequest;
+  /** The price shown for each way on that the traveller has chosen, for any of their bookings. */
+  chosenPence: number[];
   acknowledgedIds: string[];
   seen: Booking[];
   /** A payment page left open, whose button may be pressed at any time. */
@@ -102,11 +105,15 @@ export class Simulation {
       rig.disruption.waysOn = [this.pick(WAYS_ON), this.pick(WAYS_ON)];
       const booked = attempts.filter(({ seen }) => seen.some(({ status }) => status === 'confirmed'));
       if (round === 1) this.messagesUntilRestart = Math.ceil(this.random() * booked.length * 2);
-      await this.together(booked.map((attempt) => this.actInTrouble(attempt)));
+      const rebooking = attempts.filter((attempt) => !attempt.order && !booked.includes(attempt));
+      await this.together([...booked.map((one) => this.actInTrouble(one)), ...rebooking.map((one) => this.act(one))]);
+      await this.takeUpRebookings(attempts).catch(ignoreCrash);
       rig.clock.advance(this.random() * 10 * MINUTE_MS);
     }
     rig.wire = rig.deliver;
+    await this.restarting;
     for (const attempt of attempts) if (attempt.acknowledgedIds.length === 0) await this.place(attempt);
+    await this.takeUpRebookings(attempts);
 
     rig.wire = (message) => this.unreliably(message);
     if (this.random() < 0.3) rig.stripe.blockedAccounts.add('acct_handcabs');
@@ -141,8 +148,21 @@ export class Simulation {
     const [line, passengers] = [this.pick(JOURNEYS), this.pick([1, 1, 2, 6])];
     const traveller = await Traveller.of(this.rig);
     const journey = onTrips(line, new Date(this.rig.clock.now().getTime() + LEAVES_IN_MS));
-    const order = await traveller.order(line, { passengers, journey });
-    return { traveller, order, acknowledgedIds: [], seen: [], accepted: [], goodwill: new Map(), byHandPence: 0 };
+    return { ...blankAttempt(traveller), order: await traveller.order(line, { passengers, journey }) };
+  }
+
+  /** From Trips, since the reply that named one may have been lost. */
+  private async takeUpRebookings(attempts: Attempt[]): Promise<void> {
+    for (const { traveller, chosenPence } of attempts.filter(
+      (attempt) => attempt.order && attempt.chosenPence.length,
+    )) {
+      for (const booking of (await traveller.call<Booking[]>('GET /bookings')).body) {
+        if (attempts.some(({ acknowledgedIds }) => acknowledgedIds.includes(booking.id))) continue;
+        if (!chosenPence.includes(booking.totalPence)) throw new Error('A way on was booked at a price never shown.');
+        this.count('rebooked after a whole cancellation');
+        attempts.push({ ...blankAttempt(traveller), chosenPence, acknowledgedIds: [booking.id], seen: [booking] });
+      }
+    }
   }
 
   private async unreliably(message: Message): Promise<Response> {
@@ -178,6 +198,7 @@ export class Simulation {
   }
 
   private async place({ traveller, order, acknowledgedIds }: Attempt): Promise<void> {
+    if (!order) return;
     const { status, body } = await traveller.place(order, 'the one key');
     if (status === 200) acknowledgedIds.push(body.id);
     else if (status !== 503) throw new Error(`Booking was answered with ${status}: ${body.message}`);
@@ -305,7 +326,7 @@ export class Simulation {
     const booking = await traveller.read(id);
     attempt.seen.push(booking);
     const { rescue } = booking;
-    if (booking.status !== 'confirmed') return;
+    if (booking.status !== 'confirmed' && !booking.failureReason) return;
     if (rescue?.status === 'pending') {
       const abandons = this.random() < 0.15 || !this.tally['rescue abandoned'];
       if (abandons) this.count('rescue abandoned');
@@ -321,11 +342,14 @@ export class Simulation {
     }
 
     const { ways, stops } = await traveller.waysOn(id);
-    if (ways.length + stops.length === 0) return void (await this.breakJourney(attempt, booking));
-    const stopsHere = ways.length === 0 || this.random() < 0.1;
+    if (ways.length + stops.length === 0) {
+      return booking.status === 'confirmed' ? void (await this.breakJourney(attempt, booking)) : undefined;
+    }
+    const stopsHere = ways.length === 0 || (stops.length > 0 && this.random() < 0.1);
     if (stopsHere) attempt.mayLoseTickets = true;
     const [option, key] = [this.pick<WayOn | Stop>(stopsHere ? stops : ways), String(this.random())];
     attempt.openPage = undefined;
+    attempt.chosenPence.push(option.extraPence);
     await this.tap(async () => {
       const { status, body } = await traveller.switchTo(id, option, this.random() < 0.5 ? key : undefined);
       if (![200, 409, 503].includes(status)) throw new Error(`A rescue was answered with ${status}: ${body.message}`);
@@ -362,6 +386,18 @@ export class Simulation {
     }
     await Promise.all(actions.map((action) => action.catch(ignoreCrash)));
   }
+}
+
+function blankAttempt(traveller: Traveller): Attempt {
+  return {
+    traveller,
+    chosenPence: [],
+    acknowledgedIds: [],
+    seen: [],
+    accepted: [],
+    goodwill: new Map(),
+    byHandPence: 0,
+  };
 }
 
 function ignoreCrash(error: unknown): void {
