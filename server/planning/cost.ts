@@ -1,7 +1,10 @@
 import type { Weights } from '../routing/transit/request';
 import { HOUR_SEC, MINUTE_SEC } from './time';
 
-/** All that the planner assumes of what travellers mind. Costs are in seconds spent sitting on a bus or train. */
+/**
+ * All that is assumed of what travellers mind, in planning a journey and in mending one. Costs are in seconds spent
+ * sitting on a bus or train.
+ */
 export const COST = {
   /** What an hour of one traveller's time is worth. */
   hourPence: 1200,
@@ -15,6 +18,10 @@ export const COST = {
   arrangingSec: 10 * MINUTE_SEC,
   /** Finding somewhere to leave a car, at a stop that has no car park. */
   kerbsideSec: 15 * MINUTE_SEC,
+  /** A second by which a mended journey leaves before the one that was booked. Nobody planned their day around that. */
+  leavingEarly: 2,
+  /** Mending a journey by other means than were booked, for which the traveller had a reason. */
+  otherMeansSec: 30 * MINUTE_SEC,
   /** What an unknown price is taken to be, for ranking alone: a fare, a kilometre's hire, and a stay in a car park. */
   unknownPence: { fare: 400, km: 200, parking: 1000 },
   /** A way is worth listing while it costs less than this, beside the best that needs no more. */

@@ -2,10 +2,10 @@ import type { Booking } from '@/lib/domain/booking/booking';
 import { legsBothWays } from '@/lib/domain/booking/both-ways';
 import { minutesBetween, type TimedLeg } from '@/lib/domain/comparison/timing';
 import type { Leg } from '@/lib/domain/journey/journey';
+import { partySize } from '@/lib/domain/journey/party';
 import type { Preferences } from '@/lib/domain/journey/preferences';
-import { knownPricePence } from '@/lib/domain/journey/totals';
 import { asTheyStand, claimableLegIds, troubleOf } from '@/lib/domain/rescue/trouble';
-import { type Choice, paidOnTheDay, type Stop, type Terms, type WayOn, type WaysOn } from '@/lib/domain/rescue/ways-on';
+import { type Choice, type Stop, type Terms, type WayOn, type WaysOn } from '@/lib/domain/rescue/ways-on';
 
 import { Refusal } from '../../refusal';
 import type { BookingContext } from '../context';
@@ -15,24 +15,17 @@ import { bookingView } from '../view';
 import { type Exchange, Exchanger } from './exchange';
 import { forksOf, hasRidden, type Mended, mendedBy, type Plight, stoppedAt } from './mending';
 import { liveOf } from './news';
+import { costOf, lostSecOf, outlayPence } from './ranking';
 import { plannedOf, queriesFrom } from './searching';
 
 const WAYS_PRICED = 10;
 const LEAST_WAYS_SHOWN = 3;
-/** What a minute is worth to someone who is being asked for more money. Money back does not make a way better. */
-const PENCE_PER_MINUTE = 25;
-/** Nobody planned their day around leaving earlier. */
-const EARLY_WEIGHT = 2;
-/** The traveller had a reason for the means that they chose, and is taken to wait this long for them. */
-const OTHER_MEANS_MIN = 30;
-/** For ranking alone, so that an unknown fare is never taken for a free one. */
-const UNKNOWN_FARE_PENCE = 1000;
 
 interface Candidate {
   choice: Choice;
   mended: Mended & { ahead: TimedLeg[] };
   /** How far it is from what was booked. */
-  lostMin: number;
+  lostSec: number;
   /** It is by the means that were booked. */
   isAsChosen: boolean;
 }
@@ -45,27 +38,16 @@ function modesOf(legs: TimedLeg[]): string {
   return legs.flatMap(({ leg }) => (leg.mode === 'walk' ? [] : leg.mode)).join();
 }
 
-function likenessOf(plight: Plight, fork: number, ahead: TimedLeg[]): Pick<Candidate, 'lostMin' | 'isAsChosen'> {
-  const planned = plannedOf(plight);
-  const lateMin = Math.max(0, minutesBetween(planned.arriveMs, ahead[ahead.length - 1].arriveMs));
-  const earlyMin = Math.max(0, minutesBetween(ahead[0].departMs, planned.departMs));
+function likenessOf(plight: Plight, fork: number, ahead: TimedLeg[]): Pick<Candidate, 'lostSec' | 'isAsChosen'> {
   const isAsChosen = modesOf(ahead) === modesOf(plight.trouble.legs.slice(fork));
-  return { isAsChosen, lostMin: lateMin + EARLY_WEIGHT * earlyMin + (isAsChosen ? 0 : OTHER_MEANS_MIN) };
+  const times = { departMs: ahead[0].departMs, arriveMs: ahead[ahead.length - 1].arriveMs };
+  return { isAsChosen, lostSec: lostSecOf(plannedOf(plight), times, isAsChosen) };
 }
 
 /** Keeping a ride is another way from changing it for a later one. */
 function linesOf({ mended }: Candidate, mark: string): string {
   const rides = mended.legs.filter(({ mode }) => mode !== 'walk');
   return rides.map(({ id, mode, operatorId, routeId }) => [mode, operatorId, routeId, id.includes(mark)]).join();
-}
-
-function costOf({ extraPence, legs }: WayOn): number {
-  const onTheDay = paidOnTheDay(legs);
-  return (
-    extraPence +
-    knownPricePence(onTheDay) +
-    (onTheDay.some(({ pricePence }) => pricePence === null) ? UNKNOWN_FARE_PENCE : 0)
-  );
 }
 
 /** What can be done about one booking, as it was seen at one moment. */
@@ -89,11 +71,10 @@ export class Remedies {
   async all(preferences: Preferences | null | undefined, hasPhone: boolean, ip: string): Promise<WaysOn> {
     const candidates = this.plight ? await this.candidates(this.plight, preferences, ip) : [];
     const priced = await Promise.all(candidates.map((candidate) => this.priced(candidate, hasPhone)));
-    const ranked = priced
-      .flat()
-      .sort(byLeast(({ way, lostMin }) => lostMin + Math.max(0, costOf(way)) / PENCE_PER_MINUTE));
+    const size = partySize(this.view.party);
+    const ranked = priced.flat().sort(byLeast(({ way, lostSec }) => costOf(way, lostSec, size)));
     const ways = ranked.map(({ way }) => way);
-    const leaders = [costOf, (way: WayOn) => way.lateMin].flatMap((measure) =>
+    const leaders = [(way: WayOn) => outlayPence(way, size), (way: WayOn) => way.lateMin].flatMap((measure) =>
       ways.toSorted(byLeast(measure)).slice(0, 1),
     );
     const asChosen = ranked.find(({ isAsChosen }) => isAsChosen)?.way ?? [];
@@ -164,7 +145,7 @@ export class Remedies {
         }
       }
     }
-    found.sort(byLeast(({ lostMin }) => lostMin));
+    found.sort(byLeast(({ lostSec }) => lostSec));
     const lines = found.map((candidate) => linesOf(candidate, plight.mark));
     return found.filter((_, index) => lines.indexOf(lines[index]) === index).slice(0, WAYS_PRICED);
   }
