@@ -7,6 +7,7 @@ import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { Cautions } from '@/components/journey/Cautions';
 import { JourneyFacts } from '@/components/journey/JourneyFacts';
+import { ShoreNotice } from '@/components/journey/ShoreNotice';
 import { Standing } from '@/components/journey/Standing';
 import { Timeline } from '@/components/journey/Timeline';
 import { WorkingSheet } from '@/components/journey/WorkingSheet';
@@ -127,6 +128,7 @@ function JourneyScreen({
     >
       <Cautions online={online} changed={changed} retryOutlook={outlooks.retry} />
       {[search.from, search.to].some(isWithheld) && <Banner message={t('journey.withheld', names)} />}
+      <ShoreNotice legs={signed.legs} search={own} />
       <Standing
         option={option}
         withAccess={search.preferences?.stepFree === true}

@@ -5,6 +5,7 @@ import { journeyOf } from '@/testing/journeys';
 
 import { MissingServices } from '../results/MissingServices';
 import { LegDetails } from './LegDetails';
+import { ShoreNotice } from './ShoreNotice';
 
 function show(text: string, facts: Partial<Leg>, goesOn = false) {
   const leg = { ...journeyOf(text).legs[0], ...facts };
@@ -24,6 +25,21 @@ test('a train that goes on as another has its platform, and nowhere to get off',
   expect(screen.getByText(/Platform 14W/)).toBeOnTheScreen();
   expect(screen.getByText(/^The train may divide at Carstairs/)).toBeOnTheScreen();
   expect(screen.queryByText(/get off/i)).toBeNull();
+});
+
+test('a journey says so when it ends at the shore, short of the place that was asked for', () => {
+  const [sands, shore] = [
+    { name: 'West Sands', lat: 56.355, lon: -2.805 },
+    { lat: 56.355, lon: -2.809 },
+  ];
+  const town = { name: 'St Andrews', lat: 56.3398, lon: -2.7967 };
+  const [walk] = journeyOf('walk 10:00-10:25 2km').legs;
+  render(<ShoreNotice legs={[{ ...walk, from: town, to: shore }]} search={{ from: town, to: sands }} />);
+  expect(screen.getByText('This journey ends at the shore, 250 m from West Sands.')).toBeOnTheScreen();
+  render(<ShoreNotice legs={[{ ...walk, from: shore, to: town }]} search={{ from: sands, to: town }} />);
+  expect(screen.getByText('This journey starts at the shore, 250 m from West Sands.')).toBeOnTheScreen();
+  render(<ShoreNotice legs={[{ ...walk, from: town, to: sands }]} search={{ from: town, to: sands }} />);
+  expect(screen.toJSON()).toBeNull();
 });
 
 test('a search after the end of a timetable, by the network’s clock, names its operators', () => {

@@ -7,6 +7,10 @@ export const journey = {
   gone: 'That option is no longer on offer.',
   changed: 'This is not quite what the link named. It is the nearest on offer now.',
   withheld: 'A link leaves out the sender’s own places, so this goes from {{from}} to {{to}}.',
+  shore: {
+    from: 'This journey starts at the shore, {{distance}} from {{place}}.',
+    to: 'This journey ends at the shore, {{distance}} from {{place}}.',
+  },
   lapses: {
     gone: 'The {{time}} has gone.',
     closed: 'It is too late to book this journey.',
