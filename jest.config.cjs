@@ -28,7 +28,11 @@ function project(platform, skipped) {
     // Given a faked immediate to clear, as by an animation that outlasts the fakes, Node loses count and stops running them.
     fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    transformIgnorePatterns: [...preset.transformIgnorePatterns, ...COMPILED],
+    // @noble is published as ES modules alone.
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns.map((pattern) => pattern.replace('|expo|', '|expo|@noble|')),
+      ...COMPILED,
+    ],
   };
 }
 

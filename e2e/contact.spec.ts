@@ -62,10 +62,10 @@ async function storageOf(page: Page): Promise<Record<string, string>> {
   return { ...inPage, outside: JSON.stringify({ cookies, origins }) };
 }
 
-async function expectNothingPersonal(page: Page): Promise<void> {
+async function expectNothingPersonal(page: Page, ...kept: string[]): Promise<void> {
   const storage = await storageOf(page);
   const own = Object.keys(storage).filter((name) => name.startsWith('forthway.'));
-  expect(own.filter((name) => !['forthway.service', 'forthway.boundaries'].includes(name))).toEqual([]);
+  expect(own.filter((name) => !['forthway.service', 'forthway.boundaries'].includes(name))).toEqual(kept);
   expect(JSON.stringify(storage)).not.toMatch(
     /se[oò]naid|Morag|496 ?0(?!199)|Ramp|Gifford|cottage|55\.5605|hearing|Token/i,
   );
@@ -103,9 +103,18 @@ test('from a cold start, signing out or deleting the account, here or elsewhere,
   }
 
   await startCold('/account', device);
+  await page.route('**/auth/logout', (route) => route.abort());
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
+  await expectNothingPersonal(page, 'forthway.sign-outs');
+  expect(JSON.stringify(await storageOf(page))).not.toContain(device.refreshToken);
+  expect((await call('GET /me', undefined, device)).status).toBe(200);
+
+  await page.unrouteAll();
+  await page.reload();
+  await page.waitForFunction(() => !localStorage.getItem('forthway.sign-outs'));
+  expect((await call('GET /me', undefined, device)).status).toBe(401);
   await expectNothingPersonal(page);
 
   await startCold('/account/delete');

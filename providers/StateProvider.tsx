@@ -12,6 +12,7 @@ import { queryClient } from './server/query-client';
 import { serviceQuery } from './server/service';
 import { useStandingOfLapsed } from './session/lapse';
 import { followOtherTabs, userProfile } from './session/session';
+import { signOutsQuery } from './session/sign-outs';
 import { signedInUid } from './session/signed-in';
 import { trips } from './trips/trips';
 
@@ -24,6 +25,7 @@ function BackgroundSync(): null {
   useQuery(userProfile.queryOf(uid));
   useQuery(savedPlaces.queryOf(uid));
   useQuery(trips.queryOf(uid));
+  useQuery(signOutsQuery);
   useStandingOfLapsed();
   useNotifications();
 

@@ -22,8 +22,8 @@ export function register(registration: Registration): Promise<Tokens> {
   return request({ method: 'POST', url: '/auth/register', data: registration });
 }
 
-export function logOut(refreshToken: string): Promise<void> {
-  return request({ method: 'POST', url: '/auth/logout', data: { refreshToken } });
+export function logOut(refreshTokenHash: string): Promise<void> {
+  return request({ method: 'POST', url: '/auth/logout', data: { refreshTokenHash } });
 }
 
 export function requestLink(email: string, reset: boolean): Promise<void> {

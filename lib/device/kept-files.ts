@@ -23,7 +23,9 @@ import type { Vehicle } from '../domain/vehicle';
 import { kept, type Kept } from './kept';
 
 /** Every other file is personal, and leaves with the traveller. */
-export const PUBLIC_FILES = ['service', 'boundaries'];
+export const PUBLIC_FILES = ['service', 'boundaries', 'sign-outs'];
+
+export const signOutsFile = kept('sign-outs', z.array(z.hash('sha256')));
 
 export interface Service {
   info: ServiceInfo;

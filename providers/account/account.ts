@@ -4,7 +4,7 @@ import { saveDownload } from '@/lib/device/download';
 import type { EmailChange, PasswordChange, Proof } from '@/lib/domain/contact/account';
 
 import { EXPORT_FILE } from '../personal/store';
-import { signOut, userProfile } from '../session/session';
+import { clearDevice, userProfile } from '../session/session';
 import { askForLink, useProvedByLink, type Errand } from '../session/sign-in-link';
 
 export async function downloadData(): Promise<void> {
@@ -22,7 +22,7 @@ export function changeEmail(change: EmailChange): Promise<void> {
 
 export async function closeAccount(proof: Proof): Promise<void> {
   await deleteAccount(proof);
-  signOut();
+  clearDevice();
 }
 
 /** How the traveller can prove again that the account is theirs. A link leads back to `screen`. */

@@ -1,27 +1,32 @@
+import { logOut } from '@/lib/api/auth';
 import { fetchBookings } from '@/lib/api/bookings';
 import { signInEnded } from '@/lib/api/client';
 import { ApiFailure, failureMessage } from '@/lib/api/failure';
 import { listFiles, readFile, writeFile } from '@/lib/device/files';
 import cache from '@/lib/device/fixtures/tickets-v1.json';
+import { writeTokens } from '@/lib/device/tokens';
 import { signInAs } from '@/testing/sign-in';
 
 import { retryCheckout } from '../checkout/checkout';
 import { checkoutDraft } from '../personal/checkout-draft';
 import { personal } from '../personal/store';
-import { PUBLIC, queryClient } from '../server/query-client';
+import { PUBLIC, queryClient, refresh } from '../server/query-client';
 import { trips } from '../trips/trips';
 import { signOut } from './session';
+import { signOutsQuery } from './sign-outs';
 
 jest.mock('@/lib/api/account');
 jest.mock('@/lib/api/bookings');
-jest.mock('@/lib/api/auth', () => ({ logOut: async () => undefined }));
+jest.mock('@/lib/api/auth');
 
 const ticketsShown = () => trips.get().map(({ ticketCode }) => ticketCode);
 const [booking] = cache.bookings;
 const TICKETS = [booking.ticketCode];
 
 beforeEach(async () => {
+  jest.mocked(logOut).mockReset();
   signOut();
+  await refresh(signOutsQuery);
   writeFile('tickets', JSON.stringify(cache));
   await signInAs(cache.uid);
 });
@@ -79,7 +84,7 @@ test('a reply that lands after signing out is not kept', async () => {
   expect([ticketsShown(), readFile('tickets')]).toEqual([[], null]);
 });
 
-test('signing out erases every field, query and file that is not public, known to it or not', () => {
+test('signing out erases every field, query and file that is not public, known to it or not', async () => {
   const field = personal('blank');
   field.set('Gran');
   queryClient.setQueryData(['unheard-of'], 'Gran');
@@ -88,6 +93,25 @@ test('signing out erases every field, query and file that is not public, known t
 
   signOut();
   expect(field.get()).toBe('blank');
-  expect(queryClient.getQueriesData({})).toEqual([[[PUBLIC, 'stops'], 'Melrose']]);
+  expect(queryClient.getQueriesData({})).toEqual([
+    [signOutsQuery.queryKey, null],
+    [[PUBLIC, 'stops'], 'Melrose'],
+  ]);
+  await refresh(signOutsQuery);
   expect(listFiles()).toEqual(['boundaries']);
+});
+
+test('sign-outs made with no signal reach the server later, whoever has signed in and out since', async () => {
+  jest.mocked(logOut).mockRejectedValue(new ApiFailure('offline'));
+  signOut();
+  await signInAs('someone-else');
+  writeTokens({ uid: 'someone-else', accessToken: 'access', refreshToken: 'abc' });
+  signOut();
+  await refresh(signOutsQuery);
+
+  jest.mocked(logOut).mockReset();
+  await refresh(signOutsQuery);
+  const sha256OfAbc = 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad';
+  expect(jest.mocked(logOut).mock.calls).toEqual([[expect.not.stringMatching(sha256OfAbc)], [sha256OfAbc]]);
+  expect(readFile('sign-outs')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { fetchProfile, fetchProfileOf, patchProfile } from '@/lib/api/account';
-import { logIn, logOut, register } from '@/lib/api/auth';
+import { logIn, register } from '@/lib/api/auth';
 import { profileFile } from '@/lib/device/kept-files';
 import { clearTickets, ticketsOwner } from '@/lib/device/ticket-cache';
 import { clearTokens, readTokens, watchTokens, writeTokens } from '@/lib/device/tokens';
@@ -10,6 +10,7 @@ import { erasePersonal, forgetPersonal } from '../personal/store';
 import { queryClient } from '../server/query-client';
 import { resumeAfterLapse } from './lapse';
 import { ownRecord } from './own-record';
+import { endOnServer } from './sign-outs';
 import { restoredProfile, signedInUid } from './signed-in';
 
 /** Null for a guest. */
@@ -51,12 +52,16 @@ export async function createAccount(registration: Registration): Promise<void> {
   await beginSession(await register(registration));
 }
 
-/** Clears the device at once. With no signal the server is not told, but the tokens are gone all the same. */
-export function signOut(): void {
-  const tokens = readTokens();
+export function clearDevice(): void {
   clearTokens();
   erasePersonal();
-  if (tokens) logOut(tokens.refreshToken).catch(() => undefined);
+}
+
+/** Clears the device at once, and tells the server as soon as it can be reached. */
+export function signOut(): void {
+  const tokens = readTokens();
+  clearDevice();
+  if (tokens) endOnServer(tokens.refreshToken);
 }
 
 /** Follows a sign-in, a sign-out or an edit in another of the browser's tabs. */

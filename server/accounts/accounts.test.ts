@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
 
@@ -127,6 +129,16 @@ describe('tokens', () => {
     expect((await call('POST /auth/standing', { uid })).body).toEqual({ deleted: false });
     await storage.db.delete(users).where(eq(users.id, uid));
     expect((await call('POST /auth/standing', { uid })).body).toEqual({ deleted: true });
+  });
+
+  test('a refresh token’s hash can end its sign-in, and can’t continue it', async () => {
+    const phone = await register();
+    const refreshTokenHash = createHash('sha256').update(phone.refreshToken).digest('hex');
+    expect((await refresh({ refreshToken: refreshTokenHash })).status).toBe(401);
+    // The reply to this may never have reached the device.
+    const renewed = (await refresh(phone)).body;
+    expect((await call('POST /auth/logout', { refreshTokenHash })).status).toBe(204);
+    expect([(await me(renewed)).status, (await refresh(renewed)).status]).toEqual([401, 401]);
   });
 
   test('signing out ends that device alone', async () => {

@@ -19,8 +19,7 @@ export function signedOut(): Refusal {
   return new Refusal(401, { code: 'signed_out', message: 'Sign in to continue.' });
 }
 
-function refreshesWith(refreshToken: string): SQL | undefined {
-  const hash = hashToken(refreshToken);
+function refreshesWith(hash: string): SQL | undefined {
   return or(eq(sessions.refreshHash, hash), eq(sessions.previousRefreshHash, hash));
 }
 
@@ -57,10 +56,11 @@ export class Sessions {
   /** The token used becomes the previous one, which retires the token before it. */
   async refresh(refreshToken: string): Promise<Tokens> {
     const { tokens, stored } = this.issue();
+    const usedHash = hashToken(refreshToken);
     const refreshed = await this.db
       .update(sessions)
-      .set({ ...stored, previousRefreshHash: hashToken(refreshToken) })
-      .where(refreshesWith(refreshToken))
+      .set({ ...stored, previousRefreshHash: usedHash })
+      .where(refreshesWith(usedHash))
       .returning({ id: sessions.id });
     if (refreshed.length === 0) throw signedOut();
     return tokens;
@@ -74,8 +74,8 @@ export class Sessions {
     });
   }
 
-  async signOut(refreshToken: string): Promise<void> {
-    await this.db.delete(sessions).where(refreshesWith(refreshToken));
+  async signOut(refreshHash: string): Promise<void> {
+    await this.db.delete(sessions).where(refreshesWith(refreshHash));
   }
 
   async end(db: Database, session: Session): Promise<void> {

@@ -15,6 +15,7 @@ import { MODES } from '@/lib/domain/mode';
 
 import { NO_CONTENT, type Api } from '../http/api';
 import { Refusal } from '../refusal';
+import { hashToken } from '../secrets';
 import { users } from '../storage/schema/accounts';
 import type { AccountsContext } from './context';
 import { followLink, type Opener, previewLink } from './email-links';
@@ -22,6 +23,8 @@ import { hashPassword } from './passwords';
 import { findUserByEmail, readUser } from './users';
 
 const refreshSchema = tokensSchema.pick({ refreshToken: true });
+/** A device with no signal keeps the hash alone until it can tell the server, since that opens nothing. */
+const logoutSchema = z.union([refreshSchema, z.object({ refreshTokenHash: z.hash('sha256') })]);
 
 function wrongCredentials(): Refusal {
   return new Refusal(401, { code: 'wrong_credentials', message: 'That e-mail address and password don’t match.' });
@@ -110,7 +113,11 @@ export function registerSignInRoutes(api: Api, context: AccountsContext): void {
     sessions.refresh(body.refreshToken),
   );
 
-  api.post('/auth/logout', { schema: { body: refreshSchema, response: NO_CONTENT } }, async ({ body }) => {
-    await sessions.signOut(body.refreshToken);
+  api.post('/auth/logout', { schema: { body: logoutSchema, response: NO_CONTENT } }, async ({ body }) => {
+    const hash =
+      'refreshToken' in body
+        ? hashToken(body.refreshToken)
+        : Buffer.from(body.refreshTokenHash, 'hex').toString('base64url');
+    await sessions.signOut(hash);
   });
 }
