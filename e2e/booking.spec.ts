@@ -1,3 +1,5 @@
+import type { Socket } from 'node:net';
+
 import { expect } from '@playwright/test';
 
 import {
@@ -274,7 +276,8 @@ test.describe('with no network', () => {
 
       await context.setOffline(true);
       // Going offline does not bind a service worker, so the server goes too.
-      server.api.server.close().closeAllConnections();
+      const hangUp = (socket: Socket): void => void socket.destroy();
+      server.api.server.on('connection', hangUp).closeAllConnections();
       await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
       await page.goto('/trips');
       await expect(tickets(page)).toHaveCount(2);
@@ -291,7 +294,7 @@ test.describe('with no network', () => {
       await openTab(page, 'Plan');
       await expect(page.getByRole('status').filter({ hasText: 'No connection' })).toContainText('Searching needs');
 
-      server.api.server.listen(Number(new URL(server.url).port), '127.0.0.1');
+      server.api.server.off('connection', hangUp);
       await context.setOffline(false);
       await expect(shown(page, 'No connection')).toHaveCount(0);
 

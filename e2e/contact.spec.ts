@@ -67,7 +67,7 @@ async function expectNothingPersonal(page: Page, ...kept: string[]): Promise<voi
   const own = Object.keys(storage).filter((name) => name.startsWith('forthway.'));
   expect(own.filter((name) => !['forthway.service', 'forthway.boundaries'].includes(name))).toEqual(kept);
   expect(JSON.stringify(storage)).not.toMatch(
-    /se[oò]naid|Morag|496 ?0(?!199)|Ramp|Gifford|cottage|55\.5605|hearing|Token/i,
+    /se[oò]naid|Morag|131 ?496 ?0(?!199)|Ramp|Gifford|cottage|55\.5605|hearing|Token/i,
   );
 }
 

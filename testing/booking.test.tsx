@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 
 import axios from 'axios';
@@ -33,6 +34,7 @@ const server = spawn(process.execPath, ['--import', 'tsx', 'testing/serve.ts'], 
   env: { ...process.env, TSX_TSCONFIG_PATH: 'server/tsconfig.json' },
   stdio: ['pipe', 'pipe', 'inherit'],
 });
+const deadEnd = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
 const lines = createInterface({ input: server.stdout })[Symbol.asyncIterator]();
 
 beforeAll(async () => {
@@ -41,7 +43,10 @@ beforeAll(async () => {
   const headers = { authorization: `Bearer ${data.accessToken}` };
   await axios.post(`${mockServer.url}/auth/link/verify`, { code: await mailedCode() }, { headers });
 }, 180_000);
-afterAll(() => void server.stdin.end());
+afterAll(() => {
+  server.stdin.end();
+  deadEnd.close();
+});
 
 /** A look through the whole app is slow, so the app has time of its own before each, and draws all that came in it. */
 async function until<T>(look: () => T | null | undefined | false, failure: string) {
@@ -81,7 +86,7 @@ async function signOut() {
 /** Takes the server out of reach, and gives the way to put it back. */
 function loseSignal() {
   const { url } = mockServer;
-  mockServer.url = url.replace(/\d+$/, '1');
+  mockServer.url = `http://127.0.0.1:${deadEnd.address().port}`;
   return () => (mockServer.url = url);
 }
 

@@ -132,17 +132,21 @@ it.each([
   ['fault', reply(503, { code: 'starting', message: 'Starting.' }), [true]],
 ])('names a failure as %s', async (kind, handler, reachable) => {
   routes['/info'] = handler;
-  await expect(request({ url: '/info', timeout: kind === 'timeout' ? 30 : 5000 })).rejects.toMatchObject({ kind });
+  await expect(request({ url: '/info', timeout: kind === 'timeout' ? 30 : 0 })).rejects.toMatchObject({ kind });
   expect(reached).toEqual(reachable);
 });
 
 describe('a call that hangs', () => {
   const hang: Handler = () => undefined;
 
-  /** Lets the call wait long enough to be doubted. The probe's own patience is cut short. */
+  /** Lets the call wait long enough to be doubted. What hangs times out at once, but the call only after the verdict. */
   async function hangUntil(verdict: boolean): Promise<unknown> {
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-    const hurry = axios.interceptors.request.use((call) => ({ ...call, timeout: call.url === '/health' ? 200 : 600 }));
+    const judged = new Promise((resolve) => onTestFinished(reachability.listen(resolve)));
+    const hurry = axios.interceptors.request.use(async (call) => {
+      if (call.url === '/search') await judged;
+      return { ...call, timeout: routes[call.url] === hang ? 30 : 0 };
+    });
     onTestFinished(() => {
       vi.useRealTimers();
       axios.interceptors.request.eject(hurry);
@@ -150,7 +154,8 @@ describe('a call that hangs', () => {
     routes['/search'] = hang;
     const failure = request({ url: '/search' }).catch((error: unknown) => error);
     vi.advanceTimersToNextTimer();
-    await expect.poll(() => reached).toEqual([verdict]);
+    await failure;
+    expect(reached).toEqual([verdict]);
     return failure;
   }
 

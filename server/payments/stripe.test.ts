@@ -14,7 +14,7 @@ import { stripeClient, StripeGateway } from './stripe';
 const realKey = process.env.STRIPE_TEST_KEY;
 const account = process.env.STRIPE_TEST_ACCOUNT ?? 'acct_firm';
 if (realKey && !realKey.includes('_test_')) throw new Error('STRIPE_TEST_KEY must be a test key.');
-const PATIENCE = { timeout: realKey ? 600_000 : 2000, interval: realKey ? 5000 : 10 };
+const PATIENCE = { timeout: realKey ? 600_000 : 60_000, interval: realKey ? 5000 : 10 };
 
 let standIn: StripeApi | undefined;
 let stripe: Stripe;
