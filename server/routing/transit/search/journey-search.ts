@@ -127,7 +127,7 @@ export class JourneySearch {
     const { weights } = this.aim;
     const { first, member } = this.timetable.nodes.byStop;
     for (const paths of problem.entries) {
-      paths.forEachStop(weights, cutOff, (stop, leastCost) => {
+      paths.forEachStop(weights, cutOff - bounds.least, (stop, leastCost) => {
         for (let at = first[stop]; at < first[stop + 1]; at++) {
           const node = member[at];
           if (this.keyOf(leastCost, bounds.ready[node], NO_TICKETS, false, node) >= cutOff) continue;

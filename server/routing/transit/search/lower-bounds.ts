@@ -3,7 +3,7 @@ import type { Weights } from '../request';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER } from '../timetable/timing';
 import { costOfFare, type Problem } from './problem';
-import { least, MANY_IMPROVED } from './scanning';
+import { Improved, least, MANY_IMPROVED } from './scanning';
 import { NO_FARE, usualFares } from './usual-fares';
 
 const { noPickup: NO_PICKUP, noDropOff: NO_DROP_OFF } = CallRule;
@@ -34,42 +34,33 @@ export class LowerBounds {
   readonly toBoard: Int32Array;
   /** By stop: for someone who leaves by an exit there. */
   readonly leaving: Int32Array;
+  /** No bound is less, for someone ready to board. */
+  least = 0;
   /** By pattern: the cost of each second aboard, fare included. It is `NONE` until the pattern is first scanned. */
   private readonly rate: Int32Array;
   private maxCost = 0;
   private weights!: Weights;
-  /** What the last round started from. */
-  private readonly arrivedBefore: Int32Array;
-  private readonly readyBefore: Int32Array;
-  private readonly isMarked: Uint8Array;
+  private readonly newlyArrived: Improved;
+  private readonly newlyReady: Improved;
+  /** By pattern: a call no earlier than the last at which it sets down where the last round improved, or `NONE`. */
+  private readonly lastMarked: Int32Array;
 
   constructor(private readonly timetable: Timetable) {
     const { nodes, patterns, schedule } = timetable;
-    [this.arrived, this.ready, this.arrivedBefore, this.readyBefore] = [0, 1, 2, 3].map(
-      () => new Int32Array(nodes.count),
-    );
+    [this.arrived, this.ready] = [new Int32Array(nodes.count), new Int32Array(nodes.count)];
+    [this.newlyArrived, this.newlyReady] = [new Improved(nodes.count), new Improved(nodes.count)];
+    [this.toBoard, this.rate, this.lastMarked] = [0, 1, 2].map(() => new Int32Array(patterns.count));
     this.boarding = new Int32Array(patterns.ofCall.length);
-    this.toBoard = new Int32Array(patterns.count);
-    this.isMarked = new Uint8Array(patterns.count);
-    this.rate = new Int32Array(patterns.count);
     this.leaving = new Int32Array(schedule.stops.count);
   }
 
   measure(problem: Problem, exact: Weights, maxCost: number): void {
-    const { isMarked, rate, toBoard } = this;
+    const { lastMarked, rate, toBoard } = this;
     const weights = (this.weights = wholeWeights(exact));
     this.maxCost = maxCost;
-    for (const bounds of [
-      this.arrived,
-      this.ready,
-      this.arrivedBefore,
-      this.readyBefore,
-      this.boarding,
-      this.leaving,
-    ]) {
-      bounds.fill(NEVER);
-    }
+    for (const bounds of [this.arrived, this.ready, this.boarding, this.leaving]) bounds.fill(NEVER);
     rate.fill(NONE);
+    this.least = NEVER;
     const usualFareOf = usualFares(problem.runs, problem.pricing);
     const weigh = (pattern: number): void => {
       const { shortestPence, wholePence, wholeSec } = weights.penny > 0 ? usualFareOf(pattern) : NO_FARE;
@@ -82,7 +73,7 @@ export class LowerBounds {
     this.leaveByExits(problem);
     while (this.markPatterns(problem)) {
       for (const pattern of problem.patterns) {
-        if (!isMarked[pattern]) continue;
+        if (lastMarked[pattern] === NONE) continue;
         if (rate[pattern] === NONE) weigh(pattern);
         if (toBoard[pattern] < maxCost) this.rideBack(problem, pattern);
       }
@@ -96,65 +87,74 @@ export class LowerBounds {
     const leave = (stop: number, cost: number): void => {
       if (cost >= leaving[stop]) return;
       leaving[stop] = cost;
-      for (let at = first[stop]; at < first[stop + 1]; at++) arrived[member[at]] = cost;
+      this.least = Math.min(this.least, leaving[stop] + weights.vehicle);
+      for (let at = first[stop]; at < first[stop + 1]; at++) {
+        arrived[member[at]] = cost;
+        this.newlyArrived.add(member[at]);
+      }
     };
     for (const paths of exits) paths.forEachStop(weights, this.maxCost - weights.vehicle, leave);
   }
 
   /** Marks the patterns that set down where the last round improved. False if it improved nothing. */
   private markPatterns({ runs }: Problem): boolean {
-    const { arrived, arrivedBefore, isMarked } = this;
-    const { ofCall } = this.timetable.patterns;
+    const { lastMarked } = this;
+    const { ofCall, firstCall } = this.timetable.patterns;
+    const nodes = this.newlyArrived.take();
+    if (nodes.length > MANY_IMPROVED * this.arrived.length) {
+      for (let pattern = 0; pattern < lastMarked.length; pattern++) lastMarked[pattern] = firstCall[pattern + 1] - 1;
+      return true;
+    }
     // Where one can board in the mirror, one can alight here.
     const { first, member } = (runs.sign > 0 ? this.timetable.mirrored : this.timetable.forward).boardings;
-    // Whoever is set down has been on a vehicle.
-    const maxCost = this.maxCost - this.weights.vehicle;
-    const many = MANY_IMPROVED * arrived.length;
-    let improved = 0;
-    isMarked.fill(0);
-    for (let node = 0; node < arrived.length && improved <= many; node++) {
-      if (arrived[node] === arrivedBefore[node] || arrived[node] >= maxCost) continue;
-      improved++;
-      for (let at = first[node], end = first[node + 1]; at < end; at++) isMarked[ofCall[member[at]]] = 1;
+    lastMarked.fill(NONE);
+    for (let index = 0; index < nodes.length; index++) {
+      for (let at = first[nodes[index]], end = first[nodes[index] + 1]; at < end; at++) {
+        const pattern = ofCall[member[at]];
+        const call = firstCall[pattern] + firstCall[pattern + 1] - 1 - member[at];
+        if (call > lastMarked[pattern]) lastMarked[pattern] = call;
+      }
     }
-    if (improved > many) isMarked.fill(1);
-    arrivedBefore.set(arrived);
-    return improved > 0;
+    return nodes.length > 0;
   }
 
   private rideBack({ runs }: Problem, pattern: number): void {
-    const { arrived, ready, boarding } = this;
+    const { arrived, ready, boarding, newlyReady } = this;
     const { callNode, callRules, leastHopSec } = runs.side;
-    const { firstCall } = this.timetable.patterns;
     const toBoard = this.toBoard[pattern];
     const rate = this.rate[pattern];
-    let aboard = NEVER;
-    for (let call = firstCall[pattern + 1] - 1, first = firstCall[pattern]; call >= first; call--) {
+    let call = this.lastMarked[pattern];
+    let aboard = boarding[call];
+    for (const first = this.timetable.patterns.firstCall[pattern]; call >= first; call--) {
       const node = callNode[call];
       const rules = callRules[call];
       boarding[call] = aboard;
-      ready[node] = least(ready[node], (aboard + (rules & NO_PICKUP) * NEVER) | 0);
+      if (aboard < ready[node] && !(rules & NO_PICKUP)) {
+        ready[node] = aboard;
+        newlyReady.add(node);
+      }
       aboard = least(aboard, (arrived[node] + toBoard + (rules & NO_DROP_OFF) * NEVER) | 0);
       aboard = (aboard + (Math.imul(rate, leastHopSec[call]) >> RATE_BITS)) | 0;
     }
   }
 
   private changeBack({ changesBack }: Problem): void {
-    const { arrived, ready, readyBefore } = this;
+    const { arrived, ready, newlyArrived } = this;
     const { first, toNode, seconds, walkSec } = changesBack;
     const [second, effort] = [this.weights.second | 0, this.weights.effort | 0];
-    const maxCost = this.maxCost - this.weights.vehicle;
-    for (let node = 0; node < ready.length; node++) {
+    // Whoever is set down has been on a vehicle.
+    const maxCost = Math.ceil(this.maxCost - this.weights.vehicle) | 0;
+    const nodes = this.newlyReady.take();
+    for (let index = 0; index < nodes.length; index++) {
+      const node = nodes[index];
       const onward = ready[node];
-      if (onward === readyBefore[node] || onward >= maxCost) continue;
-      for (let change = first[node], end = first[node + 1]; change < end; change++) {
+      for (let change = first[node], end = onward < maxCost ? first[node + 1] : 0; change < end; change++) {
         const from = toNode[change];
-        arrived[from] = least(
-          arrived[from],
-          (onward + Math.imul(second, seconds[change]) + Math.imul(effort, walkSec[change])) | 0,
-        );
+        const cost = (onward + Math.imul(second, seconds[change]) + Math.imul(effort, walkSec[change])) | 0;
+        if (cost >= arrived[from]) continue;
+        arrived[from] = cost;
+        if (cost < maxCost) newlyArrived.add(from);
       }
     }
-    readyBefore.set(ready);
   }
 }

@@ -5,7 +5,7 @@ import { type Stretch, stretchOf } from '../stretches';
 import type { Timetable } from '../timetable/timetable';
 import { NEVER } from '../timetable/timing';
 import { firstStart, type Problem, secondsAt, settingOff, type Solution } from './problem';
-import { least, MANY_IMPROVED } from './scanning';
+import { Improved, least, MANY_IMPROVED } from './scanning';
 
 const BY_VEHICLES = { ...NO_WEIGHTS, vehicle: 1 };
 
@@ -28,35 +28,23 @@ class Arrivals {
   readonly time: Int32Array;
   readonly boarding: Int32Array;
   readonly call: Int32Array;
-  /** The nodes that have improved since they were last taken. */
-  private readonly improved: Int32Array;
-  private readonly hasImproved: Uint8Array;
-  private count = 0;
+  readonly improved: Improved;
 
   constructor(nodeCount: number) {
-    [this.time, this.boarding, this.call, this.improved] = [0, 1, 2, 3].map(() => new Int32Array(nodeCount));
-    this.hasImproved = new Uint8Array(nodeCount);
+    [this.time, this.boarding, this.call] = [0, 1, 2].map(() => new Int32Array(nodeCount));
+    this.improved = new Improved(nodeCount);
   }
 
   clear(): void {
     this.time.fill(NEVER);
-    this.take();
+    this.improved.take();
   }
 
   improve(node: number, time: number, boarding: number, call: number): void {
     this.time[node] = time;
     this.boarding[node] = boarding;
     this.call[node] = call;
-    if (this.hasImproved[node]) return;
-    this.hasImproved[node] = 1;
-    this.improved[this.count++] = node;
-  }
-
-  take(): Int32Array {
-    const nodes = this.improved.subarray(0, this.count);
-    this.hasImproved.fill(0);
-    this.count = 0;
-    return nodes;
+    this.improved.add(node);
   }
 }
 
@@ -97,7 +85,7 @@ export class Raptor {
       this.cutOff = Math.min(this.cutOff, this.finishes[vehicles]?.arrival ?? NEVER);
       for (const pattern of problem.patterns) if (this.firstMarked[pattern] !== NEVER) this.scan(pattern);
 
-      const nodes = this.arrived.take();
+      const nodes = this.arrived.improved.take();
       this.tryExits(nodes, vehicles);
       const finish = this.finishes[vehicles];
       if (finish && finish.arrival < (solutions.at(-1)?.arrival ?? NEVER)) solutions.push(this.trace(finish));
@@ -149,7 +137,7 @@ export class Raptor {
     const { first, member } = this.problem.runs.side.boardings;
     const { ofCall, firstCall } = this.timetable.patterns;
     const { time } = this.ready;
-    const nodes = this.ready.take();
+    const nodes = this.ready.improved.take();
     isMarked.fill(0);
     const scansAll = nodes.length > MANY_IMPROVED * isMarked.length;
     if (scansAll) firstMarked.set(firstCall.subarray(0, firstMarked.length));
