@@ -25,6 +25,8 @@ import type { Ends, Goal, TransitSearch } from './transit-search';
 const NIGHT_WAIT_SEC = 3 * HOUR_SEC;
 /** Time alone, with fewer vehicles and then less effort to settle ties. */
 const BY_TIME = { ...NO_WEIGHTS, second: 1, secondAtDoor: 1, vehicle: 2 ** -4, effort: 2 ** -20 };
+/** Vehicles first, as one outweighs the longest journey, and then time. */
+const BY_VEHICLES = { ...BY_TIME, vehicle: 2 ** 18 };
 /** A search by price that has this many tickets to follow settles for the cheapest by singles. */
 const MOST_LABELS = 30_000;
 
@@ -137,8 +139,8 @@ function bestBy(
   if (objective === 'cheapest') {
     return search.journeys('cheapest', ends, { maxCost: toBeat, maxLabels: MOST_LABELS, ...goal })[0];
   }
-  const all = search.journeys('soonest', ends, { maxVehicles: toBeat - 1, ...goal });
-  return all.sort((a, b) => vehiclesOf(a) - vehiclesOf(b))[0];
+  const maxCost = BY_VEHICLES.vehicle * toBeat;
+  return search.journeys('best', ends, { weights: BY_VEHICLES, maxCost, ...goal })[0];
 }
 
 /** A journey that one just past the window beats outright belongs to the next page, and is only a longer way to make it. */
