@@ -36,6 +36,11 @@ function openDriveSeconds(roadM: number): number {
   return seconds;
 }
 
+/** How far inside a town a point is, given where the town's centre is from it. */
+function depthM(radiusM: number, offM: number, aheadM: number): number {
+  return Math.max(0, radiusM - Math.sqrt(offM * offM + aheadM * aheadM));
+}
+
 /** How much of a straight line is as slow as a town. A drive gets out of one as soon as it can, and goes round the rest. */
 export function townMetres({ towns }: LandMap, from: Position, to: Position): number {
   const lengthM = apartM(from, to) || 1;
@@ -49,8 +54,10 @@ export function townMetres({ towns }: LandMap, from: Position, to: Position): nu
     const halfChordM = Math.sqrt(halfChordSquared);
     const throughM = Math.min(lengthM, alongM + halfChordM) - Math.max(0, alongM - halfChordM);
     if (throughM <= 0) continue;
-    const depthM = (aheadM: number): number => Math.max(0, towns[at + 2] - Math.sqrt(offM * offM + aheadM * aheadM));
-    const outM = Math.min(throughM, depthM(alongM) + depthM(lengthM - alongM));
+    const outM = Math.min(
+      throughM,
+      depthM(towns[at + 2], offM, alongM) + depthM(towns[at + 2], offM, lengthM - alongM),
+    );
     totalM += outM + BYPASS_SHARE * (throughM - outM);
   }
   return totalM;
