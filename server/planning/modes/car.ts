@@ -4,14 +4,15 @@ import type { NamedPoint } from '@/lib/domain/places/place';
 import { kilometres } from '../../fares/price-lines';
 import { NONE } from '../../model/schedule';
 import type { CarPark } from '../../model/services';
-import type { SiteTrip } from '../../routing/streets/street-router';
+import type { SiteTrip } from '../../routing/streets/site-trips';
 import { COST } from '../cost';
 import type { PlanRequest } from '../request';
-import type { Fan } from '../streets/fan';
+import type { Fan, LeastRates } from '../streets/fan';
 import type { Service, StreetLeg, StreetPath } from '../streets/street-path';
 import type { StreetSearch } from '../streets/street-search';
 import { MINUTE_SEC } from '../time';
 import type { StreetModeRules } from './mode';
+import { leastRatesOf, type Meter, reachAt } from './meter';
 import { ownVehiclePaths } from './own-vehicle';
 
 /** The party has a seat each, and someone old enough to drive. */
@@ -38,7 +39,7 @@ export function drivesToPark(
   service: Service,
   start: NamedPoint,
   walk: StreetLeg | null,
-  leastPence: (trip: SiteTrip) => number,
+  rates: LeastRates,
 ): Fan {
   const { request } = search;
   const { parking, stops } = request.network;
@@ -56,7 +57,11 @@ export function drivesToPark(
     const end = site ? { ...point, name: site.name } : point;
     return search.path(trip.site, walk, search.leg(services[Number(isKerbside)], start, end, trip));
   };
-  return search.fan(service, walk, search.drivesFrom(start), { leastPence, pathsBy: (trip) => [pathBy(trip)] });
+  return search.fan(service, walk, search.drivesFrom(start), rates, (trip) => [pathBy(trip)]);
+}
+
+function meterOf({ network }: PlanRequest): Meter {
+  return { basePence: 0, perKmPence: network.data.services.car.runningCostPerKmPence, perMinutePence: 0 };
 }
 
 /** It comes last only from where it is known to be parked, and is then home, where parking costs nothing. */
@@ -74,12 +79,12 @@ export const car: StreetModeRules = {
       isDriven: false,
       charge: (bill, { distanceM }) => bill.add('per_km', kilometres(distanceM), runningCostPerKmPence),
     };
-    const leastPence = ({ distanceM }: SiteTrip): number => Math.floor(kilometres(distanceM) * runningCostPerKmPence);
+    const rates = leastRatesOf(meterOf(search.request));
     return ownVehiclePaths(search, 'car', {
       limit: { maxSeconds: Infinity },
-      fromDoor: () => (search.end === 'access' ? [drivesToPark(search, service, search.door, null, leastPence)] : []),
+      fromDoor: () => (search.end === 'access' ? [drivesToPark(search, service, search.door, null, rates)] : []),
       serviceTo: () => service,
     });
   },
-  reachM: ({ network }, pence) => pence && (1000 * pence) / network.data.services.car.runningCostPerKmPence,
+  reachM: (request, pence) => reachAt(meterOf(request), pence),
 };

@@ -63,8 +63,9 @@ function pathsFrom(search: StreetSearch, place: NamedPoint, walk: StreetLeg | nu
       : [];
   });
   const byStops = drt.stops.flatMap((stop) => {
-    const onward = stop !== place && joins(stop) ? search.walksFrom(stop) : [];
-    const drive = onward.length > 0 ? search.route('drive', place, stop) : null;
+    if (stop === place || !joins(stop)) return [];
+    const onward = search.walksFrom(stop);
+    const drive = onward.site.length > 0 ? search.route('drive', place, stop) : null;
     const legs = drive ? legsBetween(search, place, stop, drive) : [];
     return legs.map((leg) => search.thenOnFoot(walk, leg, stop, onward));
   });

@@ -9,7 +9,7 @@ import { secondsAt, TOP_KMH } from '../../model/streets/speeds';
 import type { HireFleet, HireMode, HireStation, HireStock } from '../../model/hire';
 import type { Travel } from '../../routing/streets/street-route';
 import type { PlanRequest } from '../request';
-import type { Offered } from '../streets/fan';
+import { flatRate, type Offered } from '../streets/fan';
 import type { Service, StreetLeg } from '../streets/street-path';
 import type { StreetSearch } from '../streets/street-search';
 import { HOUR_SEC, MINUTE_SEC, NOTICE_SEC, secondsOf, upToMinute } from '../time';
@@ -190,7 +190,7 @@ function clubCarPaths(search: StreetSearch, hire: Hire): Offered[] {
   if (search.end === 'access') {
     return search.nearDoor(bays).map(({ place, walk }) => {
       const leastPence = hire.price(place, { seconds: HANDOVER_SEC.car_club, distanceM: 0 }).pricePence ?? 0;
-      return drivesToPark(search, hire.serviceFrom(place), place, walk, () => leastPence);
+      return drivesToPark(search, hire.serviceFrom(place), place, walk, flatRate(leastPence));
     });
   }
   const sites = network.depots.sitesOf(hire.fleet.operator.id, hire.fleet.stations);

@@ -1,6 +1,7 @@
 import { USUAL_LONGEST_WALK_MIN } from '@/lib/domain/journey/preferences';
 
 import { SHORT_WALK } from '../../routing/streets/footpaths';
+import { flatRate } from '../streets/fan';
 import type { Service } from '../streets/street-path';
 import type { StreetSearch } from '../streets/street-search';
 import { HOUR_SEC, MINUTE_SEC } from '../time';
@@ -37,12 +38,9 @@ export const cycle: StreetModeRules = {
     return ownVehiclePaths(search, 'cycle', {
       limit,
       fromDoor: () => [
-        search.fan(OWN_BIKE, null, search.trips('cycle', search.door, limit), {
-          leastPence: () => 0,
-          pathsBy: (trip) => [
-            search.path(trip.site, null, search.leg(OWN_BIKE, search.door, search.pointOf(trip.site), trip)),
-          ],
-        }),
+        search.fan(OWN_BIKE, null, search.trips('cycle', search.door, limit), flatRate(0), (trip) => [
+          search.path(trip.site, null, search.leg(OWN_BIKE, search.door, search.pointOf(trip.site), trip)),
+        ]),
       ],
       serviceTo: () => OWN_BIKE,
     });

@@ -5,16 +5,15 @@ import { append } from '../../model/groups';
 import { Bill } from '../../fares/bill';
 import { kilometres } from '../../fares/price-lines';
 import type { TaxiOperator, TaxiTariff } from '../../model/services';
+import type { SiteTrip } from '../../routing/streets/site-trips';
 import type { Travel } from '../../routing/streets/street-route';
-import type { SiteTrip } from '../../routing/streets/street-router';
 import { COST } from '../cost';
 import type { PlanRequest } from '../request';
+import type { LeastRates } from '../streets/fan';
 import type { Service, StreetPath } from '../streets/street-path';
 import { dailyWithin, MINUTE_SEC, NOTICE_SEC, secondsOf, upToMinute } from '../time';
+import { leastRatesOf, type Meter, reachAt } from './meter';
 import { type StreetModeRules, travelOf, unavailable } from './mode';
-
-/** Distance is charged to the nearest tenth of a kilometre. */
-const ROUNDING_M = 50;
 
 /** For the vehicle, whoever is in it. The rate in force at pickup holds for the whole trip. */
 function chargeTaxi(bill: Bill, tariff: TaxiTariff | null, { seconds, distanceM }: Travel, isNight: boolean): void {
@@ -56,13 +55,14 @@ function operatorsFor({ network, party, preferences, query }: PlanRequest): Taxi
 }
 
 /** No operator's price is less, nor the guess that stands for an unknown one. */
-function leastPenceOf(operators: readonly TaxiOperator[]): (trip: Travel) => number {
+function leastRatesAmong(operators: readonly TaxiOperator[]): LeastRates {
   const unknown = { basePence: 0, perKmPence: COST.unknownPence.km, perMinutePence: 0 };
-  const [basePence, perKmPence, perMinutePence] = (['basePence', 'perKmPence', 'perMinutePence'] as const).map((rate) =>
-    Math.min(...operators.map(({ tariff }) => (tariff ?? unknown)[rate])),
-  );
-  return ({ seconds, distanceM }) =>
-    Math.floor(basePence + (perKmPence * (distanceM - ROUNDING_M)) / 1000 + (perMinutePence * seconds) / MINUTE_SEC);
+  const least = (rate: keyof Meter): number => Math.min(...operators.map(({ tariff }) => (tariff ?? unknown)[rate]));
+  return leastRatesOf({
+    basePence: least('basePence'),
+    perKmPence: least('perKmPence'),
+    perMinutePence: least('perMinutePence'),
+  });
 }
 
 /** A firm picks up in its own areas, and fetches people into them from outside the region. The cheapest is offered. */
@@ -91,16 +91,12 @@ export const taxi: StreetModeRules = {
       }
       return [...byRate.values()];
     };
-    return [
-      search.fan(services[0][0], null, search.drivesFrom(door), { leastPence: leastPenceOf(operators), pathsBy }),
-    ];
+    const drives = search.drivesFrom(door);
+    const served = doorArea ? drives : drives.where((target) => servicesIn.has(search.areaOf(target)));
+    return [search.fan(services[0][0], null, served, leastRatesAmong(operators), pathsBy)];
   },
   reachM: (request, pence) =>
-    Math.max(
-      ...operatorsFor(request).map(({ tariff }) =>
-        tariff && pence > tariff.basePence ? ROUNDING_M + (1000 * (pence - tariff.basePence)) / tariff.perKmPence : 0,
-      ),
-    ),
+    Math.max(...operatorsFor(request).map(({ tariff }) => (tariff ? reachAt(tariff, pence) : 0))),
   reprice(leg, { network, party }) {
     const operator = network.data.services.taxis.find(({ id }) => id === leg.operatorId);
     if (!operator) throw unavailable(leg, 'gone', `${leg.operatorName} no longer takes bookings here.`);

@@ -1,11 +1,15 @@
 import type { LatLon } from '@/lib/domain/geo';
 
+import { oncePer } from '../../fares/memo';
 import { SHORT_WALK } from '../../routing/streets/footpaths';
+import type { SiteTrip, SiteTrips } from '../../routing/streets/site-trips';
 import type { Sites } from '../../routing/streets/sites';
 import type { RouteMode } from '../../routing/streets/street-route';
-import type { SiteTrip, StreetRouter } from '../../routing/streets/street-router';
+import type { StreetRouter } from '../../routing/streets/street-router';
 
-const MOST_KEPT = 20_000;
+const MOST_KEPT = 10_000;
+
+const keyOf = oncePer(({ lat, lon }: LatLon) => `${lat} ${lon}`);
 
 /** One scheme's stations. `list` is the latest that was seen to be in these places. */
 interface Layout {
@@ -27,7 +31,8 @@ function isInPlace({ list }: Layout, stations: readonly LatLon[]): boolean {
  * while their stock comes and goes, so each is searched once.
  */
 export class Depots {
-  private readonly walks = new Map<string, SiteTrip[]>();
+  /** Those that arrive at a place, and those that leave it. */
+  private readonly walks = new Map<string, Partial<Record<RouteMode, SiteTrips>>[]>();
   private readonly layouts = new Map<string, Layout>();
 
   constructor(
@@ -35,12 +40,11 @@ export class Depots {
     private readonly stops: Sites,
   ) {}
 
-  walksToStops(mode: RouteMode, place: LatLon, isLeaving: boolean): SiteTrip[] {
-    const key = `${mode} ${isLeaving} ${place.lat} ${place.lon}`;
+  walksToStops(mode: RouteMode, place: LatLon, isLeaving: boolean): SiteTrips {
     if (this.walks.size > MOST_KEPT) this.walks.clear();
-    const walks = this.walks.get(key) ?? this.streets.trips(mode, place, this.stops, isLeaving, SHORT_WALK);
-    this.walks.set(key, walks);
-    return walks;
+    let walks = this.walks.get(keyOf(place));
+    if (!walks) this.walks.set(keyOf(place), (walks = [{}, {}]));
+    return (walks[Number(isLeaving)][mode] ??= this.streets.trips(mode, place, this.stops, isLeaving, SHORT_WALK));
   }
 
   /** By bike, between one of a scheme's docks and each of them. */
@@ -52,9 +56,8 @@ export class Depots {
     maxSeconds: number,
   ): SiteTrip[] {
     const { sites, rides } = this.layoutOf(schemeId, docks);
-    return (rides[2 * dock + Number(isLeaving)] ??= this.streets.trips('cycle', docks[dock], sites, isLeaving, {
-      maxSeconds,
-    }));
+    const at = 2 * dock + Number(isLeaving);
+    return (rides[at] ??= this.streets.trips('cycle', docks[dock], sites, isLeaving, { maxSeconds }).all());
   }
 
   sitesOf(schemeId: string, stations: readonly LatLon[]): Sites {

@@ -4,18 +4,14 @@ import type { AreaCode } from '@/lib/domain/region/council-area';
 
 import { NONE } from '../../model/schedule';
 import { LONGEST_CHANGE_WALK_M, SHORT_WALK } from '../../routing/streets/footpaths';
+import { SiteTrip, SiteTrips } from '../../routing/streets/site-trips';
 import { NO_LIMIT, type RouteMode, type Travel, type TravelLimit } from '../../routing/streets/street-route';
-import { SiteTrip } from '../../routing/streets/street-router';
 import type { End, PlanRequest } from '../request';
 import { MINUTE_SEC, upToMinute } from '../time';
-import { Fan } from './fan';
+import { Fan, flatRate, type LeastRates, THERE_M } from './fan';
 import { type Service, type StreetLeg, StreetPath } from './street-path';
 
-/** Closer than this, the traveller is already there. */
-const THERE_M = 15;
 const CHANGE_SEC = 2 * MINUTE_SEC;
-
-const secondsOf = ({ seconds }: Travel): number => seconds;
 
 /** A place or a target, and the walk between it and somewhere else. No walk at all, if it is a few steps. */
 export interface Walked<Place> {
@@ -31,7 +27,7 @@ export class StreetSearch {
   readonly door: NamedPoint;
   /** No drive beyond this could be part of a winner. */
   driveLimit = NO_LIMIT;
-  private readonly drives = new Map<LatLon, SiteTrip[]>();
+  private readonly drives = new Map<LatLon, SiteTrips>();
 
   constructor(
     readonly request: PlanRequest,
@@ -56,16 +52,16 @@ export class StreetSearch {
   }
 
   /** Between a place and each target within the limit, by one search. */
-  trips(mode: RouteMode, place: LatLon, limit: TravelLimit): SiteTrip[] {
+  trips(mode: RouteMode, place: LatLon, limit: TravelLimit): SiteTrips {
     const { streets, data } = this.request.network;
     if (this.targets === 'stops') return streets.trips(mode, place, data.stopSites, this.end === 'access', limit);
     const site = this.targets === 'door' ? NONE : this.targets;
     const route = this.route(mode, place, this.pointOf(site), limit);
-    return route ? [new SiteTrip(site, route)] : [];
+    return SiteTrips.of(route ? [new SiteTrip(site, route.seconds, route.distanceM)] : []);
   }
 
   /** As `trips`, within the `driveLimit`. Taxis and cars share the search. */
-  drivesFrom(place: LatLon): SiteTrip[] {
+  drivesFrom(place: LatLon): SiteTrips {
     const trips = this.drives.get(place) ?? this.trips('drive', place, this.driveLimit);
     this.drives.set(place, trips);
     return trips;
@@ -97,7 +93,7 @@ export class StreetSearch {
   }
 
   /** The short walks between a place and the targets. */
-  walksFrom(place: NamedPoint): SiteTrip[] {
+  walksFrom(place: NamedPoint): SiteTrips {
     const { network, walker } = this.request;
     return this.targets === 'stops'
       ? network.depots.walksToStops(walker.streets, place, this.end === 'access')
@@ -105,14 +101,13 @@ export class StreetSearch {
   }
 
   /** A vehicle between the door's side and a place, and each of that place's `walksFrom`. */
-  thenOnFoot(inner: StreetLeg | null, vehicle: StreetLeg, place: NamedPoint, walks: readonly SiteTrip[]): Fan {
+  thenOnFoot(inner: StreetLeg | null, vehicle: StreetLeg, place: NamedPoint, walks: SiteTrips): Fan {
     const idle = this.path(NONE, inner, vehicle);
-    const { pace } = this.request.walker;
     return new Fan(this.usable(walks), {
       idle,
-      leastSec: ({ seconds, distanceM }) => (distanceM < THERE_M ? 0 : pace * seconds),
+      pace: this.request.walker.pace,
       isEffort: true,
-      leastPence: () => idle.pence,
+      rates: flatRate(idle.pence),
       pathsBy: (trip) => this.walkBy(place, trip).map((walk) => this.path(trip.site, inner, vehicle, walk)),
     });
   }
@@ -136,11 +131,12 @@ export class StreetSearch {
   fan(
     service: Service,
     walk: StreetLeg | null,
-    trips: readonly SiteTrip[],
-    terms: { leastPence(trip: SiteTrip): number; pathsBy(trip: SiteTrip): StreetPath[] },
+    trips: SiteTrips,
+    rates: LeastRates,
+    pathsBy: (trip: SiteTrip) => StreetPath[],
   ): Fan {
     const idle = this.path(NONE, walk, this.leg(service, this.door, this.door, { seconds: 0, distanceM: 0 }));
-    return new Fan(this.usable(trips), { idle, leastSec: secondsOf, isEffort: !service.isDriven, ...terms });
+    return new Fan(this.usable(trips), { idle, pace: 1, isEffort: !service.isDriven, rates, pathsBy });
   }
 
   /** Its legs are given from the door outwards. */
@@ -161,8 +157,8 @@ export class StreetSearch {
     return walk.seconds > this.request.longestWalkSec ? [] : [trip.distanceM < THERE_M ? null : walk];
   }
 
-  private usable(trips: readonly SiteTrip[]): readonly SiteTrip[] {
+  private usable(trips: SiteTrips): SiteTrips {
     const { walker, preferences } = this.request;
-    return this.targets === 'stops' && preferences.stepFree ? trips.filter(({ site }) => walker.canUse(site)) : trips;
+    return this.targets === 'stops' && preferences.stepFree ? trips.where(walker.canUse) : trips;
   }
 }

@@ -26,7 +26,9 @@ export function buildFootpaths(router: StreetRouter, stops: Sites, mode: 'walk' 
   const located = new Set(stops.grid.items);
   const columns = { toStop: [] as number[], seconds: [] as number[] };
   stops.lat.forEach((lat, stop) => {
-    const walks = located.has(stop) ? router.trips(mode, { lat, lon: stops.lon[stop] }, stops, true, SHORT_WALK) : [];
+    const walks = located.has(stop)
+      ? router.trips(mode, { lat, lon: stops.lon[stop] }, stops, true, SHORT_WALK).all()
+      : [];
     for (const { site, seconds } of walks) {
       if (site === stop) continue;
       columns.toStop.push(site);

@@ -4,13 +4,12 @@ import { WALK_KMH, secondsAt } from '../../model/streets/speeds';
 import { Trait } from '../../model/streets/street-ways';
 import { AStar } from './graph/a-star';
 import { Dijkstra } from './graph/dijkstra';
-import { HierarchySearch } from './graph/hierarchy-search';
-import type { SiteRamps } from './site-index';
 import { straightDirections, trailDirections } from './graph/directions';
-import { rampsOff, rampsOn } from './graph/ramps';
 import type { Snap } from './graph/snap';
 import { COST_PER_SECOND, type ModeGraph, type StreetGraph, UNREACHED } from './graph/street-graph';
 import { trailPath } from './graph/trail-path';
+import { SiteSearch } from './site-search';
+import { type Sites, snapOfSite } from './sites';
 import { ROADSIDE_M, type SnappedPoint } from './snapped-point';
 import { RoundedTravel, type RouteMode, type StepFree, type StreetRoute, type Travel } from './street-route';
 
@@ -62,7 +61,9 @@ function skipsSteps(point: SnappedPoint, snap: Snap): boolean {
 export class ModeRouter {
   readonly graph: ModeGraph;
   private readonly aStar: AStar;
-  private readonly toMany: Pick<Dijkstra, 'start' | 'costOf' | 'distanceM'>;
+  private readonly dijkstra: Dijkstra;
+  /** Those that arrive at the point, and those that leave it. */
+  private readonly siteSearches = [new WeakMap<Sites, SiteSearch>(), new WeakMap<Sites, SiteSearch>()];
 
   constructor(
     private readonly mode: RouteMode,
@@ -70,7 +71,7 @@ export class ModeRouter {
   ) {
     this.graph = streets.modes[mode];
     this.aStar = new AStar(this.graph);
-    this.toMany = this.graph.hierarchy ? new HierarchySearch(this.graph.hierarchy) : new Dijkstra(this.graph);
+    this.dijkstra = new Dijkstra(this.graph.hierarchy ?? this.graph);
   }
 
   /** Null unless the loaded streets join the two. */
@@ -108,24 +109,21 @@ export class ModeRouter {
   }
 
   /** Begins a search between one point and many sites, for `travelBy`. */
-  spreadFrom(snap: Snap, isLeaving: boolean): void {
-    if (isLeaving) this.toMany.start(rampsOn(this.graph, snap), 'forward');
-    else this.toMany.start(rampsOff(this.graph, snap), 'backward');
+  spreadFrom(snap: Snap, sites: Sites, isLeaving: boolean): SiteSearch {
+    const known = this.siteSearches[Number(isLeaving)];
+    let search = known.get(sites);
+    if (!search) {
+      const snaps = Array.from(sites.lat, (_, site) => snapOfSite(sites, this.mode, site));
+      known.set(sites, (search = new SiteSearch(this.graph, this.dijkstra, snaps, isLeaving)));
+    }
+    search.start(snap);
+    return search;
   }
 
-  /** To or from a site on another edge, by the quickest of its ramps. */
-  travelBy(ramps: SiteRamps, site: number, gapsM: number, maxSeconds: number): Travel | null {
-    const { toMany } = this;
+  travelBy(search: SiteSearch, site: number, gapsM: number, maxSeconds: number): Travel | null {
     const limit = costLimit(gapsM, maxSeconds);
-    let [cost, streetM] = [limit + 1, 0];
-    for (let ramp = ramps.first[site]; ramp < ramps.first[site + 1]; ramp++) {
-      const junction = ramps.junction[ramp];
-      const total = toMany.costOf(junction, cost - ramps.cost[ramp]) + ramps.cost[ramp];
-      if (total >= cost) continue;
-      cost = total;
-      streetM = toMany.distanceM[junction] + ramps.distanceM[ramp];
-    }
-    return cost <= limit ? travelOf(gapsM, cost, streetM) : null;
+    const cost = search.costOf(site, limit);
+    return cost <= limit ? travelOf(gapsM, cost, search.distanceM) : null;
   }
 
   private stepFree(steps: readonly number[], estimated: boolean): StepFree {

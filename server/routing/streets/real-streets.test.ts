@@ -91,10 +91,10 @@ describe.skipIf(withoutRealData).each(['newport', 'edinburgh-centre'])('the stre
       fc.property(modes, pointsIn(graph, 0.25), fc.integer({ min: 300, max: 3000 }), (mode, hub, maxSeconds) => {
         const table = (trips: { site: number; seconds: number }[]) =>
           points.map((_, site) => trips.find((trip) => trip.site === site)?.seconds);
-        expect(table(router.trips(mode, hub, sites, true, { maxSeconds }))).toEqual(
+        expect(table(router.trips(mode, hub, sites, true, { maxSeconds }).all())).toEqual(
           points.map((point) => router.route(mode, hub, point, { maxSeconds })?.seconds),
         );
-        expect(table(router.trips(mode, hub, sites, false, { maxSeconds }))).toEqual(
+        expect(table(router.trips(mode, hub, sites, false, { maxSeconds }).all())).toEqual(
           points.map((point) => router.route(mode, point, hub, { maxSeconds })?.seconds),
         );
       }),

@@ -1,28 +1,19 @@
-import { offsetsOf } from '../../model/groups';
 import { NONE } from '../../model/schedule';
 import { type GlobePoint, onGlobe } from './globe';
-import { rampsOff, rampsOn } from './graph/ramps';
-import type { ModeGraph } from './graph/street-graph';
+import { SiteTrips } from './site-trips';
 import { type Sites, snapOfSite } from './sites';
 import { SnappedPoint } from './snapped-point';
 import type { StreetData } from './street-data';
-import { byRouteMode, type RouteMode } from './street-route';
-
-/** A site's ramps are `first[site]` up to `first[site + 1]`. */
-export interface SiteRamps {
-  first: Int32Array;
-  junction: Int32Array;
-  cost: Int32Array;
-  distanceM: Float64Array;
-}
+import { byRouteMode } from './street-route';
 
 /** What one thread has worked out about some sites. It is in columns, as a search reads thousands of them in a row. */
 export class SiteIndex {
   /** By site: the square whose long estimates it shares, once one has been made. */
   readonly square: Int32Array;
+  /** Room for a trip to every site. */
+  readonly found: SiteTrips;
   private readonly globe: Float64Array;
   private readonly points: (SnappedPoint | undefined)[];
-  private readonly ramps = new Map<string, SiteRamps>();
 
   constructor(
     private readonly data: StreetData,
@@ -30,6 +21,7 @@ export class SiteIndex {
   ) {
     const { length } = sites.lat;
     this.square = new Int32Array(length).fill(NONE);
+    this.found = new SiteTrips(new Int32Array(length), new Int32Array(length), new Int32Array(length));
     this.points = new Array<undefined>(length).fill(undefined);
     this.globe = new Float64Array(3 * length);
     sites.lat.forEach((lat, site) => this.globe.set(Object.values(onGlobe({ lat, lon: sites.lon[site] })), 3 * site));
@@ -48,23 +40,5 @@ export class SiteIndex {
       sites.lon[site],
       byRouteMode((mode) => snapOfSite(sites, mode, site)),
     ));
-  }
-
-  rampsBy(mode: RouteMode, graph: ModeGraph, isArriving: boolean): SiteRamps {
-    let ramps = this.ramps.get(mode + isArriving);
-    if (ramps) return ramps;
-    const bySite = Array.from(this.sites.lat, (_, site) => {
-      const snap = snapOfSite(this.sites, mode, site);
-      return snap ? (isArriving ? rampsOff : rampsOn)(graph, snap) : [];
-    });
-    const all = bySite.flat();
-    ramps = {
-      first: offsetsOf(bySite.map(({ length }) => length)),
-      junction: Int32Array.from(all, ({ junction }) => junction),
-      cost: Int32Array.from(all, ({ cost }) => cost),
-      distanceM: Float64Array.from(all, ({ distanceM }) => distanceM),
-    };
-    this.ramps.set(mode + isArriving, ramps);
-    return ramps;
   }
 }

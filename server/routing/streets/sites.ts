@@ -1,4 +1,4 @@
-import { type LatLon, METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
+import { haversineM, type LatLon, METRES_PER_DEGREE, metresPerDegreeOfLongitude } from '@/lib/domain/geo';
 
 import { NONE } from '../../model/schedule';
 import type { Snap } from './graph/snap';
@@ -55,16 +55,18 @@ export function snapOfSite({ snaps }: Sites, mode: RouteMode, site: number): Sna
   return edge === NONE ? null : { edge: edge | 0, share, gapM };
 }
 
-/** Every located site within `radiusM`, and perhaps some just beyond. */
-export function sitesNear({ lat, lon, grid }: Sites, point: LatLon, radiusM: number): number[] {
+/** Visits every located site within `radiusM`, and some beyond. */
+export function forEachSiteNear({ grid }: Sites, point: LatLon, radiusM: number, visit: (site: number) => void): void {
   const reachY = (radiusM * PLAN_ERROR) / METRES_PER_DEGREE;
   const polewardLat = Math.min(89, Math.abs(point.lat) + reachY);
   const reachX = (radiusM * PLAN_ERROR) / metresPerDegreeOfLongitude(polewardLat);
+  forEachNear(grid, point.lon, point.lat, reachX, reachY, visit);
+}
+
+export function sitesNear(sites: Sites, point: LatLon, radiusM: number): number[] {
   const near: number[] = [];
-  forEachNear(grid, point.lon, point.lat, reachX, reachY, (site) => {
-    const east = (lon[site] - point.lon) / reachX || 0;
-    const north = (lat[site] - point.lat) / reachY || 0;
-    if (east * east + north * north <= 1) near.push(site);
+  forEachSiteNear(sites, point, radiusM, (site) => {
+    if (haversineM(point.lat, point.lon, sites.lat[site], sites.lon[site]) <= radiusM) near.push(site);
   });
   return near;
 }

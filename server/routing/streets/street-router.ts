@@ -7,29 +7,19 @@ import { estimateRoute, estimateTravel, FAR_M, knownCourses, travelAlong } from 
 import { likelyTravel } from './land/pace';
 import { ModeRouter } from './mode-router';
 import { SiteIndex } from './site-index';
-import { type Points, type Sites, linkSites, sitesNear } from './sites';
+import { SiteTrips } from './site-trips';
+import { type Points, type Sites, forEachSiteNear, linkSites } from './sites';
 import { SnappedPoint } from './snapped-point';
 import type { StreetData } from './street-data';
 import {
   byRouteMode,
   NO_LIMIT,
-  RoundedTravel,
   type RouteMode,
   streetModeOf,
   type StreetRoute,
   type Travel,
   type TravelLimit,
 } from './street-route';
-
-export class SiteTrip extends RoundedTravel {
-  /** Its index in the points that were linked. */
-  readonly site: number = 0;
-
-  constructor(site: number, { seconds, distanceM }: Travel) {
-    super(seconds, distanceM);
-    this.site = site;
-  }
-}
 
 /** Enough for the points of one search, which asks about each of them many times. */
 const RECENT_POINTS = 256;
@@ -90,19 +80,19 @@ export class StreetRouter {
     return linkSites(this.data, points);
   }
 
-  /** The trips from a point to each site within the limit, or else to it, in no order. `route` gives each the same time. */
-  trips(mode: RouteMode, point: LatLon, sites: Sites, leaving: boolean, limit: TravelLimit): SiteTrip[] {
+  /** The trips from a point to each site within the limit, or else to it. `route` gives each the same time. */
+  trips(mode: RouteMode, point: LatLon, sites: Sites, leaving: boolean, limit: TravelLimit): SiteTrips {
     const { maxSeconds, maxDistanceM = Infinity, orWithinM = 0 } = limit;
     const [hub, streetMode] = [this.snappedAt(point), streetModeOf(mode)];
     const timeM = ((maxSeconds + 1) * TOP_KMH[streetMode]) / KMH_PER_METRE_A_SECOND;
-    const near = sitesNear(sites, hub, Math.max(orWithinM, Math.min(maxDistanceM + 1, timeM)));
+    const radiusM = Math.max(orWithinM, Math.min(maxDistanceM + 1, timeM));
     const index = this.indexOf(sites);
     const onStreets = this.travelsOnStreets(mode, hub, sites, leaving);
     const courses = knownCourses(streetMode, hub);
 
-    const trips: SiteTrip[] = [];
-    let estimates = 0;
-    for (const site of near) {
+    const { found } = index;
+    let [count, estimates] = [0, 0];
+    forEachSiteNear(sites, hub, radiusM, (site) => {
       const straightM = index.straightM(site, hub.globe);
       const isFree = straightM <= orWithinM;
       const ownSeconds = isFree ? Infinity : maxSeconds;
@@ -115,10 +105,12 @@ export class StreetRouter {
         travel = estimateTravel(this.data.land, streetMode, hub, other);
         if (courses) index.square[site] = other.landPoint?.middle().square ?? NONE;
       }
-      if (travel && travel.seconds <= ownSeconds && (isFree || travel.distanceM <= maxDistanceM))
-        trips.push(new SiteTrip(site, travel));
-    }
-    return trips;
+      if (!travel || travel.seconds > ownSeconds || (!isFree && travel.distanceM > maxDistanceM)) return;
+      found.site[count] = site;
+      found.seconds[count] = travel.seconds;
+      found.distanceM[count++] = travel.distanceM;
+    });
+    return new SiteTrips(found.site.slice(0, count), found.seconds.slice(0, count), found.distanceM.slice(0, count));
   }
 
   /** It gives undefined for a site that the streets don't join to the hub. */
@@ -130,20 +122,19 @@ export class StreetRouter {
   ): ((site: number, straightM: number, maxSeconds: number) => Travel | null | undefined) | null {
     const [streets, snap] = [this.streets?.[mode], hub.snap(mode)];
     if (!streets || !snap) return null;
-    const [index, snaps, { component }] = [this.indexOf(sites), sites.snaps[mode], streets.graph];
-    const ramps = index.rampsBy(mode, streets.graph, leaving);
+    const [index, snaps, component] = [this.indexOf(sites), sites.snaps[mode], streets.graph.component[snap.edge]];
     const isAtEdge = hub.isAtExtractEdge(mode);
-    streets.spreadFrom(snap, leaving);
+    const search = streets.spreadFrom(snap, sites, leaving);
     return (site, straightM, maxSeconds) => {
-      const [edge, gapM] = [snaps[3 * site], snaps[3 * site + 2]];
-      if (edge === NONE || component[edge] !== component[snap.edge]) return undefined;
-      if (edge === snap.edge || straightM < 1 + Math.max(gapM, snap.gapM)) {
+      if (search.component[site] !== component) return undefined;
+      const gapM = snaps[3 * site + 2];
+      if (snaps[3 * site] === snap.edge || straightM < 1 + Math.max(gapM, snap.gapM)) {
         const beside = index.point(site);
         return this.routeBetween(mode, leaving ? hub : beside, leaving ? beside : hub, hub, maxSeconds);
       }
       const isCutOff = isAtEdge && index.point(site).isAtExtractEdge(mode);
       const estimate = isCutOff ? estimateTravel(this.data.land, streetModeOf(mode), hub, index.point(site)) : null;
-      return streets.travelBy(ramps, site, snap.gapM + gapM, plausibleSeconds(estimate, maxSeconds)) ?? estimate;
+      return streets.travelBy(search, site, snap.gapM + gapM, plausibleSeconds(estimate, maxSeconds)) ?? estimate;
     };
   }
 

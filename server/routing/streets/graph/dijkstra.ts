@@ -54,9 +54,10 @@ export class Dijkstra {
     return cost[target];
   }
 
-  /** Goes as far as there is to go. */
-  finish(): void {
+  /** Goes as far as there is to go, and gives the junctions that it reached. */
+  finish(): Int32Array {
     this.costOf(this.graph.edges.junctionCount, UNREACHED);
+    return this.reached.subarray(0, this.reachedCount);
   }
 
   private reach(junction: number, cost: number, distanceM: number): void {

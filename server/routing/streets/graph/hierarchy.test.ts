@@ -26,12 +26,13 @@ test('drives by the hierarchy take as long as those found one by one, past one-w
           const found = new Map(
             router
               .trips('drive', hub, sites, isLeaving, { maxSeconds: Infinity })
+              .all()
               .map((trip) => [trip.site, trip.seconds]),
           );
           expect(points.map((_, site) => found.get(site))).toEqual(
             points.map((point) => router.route('drive', isLeaving ? hub : point, isLeaving ? point : hub)?.seconds),
           );
-          const near = router.trips('drive', hub, sites, isLeaving, { maxSeconds: 60 }).map(({ site }) => site);
+          const near = router.trips('drive', hub, sites, isLeaving, { maxSeconds: 60 }).site;
           expect(new Set(near)).toEqual(
             new Set([...found].flatMap(([site, seconds]) => (seconds <= 60 ? [site] : []))),
           );

@@ -127,7 +127,7 @@ describe('estimates over land', () => {
     expect(points.length).toBeGreaterThan(40_000);
     expect(points.filter((point) => !router.reaches(point))).toEqual([]);
     const some = points.filter((_, index) => index % 25 === 0);
-    expect(router.trips('drive', WAVERLEY, router.link(some), true, { maxSeconds: 4 * 3600 })).toHaveLength(
+    expect(router.trips('drive', WAVERLEY, router.link(some), true, { maxSeconds: 4 * 3600 }).site).toHaveLength(
       some.length,
     );
   });
