@@ -26,7 +26,7 @@ import { remindersOf } from './reminders';
 export const LOOK_JOB = 'look-at-journey';
 
 const SWEEP_EVERY_MS = 10_000;
-/** Well inside the time after which a job is taken to have died. What is left waits for the next. */
+/** So that a storm holds up neither a shutdown nor payments. What is left waits for the next. */
 const LONGEST_SWEEP_MS = 20_000;
 const TRIPS_AT_ONCE = 200;
 const BOOKINGS_AT_ONCE = 200;
@@ -35,7 +35,10 @@ function* inPieces<T>(all: T[], size: number): Generator<T[]> {
   for (let start = 0; start < all.length; start += size) yield all.slice(start, start + size);
 }
 
-/** Watches booked journeys against live data. One instance sweeps at a time, and what has been told is in the database. */
+/**
+ * Watches booked journeys against live data. Each instance sweeps for what it has heard, since another may be cut off
+ * from the feed. What has been told is in the database, so none repeats another.
+ */
 export class Watcher {
   private readonly db: Database;
   private readonly lookLater: Enqueue<string>;
@@ -55,7 +58,7 @@ export class Watcher {
   start(): void {
     const { jobs } = this.context.storage;
     jobs.define(LOOK_JOB, (id: string) => this.look(id));
-    jobs.every('sweep-journeys', SWEEP_EVERY_MS, () => this.sweep());
+    jobs.everyHere('sweep-journeys', SWEEP_EVERY_MS, () => this.sweep());
     jobs.every('tidy-watches', HOUR_MS, () => this.tidy());
   }
 

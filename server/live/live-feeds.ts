@@ -39,9 +39,6 @@ export class LiveFeeds {
   private readonly tripIds: TripIds;
   private readonly problems = new Map<LiveSource | undefined, string>();
   private readonly reading = new Map<LiveSource, Promise<void>>();
-  /** When each source last gave a usable message, and the same as at the state in use. */
-  private readonly readAt = new Map<LiveSource, number>();
-  private heardAt = new Map<LiveSource, number>();
   private changed = new Set<string>();
   private view: LiveView;
   private timer?: NodeJS.Timeout;
@@ -143,14 +140,19 @@ export class LiveFeeds {
     return changed;
   }
 
-  /** When every source of a trip's timetable was last heard. Their silence about the trip is no newer than that. */
+  /**
+   * When every source of a trip's timetable last spoke. Their silence about the trip is no newer than that. It goes by
+   * the messages' own times, since one that was read later, through a cache or by another instance, may be the older.
+   */
   heardAtMs(tripId: string): number {
-    const { schedule } = this.view;
+    const { schedule, state } = this.view;
     const feedIds = this.tripIds
       .find(schedule, tripId)
       .map((trip) => schedule.feedIds[schedule.routes[schedule.trips.route[trip]].feed]);
-    const sources = this.options.sources.filter(({ feedId }) => feedIds.includes(feedId));
-    return sources.length > 0 ? 1000 * Math.min(...sources.map((source) => this.heardAt.get(source) ?? 0)) : 0;
+    const times = this.options.sources.flatMap(({ feedId }, source) =>
+      feedIds.includes(feedId) ? (state?.heardAt.get(source) ?? 0) : [],
+    );
+    return times.length > 0 ? 1000 * Math.min(...times) : 0;
   }
 
   /** Of some service days, or else of the runs about now. `leavingAt` keeps only the calls timetabled for those seconds. */
@@ -189,7 +191,6 @@ export class LiveFeeds {
         location && merger instanceof MergerThread
           ? await merger.fetch({ ...from, location, now: this.now() })
           : await merger.read({ ...from, bytes: await source.read(), now: this.now() });
-      if (problem === undefined) this.readAt.set(source, this.now());
       this.report(source, problem);
     } catch (error) {
       this.report(source, error instanceof Error ? error.message : String(error));
@@ -198,9 +199,7 @@ export class LiveFeeds {
 
   private async publish(merger: Merger | MergerThread): Promise<void> {
     try {
-      const readAt = new Map(this.readAt);
       const state: Published = await merger.state(this.now());
-      this.heardAt = readAt;
       this.view = new LiveView(this.options.schedule, this.extension.read(state.extension), state, state.at);
       for (const trip of state.changed) this.changed.add(this.view.schedule.trips.id[trip]);
       this.report(undefined, undefined);

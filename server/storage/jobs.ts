@@ -24,6 +24,16 @@ type Handler<Data> = (data: Data) => Promise<Date | void>;
  */
 export type Enqueue<Data> = (db: Database, data: Data, runAt?: Date) => Promise<void>;
 
+interface Chore {
+  name: string;
+  intervalMs: number;
+  work(): Promise<void>;
+  /** Its last run, which the next waits for. */
+  turn: Promise<void>;
+  /** By `performance.now()`. */
+  dueAtMs: number;
+}
+
 /**
  * Work that survives restarts, is shared between instances, and is retried until it succeeds. pg-boss goes by the
  * database's clock, and the server's may be replaying another day, so a job for later waits in `timers` until it is due.
@@ -33,6 +43,7 @@ export class Jobs {
   protected ticking?: Promise<void>;
   private readonly handlers = new Map<string, Handler<never>>();
   private readonly recurring: Job[] = [];
+  private readonly chores: Chore[] = [];
   private stopping = false;
   private quietTicks = 0;
 
@@ -67,6 +78,18 @@ export class Jobs {
     this.handlers.set(name, () => work().then(() => new Date(this.clock.now().getTime() + intervalMs)));
   }
 
+  /** Runs on every instance, for work on what only that instance knows. Any one of them runs it if it is queued. */
+  everyHere(name: string, intervalMs: number, work: () => Promise<void>): void {
+    const chore = { name, intervalMs, work, turn: Promise.resolve(), dueAtMs: 0 };
+    this.chores.push(chore);
+    this.handlers.set(name, () => this.runChore(chore));
+  }
+
+  /** Runs each of those now, due or not. */
+  async runChores(): Promise<void> {
+    await Promise.all(this.chores.map((chore) => this.runChore(chore)));
+  }
+
   /** How many have used up their quick retries, and not yet succeeded. NaN while the database can't be reached. */
   async countFailing(): Promise<number> {
     return (await this.boss.getQueueSize(FAILING.name, { before: 'completed' })) ?? NaN;
@@ -82,6 +105,7 @@ export class Jobs {
   async stop(): Promise<void> {
     this.stopping = true;
     await this.ticking;
+    await Promise.all(this.chores.map(({ turn }) => turn));
     await this.boss.stop();
   }
 
@@ -128,6 +152,15 @@ export class Jobs {
     await this.boss.deleteJob(queue, id);
   }
 
+  private runChore(chore: Chore): Promise<void> {
+    chore.dueAtMs = Infinity;
+    chore.turn = chore.turn
+      .then(chore.work)
+      .catch((err) => this.log.warn({ job: chore.name, err }, 'a job will be retried'))
+      .then(() => void (chore.dueAtMs = performance.now() + chore.intervalMs));
+    return chore.turn;
+  }
+
   private async setTimer(db: Database, job: Job, dueAt: Date): Promise<void> {
     await db.insert(timers).values({ job, dueAt }).onConflictDoUpdate({ target: timers.job, set: { dueAt } });
   }
@@ -151,6 +184,7 @@ export class Jobs {
   private async tick(wakeWorker: () => void): Promise<void> {
     let isDown = false;
     for (; !this.stopping; await sleep(TICK_MS)) {
+      for (const chore of this.chores) if (chore.dueAtMs <= performance.now()) void this.runChore(chore);
       if (++this.quietTicks > LULL_TICKS && this.quietTicks % LULL_TICKS > 0) continue;
       try {
         if (await this.isAnyDue()) {

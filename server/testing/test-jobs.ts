@@ -22,11 +22,12 @@ export class TestJobs extends Jobs {
     super(connection, clock, log);
   }
 
-  /** Runs everything that is due by the clock, and whatever that makes due. */
+  /** Runs this instance's chores, everything that is due by the clock, and whatever that makes due. */
   runDue(): Promise<void> {
     const running = this.turn.then(async () => {
       await this.setRecurringTimers();
       await this.catchUp();
+      await this.runChores();
       while (await this.isAnyLeft()) {
         await this.queueDueTimers();
         const counts = await Promise.all([FRESH, FAILING].map(({ name }) => this.runBatch(name)));

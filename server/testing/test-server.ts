@@ -8,7 +8,7 @@ import { readSettings } from '../settings';
 import { takeSnapshot, type Snapshot } from '../snapshot';
 import { Mailbox } from './mailbox';
 import { SettableClock } from './settable-clock';
-import { testStorage, type TestStorage } from './test-storage';
+import { type TestDatabase, testStorage, type TestStorage } from './test-storage';
 
 /** A Tuesday, at 09:00 in Scotland. */
 export const TEST_START = '2027-06-01T08:00:00Z';
@@ -20,6 +20,8 @@ interface TestServerOptions {
   webFolder?: string;
   /** SQL that the database starts from. */
   dump?: string;
+  /** For one of several instances. It has no workers, so its jobs run only in `runDue`. */
+  shared?: { database: TestDatabase; clock: SettableClock };
 }
 
 export interface TestServer extends Server {
@@ -43,7 +45,8 @@ async function importHere(file: NetworkFile): Promise<Snapshot<NetworkData>> {
 /** The real server on loopback, with fresh storage, a settable clock, and its mail and log kept for reading. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const settings = readSettings({ PORT: '0', RATE_LIMIT: 'off', SEARCH_WORKERS: '0', ...options.settings });
-  const clock = new SettableClock(options.start ?? TEST_START);
+  const { shared } = options;
+  const clock = shared?.clock ?? new SettableClock(options.start ?? TEST_START);
   const logLines: string[] = [];
   const log = createLog('debug', { write: (line) => logLines.push(line) });
 
@@ -52,12 +55,12 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   imports.set(settings.NETWORK, imported);
   const network = await Network.start(await imported, { file, clock, log, workers: settings.SEARCH_WORKERS });
 
-  const storage = await testStorage(clock, log, options.dump);
+  const storage = await (shared ? shared.database.open(clock, log) : testStorage(clock, log, options.dump));
   const mailbox = new Mailbox(() => storage.jobs.runDue());
   const { webFolder } = options;
   const { mailer } = mailbox;
   const server = await startServer({ settings, file, network: () => network, storage, clock, mailer, log, webFolder });
-  await storage.jobs.start();
+  if (!shared) await storage.jobs.start();
 
   const close = async (): Promise<void> => {
     const closing = server.close();

@@ -50,6 +50,8 @@ export interface LiveState {
   /** The trips that have really changed since the state before. */
   changed: Int32Array;
   extension: SharedValue | null;
+  /** By source: the time that its newest usable message gave itself. */
+  heardAt: ReadonlyMap<number, number>;
 }
 
 function problemOf({ reportedAt, runs, unmatched, vehicles, alerts }: LiveMessage, now: number): string | undefined {
@@ -84,6 +86,7 @@ export class Merger {
   /** With the added trips, once there are any. */
   extended?: Timetable;
   private readonly latest = new Map<number, Omit<LiveMessage, 'vehicles'>>();
+  private readonly heardAt = new Map<number, number>();
   private readonly names: ScheduleNames;
   private readonly added: AddedTrips;
   /** When each added trip was last in a message. */
@@ -111,9 +114,12 @@ export class Merger {
         : readLiveFeed(bytes, new TripFinder(this.names, feed), this.added, now);
     // Behind one address there can be several servers, one of them behind the rest.
     const heldAt = this.latest.get(source)?.reportedAt ?? -Infinity;
-    if (message.reportedAt >= heldAt || heldAt > now) this.latest.set(source, message);
+    const isLatest = message.reportedAt >= heldAt || heldAt > now;
+    if (isLatest) this.latest.set(source, message);
     this.fleet.see(this.added.schedule, source, vehicles, now);
-    return problemOf({ ...message, vehicles }, now);
+    const problem = problemOf({ ...message, vehicles }, now);
+    if (isLatest && problem === undefined) this.heardAt.set(source, message.reportedAt);
+    return problem;
   }
 
   state(now: number): LiveState {
@@ -146,6 +152,7 @@ export class Merger {
       },
       changed: Int32Array.from([...this.changes.tripsOf(runs), ...tripsOf(this.changes.closuresOf(closures))]),
       extension: this.extension,
+      heardAt: new Map(this.heardAt),
     };
   }
 
