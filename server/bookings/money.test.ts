@@ -232,6 +232,19 @@ describe('an operator', () => {
     await refundByStaff(id);
   });
 
+  it('has nothing to give back once a refund that bounced has been charged back', async () => {
+    const { id, sale } = await paid('tok_refundFail');
+    await cancel(id);
+    sale.dispute();
+    await rig.pass();
+    sale.settleRefunds();
+    sale.closeDispute('lost');
+    await rig.pass();
+    await rig.pass(2 * DAY_MS);
+    expect(refunds(sale)).toEqual(['1310 failed', '1865 failed']);
+    expect(await traveller.read(id)).toMatchObject({ refundDuePence: 0, refundedPence: 3175 });
+  });
+
   it('is not paid during a dispute, nor is the traveller', async () => {
     const { id, sale, parts } = await paid('tok_createDispute');
     await (await new FirmUser(rig, 'autocabs').signIn()).act(parts[1].id, 'cancel');

@@ -4,7 +4,7 @@ import type { Movement, PaymentState } from '../../payments/gateway';
 import type { LedgerEntry, Payment } from '../../storage/schema/payments';
 import { type BookingRecord, openParts, spansOf } from '../record/record';
 import { addEntry } from './balancing';
-import { type Account, accountsOf, keptPence, paymentOf, promisedPence, returningPence } from './ledger';
+import { type Account, accountsOf, entriesOf, keptPence, paymentOf, promisedPence, returningPence } from './ledger';
 
 // How the gateway's word gets into the ledger. Two reads can overtake each other, so nothing final is ever undone.
 
@@ -17,6 +17,10 @@ function update(entry: LedgerEntry, { ref, status, reason }: Movement, now: Date
     entry.ref === null || entry.kind === 'chargeback' || PROGRESS.indexOf(status) > PROGRESS.indexOf(entry.status);
   if (!isNews || (entry.status === status && entry.ref === ref)) return;
   Object.assign(entry, { ref, status, reason, at: now.toISOString() });
+}
+
+function accountsIn(booking: BookingRecord, payment: Payment): Account[] {
+  return accountsOf(booking).filter((account) => account.payment === payment);
 }
 
 /** The gateway knows nothing of parts. So its sum goes first to what was owed, and then to each part in turn. */
@@ -52,17 +56,27 @@ export function noteMovement(booking: BookingRecord, payment: Payment, movement:
   }
   const isToTraveller = movement.kind === 'refund' || movement.kind === 'chargeback';
   if (known.length > 0 || !isToTraveller || movement.status === 'failed') return;
-  spread(
-    booking,
-    accountsOf(booking).filter((account) => account.payment === payment),
-    movement,
-    now,
-  );
+  spread(booking, accountsIn(booking, payment), movement, now);
+}
+
+/** A bank may charge back more than a part was due. If another's refund then bounces, that surplus has made it good. */
+function shareOutSurplus(accounts: Account[], now: Date): void {
+  const roomPence = (account: Account): number => account.chargedPence - returningPence(account);
+  for (const from of accounts) {
+    for (const lost of entriesOf(from, 'chargeback').filter(({ status }) => status === 'made')) {
+      for (const to of accounts) {
+        const pence = Math.min(lost.pence, -roomPence(from), roomPence(to));
+        if (pence <= 0) continue;
+        lost.pence -= pence;
+        addEntry(to, { kind: 'chargeback', pence, ref: lost.ref, status: 'made', reason: lost.reason }, now);
+      }
+    }
+  }
 }
 
 /** No ticket is unpaid, so a ride that is still to come goes with its fare. */
 function cancelChargedBack(booking: BookingRecord, payment: Payment, now: Date): void {
-  for (const account of accountsOf(booking).filter((each) => each.payment === payment)) {
+  for (const account of accountsIn(booking, payment)) {
     const { part } = account;
     const isLost = payment.entries.some((e) => e.partId === part.id && e.kind === 'chargeback' && e.status === 'made');
     const isAhead = spansOf(booking, [part]).some(({ departMs }) => departMs > now.getTime());
@@ -89,5 +103,6 @@ export function notePayment(booking: BookingRecord, id: string, state: PaymentSt
 
   for (const movement of state.movements) noteMovement(booking, payment, movement, now);
   if (!payment.readAt || askedAt > new Date(payment.readAt)) payment.readAt = askedAt.toISOString();
+  shareOutSurplus(accountsIn(booking, payment), now);
   cancelChargedBack(booking, payment, now);
 }
