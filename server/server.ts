@@ -77,6 +77,8 @@ export async function startServer(parts: ServerParts): Promise<Server> {
   // A search's reply repeats itself, so these levels make it a fifteenth of the size in under a millisecond.
   await api.register(compress, {
     globalDecompression: false,
+    // Up to this size, a stream's trips through the thread pool take longer than the work itself.
+    syncThreshold: 256 * 1024,
     zlibOptions: { level: 4 },
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },
   });
