@@ -117,6 +117,8 @@ test('a pickup that is moved too late for its train keeps the taxi, and takes a 
   await actAsFirm(page, trip, { action: 'move', time });
   await page.goto(`/booking/${trip.booking.id}`);
   await expect(status(page, `You will miss the ${clockTime(train.departAt)}`)).toBeVisible();
+  await expect(shown(page, /30 min late, and pay nothing more/)).toBeVisible();
+  await button(page, /^Taxi.*£6.75 more/).click();
   await button(page, /^Train.*£0.00 more/).click();
   await expect(shown(page, `You keep your ${time} taxi.`)).toBeVisible();
   await button(page, 'Switch to this').click();
