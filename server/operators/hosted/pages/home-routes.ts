@@ -47,7 +47,7 @@ async function jobLists({ orders }: PagesContext, visitor: Visitor): Promise<Con
   const todays = rowsOn((day) => day === today);
   return [
     all.filter(({ status }) => status === 'offered').map((order) => offerCard(order, visitor)),
-    section('Today', todays.length > 0 ? todays : [html`<p>No jobs today. Each new one comes by e-mail.</p>`]),
+    section('Today', todays.length > 0 ? todays : [html`<p>No accepted jobs today. Each new one comes by e-mail.</p>`]),
     section(
       'Later',
       rowsOn((day) => day > today),
