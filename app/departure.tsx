@@ -4,11 +4,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RegionMap } from '@/components/map/RegionMap';
+import { DamagedLink } from '@/components/results/DamagedLink';
 import { Screen } from '@/components/screen/Screen';
 import { Calls } from '@/components/stops/Calls';
 import { DepartureNotes } from '@/components/stops/DepartureNotes';
 import { ReplyState } from '@/components/stops/ReplyState';
 import { useTheme } from '@/components/ui/theme';
+import { instantSchema } from '@/lib/domain/instant';
 import { joinFacts, serviceName } from '@/lib/format/journey';
 import { formatWhen } from '@/lib/format/time';
 import { useGoBack } from '@/providers/navigation/go-back';
@@ -17,11 +19,30 @@ import { useSampleNotice, useServiceInfo } from '@/providers/server/service';
 import { useCalls } from '@/providers/stops/boards';
 import { boardLink } from '@/providers/stops/links';
 
-export default function DepartureScreen(): ReactElement {
+export default function DepartureRoute(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { stop, trip, at = '' } = useLocalSearchParams<{ stop?: string; trip?: string; at?: string }>();
+  const onBack = useGoBack(stop ? boardLink(stop) : '/');
+  if (stop && trip && instantSchema.safeParse(at).success) return <DepartureScreen {...{ stop, trip, at, onBack }} />;
+  return (
+    <Screen title={t('stops.calls')} onBack={onBack}>
+      <DamagedLink onPlan={() => router.dismissTo('/')} />
+    </Screen>
+  );
+}
+
+interface Props {
+  stop: string;
+  trip: string;
+  at: string;
+  onBack: () => void;
+}
+
+function DepartureScreen({ stop, trip, at, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { modes } = useTheme();
-  const { stop = '', trip = '', at = '' } = useLocalSearchParams<{ stop?: string; trip?: string; at?: string }>();
   const { known, failure } = useCalls(stop, trip, at);
   const [info, sample, base] = [useServiceInfo(), useSampleNotice(), useMapBase()];
   const departure = known?.reply.departure;
@@ -43,7 +64,7 @@ export default function DepartureScreen(): ReactElement {
             )
           : undefined
       }
-      onBack={useGoBack(boardLink(stop))}
+      onBack={onBack}
       sample={info?.sampleTimetables ? sample : null}
       map={
         departure && (

@@ -8,6 +8,7 @@ import { Button } from '@/components/controls/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { OfflineNotice } from '@/components/feedback/Notice';
+import { ShoreNotice } from '@/components/journey/ShoreNotice';
 import { Timeline } from '@/components/journey/Timeline';
 import { drawJourney } from '@/components/journey/drawing';
 import { RegionMap } from '@/components/map/RegionMap';
@@ -91,6 +92,7 @@ function UnderWayScreen({ followed, onBack }: { followed: Followed; onBack: () =
       {step && <StepCard {...{ step, ends, nowMs }} />}
       {!step && !failure && <Banner message={t(`journey.underWay.${isOver ? 'over' : 'later'}`)} />}
       {!base.online && <OfflineNotice />}
+      <ShoreNotice legs={journey.legs} search={search} />
       <Timeline option={option} fromName={ends.from} toName={ends.to} nowMs={nowMs} />
     </Screen>
   );

@@ -92,6 +92,11 @@ test('the last way home is offered to whoever asks too late, and a cancelled one
   expect(back.departAt).toMatch(/^2027-06-01T2/);
   await expect(button(page, /^Book both ways/)).toBeVisible();
 
+  // The way out leaves within the hour, so some of the time around it has passed.
+  await button(page, /^Out: 09:/).click();
+  await expect(button(page, /^10:\d\d–.*Bus X95/).first()).toBeVisible();
+  await page.goBack();
+
   server.network.sampleLive!.cancel(back.legs.find(({ tripId }) => tripId)!.tripId!);
   await server.network.live.poll();
   await lookAgain(page);

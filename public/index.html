@@ -26,6 +26,11 @@
         color: var(--brand);
         font-size: 10px;
       }
+      @media (prefers-color-scheme: dark) {
+        #root .maplibregl-ctrl-attrib-button {
+          filter: invert(1);
+        }
+      }
       html,
       body,
       #root {

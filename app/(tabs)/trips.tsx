@@ -68,7 +68,7 @@ export default function TripsScreen(): ReactElement {
   return (
     <AccountPage inTabs title={t('common.tabs.trips')} {...access}>
       <ListState {...status} offline={!online}>
-        {bookings.length === 0 && (
+        {bookings.length === 0 && !(online && status.failure) && (
           <EmptyState
             icon={mdiTicketOutline}
             title={t('booking.trips.empty')}

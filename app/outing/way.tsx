@@ -6,6 +6,7 @@ import { CompareActions } from '@/components/compare/CompareActions';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { FailureNotice } from '@/components/feedback/Notice';
 import { Cautions } from '@/components/journey/Cautions';
+import { ShoreNotice } from '@/components/journey/ShoreNotice';
 import { Standing } from '@/components/journey/Standing';
 import { Timeline } from '@/components/journey/Timeline';
 import { Choices } from '@/components/outing/Choices';
@@ -85,6 +86,7 @@ function WayScreen({ search, outing, direction, onBack }: Props): ReactElement {
       map={<WayMap journey={held} names={names} base={base} />}
     >
       <Cautions online={online} changed={false} retryOutlook={outlooks.retry} />
+      <ShoreNotice legs={held.legs} search={{ from, to }} />
       <Standing option={withNeeds} withAccess={search.preferences?.stepFree === true} onReplan={null} />
       <Timeline option={option} fromName={names.from} toName={names.to} nowMs={nowMs} />
       <ListHeading text={t('outing.choices.times')} />

@@ -43,7 +43,11 @@ export function TripRow({ booking, live, isDisrupted, now, onPress }: Props): Re
     ridesOf(journey).map((leg) => (
       <Fragment key={leg.id}>
         <ModePill mode={leg.mode} vehicle={leg.vehicle} label={legLabel(leg)} />
-        {live && <LiveBadge leg={leg} />}
+        {live && (
+          <View>
+            <LiveBadge leg={leg} />
+          </View>
+        )}
       </Fragment>
     ));
   return (

@@ -34,7 +34,10 @@ function useColumns(count: number): { stacked: boolean; nameStyle: ViewStyle; ce
   const stacked = room < count * LEAST_COLUMN_WIDTH;
   return {
     stacked,
-    nameStyle: room >= NAME_WIDTH + count * LEAST_COLUMN_WIDTH ? { width: NAME_WIDTH * textScale } : styles.whole,
+    nameStyle:
+      room >= NAME_WIDTH + count * LEAST_COLUMN_WIDTH
+        ? { width: NAME_WIDTH * textScale, paddingRight: space.sm }
+        : styles.whole,
     cellStyle: stacked ? styles.whole : styles.cell,
   };
 }

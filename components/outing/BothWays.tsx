@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/lib/domain/outing/day';
 import { DIRECTIONS, type Direction } from '@/lib/domain/outing/outing';
-import { changesText, durationText, joinFacts, legLabel, mainLegs, serviceName, wayName } from '@/lib/format/journey';
+import { changesText, durationText, joinFacts, legLabel, mainLegs, wayName } from '@/lib/format/journey';
 import { lastBackNote, wayTimes } from '@/lib/format/outing';
 import { space } from '@/lib/theme';
 
@@ -51,12 +51,7 @@ export function BothWays({ day, onOpen }: { day: Day; onOpen: (direction: Direct
             </Text>
             <View style={styles.pills}>
               {mainLegs(journey).map((leg) => (
-                <ModePill
-                  key={leg.id}
-                  mode={leg.mode}
-                  vehicle={leg.vehicle}
-                  label={leg.mode === 'bus' ? legLabel(leg) : serviceName(leg)}
-                />
+                <ModePill key={leg.id} mode={leg.mode} vehicle={leg.vehicle} label={legLabel(leg)} />
               ))}
             </View>
           </View>

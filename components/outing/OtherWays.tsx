@@ -37,7 +37,8 @@ export function OtherWays({ days, members, asked, pickedIds, onChoose, onPick }:
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   if (days.length === 0) return null;
-  const shown = days.filter(({ outing }) => showsAll || !outing.marginal);
+  const likely = days.filter(({ outing }) => !outing.marginal);
+  const shown = showsAll || likely.length === 0 ? days : likely;
 
   function row(day: Day): ReactElement {
     const { outing, out, back, whole } = day;
@@ -84,7 +85,7 @@ export function OtherWays({ days, members, asked, pickedIds, onChoose, onPick }:
   return (
     <>
       <ListHeading text={t('outing.others')} />
-      {shown.length > 0 && <Rows>{shown.map(row)}</Rows>}
+      <Rows>{shown.map(row)}</Rows>
       {shown.length < days.length && (
         <Button
           kind="quiet"

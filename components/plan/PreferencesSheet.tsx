@@ -23,7 +23,9 @@ const EXTRA_CHANGES_MIN = [2, 5, 10, 15];
 function Choice<Value extends string>(props: ComponentProps<typeof Segmented<Value>>): ReactElement {
   return (
     <View style={styles.choice}>
-      <Text aria-hidden>{props.label}</Text>
+      <Text aria-hidden variant="label" bold>
+        {props.label}
+      </Text>
       <Segmented {...props} />
     </View>
   );

@@ -57,7 +57,7 @@ export function Calls({ reply: { calls, position, departure }, currency, onOpen 
           return (
             <View key={index} role="listitem">
               <Touchable style={styles.call} onPress={() => onOpen(call.stopId)}>
-                <View style={{ width: TIME_WIDTH * textScale }}>
+                <View style={[styles.times, { width: TIME_WIDTH * textScale }]}>
                   <Text bold tone={tone} style={call.cancelled && styles.struck}>
                     {formatClockAfter(departure.departAt, expectedMs)}
                   </Text>
@@ -100,6 +100,7 @@ export function Calls({ reply: { calls, position, departure }, currency, onOpen 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: space.xs },
   call: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  times: { paddingVertical: space.xs },
   struck: { textDecorationLine: 'line-through' },
   rail: { alignSelf: 'stretch', alignItems: 'center' },
   line: { flex: 1, width: 3 },

@@ -56,11 +56,7 @@ export function DepartureRow({ departure, currency, onPress }: Props): ReactElem
       style={[styles.row, largeText && styles.wrapped]}
     >
       <View style={largeText ? styles.above : styles.line}>
-        <ModePill
-          mode={mode}
-          vehicle={vehicle}
-          label={mode === 'rail' && !vehicle ? t('journey.train') : legLabel(departure)}
-        />
+        <ModePill mode={mode} vehicle={vehicle} label={legLabel(departure)} />
       </View>
       <View style={styles.words}>
         <Text bold>{headsign}</Text>

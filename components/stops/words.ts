@@ -17,7 +17,8 @@ export interface Status {
 export function statusOf({ kind, delayMin }: Standing, { fetchedMs }: Currency): Status {
   if (kind === 'cancelled') return { text: t('journey.live.cancelled'), tone: 'danger' };
   if (kind === 'timetabled' || kind === 'lapsed') return { text: t(`stops.${kind}`), tone: 'muted' };
-  const late = delayMin >= LATE_MIN && t('journey.live.late', { count: delayMin });
+  // "On time" would contradict the struck time beside it, where "Live" does not.
+  const late = delayMin >= (kind === 'live' ? LATE_MIN : 1) && t('journey.live.late', { count: delayMin });
   const astray = late || (delayMin < 0 && t('stops.early', { count: -delayMin }));
   if (kind === 'live') return astray ? { text: astray, tone: 'warning' } : { text: t('stops.live'), tone: 'success' };
   const status = astray || t('stops.onTime');

@@ -21,7 +21,7 @@ export function placeName({ name }: { name: string }): string {
 }
 
 export function endsTitle({ from, to }: { from: { name: string }; to: { name: string } }): string {
-  return t('results.title', { from: placeName(from), to: placeName(to) });
+  return t('results.title', { from: placeName(from), to: to.name || t('results.toUnnamedPlace') });
 }
 
 /** "Today from 09:00 · 1 adult". */
@@ -41,16 +41,19 @@ export function legMinutes(leg: Leg): number {
   return Math.max(1, minutesBetween(Date.parse(leg.departAt), Date.parse(leg.arriveAt)));
 }
 
+function kindName({ mode, vehicle }: Pick<Leg, 'mode' | 'vehicle'>): string {
+  return mode === 'rail' && vehicle === null ? t('journey.train') : modeName(mode, vehicle);
+}
+
 /** A bus is known by its number, and anything else by its kind. */
 export function legLabel(leg: Pick<Leg, 'mode' | 'vehicle' | 'line'>): string {
   const goesByNumber = leg.mode === 'bus' && (leg.vehicle === null || leg.vehicle === 'coach');
-  return (goesByNumber && leg.line) || modeName(leg.mode, leg.vehicle);
+  return (goesByNumber && leg.line) || kindName(leg);
 }
 
 /** "Bus X62", "Train" or "Taxi". */
 export function serviceName(leg: Pick<Leg, 'mode' | 'vehicle' | 'line'>): string {
-  if (leg.mode === 'rail' && leg.vehicle === null) return t('journey.train');
-  return [modeName(leg.mode, leg.vehicle), leg.mode === 'bus' && leg.line].filter(Boolean).join(' ');
+  return [kindName(leg), leg.mode === 'bus' && leg.line].filter(Boolean).join(' ');
 }
 
 /** Some feeds give the word with the number, as in "Bay 3". */
@@ -128,7 +131,12 @@ function consequence({ ifMissed, state, readyMs }: Change, { withTime, duration 
     extraPence && t('journey.change.extra', { amount: formatPence(extraPence) }),
     longWalkMin && t('journey.change.walk', { duration: duration(longWalkMin) }),
   ].filter((outcome) => typeof outcome === 'string');
-  return t(state === 'broken' ? 'journey.change.broken' : 'journey.change.missed', { outcome: formatList(outcomes) });
+  const [first, ...costs] = outcomes;
+  const outcome =
+    arrival === 'noLater' && costs.length > 0
+      ? t('journey.change.but', { good: first, bad: formatList(costs) })
+      : formatList(outcomes);
+  return t(state === 'broken' ? 'journey.change.broken' : 'journey.change.missed', { outcome });
 }
 
 /** "6 min to change. Miss it and you arrive 1 h later". */

@@ -11,7 +11,7 @@ import { refsFromLink, refsOf, refsText, type ReturnSearch } from '@/lib/domain/
 import { supersedeLive } from '../results/live';
 import { withOwnEnds } from '../results/own-ends';
 import { failureOf, queryClient, type Failure } from '../server/query-client';
-import { refreshService } from '../server/service';
+import { refreshService, serverNow } from '../server/service';
 import { currentPreferences } from '../session/preferences';
 import { KEPT_A_WHILE, keyOf, listQuery, queryNow } from '../results/outings';
 
@@ -88,15 +88,17 @@ export function outingPath(screen: Screen, search: ReturnSearch, extra: Record<s
   return `${screen}?${searchQueryString(search, extra)}`;
 }
 
-/** What could stand in for one way of an outing, about a time. */
+/** What could stand in for one way of an outing, about a time, or from now if that has passed. */
 export function useChoices(search: ReturnSearch, outing: Outing, direction: Direction, when: When): Answer<Choice> {
   const refs = refsOf(outing);
   const query = useQuery({
     ...KEPT_A_WHILE,
     queryKey: keyOf(search, 'choices', refsText([refs]), direction, when.time),
     enabled: useIsFocused(),
-    queryFn: async () =>
-      (await fetchChoices({ ...opening(search, refs), ...when, direction, modes: search.modes })) ?? [],
+    async queryFn() {
+      const time = new Date(Math.max(Date.parse(when.time), serverNow())).toISOString();
+      return (await fetchChoices({ ...opening(search, refs), ...when, time, direction, modes: search.modes })) ?? [];
+    },
   });
   return answerOf(query);
 }

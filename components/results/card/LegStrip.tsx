@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Leg } from '@/lib/domain/journey/journey';
 import { needsNoOperator } from '@/lib/domain/mode';
 import { formatDistance } from '@/lib/format/amounts';
-import { legLabel, legMinutes, serviceName } from '@/lib/format/journey';
+import { legLabel, legMinutes } from '@/lib/format/journey';
 
 import { ModeIcon } from '../../ui/ModeIcon';
 import { ModePill } from '../../ui/ModePill';
 import { Text } from '../../ui/Text';
 
 function labelOf(leg: Leg): string {
-  if (needsNoOperator(leg.mode)) return formatDistance(leg.distanceM);
-  return leg.mode === 'rail' ? serviceName(leg) : legLabel(leg);
+  return needsNoOperator(leg.mode) ? formatDistance(leg.distanceM) : legLabel(leg);
 }
 
 /** The legs in order: a pill for each vehicle, and a figure with its minutes for each walk between. */

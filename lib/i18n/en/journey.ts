@@ -87,6 +87,7 @@ export const journey = {
     later: 'arrive {{duration}} later',
     laterAt: 'arrive at {{time}}, {{duration}} later',
     noLater: 'arrive no later',
+    but: '{{good}}, but {{bad}}',
     instead: 'arrive at {{time}} instead',
     extra: 'pay {{amount}} more',
     extraUnknown: 'may pay more',

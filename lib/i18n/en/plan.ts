@@ -16,7 +16,7 @@ export const plan = {
   probably: 'Probably {{area}}',
   probablyOutside: 'Probably just outside the region',
   either: '{{first}} or {{second}}',
-  offline: 'Searching needs a connection. Your tickets are still in Trips.',
+  offline: 'Searching needs a connection. Tickets saved on this device still open in Trips.',
   mapLabel: 'Map of the eight council areas. Places can also be typed in From and To.',
   credits: 'Map credits',
   recent: { title: 'Recent journeys', here: 'Here', clear: 'Clear', clearAll: 'Clear recent journeys' },

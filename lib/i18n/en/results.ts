@@ -2,6 +2,7 @@ export const results = {
   title: '{{from}} to {{to}}',
   untitled: 'Results',
   unnamedPlace: 'A point on the map',
+  toUnnamedPlace: 'a point on the map',
   when: { depart: '{{day}} from {{time}}', arrive: '{{day}}, arriving by {{time}}' },
   searching: 'Finding ways to get there',
   empty: 'No options found. Try other modes or times.',
