@@ -6,6 +6,11 @@ const server = process.env.EXPO_PUBLIC_API_URL ?? '';
 // The address is written into the code, and Metro's cache would keep an earlier one.
 config.cacheVersion = server;
 
+// On the web a module runs when it is first used, so that Plan does not wait for what only other screens need.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 // Metro keeps all that Zod re-exports: its messages in some fifty languages (it imports English by itself), and its tools
 // for compiling and saving schemas. The app calls none of them.
 const UNUSED_OF_ZOD = /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.c?js$/;

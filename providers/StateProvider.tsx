@@ -1,3 +1,6 @@
+// It erases old searches' ends as it loads, which must not wait for the next search.
+import './results/own-ends';
+
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -20,13 +23,13 @@ const OFFLINE_RETRY_MS = 5000;
 
 /** Keeps fresh what is wanted on any screen. Trips too, so that a ticket bought elsewhere is here before the signal goes. */
 function BackgroundSync(): null {
+  useStandingOfLapsed();
   const uid = signedInUid.use();
   useQuery({ ...serviceQuery, refetchInterval: useOnline() ? false : OFFLINE_RETRY_MS });
   useQuery(userProfile.queryOf(uid));
   useQuery(savedPlaces.queryOf(uid));
   useQuery(trips.queryOf(uid));
   useQuery(signOutsQuery);
-  useStandingOfLapsed();
   useNotifications();
 
   useEffect(keepAppOffline, []);

@@ -28,7 +28,7 @@ import { locate, useLocating } from '@/providers/places/location';
 import { isBlank, resolveEnd, type PlanEnd } from '@/providers/plan/ends';
 import * as actions from '@/providers/plan/plan';
 import { forgetJourneys, useRecentJourneys } from '@/providers/plan/recent-journeys';
-import { useNow, useSampleNotice } from '@/providers/server/service';
+import { useMinute, useSampleNotice } from '@/providers/server/service';
 import { changePreferences, usePreferences } from '@/providers/session/preferences';
 import { userProfile } from '@/providers/session/session';
 import { boardLink } from '@/providers/stops/links';
@@ -45,7 +45,7 @@ export default function PlanScreen(): ReactElement {
   const around = actions.useSurroundings();
   const [profile, preferences] = [userProfile.use(), usePreferences()];
   const sample = useSampleNotice();
-  const nowMs = useNow(30_000);
+  const nowMs = useMinute();
   const { wide, largeText } = useLayout();
   const base = useMapBase();
   const followed = useFollowed();

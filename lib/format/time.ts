@@ -21,12 +21,13 @@ function clockFaceIn(timeZone: string): Intl.DateTimeFormat {
 }
 
 let timeZone = 'Europe/London';
-let clockFace = clockFaceIn(timeZone);
+/** Made when first needed: loading the zones is slow, and Plan opens without showing a time. */
+let clockFace: Intl.DateTimeFormat | undefined;
 
 /** Every time on every screen is in the network's zone, whatever the device's. The server names it. */
 export function setNetworkTimeZone(zone: string): void {
+  if (zone !== timeZone) clockFace = undefined;
   timeZone = zone;
-  clockFace = clockFaceIn(zone);
 }
 
 export function networkTimeZone(): string {
@@ -40,6 +41,7 @@ export function inNetworkZone(moment: Moment): TZDate {
 
 /** The minute, moved so that it reads in UTC as it does on the network's clocks. */
 function wallMs(moment: Moment): number {
+  clockFace ??= clockFaceIn(timeZone);
   const [day, month, year, hours, minutes] = clockFace.format(new Date(moment)).split(/\D+/).map(Number);
   return Date.UTC(year, month - 1, day, hours % 24, minutes);
 }

@@ -35,7 +35,8 @@ function attempt(mayAsk: boolean): Promise<void> {
 }
 
 export function locate(): Promise<void> {
-  if (useLocation.getState().location.status !== 'found') useLocation.setState({ location: { status: 'locating' } });
+  const { status } = useLocation.getState().location;
+  if (status !== 'found' && status !== 'locating') useLocation.setState({ location: { status: 'locating' } });
   return attempt(true);
 }
 
