@@ -113,6 +113,8 @@ test.describe('with location denied', () => {
     await page.goto('/');
     await expect(page.getByText(/allow location in your browser’s settings/)).toBeVisible();
     await expect(endField(page, 'From')).toHaveAccessibleName('From: Choose a start');
+    await expect(page.getByText(/^The map can’t be drawn/)).toBeVisible();
+    await expect(page.getByText(/^Tap the map/)).toHaveCount(0);
     await search(page);
     await expect(page.getByRole('alert')).toHaveText('Choose where to start.');
 

@@ -34,7 +34,7 @@ export function RegionMap(props: MapProps): ReactElement {
   const theme = useTheme();
   const { wide } = useLayout();
   const container = useRef<HTMLDivElement>(null);
-  const loaded = useMapLibre(container, accessibilityLabel);
+  const loaded = useMapLibre(container, accessibilityLabel, props.onFailed);
   const map = loaded === 'failed' ? null : loaded;
 
   const tiles = useTileStyle(base.online ? base.styleUrl : null);

@@ -57,6 +57,8 @@ export interface MapProps {
   closeUp?: readonly LatLon[];
   /** Told what is in view, whoever moved the map. */
   onView?: (view: Frame) => void;
+  /** Told if the map can't be drawn, so that nothing invites its use. */
+  onFailed?: () => void;
   /** Points at the top and bottom that something else covers. */
   covered?: { top: number; bottom: number };
 }

@@ -24,9 +24,14 @@ async function loadMapLibre(): Promise<typeof MapLibre> {
 export function useMapLibre(
   container: RefObject<HTMLDivElement | null>,
   label: string,
+  onFailed?: () => void,
 ): MapLibre.Map | 'failed' | null {
   const [map, setMap] = useState<MapLibre.Map | 'failed' | null>(null);
   const labelNow = useEffectEvent(() => label);
+  const fail = useEffectEvent(() => {
+    setMap('failed');
+    onFailed?.();
+  });
   useEffect(() => {
     let made: MapLibre.Map | undefined;
     loadMapLibre()
@@ -47,7 +52,7 @@ export function useMapLibre(
         made.keyboard.disableRotation();
         setMap(made);
       })
-      .catch(() => setMap('failed'));
+      .catch(() => fail());
     return () => made?.remove();
   }, [container]);
   return map;

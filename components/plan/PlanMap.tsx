@@ -42,6 +42,7 @@ export function PlanMap({ pins, inviting, undo, onCredits, nearby, onCloseView, 
   const { colors } = useTheme();
   const { wide, largeText } = useLayout();
   const [closeUp, setCloseUp] = useState<LatLon[]>();
+  const [failed, setFailed] = useState(false);
   const bottom = map.covered.bottom + space.sm;
   const markers = (['from', 'to'] as const).flatMap((field) => {
     const pin = pins[field];
@@ -57,6 +58,7 @@ export function PlanMap({ pins, inviting, undo, onCredits, nearby, onCloseView, 
         onView={({ south, west, north, east }) =>
           onCloseView(north - south < CLOSE_VIEW ? { lat: (south + north) / 2, lon: (west + east) / 2 } : null)
         }
+        onFailed={() => setFailed(true)}
         accessibilityLabel={t('plan.mapLabel')}
       />
       <View style={[styles.credits, { top: map.covered.top }]}>
@@ -67,7 +69,7 @@ export function PlanMap({ pins, inviting, undo, onCredits, nearby, onCloseView, 
           label={t('plan.credits')}
           onPress={onCredits}
         />
-        {nearby.length > 0 && (
+        {!failed && nearby.length > 0 && (
           <View style={styles.button}>
             <IconButton icon={mdiBusStop} label={t('stops.showNearby')} onPress={() => setCloseUp([...nearby])} />
           </View>
@@ -81,7 +83,7 @@ export function PlanMap({ pins, inviting, undo, onCredits, nearby, onCloseView, 
           </Text>
         </Touchable>
       )}
-      {!undo && inviting && (wide || !largeText) && (
+      {!failed && !undo && inviting && (wide || !largeText) && (
         <View style={[styles.pill, styles.invitation, { bottom }]}>
           <Text variant="caption" numberOfLines={1}>
             {t(`plan.${inviting}.tap`)}

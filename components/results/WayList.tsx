@@ -42,6 +42,7 @@ export function WayList({ section, query, pickedIds, nowMs, actions }: Props): R
   const more = t('results.marginal', { count: marginal.length });
   const wins = marginal
     .flatMap((way) => badgeLabels(way, 1))
+    .sort()
     .join('; ')
     .toLowerCase();
 

@@ -28,6 +28,7 @@ export function PointChooser({ base, onChoose, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const minHeight = useWindowDimensions().height * LEAST_SHARE_OF_HEIGHT;
   const [pin, setPin] = useState<LatLon | null>(null);
+  const [failed, setFailed] = useState(false);
   const { atlas } = base;
   const point = pin && { ...pin, name: describePoint(pin, atlas) };
   return (
@@ -43,10 +44,13 @@ export function PointChooser({ base, onChoose, onBack }: Props): ReactElement {
           markers={pin ? [{ id: 'pin', kind: 'to', at: pin }] : []}
           accessibilityLabel={t('saved.mapLabel')}
           onPress={setPin}
+          onFailed={() => setFailed(true)}
         />
       </View>
       <Text center role="status" aria-live="polite">
-        {point ? joinFacts(point.name, atlas && whereaboutsOf(point, atlas.region)) : t('saved.tapMap')}
+        {point
+          ? joinFacts(point.name, atlas && whereaboutsOf(point, atlas.region))
+          : t(failed ? 'saved.typeInstead' : 'saved.tapMap')}
       </Text>
     </Screen>
   );

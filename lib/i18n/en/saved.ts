@@ -4,6 +4,7 @@ export const saved = {
   offline: 'Places can be changed once you are back online.',
   add: 'Add a place',
   tapMap: 'Tap the map where the place is',
+  typeInstead: 'Go back, and find the place by its name',
   mapLabel: 'Map of the eight council areas. Go back to type the place instead.',
   usePoint: 'Use this point',
   label: 'Label',
