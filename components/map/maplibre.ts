@@ -1,6 +1,8 @@
 import type * as MapLibre from 'maplibre-gl';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 
+import { nextPaint } from '@/lib/device/paint';
+
 /** The web build serves MapLibre's files as they are published, since its worker fails under Metro. */
 const FOLDER = '/maplibre';
 
@@ -13,6 +15,7 @@ function loadStyleSheet(): Promise<unknown> {
 }
 
 async function loadMapLibre(): Promise<typeof MapLibre> {
+  await nextPaint();
   styleSheet ??= loadStyleSheet();
   const address = `${FOLDER}/maplibre-gl.mjs`;
   const [library] = await Promise.all([import(/* @metro-ignore */ address) as Promise<typeof MapLibre>, styleSheet]);

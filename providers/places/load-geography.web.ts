@@ -1,3 +1,6 @@
-export function loadGeography(): Promise<typeof import('@/lib/domain/region/geography')> {
+import { nextPaint } from '@/lib/device/paint';
+
+export async function loadGeography(): Promise<typeof import('@/lib/domain/region/geography')> {
+  await nextPaint();
   return import('@/lib/domain/region/geography');
 }
